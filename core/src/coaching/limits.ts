@@ -1,0 +1,8 @@
+export const SESSION_DURATION_MS = 90_000
+export const MIN_FRAME_INTERVAL_MS = 1_500
+export const FRAME_TIMEOUT_MS = 4_000
+export const MEASUREMENT_INTERVAL_MS = 125
+export const FRAME_LONG_EDGE_PX = 512
+export const FRAME_JPEG_QUALITY = 0.6
+export const MAX_FRAME_BYTES = 256 * 1024
+export const MAX_FRAME_EDGE_PX = 1_024

@@ -1,0 +1,51 @@
+import type { NormalizedPoint, NormalizedRect } from './types'
+
+export const FULL_FRAME_RECT: NormalizedRect = { x: 0, y: 0, width: 1, height: 1 }
+
+export function getRectCenter(rect: NormalizedRect): NormalizedPoint {
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 }
+}
+
+export function getRectArea(rect: NormalizedRect): number {
+  return rect.width * rect.height
+}
+
+export function createCenteredRect(
+  center: NormalizedPoint,
+  width: number,
+  height: number
+): NormalizedRect {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height }
+}
+
+export function containsPoint(rect: NormalizedRect, point: NormalizedPoint): boolean {
+  return (
+    point.x >= rect.x &&
+    point.x <= rect.x + rect.width &&
+    point.y >= rect.y &&
+    point.y <= rect.y + rect.height
+  )
+}
+
+/** Disjoint rectangles yield a rectangle of zero area. */
+export function intersectRects(first: NormalizedRect, second: NormalizedRect): NormalizedRect {
+  const x = Math.max(first.x, second.x)
+  const y = Math.max(first.y, second.y)
+  const right = Math.min(first.x + first.width, second.x + second.width)
+  const bottom = Math.min(first.y + first.height, second.y + second.height)
+  return { x, y, width: Math.max(0, right - x), height: Math.max(0, bottom - y) }
+}
+
+export function getBoundingRect(rects: readonly NormalizedRect[]): NormalizedRect {
+  const x = Math.min(...rects.map((rect) => rect.x))
+  const y = Math.min(...rects.map((rect) => rect.y))
+  const right = Math.max(...rects.map((rect) => rect.x + rect.width))
+  const bottom = Math.max(...rects.map((rect) => rect.y + rect.height))
+  return { x, y, width: right - x, height: bottom - y }
+}
+
+export function getIntersectionOverUnion(first: NormalizedRect, second: NormalizedRect): number {
+  const intersectionArea = getRectArea(intersectRects(first, second))
+  const unionArea = getRectArea(first) + getRectArea(second) - intersectionArea
+  return unionArea === 0 ? 0 : intersectionArea / unionArea
+}

@@ -1,0 +1,16 @@
+import { createContext, useContext, type Context } from 'react'
+
+/** Creates a context without a default value, and the hook that reads it. */
+export function createRequiredContext<Value>(
+  contextName: string
+): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null)
+
+  function useRequiredContext(): Value {
+    const value = useContext(context)
+    if (value === null) throw new Error(`${contextName} has no provider above this component`)
+    return value
+  }
+
+  return [context, useRequiredContext]
+}

@@ -1,0 +1,44 @@
+import type { CameraCapabilities, Lens } from '@smidge/core/camera/camera-state'
+import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
+import type { ExpoWebGLRenderingContext, GLView } from 'expo-gl'
+import type { ComponentType } from 'react'
+
+/**
+ * Supplies frames as a GL texture. Its coordinates are in sensor space: the whole camera image
+ * after zoom, upright for a phone held in portrait, and never mirrored.
+ */
+export interface Camera {
+  /** Runs the device session while mounted. The preview mounts it full-size under the GL view. */
+  SessionView: ComponentType<CameraSessionViewProps>
+}
+
+export interface CameraSessionViewProps {
+  lens: Lens
+  /** Receives a session when frames start, and null when that session stops being valid. */
+  onSessionChange(session: CameraSession | null): void
+  onError(error: Error): void
+}
+
+/** Each setter rejects a value outside `capabilities`. */
+export interface CameraSession {
+  lens: Lens
+  capabilities: CameraCapabilities
+  openTexture(glView: GLView, gl: ExpoWebGLRenderingContext): Promise<CameraTexture>
+  setZoomFactor(zoomFactor: number): Promise<void>
+  setExposureBias(exposureBiasEv: number): Promise<void>
+  /** Focuses and meters at `sensorPoint`, as far as the lens supports each; null restores automatic. */
+  setFocusPoint(sensorPoint: NormalizedPoint | null): Promise<void>
+}
+
+export interface CameraTexture {
+  texture: WebGLTexture
+  /** Size of the sensor-space image. */
+  size: PixelSize
+  /** Whether texture coordinate u = 0 is the right edge of sensor space. */
+  isFlippedX: boolean
+  /** Whether texture coordinate v = 0 is the bottom edge of sensor space. */
+  isFlippedY: boolean
+  /** Makes the newest frame current. Returns false when the texture's content is unchanged. */
+  updateFrame(): boolean
+  release(): void
+}
