@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { normalizedRectSchema } from '../geometry/types'
+import { normalizedPointSchema, normalizedRectSchema } from '../geometry/types'
 
 export const SCENE_TYPES = [
   'person',
@@ -33,7 +33,58 @@ export const subjectSchema = z.object({
   confidence: z.number(),
 })
 
-export const faceSchema = z.object({ box: normalizedRectSchema, confidence: z.number() })
+/** All angles are 0 for an upright head that faces the camera. Directions are the frame's. */
+export const headAnglesSchema = z.object({
+  /** Positive when the nose points to the frame's left: the subject's right unless mirrored. */
+  yawDegrees: z.number(),
+  /** Positive when the chin is raised. */
+  pitchDegrees: z.number(),
+  /** Positive when the head leans clockwise. */
+  rollDegrees: z.number(),
+})
+
+export const faceSchema = z.object({
+  box: normalizedRectSchema,
+  confidence: z.number(),
+  /** Null when the face is too small to measure. */
+  headAngles: headAnglesSchema.nullable(),
+})
+
+/** The COCO keypoints. Left and right are anatomical for the person as the frame shows them. */
+export const KEYPOINT_NAMES = [
+  'nose',
+  'leftEye',
+  'rightEye',
+  'leftEar',
+  'rightEar',
+  'leftShoulder',
+  'rightShoulder',
+  'leftElbow',
+  'rightElbow',
+  'leftWrist',
+  'rightWrist',
+  'leftHip',
+  'rightHip',
+  'leftKnee',
+  'rightKnee',
+  'leftAnkle',
+  'rightAnkle',
+] as const
+
+/** Below this confidence a keypoint is occluded or outside the frame, and its position is noise. */
+export const MIN_KEYPOINT_CONFIDENCE = 0.3
+
+export const keypointSchema = normalizedPointSchema.extend({ confidence: z.number() })
+export const bodyKeypointsSchema = z.record(z.enum(KEYPOINT_NAMES), keypointSchema)
+
+export const horizonSchema = z.object({
+  /** Measured in pixel space. Positive when the line is rotated clockwise: its right end is lower. */
+  angleDegrees: z.number(),
+  /** Where the line crosses the frame's vertical centre line, as a fraction from the top. */
+  centerY: z.number(),
+  /** The fraction of the frame's width that supports the line. */
+  confidence: z.number(),
+})
 
 /** Model output for one frame. Boxes are in frame space. */
 export const sceneAnalysisSchema = z.object({
@@ -43,11 +94,21 @@ export const sceneAnalysisSchema = z.object({
   subject: subjectSchema.nullable(),
   /** Individual detections, from which a tap on the preview selects another subject. */
   candidateSubjects: z.array(subjectSchema),
+  /** The faces of the people in `subject`, the main person's first. */
   faces: z.array(faceSchema),
+  /** Null unless the subject is one person. */
+  bodyKeypoints: bodyKeypointsSchema.nullable(),
+  /** Null unless the scene is a landscape or night view with a straight horizon. */
+  horizon: horizonSchema.nullable(),
 })
 
 export type SceneType = z.infer<typeof sceneTypeSchema>
 export type SubjectLabel = z.infer<typeof subjectLabelSchema>
 export type Subject = z.infer<typeof subjectSchema>
+export type HeadAngles = z.infer<typeof headAnglesSchema>
+export type KeypointName = (typeof KEYPOINT_NAMES)[number]
+export type Keypoint = z.infer<typeof keypointSchema>
+export type BodyKeypoints = z.infer<typeof bodyKeypointsSchema>
+export type Horizon = z.infer<typeof horizonSchema>
 export type Face = z.infer<typeof faceSchema>
 export type SceneAnalysis = z.infer<typeof sceneAnalysisSchema>
