@@ -1,0 +1,91 @@
+import { getRectCenter } from '@smidge/core/geometry/rect'
+import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
+import { encodeSrgb } from '@smidge/core/math/srgb'
+import type { LinearImage } from './resample'
+import { createSeededRandom } from './seeded-random'
+
+const TONE_STEPS_PER_UNIT = 4096
+/** The table extends to twice white, so that noise cannot darken a saturated pixel. */
+const MAX_TONE_INDEX = 2 * TONE_STEPS_PER_UNIT
+const LEVEL_BY_TONE_INDEX = Float32Array.from(
+  { length: MAX_TONE_INDEX + 1 },
+  (_, index) => 255 * encodeSrgb((index + 0.5) / TONE_STEPS_PER_UNIT) + 0.5
+)
+
+const NOISE_PIXEL_COUNT = 1 << 15
+/** Demosaicing correlates the channels, so most of the noise variance is common to all three. */
+const LUMA_NOISE_FRACTION = 0.8
+const UNIT_NOISE = createUnitNoise()
+
+/** The subject's shadow fades out between these values of x⁴ + y⁴, which is 1 at the box's sides. */
+const SHADOW_INNER_BOUND = 0.7
+const SHADOW_OUTER_BOUND = 2
+
+export interface SensorExposure {
+  gain: number
+  /** In 8-bit levels. The sRGB curve makes shot noise nearly independent of brightness. */
+  noiseSigma: number
+  noiseSeed: number
+}
+
+/** Scales linear light, encodes it as sRGB, adds noise and clips. */
+export function exposeImage(image: LinearImage, exposure: SensorExposure): RgbaImage {
+  const { width, height, data } = image
+  const { noiseSigma } = exposure
+  const pixels = new Int32Array(width * height)
+  const toneScale = exposure.gain * TONE_STEPS_PER_UNIT
+  const getRandom = createSeededRandom(exposure.noiseSeed)
+
+  for (let row = 0, index = 0; row < height; row++) {
+    let noiseOffset = 3 * ((getRandom() * (NOISE_PIXEL_COUNT - width)) | 0)
+    for (let column = 0; column < width; column++, index++, noiseOffset += 3) {
+      const offset = 3 * index
+      const red = encodeLevel(data[offset] * toneScale, noiseOffset, noiseSigma)
+      const green = encodeLevel(data[offset + 1] * toneScale, noiseOffset + 1, noiseSigma)
+      const blue = encodeLevel(data[offset + 2] * toneScale, noiseOffset + 2, noiseSigma)
+      pixels[index] = red | (green << 8) | (blue << 16) | (255 << 24)
+    }
+  }
+  return { width, height, data: new Uint8Array(pixels.buffer) }
+}
+
+/** Multiplies the light inside a feathered, rounded `box` by `gain`. */
+export function shadeRegion(image: LinearImage, box: NormalizedRect, gain: number): void {
+  const { width, height, data } = image
+  const center = getRectCenter(box)
+  const columnTerms = Float32Array.from(
+    { length: width },
+    (_, column) => ((2 * ((column + 0.5) / width - center.x)) / box.width) ** 4
+  )
+  for (let row = 0, offset = 0; row < height; row++) {
+    const rowTerm = ((2 * ((row + 0.5) / height - center.y)) / box.height) ** 4
+    for (let column = 0; column < width; column++, offset += 3) {
+      const depth = SHADOW_OUTER_BOUND - rowTerm - columnTerms[column]
+      if (depth <= 0) continue
+      const weight = Math.min(1, depth / (SHADOW_OUTER_BOUND - SHADOW_INNER_BOUND))
+      const pixelGain = 1 + (gain - 1) * weight * weight * (3 - 2 * weight)
+      data[offset] *= pixelGain
+      data[offset + 1] *= pixelGain
+      data[offset + 2] *= pixelGain
+    }
+  }
+}
+
+function encodeLevel(tone: number, noiseOffset: number, noiseSigma: number): number {
+  const level = LEVEL_BY_TONE_INDEX[Math.min(MAX_TONE_INDEX, tone | 0)]
+  return Math.min(255, Math.max(0, (level + UNIT_NOISE[noiseOffset] * noiseSigma) | 0))
+}
+
+function createUnitNoise(): Float32Array {
+  const getRandom = createSeededRandom(1)
+  const getGaussian = (variance: number): number =>
+    Math.sqrt(-2 * variance * Math.log(1 - getRandom())) * Math.cos(2 * Math.PI * getRandom())
+  const noise = new Float32Array(3 * NOISE_PIXEL_COUNT)
+  for (let offset = 0; offset < noise.length; offset += 3) {
+    const lumaNoise = getGaussian(LUMA_NOISE_FRACTION)
+    for (let channel = 0; channel < 3; channel++) {
+      noise[offset + channel] = lumaNoise + getGaussian(1 - LUMA_NOISE_FRACTION)
+    }
+  }
+  return noise
+}
