@@ -21,6 +21,8 @@ export type DeviceRotationDegrees = 0 | 90 | 180 | 270
 /** The phone's motion relative to the upright frame. */
 export interface MotionState {
   angularSpeedRadPerS: number
+  /** In device axes. Its integral separates a pan from shake, which cancels out. */
+  rotationRateRadPerS: Vector3
   /**
    * Clockwise roll from level as seen by someone facing the screen, so positive means that the
    * right side is low. Null when the phone is too close to horizontal for roll to be defined.

@@ -47,3 +47,8 @@ export interface Cue {
   /** Null when no camera control can clear the fault. */
   correction: Correction | null
 }
+
+/** Sort comparator: negative when `first` has the higher priority. */
+export function compareCuePriority(first: Cue, second: Cue): number {
+  return CUE_IDS.indexOf(first.id) - CUE_IDS.indexOf(second.id)
+}

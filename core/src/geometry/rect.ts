@@ -1,4 +1,4 @@
-import type { NormalizedPoint, NormalizedRect } from './types'
+import type { FrameMargins, NormalizedPoint, NormalizedRect } from './types'
 
 export const FULL_FRAME_RECT: NormalizedRect = { x: 0, y: 0, width: 1, height: 1 }
 
@@ -34,6 +34,24 @@ export function intersectRects(first: NormalizedRect, second: NormalizedRect): N
   const right = Math.min(first.x + first.width, second.x + second.width)
   const bottom = Math.min(first.y + first.height, second.y + second.height)
   return { x, y, width: Math.max(0, right - x), height: Math.max(0, bottom - y) }
+}
+
+export function clipRectToFrame(rect: NormalizedRect): NormalizedRect {
+  return intersectRects(rect, FULL_FRAME_RECT)
+}
+
+export function expandRect(rect: NormalizedRect, margin: number): NormalizedRect {
+  return createCenteredRect(getRectCenter(rect), rect.width + 2 * margin, rect.height + 2 * margin)
+}
+
+/** Distance from each side of `rect` to the frame's edge; negative where `rect` extends past it. */
+export function getFrameMargins(rect: NormalizedRect): FrameMargins {
+  return {
+    left: rect.x,
+    top: rect.y,
+    right: 1 - rect.x - rect.width,
+    bottom: 1 - rect.y - rect.height,
+  }
 }
 
 export function getBoundingRect(rects: readonly NormalizedRect[]): NormalizedRect {

@@ -10,6 +10,9 @@ export const normalizedRectSchema = normalizedPointSchema.extend({
 export type NormalizedPoint = z.infer<typeof normalizedPointSchema>
 export type NormalizedRect = z.infer<typeof normalizedRectSchema>
 
+export type FrameEdge = 'left' | 'top' | 'right' | 'bottom'
+export type FrameMargins = Record<FrameEdge, number>
+
 export interface PixelSize {
   width: number
   height: number

@@ -1,0 +1,29 @@
+import type { CameraState } from '../../camera/camera-state'
+import type { MotionState } from '../../camera/motion'
+import type { NormalizedRect } from '../../geometry/types'
+import type { CueId } from '../cue'
+import type { FrameMetrics } from '../metrics/frame-metrics'
+import type { SceneAnalysis, SceneType, Subject } from '../scene-analysis'
+
+/** Everything that a cue rule may read. */
+export interface CueContext {
+  metrics: FrameMetrics
+  /** Debounced across replies. Null before the first reply. */
+  sceneType: SceneType | null
+  /** The latest reply, with its boxes projected into the current frame. */
+  sceneAnalysis: SceneAnalysis | null
+  /**
+   * The subject that `metrics` was measured on: the detected one, or the one the user tapped. Its
+   * boxes are clipped to the frame.
+   */
+  subject: Subject | null
+  /** The subject's box before clipping, estimated where it extends beyond the frame. */
+  subjectExtent: NormalizedRect | null
+  /** Speed of the subject across the frame, in frame lengths per second; 0 when unknown. */
+  subjectSpeedPerS: number
+  cameraState: CameraState
+  /** Null on the server and on a phone without a gyroscope. */
+  motion: MotionState | null
+  /** Cues raised by the previous evaluation. A rule applies its exit threshold to these. */
+  raisedCueIds: readonly CueId[]
+}

@@ -1,0 +1,109 @@
+import type { CameraState } from '../../camera/camera-state'
+import { getFrameMargins } from '../../geometry/rect'
+import type { FrameEdge, NormalizedRect } from '../../geometry/types'
+import type { Cue, CueId } from '../cue'
+import type { SubjectLabel } from '../scene-analysis'
+import type { CueContext } from './cue-context'
+
+/** A size is the larger of the subject's width and height, as a fraction of the frame's. */
+interface FramingTarget {
+  minSize: number
+  targetSize: number
+  /** Edges that must not cut the subject. A portrait may end at the chest or the shoulders. */
+  protectedEdges: readonly FrameEdge[]
+}
+
+const ALL_EDGES = ['left', 'top', 'right', 'bottom'] as const
+const UPPER_EDGES = ['left', 'top', 'right'] as const
+const PET_TARGET: FramingTarget = { minSize: 0.33, targetSize: 0.58, protectedEdges: UPPER_EDGES }
+
+const FRAMING_TARGETS: Record<SubjectLabel, FramingTarget> = {
+  person: { minSize: 0.33, targetSize: 0.6, protectedEdges: ['top'] },
+  group: { minSize: 0.38, targetSize: 0.65, protectedEdges: UPPER_EDGES },
+  dog: PET_TARGET,
+  cat: PET_TARGET,
+  pet: PET_TARGET,
+  food: { minSize: 0.4, targetSize: 0.68, protectedEdges: ALL_EDGES },
+  document: { minSize: 0.48, targetSize: 0.76, protectedEdges: ALL_EDGES },
+  object: { minSize: 0.28, targetSize: 0.55, protectedEdges: ALL_EDGES },
+}
+
+/** Space left between the subject and the frame's edge at the predicted zoom factor. */
+const TARGET_MARGIN = 0.08
+/** Ratios of the predicted zoom factor to the current one. */
+const ZOOM_IN_GAIN = { entry: 1.35, exit: 1.2 }
+const CUT_OFF_MARGIN = { entry: 0, exit: 0.015 }
+/** Ratios of the zoom factor to the widest standard one. */
+const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
+/** Ratios of the zoom factor to the largest optical one. */
+const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 3 }
+
+export function evaluateZoomCues(context: CueContext): Cue[] {
+  return [evaluateZoomOut(context), evaluateZoomIn(context), evaluateExcessiveZoom(context)].filter(
+    (cue) => cue !== null
+  )
+}
+
+function evaluateZoomOut(context: CueContext): Cue | null {
+  const { subject, subjectExtent, cameraState, raisedCueIds } = context
+  if (!subject || !subjectExtent) return null
+  const threshold = raisedCueIds.includes('zoom_out') ? 'exit' : 'entry'
+  // An ultra-wide lens distorts a subject that is close enough to be cut off at 1×.
+  const widestZoomFactor = Math.max(1, cameraState.capabilities.minZoomFactor)
+  if (cameraState.zoomFactor < widestZoomFactor * ZOOMED_RATIO[threshold]) return null
+
+  const margin = getSmallestMargin(subjectExtent, FRAMING_TARGETS[subject.label].protectedEdges)
+  if (margin >= CUT_OFF_MARGIN[threshold]) return null
+  const zoomFactor = Math.max(widestZoomFactor, cameraState.zoomFactor * getFittingGain(margin))
+  return createZoomCue('zoom_out', zoomFactor, cameraState)
+}
+
+function evaluateZoomIn(context: CueContext): Cue | null {
+  const { subject, subjectExtent, sceneType, cameraState, raisedCueIds } = context
+  // A small figure belongs in a wide view.
+  if (!subject || !subjectExtent || sceneType === 'landscape' || sceneType === 'night') return null
+  const isRaised = raisedCueIds.includes('zoom_in')
+  const { minSize, targetSize } = FRAMING_TARGETS[subject.label]
+  const size = Math.max(subjectExtent.width, subjectExtent.height)
+  if (!isRaised && size >= minSize) return null
+
+  const gain = Math.min(
+    targetSize / size,
+    getFittingGain(getSmallestMargin(subjectExtent, ALL_EDGES)),
+    getMaxClearZoomFactor(cameraState) / cameraState.zoomFactor
+  )
+  if (gain < ZOOM_IN_GAIN[isRaised ? 'exit' : 'entry']) return null
+  return createZoomCue('zoom_in', cameraState.zoomFactor * gain, cameraState)
+}
+
+function evaluateExcessiveZoom({ cameraState, raisedCueIds }: CueContext): Cue | null {
+  const threshold = raisedCueIds.includes('zoom_excessive') ? 'exit' : 'entry'
+  const digitalZoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
+  if (digitalZoomRatio <= DIGITAL_ZOOM_RATIO[threshold]) return null
+  return createZoomCue('zoom_excessive', getMaxClearZoomFactor(cameraState), cameraState)
+}
+
+function getSmallestMargin(rect: NormalizedRect, edges: readonly FrameEdge[]): number {
+  const margins = getFrameMargins(rect)
+  return Math.min(...edges.map((edge) => margins[edge]))
+}
+
+/** Zoom scales about the centre, so the side nearest to an edge limits the gain. */
+function getFittingGain(smallestMargin: number): number {
+  return (0.5 - TARGET_MARGIN) / (0.5 - smallestMargin)
+}
+
+function getMaxClearZoomFactor({ capabilities }: CameraState): number {
+  const { maxZoomFactor, maxOpticalZoomFactor } = capabilities
+  return Math.min(maxZoomFactor, maxOpticalZoomFactor * DIGITAL_ZOOM_RATIO.target)
+}
+
+function createZoomCue(id: CueId, targetZoomFactor: number, cameraState: CameraState): Cue {
+  // Floating-point error must not produce a value that the camera rejects.
+  const zoomFactor = Math.min(targetZoomFactor, cameraState.capabilities.maxZoomFactor)
+  return {
+    id,
+    errorMagnitude: Math.abs(Math.log2(zoomFactor / cameraState.zoomFactor)),
+    correction: { control: 'zoom', zoomFactor },
+  }
+}

@@ -1,0 +1,148 @@
+import type { CueWording, TipContext, TipTable } from './types'
+import { getSubjectNames } from './subject-names'
+
+const EXPOSURE_CUE = { kind: 'exposure', topic: 'Brightness', isMeasuredOnDevice: true } as const
+
+export const EXPOSURE_TIPS = {
+  backlight: {
+    ...EXPOSURE_CUE,
+    oppositeCueId: 'overexposure',
+    escalationCueId: 'backlight',
+    getWording: getBacklightWording,
+  },
+  overexposure: {
+    ...EXPOSURE_CUE,
+    oppositeCueId: 'underexposure',
+    escalationCueId: 'overexposure',
+    getWording: getOverexposureWording,
+  },
+  underexposure: {
+    ...EXPOSURE_CUE,
+    oppositeCueId: 'overexposure',
+    escalationCueId: 'low_light',
+    isSingleStep: ({ sceneType }) => sceneType === 'night',
+    getWording: getUnderexposureWording,
+  },
+  low_light: { ...EXPOSURE_CUE, getWording: getLowLightWording },
+} satisfies TipTable
+
+/** Shown outside a session, where the scene is unknown and there is no Fix it button. */
+export const ADVISORY_WORDINGS = {
+  overexposure: {
+    instruction: 'Very bright. Slide down to dim it.',
+    screenReader: { instruction: 'Very bright. Turn the Brightness control down.' },
+  },
+  underexposure: {
+    instruction: 'Very dark. Slide up to brighten.',
+    screenReader: { instruction: 'Very dark. Turn the Brightness control up.' },
+  },
+} satisfies Record<string, CueWording>
+
+const DARK_CAVEAT = 'Still a bit dark, but ready when you are.'
+
+const BRIGHTEN_WORDING = {
+  instruction: 'Too dark. Slide up to brighten.',
+  rewording: 'Put a finger on the picture and drag up.',
+  improving: 'A smidge more.',
+  overshot: 'Too far. Slide back up a smidge.',
+  wrongDirection: 'Other way. Slide up.',
+  compromise: 'That’s the best balance for this light.',
+  caveat: DARK_CAVEAT,
+  screenReader: {
+    instruction: 'Too dark. Turn the Brightness control up.',
+    rewording: 'Use the Fix it button to brighten the picture.',
+    overshot: 'Too far. Turn Brightness back up a smidge.',
+    wrongDirection: 'Other way. Turn Brightness up.',
+  },
+} satisfies CueWording
+
+function getBacklightWording(context: TipContext): CueWording {
+  const { whole, tapTarget } = getSubjectNames(context)
+  const diagnosis = `The light is behind ${whole}.`
+  const outcomes = {
+    confirmation: 'That’s it. Out of the shadows.',
+    caveat: 'Still a bit shadowy, but ready when you are.',
+  }
+  if (context.control === 'focus') {
+    return {
+      ...outcomes,
+      instruction:
+        whole === tapTarget
+          ? `Bright light behind. Tap ${tapTarget} to brighten.`
+          : `${diagnosis} Tap ${tapTarget}.`,
+      rewording: 'Touch the circle once to light that spot.',
+      screenReader: {
+        instruction: `${diagnosis} Use the Fix it button.`,
+        rewording: BRIGHTEN_WORDING.screenReader.rewording,
+      },
+    }
+  }
+  if (context.control === 'exposure') {
+    return {
+      ...BRIGHTEN_WORDING,
+      ...outcomes,
+      instruction: `Slide up to bring ${whole} out of shadow.`,
+      screenReader: {
+        ...BRIGHTEN_WORDING.screenReader,
+        instruction: `${diagnosis} Turn the Brightness control up.`,
+      },
+    }
+  }
+  return {
+    ...outcomes,
+    instruction: `Turn so the light falls on ${whole}.`,
+    rewording: 'Move until the bright light is out of view.',
+  }
+}
+
+function getOverexposureWording({ control }: TipContext): CueWording {
+  const caveat = 'Still bright in places, but ready when you are.'
+  if (control !== 'exposure') {
+    return {
+      instruction: 'Too bright here. Turn away from the light.',
+      rewording: 'Try a spot with a little more shade.',
+      caveat,
+    }
+  }
+  return {
+    instruction: 'Too bright. Slide down a little.',
+    rewording: 'Put a finger on the picture and drag down.',
+    improving: BRIGHTEN_WORDING.improving,
+    overshot: 'Too far. Slide back down a smidge.',
+    wrongDirection: 'Other way. Slide down.',
+    compromise: BRIGHTEN_WORDING.compromise,
+    caveat,
+    screenReader: {
+      instruction: 'Too bright. Turn the Brightness control down.',
+      rewording: 'Use the Fix it button to dim the picture.',
+      overshot: 'Too far. Turn Brightness back down a smidge.',
+      wrongDirection: 'Other way. Turn Brightness down.',
+    },
+  }
+}
+
+function getUnderexposureWording(context: TipContext): CueWording {
+  if (context.control !== 'exposure') return getLowLightWording(context)
+  if (context.sceneType !== 'night') return BRIGHTEN_WORDING
+  return {
+    ...BRIGHTEN_WORDING,
+    instruction: 'It’s dark out. Slide up just a smidge.',
+    compromise: 'That’s enough. Night should look like night.',
+    screenReader: {
+      ...BRIGHTEN_WORDING.screenReader,
+      instruction: 'It’s dark out. Turn Brightness up one step.',
+    },
+  }
+}
+
+function getLowLightWording({ sceneType }: TipContext): CueWording {
+  const isOutdoors = sceneType === 'night' || sceneType === 'landscape'
+  return {
+    instruction: isOutdoors
+      ? 'Not much light. Aim toward something brighter.'
+      : 'Turn on a light, or move near a window.',
+    rewording: 'It needs more light. Try a brighter spot.',
+    confirmation: 'That’s it. Much better light.',
+    caveat: DARK_CAVEAT,
+  }
+}

@@ -1,0 +1,31 @@
+import type { SubjectLabel } from '../scene-analysis'
+import type { TipContext } from './types'
+
+export interface SubjectNames {
+  /** The whole subject, as the object of a sentence. */
+  whole: string
+  /** The part that the user is asked to tap. */
+  tapTarget: string
+}
+
+const NAMES_BY_LABEL: Record<SubjectLabel, SubjectNames> = {
+  person: { whole: 'them', tapTarget: 'their face' },
+  group: { whole: 'everyone', tapTarget: 'the circled face' },
+  dog: { whole: 'your dog', tapTarget: 'your dog' },
+  cat: { whole: 'your cat', tapTarget: 'your cat' },
+  pet: { whole: 'your pet', tapTarget: 'your pet' },
+  food: { whole: 'the food', tapTarget: 'the food' },
+  document: { whole: 'the page', tapTarget: 'the page' },
+  object: { whole: 'your subject', tapTarget: 'your subject' },
+}
+const SELFIE_NAMES: SubjectNames = { whole: 'you', tapTarget: 'your face' }
+const UNKNOWN_SUBJECT_NAMES: SubjectNames = { whole: 'your subject', tapTarget: 'the circle' }
+
+export function getSubjectNames(context: TipContext): SubjectNames {
+  if (isSelfie(context)) return SELFIE_NAMES
+  return context.subjectLabel ? NAMES_BY_LABEL[context.subjectLabel] : UNKNOWN_SUBJECT_NAMES
+}
+
+export function isSelfie({ subjectLabel, lens }: TipContext): boolean {
+  return subjectLabel === 'person' && lens === 'front'
+}

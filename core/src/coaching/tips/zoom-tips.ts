@@ -1,0 +1,74 @@
+import type { CueWording, TipTable } from './types'
+import { getSubjectNames } from './subject-names'
+
+const ZOOM_CUE = { kind: 'control', topic: 'Zoom', isMeasuredOnDevice: true } as const
+
+const WIDEN_PHRASES = {
+  rewording: 'Put two fingers on the picture and slide them together.',
+  improving: 'A smidge wider.',
+  overshot: 'Too far. Pinch back in a smidge.',
+  wrongDirection: 'Other way. Bring your fingers together.',
+  screenReader: {
+    rewording: 'Use the Fix it button for a wider view.',
+    overshot: 'Too far. Turn Zoom back down a smidge.',
+    wrongDirection: 'Other way. Turn Zoom down.',
+  },
+} satisfies Partial<CueWording>
+
+export const ZOOM_TIPS = {
+  zoom_out: {
+    ...ZOOM_CUE,
+    oppositeCueId: 'zoom_in',
+    getWording: (context) => {
+      const { whole, tapTarget } = getSubjectNames(context)
+      const subjectName = context.subjectLabel === 'person' ? tapTarget : whole
+      return {
+        ...WIDEN_PHRASES,
+        instruction: `Pinch in so ${subjectName} fits.`,
+        // The part outside the frame is an estimate until the next reply, so this claims no fit.
+        confirmation: 'That’s better. More room now.',
+        caveat: 'It’s a tight fit, but ready when you are.',
+        screenReader: {
+          ...WIDEN_PHRASES.screenReader,
+          instruction: `Turn the Zoom control down so ${subjectName} fits.`,
+        },
+      }
+    },
+  },
+  zoom_in: {
+    ...ZOOM_CUE,
+    oppositeCueId: 'zoom_out',
+    getWording: (context) => {
+      const { whole } = getSubjectNames(context)
+      return {
+        instruction: `Spread two fingers to bring ${whole} closer.`,
+        rewording: 'Put two fingers on the picture and slide them apart.',
+        improving: 'A smidge closer.',
+        overshot: 'Too far. Spread your fingers a smidge.',
+        wrongDirection: 'Other way. Spread your fingers apart.',
+        confirmation: 'That’s it. Just the right size.',
+        caveat: 'A little far away, but ready when you are.',
+        screenReader: {
+          instruction: `Turn the Zoom control up to bring ${whole} closer.`,
+          rewording: 'Use the Fix it button to get closer.',
+          overshot: 'Too far. Turn Zoom back up a smidge.',
+          wrongDirection: 'Other way. Turn Zoom up.',
+        },
+      }
+    },
+  },
+  zoom_excessive: {
+    ...ZOOM_CUE,
+    oppositeCueId: 'zoom_in',
+    getWording: () => ({
+      ...WIDEN_PHRASES,
+      instruction: 'Zoom out and walk closer for a clearer picture.',
+      confirmation: 'That’s it. Much clearer.',
+      caveat: 'It may look grainy, but ready when you are.',
+      screenReader: {
+        ...WIDEN_PHRASES.screenReader,
+        instruction: 'Turn the Zoom control down for a clearer picture.',
+      },
+    }),
+  },
+} satisfies TipTable
