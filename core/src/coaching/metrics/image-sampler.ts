@@ -1,0 +1,46 @@
+import type { NormalizedRect, PixelSize, RgbaImage } from '../../geometry/types'
+import { clampNumber } from '../../math/clamp-number'
+import type { FrameSampler } from './frame-sampler'
+
+/** A `FrameSampler` over pixels in memory. It selects the same texels as `GL_NEAREST`. */
+export function createImageSampler(image: RgbaImage): FrameSampler {
+  return {
+    frameSize: { width: image.width, height: image.height },
+    readRegion: (region, outputSize) => resampleRegion(image, region, outputSize),
+  }
+}
+
+function resampleRegion(
+  image: RgbaImage,
+  region: NormalizedRect,
+  { width, height }: PixelSize
+): RgbaImage {
+  const columns = getSourceIndices(region.x, region.width, image.width, width)
+  const rows = getSourceIndices(region.y, region.height, image.height, height)
+  const source = image.data
+  const data = new Uint8Array(width * height * 4)
+  let offset = 0
+  for (const row of rows) {
+    for (const column of columns) {
+      const sourceOffset = (row * image.width + column) * 4
+      data[offset++] = source[sourceOffset]
+      data[offset++] = source[sourceOffset + 1]
+      data[offset++] = source[sourceOffset + 2]
+      data[offset++] = source[sourceOffset + 3]
+    }
+  }
+  return { width, height, data }
+}
+
+/** For one axis, the source pixel under the centre of each output pixel. */
+function getSourceIndices(
+  regionStart: number,
+  regionLength: number,
+  sourceLengthPx: number,
+  outputLengthPx: number
+): number[] {
+  return Array.from({ length: outputLengthPx }, (_, index) => {
+    const position = regionStart + ((index + 0.5) / outputLengthPx) * regionLength
+    return clampNumber(Math.floor(position * sourceLengthPx), 0, sourceLengthPx - 1)
+  })
+}
