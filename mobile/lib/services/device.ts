@@ -1,6 +1,7 @@
 import type { MotionSample } from '@smidge/core/camera/motion'
 import type { StateSource, Unsubscribe } from './subscription'
 
+export type ForegroundMonitor = StateSource<{ isForeground: boolean }>
 export type NetworkMonitor = StateSource<{ isOnline: boolean }>
 
 export interface MotionSensor {

@@ -1,5 +1,11 @@
 import type { Camera } from './camera'
-import type { Haptics, MotionSensor, NetworkMonitor, ScreenReader } from './device'
+import type {
+  ForegroundMonitor,
+  Haptics,
+  MotionSensor,
+  NetworkMonitor,
+  ScreenReader,
+} from './device'
 import type { JpegEncoder } from './jpeg-encoder'
 import type { PermissionService } from './permission-service'
 import type { TokenStore } from './token-store'
@@ -9,6 +15,8 @@ import type { Voice } from './voice'
 export interface Services {
   apiUrl: string
   camera: Camera
+  fetch(url: string, init: RequestInit): Promise<Response>
+  foregroundMonitor: ForegroundMonitor
   haptics: Haptics
   jpegEncoder: JpegEncoder
   motionSensor: MotionSensor

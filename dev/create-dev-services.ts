@@ -1,0 +1,17 @@
+import type { Services } from '@/lib/services/services'
+import { foregroundStore } from './fakes/fake-foreground-monitor'
+import { fetchOverFakeNetwork, networkStore } from './fakes/fake-network'
+import { fakePermissionService } from './fakes/fake-permission-service'
+import { fakeTokenStore } from './fakes/fake-token-store'
+import { launchOptions } from './state/launch-options'
+
+export function createDevServices(): Services {
+  return {
+    apiUrl: launchOptions.apiUrl,
+    fetch: fetchOverFakeNetwork,
+    foregroundMonitor: foregroundStore,
+    networkMonitor: networkStore,
+    permissionService: fakePermissionService,
+    tokenStore: fakeTokenStore,
+  }
+}

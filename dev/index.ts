@@ -1,0 +1,6 @@
+import { registerApp } from '@/lib/register-app'
+import { createDevServices } from './create-dev-services'
+import { mountDevPanel } from './panel/dev-panel'
+
+registerApp(createDevServices())
+mountDevPanel()

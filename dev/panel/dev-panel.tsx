@@ -1,0 +1,27 @@
+import './dev-panel.css'
+import type { ReactNode } from 'react'
+import { createRoot } from 'react-dom/client'
+import { useWindowDimensions } from 'react-native'
+import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
+import { DeviceSection } from './device-section'
+
+const MIN_WINDOW_WIDTH_PX = 820
+
+/** Mounts the panel in its own React root, so that nothing of it is inside the app. */
+export function mountDevPanel(): void {
+  const container = document.body.appendChild(document.createElement('aside'))
+  container.id = 'dev-panel'
+  for (const [token, color] of Object.entries(COLORS_BY_SCHEME.dark)) {
+    document.body.style.setProperty(`--panel-${token}`, color)
+  }
+  createRoot(container).render(<DevPanel />)
+}
+
+function DevPanel(): ReactNode {
+  if (useWindowDimensions().width < MIN_WINDOW_WIDTH_PX) return null
+  return (
+    <div className="panel-columns">
+      <DeviceSection />
+    </div>
+  )
+}

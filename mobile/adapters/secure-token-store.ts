@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store'
+import type { TokenStore } from '@/lib/services/token-store'
+
+// Device-only, so that a backup restored to another phone does not share an installation id.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+export const secureTokenStore: TokenStore = {
+  readSecret: (name) => SecureStore.getItemAsync(name, OPTIONS),
+  writeSecret: (name, value) => SecureStore.setItemAsync(name, value, OPTIONS),
+  deleteSecret: (name) => SecureStore.deleteItemAsync(name, OPTIONS),
+}

@@ -1,0 +1,48 @@
+import { createStore, type StoreApi } from 'zustand'
+import {
+  PERMISSION_NAMES,
+  type PermissionName,
+  type PermissionStatus,
+} from '@/lib/services/permission-service'
+import type { Services } from '@/lib/services/services'
+
+export type PermissionStatuses = Record<PermissionName, PermissionStatus>
+
+export interface Permissions {
+  store: StoreApi<PermissionStatuses>
+  /** Prompts if the user has not decided yet, and returns the resulting status. */
+  requestPermission(name: PermissionName): Promise<PermissionStatus>
+}
+
+export async function loadPermissions({
+  permissionService,
+  foregroundMonitor,
+}: Pick<Services, 'permissionService' | 'foregroundMonitor'>): Promise<Permissions> {
+  async function readStatuses(): Promise<PermissionStatuses> {
+    const entries = PERMISSION_NAMES.map(async (name) => [
+      name,
+      await permissionService.getStatus(name),
+    ])
+    return Object.fromEntries(await Promise.all(entries))
+  }
+
+  const initialStatuses = await readStatuses()
+  const store = createStore(() => initialStatuses)
+
+  // The user can change a permission in the system settings while the app is in the background.
+  foregroundMonitor.subscribe(async ({ isForeground }) => {
+    if (isForeground) store.setState(await readStatuses())
+  })
+
+  return {
+    store,
+    async requestPermission(name) {
+      if (store.getState()[name] === 'undetermined') {
+        await permissionService.requestPermission(name)
+        // One prompt can decide two permissions: Android has no separate one for speech.
+        store.setState(await readStatuses())
+      }
+      return store.getState()[name]
+    },
+  }
+}

@@ -1,0 +1,31 @@
+import type { z } from 'zod'
+import { createStore, type StoreApi } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+  removeItem(key: string): Promise<void>
+}
+
+/**
+ * Loads a store that writes every change to `storage`. Each field of `schema` needs a `.catch()`
+ * default, so that one invalid field does not discard the others.
+ */
+export async function loadPersistedStore<State extends object>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<State>
+): Promise<StoreApi<State>> {
+  const store = createStore<State>()(
+    persist(() => schema.parse({}), {
+      name: `smidge.${key}`,
+      storage: createJSONStorage(() => storage),
+      merge: (storedState) => schema.parse({ ...(storedState as object) }),
+      skipHydration: true,
+    })
+  )
+  await store.persist.rehydrate()
+  return store
+}

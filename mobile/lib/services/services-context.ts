@@ -1,4 +1,0 @@
-import { createRequiredContext } from '@/lib/create-required-context'
-import type { Services } from './services'
-
-export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext')
