@@ -1,4 +1,5 @@
 import type { CameraCapabilities, Lens } from '@smidge/core/camera/camera-state'
+import type { CaptureMode } from '@smidge/core/camera/capture-options'
 import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
 import type { ExpoWebGLRenderingContext, GLView } from 'expo-gl'
 import type { ComponentType } from 'react'
@@ -19,7 +20,10 @@ export interface CameraSessionViewProps {
   onError(error: Error): void
 }
 
-/** Each setter rejects a value outside `capabilities`. */
+/**
+ * Starts at 1× zoom, with no exposure bias and automatic focus. Each setter rejects a value outside
+ * `capabilities`, and every method rejects once the session has stopped being valid.
+ */
 export interface CameraSession {
   lens: Lens
   capabilities: CameraCapabilities
@@ -28,9 +32,22 @@ export interface CameraSession {
   setExposureBias(exposureBiasEv: number): Promise<void>
   /** Focuses and meters at `sensorPoint`, as far as the lens supports each; null restores automatic. */
   setFocusPoint(sensorPoint: NormalizedPoint | null): Promise<void>
+  /** Resolves once the exposure is taken. Overlapping calls are queued and resolve in order. */
+  captureStill(captureMode: CaptureMode): Promise<CameraStill>
 }
 
-export interface CameraTexture {
+/** One exposure. It stays valid after its session ends, until it is released. */
+export interface CameraStill {
+  /**
+   * Does the slow work of developing the exposure, at no more than the context's
+   * `MAX_TEXTURE_SIZE`. The caller releases both the texture and the still.
+   */
+  openTexture(gl: ExpoWebGLRenderingContext): Promise<SensorTexture>
+  release(): void
+}
+
+/** Opening or updating a texture may bind it to the active texture unit. */
+export interface SensorTexture {
   texture: WebGLTexture
   /** Size of the sensor-space image. */
   size: PixelSize
@@ -38,7 +55,10 @@ export interface CameraTexture {
   isFlippedX: boolean
   /** Whether texture coordinate v = 0 is the bottom edge of sensor space. */
   isFlippedY: boolean
+  release(): void
+}
+
+export interface CameraTexture extends SensorTexture {
   /** Makes the newest frame current. Returns false when the texture's content is unchanged. */
   updateFrame(): boolean
-  release(): void
 }

@@ -1,0 +1,52 @@
+import type { PixelSize } from '@smidge/core/geometry/types'
+import { createDevStore } from '../state/dev-store'
+import {
+  DEFAULT_LENS_CONTROLS,
+  NEUTRAL_OPTICS_STATE,
+  type OpticsState,
+} from './optics/optics-state'
+import {
+  createUnlabelledScene,
+  SAMPLE_SCENES,
+  type SampleSceneId,
+  type Scene,
+} from './optics/scenes'
+
+export type PhotoSource =
+  { kind: 'sample'; sceneId: SampleSceneId } | { kind: 'file'; uri: string; photoSize: PixelSize }
+
+export interface CameraSimulatorState extends OpticsState {
+  source: PhotoSource | { kind: 'webcam' }
+}
+
+/** Starts slightly dark and out of focus, so that the first session has something to coach. */
+export const cameraSimulatorStore = createDevStore<CameraSimulatorState>('camera', {
+  ...NEUTRAL_OPTICS_STATE,
+  source: { kind: 'sample', sceneId: 'pet-dog' },
+  lightErrorEv: -1.3,
+  defocusSigmaPx: 1.5,
+})
+
+// An earlier tap would otherwise correct a new scene or fault before it is seen.
+const FOCUS_RESETTING_KEYS = ['source', 'defocusSigmaPx', 'backlightEv'] as const
+cameraSimulatorStore.subscribe((state, previousState) => {
+  if (FOCUS_RESETTING_KEYS.some((key) => state[key] !== previousState[key])) {
+    cameraSimulatorStore.setState({ subjectLock: DEFAULT_LENS_CONTROLS.subjectLock })
+  }
+})
+
+export function getScene(source: PhotoSource): Scene {
+  return source.kind === 'sample'
+    ? SAMPLE_SCENES[source.sceneId]
+    : createUnlabelledScene(source.photoSize)
+}
+
+/** Rejects if the browser cannot decode `file`. Decoding applies the EXIF orientation. */
+export async function selectPhotoFile(file: Blob): Promise<void> {
+  const bitmap = await createImageBitmap(file)
+  const photoSize = { width: bitmap.width, height: bitmap.height }
+  bitmap.close()
+  cameraSimulatorStore.setState({
+    source: { kind: 'file', uri: URL.createObjectURL(file), photoSize },
+  })
+}

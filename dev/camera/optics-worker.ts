@@ -1,0 +1,45 @@
+import type { RgbaImage } from '@smidge/core/geometry/types'
+import { expose, transfer } from 'comlink'
+import { createOpticsRenderer, type OpticsRenderer } from './optics/optics-renderer'
+import type { OpticsState } from './optics/optics-state'
+import type { Scene } from './optics/scenes'
+
+const MAX_PHOTO_EDGE_PX = 3072
+
+export interface RenderRequest {
+  photoUri: string
+  scene: Scene
+  state: OpticsState
+  timeMs: number
+  longEdgePx: number
+}
+
+export type RenderSensorImage = typeof renderSensorImage
+
+let cache: { photoUri: string; renderer: OpticsRenderer } | undefined
+
+expose(renderSensorImage)
+
+async function renderSensorImage(request: RenderRequest): Promise<ImageData> {
+  const { photoUri, scene, state, timeMs, longEdgePx } = request
+  if (cache?.photoUri !== photoUri) {
+    cache = { photoUri, renderer: createOpticsRenderer(scene, await decodePhoto(photoUri)) }
+  }
+  const { data, width } = cache.renderer.renderImage(state, timeMs, { space: 'sensor', longEdgePx })
+  const buffer = data.buffer as ArrayBuffer
+  return transfer(new ImageData(new Uint8ClampedArray(buffer), width), [buffer])
+}
+
+async function decodePhoto(photoUri: string): Promise<RgbaImage> {
+  const response = await fetch(photoUri)
+  if (!response.ok) throw new Error(`GET ${photoUri} returned status ${response.status}`)
+  const bitmap = await createImageBitmap(await response.blob())
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(bitmap.width, bitmap.height))
+  const width = Math.ceil(bitmap.width * scale)
+  const height = Math.ceil(bitmap.height * scale)
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!
+  context.imageSmoothingQuality = 'high'
+  context.drawImage(bitmap, 0, 0, width, height)
+  bitmap.close()
+  return context.getImageData(0, 0, width, height)
+}

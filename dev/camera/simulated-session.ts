@@ -1,0 +1,103 @@
+import type { Lens } from '@smidge/core/camera/camera-state'
+import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import {
+  createSensorTexture,
+  getMaxTextureEdgePx,
+  uploadTexture,
+} from '@/adapters/camera/sensor-texture'
+import { createValidatedSession } from '@/adapters/camera/validated-session'
+import type { CameraSession, CameraSessionViewProps, CameraStill } from '@/lib/services/camera'
+import { cameraSimulatorStore, getScene } from './camera-simulator-store'
+import { applyFocusPoint } from './optics/lens-response'
+import { DEFAULT_LENS_CONTROLS, LENS_CAPABILITIES } from './optics/optics-state'
+import { startPreviewFeed } from './preview-feed'
+import { createWorkerRenderer } from './worker-renderer'
+
+/** Twice a coaching frame, so that the GL downscale averages whole pixels. */
+const PREVIEW_LONG_EDGE_PX = 1024
+const STILL_LONG_EDGE_PX: Record<CaptureMode, number> = { quality: 2048, balanced: 1280 }
+
+// Stills have their own worker, so that the preview keeps running while one renders.
+const renderPreview = createWorkerRenderer()
+const renderStill = createWorkerRenderer()
+
+/** Reports a session once its first frame exists. Returns the function that ends the session. */
+export function startSimulatedSession(options: CameraSessionViewProps): () => void {
+  const { lens, onSessionChange, onError } = options
+  const abortController = new AbortController()
+  const { signal } = abortController
+  let newestFrame: ImageData | undefined
+
+  cameraSimulatorStore.setState({ ...DEFAULT_LENS_CONTROLS, lens })
+  // The feed must stop before it sees the webcam source, which is sooner than React unmounts it.
+  const unsubscribe = cameraSimulatorStore.subscribe(({ source }) => {
+    if (source.kind === 'webcam') abortController.abort()
+  })
+  startPreviewFeed({
+    store: cameraSimulatorStore,
+    signal,
+    renderFrame: (state, timeMs) => renderPreview(state, timeMs, PREVIEW_LONG_EDGE_PX),
+    onFrame(frame) {
+      const isFirstFrame = !newestFrame
+      newestFrame = frame
+      if (!isFirstFrame) return
+      const session = createSession(lens, () => newestFrame ?? frame)
+      onSessionChange(createValidatedSession(session, signal))
+    },
+    onError,
+  })
+
+  return () => {
+    unsubscribe()
+    abortController.abort()
+    onSessionChange(null)
+  }
+}
+
+function createSession(lens: Lens, getFrame: () => ImageData): CameraSession {
+  return {
+    lens,
+    capabilities: LENS_CAPABILITIES[lens],
+    async openTexture(_glView, gl) {
+      let uploadedFrame = getFrame()
+      const sensorTexture = createSensorTexture(gl, uploadedFrame, uploadedFrame)
+      return {
+        ...sensorTexture,
+        updateFrame() {
+          if (getFrame() === uploadedFrame) return false
+          uploadedFrame = getFrame()
+          uploadTexture(gl, sensorTexture.texture, uploadedFrame)
+          return true
+        },
+      }
+    },
+    setZoomFactor: async (zoomFactor) => cameraSimulatorStore.setState({ zoomFactor }),
+    setExposureBias: async (exposureBiasEv) => cameraSimulatorStore.setState({ exposureBiasEv }),
+    async setFocusPoint(sensorPoint) {
+      const { source, ...state } = cameraSimulatorStore.getState()
+      if (source.kind === 'webcam') return
+      cameraSimulatorStore.setState(
+        applyFocusPoint(getScene(source), state, sensorPoint, performance.now(), 'sensor')
+      )
+    },
+    captureStill,
+  }
+}
+
+/** The optics are deterministic, so the state and the time are the whole exposure. */
+async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
+  const state = cameraSimulatorStore.getState()
+  const timeMs = performance.now()
+  let isReleased = false
+  return {
+    async openTexture(gl) {
+      if (isReleased) throw new Error('openTexture was called on a released still')
+      const longEdgePx = Math.min(STILL_LONG_EDGE_PX[captureMode], getMaxTextureEdgePx(gl))
+      const image = await renderStill(state, timeMs, longEdgePx)
+      return createSensorTexture(gl, image, image)
+    },
+    release() {
+      isReleased = true
+    },
+  }
+}
