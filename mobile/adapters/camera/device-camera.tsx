@@ -1,0 +1,65 @@
+import { CameraView } from 'expo-camera'
+import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react'
+import { findNodeHandle, PixelRatio, Platform, View, type ViewStyle } from 'react-native'
+import type { Camera, CameraSessionViewProps } from '@/lib/services/camera'
+import { cameraControls } from '@/modules/camera-controls'
+import { openDeviceConnection, PREVIEW_SIZE, type DeviceConnection } from './device-connection'
+import { captureDeviceStill } from './device-still'
+
+export const deviceCamera: Camera = { SessionView: DeviceSessionView }
+
+/** One `CameraView` serves both lenses, because Android unbinds every camera when one unmounts. */
+function DeviceSessionView({ lens, ...props }: CameraSessionViewProps): ReactNode {
+  const cameraViewRef = useRef<CameraView>(null)
+  const connectionRef = useRef<DeviceConnection>(null)
+  const onSessionChange = useEffectEvent(props.onSessionChange)
+  const onError = useEffectEvent(props.onError)
+
+  // A layout effect runs before the view's first native event can be delivered.
+  useLayoutEffect(() => {
+    const cameraView = cameraViewRef.current!
+    const viewTag = findNodeHandle(cameraView)!
+    const connection = openDeviceConnection({
+      lens,
+      viewTag,
+      nativeControls: cameraControls,
+      captureStill: (captureMode) =>
+        captureDeviceStill(cameraView, () => cameraControls.getCameraInfo(viewTag), captureMode),
+      onSessionChange,
+      onError,
+    })
+    connectionRef.current = connection
+    return connection.close
+  }, [lens])
+
+  // After a lens change Android sends onCameraReady, and iOS only onAvailableLensesChanged.
+  const handleCameraBound = (): void => void connectionRef.current?.handleCameraBound()
+
+  return (
+    <View className="absolute inset-0 overflow-hidden opacity-0" pointerEvents="none">
+      <CameraView
+        ref={cameraViewRef}
+        style={getCameraViewStyle()}
+        facing={lens}
+        ratio="4:3"
+        animateShutter={false}
+        onCameraReady={handleCameraBound}
+        onAvailableLensesChanged={handleCameraBound}
+        onMountError={({ message }) => props.onError(new Error(message))}
+      />
+    </View>
+  )
+}
+
+/**
+ * The hidden view's size is independent of the visible crop. iOS crops stills to the view's aspect
+ * ratio. Android requests preview buffers of the view's size in pixels and substitutes the nearest
+ * size that the sensor has, so only a standard landscape size keeps the 4:3 field of view.
+ */
+function getCameraViewStyle(): ViewStyle {
+  const shortEdge = PREVIEW_SIZE.width / PixelRatio.get()
+  const longEdge = PREVIEW_SIZE.height / PixelRatio.get()
+  return Platform.OS === 'android'
+    ? { width: longEdge, height: shortEdge }
+    : { width: shortEdge, height: longEdge }
+}

@@ -1,0 +1,56 @@
+import type { NormalizedPoint } from '@smidge/core/geometry/types'
+import type { NativeCameraInfo } from '@/modules/camera-controls/types'
+
+/** AVFoundation's unrotated image is landscape with the home edge on the right, for both lenses. */
+const IOS_SENSOR_ROTATION_DEGREES = 90
+const ROTATION_DEGREES_BY_EXIF_ORIENTATION: Partial<Record<number, number>> = {
+  3: 180,
+  6: 90,
+  8: 270,
+}
+
+/** Maps a sensor-space point to the unrotated buffer, in which both platforms take focus points. */
+export function mapSensorPointToBuffer(
+  info: NativeCameraInfo,
+  { x, y }: NormalizedPoint
+): NormalizedPoint {
+  switch (getSensorRotationDegrees(info)) {
+    case 90:
+      return { x: y, y: 1 - x }
+    case 180:
+      return { x: 1 - x, y: 1 - y }
+    case 270:
+      return { x: 1 - y, y: x }
+    default:
+      return { x, y }
+  }
+}
+
+/**
+ * expo-gl mirrors every camera texture. Android has already mirrored the front lens in its
+ * SurfaceTexture transform, so the two cancel there.
+ */
+export function isPreviewTextureMirrored({ platform, lens }: NativeCameraInfo): boolean {
+  return platform === 'ios' || lens === 'back'
+}
+
+/** The clockwise rotation that takes a still, once its EXIF orientation is applied, to sensor space. */
+export function getStillRotationDegrees(
+  info: NativeCameraInfo,
+  exifOrientation: number | undefined
+): number {
+  const appliedDegrees =
+    ROTATION_DEGREES_BY_EXIF_ORIENTATION[exifOrientation ?? 1] ?? getPixelRotationDegrees(info)
+  return (getSensorRotationDegrees(info) - appliedDegrees + 720) % 360
+}
+
+/** Some Android devices rotate the pixels instead of writing an EXIF orientation. iOS never does. */
+function getPixelRotationDegrees(info: NativeCameraInfo): number {
+  if (info.platform === 'ios') return 0
+  const deviceDegrees = Math.round(info.deviceOrientationDegrees / 90) * 90
+  return info.sensorRotationDegrees + (info.lens === 'back' ? deviceDegrees : -deviceDegrees)
+}
+
+function getSensorRotationDegrees(info: NativeCameraInfo): number {
+  return info.platform === 'ios' ? IOS_SENSOR_ROTATION_DEGREES : info.sensorRotationDegrees
+}
