@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { createRoot } from 'react-dom/client'
 import { useWindowDimensions } from 'react-native'
 import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
+import { CameraSection } from './camera-section'
 import { DeviceSection } from './device-section'
 
 const MIN_WINDOW_WIDTH_PX = 820
@@ -21,6 +22,7 @@ function DevPanel(): ReactNode {
   if (useWindowDimensions().width < MIN_WINDOW_WIDTH_PX) return null
   return (
     <div className="panel-columns">
+      <CameraSection />
       <DeviceSection />
     </div>
   )

@@ -1,5 +1,6 @@
 import { fetch } from 'expo/fetch'
 import type { Services } from '@/lib/services/services'
+import { deviceCamera } from './camera/device-camera'
 import { createForegroundMonitor } from './foreground-monitor'
 import { createNetworkMonitor } from './network-monitor'
 import { secureTokenStore } from './secure-token-store'
@@ -11,6 +12,7 @@ export function createServices(): Services {
 
   return {
     apiUrl,
+    camera: deviceCamera,
     fetch,
     foregroundMonitor: createForegroundMonitor(),
     networkMonitor: createNetworkMonitor(),
