@@ -37,3 +37,8 @@ export interface CoachPreferences {
   isScreenReaderEnabled: boolean
   speechRate: number
 }
+
+/** Whether `event` is the one that arrives every `MEASUREMENT_INTERVAL_MS`. */
+export function isTickEvent(event: CoachEvent): boolean {
+  return event.type === 'frame_measured' || event.type === 'clock_ticked'
+}

@@ -38,6 +38,8 @@ export const ADVISORY_WORDINGS = {
   },
 } satisfies Record<string, CueWording>
 
+export type AdvisoryCueId = keyof typeof ADVISORY_WORDINGS
+
 const DARK_CAVEAT = 'Still a bit dark, but ready when you are.'
 
 const BRIGHTEN_WORDING = {

@@ -20,6 +20,7 @@ export function selectPhrase(
   { phraseKey = 'instruction', isScreenReaderEnabled = false }: TipOptions
 ): string {
   const phrases: CuePhrases = {
+    continuing: 'Keep going.',
     confirmation: DEFAULT_CONFIRMATION,
     compromise: DEFAULT_CONFIRMATION,
     ...standardPhrases,

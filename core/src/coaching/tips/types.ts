@@ -39,6 +39,8 @@ export const PHRASE_KEYS = [
   // Replaces an instruction that was ignored.
   'rewording',
   'improving',
+  // Alternates with `improving`, because a repeated text is not spoken.
+  'continuing',
   // Used when this cue was raised by overcorrecting its opposite.
   'overshot',
   // Used when the control moves away from the target.

@@ -1,3 +1,4 @@
+import type { CueId } from '../cue'
 import type { TipTable } from './types'
 
 const VERDICT_CUE = { kind: 'composition', isMeasuredOnDevice: false } as const
@@ -20,3 +21,7 @@ export const VERDICT_TIPS = {
 } satisfies TipTable
 
 export type VerdictCueId = keyof typeof VERDICT_TIPS
+
+export function isVerdictCueId(cueId: CueId): cueId is VerdictCueId {
+  return cueId in VERDICT_TIPS
+}

@@ -1,0 +1,120 @@
+import { compareCuePriority, type Cue } from '../../cue'
+import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import type { CoachState } from '../coach-state'
+import { INACTIVITY_TIMEOUT_MS, PREEMPTION_DELAY_MS, UNVERIFIABLE_CUE_DISPLAY_MS } from '../timing'
+import {
+  getTravelStops,
+  hasReachedTarget,
+  isAdjustmentSettled,
+  isControlIneffective,
+  MIN_TRAVEL_STOPS,
+} from './control-progress'
+import { advanceClearedCueStep, dismissCueStep, recordCueEnd, resolveCueStep } from './end-cue-step'
+import type { CueStep } from './guidance-state'
+import {
+  dismissCues,
+  isCueHeld,
+  isSameAdvice,
+  isSingleStepCue,
+  listActionableCues,
+  updateGuidance,
+} from './raised-cues'
+import { hasProgressPhrase, startCueStep, startNextStep } from './start-step'
+
+/** Without a control change, the error must fall to this fraction to count as progress. */
+const PROGRESS_ERROR_RATIO = 0.6
+
+/** The lifecycle of the cue on screen. The first transition that applies ends its step. */
+export function advanceCueStep(previousState: CoachState, previousStep: CueStep): CoachState {
+  const { raisedCues } = previousState.guidance
+  const raised = raisedCues.find(({ cue }) => isSameAdvice(cue, previousStep.cue))
+  if (!raised) return advanceClearedCueStep(previousState, previousStep)
+
+  const { oppositeCueId } = CUE_DEFINITIONS[raised.cue.id]
+  const opposite = raisedCues.find(
+    (other) => other.cue.id === oppositeCueId && isCueHeld(previousState, other)
+  )
+  // No setting clears two opposite cues that are raised together, so only one is coached.
+  const state = opposite ? dismissCues(previousState, [opposite.cue.id]) : previousState
+  const hasConflict =
+    opposite !== undefined && CUE_DEFINITIONS[opposite.cue.id].oppositeCueId === raised.cue.id
+  const step = trackProgress(state, { ...previousStep, hasConflict }, raised.cue)
+  return (
+    completeSingleStep(state, step) ??
+    abandonIneffectiveControl(state, step) ??
+    preemptCue(state, step) ??
+    applyInactivityTimeout(state, step) ??
+    updateGuidance(state, { step })
+  )
+}
+
+function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue): CueStep {
+  // The picture lags the exposure bias, so a target predicted during a drag would move away.
+  const isSettled = isAdjustmentSettled(state)
+  const isTargetFrozen = !isSettled && latestCue.correction?.control === 'exposure'
+  const cue = isTargetFrozen ? { ...latestCue, correction: previousStep.cue.correction } : latestCue
+  const step = { ...previousStep, cue, clearedAtMs: null }
+
+  const travelStops = getTravelStops(state, step)
+  const isAdjusting = state.device.adjustedAtMs > step.progressAtMs
+  if (!isAdjusting || Math.abs(travelStops) < MIN_TRAVEL_STOPS) {
+    const isCloser = cue.errorMagnitude < PROGRESS_ERROR_RATIO * step.initialCue.errorMagnitude
+    const isImproving = isCloser && step.adjustmentCount === 0 && hasProgressPhrase(state, cue)
+    if (!isImproving) return step
+    return { ...step, phraseKey: 'improving', adjustmentCount: 1, progressAtMs: state.timeMs }
+  }
+
+  const countedStep = isSettled
+    ? { ...step, adjustmentCount: step.adjustmentCount + 1, progressAtMs: state.timeMs }
+    : step
+  if (travelStops < 0) return { ...countedStep, phraseKey: 'wrongDirection', adjustmentCount: 0 }
+  if (hasReachedTarget(state, step)) return countedStep
+  const isEvenAdjustment = countedStep.adjustmentCount > 0 && countedStep.adjustmentCount % 2 === 0
+  return { ...countedStep, phraseKey: isEvenAdjustment ? 'continuing' : 'improving' }
+}
+
+function completeSingleStep(state: CoachState, step: CueStep): CoachState | null {
+  const isSingleStep = isSingleStepCue(state, step.cue)
+  const isStepTaken =
+    getTravelStops(state, step) >= MIN_TRAVEL_STOPS &&
+    (isAdjustmentSettled(state) || hasReachedTarget(state, step))
+  if (!isStepTaken || !(isSingleStep || step.hasConflict)) return null
+  const nextState = isSingleStep
+    ? updateGuidance(state, { steppedCueIds: [...state.guidance.steppedCueIds, step.cue.id] })
+    : dismissCues(state, [step.cue.id])
+  return resolveCueStep(nextState, step, 'compromise')
+}
+
+/** A cue that can escalate keeps its step until the next measurement raises its replacement. */
+function abandonIneffectiveControl(state: CoachState, step: CueStep): CoachState | null {
+  if (!isControlIneffective(state, step)) return null
+  const ineffectiveCues = [...state.guidance.ineffectiveCues, step.cue]
+  const nextState = updateGuidance(state, { step, ineffectiveCues })
+  if (CUE_DEFINITIONS[step.cue.id].escalationCueId) return nextState
+  return startNextStep(recordCueEnd(nextState, step))
+}
+
+function preemptCue(state: CoachState, step: CueStep): CoachState | null {
+  const first = listActionableCues(state).at(0)
+  if (!first || compareCuePriority(first.cue, step.cue) >= 0) return null
+  if (!isCueHeld(state, first) || getIdleDurationMs(state, step) < PREEMPTION_DELAY_MS) return null
+  return startCueStep(recordCueEnd(state, step), first.cue)
+}
+
+function applyInactivityTimeout(state: CoachState, step: CueStep): CoachState | null {
+  const { isBlocking, isUnverifiable } = CUE_DEFINITIONS[step.cue.id]
+  if (isUnverifiable) {
+    const isRead = state.timeMs - step.startedAtMs >= UNVERIFIABLE_CUE_DISPLAY_MS
+    return isRead && !state.speech.utterance ? dismissCueStep(state, step) : null
+  }
+  if (getIdleDurationMs(state, step) < INACTIVITY_TIMEOUT_MS) return null
+  if (step.rewordedAtMs !== null) return isBlocking ? null : dismissCueStep(state, step)
+  return updateGuidance(state, {
+    step: { ...step, phraseKey: 'rewording', rewordedAtMs: state.timeMs },
+  })
+}
+
+function getIdleDurationMs({ timeMs, device }: CoachState, step: CueStep): number {
+  const lastInputAtMs = Math.max(device.adjustedAtMs, device.tappedAtMs)
+  return timeMs - Math.max(lastInputAtMs, step.progressAtMs, step.rewordedAtMs ?? -Infinity)
+}

@@ -1,0 +1,74 @@
+import { compareCuePriority, CUE_IDS } from '../../cue'
+import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import type { CoachState } from '../coach-state'
+import { CLEAR_HOLD_MS, STEP_TIMEOUT_MS } from '../timing'
+import { getTravelStops, hasUsedControl, MIN_TRAVEL_STOPS } from './control-progress'
+import type { CueStep, ResolvedStep } from './guidance-state'
+import { dismissCues, isCueHeld, listActionableCues, updateGuidance } from './raised-cues'
+import { startCueStep, startNextStep } from './start-step'
+
+/** A cue that comes and goes by itself this often, as hand tremor does, is dismissed. */
+const MAX_RECURRENCE_COUNT = 4
+
+/** Handles a cue that is no longer raised, which is confirmed only if it was really corrected. */
+export function advanceClearedCueStep(state: CoachState, step: CueStep): CoachState {
+  const clearedAtMs = step.clearedAtMs ?? state.timeMs
+  const clearDurationMs = state.timeMs - clearedAtMs
+  const pendingState = updateGuidance(state, { step: { ...step, clearedAtMs } })
+  if (clearDurationMs < CLEAR_HOLD_MS) return pendingState
+
+  // A fault of higher priority can hide this one: a black frame has no measurable blur.
+  const isAdjusted = getTravelStops(state, step) >= MIN_TRAVEL_STOPS
+  const { topic } = CUE_DEFINITIONS[step.cue.id]
+  const successor = listActionableCues(state).find(
+    ({ cue }) =>
+      CUE_DEFINITIONS[cue.id].topic === topic ||
+      (!isAdjusted && compareCuePriority(cue, step.cue) < 0)
+  )
+  if (successor) {
+    const isDue = isCueHeld(state, successor) || clearDurationMs >= STEP_TIMEOUT_MS
+    return isDue ? startCueStep(recordCueEnd(state, step), successor.cue) : pendingState
+  }
+
+  const isSubjectLost = step.hadSubject && !state.scene.subjectTrack
+  if (isSubjectLost && !isAdjusted && !CUE_DEFINITIONS[step.cue.id].isBlocking) {
+    return startNextStep(recordCueEnd(state, step))
+  }
+  return resolveCueStep(state, step, 'confirmation')
+}
+
+export function resolveCueStep(
+  state: CoachState,
+  step: CueStep,
+  phraseKey: ResolvedStep['phraseKey']
+): CoachState {
+  return updateGuidance(recordCueEnd(state, step), {
+    step: { type: 'resolved', startedAtMs: state.timeMs, cue: step.cue, phraseKey },
+  })
+}
+
+export function dismissCueStep(state: CoachState, step: CueStep): CoachState {
+  return startNextStep(dismissCues(recordCueEnd(state, step), [step.cue.id]))
+}
+
+/** Updates the history that later steps depend on. The caller replaces `step`. */
+export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
+  const cueId = step.cue.id
+  const { exclusionGroup, isBlocking } = CUE_DEFINITIONS[cueId]
+  const { recurrenceCounts } = state.guidance
+  const isFollowed = hasUsedControl(state, step)
+  const recurrenceCount = (recurrenceCounts[cueId] ?? 0) + (isFollowed || isBlocking ? 0 : 1)
+  const excludedCueIds = CUE_IDS.filter(
+    (otherId) =>
+      (exclusionGroup && CUE_DEFINITIONS[otherId].exclusionGroup === exclusionGroup) ||
+      (otherId === cueId && recurrenceCount >= MAX_RECURRENCE_COUNT)
+  )
+  // "Too far" would blame the user for a change that their control did not cause.
+  const canFollowUp = isFollowed || step.cue.correction === null
+  return updateGuidance(dismissCues(state, excludedCueIds), {
+    recurrenceCounts: { ...recurrenceCounts, [cueId]: recurrenceCount },
+    previousCue: canFollowUp
+      ? { cueId, endedAtMs: state.timeMs, reversalCount: step.reversalCount }
+      : null,
+  })
+}

@@ -1,0 +1,89 @@
+import type { CameraState } from '../../../camera/camera-state'
+import type { Cue, CueId } from '../../cue'
+import type { PhraseKey } from '../../tips/types'
+import type { VerdictCueId } from '../../tips/verdict-tips'
+
+export interface GuidanceState {
+  step: GuidanceStep
+  /** What the rules returned last, before escalation. It selects their exit thresholds. */
+  ruleCueIds: readonly CueId[]
+  /** After escalation, by priority, dismissed cues included. */
+  raisedCues: readonly RaisedCue[]
+  /** The last time at which a cue that could be shown was raised. */
+  actionableAtMs: number
+  dismissedCueIds: readonly CueId[]
+  /** Single-step cues whose step was taken. They return if the scene type changes. */
+  steppedCueIds: readonly CueId[]
+  /** Raised cues whose control was used without effect. */
+  ineffectiveCues: readonly Cue[]
+  /** How often each cue ended without its control being used. */
+  recurrenceCounts: Partial<Record<CueId, number>>
+  previousCue: { cueId: CueId; endedAtMs: number; reversalCount: number } | null
+}
+
+export interface RaisedCue {
+  cue: Cue
+  raisedAtMs: number
+}
+
+export type GuidanceStep = WaitingStep | CueStep | ResolvedStep | VerdictStep
+
+export interface WaitingStep {
+  type: 'waiting'
+  startedAtMs: number
+  /** Whether the user asked for a tip, which is acknowledged aloud. */
+  isRequested: boolean
+}
+
+export interface CueStep {
+  type: 'cue'
+  startedAtMs: number
+  cue: Cue
+  phraseKey: Exclude<PhraseKey, ResolvedStep['phraseKey'] | 'caveat'>
+  serverText: string | null
+  initialCue: Cue
+  initialCameraState: CameraState
+  hadSubject: boolean
+  /** Whether the opposite cue is raised too, so that no setting clears both. */
+  hasConflict: boolean
+  /** Changes of direction that led to this step without a pause. */
+  reversalCount: number
+  /** Completed gestures, and the time of the last one. */
+  adjustmentCount: number
+  progressAtMs: number
+  rewordedAtMs: number | null
+  /** Since when the cue has not been raised. */
+  clearedAtMs: number | null
+}
+
+export interface ResolvedStep {
+  type: 'resolved'
+  startedAtMs: number
+  cue: Cue
+  phraseKey: 'confirmation' | 'compromise'
+}
+
+export interface VerdictStep {
+  type: 'verdict'
+  startedAtMs: number
+  cueId: VerdictCueId
+  /** A fault that was dismissed and is still present. */
+  caveatCue: Cue | null
+  serverText: string | null
+  /** The last time at which the measurements gave this verdict. */
+  verifiedAtMs: number
+}
+
+export function createGuidanceState(timeMs: number, isRequested = false): GuidanceState {
+  return {
+    step: { type: 'waiting', startedAtMs: timeMs, isRequested },
+    ruleCueIds: [],
+    raisedCues: [],
+    actionableAtMs: timeMs,
+    dismissedCueIds: [],
+    steppedCueIds: [],
+    ineffectiveCues: [],
+    recurrenceCounts: {},
+    previousCue: null,
+  }
+}

@@ -1,0 +1,100 @@
+import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import type { CoachEffect } from '../coach-effect'
+import { isTickEvent, type CoachEvent } from '../coach-event'
+import type { CoachState, CoachTransition } from '../coach-state'
+import { selectIsConnectionWeak } from '../selectors'
+import {
+  CONFIRMATION_DISPLAY_MS,
+  CUE_HOLD_MS,
+  FIRST_REPLY_WAIT_MS,
+  STEP_TIMEOUT_MS,
+  VERDICT_CHANGE_HOLD_MS,
+} from '../timing'
+import { advanceCueStep } from './advance-cue-step'
+import {
+  createGuidanceState,
+  type GuidanceStep,
+  type ResolvedStep,
+  type VerdictStep,
+  type WaitingStep,
+} from './guidance-state'
+import { isCueHeld, listActionableCues, updateGuidance, updateRaisedCues } from './raised-cues'
+import { createVerdictStep, startNextStep } from './start-step'
+
+/** Chooses the one thing that the coach says, on each measurement of an active session. */
+export function reduceGuidance(state: CoachState, event: CoachEvent): CoachTransition {
+  if (state.session.status !== 'active') return { state, effects: [] }
+  if (event.type === 'tip_requested') {
+    // An explicit request also brings back the cues that were dismissed.
+    return { state: { ...state, guidance: createGuidanceState(state.timeMs, true) }, effects: [] }
+  }
+  if (!isTickEvent(event)) return { state, effects: [] }
+  const nextState = advanceStep(updateRaisedCues(state))
+  return { state: nextState, effects: getHaptics(state.guidance.step, nextState.guidance.step) }
+}
+
+function advanceStep(state: CoachState): CoachState {
+  const { step } = state.guidance
+  switch (step.type) {
+    case 'waiting':
+      return advanceWaitingStep(state, step)
+    case 'cue':
+      return advanceCueStep(state, step)
+    case 'resolved':
+      return advanceResolvedStep(state, step)
+    case 'verdict':
+      return advanceVerdictStep(state, step)
+  }
+}
+
+function advanceWaitingStep(state: CoachState, step: WaitingStep): CoachState {
+  const elapsedMs = state.timeMs - step.startedAtMs
+  if (elapsedMs < FIRST_REPLY_WAIT_MS && !hasFreshReply(state, step)) return state
+  const isTimedOut = elapsedMs >= STEP_TIMEOUT_MS && state.scene.observation !== null
+  return isTimedOut || isNextStepKnown(state, step) ? startNextStep(state) : state
+}
+
+function advanceResolvedStep(state: CoachState, step: ResolvedStep): CoachState {
+  const elapsedMs = state.timeMs - step.startedAtMs
+  const nextCue = listActionableCues(state).at(0)?.cue
+  const isContradicted =
+    nextCue && CUE_DEFINITIONS[nextCue.id].topic === CUE_DEFINITIONS[step.cue.id].topic
+  if (elapsedMs < CONFIRMATION_DISPLAY_MS && !isContradicted) return state
+  return elapsedMs >= STEP_TIMEOUT_MS || isNextStepKnown(state, step) ? startNextStep(state) : state
+}
+
+function advanceVerdictStep(state: CoachState, step: VerdictStep): CoachState {
+  const first = listActionableCues(state).at(0)
+  if (first) return isCueHeld(state, first) ? startNextStep(state) : state
+  const latest = createVerdictStep(state)
+  if (latest.cueId === step.cueId && latest.caveatCue?.id === step.caveatCue?.id) {
+    return updateGuidance(state, { step: { ...step, verifiedAtMs: state.timeMs } })
+  }
+  const isHeld = state.timeMs - step.verifiedAtMs >= VERDICT_CHANGE_HOLD_MS
+  return isHeld ? updateGuidance(state, { step: latest }) : state
+}
+
+/**
+ * A corrected picture can reveal a subject that was unrecognisable before, so the verdict waits
+ * for the reply to a frame that shows the correction.
+ */
+function isNextStepKnown(state: CoachState, step: GuidanceStep): boolean {
+  const first = listActionableCues(state).at(0)
+  if (first) return isCueHeld(state, first)
+  const isClear = state.timeMs - state.guidance.actionableAtMs >= CUE_HOLD_MS
+  return isClear && (hasFreshReply(state, step) || selectIsConnectionWeak(state))
+}
+
+function hasFreshReply({ scene }: CoachState, step: GuidanceStep): boolean {
+  return scene.observation !== null && scene.observation.viewpoint.timeMs >= step.startedAtMs
+}
+
+function getHaptics(previousStep: GuidanceStep, step: GuidanceStep): CoachEffect[] {
+  if (step.type === previousStep.type && step.startedAtMs === previousStep.startedAtMs) return []
+  if (step.type === 'resolved') return [{ type: 'play_haptic', pattern: 'selection' }]
+  if (step.type === 'cue' && step.phraseKey === 'overshot') {
+    return [{ type: 'play_haptic', pattern: 'impact' }]
+  }
+  const isReady = step.type === 'verdict' && step.cueId === 'capture_ready'
+  return isReady ? [{ type: 'play_haptic', pattern: 'success' }] : []
+}

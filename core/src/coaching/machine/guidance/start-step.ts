@@ -1,0 +1,87 @@
+import type { Cue, CueId } from '../../cue'
+import { getVerdictCueId } from '../../rules/evaluate-cues'
+import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import type { CoachState } from '../coach-state'
+import { selectCueContext, selectIsConnectionWeak, selectTipContext } from '../selectors'
+import { FOLLOW_UP_WINDOW_MS } from '../timing'
+import type { CueStep, VerdictStep } from './guidance-state'
+import { dismissCues, isSingleStepTaken, listActionableCues, updateGuidance } from './raised-cues'
+
+/** Past this, the range between two opposite cues is narrower than the user can hit. */
+const MAX_REVERSAL_COUNT = 2
+
+/** Moves on without waiting for a hold or a fresh reply. */
+export function startNextStep(state: CoachState): CoachState {
+  const nextCue = listActionableCues(state).at(0)?.cue
+  if (nextCue) return startCueStep(state, nextCue)
+  const isOnDeviceOnly = selectIsConnectionWeak(state) && state.device.metrics !== null
+  return updateGuidance(state, {
+    step:
+      state.scene.observation || isOnDeviceOnly
+        ? createVerdictStep(state)
+        : { type: 'waiting', startedAtMs: state.timeMs, isRequested: false },
+  })
+}
+
+export function startCueStep(state: CoachState, cue: Cue): CoachState {
+  const { timeMs, guidance } = state
+  const previousCue =
+    guidance.previousCue && timeMs - guidance.previousCue.endedAtMs < FOLLOW_UP_WINDOW_MS
+      ? guidance.previousCue
+      : null
+  const isReversal = previousCue && CUE_DEFINITIONS[previousCue.cueId].oppositeCueId === cue.id
+  const isSameTopic =
+    previousCue && CUE_DEFINITIONS[previousCue.cueId].topic === CUE_DEFINITIONS[cue.id].topic
+  const reversalCount = (isSameTopic ? previousCue.reversalCount : 0) + (isReversal ? 1 : 0)
+  if (reversalCount > MAX_REVERSAL_COUNT) return startNextStep(dismissCues(state, [cue.id]))
+
+  const isResumed = previousCue?.cueId === cue.id && hasProgressPhrase(state, cue)
+  const step: CueStep = {
+    type: 'cue',
+    startedAtMs: timeMs,
+    cue,
+    phraseKey: isReversal ? 'overshot' : isResumed ? 'improving' : 'instruction',
+    serverText: getServerText(state, cue.id),
+    initialCue: cue,
+    initialCameraState: state.device.cameraState,
+    hadSubject: state.scene.subjectTrack !== null,
+    hasConflict: false,
+    reversalCount,
+    adjustmentCount: isResumed ? 1 : 0,
+    progressAtMs: timeMs,
+    rewordedAtMs: null,
+    clearedAtMs: null,
+  }
+  return updateGuidance(state, { step })
+}
+
+export function createVerdictStep(state: CoachState): VerdictStep {
+  const context = selectCueContext(state)
+  const isBlank = state.scene.observation?.tip.cueId === 'no_subject'
+  const cueId = context ? getVerdictCueId(context) : isBlank ? 'no_subject' : 'capture_ready'
+  return {
+    type: 'verdict',
+    startedAtMs: state.timeMs,
+    cueId,
+    caveatCue: cueId === 'capture_ready' ? findCaveatCue(state) : null,
+    serverText: getServerText(state, cueId),
+    verifiedAtMs: state.timeMs,
+  }
+}
+
+export function hasProgressPhrase(state: CoachState, cue: Cue): boolean {
+  return 'improving' in CUE_DEFINITIONS[cue.id].getWording(selectTipContext(state, cue))
+}
+
+function findCaveatCue(state: CoachState): Cue | null {
+  const hasCaveat = (cue: Cue): boolean =>
+    !isSingleStepTaken(state, cue) &&
+    'caveat' in CUE_DEFINITIONS[cue.id].getWording(selectTipContext(state, cue))
+  return state.guidance.raisedCues.map(({ cue }) => cue).find(hasCaveat) ?? null
+}
+
+function getServerText({ scene, device }: CoachState, cueId: CueId): string | null {
+  const tip = scene.observation?.tip
+  const isDecidedOnDevice = device.metrics && CUE_DEFINITIONS[cueId].isMeasuredOnDevice
+  return tip?.cueId === cueId && !isDecidedOnDevice ? tip.text : null
+}

@@ -1,0 +1,37 @@
+import type { CoachEffect } from './coach-effect'
+import type { CoachEvent } from './coach-event'
+import type { CoachState, CoachTransition } from './coach-state'
+import { reduceGuidance } from './guidance/reduce-guidance'
+import { reduceAdvisory } from './reduce-advisory'
+import { reduceDevice } from './reduce-device'
+import { reduceFrameRequests } from './reduce-frame-requests'
+import { reduceNotice } from './reduce-notice'
+import { reduceScene } from './reduce-scene'
+import { reduceSession } from './reduce-session'
+import { reduceSpeech } from './reduce-speech'
+
+type Reducer = (state: CoachState, event: CoachEvent) => CoachState | CoachTransition
+
+/** Each reducer sees the state that the ones above it produced for the same event. */
+const REDUCERS: readonly Reducer[] = [
+  reduceDevice,
+  reduceScene,
+  reduceAdvisory,
+  reduceNotice,
+  reduceSession,
+  reduceFrameRequests,
+  reduceGuidance,
+  reduceSpeech,
+]
+
+/** The whole coach as a pure function. It has no timers: every event advances its clock. */
+export function reduceCoachState(previousState: CoachState, event: CoachEvent): CoachTransition {
+  let state = { ...previousState, timeMs: Math.max(previousState.timeMs, event.timeMs) }
+  const effects: CoachEffect[] = []
+  for (const reduce of REDUCERS) {
+    const result = reduce(state, event)
+    state = 'effects' in result ? result.state : result
+    if ('effects' in result) effects.push(...result.effects)
+  }
+  return { state, effects }
+}

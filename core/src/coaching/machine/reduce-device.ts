@@ -1,0 +1,86 @@
+import type { CameraState } from '../../camera/camera-state'
+import type { MotionState } from '../../camera/motion'
+import type { FrameCrop } from '../../geometry/frame-projection'
+import type { CoachEvent } from './coach-event'
+import { INITIAL_COACH_STATE, type CoachState, type DeviceState } from './coach-state'
+import { createGuidanceState } from './guidance/guidance-state'
+
+/** Tremor passes through zero speed twice per cycle, so the speed is low-pass filtered. */
+const ANGULAR_SPEED_TIME_CONSTANT_MS = 150
+/** A longer gap between samples means that the sensor was paused. */
+const MAX_MOTION_INTERVAL_MS = 250
+
+/** Records the camera, the sensors, the network and the preferences. */
+export function reduceDevice(state: CoachState, event: CoachEvent): CoachState {
+  switch (event.type) {
+    case 'frame_measured':
+      return updateDevice(state, { metrics: event.metrics })
+    case 'network_changed':
+      return updateDevice(state, { isOnline: event.isOnline })
+    case 'preferences_changed':
+      return updateDevice(state, { preferences: event.preferences })
+    case 'motion_changed':
+      return applyMotion(state, event.motion)
+    case 'camera_changed':
+      return applyCameraChange(state, event.cameraState, event.frameCrop)
+    default:
+      return state
+  }
+}
+
+function applyCameraChange(
+  state: CoachState,
+  cameraState: CameraState,
+  frameCrop: FrameCrop
+): CoachState {
+  const { device, timeMs } = state
+  const previous = device.cameraState
+  if (cameraState.lens !== previous.lens) {
+    const viewGeneration = device.viewGeneration + 1
+    return {
+      ...updateDevice(state, { cameraState, frameCrop, viewGeneration, metrics: null }),
+      scene: INITIAL_COACH_STATE.scene,
+      advisory: INITIAL_COACH_STATE.advisory,
+      guidance: createGuidanceState(timeMs),
+    }
+  }
+
+  const isRotated = frameCrop.rotationDegrees !== device.frameCrop.rotationDegrees
+  const isCropped =
+    frameCrop.widthFraction !== device.frameCrop.widthFraction ||
+    frameCrop.heightFraction !== device.frameCrop.heightFraction
+  const isZoomed = cameraState.zoomFactor !== previous.zoomFactor
+  const isAdjusted = isZoomed || cameraState.exposureBiasEv !== previous.exposureBiasEv
+  const { focusPoint } = cameraState
+  const isFocusMoved =
+    focusPoint !== null &&
+    (focusPoint.x !== previous.focusPoint?.x || focusPoint.y !== previous.focusPoint.y)
+  const isTapped = isFocusMoved && !isZoomed && !isCropped && !isRotated
+  return updateDevice(state, {
+    cameraState,
+    frameCrop,
+    viewGeneration: device.viewGeneration + (isRotated ? 1 : 0),
+    adjustedAtMs: isAdjusted ? timeMs : device.adjustedAtMs,
+    tappedAtMs: isTapped ? timeMs : device.tappedAtMs,
+  })
+}
+
+function applyMotion(state: CoachState, motion: MotionState): CoachState {
+  const { device, timeMs } = state
+  const intervalMs = Math.min(timeMs - device.motionAtMs, MAX_MOTION_INTERVAL_MS)
+  const previousWeight = Math.exp(-intervalMs / ANGULAR_SPEED_TIME_CONSTANT_MS)
+  const angularSpeedRadPerS =
+    previousWeight * (device.motion ?? motion).angularSpeedRadPerS +
+    (1 - previousWeight) * motion.angularSpeedRadPerS
+  const integrateAxis = (axis: 'x' | 'y' | 'z'): number =>
+    device.orientationRad[axis] + (motion.rotationRateRadPerS[axis] * intervalMs) / 1000
+  return updateDevice(state, {
+    motion: { ...motion, angularSpeedRadPerS },
+    motionAtMs: timeMs,
+    orientationRad: { x: integrateAxis('x'), y: integrateAxis('y'), z: integrateAxis('z') },
+  })
+}
+
+function updateDevice(state: CoachState, changes: Partial<DeviceState>): CoachState {
+  return { ...state, device: { ...state.device, ...changes } }
+}

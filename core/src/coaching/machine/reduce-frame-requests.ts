@@ -1,0 +1,73 @@
+import type { FrameResponse } from '../../api/coaching'
+import { FRAME_TIMEOUT_MS, MIN_FRAME_INTERVAL_MS } from '../limits'
+import type { CoachEvent } from './coach-event'
+import type { ActiveSession, CoachState, CoachTransition } from './coach-state'
+import { applyFrameResponse } from './reduce-scene'
+import { endSession } from './reduce-session'
+import { selectViewpoint } from './selectors'
+import { isSameView, type Viewpoint } from './tracking/viewpoint'
+
+const MAX_FAILURE_COUNT_BEFORE_TIP = 3
+
+/** Keeps at most one frame in flight, and sends the next as soon as the interval allows. */
+export function reduceFrameRequests(state: CoachState, event: CoachEvent): CoachTransition {
+  const { session } = state
+  if (session.status !== 'active') return { state, effects: [] }
+  const request = session.frameRequest
+  if (!request) return sendFrameIfDue(state, session)
+
+  const settledSession = { ...session, frameRequest: null }
+  if (state.timeMs - session.frameSentAtMs >= FRAME_TIMEOUT_MS) {
+    const transition = applyFailure(state, settledSession)
+    transition.effects.unshift({ type: 'abort_frame', requestId: request.id })
+    return transition
+  }
+  if (event.type === 'frame_succeeded' && event.requestId === request.id) {
+    return applySuccess(state, settledSession, event.response, request.viewpoint)
+  }
+  if (event.type === 'frame_failed' && event.requestId === request.id) {
+    return event.reason === 'session_closed'
+      ? endSession(state, settledSession, 'failed', 'closed_by_server')
+      : applyFailure(state, settledSession)
+  }
+  return { state, effects: [] }
+}
+
+function applySuccess(
+  state: CoachState,
+  session: ActiveSession,
+  response: FrameResponse,
+  viewpoint: Viewpoint
+): CoachTransition {
+  const connectedSession = { ...session, consecutiveFailureCount: 0 }
+  if (!isSameView(viewpoint, selectViewpoint(state))) return sendFrameIfDue(state, connectedSession)
+  return sendFrameIfDue(
+    { ...state, scene: applyFrameResponse(state.scene, response, viewpoint) },
+    { ...connectedSession, receivedTipCount: session.receivedTipCount + 1 }
+  )
+}
+
+/** After the first tip the session is paid for, so it continues on the device's own cues. */
+function applyFailure(state: CoachState, session: ActiveSession): CoachTransition {
+  const consecutiveFailureCount = session.consecutiveFailureCount + 1
+  if (session.receivedTipCount === 0 && consecutiveFailureCount >= MAX_FAILURE_COUNT_BEFORE_TIP) {
+    return endSession(state, session, 'failed', 'failed_before_tip')
+  }
+  return sendFrameIfDue(state, { ...session, consecutiveFailureCount })
+}
+
+function sendFrameIfDue(state: CoachState, session: ActiveSession): CoachTransition {
+  if (!state.device.isOnline || state.timeMs - session.frameSentAtMs < MIN_FRAME_INTERVAL_MS) {
+    return { state: { ...state, session }, effects: [] }
+  }
+  const requestId = state.lastRequestId + 1
+  const frameRequest = { id: requestId, viewpoint: selectViewpoint(state) }
+  return {
+    state: {
+      ...state,
+      lastRequestId: requestId,
+      session: { ...session, frameSentAtMs: state.timeMs, frameRequest },
+    },
+    effects: [{ type: 'send_frame', sessionId: session.id, requestId }],
+  }
+}

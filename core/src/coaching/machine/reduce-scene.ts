@@ -1,0 +1,47 @@
+import type { FrameResponse } from '../../api/coaching'
+import type { NormalizedPoint } from '../../geometry/types'
+import type { CoachEvent } from './coach-event'
+import type { CoachState, SceneState } from './coach-state'
+import { selectSceneAnalysis, selectViewpoint } from './selectors'
+import { filterSceneType } from './tracking/scene-type-filter'
+import { selectTappedSubject, updateSubjectTrack } from './tracking/subject-track'
+import { isSameView, type Viewpoint } from './tracking/viewpoint'
+
+/** Forgets what the camera no longer points at, and lets a tap select the subject. */
+export function reduceScene(state: CoachState, event: CoachEvent): CoachState {
+  if (state.session.status !== 'active') return state
+  const viewpoint = selectViewpoint(state)
+  const keepIfInView = <Item extends { viewpoint: Viewpoint }>(item: Item | null): Item | null =>
+    item && isSameView(item.viewpoint, viewpoint) ? item : null
+  const scene = {
+    ...state.scene,
+    observation: keepIfInView(state.scene.observation),
+    subjectTrack: keepIfInView(state.scene.subjectTrack),
+  }
+
+  const isTap = event.type === 'camera_changed' && state.device.tappedAtMs === state.timeMs
+  const tapPoint = isTap ? event.cameraState.focusPoint : null
+  return { ...state, scene: tapPoint ? applyTap({ ...state, scene }, tapPoint) : scene }
+}
+
+export function applyFrameResponse(
+  scene: SceneState,
+  { sceneAnalysis: analysis, tip }: FrameResponse,
+  viewpoint: Viewpoint
+): SceneState {
+  return {
+    typeFilter: filterSceneType(scene.observation && scene.typeFilter, analysis),
+    observation: { analysis, tip, viewpoint },
+    subjectTrack: updateSubjectTrack(scene.subjectTrack, analysis, viewpoint),
+  }
+}
+
+function applyTap(state: CoachState, point: NormalizedPoint): SceneState {
+  const { scene } = state
+  const candidates = selectSceneAnalysis(state)?.candidateSubjects ?? []
+  const track = selectTappedSubject(scene.subjectTrack, candidates, point, selectViewpoint(state))
+  // A requested tap that hits no detection is aimed at the marker, so it selects nothing new.
+  const { step } = state.guidance
+  const isRequested = step.type === 'cue' && step.cue.correction?.control === 'focus'
+  return isRequested && track.origin === 'tapped_region' ? scene : { ...scene, subjectTrack: track }
+}

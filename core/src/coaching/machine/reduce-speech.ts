@@ -1,0 +1,117 @@
+import { CUE_DEFINITIONS } from '../tips/cue-definitions'
+import type { NoticeId } from '../tips/status-texts'
+import type { PhraseKey } from '../tips/types'
+import { selectBannerView } from './banner-view'
+import type { CoachEffect } from './coach-effect'
+import type { CoachEvent, CoachPreferences } from './coach-event'
+import type { CoachState, CoachTransition, SpeechChannel, SpeechState } from './coach-state'
+import { isAdjustmentSettled } from './guidance/control-progress'
+import { listActionableCues } from './guidance/raised-cues'
+
+/** At `speechRate` 1, about 170 words a minute. */
+const DURATION_PER_CHARACTER_MS = 65
+const TIMEOUT_FACTOR = 1.5
+const ENGINE_STARTUP_MS = 1_500
+const CONFIRMATION_EXPIRY_MS = 1_500
+/** These answer a request. The others report a session's end, after which the voice is silent. */
+const SPOKEN_NOTICE_IDS: readonly NoticeId[] = ['offline', 'start_rejected', 'no_session']
+
+/**
+ * Speaks the banner's text once the last utterance has finished, if it differs from that one.
+ * There is no queue, so a tip that became obsolete while it waited is never spoken.
+ */
+export function reduceSpeech(state: CoachState, event: CoachEvent): CoachTransition {
+  const effects: CoachEffect[] = []
+  const channel = getSpeechChannel(state.device.preferences)
+  let { utterance } = state.speech
+  if (event.type === 'speech_finished' && event.utteranceId === utterance?.id) utterance = null
+  if (utterance && (state.timeMs >= utterance.deadlineMs || utterance.channel !== channel)) {
+    if (utterance.channel === 'voice') effects.push({ type: 'stop_speech' })
+    utterance = null
+  }
+
+  const speech = { ...state.speech, utterance, pendingConfirmation: getPendingConfirmation(state) }
+  const text = utterance ? null : (speech.pendingConfirmation?.text ?? getSpeakableText(state))
+  if (!channel || text === null || text === speech.lastText) {
+    return { state: { ...state, speech }, effects }
+  }
+
+  const id = speech.lastUtteranceId + 1
+  const deadlineMs = state.timeMs + getTimeoutMs(text, channel, state.device.preferences)
+  effects.push(
+    channel === 'voice'
+      ? { type: 'speak_text', utteranceId: id, text }
+      : { type: 'announce_text', text }
+  )
+  const nextSpeech: SpeechState = {
+    utterance: { id, channel, deadlineMs },
+    lastUtteranceId: id,
+    lastText: text,
+    pendingConfirmation: null,
+  }
+  return { state: { ...state, speech: nextSpeech }, effects }
+}
+
+export function cancelSpeech(state: CoachState): CoachTransition {
+  const speech = { ...state.speech, utterance: null, lastText: null, pendingConfirmation: null }
+  const isSpeaking = state.speech.utterance?.channel === 'voice'
+  return { state: { ...state, speech }, effects: isSpeaking ? [{ type: 'stop_speech' }] : [] }
+}
+
+function getSpeechChannel(preferences: CoachPreferences): SpeechChannel | null {
+  if (preferences.isScreenReaderEnabled) return 'screen_reader'
+  return preferences.isVoiceEnabled ? 'voice' : null
+}
+
+/** An announcement never reports its end, so its estimated duration stands in for the callback. */
+function getTimeoutMs(text: string, channel: SpeechChannel, preferences: CoachPreferences): number {
+  const durationMs = text.length * DURATION_PER_CHARACTER_MS
+  if (channel === 'screen_reader') return durationMs
+  return ENGINE_STARTUP_MS + (TIMEOUT_FACTOR * durationMs) / preferences.speechRate
+}
+
+/** A quick user corrects a fault while its instruction is being spoken, and must still hear so. */
+function getPendingConfirmation(state: CoachState): SpeechState['pendingConfirmation'] {
+  const { step } = state.guidance
+  if (state.session.status !== 'active' || step.type === 'waiting') return null
+  const text = step.type === 'resolved' ? selectBannerView(state)?.text : undefined
+  const confirmation =
+    step.type === 'resolved' && text
+      ? { cueId: step.cue.id, text, expiresAtMs: state.timeMs + CONFIRMATION_EXPIRY_MS }
+      : state.speech.pendingConfirmation
+  if (!confirmation || state.timeMs >= confirmation.expiresAtMs) return null
+
+  const { topic } = CUE_DEFINITIONS[confirmation.cueId]
+  const isContradicted = listActionableCues(state).some(
+    ({ cue }) => CUE_DEFINITIONS[cue.id].topic === topic
+  )
+  return isContradicted || confirmation.text === state.speech.lastText ? null : confirmation
+}
+
+function getSpeakableText(state: CoachState): string | null {
+  return isBannerSpeakable(state) ? (selectBannerView(state)?.text ?? null) : null
+}
+
+function isBannerSpeakable(state: CoachState): boolean {
+  const { session, notice, device } = state
+  if (session.status !== 'active') {
+    if (!notice) return false
+    return device.preferences.isScreenReaderEnabled || SPOKEN_NOTICE_IDS.includes(notice.id)
+  }
+  const { step } = state.guidance
+  switch (step.type) {
+    case 'waiting':
+      return step.isRequested
+    // "A smidge more", begun during a drag, would still be sounding when the target is passed.
+    case 'cue':
+      return step.clearedAtMs === null && (isAdjustmentSettled(state) || isWarning(step.phraseKey))
+    case 'resolved':
+      return false
+    case 'verdict':
+      return step.verifiedAtMs >= state.guidance.actionableAtMs
+  }
+}
+
+function isWarning(phraseKey: PhraseKey): boolean {
+  return phraseKey === 'overshot' || phraseKey === 'wrongDirection'
+}

@@ -1,0 +1,140 @@
+import { projectRect, type FrameScale } from '../../../geometry/frame-projection'
+import {
+  clipRectToFrame,
+  containsPoint,
+  createCenteredRect,
+  expandRect,
+  getIntersectionOverUnion,
+  getRectArea,
+} from '../../../geometry/rect'
+import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
+import type { SceneAnalysis, Subject, SubjectLabel } from '../../scene-analysis'
+import { estimateSubjectExtent } from '../../subject-extent'
+import { getPanAngleRad, type Viewpoint } from './viewpoint'
+
+/** The detector misses a subject in single frames, so a track survives this many replies. */
+const MAX_MISS_COUNT = 1
+const MIN_MATCH_OVERLAP = 0.2
+const MAX_STEADY_PAN_RAD = 0.03
+const TAP_TOLERANCE = 0.04
+const TAP_REGION_SIZE = 0.25
+const PET_LABELS: readonly SubjectLabel[] = ['dog', 'cat', 'pet']
+
+/** Boxes are in the frame space of `viewpoint`. */
+export interface SubjectTrack {
+  /** `tapped_region` is a tap where nothing was detected, so its size is not the subject's. */
+  origin: 'detected' | 'tapped_candidate' | 'tapped_region'
+  subject: Subject
+  extent: NormalizedRect
+  viewpoint: Viewpoint
+  speedPerS: number
+  missCount: number
+}
+
+/** Associates `track` with the analysis of the frame that was taken from `viewpoint`. */
+export function updateSubjectTrack(
+  track: SubjectTrack | null,
+  analysis: SceneAnalysis,
+  viewpoint: Viewpoint
+): SubjectTrack | null {
+  const defaultTrack = analysis.subject && createTrack('detected', analysis.subject, viewpoint)
+  if (!track) return defaultTrack
+  if (track.origin === 'tapped_region') return track
+
+  const previousExtent = projectTrackExtent(track, viewpoint.scale)
+  const subject =
+    track.origin === 'detected'
+      ? analysis.subject
+      : findBestOverlap(analysis.candidateSubjects, clipRectToFrame(previousExtent))
+  if (!subject) {
+    if (track.missCount >= MAX_MISS_COUNT) return defaultTrack
+    return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
+  }
+
+  const previousLabel = track.subject.label
+  const isSamePet = PET_LABELS.includes(previousLabel) && PET_LABELS.includes(subject.label)
+  if (subject.label !== previousLabel && !isSamePet) {
+    return createTrack(track.origin, subject, viewpoint)
+  }
+  // A changed name would make the same tip be spoken again.
+  const label = subject.label === 'pet' ? previousLabel : subject.label
+  return {
+    ...createTrack(track.origin, { ...subject, label }, viewpoint),
+    extent: estimateSubjectExtent(subject.box, previousExtent),
+    speedPerS: estimateSpeed(track, subject.box, viewpoint),
+  }
+}
+
+/** Returns the track that a tap selects. `candidates` are in the frame space of `viewpoint`. */
+export function selectTappedSubject(
+  track: SubjectTrack | null,
+  candidates: readonly Subject[],
+  point: NormalizedPoint,
+  viewpoint: Viewpoint
+): SubjectTrack {
+  const isHit = (box: NormalizedRect): boolean =>
+    containsPoint(expandRect(box, TAP_TOLERANCE), point)
+  const candidate = candidates
+    .filter(({ box }) => isHit(box))
+    .sort((first, second) => getRectArea(first.box) - getRectArea(second.box))
+    .at(0)
+
+  const current = track && projectTrackSubject(track, viewpoint.scale)
+  if (track && current && isHit(current.box)) {
+    const memberLabel = current.label === 'group' ? 'person' : current.label
+    if (!candidate || candidate.label === memberLabel || isHit(current.focusBox)) return track
+  }
+  if (candidate) return createTrack('tapped_candidate', candidate, viewpoint)
+
+  const box = clipRectToFrame(createCenteredRect(point, TAP_REGION_SIZE, TAP_REGION_SIZE))
+  const region: Subject = { label: 'object', box, focusBox: box, confidence: 0 }
+  return createTrack('tapped_region', region, viewpoint)
+}
+
+/** Returns null when zoom or crop has moved the subject out of the frame. */
+export function projectTrackSubject(track: SubjectTrack, scale: FrameScale): Subject | null {
+  const box = clipRectToFrame(projectTrackExtent(track, scale))
+  if (getRectArea(box) === 0) return null
+  const focusBox = clipRectToFrame(
+    projectRect(track.subject.focusBox, track.viewpoint.scale, scale)
+  )
+  return { ...track.subject, box, focusBox: getRectArea(focusBox) > 0 ? focusBox : box }
+}
+
+export function projectTrackExtent(track: SubjectTrack, scale: FrameScale): NormalizedRect {
+  return projectRect(track.extent, track.viewpoint.scale, scale)
+}
+
+function createTrack(
+  origin: SubjectTrack['origin'],
+  subject: Subject,
+  viewpoint: Viewpoint
+): SubjectTrack {
+  const extent = estimateSubjectExtent(subject.box)
+  return { origin, subject, extent, viewpoint, speedPerS: 0, missCount: 0 }
+}
+
+function findBestOverlap(candidates: readonly Subject[], box: NormalizedRect): Subject | undefined {
+  const getOverlap = (candidate: Subject): number => getIntersectionOverUnion(candidate.box, box)
+  return candidates
+    .filter((candidate) => getOverlap(candidate) >= MIN_MATCH_OVERLAP)
+    .sort((first, second) => getOverlap(second) - getOverlap(first))
+    .at(0)
+}
+
+/** Returns 0 when the displacement may be the phone's, or a jump to another detection. */
+function estimateSpeed(track: SubjectTrack, box: NormalizedRect, viewpoint: Viewpoint): number {
+  const previousBox = projectRect(track.subject.box, track.viewpoint.scale, viewpoint.scale)
+  const elapsedS = (viewpoint.timeMs - track.viewpoint.timeMs) / 1000
+  const isSteady = getPanAngleRad(track.viewpoint, viewpoint) <= MAX_STEADY_PAN_RAD
+  if (elapsedS <= 0 || !isSteady || getIntersectionOverUnion(previousBox, box) === 0) return 0
+  const shiftX = getRigidShift(box.x - previousBox.x, box.width - previousBox.width)
+  const shiftY = getRigidShift(box.y - previousBox.y, box.height - previousBox.height)
+  return Math.hypot(shiftX, shiftY) / elapsedS
+}
+
+/** The shift that both opposite sides share, so that a box that only changes size has none. */
+function getRigidShift(startShift: number, sizeChange: number): number {
+  const endShift = startShift + sizeChange
+  return startShift * endShift > 0 ? Math.min(Math.abs(startShift), Math.abs(endShift)) : 0
+}
