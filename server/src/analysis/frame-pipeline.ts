@@ -1,0 +1,48 @@
+import type { FrameResponse } from '@smidge/core/api/coaching'
+import type { Cue } from '@smidge/core/coaching/cue'
+import { createFrameResponse } from '@smidge/core/coaching/frame-response'
+import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
+import type { SceneAnalysis } from '@smidge/core/coaching/scene-analysis'
+import type { RgbaImage } from '@smidge/core/geometry/types'
+import sharp from 'sharp'
+import type { FrameAnalysisRequest, FrameAnalyzer } from './frame-analyzer'
+import { decodeFrame } from './image/decode-frame'
+import { loadVisionModels, releaseVisionModels } from './models/vision-models'
+import { analyzeScene } from './scene/analyze-scene'
+import { loadSceneHeads } from './scene/scene-head'
+
+export interface FrameResult {
+  response: FrameResponse
+  /** Every raised cue, highest priority first. */
+  cues: Cue[]
+}
+
+/** Runs on the calling thread. A server wraps it in `createPooledFrameAnalyzer`. */
+export interface FramePipeline extends FrameAnalyzer {
+  analyzeScene(image: RgbaImage): Promise<SceneAnalysis>
+  processFrame(request: FrameAnalysisRequest): Promise<FrameResult>
+}
+
+export async function createFramePipeline(modelDirectory: string): Promise<FramePipeline> {
+  // Each frame is small and is decoded once: libvips's threads and operation cache only add cost.
+  sharp.concurrency(1)
+  sharp.cache(false)
+  const heads = await loadSceneHeads(modelDirectory)
+  const models = await loadVisionModels(modelDirectory)
+
+  async function processFrame({
+    jpegBytes,
+    cameraState,
+  }: FrameAnalysisRequest): Promise<FrameResult> {
+    const image = await decodeFrame(jpegBytes)
+    const sceneAnalysis = await analyzeScene(models, heads, image)
+    return createFrameResponse(createImageSampler(image), sceneAnalysis, cameraState)
+  }
+
+  return {
+    processFrame,
+    analyzeScene: (image) => analyzeScene(models, heads, image),
+    analyzeFrame: async (request) => (await processFrame(request)).response,
+    close: () => releaseVisionModels(models),
+  }
+}

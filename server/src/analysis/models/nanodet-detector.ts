@@ -1,0 +1,80 @@
+import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
+import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
+import { applySigmoid, applySoftmax, getLogit } from './activation'
+import { COCO_LABELS, type CocoLabel } from './coco-labels'
+import { mergeDetections, type Detection, type DetectorOutput } from './detection'
+import { createInputTensor, type PlaneFormat } from './input-tensor'
+import type { OnnxModel } from './onnx-model'
+
+/**
+ * The network is fully convolutional. At the frame's aspect ratio and this area it costs less than
+ * half of the 416 px square it was trained on, and a photo's subject is still large enough.
+ */
+const INPUT_AREA_PX = 256 * 320
+const STRIDES_PX = [8, 16, 32]
+const MAX_STRIDE_PX = 32
+const DISTANCE_BIN_COUNT = 11
+const MIN_LOGIT = getLogit(0.2)
+const MERGE_INTERSECTION_OVER_UNION = 0.5
+const BGR_PLANES: PlaneFormat[] = [
+  { channelIndex: 2, mean: 103.53, deviation: 57.375 },
+  { channelIndex: 1, mean: 116.28, deviation: 57.12 },
+  { channelIndex: 0, mean: 123.675, deviation: 58.395 },
+]
+
+export async function runNanoDetDetector(
+  model: OnnxModel,
+  image: RgbaImage
+): Promise<DetectorOutput<CocoLabel>> {
+  const { width, height } = getInputSize(image)
+  const outputs = await model.run(
+    createInputTensor(image, { width, height, planes: BGR_PLANES }, FULL_FRAME_RECT)
+  )
+  const maxClassLogits = new Float32Array(COCO_LABELS.length).fill(-Infinity)
+  const detections: Detection<CocoLabel>[] = []
+  for (const stridePx of STRIDES_PX) {
+    const head = outputs[`head${stridePx}`]
+    const gridSize = { width: width / stridePx, height: height / stridePx }
+    const cellCount = gridSize.width * gridSize.height
+    for (let classIndex = 0; classIndex < COCO_LABELS.length; classIndex++) {
+      for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
+        const logit = head[classIndex * cellCount + cellIndex]
+        if (logit > maxClassLogits[classIndex]) maxClassLogits[classIndex] = logit
+        if (logit < MIN_LOGIT) continue
+        const box = decodeBox(head, gridSize, cellIndex)
+        detections.push({ label: COCO_LABELS[classIndex], score: applySigmoid(logit), box })
+      }
+    }
+  }
+  return {
+    detections: mergeDetections(detections, MERGE_INTERSECTION_OVER_UNION),
+    maxClassLogits,
+    pooledFeatures: [outputs.pool16, outputs.pool32, outputs.poolNeck],
+  }
+}
+
+function getInputSize({ width, height }: PixelSize): PixelSize {
+  const scale = Math.sqrt(INPUT_AREA_PX / (width * height))
+  const scaleEdge = (edgePx: number): number =>
+    MAX_STRIDE_PX * Math.max(1, Math.round((edgePx * scale) / MAX_STRIDE_PX))
+  return { width: scaleEdge(width), height: scaleEdge(height) }
+}
+
+/** Each side's distance from the cell centre, in cells, is the expectation over its bins. */
+function decodeBox(head: Float32Array, gridSize: PixelSize, cellIndex: number): NormalizedRect {
+  const cellCount = gridSize.width * gridSize.height
+  const [left, top, right, bottom] = [0, 1, 2, 3].map((sideIndex) => {
+    const firstChannel = COCO_LABELS.length + sideIndex * DISTANCE_BIN_COUNT
+    const logits: number[] = []
+    for (let binIndex = 0; binIndex < DISTANCE_BIN_COUNT; binIndex++) {
+      logits.push(head[(firstChannel + binIndex) * cellCount + cellIndex])
+    }
+    return applySoftmax(logits).reduce((sum, weight, binIndex) => sum + weight * binIndex, 0)
+  })
+  return {
+    x: ((cellIndex % gridSize.width) + 0.5 - left) / gridSize.width,
+    y: (Math.floor(cellIndex / gridSize.width) + 0.5 - top) / gridSize.height,
+    width: (left + right) / gridSize.width,
+    height: (top + bottom) / gridSize.height,
+  }
+}

@@ -1,0 +1,44 @@
+import path from 'node:path'
+import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
+import type { RgbaImage } from '@smidge/core/geometry/types'
+import { detectFaces } from './face-detector'
+import { MESH_INPUT_FORMAT } from './head-angles'
+import { createInputTensor } from './input-tensor'
+import { runNanoDetDetector } from './nanodet-detector'
+import { loadOnnxModel, type OnnxModel } from './onnx-model'
+import { estimateBodyKeypoints } from './pose-estimator'
+import { runSsdDetector } from './ssd-detector'
+
+export const MODEL_FILE_NAMES = {
+  ssd: 'ssd-open-images.onnx',
+  nanoDet: 'nanodet-coco.onnx',
+  faceDetector: 'face-detection.onnx',
+  faceMesh: 'face-mesh.onnx',
+  poseEstimator: 'movenet-lightning.onnx',
+}
+
+export type VisionModels = Record<keyof typeof MODEL_FILE_NAMES, OnnxModel>
+
+export async function loadVisionModels(modelDirectory: string): Promise<VisionModels> {
+  const entries = Object.entries(MODEL_FILE_NAMES).map(async ([name, fileName]) => [
+    name,
+    await loadOnnxModel(path.join(modelDirectory, fileName)),
+  ])
+  const models: VisionModels = Object.fromEntries(await Promise.all(entries))
+  await warmUpModels(models)
+  return models
+}
+
+export async function releaseVisionModels(models: VisionModels): Promise<void> {
+  await Promise.all(Object.values(models).map((model) => model.release()))
+}
+
+/** A session allocates its buffers on the first run, which would otherwise delay the first tip. */
+async function warmUpModels(models: VisionModels): Promise<void> {
+  const image: RgbaImage = { data: Buffer.alloc(4 * 48 * 64), width: 48, height: 64 }
+  await runSsdDetector(models.ssd, image)
+  await runNanoDetDetector(models.nanoDet, image)
+  await detectFaces(models.faceDetector, image, FULL_FRAME_RECT)
+  await models.faceMesh.run(createInputTensor(image, MESH_INPUT_FORMAT, FULL_FRAME_RECT))
+  await estimateBodyKeypoints(models.poseEstimator, image, FULL_FRAME_RECT)
+}

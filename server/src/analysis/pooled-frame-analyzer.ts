@@ -1,0 +1,70 @@
+import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
+import { Piscina } from 'piscina'
+import {
+  AnalyzerOverloadedError,
+  InvalidFrameError,
+  type FrameAnalysisRequest,
+  type FrameAnalyzer,
+} from './frame-analyzer'
+import { encodeFrame } from './image/photo-frame'
+import { importOnnxRuntime } from './models/onnx-runtime'
+import type { AnalysisWorkerData, AnalysisWorkerResult } from './worker-protocol'
+
+/** About a second of work. A frame that waited longer would describe a view that has changed. */
+export const MAX_PENDING_FRAMES_PER_WORKER = 16
+
+export interface PooledFrameAnalyzerOptions {
+  workerCount: number
+  /** The absolute path of a module that Node can load and that runs `analysis-worker.ts`. */
+  workerPath: string
+  modelDirectory: string
+}
+
+/** Resolves once every worker has loaded its models. A worker that dies is replaced. */
+export async function createPooledFrameAnalyzer({
+  workerCount,
+  workerPath,
+  modelDirectory,
+}: PooledFrameAnalyzerOptions): Promise<FrameAnalyzer> {
+  await importOnnxRuntime()
+  const pool = new Piscina<FrameAnalysisRequest, AnalysisWorkerResult>({
+    filename: workerPath,
+    workerData: { modelDirectory } satisfies AnalysisWorkerData,
+    minThreads: workerCount,
+    maxThreads: workerCount,
+    execArgv: [],
+  })
+  // Piscina emits the error of a worker that died while idle, after it has started a replacement.
+  pool.on('error', (error) => process.emitWarning(error))
+  try {
+    await waitForWorkers(pool, workerCount)
+  } catch (error) {
+    await pool.destroy()
+    throw error
+  }
+
+  const maxPendingCount = workerCount * MAX_PENDING_FRAMES_PER_WORKER
+  let pendingCount = 0
+  return {
+    async analyzeFrame(request) {
+      if (pendingCount >= maxPendingCount) {
+        throw new AnalyzerOverloadedError(`The analysis queue is full at ${pendingCount} frames`)
+      }
+      pendingCount++
+      const result = await pool.run(request).finally(() => pendingCount--)
+      if ('response' in result) return result.response
+      throw new InvalidFrameError(result.invalidFrame.code, result.invalidFrame.message)
+    },
+    close: () => pool.close(),
+  }
+}
+
+/** A worker takes one task at a time, so `workerCount` simultaneous tasks reach every worker. */
+async function waitForWorkers(
+  pool: Piscina<FrameAnalysisRequest, AnalysisWorkerResult>,
+  workerCount: number
+): Promise<void> {
+  const jpegBytes = await encodeFrame({ data: new Uint8Array(4 * 48 * 64), width: 48, height: 64 })
+  const request = { jpegBytes, cameraState: DEFAULT_CAMERA_STATE }
+  await Promise.all(Array.from({ length: workerCount }, () => pool.run(request)))
+}

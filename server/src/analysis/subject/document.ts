@@ -1,0 +1,49 @@
+import type { NormalizedRect } from '@smidge/core/geometry/types'
+import type { Thumbnail } from '../image/thumbnail'
+
+const THRESHOLD_ITERATION_COUNT = 8
+/** Of the bright pixels, the fraction on each side that may lie outside the page, such as glare. */
+const OUTLIER_FRACTION = 0.01
+
+/** Paper is brighter than what it lies on, so the page is the extent of the bright pixels. */
+export function locateDocument({ luma, width, height }: Thumbnail): NormalizedRect {
+  const threshold = findIntermeansThreshold(luma)
+  const columnCounts = new Uint32Array(width)
+  const rowCounts = new Uint32Array(height)
+  for (let index = 0; index < luma.length; index++) {
+    if (luma[index] < threshold) continue
+    columnCounts[index % width]++
+    rowCounts[Math.floor(index / width)]++
+  }
+  const x = measureMargin(columnCounts)
+  const y = measureMargin(rowCounts)
+  return {
+    x,
+    y,
+    width: 1 - x - measureMargin(columnCounts.toReversed()),
+    height: 1 - y - measureMargin(rowCounts.toReversed()),
+  }
+}
+
+/** Ridler and Calvard's method: the midpoint between the means of the two classes it separates. */
+function findIntermeansThreshold(luma: Float32Array): number {
+  const total = luma.reduce((sum, value) => sum + value, 0)
+  let threshold = total / luma.length
+  for (let iteration = 0; iteration < THRESHOLD_ITERATION_COUNT; iteration++) {
+    let [darkSum, darkCount] = [0, 0]
+    for (let index = 0; index < luma.length; index++) {
+      if (luma[index] >= threshold) continue
+      darkSum += luma[index]
+      darkCount++
+    }
+    if (darkCount === 0 || darkCount === luma.length) return 0
+    threshold = (darkSum / darkCount + (total - darkSum) / (luma.length - darkCount)) / 2
+  }
+  return threshold
+}
+
+/** The leading fraction of `counts` that holds only outliers. */
+function measureMargin(counts: Uint32Array): number {
+  let remainingCount = OUTLIER_FRACTION * counts.reduce((sum, count) => sum + count, 0)
+  return counts.findIndex((count) => (remainingCount -= count) <= 0) / counts.length
+}
