@@ -1,0 +1,99 @@
+import { isIPv6 } from 'node:net'
+import cors from 'cors'
+import express, { type Request } from 'express'
+import type { DestinationStream, LevelWithSilent } from 'pino'
+import type { FrameAnalyzer } from '@smidge/server/analysis/frame-analyzer'
+import { createApp } from '@smidge/server/app'
+import { closeDependencies, createDependencies } from '@smidge/server/dependencies'
+import type { Dependencies, Secrets, Settings } from '@smidge/server/dependencies'
+import { startHttpServer } from '@smidge/server/http/http-server'
+import type { RateLimitOverrides } from '@smidge/server/http/rate-limiter'
+import { createLogger } from '@smidge/server/logger'
+import type { DatabaseAddress } from './databases'
+import { createDevRouter } from './dev-routes'
+import { generateSecrets } from './secrets'
+
+const LOOPBACK_HOST = '127.0.0.1'
+const LOOPBACK_HOSTNAMES = [LOOPBACK_HOST, 'localhost', '[::1]']
+const WILDCARD_HOSTS = ['0.0.0.0', '::']
+
+/** All test accounts share one client address. The other limits keep their production values. */
+const DEV_RATE_LIMITS: RateLimitOverrides = {
+  installationsPerClient: 100_000,
+  codesPerClient: 100_000,
+  codeAttemptsPerClient: 100_000,
+}
+
+export interface DevServerOptions {
+  database: DatabaseAddress
+  /** Closed together with the server. */
+  frameAnalyzer: FrameAnalyzer
+  port?: number
+  host?: string
+  secrets?: Secrets
+  settings?: Partial<Settings>
+  logLevel?: LevelWithSilent
+  logDestination?: DestinationStream
+}
+
+export interface DevServer {
+  url: string
+  dependencies: Dependencies
+  close(): Promise<void>
+}
+
+/** Serves the production app behind CORS and the `/dev` routes. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { port = 0, host = LOOPBACK_HOST, secrets = generateSecrets() } = options
+  const dependencies = await createDependencies(
+    {
+      ...secrets,
+      databaseUrl: options.database.url,
+      trustedProxyCount: 0,
+      ...options.settings,
+      rateLimitOverrides: { ...DEV_RATE_LIMITS, ...options.settings?.rateLimitOverrides },
+    },
+    {
+      logger: createLogger(options.logLevel ?? 'error', options.logDestination),
+      frameAnalyzer: options.frameAnalyzer,
+    }
+  )
+
+  const app = express()
+    .use(
+      cors<Request>((request, callback) =>
+        callback(null, {
+          origin: isOriginAllowed(request),
+          exposedHeaders: ['Retry-After'],
+          maxAge: 7_200,
+        })
+      )
+    )
+    .use('/dev', createDevRouter(dependencies))
+    .use(createApp(dependencies))
+  const closeServices = async (): Promise<void> => {
+    await closeDependencies(dependencies)
+  }
+  const httpServer = await startHttpServer(app, { port, host }).catch(async (error: unknown) => {
+    await closeServices()
+    throw error
+  })
+
+  return {
+    url: `http://${formatUrlHost(host)}:${httpServer.port}`,
+    dependencies,
+    close: () => httpServer.close().then(closeServices),
+  }
+}
+
+/** Allows pages on loopback and, for a server exposed to the LAN, pages on the same host. */
+function isOriginAllowed({ headers: { origin = '' }, hostname }: Request): boolean {
+  return (
+    URL.canParse(origin) && [...LOOPBACK_HOSTNAMES, hostname].includes(new URL(origin).hostname)
+  )
+}
+
+function formatUrlHost(host: string): string {
+  if (WILDCARD_HOSTS.includes(host)) return LOOPBACK_HOST
+  return isIPv6(host) ? `[${host}]` : host
+}

@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm'
+import { acquireAdvisoryLock, runTransaction } from '../db/database'
+import type { Database, Transaction } from '../db/database'
+import { accounts, installations, usageCounters, type Account } from '../db/schema'
+import { insertUsageCounter } from '../entitlement/usage-counters'
+import { ApiError } from '../http/api-error'
+import type { Principal } from './token-service'
+
+export async function isInstallationKnown(
+  database: Database,
+  secretHash: string
+): Promise<boolean> {
+  return (await database.$count(installations, eq(installations.secretHash, secretHash))) > 0
+}
+
+/** Returns the installation's anonymous account, which is recreated after a merge or deletion. */
+export function ensureAnonymousAccount(database: Database, secretHash: string): Promise<Principal> {
+  return runTransaction(database, async (transaction) => {
+    await acquireAdvisoryLock(transaction, `installation:${secretHash}`)
+    const installationId = await ensureInstallation(transaction, secretHash)
+    const [existingAccount] = await transaction
+      .select()
+      .from(accounts)
+      .where(eq(accounts.installationId, installationId))
+    const account = existingAccount ?? (await insertAccount(transaction, { installationId }))
+    return { userId: account.id, installationId }
+  })
+}
+
+/**
+ * Inserts an e-mail account if `email` is given, otherwise an anonymous one. The account takes its
+ * installation's anchor, so signing in or out does not move the reset date.
+ */
+export async function insertAccount(
+  transaction: Transaction,
+  { email, installationId }: Omit<Principal, 'userId'>
+): Promise<Account> {
+  const createdAt = new Date()
+  const [installationCounter] = installationId
+    ? await transaction
+        .select({ anchorAt: usageCounters.anchorAt })
+        .from(installations)
+        .innerJoin(usageCounters, eq(usageCounters.id, installations.usageCounterId))
+        .where(eq(installations.id, installationId))
+    : []
+  const anchorAt = installationCounter?.anchorAt ?? createdAt
+  const usageCounterId = await insertUsageCounter(transaction, anchorAt)
+  const [account] = await transaction
+    .insert(accounts)
+    .values({ ...(email ? { email } : { installationId }), usageCounterId, createdAt })
+    .returning()
+  return account
+}
+
+/** Every transaction that changes an account's sessions, usage or purchases takes this lock first. */
+export async function lockAccount(transaction: Transaction, userId: string): Promise<Account> {
+  const [account] = await transaction
+    .select()
+    .from(accounts)
+    .where(eq(accounts.id, userId))
+    .for('update')
+  if (!account) throw createMissingAccountError()
+  return account
+}
+
+/** Cascades to sessions, tips and support messages. Installation and purchase usage remains. */
+export async function deleteAccount(transaction: Transaction, account: Account): Promise<void> {
+  await transaction.delete(accounts).where(eq(accounts.id, account.id))
+  await transaction.delete(usageCounters).where(eq(usageCounters.id, account.usageCounterId))
+}
+
+export function createMissingAccountError(): ApiError {
+  return new ApiError('token_invalid', 'The account of this token was merged or deleted')
+}
+
+async function ensureInstallation(transaction: Transaction, secretHash: string): Promise<string> {
+  const [existingInstallation] = await transaction
+    .select()
+    .from(installations)
+    .where(eq(installations.secretHash, secretHash))
+  if (existingInstallation) return existingInstallation.id
+
+  const usageCounterId = await insertUsageCounter(transaction, new Date())
+  const [installation] = await transaction
+    .insert(installations)
+    .values({ secretHash, usageCounterId })
+    .returning()
+  return installation.id
+}

@@ -1,0 +1,60 @@
+import { sql } from 'drizzle-orm'
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+import type { Logger } from 'pino'
+import { MIGRATION_DIRECTORY } from '../paths'
+
+export type QueryExecutor = NodePgDatabase
+export type Database = QueryExecutor & { $client: pg.Pool }
+export type Transaction = QueryExecutor & { $client: pg.PoolClient }
+
+const CONNECTION_TIMEOUT_MS = 3_000
+/** Releases the row locks of a replica that vanished without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000
+
+export function connectDatabase(url: string, logger: Logger, poolSize = 10): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+  })
+  // An 'error' event without a listener terminates the process. The pool emits those of idle
+  // clients. A checked-out client emits its own, and also rejects its current or next query.
+  pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'))
+  pool.on('connect', (client) => client.on('error', () => {}))
+  return drizzle(pool)
+}
+
+/** Holds an advisory lock, so replicas that start together apply each migration once. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const client = await database.$client.connect()
+  try {
+    await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`)
+    await migrate(drizzle(client), { migrationsFolder: MIGRATION_DIRECTORY })
+  } finally {
+    // Destroying the connection releases the lock.
+    client.release(true)
+  }
+}
+
+/** Checks the client out here because Drizzle never releases one on which BEGIN has failed. */
+export async function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>
+): Promise<Result> {
+  const client = await database.$client.connect()
+  try {
+    const connection = drizzle(client)
+    return await connection.transaction(() => callback(connection))
+  } finally {
+    client.release()
+  }
+}
+
+/** Serialises the transactions that may each insert the row identified by `key`. */
+export async function acquireAdvisoryLock(transaction: Transaction, key: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`)
+}

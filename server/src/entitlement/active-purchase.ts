@@ -1,0 +1,37 @@
+import { millisecondsInDay } from 'date-fns/constants'
+import { eq, getTableColumns } from 'drizzle-orm'
+import { MONTHLY_QUOTA_BY_TIER, type Tier } from '@smidge/core/entitlement/entitlement'
+import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
+import type { QueryExecutor } from '../db/database'
+import { accountPurchases, purchases, type Purchase } from '../db/schema'
+
+/** How long a plan outlasts `expiresAt` while the store has neither confirmed nor renewed it. */
+const UNCONFIRMED_EXPIRY_GRACE_MS = 3 * millisecondsInDay
+
+/** Returns the account's active purchase of the highest tier. */
+export async function findActivePurchase(
+  executor: QueryExecutor,
+  userId: string,
+  now: Date
+): Promise<Purchase | undefined> {
+  const linkedPurchases = await executor
+    .select(getTableColumns(purchases))
+    .from(accountPurchases)
+    .innerJoin(purchases, eq(purchases.id, accountPurchases.purchaseId))
+    .where(eq(accountPurchases.userId, userId))
+    .orderBy(purchases.id)
+  const getQuota = (purchase: Purchase): number => MONTHLY_QUOTA_BY_TIER[getTier(purchase)]
+  return linkedPurchases
+    .filter((purchase) => isPurchaseActive(purchase, now))
+    .sort((first, second) => getQuota(second) - getQuota(first))
+    .at(0)
+}
+
+export function getTier(purchase: Purchase | undefined): Tier {
+  return purchase ? PLAN_BY_PRODUCT_ID[purchase.productId].tier : 'free'
+}
+
+function isPurchaseActive({ expiresAt, checkedAt }: Purchase, now: Date): boolean {
+  const isExpiryConfirmed = checkedAt >= expiresAt
+  return !isExpiryConfirmed && now.getTime() < expiresAt.getTime() + UNCONFIRMED_EXPIRY_GRACE_MS
+}

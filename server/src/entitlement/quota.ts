@@ -1,0 +1,116 @@
+import { and, eq, type SQL } from 'drizzle-orm'
+import { MONTHLY_QUOTA_BY_TIER, type Entitlement } from '@smidge/core/entitlement/entitlement'
+import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
+import { getQuotaPeriod } from '@smidge/core/entitlement/quota-period'
+import { lockAccount } from '../auth/accounts'
+import type { Principal } from '../auth/token-service'
+import { getSessionExpiry, settleSession } from '../coaching/session-settlement'
+import type { SettlementContext } from '../coaching/session-settlement'
+import { runTransaction, type Database, type Transaction } from '../db/database'
+import { coachingSessions, installations } from '../db/schema'
+import type { Account, CoachingSession, Purchase, UsageCounter } from '../db/schema'
+import { findActivePurchase, getTier } from './active-purchase'
+import { lockUsageCounters } from './usage-counters'
+
+/** An account's quota state, locked until the transaction ends. */
+export interface LockedQuota extends SettlementContext {
+  account: Account
+  purchase?: Purchase
+  /** The counters that a new session is charged to. The first one enforces the quota. */
+  chargeableCounters: UsageCounter[]
+  activeSession?: CoachingSession
+  requestedSession?: CoachingSession
+}
+
+export function readEntitlement(database: Database, principal: Principal): Promise<Entitlement> {
+  return runTransaction(database, async (transaction) =>
+    getEntitlement(await lockQuota(transaction, principal))
+  )
+}
+
+/** Locks the account, its sessions and its counters, in that order, and settles an expired session. */
+export async function lockQuota(
+  transaction: Transaction,
+  principal: Principal,
+  requestedSessionId?: string
+): Promise<LockedQuota> {
+  const account = await lockAccount(transaction, principal.userId)
+  const now = new Date()
+  const purchase = await findActivePurchase(transaction, account.id, now)
+  const chargeableIds = purchase
+    ? [purchase.usageCounterId]
+    : await listFreeCounterIds(transaction, account, principal)
+
+  const openSession = await lockSession(transaction, account, eq(coachingSessions.state, 'active'))
+  let requestedSession: CoachingSession | undefined
+  if (requestedSessionId) {
+    requestedSession =
+      requestedSessionId === openSession?.id
+        ? openSession
+        : await lockSession(transaction, account, eq(coachingSessions.id, requestedSessionId))
+  }
+
+  const chargedIds = [openSession, requestedSession].flatMap(
+    (session) => session?.chargedCounterIds ?? []
+  )
+  const counterById = await lockUsageCounters(transaction, [...chargeableIds, ...chargedIds], now)
+  const context = { transaction, now, counterById }
+  if (openSession && getSessionExpiry(openSession) <= now) await settleSession(context, openSession)
+
+  return {
+    ...context,
+    account,
+    purchase,
+    chargeableCounters: chargeableIds.map((id) => counterById[id]),
+    activeSession: openSession?.state === 'active' ? openSession : undefined,
+    requestedSession,
+  }
+}
+
+export function getEntitlement(quota: LockedQuota): Entitlement {
+  const { account, purchase } = quota
+  const [counter] = quota.chargeableCounters
+  const tier = getTier(purchase)
+  return {
+    userId: account.id,
+    tier,
+    period: purchase ? PLAN_BY_PRODUCT_ID[purchase.productId].period : null,
+    isTrial: purchase?.isTrial ?? false,
+    expiresAt: purchase?.expiresAt.toISOString() ?? null,
+    monthlyQuota: MONTHLY_QUOTA_BY_TIER[tier],
+    usedThisPeriod: counter.usedCount,
+    periodResetAt: getQuotaPeriod(counter.anchorAt, counter.periodStartAt).resetAt.toISOString(),
+  }
+}
+
+/**
+ * A free session is charged to both the account and the installation. The installation limits an
+ * anonymous account, whose own counter holds only the usage that a sign-in has yet to merge.
+ */
+async function listFreeCounterIds(
+  transaction: Transaction,
+  account: Account,
+  { installationId }: Principal
+): Promise<string[]> {
+  if (!installationId) return [account.usageCounterId]
+  const [installation] = await transaction
+    .select({ usageCounterId: installations.usageCounterId })
+    .from(installations)
+    .where(eq(installations.id, installationId))
+  return account.email
+    ? [account.usageCounterId, installation.usageCounterId]
+    : [installation.usageCounterId, account.usageCounterId]
+}
+
+async function lockSession(
+  transaction: Transaction,
+  account: Account,
+  condition: SQL
+): Promise<CoachingSession | undefined> {
+  const sessions = await transaction
+    .select()
+    .from(coachingSessions)
+    .where(and(eq(coachingSessions.userId, account.id), condition))
+    .for('no key update')
+  return sessions.at(0)
+}
