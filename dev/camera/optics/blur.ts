@@ -31,21 +31,30 @@ export function applyMotionBlur(
   const lengthPx = Math.hypot(streakPx.x, streakPx.y)
   const sampleCount = Math.min(MAX_MOTION_SAMPLE_COUNT, Math.round(lengthPx))
   if (sampleCount < 2) return
-  for (let index = 0; index < data.length; index++) scratch[index] = data[index] / sampleCount
-  data.fill(0)
+  scratch.set(data)
+  const getShifts = (lengthAlongAxis: number): Int32Array =>
+    Int32Array.from({ length: sampleCount }, (_, sampleIndex) =>
+      Math.round(((sampleIndex + 0.5) / sampleCount - 0.5) * lengthAlongAxis)
+    )
+  const columnShifts = getShifts(streakPx.x)
+  const rowShifts = getShifts(streakPx.y)
 
-  for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
-    const position = (sampleIndex + 0.5) / sampleCount - 0.5
-    const shiftX = Math.round(position * streakPx.x) | 0
-    const shiftY = Math.round(position * streakPx.y) | 0
-    for (let row = 0, offset = 0; row < height; row++) {
-      const rowStart = clampNumber(row + shiftY, 0, height - 1) * width
-      for (let column = 0; column < width; column++, offset += 3) {
-        const sourceOffset = 3 * (rowStart + Math.min(width - 1, Math.max(0, column + shiftX)))
-        data[offset] += scratch[sourceOffset]
-        data[offset + 1] += scratch[sourceOffset + 1]
-        data[offset + 2] += scratch[sourceOffset + 2]
+  for (let row = 0, offset = 0; row < height; row++) {
+    const rowStarts = rowShifts.map((shift) => clampNumber(row + shift, 0, height - 1) * width)
+    for (let column = 0; column < width; column++, offset += 3) {
+      let red = 0
+      let green = 0
+      let blue = 0
+      for (let index = 0; index < sampleCount; index++) {
+        const sourceColumn = Math.min(width - 1, Math.max(0, column + columnShifts[index]))
+        const sourceOffset = 3 * (rowStarts[index] + sourceColumn)
+        red += scratch[sourceOffset]
+        green += scratch[sourceOffset + 1]
+        blue += scratch[sourceOffset + 2]
       }
+      data[offset] = red / sampleCount
+      data[offset + 1] = green / sampleCount
+      data[offset + 2] = blue / sampleCount
     }
   }
 }
@@ -71,18 +80,27 @@ function blurRowsAndTranspose(
       green += data[offset + 1]
       blue += data[offset + 2]
     }
-    let entering = Math.min(lastOffset, firstOffset + radiusOffset)
+    // Each column's right end tap is the pixel that enters the next column's window.
+    let right = Math.min(lastOffset, firstOffset + radiusOffset)
+    let rightRed = data[right]
+    let rightGreen = data[right + 1]
+    let rightBlue = data[right + 2]
     let output = 3 * row
     for (let offset = firstOffset; offset <= lastOffset; offset += 3, output += 3 * height) {
       const left = Math.max(firstOffset, offset - radiusOffset - 3)
-      const right = Math.min(lastOffset, entering + 3)
-      red += data[entering] - data[left]
-      green += data[entering + 1] - data[left + 1]
-      blue += data[entering + 2] - data[left + 2]
-      target[output] = (red + endWeight * (data[left] + data[right])) * scale
-      target[output + 1] = (green + endWeight * (data[left + 1] + data[right + 1])) * scale
-      target[output + 2] = (blue + endWeight * (data[left + 2] + data[right + 2])) * scale
-      entering = right
+      const leftRed = data[left]
+      const leftGreen = data[left + 1]
+      const leftBlue = data[left + 2]
+      red += rightRed - leftRed
+      green += rightGreen - leftGreen
+      blue += rightBlue - leftBlue
+      if (right < lastOffset) right += 3
+      rightRed = data[right]
+      rightGreen = data[right + 1]
+      rightBlue = data[right + 2]
+      target[output] = (red + endWeight * (leftRed + rightRed)) * scale
+      target[output + 1] = (green + endWeight * (leftGreen + rightGreen)) * scale
+      target[output + 2] = (blue + endWeight * (leftBlue + rightBlue)) * scale
     }
   }
 }

@@ -28,6 +28,8 @@ function DeviceSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
       onSessionChange,
       onError,
     })
+    // Two quick flips can cancel out before they reach the native view, which then sends no event.
+    if (connectionRef.current) void connection.handleCameraBound()
     connectionRef.current = connection
     return connection.close
   }, [lens])

@@ -1,0 +1,105 @@
+import { expect, it, vi } from 'vitest'
+import { openDeviceConnection } from '@/adapters/camera/device-connection'
+import type { CameraSession } from '@/lib/services/camera'
+import type { NativeCameraInfo } from '@/modules/camera-controls/types'
+import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
+
+const VIEW_TAG = 7
+
+function createConnection(info: NativeCameraInfo) {
+  const nativeControls = {
+    getCameraInfo: vi.fn(async (): Promise<NativeCameraInfo | null> => info),
+    setZoomFactor: vi.fn(),
+    setExposureBias: vi.fn(),
+    setExposureIndex: vi.fn(),
+    setFocusPoint: vi.fn(),
+    resetFocusPoint: vi.fn(),
+  }
+  const callbacks = { onSessionChange: vi.fn(), onError: vi.fn(), captureStill: vi.fn() }
+  const connection = openDeviceConnection({
+    lens: info.lens,
+    viewTag: VIEW_TAG,
+    nativeControls,
+    ...callbacks,
+  })
+  return { connection, nativeControls, ...callbacks }
+}
+
+async function openSession(info: NativeCameraInfo) {
+  const fixture = createConnection(info)
+  await fixture.connection.handleCameraBound()
+  const session: CameraSession = fixture.onSessionChange.mock.calls[0][0]
+  vi.clearAllMocks()
+  return { ...fixture, session }
+}
+
+it('reports one session, and only after the requested lens is bound', async () => {
+  const { connection, nativeControls, onSessionChange } = createConnection(IOS_CAMERA)
+  nativeControls.getCameraInfo
+    .mockResolvedValueOnce(null)
+    .mockResolvedValueOnce({ ...IOS_CAMERA, lens: 'front' })
+  await Promise.all([connection.handleCameraBound(), connection.handleCameraBound()])
+  expect(onSessionChange).not.toHaveBeenCalled()
+  await Promise.all([connection.handleCameraBound(), connection.handleCameraBound()])
+  expect(onSessionChange).toHaveBeenCalledOnce()
+  expect(nativeControls.setExposureBias).toHaveBeenCalledWith(VIEW_TAG, 0)
+})
+
+it('restores zoom, exposure and focus after Android rebinds the camera', async () => {
+  const { connection, nativeControls, session } = await openSession(ANDROID_CAMERA)
+  await session.setZoomFactor(1.5)
+  await session.setExposureBias(-1)
+  await session.setFocusPoint({ x: 0.25, y: 0.5 })
+  vi.clearAllMocks()
+  await connection.handleCameraBound()
+  expect(nativeControls.setZoomFactor).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, 1.5)
+  expect(nativeControls.setExposureIndex).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, -2)
+  expect(nativeControls.setFocusPoint).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, 0.5, 0.75)
+})
+
+it('rejects values outside the capabilities without a native call', async () => {
+  const { nativeControls, session } = await openSession(IOS_CAMERA)
+  await expect(session.setZoomFactor(11)).rejects.toThrow(
+    'zoomFactor must be in [1, 10], received 11'
+  )
+  await expect(session.setExposureBias(NaN)).rejects.toThrow('exposureBiasEv must be in [-2, 2]')
+  await expect(session.setFocusPoint({ x: 0, y: 1.1 })).rejects.toThrow('sensorPoint.y')
+  for (const method of Object.values(nativeControls)) expect(method).not.toHaveBeenCalled()
+})
+
+it('reports null and rejects calls after close', async () => {
+  const { connection, onSessionChange, session } = await openSession(IOS_CAMERA)
+  connection.close()
+  await connection.handleCameraBound()
+  expect(onSessionChange).toHaveBeenCalledExactlyOnceWith(null)
+  await expect(session.setZoomFactor(2)).rejects.toThrow('closed')
+  await expect(session.captureStill('quality')).rejects.toThrow('closed')
+})
+
+it('passes a native failure to onError', async () => {
+  const { connection, nativeControls, onError } = createConnection(IOS_CAMERA)
+  const error = new Error('lockForConfiguration failed')
+  nativeControls.setZoomFactor.mockRejectedValueOnce(error)
+  await connection.handleCameraBound()
+  expect(onError).toHaveBeenCalledExactlyOnceWith(error)
+})
+
+it.each([
+  [IOS_CAMERA, 'back', true],
+  [IOS_CAMERA, 'front', true],
+  [ANDROID_CAMERA, 'back', true],
+  [ANDROID_CAMERA, 'front', false],
+] as const)(
+  'describes and destroys the preview texture (case %#)',
+  async (info, lens, isFlippedX) => {
+    const { session } = await openSession({ ...info, lens })
+    const glView = {
+      createCameraTextureAsync: async () => ({ id: 3 }),
+      destroyObjectAsync: vi.fn(),
+    }
+    const texture = await session.openTexture(glView as never, {} as never)
+    expect(texture).toMatchObject({ isFlippedX, isFlippedY: false })
+    texture.release()
+    expect(glView.destroyObjectAsync).toHaveBeenCalledExactlyOnceWith({ id: 3 })
+  }
+)
