@@ -6,8 +6,8 @@ import { CameraSourcePicker } from './camera-source-picker'
 import { PanelSection, SelectControl, SliderControl, ToggleControl } from './controls'
 
 const CONDITION_SLIDERS = [
-  { field: 'lightErrorEv', label: 'Exposure error (EV)', min: -5, max: 3, step: 0.1 },
-  { field: 'lowLightEv', label: 'Low-light gain (EV)', min: 0, max: 8, step: 0.5 },
+  { field: 'lightErrorEv', label: 'Light error (EV)', min: -5, max: 3, step: 0.1 },
+  { field: 'lowLightEv', label: 'Low light (EV)', min: 0, max: 8, step: 0.5 },
   { field: 'backlightEv', label: 'Backlight (EV)', min: 0, max: 4, step: 0.1 },
   { field: 'defocusSigmaPx', label: 'Defocus (px)', min: 0, max: 6, step: 0.1 },
   { field: 'minFocusDistanceFactor', label: 'Nearest focus', min: 0.3, max: 2, step: 0.05 },
