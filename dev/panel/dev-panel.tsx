@@ -5,6 +5,8 @@ import { useWindowDimensions } from 'react-native'
 import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
 import { CameraSection } from './camera-section'
 import { DeviceSection } from './device-section'
+import { QuotaSection } from './quota-section'
+import { SpeechSection } from './speech-section'
 
 const MIN_WINDOW_WIDTH_PX = 820
 
@@ -23,6 +25,8 @@ function DevPanel(): ReactNode {
   return (
     <div className="panel-columns">
       <CameraSection />
+      <SpeechSection />
+      <QuotaSection />
       <DeviceSection />
     </div>
   )

@@ -1,10 +1,14 @@
 import { fetch } from 'expo/fetch'
 import type { Services } from '@/lib/services/services'
 import { deviceCamera } from './camera/device-camera'
+import { deviceMotionSensor } from './device-motion-sensor'
 import { createForegroundMonitor } from './foreground-monitor'
 import { createNetworkMonitor } from './network-monitor'
+import { createScreenReader } from './screen-reader'
 import { secureTokenStore } from './secure-token-store'
+import { systemHaptics } from './system-haptics'
 import { systemPermissionService } from './system-permission-service'
+import { systemVoice } from './system-voice'
 
 export function createServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL
@@ -15,8 +19,12 @@ export function createServices(): Services {
     camera: deviceCamera,
     fetch,
     foregroundMonitor: createForegroundMonitor(),
+    haptics: systemHaptics,
+    motionSensor: deviceMotionSensor,
     networkMonitor: createNetworkMonitor(),
     permissionService: systemPermissionService,
+    screenReader: createScreenReader(),
     tokenStore: secureTokenStore,
+    voice: systemVoice,
   }
 }
