@@ -12,5 +12,10 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: applicationId },
-  android: { package: applicationId },
+  android: {
+    package: applicationId,
+    // Without it, expo-sensors samples at 5 Hz on Android 12 and later.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
+  },
 } satisfies ExpoConfig
