@@ -11,6 +11,9 @@ export interface FramebufferEncodeRequest {
 }
 
 export interface JpegEncoder {
-  /** The caller leaves the framebuffer's content unchanged until the promise settles. */
+  /**
+   * The caller leaves the framebuffer's content unchanged until the promise settles. On iOS the
+   * image loses up to 2 px at its right and bottom edges, to a multiple of the screen's scale.
+   */
   encodeFramebuffer(request: FramebufferEncodeRequest): Promise<Uint8Array<ArrayBuffer>>
 }

@@ -1,0 +1,30 @@
+import { File } from 'expo-file-system'
+import { GLView } from 'expo-gl'
+import { PixelRatio, Platform } from 'react-native'
+import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+
+export const snapshotJpegEncoder: JpegEncoder = {
+  async encodeFramebuffer({ gl, framebuffer, size, quality }) {
+    // The snapshot sees only the commands that have been handed to the GL thread.
+    gl.flushEXP()
+    const { localUri } = await GLView.takeSnapshotAsync(gl, {
+      framebuffer,
+      rect: { x: 0, y: 0, width: trimLength(size.width), height: trimLength(size.height) },
+      // Without it, expo-gl takes row 0 as the bottom of the image.
+      flip: true,
+      format: 'jpeg',
+      compress: quality,
+    })
+    const file = new File(localUri)
+    try {
+      return await file.bytes()
+    } finally {
+      file.delete()
+    }
+  },
+}
+
+/** iOS resamples a snapshot to whole layout points, which would soften every pixel. */
+function trimLength(lengthPx: number): number {
+  return Platform.OS === 'ios' ? lengthPx - (lengthPx % PixelRatio.get()) : lengthPx
+}

@@ -1,0 +1,92 @@
+import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
+import { createStore, type StoreApi } from 'zustand'
+import { shallow } from 'zustand/shallow'
+import type { ToastStore } from '@/lib/notices/toast-store'
+import type { SettingsStore } from '@/lib/settings/settings'
+import { transformPoint } from './affine-transform'
+import {
+  createCameraLifecycle,
+  type CameraLifecycle,
+  type LifecycleServices,
+} from './camera-lifecycle'
+import type { CameraStoreState } from './camera-store'
+import { clampPoint, constrainControls, getInitialLensState } from './control-limits'
+import { EXPOSURE_STEP_EV, getNextZoomStop, type StepDirection } from './control-steps'
+import { getFrameToSensorTransform } from './coordinate-spaces'
+import { syncSessionControls } from './session-sync'
+
+/** Assumed until the first frame arrives. Only its ratio matters. */
+const DEFAULT_SENSOR_SIZE: PixelSize = { width: 3, height: 4 }
+
+/** Every command clamps its value to the lens's limits and updates `store` synchronously. */
+export interface CameraController extends CameraLifecycle {
+  store: StoreApi<CameraStoreState>
+  setZoomFactor(zoomFactor: number): void
+  stepZoomFactor(direction: StepDirection): void
+  setExposureBias(exposureBiasEv: number): void
+  stepExposureBias(direction: StepDirection): void
+  /** Does nothing on a lens that can neither focus nor meter at a point. */
+  focusAtPoint(framePoint: NormalizedPoint): void
+  flipLens(): void
+  setViewfinderSize(viewfinderSize: PixelSize): void
+}
+
+export interface CameraControllerDependencies {
+  services: LifecycleServices
+  settingsStore: SettingsStore
+  toastStore: Pick<ToastStore, 'showToast'>
+}
+
+export function createCameraController({
+  services,
+  settingsStore,
+  toastStore,
+}: CameraControllerDependencies): CameraController {
+  const store = createStore<CameraStoreState>(() => ({
+    ...getInitialLensState('back'),
+    status: 'stopped',
+    session: null,
+    aspect: settingsStore.getState().aspect,
+    rotationDegrees: 0,
+    sensorSize: DEFAULT_SENSOR_SIZE,
+    viewfinderSize: { width: 0, height: 0 },
+  }))
+  const { getState } = store
+
+  function updateState(changes: Partial<CameraStoreState>): void {
+    const nextState = constrainControls({ ...getState(), ...changes })
+    if (!shallow(nextState, getState())) store.setState(nextState)
+  }
+
+  settingsStore.subscribe(({ aspect }) => updateState({ aspect }))
+  syncSessionControls(store, () =>
+    toastStore.showToast({ text: 'The camera didn’t take that change. Try it again.' })
+  )
+
+  return {
+    ...createCameraLifecycle(services, getState, updateState),
+    store,
+    setZoomFactor: (zoomFactor) => updateState({ zoomFactor }),
+    stepZoomFactor: (direction) =>
+      updateState({ zoomFactor: getNextZoomStop(getState().zoomFactor, direction) }),
+    setExposureBias: (exposureBiasEv) => updateState({ exposureBiasEv }),
+    stepExposureBias: (direction) =>
+      updateState({ exposureBiasEv: getState().exposureBiasEv + direction * EXPOSURE_STEP_EV }),
+    focusAtPoint(framePoint) {
+      const state = getState()
+      const { supportsFocusPoint, supportsMeteringPoint } = state.capabilities
+      if (!supportsFocusPoint && !supportsMeteringPoint) return
+      const sensorPoint = transformPoint(getFrameToSensorTransform(state), clampPoint(framePoint))
+      updateState({ focusTarget: { sensorPoint, zoomFactor: state.zoomFactor } })
+    },
+    flipLens() {
+      const { lens, status } = getState()
+      updateState({
+        ...getInitialLensState(lens === 'back' ? 'front' : 'back'),
+        status: status === 'stopped' ? 'stopped' : 'starting',
+        session: null,
+      })
+    },
+    setViewfinderSize: (viewfinderSize) => updateState({ viewfinderSize }),
+  }
+}

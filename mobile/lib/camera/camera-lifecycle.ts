@@ -1,0 +1,73 @@
+import { getDeviceRotation } from '@smidge/core/camera/motion-state'
+import type { PixelSize } from '@smidge/core/geometry/types'
+import type { CameraSession } from '@/lib/services/camera'
+import type { Services } from '@/lib/services/services'
+import type { Unsubscribe } from '@/lib/services/subscription'
+import { selectIsSessionRequested, type CameraStoreState } from './camera-store'
+import { limitCapabilities } from './control-limits'
+
+/** The transitions of `CameraStatus`. */
+export interface CameraLifecycle {
+  /** The camera runs while it is enabled and the app is in the foreground. */
+  setEnabled(isEnabled: boolean): void
+  setSession(session: CameraSession | null): void
+  reportFrame(sensorSize: PixelSize): void
+  reportFailure(): void
+  retrySession(): void
+}
+
+export type LifecycleServices = Pick<Services, 'foregroundMonitor' | 'motionSensor'>
+
+export function createCameraLifecycle(
+  { foregroundMonitor, motionSensor }: LifecycleServices,
+  getState: () => CameraStoreState,
+  updateState: (changes: Partial<CameraStoreState>) => void
+): CameraLifecycle {
+  let isEnabled = false
+  let unsubscribeFromMotion: Unsubscribe | undefined
+
+  function startCamera(): void {
+    updateState({ status: 'starting' })
+    unsubscribeFromMotion = motionSensor.subscribe(({ gravity }) =>
+      updateState({ rotationDegrees: getDeviceRotation(gravity, getState().rotationDegrees) })
+    )
+  }
+
+  function stopCamera(): void {
+    unsubscribeFromMotion?.()
+    updateState({ status: 'stopped', session: null })
+  }
+
+  function reconcileStatus(): void {
+    const shouldRun = isEnabled && foregroundMonitor.getState().isForeground
+    const isStopped = getState().status === 'stopped'
+    if (shouldRun && isStopped) startCamera()
+    if (!shouldRun && !isStopped) stopCamera()
+  }
+
+  foregroundMonitor.subscribe(reconcileStatus)
+
+  return {
+    setEnabled(nextIsEnabled) {
+      isEnabled = nextIsEnabled
+      reconcileStatus()
+    },
+    setSession(session) {
+      const state = getState()
+      if (!selectIsSessionRequested(state) || session === state.session) return
+      // A session can finish opening after the user has flipped away from its lens.
+      if (session && session.lens !== state.lens) return
+      const capabilities = limitCapabilities((session ?? state).capabilities, state.lens)
+      updateState({ status: 'starting', session, capabilities })
+    },
+    reportFrame(sensorSize) {
+      if (getState().session) updateState({ status: 'running', sensorSize })
+    },
+    reportFailure() {
+      if (selectIsSessionRequested(getState())) updateState({ status: 'failed', session: null })
+    },
+    retrySession() {
+      if (getState().status === 'failed') updateState({ status: 'starting' })
+    },
+  }
+}

@@ -1,0 +1,81 @@
+import type { ExpoWebGLRenderingContext, GLView } from 'expo-gl'
+import type { CameraController } from '@/lib/camera/camera-controller'
+import type { CameraSession, CameraTexture } from '@/lib/services/camera'
+import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+import { createFrameReader, type FrameReader } from './frame-reader'
+import type { FrameInput } from './frame-rendering'
+import { startPreviewLoop, type PreviewLoop } from './preview-loop'
+import { createTextureRenderer, type TextureRenderer } from './texture-renderer'
+
+/** One GL context. A restored or recreated context is a new surface. */
+export interface RenderSurface {
+  glView: GLView
+  gl: ExpoWebGLRenderingContext
+  pixelRatio: number
+}
+
+/** Keeps the preview running whenever there is both a surface and a camera session. */
+export interface CameraRenderer extends FrameReader {
+  setSurface(surface: RenderSurface | null): void
+  /** The live camera image, for drawing into other targets; null while there is none. */
+  getFrameInput(): FrameInput | null
+}
+
+interface SessionBinding {
+  surface: RenderSurface
+  session: CameraSession
+  cameraTexture?: CameraTexture
+  previewLoop?: PreviewLoop
+}
+
+export function createCameraRenderer(
+  cameraController: CameraController,
+  jpegEncoder: JpegEncoder
+): CameraRenderer {
+  let surface: RenderSurface | null = null
+  let textureRenderer: TextureRenderer | null = null
+  let activeBinding: SessionBinding | null = null
+
+  async function openBinding(binding: SessionBinding): Promise<void> {
+    const { glView, gl, pixelRatio } = binding.surface
+    try {
+      const cameraTexture = await binding.session.openTexture(glView, gl)
+      if (binding !== activeBinding) return cameraTexture.release()
+      binding.cameraTexture = cameraTexture
+      textureRenderer ??= createTextureRenderer(gl)
+      const options = { cameraController, textureRenderer, cameraTexture, pixelRatio }
+      binding.previewLoop = startPreviewLoop(options)
+    } catch (error) {
+      // A lost context is followed by a new surface, which opens the texture again.
+      if (binding !== activeBinding || gl.isContextLost()) return
+      console.error('Opening the camera texture failed', error)
+      cameraController.reportFailure()
+    }
+  }
+
+  function rebindSession(): void {
+    activeBinding?.previewLoop?.stopLoop()
+    activeBinding?.cameraTexture?.release()
+    const { session } = cameraController.store.getState()
+    activeBinding = surface && session && { surface, session }
+    if (activeBinding) void openBinding(activeBinding)
+  }
+
+  function getFrameInput(): FrameInput | null {
+    return activeBinding?.previewLoop?.getFrameInput() ?? null
+  }
+
+  cameraController.store.subscribe((state, previousState) => {
+    if (state.session !== previousState.session) rebindSession()
+  })
+
+  return {
+    ...createFrameReader(getFrameInput, jpegEncoder),
+    getFrameInput,
+    setSurface(nextSurface) {
+      surface = nextSurface
+      textureRenderer = null
+      rebindSession()
+    },
+  }
+}

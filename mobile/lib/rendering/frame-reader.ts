@@ -1,0 +1,89 @@
+import { FRAME_JPEG_QUALITY, FRAME_LONG_EDGE_PX } from '@smidge/core/coaching/limits'
+import type { FrameSampler } from '@smidge/core/coaching/metrics/frame-sampler'
+import type { PixelSize } from '@smidge/core/geometry/types'
+import { shallow } from 'zustand/shallow'
+import { createRectTransform } from '@/lib/camera/affine-transform'
+import { getFrameSize } from '@/lib/camera/coordinate-spaces'
+import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+import { drawFrame, encodeFrameAsJpeg, type FrameInput } from './frame-rendering'
+import { createOffscreenTarget, type OffscreenTarget } from './render-target'
+import type { TextureRenderer } from './texture-renderer'
+
+const MAX_REGION_SIZE: PixelSize = { width: FRAME_LONG_EDGE_PX, height: FRAME_LONG_EDGE_PX }
+
+/** Reads the newest cropped, upright, unfiltered frame, of at most `FRAME_LONG_EDGE_PX`. */
+export interface FrameReader {
+  /** Null while the camera delivers no frames. The sampler is valid until the next call. */
+  sampleFrame(): FrameSampler | null
+  /** Rejects while the camera delivers no frames. */
+  encodeFrame(): Promise<Uint8Array<ArrayBuffer>>
+}
+
+interface SamplerTargets {
+  frameTarget: OffscreenTarget
+  regionTarget: OffscreenTarget
+}
+
+export function createFrameReader(
+  getFrameInput: () => FrameInput | null,
+  jpegEncoder: JpegEncoder
+): FrameReader {
+  // Keyed by renderer, because GL objects do not outlive their context.
+  const targetsByRenderer = new WeakMap<TextureRenderer, SamplerTargets>()
+
+  function getTargets(textureRenderer: TextureRenderer, frameSize: PixelSize): SamplerTargets {
+    const cachedTargets = targetsByRenderer.get(textureRenderer)
+    if (cachedTargets && shallow(cachedTargets.frameTarget.size, frameSize)) return cachedTargets
+
+    const { gl } = textureRenderer
+    cachedTargets?.frameTarget.release()
+    const targets = {
+      frameTarget: createOffscreenTarget(gl, frameSize),
+      regionTarget: cachedTargets?.regionTarget ?? createOffscreenTarget(gl, MAX_REGION_SIZE),
+    }
+    targetsByRenderer.set(textureRenderer, targets)
+    return targets
+  }
+
+  return {
+    sampleFrame() {
+      const input = getFrameInput()
+      if (!input) return null
+      const { textureRenderer, geometry } = input
+      const targets = getTargets(textureRenderer, getFrameSize(geometry, FRAME_LONG_EDGE_PX))
+      drawFrame(input, targets.frameTarget)
+      return createTargetSampler(textureRenderer, targets)
+    },
+    async encodeFrame() {
+      const input = getFrameInput()
+      if (!input) throw new Error('encodeFrame was called while the camera has no frame')
+      return encodeFrameAsJpeg(input, jpegEncoder, {
+        quality: FRAME_JPEG_QUALITY,
+        maxLongEdgePx: FRAME_LONG_EDGE_PX,
+      })
+    },
+  }
+}
+
+function createTargetSampler(
+  { gl, drawTexture }: TextureRenderer,
+  { frameTarget, regionTarget }: SamplerTargets
+): FrameSampler {
+  return {
+    frameSize: frameTarget.size,
+    readRegion(region, { width, height }) {
+      if (Math.max(width, height) > FRAME_LONG_EDGE_PX) {
+        throw new RangeError(`outputSize ${width}x${height} exceeds ${FRAME_LONG_EDGE_PX} px`)
+      }
+      drawTexture({
+        source: frameTarget,
+        target: { framebuffer: regionTarget.framebuffer, size: { width, height } },
+        transform: createRectTransform(region),
+        sampling: 'nearest',
+      })
+      const data = new Uint8Array(width * height * 4)
+      gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, data)
+      return { width, height, data }
+    },
+  }
+}

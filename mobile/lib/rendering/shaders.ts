@@ -1,0 +1,53 @@
+export const VERTEX_SHADER_SOURCE = `#version 300 es
+layout(location = 0) in vec2 position;
+
+void main() {
+  gl_Position = vec4(position, 0.0, 1.0);
+}
+`
+
+export const FRAGMENT_SHADER_SOURCE = `#version 300 es
+precision highp float;
+precision highp int;
+
+uniform highp sampler2D source;
+// Maps a target pixel to a source texel.
+uniform mat3 pixelToTexel;
+// The extent of one target pixel along each source axis, in texels; at least 1.
+uniform vec2 footprint;
+uniform bool isNearest;
+
+out vec4 outputColor;
+
+// Resolves a position on a texel boundary the same way on every GPU.
+const float TIE_BIAS = 1.0 / 1024.0;
+
+vec3 fetchTexel(vec2 position) {
+  return texelFetch(source, clamp(ivec2(position), ivec2(0), textureSize(source, 0) - 1), 0).rgb;
+}
+
+// A camera texture has no mipmaps, so each covered texel is weighted by its overlap.
+vec3 averageFootprint(vec2 center) {
+  vec2 lower = center - footprint / 2.0;
+  vec2 upper = center + footprint / 2.0;
+  vec3 sum = vec3(0.0);
+  for (float y = floor(lower.y); y < upper.y; y++) {
+    for (float x = floor(lower.x); x < upper.x; x++) {
+      vec2 overlap = min(vec2(x, y) + 1.0, upper) - max(vec2(x, y), lower);
+      sum += overlap.x * overlap.y * fetchTexel(vec2(x, y));
+    }
+  }
+  return sum / (footprint.x * footprint.y);
+}
+
+vec3 sampleSource(vec2 position) {
+  if (isNearest) return fetchTexel(position + TIE_BIAS);
+  if (footprint.x * footprint.y > 1.0) return averageFootprint(position);
+  return textureLod(source, position / vec2(textureSize(source, 0)), 0.0).rgb;
+}
+
+void main() {
+  vec3 color = sampleSource((pixelToTexel * vec3(gl_FragCoord.xy, 1.0)).xy);
+  outputColor = vec4(color, 1.0);
+}
+`
