@@ -6,6 +6,7 @@ import { createForegroundMonitor } from './foreground-monitor'
 import { createNetworkMonitor } from './network-monitor'
 import { createScreenReader } from './screen-reader'
 import { secureTokenStore } from './secure-token-store'
+import { snapshotJpegEncoder } from './snapshot-jpeg-encoder'
 import { systemHaptics } from './system-haptics'
 import { systemPermissionService } from './system-permission-service'
 import { systemVoice } from './system-voice'
@@ -20,6 +21,7 @@ export function createServices(): Services {
     fetch,
     foregroundMonitor: createForegroundMonitor(),
     haptics: systemHaptics,
+    jpegEncoder: snapshotJpegEncoder,
     motionSensor: deviceMotionSensor,
     networkMonitor: createNetworkMonitor(),
     permissionService: systemPermissionService,
