@@ -1,8 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test'
 import { AppDriver } from './app-driver'
 
-// Chromium itself logs these for an HTTP error status and for a software-GL readback.
-const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/
+// Chromium itself logs these for an HTTP error status, a GL readback and a released GL context.
+const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message|CONTEXT_LOST_WEBGL/
 
 /** Every test gets a new install, and fails on an uncaught error or a console warning. */
 export const test = baseTest.extend<{ app: AppDriver }>({
