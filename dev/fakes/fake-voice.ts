@@ -1,0 +1,38 @@
+import { systemVoice } from '@/adapters/system-voice'
+import type { Voice } from '@/lib/services/voice'
+import { createDevStore } from '../state/dev-store'
+
+/** About 175 words a minute, a phone's default speed. */
+const CHARACTER_DURATION_MS = 62
+
+export const speechStore = createDevStore('speech', {
+  spokenTexts: [] as string[],
+  /** False imitates a speech engine that omits its completion callback. */
+  isEndReported: true,
+})
+
+// Chromium loads its voice list asynchronously after the first call.
+speechSynthesis.getVoices()
+
+let finishSilentSpeech = (): void => {}
+
+/** Logs each text, and speaks it aloud where the browser has a voice. */
+export const fakeVoice: Voice = {
+  async speakText(text, speechRate) {
+    speechStore.setState(({ spokenTexts }) => ({ spokenTexts: [...spokenTexts, text] }))
+    const hasVoices = speechSynthesis.getVoices().length > 0
+    await (hasVoices ? systemVoice.speakText(text, speechRate) : simulateSpeech(text, speechRate))
+    if (!speechStore.getState().isEndReported) await new Promise(() => {})
+  },
+  stopSpeaking() {
+    systemVoice.stopSpeaking()
+    finishSilentSpeech()
+  },
+}
+
+function simulateSpeech(text: string, speechRate: number): Promise<void> {
+  return new Promise((resolve) => {
+    finishSilentSpeech = resolve
+    setTimeout(resolve, (text.length * CHARACTER_DURATION_MS) / speechRate)
+  })
+}

@@ -1,0 +1,46 @@
+import { entitlementSchema, type Entitlement } from '@smidge/core/entitlement/entitlement'
+import { useState, type ReactNode } from 'react'
+import { runInBackground } from '../fakes/fake-foreground-monitor'
+import { secretStore } from '../fakes/fake-token-store'
+import { launchOptions } from '../state/launch-options'
+import { PanelSection } from './controls'
+
+export function QuotaSection(): ReactNode {
+  const [errorMessage, setErrorMessage] = useState<string | null>(null)
+
+  function applyChange(change: Promise<Entitlement>): void {
+    change.then(
+      // The app re-reads its entitlement when it returns to the foreground.
+      () => runInBackground(() => setErrorMessage(null)),
+      (error: Error) => setErrorMessage(error.message)
+    )
+  }
+
+  return (
+    <PanelSection title="Quota">
+      <div className="panel-row">
+        <button onClick={() => applyChange(setUsage(0))}>Reset quota</button>
+        <button onClick={() => applyChange(exhaustQuota())}>Use all sessions</button>
+      </div>
+      {errorMessage && <p>{errorMessage}</p>}
+    </PanelSection>
+  )
+}
+
+async function exhaustQuota(): Promise<Entitlement> {
+  const { monthlyQuota } = await setUsage(0)
+  return setUsage(monthlyQuota)
+}
+
+async function setUsage(usedThisPeriod: number): Promise<Entitlement> {
+  const response = await fetch(`${launchOptions.apiUrl}/dev/usage`, {
+    method: 'PUT',
+    headers: {
+      Authorization: `Bearer ${secretStore.getState().token}`,
+      'Content-Type': 'application/json',
+    },
+    body: JSON.stringify({ usedThisPeriod }),
+  })
+  if (!response.ok) throw new Error(`PUT /dev/usage returned status ${response.status}`)
+  return entitlementSchema.parse(await response.json())
+}

@@ -1,0 +1,54 @@
+import { selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import Square from 'lucide-react-native/icons/square'
+import { useRef, type ReactNode } from 'react'
+import { Pressable } from 'react-native'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { selectIsSessionRequested } from '@/lib/camera/camera-store'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useCoachState } from '@/lib/coaching/use-coach-state'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { mergeClassNames } from '@/lib/theme/merge-class-names'
+
+/** The second press of a double tap would end a session just paid for, or pay for another. */
+const DOUBLE_TAP_INTERVAL_MS = 500
+
+export function CoachButton(): ReactNode {
+  const { coachRunner } = useRuntime()
+  const isIdle = useCoachState(selectSessionStatus) === 'idle'
+  const isCameraOn = useCameraStore(selectIsSessionRequested)
+  const pressedAtMsRef = useRef(-Infinity)
+
+  function toggleSession(): void {
+    if (performance.now() - pressedAtMsRef.current < DOUBLE_TAP_INTERVAL_MS) return
+    pressedAtMsRef.current = performance.now()
+    if (isIdle) coachRunner.startSession()
+    else coachRunner.stopSession()
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={isIdle ? 'Coach' : 'Coach, end session'}
+      disabled={!isCameraOn}
+      className={mergeClassNames(
+        'size-[60px] items-center justify-center gap-0.5 rounded-full bg-primary active:opacity-70',
+        !isCameraOn && 'opacity-50'
+      )}
+      onPress={toggleSession}>
+      <Icon
+        icon={isIdle ? AudioLines : Square}
+        color="primary-foreground"
+        size={18}
+        strokeWidth={2}
+      />
+      {/* The control row has a fixed height, so this label keeps its size, as in a tab bar. */}
+      <Text
+        allowFontScaling={false}
+        className="font-sans-semibold text-[13px] leading-[16px] text-primary-foreground">
+        Coach
+      </Text>
+    </Pressable>
+  )
+}

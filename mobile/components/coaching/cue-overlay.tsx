@@ -1,0 +1,28 @@
+import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useCoachState } from '@/lib/coaching/use-coach-state'
+import { useIsExposureChanging } from '@/lib/coaching/use-is-exposure-changing'
+import { BrightnessTrack } from './markers/brightness-track'
+import { PinchGuide } from './markers/pinch-guide'
+import { ReadyOutline } from './markers/ready-outline'
+import { TargetRing } from './markers/target-ring'
+
+/** Draws the active cue's gesture over the preview. The banner carries the same advice as text. */
+export function CueOverlay(): ReactNode {
+  const view = useCoachState(selectBannerView)
+  const isExposureChanging = useIsExposureChanging()
+  const correction = view?.correction
+  const targetBiasEv = correction?.control === 'exposure' ? correction.exposureBiasEv : null
+
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0">
+      {view?.phase === 'ready' && <ReadyOutline />}
+      {correction?.control === 'focus' && <TargetRing correction={correction} />}
+      {correction?.control === 'zoom' && <PinchGuide targetZoomFactor={correction.zoomFactor} />}
+      {(isExposureChanging || targetBiasEv !== null) && (
+        <BrightnessTrack targetBiasEv={targetBiasEv} />
+      )}
+    </View>
+  )
+}

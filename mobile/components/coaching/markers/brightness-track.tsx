@@ -1,0 +1,79 @@
+import Sun from 'lucide-react-native/icons/sun'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Svg, { Circle, G, Path } from 'react-native-svg'
+import { Icon } from '@/components/ui/icon'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { getTrackLayout, getTrackOffset, TRACK_WIDTH } from '@/lib/coaching/track-layout'
+import { useThemeColors } from '@/lib/theme/theme-context'
+import { MarkerLayer } from './marker-layer'
+
+const THUMB_RADIUS = 11
+const TARGET_RADIUS = 13
+const ARROW_SIZE = 5
+const CENTER_X = TRACK_WIDTH / 2
+
+/** The exposure bias as a thumb on a track, with an arrow to `targetBiasEv` if there is one. */
+export function BrightnessTrack({ targetBiasEv }: { targetBiasEv: number | null }): ReactNode {
+  const { left, top, length, rotationDegrees } = useCameraStore(getTrackLayout)
+  const biasEv = useCameraStore((state) => state.exposureBiasEv)
+  const capabilities = useCameraStore((state) => state.capabilities)
+  const colors = useThemeColors()
+  const getY = (valueEv: number): number => getTrackOffset(valueEv, capabilities, length)
+  const thumbY = getY(biasEv)
+
+  return (
+    <MarkerLayer>
+      <View
+        testID="brightness-track"
+        className="absolute rounded-full bg-card"
+        style={{ left, top, transform: [{ rotate: `${rotationDegrees}deg` }] }}>
+        <Svg width={TRACK_WIDTH} height={length}>
+          <Path
+            d={`M${CENTER_X} ${getY(Infinity)}V${getY(-Infinity)}M${CENTER_X - 4} ${getY(0)}h8`}
+            stroke={colors['muted-foreground']}
+            strokeWidth={1.5}
+            strokeLinecap="round"
+          />
+          {targetBiasEv !== null && <TargetMark thumbY={thumbY} targetY={getY(targetBiasEv)} />}
+        </Svg>
+        <View
+          className="absolute items-center justify-center rounded-full bg-foreground"
+          style={{
+            left: CENTER_X - THUMB_RADIUS,
+            top: thumbY - THUMB_RADIUS,
+            width: 2 * THUMB_RADIUS,
+            height: 2 * THUMB_RADIUS,
+          }}>
+          <Icon icon={Sun} color="background" size={15} strokeWidth={2.2} />
+        </View>
+      </View>
+    </MarkerLayer>
+  )
+}
+
+/** A dashed outline for the thumb to fill, around an arrow in the direction of the drag. */
+function TargetMark({ thumbY, targetY }: { thumbY: number; targetY: number }): ReactNode {
+  const colors = useThemeColors()
+  const arrowDepth = Math.sign(targetY - thumbY) * ARROW_SIZE
+  return (
+    <G stroke={colors.primary} strokeLinecap="round" strokeLinejoin="round" fill="none">
+      <Path d={`M${CENTER_X} ${thumbY}V${targetY}`} strokeWidth={3} />
+      <Circle
+        cx={CENTER_X}
+        cy={targetY}
+        r={TARGET_RADIUS}
+        fill={colors.card}
+        strokeWidth={2}
+        strokeDasharray={[2.8, 4]}
+      />
+      <Path
+        d={
+          `M${CENTER_X} ${targetY - arrowDepth}v${2 * arrowDepth}` +
+          `M${CENTER_X - ARROW_SIZE} ${targetY}l${ARROW_SIZE} ${arrowDepth}l${ARROW_SIZE} ${-arrowDepth}`
+        }
+        strokeWidth={2.2}
+      />
+    </G>
+  )
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Svg from 'react-native-svg'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { getRingLayout, type FocusCorrection } from '@/lib/coaching/marker-layout'
+import { MarkerLayer } from './marker-layer'
+import { createCirclePath, OutlinedPath } from './outlined-path'
+
+const STROKE_MARGIN = 3
+const DASH_PERIOD = 12
+
+/** Marks the point to tap. */
+export function TargetRing({ correction }: { correction: FocusCorrection }): ReactNode {
+  const { centerX, centerY, radius } = useCameraStore((layout) => getRingLayout(correction, layout))
+  const halfSize = radius + STROKE_MARGIN
+  // A whole number of dashes leaves no seam.
+  const circumference = 2 * Math.PI * radius
+  const dashLength = circumference / Math.round(circumference / DASH_PERIOD) / 2
+
+  return (
+    <MarkerLayer>
+      <View
+        testID="target-ring"
+        className="absolute"
+        style={{ left: centerX - halfSize, top: centerY - halfSize }}>
+        <Svg width={2 * halfSize} height={2 * halfSize}>
+          <OutlinedPath
+            pathData={createCirclePath(halfSize, halfSize, radius)}
+            dashPattern={[dashLength, dashLength]}
+          />
+        </Svg>
+      </View>
+    </MarkerLayer>
+  )
+}

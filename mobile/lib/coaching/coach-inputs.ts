@@ -1,0 +1,92 @@
+import { getMotionState } from '@smidge/core/camera/motion-state'
+import { MEASUREMENT_INTERVAL_MS } from '@smidge/core/coaching/limits'
+import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
+import type { CoachState } from '@smidge/core/coaching/machine/coach-state'
+import { selectSessionStatus, selectSubject } from '@smidge/core/coaching/machine/selectors'
+import { measureFrame } from '@smidge/core/coaching/metrics/measure-frame'
+import type { StoreApi } from 'zustand'
+import type { CameraController } from '@/lib/camera/camera-controller'
+import { selectCameraState, selectIsSessionRequested } from '@/lib/camera/camera-store'
+import { getFrameCrop } from '@/lib/camera/coordinate-spaces'
+import type { FrameReader } from '@/lib/rendering/frame-reader'
+import type { Services } from '@/lib/services/services'
+import type { StateSource, Unsubscribe } from '@/lib/services/subscription'
+import type { SettingsStore } from '@/lib/settings/settings'
+
+/** A readback stalls the GPU, and the exposure checks outside a session need only two a second. */
+const IDLE_TICKS_PER_MEASUREMENT = 4
+
+export interface InputDependencies {
+  services: Pick<Services, 'motionSensor' | 'networkMonitor' | 'screenReader'>
+  settingsStore: SettingsStore
+  cameraController: CameraController
+  frameReader: FrameReader
+}
+
+/** Reports the device's state to the state machine, and drives its clock while the camera is on. */
+export function connectCoachInputs(
+  dependencies: InputDependencies,
+  coachStore: StoreApi<CoachState>,
+  dispatchInput: (input: CoachInput) => void
+): void {
+  const { services, settingsStore, cameraController } = dependencies
+  let stopSampling: Unsubscribe | null = null
+
+  function reportPreferences(): void {
+    const { voiceEnabled, speechRate } = settingsStore.getState()
+    const isScreenReaderEnabled = services.screenReader.getState().isEnabled
+    const preferences = { isVoiceEnabled: voiceEnabled, isScreenReaderEnabled, speechRate }
+    dispatchInput({ type: 'preferences_changed', preferences })
+  }
+
+  observeState(settingsStore, reportPreferences)
+  observeState(services.screenReader, reportPreferences)
+  observeState(services.networkMonitor, ({ isOnline }) =>
+    dispatchInput({ type: 'network_changed', isOnline })
+  )
+  observeState(cameraController.store, (camera) => {
+    const cameraState = selectCameraState(camera)
+    dispatchInput({ type: 'camera_changed', cameraState, frameCrop: getFrameCrop(camera) })
+    if (selectIsSessionRequested(camera)) {
+      stopSampling ??= startSampling(dependencies, coachStore, dispatchInput)
+      return
+    }
+    stopSampling?.()
+    stopSampling = null
+    const endReason = camera.status === 'failed' ? 'stopped' : 'backgrounded'
+    dispatchInput({ type: 'end_requested', endReason })
+  })
+}
+
+function startSampling(
+  { services, cameraController, frameReader }: InputDependencies,
+  coachStore: StoreApi<CoachState>,
+  dispatchInput: (input: CoachInput) => void
+): Unsubscribe {
+  const isIdle = (): boolean => selectSessionStatus(coachStore.getState()) === 'idle'
+  let tickCount = 0
+
+  const intervalId = setInterval(() => {
+    const isMeasurementDue = !isIdle() || ++tickCount % IDLE_TICKS_PER_MEASUREMENT === 0
+    const sampler = isMeasurementDue ? frameReader.sampleFrame() : null
+    if (!sampler) return dispatchInput({ type: 'clock_ticked' })
+    const metrics = measureFrame(sampler, selectSubject(coachStore.getState()))
+    dispatchInput({ type: 'frame_measured', metrics })
+  }, MEASUREMENT_INTERVAL_MS)
+
+  const unsubscribeFromMotion = services.motionSensor.subscribe((sample) => {
+    if (isIdle()) return
+    const motion = getMotionState(sample, cameraController.store.getState().rotationDegrees)
+    dispatchInput({ type: 'motion_changed', motion })
+  })
+
+  return () => {
+    clearInterval(intervalId)
+    unsubscribeFromMotion()
+  }
+}
+
+function observeState<State>(source: StateSource<State>, listener: (state: State) => void): void {
+  listener(source.getState())
+  source.subscribe(listener)
+}

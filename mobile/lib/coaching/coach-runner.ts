@@ -1,0 +1,77 @@
+import type { Correction } from '@smidge/core/coaching/cue'
+import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
+import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
+import { INITIAL_COACH_STATE, type CoachState } from '@smidge/core/coaching/machine/coach-state'
+import { reduceCoachState } from '@smidge/core/coaching/machine/reduce-coach-state'
+import { selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
+import { createStore, type StoreApi } from 'zustand'
+import type { CameraController } from '@/lib/camera/camera-controller'
+import { selectIsSessionRequested } from '@/lib/camera/camera-store'
+import { loadCoachClient, type CoachClientDependencies } from './coach-client'
+import { createEffectExecutor, type EffectDependencies } from './coach-effects'
+import { connectCoachInputs, type InputDependencies } from './coach-inputs'
+
+/** Connects the coach's state machine, which makes every decision, to the device and the server. */
+export interface CoachRunner {
+  store: StoreApi<CoachState>
+  /** Opens Plans when the quota is exhausted. Does nothing in a session or with the camera off. */
+  startSession(): void
+  stopSession(): void
+  requestTip(): void
+  /** Ends the session, if there is one. Its scene type stays in `store` for the photo. */
+  notifyCapture(): void
+  /** Applies the correction of the cue on screen, if it has one. */
+  applyCorrection(): void
+  dismissBanner(): void
+}
+
+export type CoachRunnerDependencies = CoachClientDependencies &
+  EffectDependencies &
+  InputDependencies
+
+export async function createCoachRunner(
+  dependencies: CoachRunnerDependencies
+): Promise<CoachRunner> {
+  const { cameraController, openPlans } = dependencies
+  const store = createStore(() => INITIAL_COACH_STATE)
+  const coachClient = await loadCoachClient(dependencies)
+  const executeEffect = createEffectExecutor(dependencies, coachClient, dispatchInput)
+
+  function dispatchInput(input: CoachInput): void {
+    const event = { ...input, timeMs: performance.now() }
+    const { state, effects } = reduceCoachState(store.getState(), event)
+    store.setState(state, true)
+    effects.forEach(executeEffect)
+  }
+
+  connectCoachInputs(dependencies, store, dispatchInput)
+
+  return {
+    store,
+    startSession() {
+      const isIdle = selectSessionStatus(store.getState()) === 'idle'
+      if (!isIdle || !selectIsSessionRequested(cameraController.store.getState())) return
+      if (coachClient.isQuotaExhausted()) openPlans()
+      else dispatchInput({ type: 'start_requested', sessionId: crypto.randomUUID() })
+    },
+    stopSession: () => dispatchInput({ type: 'end_requested', endReason: 'stopped' }),
+    requestTip: () => dispatchInput({ type: 'tip_requested' }),
+    notifyCapture: () => dispatchInput({ type: 'end_requested', endReason: 'captured' }),
+    applyCorrection() {
+      const correction = selectBannerView(store.getState())?.correction
+      if (correction) setCameraControl(cameraController, correction)
+    },
+    dismissBanner: () => dispatchInput({ type: 'banner_dismissed' }),
+  }
+}
+
+function setCameraControl(cameraController: CameraController, correction: Correction): void {
+  switch (correction.control) {
+    case 'focus':
+      return cameraController.focusAtPoint(correction.focusPoint)
+    case 'exposure':
+      return cameraController.setExposureBias(correction.exposureBiasEv)
+    case 'zoom':
+      return cameraController.setZoomFactor(correction.zoomFactor)
+  }
+}

@@ -1,0 +1,67 @@
+import type { Correction } from '@smidge/core/coaching/cue'
+import { clampNumber } from '@smidge/core/math/clamp-number'
+import { transformPoint, transformRect } from '@/lib/camera/affine-transform'
+import {
+  getFrameToPreviewTransform,
+  getPreviewSize,
+  type PreviewLayout,
+} from '@/lib/camera/coordinate-spaces'
+import { VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+
+const MIN_RING_RADIUS = 26
+const MAX_RING_RADIUS_FRACTION = 0.13
+
+export type FocusCorrection = Extract<Correction, { control: 'focus' }>
+export type BannerDock = 'top' | 'bottom'
+
+/** In layout points from the preview's top left corner. */
+export interface RingLayout {
+  centerX: number
+  centerY: number
+  radius: number
+}
+
+/** The ring is inscribed in `targetBox` where that is large enough, so a tap inside it hits. */
+export function getRingLayout(
+  { focusPoint, targetBox }: FocusCorrection,
+  layout: PreviewLayout
+): RingLayout {
+  const { width, height } = getPreviewSize(layout)
+  const frameToPreview = getFrameToPreviewTransform(layout)
+  const center = transformPoint(frameToPreview, focusPoint)
+  const box = transformRect(frameToPreview, targetBox)
+  const inscribedRadius = Math.min(box.width * width, box.height * height) / 2
+  const maxRadius = MAX_RING_RADIUS_FRACTION * Math.min(width, height)
+  return {
+    centerX: center.x * width,
+    centerY: center.y * height,
+    radius: Math.max(MIN_RING_RADIUS, Math.min(inscribedRadius, maxRadius)),
+  }
+}
+
+/** Keeps `currentDock` unless the banner covers the ring there and less of it at the other dock. */
+export function selectBannerDock(
+  currentDock: BannerDock,
+  bannerHeight: number,
+  ring: RingLayout,
+  layout: PreviewLayout
+): BannerDock {
+  const centerY = getPreviewOffsetY(layout) + ring.centerY
+  const getOverlap = (dock: BannerDock): number => {
+    const edgeDistance = dock === 'top' ? centerY : layout.viewfinderSize.height - centerY
+    const clampToBanner = (distance: number): number =>
+      clampNumber(distance, VIEWFINDER_BAR_HEIGHT, VIEWFINDER_BAR_HEIGHT + bannerHeight)
+    return clampToBanner(edgeDistance + ring.radius) - clampToBanner(edgeDistance - ring.radius)
+  }
+  const otherDock = currentDock === 'top' ? 'bottom' : 'top'
+  return Math.round(getOverlap(currentDock) - getOverlap(otherDock)) > 0 ? otherDock : currentDock
+}
+
+/** Distance from the preview's top edge to the lower edge of the chip bar; 0 if that is above it. */
+export function getChipBarInset(layout: PreviewLayout): number {
+  return Math.max(0, VIEWFINDER_BAR_HEIGHT - getPreviewOffsetY(layout))
+}
+
+function getPreviewOffsetY(layout: PreviewLayout): number {
+  return (layout.viewfinderSize.height - getPreviewSize(layout).height) / 2
+}

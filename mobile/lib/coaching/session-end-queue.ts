@@ -1,0 +1,77 @@
+import { endSessionRequestSchema, endSessionResponseSchema } from '@smidge/core/api/coaching'
+import { z } from 'zod'
+import { isTransientError } from '@/lib/api/http-client'
+import { loadPersistedStore } from '@/lib/persisted-store'
+import type { BaseRuntime } from '@/lib/runtime/base-runtime'
+import { runMutation } from './run-mutation'
+
+const sessionEndSchema = endSessionRequestSchema.extend({ sessionId: z.uuid() })
+const queueSchema = z.object({ sessionEnds: z.array(sessionEndSchema).catch([]) })
+
+export type SessionEnd = z.infer<typeof sessionEndSchema>
+
+/** An end can carry a refund, so it is stored and retried until the server has answered it. */
+export interface SessionEndQueue {
+  enqueueEnd(sessionEnd: SessionEnd): void
+  /** Attempts each stored end once, without waiting for its backoff. Never rejects. */
+  flushEnds(): Promise<void>
+  isEmpty(): boolean
+}
+
+export type SessionEndQueueDependencies = Pick<
+  BaseRuntime,
+  'accountSession' | 'entitlementCache' | 'queryClient' | 'storage'
+>
+
+export async function loadSessionEndQueue({
+  accountSession,
+  entitlementCache,
+  queryClient,
+  storage,
+}: SessionEndQueueDependencies): Promise<SessionEndQueue> {
+  const store = await loadPersistedStore(storage, 'session-end-queue', queueSchema)
+
+  async function sendEnd({ sessionId, ...report }: SessionEnd): Promise<void> {
+    try {
+      await accountSession.sendRequest({
+        method: 'POST',
+        path: `/coach/sessions/${sessionId}/end`,
+        json: report,
+        responseSchema: endSessionResponseSchema,
+      })
+    } catch (error) {
+      // A 404 is final: the start of this session never reached the server.
+      if (isTransientError(error)) throw error
+    }
+  }
+
+  async function attemptDelivery(sessionEnd: SessionEnd): Promise<void> {
+    if (!store.getState().sessionEnds.includes(sessionEnd)) return
+    await sendEnd(sessionEnd)
+    store.setState(({ sessionEnds }) => ({
+      sessionEnds: sessionEnds.filter((otherEnd) => otherEnd !== sessionEnd),
+    }))
+    // The entitlement in a delayed reply can predate the start of the next session.
+    void entitlementCache.refreshEntitlement()
+  }
+
+  function deliverEnd(sessionEnd: SessionEnd): void {
+    void runMutation(queryClient, () => attemptDelivery(sessionEnd), {
+      networkMode: 'online',
+      retry: true,
+    })
+  }
+
+  store.getState().sessionEnds.forEach(deliverEnd)
+
+  return {
+    enqueueEnd(sessionEnd) {
+      store.setState(({ sessionEnds }) => ({ sessionEnds: [...sessionEnds, sessionEnd] }))
+      deliverEnd(sessionEnd)
+    },
+    async flushEnds() {
+      await Promise.allSettled(store.getState().sessionEnds.map(attemptDelivery))
+    },
+    isEmpty: () => store.getState().sessionEnds.length === 0,
+  }
+}
