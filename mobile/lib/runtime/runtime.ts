@@ -1,17 +1,30 @@
+import { router } from 'expo-router'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
+import { createCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
+import { createSpeechOutput, type SpeechOutput } from '@/lib/speech/speech-output'
 import { loadBaseRuntime, type BaseRuntime } from './base-runtime'
 
 /** The app's long-lived objects. They hold all state and logic; components only render them. */
 export interface Runtime extends BaseRuntime {
   cameraController: CameraController
   cameraRenderer: CameraRenderer
+  speechOutput: SpeechOutput
+  coachRunner: CoachRunner
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
   const baseRuntime = await loadBaseRuntime(services)
   const cameraController = createCameraController(baseRuntime)
   const cameraRenderer = createCameraRenderer(cameraController, services.jpegEncoder)
-  return { ...baseRuntime, cameraController, cameraRenderer }
+  const speechOutput = createSpeechOutput(baseRuntime)
+  const coachRunner = await createCoachRunner({
+    ...baseRuntime,
+    cameraController,
+    frameReader: cameraRenderer,
+    speechOutput,
+    openPlans: () => router.navigate('/plans'),
+  })
+  return { ...baseRuntime, cameraController, cameraRenderer, speechOutput, coachRunner }
 }
