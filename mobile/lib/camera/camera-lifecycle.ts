@@ -11,7 +11,7 @@ export interface CameraLifecycle {
   /** The camera runs while it is enabled and the app is in the foreground. */
   setEnabled(isEnabled: boolean): void
   setSession(session: CameraSession | null): void
-  reportFrame(sensorSize: PixelSize): void
+  reportFirstFrame(sensorSize: PixelSize): void
   reportFailure(): void
   retrySession(): void
 }
@@ -60,7 +60,7 @@ export function createCameraLifecycle(
       const capabilities = limitCapabilities((session ?? state).capabilities, state.lens)
       updateState({ status: 'starting', session, capabilities })
     },
-    reportFrame(sensorSize) {
+    reportFirstFrame(sensorSize) {
       if (getState().session) updateState({ status: 'running', sensorSize })
     },
     reportFailure() {

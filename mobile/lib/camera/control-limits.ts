@@ -14,6 +14,9 @@ const ZOOM_FACTORS_BY_LENS = {
   front: { minimum: 1, initial: 1.5, maximum: 3 },
 }
 
+/** iPhones report ±8 EV, most of which gives a black or a white picture. */
+const MAX_EXPOSURE_BIAS_EV = 3
+
 /** The margin absorbs the rounding error of a point on the frame's edge. */
 const FOCUS_BOUNDS = expandRect(FULL_FRAME_RECT, 1e-9)
 
@@ -42,6 +45,8 @@ export function limitCapabilities(
     ...capabilities,
     minZoomFactor: clampZoomFactor(minimum, capabilities),
     maxZoomFactor: clampZoomFactor(maximum, capabilities),
+    minExposureBiasEv: Math.max(capabilities.minExposureBiasEv, -MAX_EXPOSURE_BIAS_EV),
+    maxExposureBiasEv: Math.min(capabilities.maxExposureBiasEv, MAX_EXPOSURE_BIAS_EV),
   }
 }
 

@@ -17,7 +17,7 @@ export interface RenderSurface {
 /** Keeps the preview running whenever there is both a surface and a camera session. */
 export interface CameraRenderer extends FrameReader {
   setSurface(surface: RenderSurface | null): void
-  /** The live camera image, for drawing into other targets; null while there is none. */
+  /** The live image, or null. It is the same object until the picture or its framing changes. */
   getFrameInput(): FrameInput | null
 }
 
@@ -45,6 +45,7 @@ export function createCameraRenderer(
       textureRenderer ??= createTextureRenderer(gl)
       const options = { cameraController, textureRenderer, cameraTexture, pixelRatio }
       binding.previewLoop = startPreviewLoop(options)
+      cameraController.reportFirstFrame(cameraTexture.size)
     } catch (error) {
       // A lost context is followed by a new surface, which opens the texture again.
       if (binding !== activeBinding || gl.isContextLost()) return

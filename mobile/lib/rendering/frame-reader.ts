@@ -30,6 +30,7 @@ export function createFrameReader(
 ): FrameReader {
   // Keyed by renderer, because GL objects do not outlive their context.
   const targetsByRenderer = new WeakMap<TextureRenderer, SamplerTargets>()
+  let drawnInput: FrameInput | null = null
 
   function getTargets(textureRenderer: TextureRenderer, frameSize: PixelSize): SamplerTargets {
     const cachedTargets = targetsByRenderer.get(textureRenderer)
@@ -51,7 +52,8 @@ export function createFrameReader(
       if (!input) return null
       const { textureRenderer, geometry } = input
       const targets = getTargets(textureRenderer, getFrameSize(geometry, FRAME_LONG_EDGE_PX))
-      drawFrame(input, targets.frameTarget)
+      if (input !== drawnInput) drawFrame(input, targets.frameTarget)
+      drawnInput = input
       return createTargetSampler(textureRenderer, targets)
     },
     async encodeFrame() {

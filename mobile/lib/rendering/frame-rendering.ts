@@ -31,7 +31,7 @@ export function drawFrame(
     target,
     transform: getFrameToSensorTransform(geometry),
     // A centred crop can start on half a texel, where interpolation would blur every pixel.
-    sampling: getFrameSize(geometry).width === target.size.width ? 'nearest' : 'smooth',
+    sampling: getFrameSize(geometry).width === target.size.width ? 'nearest' : 'area',
   })
 }
 

@@ -10,7 +10,7 @@ import type { FrameInput } from './frame-rendering'
 import type { TextureRenderer } from './texture-renderer'
 
 export interface PreviewLoop {
-  /** The newest frame; null before the first one and while the context is lost. */
+  /** The newest frame; null while the context is lost. */
   getFrameInput(): FrameInput | null
   stopLoop(): void
 }
@@ -28,32 +28,32 @@ interface PreviewLoopOptions {
  * image fills the viewfinder and a view clips it to the preview, so a ratio change resizes no buffer.
  */
 export function startPreviewLoop({
-  cameraController: { store, reportFrame, reportFailure },
+  cameraController: { store, reportFailure },
   textureRenderer,
   cameraTexture,
   pixelRatio,
 }: PreviewLoopOptions): PreviewLoop {
   const { gl } = textureRenderer
-  let frameCount = 0
+  let frameInput: FrameInput | null = null
   let drawnInputs: object | null = null
   let animationFrameId = requestAnimationFrame(handleAnimationFrame)
 
   function getFrameInput(): FrameInput | null {
     if (gl.isContextLost()) return null
-    if (cameraTexture.updateFrame()) frameCount++
-    if (frameCount === 0) return null
-
-    const { status, sensorSize } = store.getState()
-    const { size } = cameraTexture
-    if (status !== 'running' || !shallow(sensorSize, size)) reportFrame(size)
-    return { textureRenderer, source: cameraTexture, geometry: store.getState() }
+    const hasNewFrame = cameraTexture.updateFrame()
+    const { lens, aspect, rotationDegrees } = store.getState()
+    const geometry = { lens, aspect, rotationDegrees, sensorSize: cameraTexture.size }
+    if (hasNewFrame || !shallow(geometry, frameInput?.geometry)) {
+      frameInput = { textureRenderer, source: cameraTexture, geometry }
+    }
+    return frameInput
   }
 
-  function drawPreview(): void {
+  function drawPreview(input: FrameInput): void {
     const state = store.getState()
     const transform = composeTransforms(
       getViewfinderToPreviewTransform(state),
-      getPreviewToSensorTransform(state)
+      getPreviewToSensorTransform(input.geometry)
     )
     // On a phone, drawingBufferWidth and drawingBufferHeight keep their initial values.
     const size = {
@@ -62,19 +62,20 @@ export function startPreviewLoop({
     }
     // In a browser they change when the canvas is resized, which also clears it.
     const { drawingBufferWidth, drawingBufferHeight } = gl
-    const inputs = { frameCount, ...transform, ...size, drawingBufferWidth, drawingBufferHeight }
+    const inputs = { input, ...size, drawingBufferWidth, drawingBufferHeight }
     if (shallow(inputs, drawnInputs)) return
 
     drawnInputs = inputs
     const target = { framebuffer: null, size }
-    textureRenderer.drawTexture({ source: cameraTexture, target, transform, sampling: 'smooth' })
+    textureRenderer.drawTexture({ source: cameraTexture, target, transform, sampling: 'bilinear' })
     gl.endFrameEXP()
   }
 
   function handleAnimationFrame(): void {
     animationFrameId = requestAnimationFrame(handleAnimationFrame)
     try {
-      if (getFrameInput()) drawPreview()
+      const input = getFrameInput()
+      if (input) drawPreview(input)
     } catch (error) {
       console.error('Drawing the preview failed', error)
       reportFailure()

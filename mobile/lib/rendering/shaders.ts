@@ -1,3 +1,5 @@
+export const SAMPLING_MODES = { nearest: 0, bilinear: 1, area: 2 }
+
 export const VERTEX_SHADER_SOURCE = `#version 300 es
 layout(location = 0) in vec2 position;
 
@@ -15,7 +17,7 @@ uniform highp sampler2D source;
 uniform mat3 pixelToTexel;
 // The extent of one target pixel along each source axis, in texels; at least 1.
 uniform vec2 footprint;
-uniform bool isNearest;
+uniform int samplingMode;
 
 out vec4 outputColor;
 
@@ -41,8 +43,8 @@ vec3 averageFootprint(vec2 center) {
 }
 
 vec3 sampleSource(vec2 position) {
-  if (isNearest) return fetchTexel(position + TIE_BIAS);
-  if (footprint.x * footprint.y > 1.0) return averageFootprint(position);
+  if (samplingMode == ${SAMPLING_MODES.nearest}) return fetchTexel(position + TIE_BIAS);
+  if (samplingMode == ${SAMPLING_MODES.area}) return averageFootprint(position);
   return textureLod(source, position / vec2(textureSize(source, 0)), 0.0).rgb;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@/lib/camera/affine-transform'
 import { createProgram } from './gl-program'
 import type { RenderTarget, SourceTexture } from './render-target'
-import { FRAGMENT_SHADER_SOURCE, VERTEX_SHADER_SOURCE } from './shaders'
+import { FRAGMENT_SHADER_SOURCE, SAMPLING_MODES, VERTEX_SHADER_SOURCE } from './shaders'
 
 const VIEWPORT_TRIANGLE = new Float32Array([-1, -1, 3, -1, -1, 3])
 
@@ -18,8 +18,8 @@ export interface DrawRequest {
   target: RenderTarget
   /** Maps the target's unit square into the source's; both have their origin at the top left. */
   transform: AffineTransform
-  /** `smooth` averages by area when it reduces and is bilinear when it enlarges. */
-  sampling: 'smooth' | 'nearest'
+  /** `area` averages every texel under a target pixel, so it does not alias at any reduction. */
+  sampling: keyof typeof SAMPLING_MODES
 }
 
 /** Its GL objects live as long as the context. */
@@ -35,7 +35,7 @@ export function createTextureRenderer(gl: ExpoWebGLRenderingContext): TextureRen
   const uniforms = {
     pixelToTexel: gl.getUniformLocation(program, 'pixelToTexel'),
     footprint: gl.getUniformLocation(program, 'footprint'),
-    isNearest: gl.getUniformLocation(program, 'isNearest'),
+    samplingMode: gl.getUniformLocation(program, 'samplingMode'),
   }
 
   // The camera's own texture upload shares the context, so a draw assumes no earlier binding.
@@ -50,7 +50,7 @@ export function createTextureRenderer(gl: ExpoWebGLRenderingContext): TextureRen
     bindSourceTexture(gl, source.texture)
     gl.uniformMatrix3fv(uniforms.pixelToTexel, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
     gl.uniform2f(uniforms.footprint, Math.max(1, Math.hypot(a, c)), Math.max(1, Math.hypot(b, d)))
-    gl.uniform1i(uniforms.isNearest, Number(sampling === 'nearest'))
+    gl.uniform1i(uniforms.samplingMode, SAMPLING_MODES[sampling])
     gl.drawArrays(gl.TRIANGLES, 0, 3)
   }
 

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+interface CameraLayoutProps {
+  topBar?: ReactNode
+  viewfinder: ReactNode
+  filterStrip?: ReactNode
+  galleryButton?: ReactNode
+  flipButton: ReactNode
+  shutterButton?: ReactNode
+  microphoneButton?: ReactNode
+  coachButton: ReactNode
+}
+
+/** Every slot keeps its size while it is empty, so a control that comes or goes moves no other. */
+export function CameraLayout(slots: CameraLayoutProps): ReactNode {
+  return (
+    <View className="flex-1">
+      <View className="min-h-11 grow justify-center">{slots.topBar}</View>
+      <View className="shrink overflow-hidden">
+        {/* Requests the height of a full-width 3:4 preview. A short screen grants less. */}
+        <View className="aspect-[3/4] w-full" />
+        <View className="absolute inset-0">{slots.viewfinder}</View>
+      </View>
+      <View className="min-h-[84px] grow justify-center">{slots.filterStrip}</View>
+      <View className="min-h-[84px] grow-[2] flex-row items-center px-1">
+        <View className="flex-1 flex-row items-center justify-around">
+          <View className="w-12 items-center">{slots.galleryButton}</View>
+          <View className="w-12 items-center">{slots.flipButton}</View>
+        </View>
+        <View className="w-20 items-center">{slots.shutterButton}</View>
+        <View className="flex-1 flex-row items-center justify-around">
+          <View className="w-12 items-center">{slots.microphoneButton}</View>
+          {slots.coachButton}
+        </View>
+      </View>
+    </View>
+  )
+}

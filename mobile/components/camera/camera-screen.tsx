@@ -1,0 +1,47 @@
+import SwitchCamera from 'lucide-react-native/icons/switch-camera'
+import type { ReactNode } from 'react'
+import { CoachButton } from '@/components/coaching/coach-button'
+import { IconButton } from '@/components/ui/button'
+import { Screen } from '@/components/ui/screen'
+import { Heading } from '@/components/ui/text'
+import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { CameraLayout } from './camera-layout'
+import { CameraPermissionView } from './camera-permission-view'
+import { Viewfinder } from './viewfinder'
+
+export function CameraScreen(): ReactNode {
+  const permissionStatus = usePermissionStatus('camera')
+  return (
+    <Screen scheme="dark">
+      {permissionStatus === 'granted' ? (
+        <CameraControls />
+      ) : (
+        <CameraPermissionView status={permissionStatus} />
+      )}
+    </Screen>
+  )
+}
+
+function CameraControls(): ReactNode {
+  const { flipLens } = useRuntime().cameraController
+  return (
+    <>
+      <Heading level={1} className="absolute size-px overflow-hidden opacity-0">
+        Camera
+      </Heading>
+      <CameraLayout
+        viewfinder={<Viewfinder />}
+        flipButton={
+          <IconButton
+            label="Flip camera"
+            icon={SwitchCamera}
+            className="size-12"
+            onPress={flipLens}
+          />
+        }
+        coachButton={<CoachButton />}
+      />
+    </>
+  )
+}

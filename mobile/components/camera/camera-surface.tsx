@@ -1,0 +1,54 @@
+import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl'
+import { useKeepAwake } from 'expo-keep-awake'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { PixelRatio, StyleSheet, View } from 'react-native'
+import { selectIsSessionRequested } from '@/lib/camera/camera-store'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import type { RenderSurface } from '@/lib/rendering/camera-renderer'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+
+/** The GL view outlives camera sessions, so a photo can finish rendering after the camera stops. */
+export function CameraSurface(): ReactNode {
+  const { cameraRenderer } = useRuntime()
+  const viewfinderSize = useCameraStore((state) => state.viewfinderSize)
+  const isSessionRequested = useCameraStore(selectIsSessionRequested)
+  const glViewRef = useRef<GLView>(null)
+  const [surface, setSurface] = useState<RenderSurface | null>(null)
+
+  useEffect(() => {
+    cameraRenderer.setSurface(surface)
+    return () => cameraRenderer.setSurface(null)
+  }, [cameraRenderer, surface])
+
+  // Called again when a browser restores a lost context and when Android recreates the surface.
+  function handleContextCreate(gl: ExpoWebGLRenderingContext): void {
+    const glView = glViewRef.current
+    if (glView) setSurface({ glView, gl, pixelRatio: PixelRatio.get() })
+  }
+
+  return (
+    <View aria-hidden style={viewfinderSize}>
+      {isSessionRequested && <CameraSessionHost />}
+      <GLView
+        ref={glViewRef}
+        msaaSamples={0}
+        style={StyleSheet.absoluteFill}
+        onContextCreate={handleContextCreate}
+      />
+    </View>
+  )
+}
+
+function CameraSessionHost(): ReactNode {
+  const { services, cameraController } = useRuntime()
+  const lens = useCameraStore((state) => state.lens)
+  // Deactivation rejects if the system refused the wake lock or the activity has already closed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  return (
+    <services.camera.SessionView
+      lens={lens}
+      onSessionChange={cameraController.setSession}
+      onError={cameraController.reportFailure}
+    />
+  )
+}

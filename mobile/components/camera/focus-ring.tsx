@@ -1,0 +1,61 @@
+import type { NormalizedPoint } from '@smidge/core/geometry/types'
+import { useEffect, type ReactNode } from 'react'
+import { View } from 'react-native'
+import {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated'
+import { AnimatedView } from '@/components/ui/animated-view'
+import { transformPoint } from '@/lib/camera/affine-transform'
+import { selectFocusPoint, type CameraStoreState } from '@/lib/camera/camera-store'
+import { getFrameToPreviewTransform } from '@/lib/camera/coordinate-spaces'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
+
+const TIMING = { duration: TRANSITION_DURATION_MS }
+const INITIAL_SCALE = 1.4
+const VISIBLE_DURATION_MS = 1_100
+
+/** Confirms each new focus point, whether it came from a tap or from Fix it. */
+export function FocusRing(): ReactNode {
+  const focusTarget = useCameraStore((state) => state.focusTarget)
+  const previewPoint = useCameraStore(selectPreviewFocusPoint)
+  const scale = useSharedValue(INITIAL_SCALE)
+  const opacity = useSharedValue(0)
+  const ringStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ scale: scale.get() }],
+  }))
+
+  useEffect(() => {
+    if (!focusTarget) return
+    scale.set(INITIAL_SCALE)
+    scale.set(withTiming(1, TIMING))
+    opacity.set(1)
+    // Reduced motion would otherwise skip the delay, and the ring would never be seen.
+    opacity.set(withDelay(VISIBLE_DURATION_MS, withTiming(0, TIMING), ReduceMotion.Never))
+  }, [focusTarget, scale, opacity])
+
+  if (!previewPoint) return null
+  return (
+    <View
+      className="absolute -ml-9 -mt-9"
+      style={{ left: `${previewPoint.x * 100}%`, top: `${previewPoint.y * 100}%` }}>
+      <AnimatedView style={ringStyle}>
+        {/* The dark outline keeps the ring visible on a bright picture. */}
+        <View className="size-[72px] items-center justify-center rounded-full border-4 border-black/40">
+          <View className="absolute -inset-[3px] rounded-full border-2 border-foreground" />
+          <View className="size-1.5 rounded-full bg-foreground" />
+        </View>
+      </AnimatedView>
+    </View>
+  )
+}
+
+function selectPreviewFocusPoint(state: CameraStoreState): NormalizedPoint | null {
+  const framePoint = selectFocusPoint(state)
+  return framePoint && transformPoint(getFrameToPreviewTransform(state), framePoint)
+}

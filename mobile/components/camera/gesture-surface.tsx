@@ -1,0 +1,47 @@
+import { useMemo, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler'
+import type { CameraController } from '@/lib/camera/camera-controller'
+import { applyDrag, applyPinch, applyTap } from '@/lib/camera/gesture-commands'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+
+/** A finger that moves further than this is dragging, not tapping. */
+const TOUCH_SLOP_PX = 10
+
+export function GestureSurface(): ReactNode {
+  const { cameraController } = useRuntime()
+  const isRunning = useCameraStore((state) => state.status === 'running')
+  const gesture = useMemo(() => createCameraGesture(cameraController), [cameraController])
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label="Camera preview"
+        aria-busy={!isRunning}
+        accessibilityHint="Focuses on the middle of the picture"
+        accessibilityActions={[{ name: 'activate' }]}
+        className="absolute inset-0"
+        onAccessibilityAction={() => cameraController.focusAtPoint({ x: 0.5, y: 0.5 })}
+      />
+    </GestureDetector>
+  )
+}
+
+/** The handlers write to the controller's store, which reaches the device without a React render. */
+function createCameraGesture(controller: CameraController): ComposedGesture {
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange((event) => applyPinch(controller, event))
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .minDistance(TOUCH_SLOP_PX)
+    .onChange((event) => applyDrag(controller, event))
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(TOUCH_SLOP_PX)
+    .onStart((event) => applyTap(controller, event))
+  return Gesture.Race(pinch, drag, tap)
+}

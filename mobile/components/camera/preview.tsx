@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react'
+import { ActivityIndicator, View } from 'react-native'
+import { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+import { AnimatedView } from '@/components/ui/animated-view'
+import { Text } from '@/components/ui/text'
+import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useThemeColors } from '@/lib/theme/theme-context'
+import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
+import { CameraSurface } from './camera-surface'
+
+const TIMING = { duration: TRANSITION_DURATION_MS }
+
+/** Clips the camera image to the crop that a photo would have. `children` are in preview space. */
+export function Preview({ children }: { children: ReactNode }): ReactNode {
+  const { width, height } = useCameraStore(getPreviewSize)
+  const sizeStyle = useAnimatedStyle(
+    () => ({ width: withTiming(width, TIMING), height: withTiming(height, TIMING) }),
+    [width, height]
+  )
+  return (
+    <AnimatedView style={sizeStyle}>
+      <View className="pointer-events-none flex-1 items-center justify-center overflow-hidden rounded-xl">
+        <CameraSurface />
+        <ThirdsGrid />
+        {children}
+        <StartingCover />
+      </View>
+    </AnimatedView>
+  )
+}
+
+function ThirdsGrid(): ReactNode {
+  return (
+    <>
+      <View className="absolute inset-x-1/3 inset-y-0 border-x border-white/30" />
+      <View className="absolute inset-x-0 inset-y-1/3 border-y border-white/30" />
+    </>
+  )
+}
+
+/** Hides the last image of a stopped session, which would look like a frozen camera. */
+function StartingCover(): ReactNode {
+  const status = useCameraStore((state) => state.status)
+  const colors = useThemeColors()
+  const opacity = status === 'running' ? 0 : 1
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: withTiming(opacity, TIMING) }), [opacity])
+  return (
+    <AnimatedView className="absolute inset-0" style={opacityStyle}>
+      <View className="flex-1 items-center justify-center gap-3 bg-card">
+        {status === 'starting' && (
+          <>
+            <ActivityIndicator aria-hidden color={colors.primary} />
+            <Text variant="label" className="text-center">
+              Starting camera
+            </Text>
+          </>
+        )}
+      </View>
+    </AnimatedView>
+  )
+}

@@ -1,0 +1,50 @@
+import Sun from 'lucide-react-native/icons/sun'
+import ZoomIn from 'lucide-react-native/icons/zoom-in'
+import { useState, type ReactNode } from 'react'
+import { OverlayView } from '@/components/ui/overlay-view'
+import { selectExposureReadout, selectZoomReadout } from '@/lib/camera/readouts'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { AdjustableReadout } from './adjustable-readout'
+
+type ControlName = 'zoom' | 'exposure'
+
+/** One readout is expanded at a time, which is what fits a narrow screen with large text. */
+export function ReadoutBar(): ReactNode {
+  const { stepZoomFactor, stepExposureBias } = useRuntime().cameraController
+  const zoomReadout = useCameraStore(selectZoomReadout)
+  const exposureReadout = useCameraStore(selectExposureReadout)
+  const [expandedControl, setExpandedControl] = useState<ControlName | null>(null)
+
+  function toggleControl(name: ControlName): void {
+    setExpandedControl(expandedControl === name ? null : name)
+  }
+
+  return (
+    <OverlayView
+      className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-2"
+      style={{ minHeight: VIEWFINDER_BAR_HEIGHT }}>
+      <AdjustableReadout
+        label="Zoom"
+        decrementLabel="Zoom out"
+        incrementLabel="Zoom in"
+        icon={ZoomIn}
+        readout={zoomReadout}
+        isExpanded={expandedControl === 'zoom'}
+        onToggle={() => toggleControl('zoom')}
+        onStep={stepZoomFactor}
+      />
+      <AdjustableReadout
+        label="Brightness"
+        decrementLabel="Brightness down"
+        incrementLabel="Brightness up"
+        icon={Sun}
+        readout={exposureReadout}
+        isExpanded={expandedControl === 'exposure'}
+        onToggle={() => toggleControl('exposure')}
+        onStep={stepExposureBias}
+      />
+    </OverlayView>
+  )
+}

@@ -1,0 +1,69 @@
+import { useFocusEffect } from 'expo-router'
+import { useCallback, type ReactNode } from 'react'
+import { View, type LayoutChangeEvent } from 'react-native'
+import { CoachBanner } from '@/components/coaching/coach-banner'
+import { CueOverlay } from '@/components/coaching/cue-overlay'
+import { SceneChip } from '@/components/coaching/scene-chip'
+import { SessionChip } from '@/components/coaching/session-chip'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { CameraFailureView } from './camera-failure-view'
+import { FocusRing } from './focus-ring'
+import { GestureSurface } from './gesture-surface'
+import { Preview } from './preview'
+import { ReadoutBar } from './readout-bar'
+
+/** The preview and everything over it. Its size, and so each bar's position, ignores the ratio. */
+export function Viewfinder(): ReactNode {
+  const { setEnabled, setViewfinderSize } = useRuntime().cameraController
+  const isMeasured = useCameraStore((state) => state.viewfinderSize.width > 0)
+  const hasFailed = useCameraStore((state) => state.status === 'failed')
+
+  useFocusEffect(
+    useCallback(() => {
+      setEnabled(true)
+      return () => setEnabled(false)
+    }, [setEnabled])
+  )
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout
+    // A screen that is hidden under another one measures 0.
+    if (width > 0 && height > 0) setViewfinderSize({ width, height })
+  }
+
+  return (
+    <View className="flex-1 items-center justify-center" onLayout={handleLayout}>
+      {isMeasured && (
+        <Preview>
+          <CueOverlay />
+          <FocusRing />
+        </Preview>
+      )}
+      {hasFailed ? (
+        <CameraFailureView />
+      ) : (
+        <>
+          <GestureSurface />
+          <ChipBar />
+          <ReadoutBar />
+        </>
+      )}
+      <CoachBanner />
+    </View>
+  )
+}
+
+function ChipBar(): ReactNode {
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-0 top-0 flex-row items-center justify-between gap-2 px-2.5"
+      style={{ minHeight: VIEWFINDER_BAR_HEIGHT }}>
+      <View className="shrink">
+        <SceneChip />
+      </View>
+      <SessionChip />
+    </View>
+  )
+}
