@@ -14,7 +14,7 @@ const CONDITION_SLIDERS = [
 ] as const
 
 const POSE_SLIDERS = [
-  { field: 'distanceFactor', label: 'Distance', min: 0.3, max: 3, step: 0.05 },
+  { field: 'distanceFactor', label: 'Distance', min: 0.3, max: 3.5, step: 0.05 },
   { field: 'offsetRight', label: 'Move right', min: -0.4, max: 0.4, step: 0.01 },
   { field: 'offsetUp', label: 'Move up', min: -0.4, max: 0.4, step: 0.01 },
   { field: 'tiltDegrees', label: 'Tilt up (°)', min: -25, max: 25, step: 0.5 },

@@ -52,7 +52,7 @@ export function createOpticsRenderer(scene: Scene, photo: RgbaImage): OpticsRend
       scratch = new Float32Array(data.length)
     }
     const image = { width: size.width, height: size.height, data }
-    resampleView(mipLevels, view, image)
+    resampleView(mipLevels, view, scene.subjectBox, image)
     if (shadow) shadeRegion(image, shadow.box, shadow.gain)
     applyDefocusBlur(image, blurSigmaPx, scratch)
     applyMotionBlur(image, streakPx, scratch)

@@ -1,4 +1,5 @@
-import type { PixelSize, RgbaImage } from '@smidge/core/geometry/types'
+import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
+import { clampNumber } from '@smidge/core/math/clamp-number'
 import { decodeSrgb } from '@smidge/core/math/srgb'
 import { mapImagePointToPhoto, type ViewTransform } from './view-transform'
 
@@ -15,6 +16,9 @@ export interface MipLevel extends PixelSize {
 const MIN_MIP_EDGE_PX = 256
 /** Bilinear sampling near one texel per pixel softens edges, which would read as missed focus. */
 const MIN_TEXELS_PER_PIXEL = 1.25
+/** Limits of the reflected border strip, as fractions of the photo. The maximum excludes bystanders. */
+const MIN_BORDER_FRACTION = 0.03
+const MAX_BORDER_FRACTION = 0.15
 const RED_BLUE_MASK = 0xff00ff
 const GREEN_MASK = 0xff00
 const LINEAR_BY_LEVEL = Float32Array.from({ length: 256 }, (_, level) => decodeSrgb(level / 255))
@@ -29,22 +33,34 @@ export function createMipLevels({ width, height, data }: RgbaImage): MipLevel[] 
   return levels
 }
 
-/** Fills `target` with the view's part of the photo, which is reflected beyond its edges. */
-export function resampleView(levels: MipLevel[], view: ViewTransform, target: LinearImage): void {
+/**
+ * Fills `target` with the view's part of the photo. Beyond each edge a border strip that excludes
+ * `subjectBox` is reflected repeatedly, so that a wide view has no second subject.
+ */
+export function resampleView(
+  levels: MipLevel[],
+  view: ViewTransform,
+  subjectBox: NormalizedRect | null,
+  target: LinearImage
+): void {
   const { width, height, data } = target
   const { pixels, width: levelWidth, height: levelHeight } = selectLevel(levels, view, width)
   const stepX = (view.xAxis.x * levelWidth) / width
   const stepY = (view.xAxis.y * levelHeight) / width
   const maxX = levelWidth - 1
   const maxY = levelHeight - 1
+  const left = maxX * getBorderFraction(subjectBox && subjectBox.x)
+  const right = maxX * getBorderFraction(subjectBox && 1 - subjectBox.x - subjectBox.width)
+  const top = maxY * getBorderFraction(subjectBox && subjectBox.y)
+  const bottom = maxY * getBorderFraction(subjectBox && 1 - subjectBox.y - subjectBox.height)
 
   for (let row = 0, offset = 0; row < height; row++) {
     const rowStart = mapImagePointToPhoto(view, { x: 0.5 / width, y: (row + 0.5) / height })
     let x = rowStart.x * levelWidth - 0.5
     let y = rowStart.y * levelHeight - 0.5
     for (let column = 0; column < width; column++, offset += 3, x += stepX, y += stepY) {
-      const fixedX = ((x >= 0 && x < maxX ? x : reflectCoordinate(x, maxX)) * 256) | 0
-      const fixedY = ((y >= 0 && y < maxY ? y : reflectCoordinate(y, maxY)) * 256) | 0
+      const fixedX = (reflectCoordinate(x, maxX, left, right) * 256) | 0
+      const fixedY = (reflectCoordinate(y, maxY, top, bottom) * 256) | 0
       const topIndex = (fixedY >> 8) * levelWidth + (fixedX >> 8)
       const bottomIndex = topIndex + levelWidth
       const pixel = mixPixels(
@@ -91,8 +107,26 @@ function mixPixels(first: number, second: number, weight: number): number {
   return (((redBlue + 0x800080) >> 8) & RED_BLUE_MASK) | (((green + 0x8000) >> 8) & GREEN_MASK)
 }
 
-/** The result is below `maximum`, so that the next texel exists. */
-function reflectCoordinate(coordinate: number, maximum: number): number {
-  const reflected = maximum - Math.abs((Math.abs(coordinate) % (2 * maximum)) - maximum)
-  return Math.min(reflected, maximum - 1 / 256)
+function getBorderFraction(gapToSubject: number | null): number {
+  return gapToSubject === null
+    ? 1
+    : clampNumber(0.8 * gapToSubject, MIN_BORDER_FRACTION, MAX_BORDER_FRACTION)
+}
+
+/** The result is in [0, `maximum`), so that the next texel exists. */
+function reflectCoordinate(
+  coordinate: number,
+  maximum: number,
+  startBorder: number,
+  endBorder: number
+): number {
+  if (coordinate < 0) return foldDistance(-coordinate, startBorder)
+  if (coordinate < maximum) return coordinate
+  return maximum - Math.max(1 / 256, foldDistance(coordinate - maximum, endBorder))
+}
+
+/** A triangle wave of `distance` between 0 and `amplitude`. */
+function foldDistance(distance: number, amplitude: number): number {
+  const period = 2 * amplitude
+  return Math.abs(distance - period * Math.floor(distance / period + 0.5))
 }

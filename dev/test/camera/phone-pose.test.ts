@@ -26,6 +26,11 @@ describe('framing', () => {
     expect(displacement * sign).toBeGreaterThan(0.01)
   })
 
+  it('shows no copy of the subject in a view wider than the photo', () => {
+    const { varianceX, varianceY } = locateMarker({ distanceFactor: 6 })
+    expect(varianceX + varianceY).toBeLessThan(4)
+  })
+
   it('magnifies about the centre by zoomFactor over distanceFactor', () => {
     const { x } = locateMarker({ zoomFactor: 3, distanceFactor: 2 })
     expect(x - 0.5).toBeCloseTo(1.5 * (locateMarker({}).x - 0.5), 2)
