@@ -100,6 +100,7 @@ export interface AdvisoryState {
 
 export interface Notice {
   id: NoticeId
+  shownAtMs: number
   /** Counted in measurement intervals, so that a notice does not expire in the background. */
   elapsedTickCount: number
 }

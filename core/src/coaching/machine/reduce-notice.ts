@@ -19,7 +19,7 @@ export function reduceNotice(state: CoachState, event: CoachEvent): CoachState {
 export function showNotice(state: CoachState, id: NoticeId): CoachState {
   return {
     ...state,
-    notice: { id, elapsedTickCount: 0 },
+    notice: { id, shownAtMs: state.timeMs, elapsedTickCount: 0 },
     // A repeated request is answered again, unless the first answer is still being spoken.
     speech: state.speech.utterance ? state.speech : { ...state.speech, lastText: null },
   }

@@ -95,7 +95,7 @@ function getSpeakableText(state: CoachState): string | null {
 function isBannerSpeakable(state: CoachState): boolean {
   const { session, notice, device } = state
   if (session.status !== 'active') {
-    if (!notice) return false
+    if (notice?.shownAtMs !== state.timeMs) return false
     return device.preferences.isScreenReaderEnabled || SPOKEN_NOTICE_IDS.includes(notice.id)
   }
   const { step } = state.guidance

@@ -1,5 +1,5 @@
 import type { CameraState } from '../../camera/camera-state'
-import { getFrameMargins } from '../../geometry/rect'
+import { containsPoint, FULL_FRAME_RECT, getFrameMargins, getRectCenter } from '../../geometry/rect'
 import type { FrameEdge, NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
 import type { SubjectLabel } from '../scene-analysis'
@@ -15,17 +15,17 @@ interface FramingTarget {
 
 const ALL_EDGES = ['left', 'top', 'right', 'bottom'] as const
 const UPPER_EDGES = ['left', 'top', 'right'] as const
-const PET_TARGET: FramingTarget = { minSize: 0.33, targetSize: 0.58, protectedEdges: UPPER_EDGES }
+const PET_TARGET: FramingTarget = { minSize: 0.39, targetSize: 0.62, protectedEdges: UPPER_EDGES }
 
 const FRAMING_TARGETS: Record<SubjectLabel, FramingTarget> = {
-  person: { minSize: 0.33, targetSize: 0.6, protectedEdges: ['top'] },
-  group: { minSize: 0.38, targetSize: 0.65, protectedEdges: UPPER_EDGES },
+  person: { minSize: 0.39, targetSize: 0.62, protectedEdges: ['top'] },
+  group: { minSize: 0.42, targetSize: 0.65, protectedEdges: UPPER_EDGES },
   dog: PET_TARGET,
   cat: PET_TARGET,
   pet: PET_TARGET,
-  food: { minSize: 0.4, targetSize: 0.68, protectedEdges: ALL_EDGES },
+  food: { minSize: 0.42, targetSize: 0.68, protectedEdges: ALL_EDGES },
   document: { minSize: 0.48, targetSize: 0.76, protectedEdges: ALL_EDGES },
-  object: { minSize: 0.28, targetSize: 0.55, protectedEdges: ALL_EDGES },
+  object: { minSize: 0.35, targetSize: 0.6, protectedEdges: ALL_EDGES },
 }
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
@@ -39,9 +39,16 @@ const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
 const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 3 }
 
 export function evaluateZoomCues(context: CueContext): Cue[] {
-  return [evaluateZoomOut(context), evaluateZoomIn(context), evaluateExcessiveZoom(context)].filter(
-    (cue) => cue !== null
-  )
+  const framingCues = isFramingSubject(context)
+    ? [evaluateZoomOut(context), evaluateZoomIn(context)]
+    : []
+  return [...framingCues, evaluateExcessiveZoom(context)].filter((cue) => cue !== null)
+}
+
+/** A figure in a wide view, or an object that the camera is not aimed at, is part of the scene. */
+function isFramingSubject({ subject, sceneType }: CueContext): boolean {
+  if (sceneType === 'landscape' || sceneType === 'night') return false
+  return subject?.label !== 'object' || containsPoint(subject.box, getRectCenter(FULL_FRAME_RECT))
 }
 
 function evaluateZoomOut(context: CueContext): Cue | null {
@@ -59,9 +66,8 @@ function evaluateZoomOut(context: CueContext): Cue | null {
 }
 
 function evaluateZoomIn(context: CueContext): Cue | null {
-  const { subject, subjectExtent, sceneType, cameraState, raisedCueIds } = context
-  // A small figure belongs in a wide view.
-  if (!subject || !subjectExtent || sceneType === 'landscape' || sceneType === 'night') return null
+  const { subject, subjectExtent, cameraState, raisedCueIds } = context
+  if (!subject || !subjectExtent) return null
   const isRaised = raisedCueIds.includes('zoom_in')
   const { minSize, targetSize } = FRAMING_TARGETS[subject.label]
   const size = Math.max(subjectExtent.width, subjectExtent.height)

@@ -56,21 +56,23 @@ function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue)
   const step = { ...previousStep, cue, clearedAtMs: null }
 
   const travelStops = getTravelStops(state, step)
-  const isAdjusting = state.device.adjustedAtMs > step.progressAtMs
-  if (!isAdjusting || Math.abs(travelStops) < MIN_TRAVEL_STOPS) {
+  const gestureStops = travelStops - step.settledTravelStops
+  if (Math.abs(gestureStops) < MIN_TRAVEL_STOPS) {
     const isCloser = cue.errorMagnitude < PROGRESS_ERROR_RATIO * step.initialCue.errorMagnitude
-    const isImproving = isCloser && step.adjustmentCount === 0 && hasProgressPhrase(state, cue)
-    if (!isImproving) return step
-    return { ...step, phraseKey: 'improving', adjustmentCount: 1, progressAtMs: state.timeMs }
+    const isImproving = isCloser && step.progressCount === 0 && hasProgressPhrase(state, cue)
+    if (!isImproving || !isSettled) return step
+    return { ...step, phraseKey: 'improving', progressCount: 1, progressAtMs: state.timeMs }
   }
 
-  const countedStep = isSettled
-    ? { ...step, adjustmentCount: step.adjustmentCount + 1, progressAtMs: state.timeMs }
-    : step
-  if (travelStops < 0) return { ...countedStep, phraseKey: 'wrongDirection', adjustmentCount: 0 }
-  if (hasReachedTarget(state, step)) return countedStep
-  const isEvenAdjustment = countedStep.adjustmentCount > 0 && countedStep.adjustmentCount % 2 === 0
-  return { ...countedStep, phraseKey: isEvenAdjustment ? 'continuing' : 'improving' }
+  const settledTravelStops = isSettled ? travelStops : step.settledTravelStops
+  if (gestureStops < 0) return { ...step, settledTravelStops, phraseKey: 'wrongDirection' }
+  if (hasReachedTarget(state, step)) return step
+  return {
+    ...step,
+    settledTravelStops,
+    phraseKey: step.progressCount % 2 === 0 ? 'improving' : 'continuing',
+    progressCount: step.progressCount + (isSettled ? 1 : 0),
+  }
 }
 
 function completeSingleStep(state: CoachState, step: CueStep): CoachState | null {

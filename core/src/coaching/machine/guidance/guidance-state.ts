@@ -48,8 +48,10 @@ export interface CueStep {
   hasConflict: boolean
   /** Changes of direction that led to this step without a pause. */
   reversalCount: number
-  /** Completed gestures, and the time of the last one. */
-  adjustmentCount: number
+  /** Travel of the control in the advised direction when the last gesture ended. */
+  settledTravelStops: number
+  /** How often progress has been acknowledged. */
+  progressCount: number
   progressAtMs: number
   rewordedAtMs: number | null
   /** Since when the cue has not been raised. */

@@ -1,0 +1,106 @@
+import { describe, expect, it } from 'vitest'
+import { selectSceneType, selectSubject } from '../../../src/coaching/machine/selectors'
+import type { SceneAnalysis } from '../../../src/coaching/scene-analysis'
+import { getRectCenter } from '../../../src/geometry/rect'
+import { createReply, createSubject } from '../../fixtures/scene-fixtures'
+import { DEFOCUS_CUE, startCoach, type CoachHarness } from './coach-harness'
+
+function receiveReply(coach: CoachHarness, overrides: Partial<SceneAnalysis>) {
+  coach.reply = createReply(overrides)
+  coach.advanceTime(1_500)
+}
+
+describe('scene type', () => {
+  it('changes only after two agreeing replies', () => {
+    const coach = startCoach()
+    const sceneTypes = (['food', 'pet', 'person', 'food', 'food'] as const).map((sceneType) => {
+      receiveReply(coach, { sceneType })
+      return selectSceneType(coach.state)
+    })
+    expect(sceneTypes).toEqual(['pet', 'pet', 'pet', 'pet', 'food'])
+  })
+
+  it('replaces an uncertain guess at once', () => {
+    const coach = startCoach({ reply: createReply({ sceneType: 'night', sceneConfidence: 0.4 }) })
+    receiveReply(coach, { sceneType: 'pet' })
+    expect(selectSceneType(coach.state)).toBe('pet')
+  })
+
+  it('outlasts the session until a flip', () => {
+    const coach = startCoach()
+    coach.dispatchEvent({ type: 'end_requested', endReason: 'captured' })
+    expect(selectSceneType(coach.state)).toBe('pet')
+    coach.changeCamera({ lens: 'front' })
+    expect(selectSceneType(coach.state)).toBeNull()
+  })
+})
+
+describe('subject tracking', () => {
+  it('follows zoom and crop, and confirms a zoom without another reply', () => {
+    const coach = startCoach({ reply: createReply({ subject: createSubject('dog', 0.25, 0.55) }) })
+    coach.reply = 'timeout'
+    expect(coach.banner?.text).toBe('Spread two fingers to bring your dog closer.')
+    const squareCrop = { widthFraction: 1, heightFraction: 0.75, rotationDegrees: 0 }
+    coach.changeCamera({ zoomFactor: 2 }, squareCrop)
+    expect(selectSubject(coach.state)?.box).toEqual({
+      x: expect.closeTo(0.35),
+      y: expect.closeTo(1 / 6),
+      width: expect.closeTo(0.5),
+      height: expect.closeTo(2 / 3),
+    })
+    coach.advanceTime(250)
+    expect(coach.banner?.phase).toBe('resolved')
+  })
+
+  it('projects a reply from the zoom at which its frame was sent', () => {
+    const coach = startCoach({ replyDelayMs: 1_000 }, 500)
+    coach.changeCamera({ zoomFactor: 1.5 })
+    coach.advanceTime(500)
+    expect(selectSubject(coach.state)?.box.width).toBeCloseTo(0.9)
+  })
+
+  it('survives one missed detection, and does not confirm the cue of a lost subject', () => {
+    const coach = startCoach({ reply: createReply({ subject: createSubject('dog', 0.2) }) })
+    receiveReply(coach, { subject: null })
+    expect(coach.banner?.cueId).toBe('zoom_in')
+    receiveReply(coach, { subject: null })
+    expect(selectSubject(coach.state)).toBeNull()
+    expect(coach.bannerTexts.join()).not.toMatch(/That’s it/)
+  })
+
+  it('measures speed from a shift but not from a change of size', () => {
+    const coach = startCoach()
+    receiveReply(coach, { subject: createSubject('dog', 0.6, 0.65) })
+    expect(coach.state.scene.subjectTrack?.speedPerS).toBeCloseTo(0.1)
+    receiveReply(coach, { subject: createSubject('dog', 0.4, 0.6) })
+    expect(coach.state.scene.subjectTrack?.speedPerS).toBe(0)
+  })
+})
+
+describe('a tap', () => {
+  const dog = createSubject('dog', 0.4, 0.3)
+  const analysis = { subject: dog, candidateSubjects: [dog, createSubject('person', 0.4, 0.75)] }
+  const emptyPoint = { x: 0.5, y: 0.15 }
+
+  it('selects another detection, which later replies keep', () => {
+    const coach = startCoach({ reply: createReply(analysis) })
+    coach.changeCamera({ focusPoint: { x: 0.75, y: 0.5 } })
+    coach.advanceTime(5_000)
+    expect(selectSubject(coach.state)?.label).toBe('person')
+  })
+
+  it('selects an undetected region, whose size raises no zoom cue', () => {
+    const coach = startCoach({ reply: createReply(analysis) })
+    coach.changeCamera({ focusPoint: emptyPoint })
+    coach.advanceTime(5_000)
+    expect(getRectCenter(selectSubject(coach.state)!.box).y).toBeCloseTo(emptyPoint.y)
+    expect(coach.banner?.phase).toBe('ready')
+  })
+
+  it('keeps the subject when it misses the target that the coach asked for', () => {
+    const coach = startCoach({ reply: createReply(analysis), cues: [DEFOCUS_CUE] })
+    coach.changeCamera({ focusPoint: emptyPoint })
+    coach.advanceTime(2_000)
+    expect(coach.banner?.text).toBe('Tap your dog to make it sharp.')
+  })
+})

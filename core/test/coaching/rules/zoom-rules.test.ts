@@ -1,0 +1,80 @@
+import fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
+import { DEFAULT_CAMERA_STATE } from '../../../src/camera/camera-state'
+import type { CueContext } from '../../../src/coaching/rules/cue-context'
+import { evaluateZoomCues } from '../../../src/coaching/rules/zoom-rules'
+import { subjectLabelSchema, type Subject } from '../../../src/coaching/scene-analysis'
+import { projectRect } from '../../../src/geometry/frame-projection'
+import { clipRectToFrame, getFrameMargins } from '../../../src/geometry/rect'
+import { createSubject } from '../../fixtures/scene-fixtures'
+
+/** `subject` is given as it appears at 1×. */
+function createContext(subject: Subject, zoomFactor: number, overrides: Partial<CueContext> = {}) {
+  const subjectExtent = projectRect(subject.box, { x: 1, y: 1 }, { x: zoomFactor, y: zoomFactor })
+  return {
+    sceneType: 'other',
+    subject: { ...subject, box: clipRectToFrame(subjectExtent) },
+    subjectExtent,
+    cameraState: { ...DEFAULT_CAMERA_STATE, zoomFactor },
+    raisedCueIds: [],
+    ...overrides,
+  } as CueContext
+}
+
+const listCueIds = (context: CueContext) => evaluateZoomCues(context).map(({ id }) => id)
+
+describe('evaluateZoomCues', () => {
+  it.each([
+    ['a well-framed dog', createSubject('dog', 0.5), 1, []],
+    ['a distant dog', createSubject('dog', 0.2), 1, ['zoom_in']],
+    ['a page at a size that suits a dog', createSubject('document', 0.45), 1, ['zoom_in']],
+    ['a small dog that zooming would cut off', createSubject('dog', 0.2, 0.85), 1, []],
+    ['an off-centre object in a room', createSubject('object', 0.15, 0.35), 1, []],
+    ['a group that is cut off while zoomed', createSubject('group', 0.7), 2, ['zoom_out']],
+    ['a group that is cut off at 1×', createSubject('group', 1.1), 1, []],
+    ['a portrait that ends at the chest', createSubject('person', 0.7, 0.5, 0.6), 1.5, []],
+    ['a well-framed dog at 4×', createSubject('dog', 0.13), 4, []],
+    ['a well-framed dog at 6×', createSubject('dog', 0.1), 6, ['zoom_excessive']],
+    ['a distant dog at the limit of clear zoom', createSubject('dog', 0.05), 3, []],
+  ])('evaluates %s', (_name, subject, zoomFactor, expectedCueIds) => {
+    expect(listCueIds(createContext(subject, zoomFactor))).toEqual(expectedCueIds)
+  })
+
+  it('leaves a small figure in a landscape', () => {
+    const context = createContext(createSubject('person', 0.1), 1, { sceneType: 'landscape' })
+    expect(listCueIds(context)).toEqual([])
+  })
+
+  it('keeps zoom_in raised between its entry and exit sizes', () => {
+    const context = createContext(createSubject('dog', 0.45), 1)
+    expect(listCueIds(context)).toEqual([])
+    expect(listCueIds({ ...context, raisedCueIds: ['zoom_in'] })).toEqual(['zoom_in'])
+  })
+
+  it('predicts a zoom factor that clears the cue and cuts nothing off', () => {
+    const createRange = (min: number, max: number) =>
+      fc.integer({ min, max }).map((percent) => percent / 100)
+    const subjectArbitrary = fc
+      .tuple(
+        fc.constantFrom(...subjectLabelSchema.options),
+        createRange(3, 60),
+        createRange(30, 70),
+        createRange(30, 70)
+      )
+      .map((parameters) => createSubject(...parameters))
+
+    const property = fc.property(subjectArbitrary, createRange(100, 500), (subject, zoomFactor) => {
+      for (const { id, correction } of evaluateZoomCues(createContext(subject, zoomFactor))) {
+        expect.assert(correction?.control === 'zoom')
+        const corrected = createContext(subject, correction.zoomFactor, { raisedCueIds: [id] })
+        expect(correction.zoomFactor).toBeGreaterThanOrEqual(1)
+        expect(listCueIds(corrected)).not.toContain(id)
+        expect(listCueIds(corrected)).not.toContain('zoom_in')
+        if (id !== 'zoom_in') continue
+        const margins = Object.values(getFrameMargins(corrected.subjectExtent!))
+        expect(Math.min(...margins)).toBeGreaterThan(0.03)
+      }
+    })
+    fc.assert(property, { seed: 3, numRuns: 2_000 })
+  })
+})
