@@ -1,18 +1,40 @@
+import { addMonths } from 'date-fns/addMonths'
+import { eq } from 'drizzle-orm'
 import { Router } from 'express'
 import { z } from 'zod'
+import { verifyReceiptRequestSchema } from '@smidge/core/api/purchases'
+import { emailSchema } from '@smidge/core/api/sign-in'
+import {
+  PLAN_BY_PRODUCT_ID,
+  productIdSchema,
+  type ProductId,
+} from '@smidge/core/entitlement/products'
 import { authenticateRequest } from '@smidge/server/auth/authenticate-request'
 import { runTransaction } from '@smidge/server/db/database'
+import { accountPurchases } from '@smidge/server/db/schema'
 import type { Dependencies } from '@smidge/server/dependencies'
+import { recordSubscription } from '@smidge/server/entitlement/purchase-records'
+import { redeemReceipt } from '@smidge/server/entitlement/purchase-verification'
 import { lockQuota, readEntitlement } from '@smidge/server/entitlement/quota'
+import type { StoreVerifier } from '@smidge/server/entitlement/stores/store-verifier'
 import { updateUsageCounter } from '@smidge/server/entitlement/usage-counters'
 import { handleError } from '@smidge/server/http/handle-error'
-import { readJsonBody } from '@smidge/server/http/request-input'
+import { parseInput, readJsonBody } from '@smidge/server/http/request-input'
 import { createRequestLogger } from '@smidge/server/logger'
+import { encodeFakeReceipt } from './fake-receipt'
+import type { MailServer } from './mail-server'
+import type { MailboxResponse } from './received-mail'
 
 const usageRequestSchema = z.object({ usedThisPeriod: z.int32().nonnegative() })
+const planRequestSchema = z.object({ productId: productIdSchema.nullable() })
+const mailboxQuerySchema = z.object({ to: emailSchema.optional() })
 
 /** The routes that the dev panel and the tests call, mounted at `/dev`. */
-export function createDevRouter(dependencies: Dependencies): Router {
+export function createDevRouter(
+  dependencies: Dependencies,
+  mailServer: MailServer,
+  fakeStore: StoreVerifier
+): Router {
   const { database, logger } = dependencies
   const router = Router().use(createRequestLogger(logger))
 
@@ -28,5 +50,40 @@ export function createDevRouter(dependencies: Dependencies): Router {
     response.json(await readEntitlement(database, principal))
   })
 
+  router.put('/plan', async (request, response) => {
+    const principal = await authenticateRequest(dependencies, request)
+    const { productId } = await readJsonBody(planRequestSchema, request, response)
+    await database.delete(accountPurchases).where(eq(accountPurchases.userId, principal.userId))
+    if (productId) {
+      const receipt = createPlanReceipt(principal.userId, productId)
+      await redeemReceipt(dependencies, principal, { platform: 'ios', receipt })
+    }
+    response.json(await readEntitlement(database, principal))
+  })
+
+  // Applies a change at the store at once, as the next scheduled purchase check would.
+  router.post('/store/receipts', async (request, response) => {
+    const { platform, receipt } = await readJsonBody(verifyReceiptRequestSchema, request, response)
+    await recordSubscription(database, platform, await fakeStore.verifyReceipt(receipt))
+    response.sendStatus(204)
+  })
+
+  router.get('/mail', (request, response) => {
+    const { to } = parseInput(mailboxQuerySchema, request.query)
+    response.json({ messages: mailServer.listMessages(to) } satisfies MailboxResponse)
+  })
+
   return router.use(handleError)
+}
+
+function createPlanReceipt(userId: string, productId: ProductId): string {
+  const now = new Date()
+  const monthCount = PLAN_BY_PRODUCT_ID[productId].period === 'annual' ? 12 : 1
+  return encodeFakeReceipt({
+    originalTransactionId: userId,
+    productId,
+    purchasedAt: now.toISOString(),
+    expiresAt: addMonths(now, monthCount).toISOString(),
+    isTrial: false,
+  })
 }

@@ -8,9 +8,13 @@ import { closeDependencies, createDependencies } from '@smidge/server/dependenci
 import type { Dependencies, Secrets, Settings } from '@smidge/server/dependencies'
 import { startHttpServer } from '@smidge/server/http/http-server'
 import type { RateLimitOverrides } from '@smidge/server/http/rate-limiter'
+import { startBackgroundTasks } from '@smidge/server/jobs/background-tasks'
 import { createLogger } from '@smidge/server/logger'
 import type { DatabaseAddress } from './databases'
 import { createDevRouter } from './dev-routes'
+import { createFakeStoreVerifier } from './fake-store-verifier'
+import { startMailServer, type MailServer } from './mail-server'
+import { DEV_SUPPORT_EMAIL, type ReceivedMail } from './received-mail'
 import { generateSecrets } from './secrets'
 
 const LOOPBACK_HOST = '127.0.0.1'
@@ -34,21 +38,35 @@ export interface DevServerOptions {
   settings?: Partial<Settings>
   logLevel?: LevelWithSilent
   logDestination?: DestinationStream
+  onMail?: (mail: ReceivedMail) => void
+  /** Tests that control the clock pass false and run the tasks themselves. */
+  runsBackgroundTasks?: boolean
 }
 
 export interface DevServer {
   url: string
   dependencies: Dependencies
+  mailServer: MailServer
   close(): Promise<void>
 }
 
 /** Serves the production app behind CORS and the `/dev` routes. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { port = 0, host = LOOPBACK_HOST, secrets = generateSecrets() } = options
+  const {
+    port = 0,
+    host = LOOPBACK_HOST,
+    secrets = generateSecrets(),
+    runsBackgroundTasks = true,
+  } = options
+  const mailServer = await startMailServer(options.onMail)
+  const fakeStore = createFakeStoreVerifier()
   const dependencies = await createDependencies(
     {
       ...secrets,
       databaseUrl: options.database.url,
+      smtpUrl: mailServer.smtpUrl,
+      mailFrom: 'Smidge <no-reply@smidge.example>',
+      supportEmail: DEV_SUPPORT_EMAIL,
       trustedProxyCount: 0,
       ...options.settings,
       rateLimitOverrides: { ...DEV_RATE_LIMITS, ...options.settings?.rateLimitOverrides },
@@ -56,8 +74,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     {
       logger: createLogger(options.logLevel ?? 'error', options.logDestination),
       frameAnalyzer: options.frameAnalyzer,
+      storeVerifiers: { ios: fakeStore, android: fakeStore },
     }
   )
+  const stopBackgroundTasks = runsBackgroundTasks ? startBackgroundTasks(dependencies) : undefined
 
   const app = express()
     .use(
@@ -69,10 +89,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
         })
       )
     )
-    .use('/dev', createDevRouter(dependencies))
+    .use('/dev', createDevRouter(dependencies, mailServer, fakeStore))
     .use(createApp(dependencies))
   const closeServices = async (): Promise<void> => {
-    await closeDependencies(dependencies)
+    await stopBackgroundTasks?.()
+    await Promise.all([closeDependencies(dependencies), mailServer.close()])
   }
   const httpServer = await startHttpServer(app, { port, host }).catch(async (error: unknown) => {
     await closeServices()
@@ -82,6 +103,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   return {
     url: `http://${formatUrlHost(host)}:${httpServer.port}`,
     dependencies,
+    mailServer,
     close: () => httpServer.close().then(closeServices),
   }
 }

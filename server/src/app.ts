@@ -7,6 +7,7 @@ import { createEntitlementRouter } from './entitlement/routes'
 import { ApiError } from './http/api-error'
 import { handleError } from './http/handle-error'
 import { createRequestLogger } from './logger'
+import { createSupportRouter } from './support/routes'
 
 const HEALTH_QUERY = { text: 'select 1', query_timeout: 2_000 }
 
@@ -28,7 +29,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(
     createCoachingRouter(dependencies),
     createEntitlementRouter(dependencies),
-    createAuthRouter(dependencies)
+    createAuthRouter(dependencies),
+    createSupportRouter(dependencies)
   )
 
   app.use((request) => {

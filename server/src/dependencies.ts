@@ -4,7 +4,10 @@ import type { FrameAnalyzer } from './analysis/frame-analyzer'
 import { createKeyedHash, type KeyedHash } from './auth/keyed-hash'
 import { createTokenService, type TokenService } from './auth/token-service'
 import { connectDatabase, migrateDatabase, type Database } from './db/database'
+import type { StoreVerifiers } from './entitlement/stores/store-verifier'
 import { createRateLimiter, type RateLimiter, type RateLimitOverrides } from './http/rate-limiter'
+import { createJobQueue, type JobQueue } from './jobs/job-queue'
+import { createSmtpMailer, type Mailer } from './mail/mailer'
 
 export interface Secrets {
   /** A P-256 private key. */
@@ -15,6 +18,9 @@ export interface Secrets {
 export interface Settings extends Secrets {
   databaseUrl: string
   databasePoolSize?: number
+  smtpUrl: string
+  mailFrom: string
+  supportEmail: string
   trustedProxyCount: number
   rateLimitOverrides: RateLimitOverrides
 }
@@ -23,6 +29,7 @@ export interface Settings extends Secrets {
 export interface Adapters {
   logger: Logger
   frameAnalyzer: FrameAnalyzer
+  storeVerifiers: StoreVerifiers
 }
 
 export interface Dependencies extends Adapters {
@@ -31,6 +38,8 @@ export interface Dependencies extends Adapters {
   tokenService: TokenService
   rateLimiter: RateLimiter
   computeHash: KeyedHash
+  mailer: Mailer
+  jobQueue: JobQueue
 }
 
 /** Connects to the database and migrates it. */
@@ -48,10 +57,12 @@ export async function createDependencies(
     computeHash,
     tokenService: await createTokenService(settings.tokenSigningKey),
     rateLimiter: createRateLimiter(database, computeHash, settings.rateLimitOverrides),
+    mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    jobQueue: await createJobQueue(database, adapters.logger),
   }
 }
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
-  await dependencies.frameAnalyzer.close()
+  await Promise.all([dependencies.frameAnalyzer.close(), dependencies.jobQueue.close()])
   await dependencies.database.$client.end()
 }

@@ -36,20 +36,27 @@ export async function insertAccount(
   { email, installationId }: Omit<Principal, 'userId'>
 ): Promise<Account> {
   const createdAt = new Date()
-  const [installationCounter] = installationId
-    ? await transaction
-        .select({ anchorAt: usageCounters.anchorAt })
-        .from(installations)
-        .innerJoin(usageCounters, eq(usageCounters.id, installations.usageCounterId))
-        .where(eq(installations.id, installationId))
-    : []
-  const anchorAt = installationCounter?.anchorAt ?? createdAt
+  const anchorAt = installationId
+    ? (await getInstallationCounter(transaction, installationId)).anchorAt
+    : createdAt
   const usageCounterId = await insertUsageCounter(transaction, anchorAt)
   const [account] = await transaction
     .insert(accounts)
     .values({ ...(email ? { email } : { installationId }), usageCounterId, createdAt })
     .returning()
   return account
+}
+
+export async function getInstallationCounter(
+  transaction: Transaction,
+  installationId: string
+): Promise<{ id: string; anchorAt: Date }> {
+  const [counter] = await transaction
+    .select({ id: usageCounters.id, anchorAt: usageCounters.anchorAt })
+    .from(installations)
+    .innerJoin(usageCounters, eq(usageCounters.id, installations.usageCounterId))
+    .where(eq(installations.id, installationId))
+  return counter
 }
 
 /** Every transaction that changes an account's sessions, usage or purchases takes this lock first. */

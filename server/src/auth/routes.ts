@@ -1,10 +1,15 @@
 import { Router } from 'express'
 import { anonymousAuthRequestSchema } from '@smidge/core/api/auth'
+import { sendCodeRequestSchema, verifyCodeRequestSchema } from '@smidge/core/api/sign-in'
+import { runTransaction } from '../db/database'
 import type { Dependencies } from '../dependencies'
+import { lockQuota } from '../entitlement/quota'
 import { getClientKey } from '../http/client-address'
 import { readJsonBody } from '../http/request-input'
-import { ensureAnonymousAccount, isInstallationKnown } from './accounts'
+import { deleteAccount, ensureAnonymousAccount, isInstallationKnown } from './accounts'
 import { authenticateRequest } from './authenticate-request'
+import { signInWithCode } from './sign-in'
+import { sendSignInCode } from './sign-in-codes'
 
 export function createAuthRouter(dependencies: Dependencies): Router {
   const { database, tokenService, rateLimiter, computeHash } = dependencies
@@ -24,9 +29,36 @@ export function createAuthRouter(dependencies: Dependencies): Router {
     response.json({ token: await tokenService.signToken(principal) })
   })
 
+  router.post('/auth/code', async (request, response) => {
+    const { email } = await readJsonBody(sendCodeRequestSchema, request, response)
+    await rateLimiter.consumePoint('codesPerClient', getClientKey(request))
+    await sendSignInCode(dependencies, email)
+    response.sendStatus(204)
+  })
+
+  router.post('/auth/verify', async (request, response) => {
+    const caller = request.headers.authorization
+      ? await authenticateRequest(dependencies, request)
+      : undefined
+    const credentials = await readJsonBody(verifyCodeRequestSchema, request, response)
+    await rateLimiter.consumePoint('codeAttemptsPerClient', getClientKey(request))
+    const principal = await signInWithCode(dependencies, credentials, caller)
+    response.json({ token: await tokenService.signToken(principal) })
+  })
+
   router.post('/auth/refresh', async (request, response) => {
     const principal = await authenticateRequest(dependencies, request)
     response.json({ token: await tokenService.signToken(principal) })
+  })
+
+  router.delete('/account', async (request, response) => {
+    const principal = await authenticateRequest(dependencies, request)
+    await runTransaction(database, async (transaction) => {
+      // Settles an expired session first: its refund goes to counters that outlive the account.
+      const { account } = await lockQuota(transaction, principal)
+      await deleteAccount(transaction, account)
+    })
+    response.sendStatus(204)
   })
 
   return router

@@ -9,7 +9,8 @@ export type QueryExecutor = NodePgDatabase
 export type Database = QueryExecutor & { $client: pg.Pool }
 export type Transaction = QueryExecutor & { $client: pg.PoolClient }
 
-const CONNECTION_TIMEOUT_MS = 3_000
+const CONNECTION_TIMEOUT_MS = 5_000
+const KEEP_ALIVE_DELAY_MS = 10_000
 /** Releases the row locks of a replica that vanished without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000
 
@@ -20,6 +21,7 @@ export function connectDatabase(url: string, logger: Logger, poolSize = 10): Dat
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   })
   // An 'error' event without a listener terminates the process. The pool emits those of idle
   // clients. A checked-out client emits its own, and also rejects its current or next query.
@@ -28,12 +30,21 @@ export function connectDatabase(url: string, logger: Logger, poolSize = 10): Dat
   return drizzle(pool)
 }
 
-/** Holds an advisory lock, so replicas that start together apply each migration once. */
-export async function migrateDatabase(database: Database): Promise<void> {
+export function migrateDatabase(database: Database): Promise<void> {
+  return runWithMigrationLock(database, () =>
+    migrate(database, { migrationsFolder: MIGRATION_DIRECTORY })
+  )
+}
+
+/** Serialises schema changes, so that replicas which start together apply each one once. */
+export async function runWithMigrationLock(
+  database: Database,
+  changeSchema: () => Promise<void>
+): Promise<void> {
   const client = await database.$client.connect()
   try {
     await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`)
-    await migrate(drizzle(client), { migrationsFolder: MIGRATION_DIRECTORY })
+    await changeSchema()
   } finally {
     // Destroying the connection releases the lock.
     client.release(true)

@@ -2,12 +2,12 @@ import { and, eq, type SQL } from 'drizzle-orm'
 import { MONTHLY_QUOTA_BY_TIER, type Entitlement } from '@smidge/core/entitlement/entitlement'
 import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
 import { getQuotaPeriod } from '@smidge/core/entitlement/quota-period'
-import { lockAccount } from '../auth/accounts'
+import { getInstallationCounter, lockAccount } from '../auth/accounts'
 import type { Principal } from '../auth/token-service'
 import { getSessionExpiry, settleSession } from '../coaching/session-settlement'
 import type { SettlementContext } from '../coaching/session-settlement'
 import { runTransaction, type Database, type Transaction } from '../db/database'
-import { coachingSessions, installations } from '../db/schema'
+import { coachingSessions } from '../db/schema'
 import type { Account, CoachingSession, Purchase, UsageCounter } from '../db/schema'
 import { findActivePurchase, getTier } from './active-purchase'
 import { lockUsageCounters } from './usage-counters'
@@ -93,13 +93,8 @@ async function listFreeCounterIds(
   { installationId }: Principal
 ): Promise<string[]> {
   if (!installationId) return [account.usageCounterId]
-  const [installation] = await transaction
-    .select({ usageCounterId: installations.usageCounterId })
-    .from(installations)
-    .where(eq(installations.id, installationId))
-  return account.email
-    ? [account.usageCounterId, installation.usageCounterId]
-    : [installation.usageCounterId, account.usageCounterId]
+  const { id } = await getInstallationCounter(transaction, installationId)
+  return account.email ? [account.usageCounterId, id] : [id, account.usageCounterId]
 }
 
 async function lockSession(

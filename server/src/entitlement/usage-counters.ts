@@ -3,6 +3,8 @@ import { getQuotaPeriod } from '@smidge/core/entitlement/quota-period'
 import type { Transaction } from '../db/database'
 import { usageCounters, type UsageCounter } from '../db/schema'
 
+const ZERO_COUNTS = { usedCount: 0, unverifiedRefundCount: 0 }
+
 export async function insertUsageCounter(
   transaction: Transaction,
   anchorAt: Date
@@ -42,8 +44,19 @@ export async function updateUsageCounter(
   await transaction.update(usageCounters).set(values).where(eq(usageCounters.id, id))
 }
 
+export async function restartUsageCounter(
+  transaction: Transaction,
+  counterId: string,
+  anchorAt: Date
+): Promise<void> {
+  await transaction
+    .update(usageCounters)
+    .set({ ...ZERO_COUNTS, anchorAt, periodStartAt: anchorAt })
+    .where(eq(usageCounters.id, counterId))
+}
+
 function advancePeriod(counter: UsageCounter, now: Date): UsageCounter {
   const { startAt } = getQuotaPeriod(counter.anchorAt, now)
   if (startAt <= counter.periodStartAt) return counter
-  return { ...counter, periodStartAt: startAt, usedCount: 0, unverifiedRefundCount: 0 }
+  return { ...counter, ...ZERO_COUNTS, periodStartAt: startAt }
 }

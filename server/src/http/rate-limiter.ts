@@ -44,7 +44,7 @@ export function createRateLimiter(
       storeType: 'pool',
       tableName: getTableName(rateLimits),
       tableCreated: true,
-      // One scheduled job deletes the expired rows for all replicas.
+      // A background task deletes the expired rows of all limits.
       clearExpiredByTimeout: false,
       keyPrefix: name,
       points: overrides[name] ?? DEFAULT_RATE_LIMITS[name].maxCount,

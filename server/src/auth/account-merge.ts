@@ -1,0 +1,69 @@
+import { eq, sql } from 'drizzle-orm'
+import { settleSession } from '../coaching/session-settlement'
+import type { Transaction } from '../db/database'
+import { accountPurchases, coachingSessions, supportMessages, type Account } from '../db/schema'
+import { lockQuota } from '../entitlement/quota'
+import { lockUsageCounters, updateUsageCounter } from '../entitlement/usage-counters'
+import { deleteAccount, getInstallationCounter } from './accounts'
+import type { Principal } from './token-service'
+
+/** Moves an anonymous account's usage, purchases and records into `target`, and deletes it. */
+export async function mergeAnonymousAccount(
+  transaction: Transaction,
+  anonymousPrincipal: Principal & { installationId: string },
+  target: Account
+): Promise<void> {
+  const quota = await lockQuota(transaction, anonymousPrincipal)
+  const source = quota.account
+  // An account has one active session, and the target may already have its own.
+  if (quota.activeSession) await settleSession(quota, quota.activeSession)
+  await transferFreeUsage(transaction, anonymousPrincipal.installationId, target, source)
+
+  const { chargedCounterIds } = coachingSessions
+  await transaction
+    .update(coachingSessions)
+    .set({
+      userId: target.id,
+      chargedCounterIds: sql`array_replace(${chargedCounterIds}, ${source.usageCounterId}, ${target.usageCounterId})`,
+    })
+    .where(eq(coachingSessions.userId, source.id))
+  await transaction
+    .update(supportMessages)
+    .set({ userId: target.id })
+    .where(eq(supportMessages.userId, source.id))
+  await transaction
+    .insert(accountPurchases)
+    .select(
+      sql`select ${target.id}, purchase_id from ${accountPurchases} where user_id = ${source.id}`
+    )
+    .onConflictDoNothing()
+  await deleteAccount(transaction, source)
+}
+
+/**
+ * Adds the usage of `source` to `target`. The installation's usage is the minimum result, so
+ * signing in with another address on the same installation refills nothing.
+ */
+export async function transferFreeUsage(
+  transaction: Transaction,
+  installationId: string,
+  target: Account,
+  source?: Account
+): Promise<void> {
+  const installationCounterId = (await getInstallationCounter(transaction, installationId)).id
+  const summedIds = [target.usageCounterId, ...(source ? [source.usageCounterId] : [])]
+  const counterById = await lockUsageCounters(
+    transaction,
+    [installationCounterId, ...summedIds],
+    new Date()
+  )
+  const getTotal = (field: 'usedCount' | 'unverifiedRefundCount'): number =>
+    Math.max(
+      counterById[installationCounterId][field],
+      summedIds.reduce((sum, id) => sum + counterById[id][field], 0)
+    )
+  await updateUsageCounter(transaction, counterById[target.usageCounterId], {
+    usedCount: getTotal('usedCount'),
+    unverifiedRefundCount: getTotal('unverifiedRefundCount'),
+  })
+}

@@ -1,0 +1,114 @@
+import { millisecondsInDay } from 'date-fns/constants'
+import { min as getEarliestDate } from 'date-fns/min'
+import { and, eq, inArray } from 'drizzle-orm'
+import type { StorePlatform } from '@smidge/core/api/purchases'
+import { acquireAdvisoryLock, runTransaction } from '../db/database'
+import type { Database, Transaction } from '../db/database'
+import { purchases, purchaseTransactions, type Purchase } from '../db/schema'
+import type { StoreSubscription } from './stores/store-verifier'
+import { insertUsageCounter, restartUsageCounter } from './usage-counters'
+
+/** Both stores can recover a failed payment for up to 60 days. */
+export const BILLING_RECOVERY_MS = 60 * millisecondsInDay
+/** A plan change ends one subscription and starts the next within moments. That is not a lapse. */
+const MIN_LAPSE_MS = 60_000
+
+/**
+ * Stores the state that a store reported, and returns the id of the purchase. Returns undefined
+ * for a superseded transaction, and for an expired one that was never recorded.
+ */
+export function recordSubscription(
+  database: Database,
+  platform: StorePlatform,
+  subscription: StoreSubscription
+): Promise<string | undefined> {
+  const { transactionId, replacedTransactionIds, expiresAt } = subscription
+  const transactionIds = [transactionId, ...replacedTransactionIds]
+
+  return runTransaction(database, async (transaction) => {
+    await acquireAdvisoryLock(transaction, `purchase:${platform}:${transactionIds.at(-1)}`)
+    const now = new Date()
+    const matches = await transaction
+      .select({ transactionId: purchaseTransactions.transactionId, purchase: purchases })
+      .from(purchaseTransactions)
+      .innerJoin(purchases, eq(purchases.id, purchaseTransactions.purchaseId))
+      .where(
+        and(
+          eq(purchaseTransactions.platform, platform),
+          inArray(purchaseTransactions.transactionId, transactionIds)
+        )
+      )
+    const exactMatch = matches.find((match) => match.transactionId === transactionId)
+    const isObsolete = exactMatch
+      ? exactMatch.purchase.currentTransactionId !== transactionId
+      : expiresAt <= now
+    if (isObsolete) return undefined
+
+    const storedPurchase = (exactMatch ?? matches.at(0))?.purchase
+    const purchaseId = storedPurchase
+      ? await updatePurchase(transaction, storedPurchase, subscription, now)
+      : await insertPurchase(transaction, platform, subscription, now)
+    await transaction
+      .insert(purchaseTransactions)
+      .values(transactionIds.map((id) => ({ platform, transactionId: id, purchaseId })))
+      .onConflictDoNothing()
+    return purchaseId
+  })
+}
+
+async function insertPurchase(
+  transaction: Transaction,
+  platform: StorePlatform,
+  subscription: StoreSubscription,
+  now: Date
+): Promise<string> {
+  const usageCounterId = await insertUsageCounter(transaction, getAnchor(subscription, now))
+  const [{ id }] = await transaction
+    .insert(purchases)
+    .values({ ...getStoreColumns(subscription, now), platform, usageCounterId })
+    .returning()
+  return id
+}
+
+async function updatePurchase(
+  transaction: Transaction,
+  purchase: Purchase,
+  subscription: StoreSubscription,
+  now: Date
+): Promise<string> {
+  // The App Store reuses the original transaction id when a lapsed subscriber buys again.
+  const lapseMs = subscription.purchasedAt.getTime() - purchase.expiresAt.getTime()
+  if (lapseMs > MIN_LAPSE_MS) {
+    await restartUsageCounter(transaction, purchase.usageCounterId, getAnchor(subscription, now))
+  }
+  await transaction
+    .update(purchases)
+    .set(getStoreColumns(subscription, now))
+    .where(eq(purchases.id, purchase.id))
+  return purchase.id
+}
+
+/** A store clock that runs ahead must not start the first period after its first session. */
+function getAnchor({ purchasedAt }: StoreSubscription, now: Date): Date {
+  return getEarliestDate([purchasedAt, now])
+}
+
+function getStoreColumns(
+  { transactionId, productId, isTrial, expiresAt }: StoreSubscription,
+  now: Date
+): Omit<Purchase, 'id' | 'platform' | 'usageCounterId'> {
+  return {
+    currentTransactionId: transactionId,
+    productId,
+    isTrial,
+    expiresAt,
+    checkedAt: now,
+    nextCheckAt: getNextCheckTime(expiresAt, now),
+  }
+}
+
+function getNextCheckTime(expiresAt: Date, now: Date): Date | null {
+  const dailyCheckAt = new Date(now.getTime() + millisecondsInDay)
+  if (expiresAt > now) return getEarliestDate([expiresAt, dailyCheckAt])
+  return now.getTime() - expiresAt.getTime() < BILLING_RECOVERY_MS ? dailyCheckAt : null
+}

@@ -1,0 +1,64 @@
+import { fileURLToPath } from 'node:url'
+import type { Logger } from 'pino'
+import { createPooledFrameAnalyzer } from './analysis/pooled-frame-analyzer'
+import { createApp } from './app'
+import { ConfigError, loadConfig, type Config } from './config/load-config'
+import { closeDependencies, createDependencies, type Settings } from './dependencies'
+import { createStoreVerifiers } from './entitlement/stores/create-store-verifiers'
+import { startHttpServer } from './http/http-server'
+import { startBackgroundTasks } from './jobs/background-tasks'
+import { createLogger } from './logger'
+
+const SHUTDOWN_TIMEOUT_MS = 25_000
+
+try {
+  const config = loadConfig(process.env)
+  await runServer(config, createLogger(config.LOG_LEVEL))
+} catch (error) {
+  if (error instanceof ConfigError) console.error(error.message)
+  else createLogger('fatal').fatal({ err: error }, 'Server failed')
+  process.exit(1)
+}
+
+async function runServer(config: Config, logger: Logger): Promise<void> {
+  const storeVerifiers = createStoreVerifiers(config)
+  for (const [platform, verifier] of Object.entries(storeVerifiers)) {
+    if (!verifier) logger.warn({ platform }, 'Store is not configured; its receipts get a 503')
+  }
+  const frameAnalyzer = await createPooledFrameAnalyzer({
+    workerCount: config.ANALYSIS_WORKER_COUNT,
+    workerPath: fileURLToPath(new URL('./analysis-worker.js', import.meta.url)),
+    modelDirectory: fileURLToPath(new URL('../models', import.meta.url)),
+  })
+  const adapters = { logger, frameAnalyzer, storeVerifiers }
+  const dependencies = await createDependencies(getSettings(config), adapters)
+  const address = { port: config.PORT, host: config.HOST }
+  const httpServer = await startHttpServer(createApp(dependencies), address)
+  const stopBackgroundTasks = startBackgroundTasks(dependencies)
+
+  const signal = await new Promise<NodeJS.Signals>((resolve) => {
+    process.on('SIGTERM', resolve).on('SIGINT', resolve)
+    logger.info({ port: httpServer.port }, 'Server listening')
+  })
+  logger.info({ signal }, 'Shutting down')
+  setTimeout(() => {
+    logger.fatal(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`)
+    process.exit(1)
+  }, SHUTDOWN_TIMEOUT_MS).unref()
+  await Promise.all([httpServer.close(), stopBackgroundTasks()])
+  await closeDependencies(dependencies)
+}
+
+function getSettings(config: Config): Settings {
+  return {
+    databaseUrl: config.DATABASE_URL,
+    databasePoolSize: config.DATABASE_POOL_SIZE,
+    tokenSigningKey: config.TOKEN_SIGNING_KEY,
+    hashSecret: config.HASH_SECRET,
+    smtpUrl: config.SMTP_URL,
+    mailFrom: config.MAIL_FROM,
+    supportEmail: config.SUPPORT_EMAIL,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    rateLimitOverrides: config.RATE_LIMITS,
+  }
+}

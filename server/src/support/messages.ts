@@ -1,0 +1,61 @@
+import { millisecondsInDay } from 'date-fns/constants'
+import { and, eq, gt } from 'drizzle-orm'
+import { lockAccount } from '../auth/accounts'
+import { runTransaction, type Transaction } from '../db/database'
+import { supportMessages } from '../db/schema'
+import type { Dependencies } from '../dependencies'
+import { findActivePurchase, getTier } from '../entitlement/active-purchase'
+import { ApiError } from '../http/api-error'
+import { createRateLimitError } from '../http/rate-limiter'
+
+const MAX_MESSAGES_PER_DAY = 10
+
+type NewSupportMessage = Omit<typeof supportMessages.$inferInsert, 'tier' | 'sentAt' | 'status'>
+
+/** Stores the message together with the job that e-mails it. Idempotent on `message.id`. */
+export function storeSupportMessage(
+  { database, jobQueue }: Dependencies,
+  message: NewSupportMessage
+): Promise<void> {
+  const { id, userId } = message
+  return runTransaction(database, async (transaction) => {
+    await lockAccount(transaction, userId)
+    const [storedMessage] = await transaction
+      .select({ userId: supportMessages.userId })
+      .from(supportMessages)
+      .where(eq(supportMessages.id, id))
+    if (storedMessage?.userId === userId) return
+    if (storedMessage) {
+      throw new ApiError('message_not_found', `This account has no message with id ${id}`)
+    }
+
+    const sentAt = new Date()
+    await assertBelowDailyLimit(transaction, userId, sentAt)
+    const tier = getTier(await findActivePurchase(transaction, userId, sentAt))
+    await transaction.insert(supportMessages).values({ ...message, tier, sentAt })
+    await jobQueue.enqueueJobs(transaction, 'support-mail', [id])
+  })
+}
+
+/** Counts stored messages, so that retries and rejected requests do not use up the limit. */
+async function assertBelowDailyLimit(
+  transaction: Transaction,
+  userId: string,
+  now: Date
+): Promise<void> {
+  const windowStartMs = now.getTime() - millisecondsInDay
+  const recentMessages = await transaction
+    .select({ sentAt: supportMessages.sentAt })
+    .from(supportMessages)
+    .where(
+      and(eq(supportMessages.userId, userId), gt(supportMessages.sentAt, new Date(windowStartMs)))
+    )
+    .orderBy(supportMessages.sentAt)
+  const limitingMessage = recentMessages.at(-MAX_MESSAGES_PER_DAY)
+  if (limitingMessage) {
+    throw createRateLimitError(
+      'supportMessagesPerDay',
+      limitingMessage.sentAt.getTime() - windowStartMs
+    )
+  }
+}
