@@ -1,4 +1,4 @@
-import type { FrameResponse } from '../../api/coaching'
+import type { EndReason, FrameResponse } from '../../api/coaching'
 import type { CameraState } from '../../camera/camera-state'
 import type { MotionState } from '../../camera/motion'
 import type { FrameCrop } from '../../geometry/frame-projection'
@@ -11,7 +11,7 @@ export type CoachInput =
   | { type: 'start_requested'; sessionId: string }
   | { type: 'start_succeeded'; sessionId: string }
   | { type: 'start_failed'; sessionId: string; reason: StartFailureReason }
-  | { type: 'end_requested'; endReason: 'stopped' | 'captured' | 'backgrounded' }
+  | { type: 'end_requested'; endReason: Exclude<EndReason, 'expired'> }
   | { type: 'tip_requested' }
   | { type: 'banner_dismissed' }
   /** Any event advances the timers; this one stands in when no frame could be measured. */

@@ -87,6 +87,7 @@ export interface SpeechState {
   utterance: { id: number; channel: SpeechChannel; deadlineMs: number } | null
   lastUtteranceId: number
   lastText: string | null
+  hasAnnouncedWarning: boolean
   /** A confirmation that is waiting for the current utterance to finish. */
   pendingConfirmation: { cueId: CueId; text: string; expiresAtMs: number } | null
 }
@@ -124,7 +125,13 @@ export const INITIAL_COACH_STATE: CoachState = {
   lastRequestId: 0,
   scene: { typeFilter: null, observation: null, subjectTrack: null },
   guidance: createGuidanceState(-Infinity),
-  speech: { utterance: null, lastUtteranceId: 0, lastText: null, pendingConfirmation: null },
+  speech: {
+    utterance: null,
+    lastUtteranceId: 0,
+    lastText: null,
+    hasAnnouncedWarning: false,
+    pendingConfirmation: null,
+  },
   advisory: { measuredCueId: null, measuredSinceMs: -Infinity, cueId: null, dismissedCueId: null },
   notice: null,
 }

@@ -57,7 +57,10 @@ function applyFailure(state: CoachState, session: ActiveSession): CoachTransitio
 }
 
 function sendFrameIfDue(state: CoachState, session: ActiveSession): CoachTransition {
-  if (!state.device.isOnline || state.timeMs - session.frameSentAtMs < MIN_FRAME_INTERVAL_MS) {
+  // A lens that is still opening has no frame, which must not count as a connection failure.
+  const isLensOpening = state.device.metrics === null && session.receivedTipCount > 0
+  const isDue = state.timeMs - session.frameSentAtMs >= MIN_FRAME_INTERVAL_MS
+  if (!isDue || isLensOpening || !state.device.isOnline) {
     return { state: { ...state, session }, effects: [] }
   }
   const requestId = state.lastRequestId + 1

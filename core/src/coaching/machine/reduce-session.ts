@@ -130,6 +130,9 @@ function reduceActiveSession(
   if (state.timeMs - session.startedAtMs >= SESSION_DURATION_MS) {
     return endSession(state, session, 'expired', 'expired')
   }
+  if (event.type === 'end_requested' && event.endReason === 'failed') {
+    return endSession(state, session, 'failed', null)
+  }
   const hasNoTip = session.receivedTipCount === 0
   // A user who gives up on a failing session is refunded as if it had run until it failed.
   const isAbandoned = event.type === 'end_requested' && session.consecutiveFailureCount > 0

@@ -1,17 +1,21 @@
+import { estimateSpeechDurationMs, getSpeechTimeoutMs } from '../../voice/speech-duration'
 import { CUE_DEFINITIONS } from '../tips/cue-definitions'
-import type { NoticeId } from '../tips/status-texts'
+import { WEAK_CONNECTION_TEXT, type NoticeId } from '../tips/status-texts'
 import type { PhraseKey } from '../tips/types'
 import { selectBannerView } from './banner-view'
 import type { CoachEffect } from './coach-effect'
 import type { CoachEvent, CoachPreferences } from './coach-event'
-import type { CoachState, CoachTransition, SpeechChannel, SpeechState } from './coach-state'
+import {
+  INITIAL_COACH_STATE,
+  type CoachState,
+  type CoachTransition,
+  type SpeechChannel,
+  type SpeechState,
+} from './coach-state'
 import { isAdjustmentSettled } from './guidance/control-progress'
 import { listActionableCues } from './guidance/raised-cues'
+import { selectIsConnectionWeak } from './selectors'
 
-/** At `speechRate` 1, about 170 words a minute. */
-const DURATION_PER_CHARACTER_MS = 65
-const TIMEOUT_FACTOR = 1.5
-const ENGINE_STARTUP_MS = 1_500
 const CONFIRMATION_EXPIRY_MS = 1_500
 /** These answer a request. The others report a session's end, after which the voice is silent. */
 const SPOKEN_NOTICE_IDS: readonly NoticeId[] = ['offline', 'start_rejected', 'no_session']
@@ -47,13 +51,14 @@ export function reduceSpeech(state: CoachState, event: CoachEvent): CoachTransit
     utterance: { id, channel, deadlineMs },
     lastUtteranceId: id,
     lastText: text,
+    hasAnnouncedWarning: speech.hasAnnouncedWarning || text === WEAK_CONNECTION_TEXT,
     pendingConfirmation: null,
   }
   return { state: { ...state, speech: nextSpeech }, effects }
 }
 
 export function cancelSpeech(state: CoachState): CoachTransition {
-  const speech = { ...state.speech, utterance: null, lastText: null, pendingConfirmation: null }
+  const speech = { ...INITIAL_COACH_STATE.speech, lastUtteranceId: state.speech.lastUtteranceId }
   const isSpeaking = state.speech.utterance?.channel === 'voice'
   return { state: { ...state, speech }, effects: isSpeaking ? [{ type: 'stop_speech' }] : [] }
 }
@@ -65,9 +70,9 @@ function getSpeechChannel(preferences: CoachPreferences): SpeechChannel | null {
 
 /** An announcement never reports its end, so its estimated duration stands in for the callback. */
 function getTimeoutMs(text: string, channel: SpeechChannel, preferences: CoachPreferences): number {
-  const durationMs = text.length * DURATION_PER_CHARACTER_MS
-  if (channel === 'screen_reader') return durationMs
-  return ENGINE_STARTUP_MS + (TIMEOUT_FACTOR * durationMs) / preferences.speechRate
+  return channel === 'screen_reader'
+    ? estimateSpeechDurationMs(text, 1)
+    : getSpeechTimeoutMs(text, preferences.speechRate)
 }
 
 /** A quick user corrects a fault while its instruction is being spoken, and must still hear so. */
@@ -89,14 +94,18 @@ function getPendingConfirmation(state: CoachState): SpeechState['pendingConfirma
 }
 
 function getSpeakableText(state: CoachState): string | null {
+  const isWarningDue = selectIsConnectionWeak(state) && !state.speech.hasAnnouncedWarning
+  if (isWarningDue && state.device.preferences.isScreenReaderEnabled) return WEAK_CONNECTION_TEXT
   return isBannerSpeakable(state) ? (selectBannerView(state)?.text ?? null) : null
 }
 
 function isBannerSpeakable(state: CoachState): boolean {
   const { session, notice, device } = state
   if (session.status !== 'active') {
-    if (notice?.shownAtMs !== state.timeMs) return false
-    return device.preferences.isScreenReaderEnabled || SPOKEN_NOTICE_IDS.includes(notice.id)
+    const { isScreenReaderEnabled } = device.preferences
+    if (!notice) return isScreenReaderEnabled && session.status === 'idle'
+    if (notice.shownAtMs !== state.timeMs) return false
+    return isScreenReaderEnabled || SPOKEN_NOTICE_IDS.includes(notice.id)
   }
   const { step } = state.guidance
   switch (step.type) {
@@ -104,7 +113,7 @@ function isBannerSpeakable(state: CoachState): boolean {
       return step.isRequested
     // "A smidge more", begun during a drag, would still be sounding when the target is passed.
     case 'cue':
-      return step.clearedAtMs === null && (isAdjustmentSettled(state) || isWarning(step.phraseKey))
+      return step.clearedAtMs === null && (isAdjustmentSettled(state) || isUrgent(step.phraseKey))
     case 'resolved':
       return false
     case 'verdict':
@@ -112,6 +121,6 @@ function isBannerSpeakable(state: CoachState): boolean {
   }
 }
 
-function isWarning(phraseKey: PhraseKey): boolean {
+function isUrgent(phraseKey: PhraseKey): boolean {
   return phraseKey === 'overshot' || phraseKey === 'wrongDirection'
 }

@@ -2,8 +2,9 @@ import { lensSchema } from '../../camera/camera-state'
 import { CUE_IDS, type Correction } from '../cue'
 import { SCENE_TYPES, subjectLabelSchema } from '../scene-analysis'
 import { CUE_DEFINITIONS } from './cue-definitions'
+import { ADVISORY_WORDINGS } from './exposure-tips'
 import { selectPhrase } from './format-tip'
-import { NOTICE_TEXTS, WAITING_TEXT } from './status-texts'
+import { NOTICE_TEXTS, WAITING_TEXT, WEAK_CONNECTION_TEXT } from './status-texts'
 import { PHRASE_KEYS, type TipContext } from './types'
 
 // A record, so that a new control fails to compile until it is listed.
@@ -16,11 +17,17 @@ const CONTROLS: { [Control in Correction['control']]: Control } = {
 /** Every string that the coach can speak or announce. */
 export function listSpokenTexts(): string[] {
   const tipTexts = [false, true].flatMap(listTipTexts)
-  return [...new Set([...tipTexts, ...Object.values(NOTICE_TEXTS), WAITING_TEXT])]
+  return [
+    ...new Set([...tipTexts, ...Object.values(NOTICE_TEXTS), WAITING_TEXT, WEAK_CONNECTION_TEXT]),
+  ]
 }
 
 export function listTipTexts(isScreenReaderEnabled: boolean): string[] {
-  const texts = new Set<string>()
+  const texts = new Set(
+    Object.values(ADVISORY_WORDINGS).map((wording) =>
+      selectPhrase(wording, { isScreenReaderEnabled })
+    )
+  )
   for (const context of listTipContexts()) {
     for (const cueId of CUE_IDS) {
       const wording = CUE_DEFINITIONS[cueId].getWording(context)

@@ -59,4 +59,16 @@ describe('speech', () => {
       { text: 'Too dark. Turn the Brightness control up.' },
     ])
   })
+
+  it('announces an advisory and a weak connection once each', () => {
+    const coach = new CoachHarness()
+    coach.changePreferences({ isScreenReaderEnabled: true })
+    coach.advanceTime(10_000, [DARK_CUE])
+    coach.startSession()
+    coach.advanceTime(1_000, [])
+    coach.reply = 'failure'
+    coach.advanceTime(30_000)
+    const texts = coach.listEffects('announce_text').map(({ text }) => text)
+    expect(texts.filter((text) => /Very dark|Weak connection/.test(text))).toHaveLength(2)
+  })
 })
