@@ -6,7 +6,7 @@ import { applyGain } from '../../src/analysis/image/normalize-brightness'
 import { encodeFrame, openImage } from '../../src/analysis/image/photo-frame'
 import { createRandomBytes, getRandomNumber } from './random-bytes'
 
-type Range = readonly [minimum: number, maximum: number]
+export type Range = readonly [minimum: number, maximum: number]
 
 export interface Augmentation {
   isMirrored?: boolean
@@ -68,7 +68,7 @@ function selectCrop(photo: RgbaImage, augmentation: Augmentation, seed: string):
   return { left, top, width, height }
 }
 
-async function readRgbaImage(pipeline: Sharp): Promise<RgbaImage> {
+export async function readRgbaImage(pipeline: Sharp): Promise<RgbaImage> {
   const { data, info } = await pipeline.ensureAlpha().raw().toBuffer({ resolveWithObject: true })
   return { data, width: info.width, height: info.height }
 }

@@ -12,8 +12,7 @@ const WEIGHT_SIGNIFICANT_DIGITS = 4
 export interface TrainingSample {
   features: SceneFeatures
   sceneType: SceneType
-  /** Samples with one `groupId` show the same subject. */
-  groupId: string
+  foldIndex: number
 }
 
 export interface Hyperparameters {

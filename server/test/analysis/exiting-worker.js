@@ -1,0 +1,7 @@
+import handleAnalysisRequest from '../../scripts/analysis-worker-loader.js'
+
+/** The production worker, except that its thread exits on a request whose bytes read "exit". */
+export default function handleRequest(request) {
+  if (Buffer.from(request.jpegBytes).toString() === 'exit') process.exit(1)
+  return handleAnalysisRequest(request)
+}

@@ -1,0 +1,115 @@
+import { FULL_FRAME_RECT, getIntersectionOverUnion } from '@smidge/core/geometry/rect'
+import type { RgbaImage } from '@smidge/core/geometry/types'
+import { afterAll, describe, expect, it } from 'vitest'
+import { readUprightImage } from '../../src/analysis/image/decode-frame'
+import { loadPhoto, openImage } from '../../src/analysis/image/photo-frame'
+import type { Detection } from '../../src/analysis/models/detection'
+import { detectFaces } from '../../src/analysis/models/face-detector'
+import { estimateHeadAngles } from '../../src/analysis/models/head-angles'
+import { runNanoDetDetector } from '../../src/analysis/models/nanodet-detector'
+import { estimateBodyKeypoints } from '../../src/analysis/models/pose-estimator'
+import { runSsdDetector } from '../../src/analysis/models/ssd-detector'
+import { loadVisionModels, releaseVisionModels } from '../../src/analysis/models/vision-models'
+import { SOURCE_ANALYZER_PATHS } from '../../src/analysis/source-paths'
+import { getSamplePath } from './sample-frames'
+
+// Decoded from the same weights by an independent implementation.
+const REFERENCE = {
+  table: { label: 'table', score: 0.687, box: { x: 0.009, y: 0.798, width: 0.983, height: 0.199 } },
+  person: {
+    label: 'person',
+    score: 0.714,
+    box: { x: 0.239, y: 0.279, width: 0.359, height: 0.591 },
+  },
+  face: { label: 'face', score: 0.902, box: { x: 0.353, y: 0.338, width: 0.095, height: 0.142 } },
+  keypoints: [
+    ['nose', 0.41, 0.414],
+    ['leftShoulder', 0.448, 0.55],
+    ['rightShoulder', 0.27, 0.558],
+  ],
+  headAngles: [
+    ['yawDegrees', -20.8],
+    ['pitchDegrees', 1],
+    ['rollDegrees', 9.6],
+  ],
+} as const
+
+const models = await loadVisionModels(SOURCE_ANALYZER_PATHS.modelDirectory)
+const portrait = await loadPhoto(getSamplePath('person-portrait'))
+afterAll(() => releaseVisionModels(models))
+
+function expectSimilarDetection(actual: Detection, expected: Detection) {
+  expect(actual.label).toBe(expected.label)
+  expect(actual.score).toBeCloseTo(expected.score, 1)
+  expect(getIntersectionOverUnion(actual.box, expected.box)).toBeGreaterThan(0.75)
+}
+
+async function measureHeadAngles(image: RgbaImage, meshModel = models.faceMesh) {
+  const [face] = await detectFaces(models.faceDetector, image, FULL_FRAME_RECT)
+  return estimateHeadAngles(meshModel, image, face)
+}
+
+describe('model decoders', () => {
+  it('match the reference SSD detection', async () => {
+    expectSimilarDetection(
+      (await runSsdDetector(models.ssd, portrait)).detections[0],
+      REFERENCE.table
+    )
+  })
+
+  it('match the reference NanoDet detection', async () => {
+    const { detections } = await runNanoDetDetector(models.nanoDet, portrait)
+    expectSimilarDetection(detections[0], REFERENCE.person)
+  })
+
+  it('match the reference face', async () => {
+    const [face] = await detectFaces(models.faceDetector, portrait, FULL_FRAME_RECT)
+    expectSimilarDetection(face, REFERENCE.face)
+  })
+
+  it.each(REFERENCE.keypoints)('match the reference %s', async (name, x, y) => {
+    const keypoints = await estimateBodyKeypoints(
+      models.poseEstimator,
+      portrait,
+      REFERENCE.person.box
+    )
+    expect(Math.hypot(keypoints[name].x - x, keypoints[name].y - y)).toBeLessThan(0.03)
+    expect(keypoints[name].confidence).toBeGreaterThan(0.5)
+    expect(keypoints[name].confidence).toBeLessThan(1)
+  })
+
+  it.each(REFERENCE.headAngles)('match the reference %s', async (name, expectedDegrees) => {
+    expect(Math.abs((await measureHeadAngles(portrait))[name] - expectedDegrees)).toBeLessThan(4)
+  })
+})
+
+describe('estimateHeadAngles', () => {
+  it("reports positive yaw when the nose points to the frame's left", async () => {
+    const { yawDegrees } = await measureHeadAngles(
+      await readUprightImage(openImage(portrait).flop())
+    )
+    expect(yawDegrees).toBeGreaterThan(15)
+  })
+
+  it('adds a clockwise rotation of the frame to roll', async () => {
+    const rotated = await measureHeadAngles(await readUprightImage(openImage(portrait).rotate(15)))
+    const upright = await measureHeadAngles(portrait)
+    expect(Math.abs(rotated.rollDegrees - upright.rollDegrees - 15)).toBeLessThan(3)
+  })
+
+  it('takes the yaw direction from the keypoints when the mesh does not fit', async () => {
+    const unfittedMeshModel = {
+      ...models.faceMesh,
+      run: async () => ({ score: Float32Array.of(-5) }),
+    }
+    const mirroredPortrait = await readUprightImage(openImage(portrait).flop())
+    expect((await measureHeadAngles(portrait, unfittedMeshModel)).yawDegrees).toBeLessThan(-10)
+    expect(
+      (await measureHeadAngles(mirroredPortrait, unfittedMeshModel)).yawDegrees
+    ).toBeGreaterThan(10)
+  })
+})
+
+it('disables ONNX Runtime telemetry', () => {
+  expect(process.env.ORT_DISABLE_TELEMETRY).toBe('1')
+})

@@ -1,0 +1,65 @@
+import { fileURLToPath } from 'node:url'
+import { frameResponseSchema } from '@smidge/core/api/coaching'
+import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
+import { afterAll, beforeAll, describe, expect, it } from 'vitest'
+import {
+  AnalyzerOverloadedError,
+  InvalidFrameError,
+  type FrameAnalyzer,
+} from '../../src/analysis/frame-analyzer'
+import {
+  createPooledFrameAnalyzer,
+  MAX_PENDING_FRAMES_PER_WORKER,
+} from '../../src/analysis/pooled-frame-analyzer'
+import { SOURCE_ANALYZER_PATHS } from '../../src/analysis/source-paths'
+import { createSampleFrame } from './sample-frames'
+
+describe('createPooledFrameAnalyzer', () => {
+  let analyzer: FrameAnalyzer
+  let dogFrame: Uint8Array
+  const analyzeBytes = (jpegBytes: Uint8Array) =>
+    analyzer.analyzeFrame({ jpegBytes, cameraState: DEFAULT_CAMERA_STATE })
+
+  beforeAll(async () => {
+    dogFrame = await createSampleFrame('pet-dog')
+    analyzer = await createPooledFrameAnalyzer({
+      ...SOURCE_ANALYZER_PATHS,
+      workerCount: 1,
+      workerPath: fileURLToPath(new URL('./exiting-worker.js', import.meta.url)),
+    })
+  })
+  afterAll(() => analyzer.close())
+
+  it('returns a valid frame response from the worker', async () => {
+    expect(frameResponseSchema.parse(await analyzeBytes(dogFrame)).sceneType).toBe('pet')
+  })
+
+  it('preserves the class and code of InvalidFrameError across the thread boundary', async () => {
+    const error = await analyzeBytes(dogFrame.subarray(0, 2000)).catch((cause) => cause)
+    expect(error).toBeInstanceOf(InvalidFrameError)
+    expect(error.code).toBe('frame_corrupt')
+  })
+
+  it('rejects a frame beyond the queue limit before any queued frame completes', async () => {
+    const queuedResponses = Array.from({ length: MAX_PENDING_FRAMES_PER_WORKER }, () =>
+      analyzeBytes(dogFrame)
+    )
+    await expect(Promise.race([...queuedResponses, analyzeBytes(dogFrame)])).rejects.toBeInstanceOf(
+      AnalyzerOverloadedError
+    )
+    await Promise.all(queuedResponses)
+    expect((await analyzeBytes(dogFrame)).sceneType).toBe('pet')
+  })
+
+  it('replaces a worker that exits and completes the frames queued behind it', async () => {
+    const failedResponse = analyzeBytes(Buffer.from('exit'))
+    const queuedResponse = analyzeBytes(dogFrame)
+    await expect(failedResponse).rejects.toThrow('exited')
+    expect((await queuedResponse).sceneType).toBe('pet')
+  })
+
+  it('rejects when the models cannot be loaded', async () => {
+    const options = { ...SOURCE_ANALYZER_PATHS, workerCount: 1, modelDirectory: 'missing-models' }
+    await expect(createPooledFrameAnalyzer(options)).rejects.toThrow('missing-models')
+  })
+})
