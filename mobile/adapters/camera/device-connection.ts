@@ -1,11 +1,10 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
-import type { ExpoWebGLRenderingContext, GLView, WebGLObject } from 'expo-gl'
+import type { GLView, WebGLObject } from 'expo-gl'
 import type { CameraSession, CameraSessionViewProps, CameraTexture } from '@/lib/services/camera'
 import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls/types'
 import { getCapabilities } from './control-units'
 import { createLensControls, type LensControls } from './lens-controls'
 import { isPreviewTextureMirrored } from './sensor-orientation'
-import { configureSampling } from './sensor-texture'
 import { createValidatedSession } from './validated-session'
 
 /** The 4:3 preview in sensor space. iOS chooses its own resolution, near the screen's. */
@@ -45,7 +44,7 @@ export function openDeviceConnection(options: DeviceConnectionOptions): DeviceCo
       ...lensControls,
       lens,
       capabilities: getCapabilities(info),
-      openTexture: (glView, gl) => openPreviewTexture(glView, gl, viewTag, info),
+      openTexture: (glView) => openPreviewTexture(glView, viewTag, info),
       captureStill: options.captureStill,
     }
     if (!signal.aborted) options.onSessionChange(createValidatedSession(session, signal))
@@ -65,7 +64,6 @@ export function openDeviceConnection(options: DeviceConnectionOptions): DeviceCo
 
 async function openPreviewTexture(
   glView: GLView,
-  gl: ExpoWebGLRenderingContext,
   viewTag: number,
   info: NativeCameraInfo
 ): Promise<CameraTexture> {
@@ -76,11 +74,7 @@ async function openPreviewTexture(
     isFlippedX: isPreviewTextureMirrored(info),
     isFlippedY: false,
     // expo-gl replaces the content natively and sends no event, so every frame counts as new.
-    updateFrame() {
-      // On iOS each frame is another texture object, on which expo-gl sets no parameters.
-      if (info.platform === 'ios') configureSampling(gl, texture)
-      return true
-    },
+    updateFrame: () => true,
     release: () => void glView.destroyObjectAsync(texture as WebGLObject),
   }
 }

@@ -12,7 +12,6 @@ export function createSensorTexture(
 ): SensorTexture {
   const texture = gl.createTexture()
   uploadTexture(gl, texture, source)
-  configureSampling(gl, texture)
   return {
     texture,
     size: { width, height },
@@ -29,13 +28,6 @@ export function uploadTexture(
 ): void {
   gl.bindTexture(gl.TEXTURE_2D, texture)
   gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, source as TexImageSource)
-}
-
-export function configureSampling(gl: WebGLRenderingContext, texture: WebGLTexture): void {
-  gl.bindTexture(gl.TEXTURE_2D, texture)
-  gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.LINEAR)
-  gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_S, gl.CLAMP_TO_EDGE)
-  gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_T, gl.CLAMP_TO_EDGE)
 }
 
 export function getMaxTextureEdgePx(gl: WebGLRenderingContext): number {

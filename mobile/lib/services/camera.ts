@@ -46,10 +46,13 @@ export interface CameraStill {
   release(): void
 }
 
-/** Opening or updating a texture may bind it to the active texture unit. */
+/** Opening or updating a texture may bind it. The consumer sets its filter and wrap parameters. */
 export interface SensorTexture {
   texture: WebGLTexture
-  /** Size of the sensor-space image. */
+  /**
+   * Size of the sensor-space image. A phone's preview texture has other texel dimensions, so it
+   * must be sampled with normalized coordinates.
+   */
   size: PixelSize
   /** Whether texture coordinate u = 0 is the right edge of sensor space. */
   isFlippedX: boolean
