@@ -108,9 +108,7 @@ function mixPixels(first: number, second: number, weight: number): number {
 }
 
 function getBorderFraction(gapToSubject: number | null): number {
-  return gapToSubject === null
-    ? 1
-    : clampNumber(0.8 * gapToSubject, MIN_BORDER_FRACTION, MAX_BORDER_FRACTION)
+  return clampNumber(0.8 * (gapToSubject ?? 1), MIN_BORDER_FRACTION, MAX_BORDER_FRACTION)
 }
 
 /** The result is in [0, `maximum`), so that the next texel exists. */
