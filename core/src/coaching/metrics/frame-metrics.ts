@@ -1,8 +1,19 @@
 import type { Histogram } from './histogram'
+import type { Sharpness } from './sharpness'
 
-/** Pixel statistics of one frame. */
+export interface ToneMetrics {
+  luma: Histogram
+  /** Of the largest of red, green and blue, so that a deep red or blue does not count as dark. */
+  maxChannel: Histogram
+}
+
+/** Pixel statistics of one frame. A sharpness is null where there is no edge to measure. */
 export interface FrameMetrics {
-  lumaHistogram: Histogram
-  /** Null when the frame has no edge to measure. */
-  sharpness: number | null
+  frameTone: ToneMetrics
+  /** The centre of the subject's focus box, or of the frame when there is no subject. */
+  subjectTone: ToneMetrics
+  frameSharpness: Sharpness | null
+  subjectSharpness: Sharpness | null
+  /** Standard deviation of luma noise, in levels. JPEG compression removes most of it. */
+  noiseSigma: number
 }

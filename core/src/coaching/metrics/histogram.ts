@@ -1,4 +1,7 @@
-export const LEVEL_COUNT = 256
+import type { NormalizedRect, PixelSize } from '../../geometry/types'
+import { getPixelBounds } from './pixel-bounds'
+
+const LEVEL_COUNT = 256
 
 /** Distribution of 8-bit levels. */
 export interface Histogram {
@@ -7,19 +10,19 @@ export interface Histogram {
   sampleCount: number
 }
 
-export function createHistogram(levelCounts: ArrayLike<number>): Histogram {
-  const cumulativeCounts = new Uint32Array(LEVEL_COUNT)
-  let sampleCount = 0
-  for (let level = 0; level < LEVEL_COUNT; level++) {
-    sampleCount += levelCounts[level]
-    cumulativeCounts[level] = sampleCount
+export function measureHistogram(
+  plane: Uint8Array,
+  planeSize: PixelSize,
+  region: NormalizedRect
+): Histogram {
+  const { left, top, right, bottom } = getPixelBounds(region, planeSize)
+  const counts = new Uint32Array(LEVEL_COUNT)
+  for (let row = top; row < bottom; row++) {
+    const end = row * planeSize.width + right
+    for (let index = row * planeSize.width + left; index < end; index++) counts[plane[index]]++
   }
-  return { cumulativeCounts, sampleCount }
-}
-
-/** Fraction of samples strictly below `level`, an integer in [1, 255]. */
-export function getFractionBelow(histogram: Histogram, level: number): number {
-  return histogram.cumulativeCounts[level - 1] / histogram.sampleCount
+  for (let level = 1; level < LEVEL_COUNT; level++) counts[level] += counts[level - 1]
+  return { cumulativeCounts: counts, sampleCount: counts[LEVEL_COUNT - 1] }
 }
 
 /** Fraction of samples strictly above `level`, an integer in [0, 255]. */

@@ -19,8 +19,15 @@ function resampleRegion(
   const rows = getSourceIndices(region.y, region.height, image.height, height)
   const source = image.data
   const data = new Uint8Array(width * height * 4)
+  const isContiguous = columns.every((column, index) => column === columns[0] + index)
   let offset = 0
   for (const row of rows) {
+    if (isContiguous) {
+      const rowOffset = (row * image.width + columns[0]) * 4
+      data.set(source.subarray(rowOffset, rowOffset + width * 4), offset)
+      offset += width * 4
+      continue
+    }
     for (const column of columns) {
       const sourceOffset = (row * image.width + column) * 4
       data[offset++] = source[sourceOffset]

@@ -1,50 +1,67 @@
-import { FULL_FRAME_RECT, getRectCenter } from '../../geometry/rect'
-import { clampNumber } from '../../math/clamp-number'
+import { createCenteredRect, FULL_FRAME_RECT, getRectCenter } from '../../geometry/rect'
+import type { NormalizedRect } from '../../geometry/types'
 import type { Subject } from '../scene-analysis'
-import type { FrameMetrics } from './frame-metrics'
+import type { FrameMetrics, ToneMetrics } from './frame-metrics'
 import type { FrameSampler } from './frame-sampler'
-import { createHistogram, LEVEL_COUNT } from './histogram'
+import { measureHistogram } from './histogram'
+import { measureNoiseSigma } from './noise'
+import { readPatch, type Patch } from './patch'
+import { measureSharpness } from './sharpness'
+import { readThumbnail, type Thumbnail } from './thumbnail'
 
-const PATCH_EDGE_PX = 128
+/** The sides and corners of a box are mostly background, so only its centre is measured. */
+const PATCH_SCALE = 0.75
+const SUBJECT_TONE_SCALE = 0.55
+const MIN_PATCH_EDGE_PX = 72
 
+/** Takes two readbacks, and a third when there is a subject. */
 export function measureFrame(sampler: FrameSampler, subject: Subject | null): FrameMetrics {
-  const { width, height } = sampler.frameSize
-  const { data } = sampler.readRegion(FULL_FRAME_RECT, {
-    width: Math.ceil(width / 4),
-    height: Math.ceil(height / 4),
-  })
-  const levelCounts = new Uint32Array(LEVEL_COUNT)
-  for (let offset = 0; offset < data.length; offset += 4) {
-    levelCounts[(77 * data[offset] + 150 * data[offset + 1] + 29 * data[offset + 2] + 128) >> 8]++
-  }
+  const thumbnail = readThumbnail(sampler)
+  const framePatch = readCentralPatch(sampler, FULL_FRAME_RECT)
+  const subjectPatch = subject && readCentralPatch(sampler, subject.focusBox)
+  const noiseSigma = measureNoiseSigma(framePatch)
   return {
-    lumaHistogram: createHistogram(levelCounts),
-    sharpness: measureSharpness(sampler, subject),
+    frameTone: measureTone(thumbnail, FULL_FRAME_RECT),
+    subjectTone: measureCentralTone(thumbnail, subject?.focusBox ?? FULL_FRAME_RECT),
+    frameSharpness: measureSharpness(thumbnail, framePatch, noiseSigma),
+    subjectSharpness: subjectPatch && measureSharpness(thumbnail, subjectPatch, noiseSigma),
+    noiseSigma,
   }
 }
 
-function measureSharpness(sampler: FrameSampler, subject: Subject | null): number | null {
-  const { width, height } = sampler.frameSize
-  const edgePx = Math.min(PATCH_EDGE_PX, width, height)
-  const center = getRectCenter(subject?.focusBox ?? FULL_FRAME_RECT)
-  const left = clampNumber(Math.round(center.x * width - edgePx / 2), 0, width - edgePx)
-  const top = clampNumber(Math.round(center.y * height - edgePx / 2), 0, height - edgePx)
-  const { data } = sampler.readRegion(
-    { x: left / width, y: top / height, width: edgePx / width, height: edgePx / height },
-    { width: edgePx, height: edgePx }
+/** Histograms only, from one readback: sufficient for `evaluateClippingCues` and no other rule. */
+export function measureFrameExposure(sampler: FrameSampler): FrameMetrics {
+  const thumbnail = readThumbnail(sampler)
+  return {
+    frameTone: measureTone(thumbnail, FULL_FRAME_RECT),
+    subjectTone: measureCentralTone(thumbnail, FULL_FRAME_RECT),
+    frameSharpness: null,
+    subjectSharpness: null,
+    noiseSigma: 0,
+  }
+}
+
+function measureTone(thumbnail: Thumbnail, region: NormalizedRect): ToneMetrics {
+  return {
+    luma: measureHistogram(thumbnail.luma, thumbnail, region),
+    maxChannel: measureHistogram(thumbnail.maxChannel, thumbnail, region),
+  }
+}
+
+function measureCentralTone(thumbnail: Thumbnail, box: NormalizedRect): ToneMetrics {
+  const region = createCenteredRect(
+    getRectCenter(box),
+    SUBJECT_TONE_SCALE * box.width,
+    SUBJECT_TONE_SCALE * box.height
   )
-  const ratios = [4, 4 * edgePx].map((stride) => {
-    let fineSum = 0
-    let coarseSum = 0
-    for (let row = 0; row < edgePx - 5; row++) {
-      for (let column = 0; column < edgePx - 5; column++) {
-        const offset = (row * edgePx + column) * 4 + 1
-        fineSum += (data[offset + 3 * stride] - data[offset + 2 * stride]) ** 4
-        coarseSum += (data[offset + 5 * stride] - data[offset]) ** 4
-      }
-    }
-    return (fineSum / coarseSum) ** 0.25
-  })
-  const sharpness = Math.min(...ratios)
-  return Number.isFinite(sharpness) ? sharpness : null
+  return measureTone(thumbnail, region)
+}
+
+function readCentralPatch(sampler: FrameSampler, box: NormalizedRect): Patch {
+  const region = createCenteredRect(
+    getRectCenter(box),
+    Math.max(PATCH_SCALE * box.width, MIN_PATCH_EDGE_PX / sampler.frameSize.width),
+    Math.max(PATCH_SCALE * box.height, MIN_PATCH_EDGE_PX / sampler.frameSize.height)
+  )
+  return readPatch(sampler, region)
 }

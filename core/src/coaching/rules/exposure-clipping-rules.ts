@@ -1,35 +1,53 @@
-import type { CameraState } from '../../camera/camera-state'
-import { clampNumber } from '../../math/clamp-number'
-import type { Cue, CueId } from '../cue'
-import { getFractionAbove, getFractionBelow } from '../metrics/histogram'
+import type { Cue } from '../cue'
 import type { CueContext } from './cue-context'
+import {
+  createExposureCorrection,
+  getHighlightExcessEv,
+  getHighlightHeadroomEv,
+  getShadowDeficitEv,
+  MIN_EXPOSURE_STEP_EV,
+  type ExposureThreshold,
+} from './exposure-levels'
+import { selectThreshold } from './hysteresis'
 
 export type ExposureContext = Pick<CueContext, 'metrics' | 'cameraState' | 'raisedCueIds'>
 
-/** The two checks that also run outside a session. */
-export function evaluateClippingCues({ metrics, cameraState }: ExposureContext): Cue[] {
-  const brightExcess = getFractionAbove(metrics.lumaHistogram, 250) - 0.05
-  const darkExcess = getFractionBelow(metrics.lumaHistogram, 20) - 0.4
-  return [
-    ...(brightExcess > 0 ? [createExposureCue('overexposure', brightExcess, -1, cameraState)] : []),
-    ...(darkExcess > 0 ? [createExposureCue('underexposure', darkExcess, 1, cameraState)] : []),
-  ]
+interface BiasRule {
+  id: 'overexposure' | 'underexposure'
+  /** Positive while the frame is on the wrong side of `threshold`. */
+  getErrorEv(threshold: ExposureThreshold): number
+  /** The largest change of bias that does not raise the opposite cue. */
+  maxChangeEv: number
 }
 
-export function createExposureCue(
-  id: CueId,
-  errorMagnitude: number,
-  changeEv: number,
-  { exposureBiasEv: biasEv, capabilities }: CameraState
-): Cue {
-  const exposureBiasEv = clampNumber(
-    biasEv + changeEv,
-    capabilities.minExposureBiasEv,
-    capabilities.maxExposureBiasEv
-  )
+/** The two checks that need no scene analysis, and so also run outside a session. */
+export function evaluateClippingCues(context: ExposureContext): Cue[] {
+  const { metrics } = context
+  const rules: BiasRule[] = [
+    {
+      id: 'overexposure',
+      getErrorEv: (threshold) => getHighlightExcessEv(metrics, threshold),
+      maxChangeEv: -getShadowDeficitEv(metrics, 'exit'),
+    },
+    {
+      id: 'underexposure',
+      getErrorEv: (threshold) => getShadowDeficitEv(metrics, threshold),
+      maxChangeEv: getHighlightHeadroomEv(metrics),
+    },
+  ]
+  return rules.map((rule) => evaluateBiasRule(context, rule)).filter((cue) => cue !== null)
+}
+
+/** When no bias satisfies both ends of the histogram, the correction is one small step. */
+export function evaluateBiasRule(
+  { cameraState, raisedCueIds }: ExposureContext,
+  { id, getErrorEv, maxChangeEv }: BiasRule
+): Cue | null {
+  if (getErrorEv(selectThreshold(raisedCueIds, id)) <= 0) return null
+  const stepEv = Math.max(MIN_EXPOSURE_STEP_EV, Math.min(getErrorEv('target'), maxChangeEv))
   return {
     id,
-    errorMagnitude,
-    correction: exposureBiasEv === biasEv ? null : { control: 'exposure', exposureBiasEv },
+    errorMagnitude: getErrorEv('exit'),
+    correction: createExposureCorrection(cameraState, id === 'overexposure' ? -stepEv : stepEv),
   }
 }

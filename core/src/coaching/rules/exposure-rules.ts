@@ -1,13 +1,138 @@
 import type { Cue } from '../cue'
-import { getQuantile } from '../metrics/histogram'
+import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import type { CueContext } from './cue-context'
-import { createExposureCue, evaluateClippingCues } from './exposure-clipping-rules'
+import { evaluateBacklight, getBacklightDeficitEv } from './exposure-backlight-rule'
+import { evaluateBiasRule } from './exposure-clipping-rules'
+import {
+  createExposureCorrection,
+  getClippingExcessEv,
+  getGainToLevelEv,
+  getHighlightExcessEv,
+  getHighlightHeadroomEv,
+  getShadowDeficitEv,
+  MIN_EXPOSURE_STEP_EV,
+  type ExposureThreshold,
+} from './exposure-levels'
+import { isSubjectTapped } from './focus-target'
+import { selectThreshold } from './hysteresis'
+
+/** Levels of the brightest hundredth of the frame. 175 leaves over half the linear range unused. */
+const OCCLUSION_LEVEL = { entry: 32, exit: 40 }
+const WHITE_POINT_LEVEL = { entry: 175, exit: 198, target: 228 }
+/** A frame that is below all of these is dark apart from a lamp or a small window. */
+const DIM_FRAME_LEVELS = {
+  median: { entry: 64, exit: 70, target: 85 },
+  nightMedian: { entry: 38, exit: 42, target: 50 },
+  highlights: { entry: 180, exit: 195, target: 225 },
+  subjectHighlights: { entry: 100, exit: 120, target: 150 },
+}
+const MAX_SUBJECT_CLIPPED_FRACTION = { entry: 0.2, exit: 0.12, target: 0.05 }
+/** A saturated colour clips in one channel, and loses its texture, long before its luma does. */
+const MAX_CHANNEL_CLIPPED_FRACTION = { entry: 0.35, exit: 0.2, target: 0.08 }
+const MAX_NOISE_SIGMA = { entry: 4, exit: 3 }
+const MAX_NIGHT_STEP_EV = 0.7
+/** Distance that a correction keeps from the entry threshold of the opposite cue. */
+const OPPOSITE_CUE_MARGIN_EV = 0.1
 
 export function evaluateExposureCues(context: CueContext): Cue[] {
-  const highlightLuma = Math.max(1, getQuantile(context.metrics.lumaHistogram, 0.99))
-  if (highlightLuma >= (context.raisedCueIds.includes('underexposure') ? 180 : 162)) {
-    return evaluateClippingCues(context)
-  }
-  const deficitEv = 2.2 * Math.log2(180 / highlightLuma)
-  return [createExposureCue('underexposure', deficitEv, deficitEv + 0.6, context.cameraState)]
+  return [
+    evaluateLensOcclusion(context),
+    evaluateBacklight(context),
+    evaluateOverexposure(context),
+    evaluateUnderexposure(context) ?? evaluateNoise(context),
+  ].filter((cue) => cue !== null)
+}
+
+function evaluateLensOcclusion({ metrics, raisedCueIds }: CueContext): Cue | null {
+  const getDeficitEv = (level: number): number =>
+    getGainToLevelEv(metrics.frameTone.luma, 0.99, level)
+  const threshold = selectThreshold(raisedCueIds, 'lens_occlusion')
+  if (!isFeaturelessFrame(metrics) || getDeficitEv(OCCLUSION_LEVEL[threshold]) <= 0) return null
+  const errorMagnitude = getDeficitEv(OCCLUSION_LEVEL.exit)
+  return { id: 'lens_occlusion', errorMagnitude, correction: null }
+}
+
+function evaluateOverexposure(context: CueContext): Cue | null {
+  const backlightMarginEv = -getBacklightDeficitEv(context, 'entry')
+  const darkMarginEv = -getUnderexposureEv(context, 'entry')
+  const cue = evaluateBiasRule(context, {
+    id: 'overexposure',
+    getErrorEv: (threshold) => getOverexposureEv(context, threshold),
+    maxChangeEv: Math.min(backlightMarginEv, darkMarginEv) - OPPOSITE_CUE_MARGIN_EV,
+  })
+  if (!cue || !context.subject || !isSubjectTapped(context)) return cue
+  // Dimming until the background is unclipped would undo the metering on a backlit subject.
+  const isSubjectClipped = getClippingExcessEv(context.metrics.subjectTone.maxChannel, 0.05) > 0
+  const isBacklit =
+    !isSubjectClipped && cue.errorMagnitude > -getBacklightDeficitEv(context, 'target')
+  return isBacklit ? { ...cue, correction: null } : cue
+}
+
+function evaluateUnderexposure(context: CueContext): Cue | null {
+  const { metrics, sceneType, raisedCueIds } = context
+  // Night keeps its shadows: it is brightened by one step, or until its lights fill the range.
+  const sceneLimitEv =
+    sceneType === 'night'
+      ? Math.max(MAX_NIGHT_STEP_EV, getUnusedRangeEv(context, 'target'))
+      : Infinity
+  const cue = evaluateBiasRule(
+    {
+      ...context,
+      raisedCueIds: raisedCueIds.map((id) => (id === 'low_light' ? 'underexposure' : id)),
+    },
+    {
+      id: 'underexposure',
+      getErrorEv: (threshold) => getUnderexposureEv(context, threshold),
+      maxChangeEv: Math.min(getHighlightHeadroomEv(metrics), sceneLimitEv),
+    }
+  )
+  return cue && !cue.correction ? { ...cue, id: 'low_light' } : cue
+}
+
+function evaluateNoise({ metrics, cameraState, raisedCueIds }: CueContext): Cue | null {
+  const canBrighten = createExposureCorrection(cameraState, MIN_EXPOSURE_STEP_EV) !== null
+  const maxNoiseSigma = MAX_NOISE_SIGMA[selectThreshold(raisedCueIds, 'low_light')]
+  if (canBrighten || metrics.noiseSigma <= maxNoiseSigma) return null
+  // Shot noise halves with every 2 EV of additional light.
+  const errorMagnitude = 2 * Math.log2(metrics.noiseSigma / MAX_NOISE_SIGMA.exit)
+  return { id: 'low_light', errorMagnitude, correction: null }
+}
+
+function getOverexposureEv({ metrics, subject }: CueContext, threshold: ExposureThreshold): number {
+  const { frameTone, subjectTone } = metrics
+  return Math.max(
+    getHighlightExcessEv(metrics, threshold),
+    getClippingExcessEv(frameTone.maxChannel, MAX_CHANNEL_CLIPPED_FRACTION[threshold]),
+    subject
+      ? getClippingExcessEv(subjectTone.luma, MAX_SUBJECT_CLIPPED_FRACTION[threshold])
+      : -Infinity
+  )
+}
+
+function getUnderexposureEv(context: CueContext, threshold: ExposureThreshold): number {
+  const shadowDeficitEv = getShadowDeficitEv(context.metrics, threshold)
+  // A blank wall has no detail to lose, and its true brightness is unknown.
+  if (isFeaturelessFrame(context.metrics)) return shadowDeficitEv
+  return Math.max(
+    shadowDeficitEv,
+    getUnusedRangeEv(context, threshold),
+    getDimFrameDeficitEv(context, threshold)
+  )
+}
+
+function getUnusedRangeEv({ metrics }: CueContext, threshold: ExposureThreshold): number {
+  return getGainToLevelEv(metrics.frameTone.maxChannel, 0.99, WHITE_POINT_LEVEL[threshold])
+}
+
+function getDimFrameDeficitEv(context: CueContext, threshold: ExposureThreshold): number {
+  const { frameTone, subjectTone } = context.metrics
+  const { median, nightMedian, highlights, subjectHighlights } = DIM_FRAME_LEVELS
+  const medianLevel = (context.sceneType === 'night' ? nightMedian : median)[threshold]
+  return Math.min(
+    getGainToLevelEv(frameTone.maxChannel, 0.5, medianLevel),
+    getGainToLevelEv(frameTone.luma, 0.95, highlights[threshold]),
+    context.subject
+      ? getGainToLevelEv(subjectTone.maxChannel, 0.95, subjectHighlights[threshold])
+      : Infinity
+  )
 }

@@ -1,0 +1,46 @@
+import type { RgbaImage } from '../../geometry/types'
+import type { ScanDirection } from './edge-search'
+import { getLuma } from './luma'
+
+export const PROFILE_RADIUS_PX = 6
+/** The slope is taken near the centre only, where the profile contains both sides of the edge. */
+const SLOPE_RADIUS_PX = 4
+
+/** Both values are in luma levels. Their ratio is the edge's width, whatever its contrast. */
+export interface EdgeProfile {
+  amplitude: number
+  /** Largest change between adjacent pixels. */
+  slope: number
+}
+
+/** The centre must be more than `PROFILE_RADIUS_PX` from each side of `patch`. */
+export function measureEdgeProfile(
+  { data, width }: RgbaImage,
+  centerX: number,
+  centerY: number,
+  direction: ScanDirection
+): EdgeProfile {
+  const step = 4 * (direction.y * width + direction.x)
+  const lateralStep = 4 * (direction.x * width - direction.y)
+  let offset = 4 * (centerY * width + centerX) - PROFILE_RADIUS_PX * step
+  let minimum = 4 * 255
+  let maximum = 0
+  let slope = 0
+  let previous = 0
+  for (let position = -PROFILE_RADIUS_PX; position <= PROFILE_RADIUS_PX; position++) {
+    // A [1, 2, 1] filter along the edge lowers noise without widening the edge.
+    const level =
+      getLuma(data, offset - lateralStep) +
+      2 * getLuma(data, offset) +
+      getLuma(data, offset + lateralStep)
+    if (level < minimum) minimum = level
+    if (level > maximum) maximum = level
+    if (position > -SLOPE_RADIUS_PX && position <= SLOPE_RADIUS_PX) {
+      const difference = level > previous ? level - previous : previous - level
+      if (difference > slope) slope = difference
+    }
+    previous = level
+    offset += step
+  }
+  return { amplitude: (maximum - minimum) / 4, slope: slope / 4 }
+}

@@ -1,0 +1,65 @@
+import type { CameraState } from '../../camera/camera-state'
+import type { Sharpness } from '../metrics/sharpness'
+import type { CueContext } from './cue-context'
+import { selectThreshold } from './hysteresis'
+
+export interface Blur {
+  /** Edge width beyond the exit threshold. */
+  excessWidthPx: number
+  /** Whether one direction is much softer than another, which indicates motion. */
+  isDirectional: boolean
+  /** Whether the edges are too wide in every direction. */
+  isOmnidirectional: boolean
+  /** Whether the rest of the frame is sharp. */
+  isConfinedToSubject: boolean
+}
+
+const MAX_EDGE_WIDTH_PX = { entry: 2.4, exit: 2.2 }
+/** The fraction of the squared edge width that arises in the lens, which digital zoom magnifies. */
+const OPTICAL_VARIANCE_FRACTION = 0.25
+/** Fur and skin often have sharp edges in one direction only, so a streak must be this much wider. */
+const SUBJECT_STREAK_FACTOR = 1.6
+/** Widest over narrowest edge width, by the cause that is currently assumed. */
+const MIN_ANISOTROPY = { unknown: 1.55, motion: 1.4, defocus: 1.8 }
+
+/** Null when the picture is sharp enough. A sharp subject excuses a blurred background. */
+export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): Blur | null {
+  const frame = metrics.frameSharpness ?? metrics.subjectSharpness
+  if (!frame) return null
+  const subject = metrics.subjectSharpness ?? frame
+
+  const motionThreshold = selectThreshold(raisedCueIds, 'camera_shake', 'subject_motion')
+  const defocusThreshold = selectThreshold(raisedCueIds, 'subject_defocus', 'min_focus_distance')
+  const assumedCause =
+    defocusThreshold === 'exit' ? 'defocus' : motionThreshold === 'exit' ? 'motion' : 'unknown'
+  const zoomScale = getZoomScale(cameraState)
+  const maxWidthPx = zoomScale * MAX_EDGE_WIDTH_PX[assumedCause === 'unknown' ? 'entry' : 'exit']
+
+  const widthPx = Math.max(
+    Math.min(frame.maxEdgeWidthPx, subject.maxEdgeWidthPx),
+    subject.minEdgeWidthPx,
+    subject.maxEdgeWidthPx / SUBJECT_STREAK_FACTOR
+  )
+  if (widthPx <= maxWidthPx) return null
+
+  const isConfinedToSubject = frame.maxEdgeWidthPx <= maxWidthPx
+  const anisotropy = isConfinedToSubject
+    ? getAnisotropy(subject)
+    : Math.min(getAnisotropy(frame), getAnisotropy(subject))
+  return {
+    excessWidthPx: widthPx - zoomScale * MAX_EDGE_WIDTH_PX.exit,
+    isDirectional: anisotropy > MIN_ANISOTROPY[assumedCause],
+    isOmnidirectional: subject.minEdgeWidthPx > maxWidthPx,
+    isConfinedToSubject,
+  }
+}
+
+function getAnisotropy({ minEdgeWidthPx, maxEdgeWidthPx }: Sharpness): number {
+  return maxEdgeWidthPx / minEdgeWidthPx
+}
+
+/** Digital zoom widens the edges of a focused picture, and refocusing cannot narrow them. */
+function getZoomScale({ zoomFactor, capabilities }: CameraState): number {
+  const digitalZoomFactor = Math.max(1, zoomFactor / capabilities.maxOpticalZoomFactor)
+  return Math.sqrt(1 + OPTICAL_VARIANCE_FRACTION * (digitalZoomFactor ** 2 - 1))
+}
