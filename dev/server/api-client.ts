@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { EndSessionRequest, EndSessionResponse } from '@smidge/core/api/coaching'
 import type { FrameResponse, StartSessionResponse } from '@smidge/core/api/coaching'
 import type { ErrorResponse } from '@smidge/core/api/errors'
+import type { VerifyReceiptRequest } from '@smidge/core/api/purchases'
 import type { Entitlement } from '@smidge/core/entitlement/entitlement'
 
 export interface ApiResponse<Body = object> {
@@ -52,6 +53,10 @@ export class ApiClient {
 
   async getEntitlement(): Promise<Entitlement> {
     return (await this.sendRequest<Entitlement>('GET', '/entitlement')).body
+  }
+
+  verifyReceipt(request: VerifyReceiptRequest): Promise<ApiResponse<Entitlement>> {
+    return this.sendRequest('POST', '/entitlement/verify', request)
   }
 
   startSession(id?: string): Promise<ApiResponse<StartSessionResponse>> {

@@ -77,7 +77,10 @@ describe('bearer authentication', () => {
 
   it.each([
     ['POST', '/auth/refresh'],
+    ['DELETE', '/account'],
     ['GET', '/entitlement'],
+    ['POST', '/entitlement/verify'],
+    ['POST', '/support'],
     ['POST', '/coach/sessions'],
     ['POST', '/coach/sessions/1/frame'],
     ['POST', '/coach/sessions/1/end'],
@@ -97,7 +100,6 @@ describe('bearer authentication', () => {
 
   it('accepts a refreshed token after the original has expired', async () => {
     const client = await context.client.createAnonymousClient()
-    await client.startSession()
     advanceClock(89 * DAY_MS)
     const refreshedClient = await client.obtainToken('/auth/refresh')
     advanceClock(2 * DAY_MS)

@@ -1,0 +1,160 @@
+import { AppStoreServerAPIClient, Status } from '@apple/app-store-server-library'
+import { decodeJwt, UnsecuredJWT } from 'jose'
+import { describe, expect, it } from 'vitest'
+import { encodeFakeReceipt } from '../../../dev/server/fake-receipt'
+import { generateSecrets, serializeSecrets } from '../../../dev/server/secrets'
+import { createAppStoreVerifier } from '../../src/entitlement/stores/app-store-verifier'
+import { createCertificateChain } from '../fixtures/certificate-chain'
+import { setUpMockStoreApi } from '../fixtures/mock-store-api'
+import { createSubscription, DAY_MS } from '../fixtures/test-server'
+
+const BUNDLE_ID = 'com.example.smidge'
+const STATUS_PATH = '/inApps/v1/subscriptions/1000'
+const NOW_MS = Date.now()
+const TRANSACTION = {
+  originalTransactionId: '1000',
+  transactionId: '1001',
+  bundleId: BUNDLE_ID,
+  environment: 'Production',
+  productId: 'smidge.elite.annual',
+  transactionReason: 'PURCHASE',
+  originalPurchaseDate: NOW_MS - 400 * DAY_MS,
+  purchaseDate: NOW_MS - 2 * DAY_MS,
+  expiresDate: NOW_MS + 5 * DAY_MS,
+}
+
+const mockApi = setUpMockStoreApi()
+const chain = createCertificateChain()
+const signTransaction = (overrides = {}) => chain.signPayload({ ...TRANSACTION, ...overrides })
+const receipt = await signTransaction()
+const [header, , signature] = receipt.split('.')
+const alteredPayload = (await signTransaction({ originalTransactionId: '2000' })).split('.')[1]
+const invalidReceipts = Object.entries({
+  'an untrusted root': await createCertificateChain().signPayload(TRANSACTION),
+  'an altered payload': [header, alteredPayload, signature].join('.'),
+  'no signature and the Xcode environment': new UnsecuredJWT({
+    ...TRANSACTION,
+    environment: 'Xcode',
+  }).encode(),
+  'the LocalTesting environment': await signTransaction({ environment: 'LocalTesting' }),
+  "another app's bundleId": await signTransaction({ bundleId: 'com.example.other' }),
+  'an unknown productId': await signTransaction({ productId: 'smidge.lifetime' }),
+  "the fake store's format": encodeFakeReceipt(createSubscription()),
+})
+
+class LoopbackApiClient extends AppStoreServerAPIClient {
+  protected override makeFetchRequest(path, query, method, body, headers) {
+    return fetch(`${mockApi.url}${path}?${query}`, { method, body, headers })
+  }
+}
+
+function createVerifier({ allowsSandbox = false } = {}) {
+  const apiKeyPem = serializeSecrets(generateSecrets()).tokenSigningKey
+  return createAppStoreVerifier({
+    bundleId: BUNDLE_ID,
+    appAppleId: 1,
+    rootCertificates: [chain.rootCertificate],
+    allowsSandbox,
+    checksRevocation: false,
+    createApiClient: (environment) =>
+      new LoopbackApiClient(apiKeyPem, 'key-id', 'issuer-id', BUNDLE_ID, environment),
+  })
+}
+
+async function setStoreStatus(status: Status, transactionOverrides = {}, renewalInfo = {}) {
+  const lastTransaction = {
+    originalTransactionId: '1000',
+    status,
+    signedTransactionInfo: await signTransaction(transactionOverrides),
+    signedRenewalInfo: await chain.signPayload({ environment: 'Production', ...renewalInfo }),
+  }
+  mockApi.setReply(STATUS_PATH, { data: [{ lastTransactions: [lastTransaction] }] })
+}
+
+describe('App Store verifier', () => {
+  it('returns the subscription that the authenticated status request reports', async () => {
+    await setStoreStatus(Status.ACTIVE, { offerDiscountType: 'FREE_TRIAL' })
+
+    expect(await createVerifier().verifyReceipt(receipt)).toEqual({
+      transactionId: 'Production:1000',
+      replacedTransactionIds: [],
+      productId: 'smidge.elite.annual',
+      purchasedAt: new Date(TRANSACTION.purchaseDate),
+      expiresAt: new Date(TRANSACTION.expiresDate),
+      isTrial: true,
+    })
+    const apiToken = mockApi.requests[0].authorization!.replace('Bearer ', '')
+    expect(decodeJwt(apiToken)).toMatchObject({ iss: 'issuer-id', bid: BUNDLE_ID })
+  })
+
+  it.each(invalidReceipts)(
+    'rejects a receipt with %s before any request',
+    async (_name, invalidReceipt) => {
+      await setStoreStatus(Status.ACTIVE)
+
+      for (const allowsSandbox of [false, true]) {
+        await expect(
+          createVerifier({ allowsSandbox }).verifyReceipt(invalidReceipt)
+        ).rejects.toMatchObject({ code: 'receipt_invalid' })
+      }
+      expect(mockApi.requests).toEqual([])
+    }
+  )
+
+  it('accepts a sandbox receipt only with allowsSandbox', async () => {
+    await setStoreStatus(Status.ACTIVE, { environment: 'Sandbox' })
+    const sandboxReceipt = await signTransaction({ environment: 'Sandbox' })
+
+    await expect(createVerifier().verifyReceipt(sandboxReceipt)).rejects.toMatchObject({
+      code: 'receipt_invalid',
+    })
+    expect(
+      await createVerifier({ allowsSandbox: true }).verifyReceipt(sandboxReceipt)
+    ).toMatchObject({ transactionId: 'Sandbox:1000' })
+  })
+
+  it.each([
+    ['revoked', Status.REVOKED, { revocationDate: NOW_MS - DAY_MS }],
+    ['expired', Status.EXPIRED, { expiresDate: NOW_MS - DAY_MS }],
+    ['in billing retry', Status.BILLING_RETRY, { expiresDate: NOW_MS - DAY_MS }],
+  ])(
+    'ends access for a valid receipt whose subscription is now %s',
+    async (_name, status, overrides) => {
+      await setStoreStatus(status, overrides)
+
+      expect((await createVerifier().verifyReceipt(receipt)).expiresAt).toEqual(
+        new Date(NOW_MS - DAY_MS)
+      )
+    }
+  )
+
+  it('extends access to the end of a billing grace period', async () => {
+    const gracePeriodExpiresDate = NOW_MS + 15 * DAY_MS
+    await setStoreStatus(
+      Status.BILLING_GRACE_PERIOD,
+      { expiresDate: NOW_MS - DAY_MS },
+      { gracePeriodExpiresDate }
+    )
+
+    expect((await createVerifier().verifyReceipt(receipt)).expiresAt).toEqual(
+      new Date(gracePeriodExpiresDate)
+    )
+  })
+
+  it('reports the original purchase date for a renewal', async () => {
+    await setStoreStatus(Status.ACTIVE, { transactionReason: 'RENEWAL' })
+
+    expect(await createVerifier().fetchSubscription('Production:1000')).toMatchObject({
+      purchasedAt: new Date(TRANSACTION.originalPurchaseDate),
+      isTrial: false,
+    })
+  })
+
+  it.each([401, 429, 500])('rejects with store_unavailable on status %i', async (status) => {
+    mockApi.setReply(STATUS_PATH, {}, status)
+
+    await expect(createVerifier().verifyReceipt(receipt)).rejects.toMatchObject({
+      code: 'store_unavailable',
+    })
+  })
+})
