@@ -1,9 +1,7 @@
+import { estimateSpeechDurationMs } from '@smidge/core/voice/speech-duration'
 import { systemVoice } from '@/adapters/system-voice'
 import type { Voice } from '@/lib/services/voice'
 import { createDevStore } from '../state/dev-store'
-
-/** About 175 words a minute, a phone's default speed. */
-const CHARACTER_DURATION_MS = 62
 
 export const speechStore = createDevStore('speech', {
   spokenTexts: [] as string[],
@@ -33,6 +31,6 @@ export const fakeVoice: Voice = {
 function simulateSpeech(text: string, speechRate: number): Promise<void> {
   return new Promise((resolve) => {
     finishSilentSpeech = resolve
-    setTimeout(resolve, (text.length * CHARACTER_DURATION_MS) / speechRate)
+    setTimeout(resolve, estimateSpeechDurationMs(text, speechRate))
   })
 }

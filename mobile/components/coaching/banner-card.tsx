@@ -7,60 +7,61 @@ import { AnimatedView } from '@/components/ui/animated-view'
 import { Button, IconButton } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { useCoachState } from '@/lib/coaching/use-coach-state'
 import { useRuntime } from '@/lib/runtime/runtime-context'
+import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { useThemeColors } from '@/lib/theme/theme-context'
 import { getBannerAppearance, type BannerAppearance } from './banner-appearance'
 import { FADE_IN } from './transitions'
 
 const LABEL_LINE_HEIGHT = 16
+/** Viewfinder widths, at 100% text, below which the icon and the button move above the tip. */
+const MIN_WIDTH_FOR_INLINE_ICON = 350
+const MIN_WIDTH_FOR_INLINE_ACTION = 270
 
 interface BannerCardProps {
   view: BannerView
-  /** Puts the tip below the icon, the label and the button instead of between them. */
-  isStacked: boolean
-  /** Reports the rendered text size as a multiple of the default. */
+  /** The rendered text size as a multiple of the default, which the card measures on its label. */
+  textScale: number
   onTextScaleChange(textScale: number): void
 }
 
-export function BannerCard({ view, isStacked, onTextScaleChange }: BannerCardProps): ReactNode {
+export function BannerCard({ view, textScale, onTextScaleChange }: BannerCardProps): ReactNode {
   const noticeId = useCoachState((state) => state.notice?.id ?? null)
+  const scaledWidth = useCameraStore((state) => state.viewfinderSize.width) / textScale
+  const colors = useThemeColors()
   const appearance = getBannerAppearance(view, noticeId)
-  const label = (
-    <Text
-      variant="label"
-      numberOfLines={1}
-      className={isStacked ? 'flex-1 tracking-normal' : undefined}
-      style={{ color: useThemeColors()[appearance.labelColor] }}
-      onLayout={({ nativeEvent }) =>
-        onTextScaleChange(nativeEvent.layout.height / LABEL_LINE_HEIGHT)
-      }>
-      {view.label}
-    </Text>
-  )
-  const tip = <Text variant="tip">{view.text}</Text>
+  const isIconInline = scaledWidth >= MIN_WIDTH_FOR_INLINE_ICON
+  const isActionInline = scaledWidth >= MIN_WIDTH_FOR_INLINE_ACTION
 
   return (
     <ScrollView className="shrink grow-0 rounded-xl bg-card" alwaysBounceVertical={false}>
-      {isStacked ? (
-        <View className="px-3 pb-3 pt-1.5">
-          <View className="-mr-1.5 min-h-11 flex-row items-center gap-2">
-            <IconTile appearance={appearance} size={28} />
-            {label}
-            <BannerAction view={view} />
+      <View
+        className={mergeClassNames(
+          'flex-row items-center gap-2 px-3 py-2',
+          isIconInline && 'min-h-20 gap-3'
+        )}>
+        {isIconInline && <IconTile appearance={appearance} size={42} />}
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-1.5">
+            {!isIconInline && <IconTile appearance={appearance} size={18} />}
+            <Text
+              variant="label"
+              numberOfLines={1}
+              className={mergeClassNames('flex-1', !isActionInline && 'tracking-normal')}
+              style={{ color: colors[appearance.labelColor] }}
+              onLayout={({ nativeEvent }) =>
+                onTextScaleChange(nativeEvent.layout.height / LABEL_LINE_HEIGHT)
+              }>
+              {view.label}
+            </Text>
+            {!isActionInline && <BannerAction view={view} />}
           </View>
-          {tip}
+          <Text variant="tip">{view.text}</Text>
         </View>
-      ) : (
-        <View className="min-h-20 flex-row items-center gap-3 px-3 py-2">
-          <IconTile appearance={appearance} size={42} />
-          <View className="flex-1 gap-0.5">
-            {label}
-            {tip}
-          </View>
-          <BannerAction view={view} />
-        </View>
-      )}
+        {isActionInline && <BannerAction view={view} />}
+      </View>
       {view.warningText && (
         <View className="flex-row items-center gap-2 border-t border-border px-3 py-2">
           <Icon icon={WifiOff} color="muted-foreground" size={14} />

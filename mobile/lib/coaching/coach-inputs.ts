@@ -53,7 +53,7 @@ export function connectCoachInputs(
     }
     stopSampling?.()
     stopSampling = null
-    const endReason = camera.status === 'failed' ? 'stopped' : 'backgrounded'
+    const endReason = camera.status === 'failed' ? 'failed' : 'backgrounded'
     dispatchInput({ type: 'end_requested', endReason })
   })
 }

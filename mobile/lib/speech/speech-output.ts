@@ -1,3 +1,4 @@
+import { estimateSpeechDurationMs, getSpeechTimeoutMs } from '@smidge/core/voice/speech-duration'
 import { createStore, type StoreApi } from 'zustand'
 import type { Services } from '@/lib/services/services'
 import type { SettingsStore } from '@/lib/settings/settings'
@@ -122,12 +123,4 @@ export function createSpeechOutput({
       }
     },
   }
-}
-
-function estimateSpeechDurationMs(text: string, speechRate: number): number {
-  return (text.length * 65) / speechRate
-}
-
-function getSpeechTimeoutMs(text: string, speechRate: number): number {
-  return 1_500 + 1.5 * estimateSpeechDurationMs(text, speechRate)
 }

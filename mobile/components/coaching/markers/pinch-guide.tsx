@@ -12,7 +12,7 @@ const FINGERTIP_RADIUS = 11
 const ARROW_LENGTH = 46
 /** Distance of each arrow's inner end from the centre, as a fraction of the preview's short edge. */
 const ARROW_OFFSET_FRACTION = 0.17
-const ARROW_ANGLES_DEGREES = [-35, 145]
+const ARROW_ANGLES_DEGREES = [-20, 160]
 const ARROW_PATH = `M${FINGERTIP_RADIUS + 6} 0H${ARROW_LENGTH}m-9 -8l9 8l-9 8`
 
 /** Shows which way to move two fingers and, when zooming in, the part that will fill the preview. */

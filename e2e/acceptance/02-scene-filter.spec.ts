@@ -1,0 +1,18 @@
+import { waitForPreview } from '../support/camera'
+import { getBanner, getSceneChip, getSessionChip, getSpokenTexts } from '../support/coaching'
+import { expect, test } from '../support/fixtures'
+
+// The 3-second limit is a timing, so the benchmarks measure it.
+test('acceptance 2: scene filter', async ({ app, page }) => {
+  await app.openApp()
+  await waitForPreview(page)
+  await expect(getSessionChip(page)).toHaveText('3 left')
+
+  await app.getButton('Coach').tap()
+
+  await expect(getSceneChip(page)).toHaveText('Pet')
+  await expect.poll(() => getSpokenTexts(app)).not.toEqual([])
+  const [firstTip] = await getSpokenTexts(app)
+  await expect(getBanner(page)).toContainText(firstTip)
+  await expect(getSessionChip(page)).toHaveText(/^2 left · 1:\d\d$/)
+})

@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test'
+import {
+  capturePreview,
+  getBrightnessControl,
+  getControlValue,
+  getEdgeStrength,
+  getMeanDifference,
+  getMeanLuma,
+  getPreview,
+  getZoomControl,
+  type LumaImage,
+} from './support/camera'
+import {
+  createSceneState,
+  getBanner,
+  getMarker,
+  getSceneChip,
+  getSpokenTexts,
+  openScene,
+  startCoaching,
+  tapTargetRing,
+  waitForCaptureReady,
+} from './support/coaching'
+import { expect, test } from './support/fixtures'
+import { dragFinger, pinchFingers } from './support/touch-gestures'
+
+const CUE_CASES = [
+  {
+    cueName: 'brightness',
+    faults: { lightErrorEv: -1.8 },
+    expectedTip: /Slide up/,
+    markerName: 'brightness-track',
+    performGesture: (page: Page) => dragFinger(getPreview(page), { x: 0, y: -190 }),
+    hasImproved: (before: LumaImage, after: LumaImage) =>
+      getMeanLuma(after) > 1.3 * getMeanLuma(before),
+  },
+  {
+    cueName: 'focus',
+    faults: { defocusSigmaPx: 1.8 },
+    expectedTip: /Tap your dog/,
+    markerName: 'target-ring',
+    performGesture: tapTargetRing,
+    hasImproved: (before: LumaImage, after: LumaImage) =>
+      getEdgeStrength(after) > 1.3 * getEdgeStrength(before),
+  },
+  {
+    cueName: 'zoom',
+    faults: { distanceFactor: 2 },
+    expectedTip: /Spread two fingers/,
+    markerName: 'pinch-guide',
+    performGesture: (page: Page) => pinchFingers(getPreview(page), 2.2),
+    hasImproved: (before: LumaImage, after: LumaImage) => getMeanDifference(before, after) > 20,
+  },
+] as const
+
+for (const { cueName, faults, expectedTip, markerName, ...cueCase } of CUE_CASES) {
+  for (const inputMethod of ['its gesture', 'Fix it']) {
+    test(`the ${cueName} cue leads to capture_ready by ${inputMethod}`, async ({ app, page }) => {
+      await openScene(app, 'pet-dog', faults)
+      const imageBefore = await capturePreview(page)
+      await startCoaching(app)
+      await expect(getBanner(page)).toContainText(expectedTip)
+      await expect(getMarker(page, markerName)).toBeVisible()
+
+      if (inputMethod === 'Fix it') await app.getButton('Fix it').tap()
+      else await cueCase.performGesture(page)
+
+      await waitForCaptureReady(page)
+      await expect(getMarker(page, markerName)).toBeHidden()
+      expect(cueCase.hasImproved(imageBefore, await capturePreview(page))).toBe(true)
+      expect((await getControlValue(getZoomControl(page))) > 1).toBe(cueName === 'zoom')
+      expect(await app.getDevState('haptics')).toEqual({ patterns: ['selection', 'success'] })
+    })
+  }
+}
+
+test('reports progress and overshoot during a brightness correction', async ({ app, page }) => {
+  await openScene(app, 'pet-dog', { lightErrorEv: -1.5 })
+  await startCoaching(app)
+  await expect(getBanner(page)).toContainText('Slide up')
+
+  await dragFinger(getPreview(page), { x: 0, y: -40 })
+  await expect(getBanner(page)).toContainText(/A smidge more|Keep going/)
+
+  await dragFinger(getPreview(page), { x: 0, y: -200 })
+  await expect(getBanner(page)).toContainText('Too far')
+
+  await dragFinger(getPreview(page), { x: 0, y: 80 })
+  await waitForCaptureReady(page)
+  expect(await getControlValue(getBrightnessControl(page))).toBeCloseTo(1.4, 0)
+})
+
+test('gives each photo its own scene and advice', async ({ app, page }) => {
+  await openScene(app, 'landscape-lake')
+  await startCoaching(app)
+  await expect(getSceneChip(page)).toHaveText('Landscape')
+  await waitForCaptureReady(page)
+  expect((await getSpokenTexts(app)).join()).not.toMatch(/slide|tap|fingers/i)
+
+  await app.setDevState('camera', createSceneState('food-citrus', { lightErrorEv: 2 }))
+  await expect(getSceneChip(page)).toHaveText('Food')
+  await expect(getBanner(page)).toContainText('down')
+
+  await app.setDevState('camera', createSceneState('person-full-body', { defocusSigmaPx: 1.8 }))
+  await expect(getSceneChip(page)).toHaveText('Person')
+  await expect(getBanner(page)).toContainText('Tap their face')
+})
+
+test('moves the banner off a target ring that is low in the frame', async ({ app, page }) => {
+  await openScene(app, 'pet-dog', { defocusSigmaPx: 1.8, offsetUp: 0.1 })
+  await startCoaching(app)
+  await expect(getBanner(page)).toContainText('Tap your dog')
+
+  await expect(async () => {
+    const bannerBox = (await getBanner(page).boundingBox())!
+    const ringBox = (await getMarker(page, 'target-ring').boundingBox())!
+    expect(bannerBox.y + bannerBox.height).toBeLessThan(ringBox.y)
+  }).toPass({ timeout: 5_000 })
+})
