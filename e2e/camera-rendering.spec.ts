@@ -59,6 +59,14 @@ test('averages every texel when it reduces a frame to 512 px', async ({ page }) 
   expect(maxError).toBe(0)
 })
 
+test('samples a texture whose texel counts differ from sensorSize', async ({ page }) => {
+  // Android stretches the portrait image over a landscape texture.
+  const textureImage = createImage(768, 512, (x, y, channel) => getHashedLevel(x >> 1, y, channel))
+  const expected = createImage(384, 512, getHashedLevel)
+  const sensorSize = { width: 1080, height: 1440 }
+  expect((await compareFrame(page, textureImage, expected, { sensorSize })).maxError).toBe(0)
+})
+
 test('encodes the upright frame as a JPEG', async ({ page }) => {
   const sensorImage = createImage(96, 128, (x, y, channel) => [2 * x, 2 * y, 64][channel])
   const expected = await runPipeline(createPipeline(sensorImage).rotate(90))
@@ -77,6 +85,7 @@ async function compareFrame(
 ) {
   const { pixels, jpeg } = await page.evaluate((request) => readFrame(request), {
     texturePixels: Buffer.from(data).toString('base64'),
+    textureWidth: sensorSize.width,
     isFlippedX: false,
     isFlippedY: false,
     geometry: { lens: 'back', aspect: '3:4', rotationDegrees: 0, sensorSize, ...geometry },

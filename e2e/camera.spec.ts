@@ -1,8 +1,4 @@
 import type { Page } from '@playwright/test'
-import { getRectCenter } from '@smidge/core/geometry/rect'
-import { getGroundTruth } from '../dev/camera/optics/lens-response'
-import type { OpticsState } from '../dev/camera/optics/optics-state'
-import { SAMPLE_SCENES } from '../dev/camera/optics/scenes'
 import {
   capturePreview,
   getBrightnessControl,
@@ -49,11 +45,15 @@ test('a tap meters the subject where it is displayed under zoom and mirroring', 
   await app.getButton('Flip camera').click()
   await waitForPreview(page)
   await getZoomControl(page).press('ArrowUp')
-  const getOpticsState = () => app.getDevState<OpticsState>('camera')
+  const getOpticsState = () => app.getDevState('camera')
   await expect.poll(getOpticsState).toMatchObject({ lens: 'front', zoomFactor: 2 })
 
-  const box = getGroundTruth(SAMPLE_SCENES['pet-dog'], await getOpticsState(), 0).subjectBox!
-  const subjectPoint = getRectCenter(box)
+  // The dark dog is on the left of the mirrored picture, with a pale wall opposite it.
+  const subjectPoint = { x: 0.3, y: 0.4 }
+  const getLumaAt = async (x: number) =>
+    getMeanLuma(await capturePreview(page, { x: x - 0.02, y: 0.38, width: 0.04, height: 0.04 }))
+  await expect.poll(async () => (await getLumaAt(0.7)) - (await getLumaAt(0.3))).toBeGreaterThan(40)
+
   await tapPosition(getPreview(page), subjectPoint)
   await expect.poll(getOpticsState).toMatchObject({ subjectLock: { targetWeight: 1 } })
   await tapPosition(getPreview(page), { ...subjectPoint, x: 1 - subjectPoint.x })

@@ -9,6 +9,7 @@ import { createTextureRenderer } from '../../mobile/lib/rendering/texture-render
 /** Bytes cross to and from the page as base64. */
 export interface FrameReadRequest {
   texturePixels: string
+  textureWidth: number
   isFlippedX: boolean
   isFlippedY: boolean
   geometry: CameraGeometry
@@ -24,7 +25,14 @@ const gl = document.createElement('canvas').getContext('webgl2') as ExpoWebGLRen
 const textureRenderer = createTextureRenderer(gl)
 const texture = gl.createTexture()
 
-globalThis.readFrame = async ({ texturePixels, geometry, region, outputSize, ...flips }) => {
+globalThis.readFrame = async ({
+  texturePixels,
+  textureWidth,
+  geometry,
+  region,
+  outputSize,
+  ...flips
+}) => {
   const size = geometry.sensorSize
   const data = Uint8ClampedArray.from(atob(texturePixels), (character) => character.charCodeAt(0))
   gl.bindTexture(gl.TEXTURE_2D, texture)
@@ -34,7 +42,7 @@ globalThis.readFrame = async ({ texturePixels, geometry, region, outputSize, ...
     gl.RGBA,
     gl.RGBA,
     gl.UNSIGNED_BYTE,
-    new ImageData(data, size.width)
+    new ImageData(data, textureWidth)
   )
 
   const input = { textureRenderer, geometry, source: { texture, size, ...flips } }

@@ -12,9 +12,9 @@ export function CameraFailureView(): ReactNode {
       <EmptyState
         icon={CameraOff}
         title="The camera stopped"
-        description="Another app may be using it. Close that app, then try again.">
-        <Button label="Try again" onPress={retrySession} />
-      </EmptyState>
+        description="Another app may be using it. Close that app, then try again."
+      />
+      <Button label="Try again" className="mx-4 mb-4" onPress={retrySession} />
     </View>
   )
 }

@@ -6,6 +6,23 @@ import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 
+const CONTENT_BY_STATUS = {
+  undetermined: {
+    icon: Camera,
+    title: 'Let Smidge see what you see',
+    description:
+      'Smidge needs the camera to take photos. While it coaches you, small preview frames go to our server and are not kept.',
+    actionLabel: 'Continue',
+  },
+  denied: {
+    icon: CameraOff,
+    title: 'Smidge can’t see yet',
+    description:
+      'Smidge needs the camera to take photos and coach your shot. Turn on Camera for Smidge in your phone’s settings.',
+    actionLabel: 'Open Settings',
+  },
+}
+
 export function CameraPermissionView({ status }: { status: 'undetermined' | 'denied' }): ReactNode {
   const { permissions, services } = useRuntime()
   const requestCamera = useCallback(
@@ -14,25 +31,17 @@ export function CameraPermissionView({ status }: { status: 'undetermined' | 'den
   )
   useFocusEffect(requestCamera)
 
-  return status === 'denied' ? (
-    <EmptyState
-      icon={CameraOff}
-      headingLevel={1}
-      title="Smidge can’t see yet"
-      description="Smidge needs the camera to take photos and coach your shot. Turn on Camera for Smidge in your phone’s settings.">
+  // Android lets the user close the prompt without deciding, so Continue asks again.
+  const { actionLabel, ...explanation } = CONTENT_BY_STATUS[status]
+  const openSettings = (): void => void services.permissionService.openSystemSettings()
+  return (
+    <>
+      <EmptyState headingLevel={1} {...explanation} />
       <Button
-        label="Open Settings"
-        onPress={() => services.permissionService.openSystemSettings()}
+        label={actionLabel}
+        className="m-4"
+        onPress={status === 'denied' ? openSettings : requestCamera}
       />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon={Camera}
-      headingLevel={1}
-      title="Let Smidge see what you see"
-      description="Smidge needs the camera to take photos. While it coaches you, small preview frames go to our server and are not kept.">
-      {/* Android lets the user close the prompt without deciding. */}
-      <Button label="Continue" onPress={requestCamera} />
-    </EmptyState>
+    </>
   )
 }

@@ -15,10 +15,8 @@ export function CameraSurface(): ReactNode {
   const glViewRef = useRef<GLView>(null)
   const [surface, setSurface] = useState<RenderSurface | null>(null)
 
-  useEffect(() => {
-    cameraRenderer.setSurface(surface)
-    return () => cameraRenderer.setSurface(null)
-  }, [cameraRenderer, surface])
+  useEffect(() => cameraRenderer.setSurface(surface), [cameraRenderer, surface])
+  useEffect(() => () => cameraRenderer.setSurface(null), [cameraRenderer])
 
   // Called again when a browser restores a lost context and when Android recreates the surface.
   function handleContextCreate(gl: ExpoWebGLRenderingContext): void {
@@ -44,11 +42,18 @@ function CameraSessionHost(): ReactNode {
   const lens = useCameraStore((state) => state.lens)
   // Deactivation rejects if the system refused the wake lock or the activity has already closed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+
+  function handleError(error: Error): void {
+    // Not a fault of the app: another app may hold the camera.
+    console.info('The camera session failed', error)
+    cameraController.reportFailure()
+  }
+
   return (
     <services.camera.SessionView
       lens={lens}
       onSessionChange={cameraController.setSession}
-      onError={cameraController.reportFailure}
+      onError={handleError}
     />
   )
 }

@@ -31,17 +31,23 @@ export function GestureSurface(): ReactNode {
 
 /** The handlers write to the controller's store, which reaches the device without a React render. */
 function createCameraGesture(controller: CameraController): ComposedGesture {
+  // The first finger of a pinch often starts a drag, so the two run together and the pinch wins.
+  const touchState = { hasPinchStarted: false }
   const pinch = Gesture.Pinch()
     .runOnJS(true)
+    .onStart(() => (touchState.hasPinchStarted = true))
     .onChange((event) => applyPinch(controller, event))
   const drag = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(TOUCH_SLOP_PX)
-    .onChange((event) => applyDrag(controller, event))
+    .onBegin(() => (touchState.hasPinchStarted = false))
+    .onChange((event) => {
+      if (!touchState.hasPinchStarted) applyDrag(controller, event)
+    })
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TOUCH_SLOP_PX)
     .onStart((event) => applyTap(controller, event))
-  return Gesture.Race(pinch, drag, tap)
+  return Gesture.Race(Gesture.Simultaneous(pinch, drag), tap)
 }

@@ -47,7 +47,7 @@ function StartingCover(): ReactNode {
   const opacityStyle = useAnimatedStyle(() => ({ opacity: withTiming(opacity, TIMING) }), [opacity])
   return (
     <AnimatedView className="absolute inset-0" style={opacityStyle}>
-      <View className="flex-1 items-center justify-center gap-3 bg-card">
+      <View className="flex-1 items-center justify-center gap-3 bg-secondary px-4">
         {status === 'starting' && (
           <>
             <ActivityIndicator aria-hidden color={colors.primary} />

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react'
 import { OverlayView } from '@/components/ui/overlay-view'
 import { selectExposureReadout, selectZoomReadout } from '@/lib/camera/readouts'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { AdjustableReadout } from './adjustable-readout'
 
@@ -15,6 +15,7 @@ export function ReadoutBar(): ReactNode {
   const { stepZoomFactor, stepExposureBias } = useRuntime().cameraController
   const zoomReadout = useCameraStore(selectZoomReadout)
   const exposureReadout = useCameraStore(selectExposureReadout)
+  const bottom = useCameraStore(getBarInset)
   const [expandedControl, setExpandedControl] = useState<ControlName | null>(null)
 
   function toggleControl(name: ControlName): void {
@@ -23,8 +24,8 @@ export function ReadoutBar(): ReactNode {
 
   return (
     <OverlayView
-      className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-2"
-      style={{ minHeight: VIEWFINDER_BAR_HEIGHT }}>
+      className="absolute inset-x-0 flex-row items-center justify-center gap-2"
+      style={{ bottom, minHeight: VIEWFINDER_BAR_HEIGHT }}>
       <AdjustableReadout
         label="Zoom"
         decrementLabel="Zoom out"

@@ -3,12 +3,10 @@ import { useCallback, type ReactNode } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
 import { CoachBanner } from '@/components/coaching/coach-banner'
 import { CueOverlay } from '@/components/coaching/cue-overlay'
-import { SceneChip } from '@/components/coaching/scene-chip'
-import { SessionChip } from '@/components/coaching/session-chip'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { CameraFailureView } from './camera-failure-view'
+import { ChipBar } from './chip-bar'
 import { FocusRing } from './focus-ring'
 import { GestureSurface } from './gesture-surface'
 import { Preview } from './preview'
@@ -51,19 +49,6 @@ export function Viewfinder(): ReactNode {
         </>
       )}
       <CoachBanner />
-    </View>
-  )
-}
-
-function ChipBar(): ReactNode {
-  return (
-    <View
-      className="pointer-events-none absolute inset-x-0 top-0 flex-row items-center justify-between gap-2 px-2.5"
-      style={{ minHeight: VIEWFINDER_BAR_HEIGHT }}>
-      <View className="shrink">
-        <SceneChip />
-      </View>
-      <SessionChip />
     </View>
   )
 }

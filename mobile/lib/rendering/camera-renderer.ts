@@ -74,6 +74,8 @@ export function createCameraRenderer(
     ...createFrameReader(getFrameInput, jpegEncoder),
     getFrameInput,
     setSurface(nextSurface) {
+      // A browser restores a context in place, and its earlier textures can no longer be deleted.
+      if (activeBinding && nextSurface?.gl === surface?.gl) delete activeBinding.cameraTexture
       surface = nextSurface
       textureRenderer = null
       rebindSession()

@@ -13,23 +13,21 @@ precision highp float;
 precision highp int;
 
 uniform highp sampler2D source;
-// Maps a target pixel to a source texel.
-uniform mat3 pixelToTexel;
-// The extent of one target pixel along each source axis, in texels; at least 1.
-uniform vec2 footprint;
+// Maps a target pixel to texture coordinates. Only the shader knows a phone camera's texel counts.
+uniform mat3 pixelToTexture;
 uniform int samplingMode;
 
 out vec4 outputColor;
 
 // Resolves a position on a texel boundary the same way on every GPU.
-const float TIE_BIAS = 1.0 / 1024.0;
+const float TIE_BIAS = 1.0 / 256.0;
 
 vec3 fetchTexel(vec2 position) {
   return texelFetch(source, clamp(ivec2(position), ivec2(0), textureSize(source, 0) - 1), 0).rgb;
 }
 
 // A camera texture has no mipmaps, so each covered texel is weighted by its overlap.
-vec3 averageFootprint(vec2 center) {
+vec3 averageFootprint(vec2 center, vec2 footprint) {
   vec2 lower = center - footprint / 2.0;
   vec2 upper = center + footprint / 2.0;
   vec3 sum = vec3(0.0);
@@ -42,14 +40,18 @@ vec3 averageFootprint(vec2 center) {
   return sum / (footprint.x * footprint.y);
 }
 
-vec3 sampleSource(vec2 position) {
-  if (samplingMode == ${SAMPLING_MODES.nearest}) return fetchTexel(position + TIE_BIAS);
-  if (samplingMode == ${SAMPLING_MODES.area}) return averageFootprint(position);
-  return textureLod(source, position / vec2(textureSize(source, 0)), 0.0).rgb;
+vec3 sampleSource() {
+  vec2 uv = (pixelToTexture * vec3(gl_FragCoord.xy, 1.0)).xy;
+  if (samplingMode == ${SAMPLING_MODES.bilinear}) return textureLod(source, uv, 0.0).rgb;
+
+  vec2 texelCounts = vec2(textureSize(source, 0));
+  if (samplingMode == ${SAMPLING_MODES.nearest}) return fetchTexel(uv * texelCounts + TIE_BIAS);
+
+  vec2 footprint = abs(pixelToTexture[0].xy + pixelToTexture[1].xy) * texelCounts;
+  return averageFootprint(uv * texelCounts, max(footprint, 1.0));
 }
 
 void main() {
-  vec3 color = sampleSource((pixelToTexel * vec3(gl_FragCoord.xy, 1.0)).xy);
-  outputColor = vec4(color, 1.0);
+  outputColor = vec4(sampleSource(), 1.0);
 }
 `

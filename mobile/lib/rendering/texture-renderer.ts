@@ -1,4 +1,3 @@
-import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
 import {
   composeTransforms,
@@ -33,23 +32,21 @@ export function createTextureRenderer(gl: ExpoWebGLRenderingContext): TextureRen
   const vertexArray = createTriangleVertexArray(gl)
   // On a phone each lookup blocks on the GL thread, so none runs during a draw.
   const uniforms = {
-    pixelToTexel: gl.getUniformLocation(program, 'pixelToTexel'),
-    footprint: gl.getUniformLocation(program, 'footprint'),
+    pixelToTexture: gl.getUniformLocation(program, 'pixelToTexture'),
     samplingMode: gl.getUniformLocation(program, 'samplingMode'),
   }
 
   // The camera's own texture upload shares the context, so a draw assumes no earlier binding.
   function drawTexture(request: DrawRequest): void {
     const { source, target, sampling } = request
-    const { a, b, c, d, e, f } = getPixelToTexelTransform(request)
+    const { a, b, c, d, e, f } = getPixelToTextureTransform(request)
 
     gl.bindFramebuffer(gl.FRAMEBUFFER, target.framebuffer)
     gl.viewport(0, 0, target.size.width, target.size.height)
     gl.useProgram(program)
     gl.bindVertexArray(vertexArray)
     bindSourceTexture(gl, source.texture)
-    gl.uniformMatrix3fv(uniforms.pixelToTexel, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
-    gl.uniform2f(uniforms.footprint, Math.max(1, Math.hypot(a, c)), Math.max(1, Math.hypot(b, d)))
+    gl.uniformMatrix3fv(uniforms.pixelToTexture, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
     gl.uniform1i(uniforms.samplingMode, SAMPLING_MODES[sampling])
     gl.drawArrays(gl.TRIANGLES, 0, 3)
   }
@@ -57,19 +54,14 @@ export function createTextureRenderer(gl: ExpoWebGLRenderingContext): TextureRen
   return { gl, drawTexture }
 }
 
-function getPixelToTexelTransform({ source, target, transform }: DrawRequest): AffineTransform {
+function getPixelToTextureTransform({ source, target, transform }: DrawRequest): AffineTransform {
   return composeTransforms(
-    invertTransform(getUnitToPixelTransform(target.size)),
+    invertTransform(createRectTransform({ x: 0, y: 0, ...target.size })),
     // The drawing buffer is displayed with row 0 at the bottom.
     createCenteredScale(1, target.framebuffer ? 1 : -1),
     transform,
-    createCenteredScale(source.isFlippedX ? -1 : 1, source.isFlippedY ? -1 : 1),
-    getUnitToPixelTransform(source.size)
+    createCenteredScale(source.isFlippedX ? -1 : 1, source.isFlippedY ? -1 : 1)
   )
-}
-
-function getUnitToPixelTransform({ width, height }: PixelSize): AffineTransform {
-  return createRectTransform({ x: 0, y: 0, width, height })
 }
 
 function createTriangleVertexArray(gl: WebGL2RenderingContext): WebGLVertexArrayObject {
