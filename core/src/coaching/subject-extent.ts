@@ -4,21 +4,21 @@ import type { FrameEdge, NormalizedRect } from '../geometry/types'
 /** A detector's box for a truncated subject ends within this distance of the frame's edge. */
 const TRUNCATION_MARGIN = 0.015
 /** Assumed size of the hidden part at a truncated side, as a fraction of the visible size. */
-const HIDDEN_SIZE_FRACTION = 0.2
+const HIDDEN_SIZE_FRACTION = 0.3
 
 /**
- * Extends `box` past each frame edge that truncates it. `previousExtent`, from an earlier and
+ * Extends `box` past each frame edge that truncates it. `knownExtent`, from an earlier and
  * wider view, gives the hidden size where it is known.
  */
 export function estimateSubjectExtent(
   box: NormalizedRect,
-  previousExtent: NormalizedRect | null = null
+  knownExtent: NormalizedRect | null = null
 ): NormalizedRect {
   const margins = getFrameMargins(box)
-  const previousMargins = previousExtent && getFrameMargins(previousExtent)
+  const knownMargins = knownExtent && getFrameMargins(knownExtent)
   const estimateMargin = (edge: FrameEdge, visibleSize: number): number => {
     if (margins[edge] > TRUNCATION_MARGIN) return margins[edge]
-    if (previousMargins && previousMargins[edge] < 0) return previousMargins[edge]
+    if (knownMargins && knownMargins[edge] < 0) return knownMargins[edge]
     return -HIDDEN_SIZE_FRACTION * visibleSize
   }
   const x = estimateMargin('left', box.width)
@@ -29,4 +29,8 @@ export function estimateSubjectExtent(
     width: 1 - x - estimateMargin('right', box.width),
     height: 1 - y - estimateMargin('bottom', box.height),
   }
+}
+
+export function isTruncated(box: NormalizedRect): boolean {
+  return Object.values(getFrameMargins(box)).some((margin) => margin <= TRUNCATION_MARGIN)
 }

@@ -1,10 +1,11 @@
 import { getFrameScale } from '../../geometry/frame-projection'
-import type { Cue } from '../cue'
+import type { Cue, CueId } from '../cue'
 import { SESSION_DURATION_MS } from '../limits'
 import type { CueContext } from '../rules/cue-context'
 import type { SceneAnalysis, SceneType, Subject } from '../scene-analysis'
 import type { TipContext } from '../tips/types'
 import type { CoachState } from './coach-state'
+import type { GuidanceState } from './guidance/guidance-state'
 import { projectSceneAnalysis } from './tracking/project-analysis'
 import { projectTrackExtent, projectTrackSubject } from './tracking/subject-track'
 import type { Viewpoint } from './tracking/viewpoint'
@@ -66,7 +67,7 @@ export function selectCueContext(state: CoachState): CueContext | null {
     subjectSpeedPerS: track?.speedPerS ?? 0,
     cameraState,
     motion,
-    raisedCueIds: state.guidance.ruleCueIds,
+    raisedCueIds: listLatchedCueIds(state.guidance),
   }
 }
 
@@ -77,4 +78,15 @@ export function selectTipContext(state: CoachState, cue: Cue | null): TipContext
     lens: state.device.cameraState.lens,
     control: cue?.correction?.control ?? null,
   }
+}
+
+/** Exit thresholds apply once a cue has been shown, so that one noisy frame cannot latch it. */
+function listLatchedCueIds(guidance: GuidanceState): CueId[] {
+  const { step, ruleCueIds, dismissedCueIds, ineffectiveCues } = guidance
+  return ruleCueIds.filter(
+    (id) =>
+      (step.type === 'cue' && step.cue.id === id) ||
+      dismissedCueIds.includes(id) ||
+      ineffectiveCues.some((cue) => cue.id === id)
+  )
 }

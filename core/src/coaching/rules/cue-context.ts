@@ -24,6 +24,6 @@ export interface CueContext {
   cameraState: CameraState
   /** Null on the server and on a phone without a gyroscope. */
   motion: MotionState | null
-  /** Cues raised by the previous evaluation. A rule applies its exit threshold to these. */
+  /** Cues that were shown and have stayed raised. A rule applies its exit threshold to these. */
   raisedCueIds: readonly CueId[]
 }

@@ -1,5 +1,11 @@
 import type { CameraState } from '../../camera/camera-state'
-import { containsPoint, FULL_FRAME_RECT, getFrameMargins, getRectCenter } from '../../geometry/rect'
+import {
+  containsPoint,
+  expandRect,
+  FULL_FRAME_RECT,
+  getFrameMargins,
+  getRectCenter,
+} from '../../geometry/rect'
 import type { FrameEdge, NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
 import type { SubjectLabel } from '../scene-analysis'
@@ -15,7 +21,7 @@ interface FramingTarget {
 
 const ALL_EDGES = ['left', 'top', 'right', 'bottom'] as const
 const UPPER_EDGES = ['left', 'top', 'right'] as const
-const PET_TARGET: FramingTarget = { minSize: 0.39, targetSize: 0.62, protectedEdges: UPPER_EDGES }
+const PET_TARGET: FramingTarget = { minSize: 0.39, targetSize: 0.62, protectedEdges: ALL_EDGES }
 
 const FRAMING_TARGETS: Record<SubjectLabel, FramingTarget> = {
   person: { minSize: 0.39, targetSize: 0.62, protectedEdges: ['top'] },
@@ -30,9 +36,10 @@ const FRAMING_TARGETS: Record<SubjectLabel, FramingTarget> = {
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
 const TARGET_MARGIN = 0.08
+const AIM_TOLERANCE = 0.08
 /** Ratios of the predicted zoom factor to the current one. */
 const ZOOM_IN_GAIN = { entry: 1.35, exit: 1.2 }
-const CUT_OFF_MARGIN = { entry: 0, exit: 0.015 }
+const CUT_OFF_MARGIN = { entry: 0, exit: 0.03 }
 /** Ratios of the zoom factor to the widest standard one. */
 const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
 /** Ratios of the zoom factor to the largest optical one. */
@@ -45,10 +52,12 @@ export function evaluateZoomCues(context: CueContext): Cue[] {
   return [...framingCues, evaluateExcessiveZoom(context)].filter((cue) => cue !== null)
 }
 
-/** A figure in a wide view, or an object that the camera is not aimed at, is part of the scene. */
-function isFramingSubject({ subject, sceneType }: CueContext): boolean {
-  if (sceneType === 'landscape' || sceneType === 'night') return false
-  return subject?.label !== 'object' || containsPoint(subject.box, getRectCenter(FULL_FRAME_RECT))
+/** An object that the camera is not aimed at, such as a lamp in a room, is part of the scene. */
+function isFramingSubject({ subject }: CueContext): boolean {
+  return (
+    subject?.label !== 'object' ||
+    containsPoint(expandRect(subject.box, AIM_TOLERANCE), getRectCenter(FULL_FRAME_RECT))
+  )
 }
 
 function evaluateZoomOut(context: CueContext): Cue | null {
@@ -68,6 +77,8 @@ function evaluateZoomOut(context: CueContext): Cue | null {
 function evaluateZoomIn(context: CueContext): Cue | null {
   const { subject, subjectExtent, cameraState, raisedCueIds } = context
   if (!subject || !subjectExtent) return null
+  // A small figure belongs in a wide view.
+  if (context.sceneType === 'landscape' || context.sceneType === 'night') return null
   const isRaised = raisedCueIds.includes('zoom_in')
   const { minSize, targetSize } = FRAMING_TARGETS[subject.label]
   const size = Math.max(subjectExtent.width, subjectExtent.height)

@@ -2,6 +2,7 @@ import type { TipTable } from './types'
 import { getSubjectNames, isSelfie } from './subject-names'
 
 const FOCUS_CUE = { kind: 'control', topic: 'Focus', isMeasuredOnDevice: true } as const
+const MOTION_CUE = { ...FOCUS_CUE, topic: 'Steady' } as const
 const BLUR_CAVEAT = 'It may be a bit blurry, but ready when you are.'
 const SHARP_CONFIRMATION = 'That’s it. Nice and sharp.'
 
@@ -17,7 +18,7 @@ export const FOCUS_TIPS = {
     }),
   },
   camera_shake: {
-    ...FOCUS_CUE,
+    ...MOTION_CUE,
     getWording: ({ sceneType, lens }) => ({
       instruction:
         sceneType === 'night' || lens === 'front'
@@ -29,7 +30,7 @@ export const FOCUS_TIPS = {
     }),
   },
   subject_motion: {
-    ...FOCUS_CUE,
+    ...MOTION_CUE,
     getWording: (context) => ({
       instruction: isSelfie(context)
         ? 'Keep your head still for a moment.'

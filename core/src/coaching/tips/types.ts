@@ -13,6 +13,8 @@ export interface CueDefinition {
   oppositeCueId?: CueId
   /** Replaces this cue, without a correction, when its control is at the limit or has no effect. */
   escalationCueId?: CueId
+  /** Cues that wait while this one can be shown, because it may be their cause. */
+  deferredCueIds?: readonly CueId[]
   /** The cue is never dismissed, because no photo is possible while it is raised. */
   isBlocking?: boolean
   /** The cue has no measurable result, so it ends once it has been delivered. */

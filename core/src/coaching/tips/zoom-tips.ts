@@ -60,6 +60,7 @@ export const ZOOM_TIPS = {
   zoom_excessive: {
     ...ZOOM_CUE,
     oppositeCueId: 'zoom_in',
+    deferredCueIds: ['subject_defocus', 'min_focus_distance'],
     getWording: () => ({
       ...WIDEN_PHRASES,
       instruction: 'Zoom out and walk closer for a clearer picture.',

@@ -73,6 +73,13 @@ describe('a followed cue', () => {
     expect(coach.listEffects('play_haptic')).toEqual([])
   })
 
+  it('asks to zoom out before a tap when digital zoom may cause the blur', () => {
+    const coach = startCoach({ reply: createReply({ subject: null }) })
+    coach.changeCamera({ zoomFactor: 6 })
+    coach.advanceTime(1_000, [DEFOCUS_CUE])
+    expect(coach.banner?.cueId).toBe('zoom_excessive')
+  })
+
   it('asks for one step at night', () => {
     const reply = createReply({ sceneType: 'night', subject: null })
     const coach = startCoach({ cues: [DARK_CUE], reply })
@@ -120,6 +127,32 @@ describe('a cue that is not corrected', () => {
     coach.changeCamera({ focusPoint: FRAME_CENTER })
     coach.advanceTime(2_000)
     expect(coach.banner?.text).toBe('Turn so the light falls on your dog.')
+  })
+
+  it('gives the full instruction when backlight moves from a tap to a slide', () => {
+    const coach = startCoach({ cues: [createTapCue('backlight')] })
+    coach.changeCamera({ focusPoint: FRAME_CENTER })
+    coach.advanceTime(1_000, [createExposureCue('backlight', 1)])
+    expect(coach.banner?.text).toBe('Slide up to bring your dog out of shadow.')
+  })
+
+  it('does not hold up other cues while it waits for more light', () => {
+    const coach = startCoach({ cues: [createExposureCue('underexposure', 2), DEFOCUS_CUE] })
+    coach.changeCamera({ exposureBiasEv: 2 })
+    coach.advanceTime(5_000)
+    expect(coach.spokenTexts.slice(1)).toEqual([
+      'Turn on a light, or move near a window.',
+      'Tap your dog to make it sharp.',
+    ])
+  })
+
+  it('is reworded although the user keeps using another control', () => {
+    const coach = startCoach({ cues: [DARK_CUE] })
+    for (let tapIndex = 0; tapIndex < 9; tapIndex++) {
+      coach.changeCamera({ focusPoint: { x: 0.5 + tapIndex / 100, y: 0.5 } })
+      coach.advanceTime(1_000)
+    }
+    expect(coach.banner?.text).toBe('Put a finger on the picture and drag up.')
   })
 
   it('does not ask again for a tap that had no effect', () => {

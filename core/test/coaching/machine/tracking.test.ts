@@ -68,6 +68,19 @@ describe('subject tracking', () => {
     expect(coach.bannerTexts.join()).not.toMatch(/That’s it/)
   })
 
+  it('keeps the species that most replies named', () => {
+    const coach = startCoach({}, 2_500)
+    receiveReply(coach, { subject: createSubject('cat') })
+    expect(selectSubject(coach.state)?.label).toBe('dog')
+  })
+
+  it('remembers the size of a subject that zooming has cut off', () => {
+    const coach = startCoach()
+    coach.changeCamera({ zoomFactor: 3 })
+    receiveReply(coach, { subject: createSubject('dog', 1) })
+    expect(coach.banner?.correction).toEqual({ control: 'zoom', zoomFactor: expect.closeTo(1.4) })
+  })
+
   it('measures speed from a shift but not from a change of size', () => {
     const coach = startCoach()
     receiveReply(coach, { subject: createSubject('dog', 0.6, 0.65) })

@@ -1,7 +1,7 @@
 import { compareCuePriority, type Cue } from '../../cue'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import type { CoachState } from '../coach-state'
-import { INACTIVITY_TIMEOUT_MS, PREEMPTION_DELAY_MS, UNVERIFIABLE_CUE_DISPLAY_MS } from '../timing'
+import { ADVICE_DISPLAY_MS, INACTIVITY_TIMEOUT_MS, PREEMPTION_DELAY_MS } from '../timing'
 import {
   getTravelStops,
   hasReachedTarget,
@@ -19,7 +19,7 @@ import {
   listActionableCues,
   updateGuidance,
 } from './raised-cues'
-import { hasProgressPhrase, startCueStep, startNextStep } from './start-step'
+import { hasPhrase, startCueStep, startNextStep } from './start-step'
 
 /** Without a control change, the error must fall to this fraction to count as progress. */
 const PROGRESS_ERROR_RATIO = 0.6
@@ -59,17 +59,17 @@ function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue)
   const gestureStops = travelStops - step.settledTravelStops
   if (Math.abs(gestureStops) < MIN_TRAVEL_STOPS) {
     const isCloser = cue.errorMagnitude < PROGRESS_ERROR_RATIO * step.initialCue.errorMagnitude
-    const isImproving = isCloser && step.progressCount === 0 && hasProgressPhrase(state, cue)
+    const isImproving = isCloser && step.progressCount === 0 && hasPhrase(state, cue, 'improving')
     if (!isImproving || !isSettled) return step
     return { ...step, phraseKey: 'improving', progressCount: 1, progressAtMs: state.timeMs }
   }
 
   const settledTravelStops = isSettled ? travelStops : step.settledTravelStops
-  if (gestureStops < 0) return { ...step, settledTravelStops, phraseKey: 'wrongDirection' }
-  if (hasReachedTarget(state, step)) return step
+  const movedStep = { ...step, settledTravelStops, progressAtMs: state.device.adjustedAtMs }
+  if (gestureStops < 0) return { ...movedStep, phraseKey: 'wrongDirection' }
+  if (hasReachedTarget(state, step)) return movedStep
   return {
-    ...step,
-    settledTravelStops,
+    ...movedStep,
     phraseKey: step.progressCount % 2 === 0 ? 'improving' : 'continuing',
     progressCount: step.progressCount + (isSettled ? 1 : 0),
   }
@@ -99,24 +99,26 @@ function abandonIneffectiveControl(state: CoachState, step: CueStep): CoachState
 function preemptCue(state: CoachState, step: CueStep): CoachState | null {
   const first = listActionableCues(state).at(0)
   if (!first || compareCuePriority(first.cue, step.cue) >= 0) return null
-  if (!isCueHeld(state, first) || getIdleDurationMs(state, step) < PREEMPTION_DELAY_MS) return null
+  const { adjustedAtMs, tappedAtMs } = state.device
+  const idleMs = state.timeMs - Math.max(step.startedAtMs, adjustedAtMs, tappedAtMs)
+  if (!isCueHeld(state, first) || idleMs < PREEMPTION_DELAY_MS) return null
   return startCueStep(recordCueEnd(state, step), first.cue)
 }
 
 function applyInactivityTimeout(state: CoachState, step: CueStep): CoachState | null {
   const { isBlocking, isUnverifiable } = CUE_DEFINITIONS[step.cue.id]
-  if (isUnverifiable) {
-    const isRead = state.timeMs - step.startedAtMs >= UNVERIFIABLE_CUE_DISPLAY_MS
-    return isRead && !state.speech.utterance ? dismissCueStep(state, step) : null
+  // The user may be unable to change the light, so that advice does not hold up other cues.
+  const isYielding =
+    step.isEscalation && listActionableCues(state).some(({ cue }) => cue.correction !== null)
+  if (isUnverifiable || isYielding) {
+    const isDelivered =
+      state.timeMs - step.startedAtMs >= ADVICE_DISPLAY_MS && !state.speech.utterance
+    return isDelivered ? dismissCueStep(state, step) : null
   }
-  if (getIdleDurationMs(state, step) < INACTIVITY_TIMEOUT_MS) return null
+  const inactiveMs = state.timeMs - Math.max(step.progressAtMs, step.rewordedAtMs ?? -Infinity)
+  if (inactiveMs < INACTIVITY_TIMEOUT_MS || step.tappedAtMs !== null) return null
   if (step.rewordedAtMs !== null) return isBlocking ? null : dismissCueStep(state, step)
   return updateGuidance(state, {
     step: { ...step, phraseKey: 'rewording', rewordedAtMs: state.timeMs },
   })
-}
-
-function getIdleDurationMs({ timeMs, device }: CoachState, step: CueStep): number {
-  const lastInputAtMs = Math.max(device.adjustedAtMs, device.tappedAtMs)
-  return timeMs - Math.max(lastInputAtMs, step.progressAtMs, step.rewordedAtMs ?? -Infinity)
 }

@@ -54,14 +54,12 @@ export function isAdjustmentSettled({ timeMs, device }: CoachState): boolean {
 }
 
 export function hasUsedControl(state: CoachState, step: CueStep): boolean {
-  return getTravelStops(state, step) >= MIN_TRAVEL_STOPS || hasTappedTarget(state, step)
+  return getTravelStops(state, step) >= MIN_TRAVEL_STOPS || step.tappedAtMs !== null
 }
 
 /** Whether the user followed the advice of a cue that is still raised, and nothing improved. */
 export function isControlIneffective(state: CoachState, step: CueStep): boolean {
-  if (hasTappedTarget(state, step)) {
-    return state.timeMs - state.device.tappedAtMs >= TAP_EFFECT_TIMEOUT_MS
-  }
+  if (step.tappedAtMs !== null) return state.timeMs - step.tappedAtMs >= TAP_EFFECT_TIMEOUT_MS
   return (
     isAdjustmentSettled(state) &&
     getTravelStops(state, step) >= INEFFECTIVE_TRAVEL_STOPS &&
@@ -69,9 +67,11 @@ export function isControlIneffective(state: CoachState, step: CueStep): boolean 
   )
 }
 
-function hasTappedTarget({ device }: CoachState, { cue, startedAtMs }: CueStep): boolean {
+export function recordTargetTap({ device }: CoachState, step: CueStep): CueStep {
+  const { correction } = step.cue
   const { focusPoint } = device.cameraState
-  if (cue.correction?.control !== 'focus' || !focusPoint) return false
-  const targetBox = expandRect(cue.correction.targetBox, TAP_TOLERANCE)
-  return device.tappedAtMs >= startedAtMs && containsPoint(targetBox, focusPoint)
+  if (step.tappedAtMs !== null || correction?.control !== 'focus' || !focusPoint) return step
+  const isOnTarget = containsPoint(expandRect(correction.targetBox, TAP_TOLERANCE), focusPoint)
+  const { tappedAtMs } = device
+  return isOnTarget && tappedAtMs >= step.startedAtMs ? { ...step, tappedAtMs } : step
 }

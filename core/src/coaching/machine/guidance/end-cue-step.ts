@@ -1,4 +1,4 @@
-import { compareCuePriority, CUE_IDS } from '../../cue'
+import { compareCuePriority, CUE_IDS, type Cue } from '../../cue'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import type { CoachState } from '../coach-state'
 import { CLEAR_HOLD_MS, STEP_TIMEOUT_MS } from '../timing'
@@ -17,21 +17,14 @@ export function advanceClearedCueStep(state: CoachState, step: CueStep): CoachSt
   const pendingState = updateGuidance(state, { step: { ...step, clearedAtMs } })
   if (clearDurationMs < CLEAR_HOLD_MS) return pendingState
 
-  // A fault of higher priority can hide this one: a black frame has no measurable blur.
-  const isAdjusted = getTravelStops(state, step) >= MIN_TRAVEL_STOPS
-  const { topic } = CUE_DEFINITIONS[step.cue.id]
-  const successor = listActionableCues(state).find(
-    ({ cue }) =>
-      CUE_DEFINITIONS[cue.id].topic === topic ||
-      (!isAdjusted && compareCuePriority(cue, step.cue) < 0)
-  )
+  const successor = listActionableCues(state).find(({ cue }) => canHideFault(state, cue, step))
   if (successor) {
     const isDue = isCueHeld(state, successor) || clearDurationMs >= STEP_TIMEOUT_MS
     return isDue ? startCueStep(recordCueEnd(state, step), successor.cue) : pendingState
   }
 
   const isSubjectLost = step.hadSubject && !state.scene.subjectTrack
-  if (isSubjectLost && !isAdjusted && !CUE_DEFINITIONS[step.cue.id].isBlocking) {
+  if (isSubjectLost && !hasUsedControl(state, step) && !CUE_DEFINITIONS[step.cue.id].isBlocking) {
     return startNextStep(recordCueEnd(state, step))
   }
   return resolveCueStep(state, step, 'confirmation')
@@ -67,8 +60,21 @@ export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
   const canFollowUp = isFollowed || step.cue.correction === null
   return updateGuidance(dismissCues(state, excludedCueIds), {
     recurrenceCounts: { ...recurrenceCounts, [cueId]: recurrenceCount },
-    previousCue: canFollowUp
-      ? { cueId, endedAtMs: state.timeMs, reversalCount: step.reversalCount }
+    previousStep: canFollowUp
+      ? { cue: step.cue, endedAtMs: state.timeMs, reversalCount: step.reversalCount }
       : null,
   })
+}
+
+/** Whether `cue` may be why the fault of `step` is not measured, as shake hides missed focus. */
+function canHideFault(state: CoachState, cue: Cue, step: CueStep): boolean {
+  const { topic, kind, exclusionGroup } = CUE_DEFINITIONS[cue.id]
+  const clearedDefinition = CUE_DEFINITIONS[step.cue.id]
+  if (exclusionGroup && exclusionGroup === clearedDefinition.exclusionGroup) {
+    return cue.id === clearedDefinition.oppositeCueId
+  }
+  if (topic === clearedDefinition.topic) return true
+  const isAdjusted = getTravelStops(state, step) >= MIN_TRAVEL_STOPS
+  if (isAdjusted || compareCuePriority(cue, step.cue) > 0) return false
+  return step.tappedAtMs === null || kind === clearedDefinition.kind
 }

@@ -5,7 +5,7 @@ import type { VerdictCueId } from '../../tips/verdict-tips'
 
 export interface GuidanceState {
   step: GuidanceStep
-  /** What the rules returned last, before escalation. It selects their exit thresholds. */
+  /** What the rules returned last, before escalation. */
   ruleCueIds: readonly CueId[]
   /** After escalation, by priority, dismissed cues included. */
   raisedCues: readonly RaisedCue[]
@@ -18,7 +18,7 @@ export interface GuidanceState {
   ineffectiveCues: readonly Cue[]
   /** How often each cue ended without its control being used. */
   recurrenceCounts: Partial<Record<CueId, number>>
-  previousCue: { cueId: CueId; endedAtMs: number; reversalCount: number } | null
+  previousStep: { cue: Cue; endedAtMs: number; reversalCount: number } | null
 }
 
 export interface RaisedCue {
@@ -44,6 +44,8 @@ export interface CueStep {
   initialCue: Cue
   initialCameraState: CameraState
   hadSubject: boolean
+  /** Whether this step replaced one whose control could not help. */
+  isEscalation: boolean
   /** Whether the opposite cue is raised too, so that no setting clears both. */
   hasConflict: boolean
   /** Changes of direction that led to this step without a pause. */
@@ -53,6 +55,8 @@ export interface CueStep {
   /** How often progress has been acknowledged. */
   progressCount: number
   progressAtMs: number
+  /** Time of the first tap on the cue's target. */
+  tappedAtMs: number | null
   rewordedAtMs: number | null
   /** Since when the cue has not been raised. */
   clearedAtMs: number | null
@@ -86,6 +90,6 @@ export function createGuidanceState(timeMs: number, isRequested = false): Guidan
     steppedCueIds: [],
     ineffectiveCues: [],
     recurrenceCounts: {},
-    previousCue: null,
+    previousStep: null,
   }
 }

@@ -27,12 +27,14 @@ export function updateRaisedCues(state: CoachState): CoachState {
 /** The raised cues that may be shown, by priority. */
 export function listActionableCues(state: CoachState): RaisedCue[] {
   const { raisedCues, dismissedCueIds } = state.guidance
-  return raisedCues.filter(
+  const openCues = raisedCues.filter(
     ({ cue }) =>
       !dismissedCueIds.includes(cue.id) &&
       !isSingleStepTaken(state, cue) &&
       !isControlExhausted(state, cue)
   )
+  const deferredCueIds = openCues.flatMap(({ cue }) => CUE_DEFINITIONS[cue.id].deferredCueIds ?? [])
+  return openCues.filter(({ cue }) => !deferredCueIds.includes(cue.id))
 }
 
 export function isCueHeld({ timeMs, device }: CoachState, { raisedAtMs }: RaisedCue): boolean {
@@ -85,8 +87,10 @@ function isControlExhausted({ guidance, device }: CoachState, cue: Cue): boolean
 
 function getRaisedAtMs({ guidance, scene, timeMs }: CoachState, cue: Cue): number {
   const previous = guidance.raisedCues.find((raised) => isSameAdvice(raised.cue, cue))
-  if (previous) return previous.raisedAtMs
+  const raisedAtMs = previous?.raisedAtMs ?? timeMs
+  const { observation } = scene
   // A reply that names the cue shows that it already held when the frame was sent.
-  const isAwaitedTip = guidance.step.type === 'waiting' && scene.observation?.tip.cueId === cue.id
-  return isAwaitedTip && scene.observation ? scene.observation.viewpoint.timeMs : timeMs
+  return guidance.step.type === 'waiting' && observation?.tip.cueId === cue.id
+    ? Math.min(raisedAtMs, observation.viewpoint.timeMs)
+    : raisedAtMs
 }

@@ -6,11 +6,12 @@ import { selectIsConnectionWeak } from '../selectors'
 import {
   CONFIRMATION_DISPLAY_MS,
   CUE_HOLD_MS,
-  FIRST_REPLY_WAIT_MS,
+  FIRST_TIP_WAIT_MS,
   STEP_TIMEOUT_MS,
   VERDICT_CHANGE_HOLD_MS,
 } from '../timing'
 import { advanceCueStep } from './advance-cue-step'
+import { recordTargetTap } from './control-progress'
 import {
   createGuidanceState,
   type GuidanceStep,
@@ -39,7 +40,7 @@ function advanceStep(state: CoachState): CoachState {
     case 'waiting':
       return advanceWaitingStep(state, step)
     case 'cue':
-      return advanceCueStep(state, step)
+      return advanceCueStep(state, recordTargetTap(state, step))
     case 'resolved':
       return advanceResolvedStep(state, step)
     case 'verdict':
@@ -49,8 +50,10 @@ function advanceStep(state: CoachState): CoachState {
 
 function advanceWaitingStep(state: CoachState, step: WaitingStep): CoachState {
   const elapsedMs = state.timeMs - step.startedAtMs
-  if (elapsedMs < FIRST_REPLY_WAIT_MS && !hasFreshReply(state, step)) return state
-  const isTimedOut = elapsedMs >= STEP_TIMEOUT_MS && state.scene.observation !== null
+  const hasReply = hasFreshReply(state, step)
+  if (elapsedMs < FIRST_TIP_WAIT_MS && !hasReply) return state
+  const timeoutMs = hasReply ? FIRST_TIP_WAIT_MS : STEP_TIMEOUT_MS
+  const isTimedOut = elapsedMs >= timeoutMs && state.scene.observation !== null
   return isTimedOut || isNextStepKnown(state, step) ? startNextStep(state) : state
 }
 

@@ -1,10 +1,11 @@
 import type { Cue, CueId } from '../../cue'
 import { getVerdictCueId } from '../../rules/evaluate-cues'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import type { PhraseKey } from '../../tips/types'
 import type { CoachState } from '../coach-state'
 import { selectCueContext, selectIsConnectionWeak, selectTipContext } from '../selectors'
 import { FOLLOW_UP_WINDOW_MS } from '../timing'
-import type { CueStep, VerdictStep } from './guidance-state'
+import type { CueStep, GuidanceState, VerdictStep } from './guidance-state'
 import { dismissCues, isSingleStepTaken, listActionableCues, updateGuidance } from './raised-cues'
 
 /** Past this, the range between two opposite cues is narrower than the user can hit. */
@@ -24,32 +25,35 @@ export function startNextStep(state: CoachState): CoachState {
 }
 
 export function startCueStep(state: CoachState, cue: Cue): CoachState {
-  const { timeMs, guidance } = state
-  const previousCue =
-    guidance.previousCue && timeMs - guidance.previousCue.endedAtMs < FOLLOW_UP_WINDOW_MS
-      ? guidance.previousCue
-      : null
-  const isReversal = previousCue && CUE_DEFINITIONS[previousCue.cueId].oppositeCueId === cue.id
-  const isSameTopic =
-    previousCue && CUE_DEFINITIONS[previousCue.cueId].topic === CUE_DEFINITIONS[cue.id].topic
-  const reversalCount = (isSameTopic ? previousCue.reversalCount : 0) + (isReversal ? 1 : 0)
+  const { timeMs } = state
+  const previous = getFollowedUpStep(state, cue)
+  const isReversal = previous !== null && CUE_DEFINITIONS[previous.cue.id].oppositeCueId === cue.id
+  const reversalCount = (previous?.reversalCount ?? 0) + (isReversal ? 1 : 0)
   if (reversalCount > MAX_REVERSAL_COUNT) return startNextStep(dismissCues(state, [cue.id]))
 
-  const isResumed = previousCue?.cueId === cue.id && hasProgressPhrase(state, cue)
+  const isResumed =
+    previous && isSameAdvice(previous.cue, cue) && hasPhrase(state, cue, 'improving')
   const step: CueStep = {
     type: 'cue',
     startedAtMs: timeMs,
     cue,
-    phraseKey: isReversal ? 'overshot' : isResumed ? 'improving' : 'instruction',
+    phraseKey:
+      isReversal && hasPhrase(state, cue, 'overshot')
+        ? 'overshot'
+        : isResumed
+          ? 'improving'
+          : 'instruction',
     serverText: getServerText(state, cue.id),
     initialCue: cue,
     initialCameraState: state.device.cameraState,
     hadSubject: state.scene.subjectTrack !== null,
+    isEscalation: previous !== null && previous.cue.correction !== null && cue.correction === null,
     hasConflict: false,
     reversalCount,
     settledTravelStops: 0,
     progressCount: isResumed ? 1 : 0,
     progressAtMs: timeMs,
+    tappedAtMs: null,
     rewordedAtMs: null,
     clearedAtMs: null,
   }
@@ -70,14 +74,24 @@ export function createVerdictStep(state: CoachState): VerdictStep {
   }
 }
 
-export function hasProgressPhrase(state: CoachState, cue: Cue): boolean {
-  return 'improving' in CUE_DEFINITIONS[cue.id].getWording(selectTipContext(state, cue))
+export function hasPhrase(state: CoachState, cue: Cue, phraseKey: PhraseKey): boolean {
+  return phraseKey in CUE_DEFINITIONS[cue.id].getWording(selectTipContext(state, cue))
+}
+
+/** The previous step, if `cue` continues its adjustment. */
+function getFollowedUpStep(
+  { guidance, timeMs }: CoachState,
+  cue: Cue
+): GuidanceState['previousStep'] {
+  const { previousStep } = guidance
+  if (!previousStep || timeMs - previousStep.endedAtMs >= FOLLOW_UP_WINDOW_MS) return null
+  const isSameTopic = CUE_DEFINITIONS[previousStep.cue.id].topic === CUE_DEFINITIONS[cue.id].topic
+  return isSameTopic ? previousStep : null
 }
 
 function findCaveatCue(state: CoachState): Cue | null {
   const hasCaveat = (cue: Cue): boolean =>
-    !isSingleStepTaken(state, cue) &&
-    'caveat' in CUE_DEFINITIONS[cue.id].getWording(selectTipContext(state, cue))
+    !isSingleStepTaken(state, cue) && hasPhrase(state, cue, 'caveat')
   return state.guidance.raisedCues.map(({ cue }) => cue).find(hasCaveat) ?? null
 }
 

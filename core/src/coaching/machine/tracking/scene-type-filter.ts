@@ -9,7 +9,10 @@ export interface SceneTypeFilter {
   pendingSceneType: SceneType | null
 }
 
-/** The scene type changes on two agreeing replies, or on one that is far more confident. */
+/**
+ * The scene type changes on two agreeing replies, or on a more confident one: far more confident,
+ * unless the previous reply disagreed too.
+ */
 export function filterSceneType(
   filter: SceneTypeFilter | null,
   { sceneType, sceneConfidence }: SceneAnalysis
@@ -18,7 +21,7 @@ export function filterSceneType(
     filter === null ||
     sceneType === filter.sceneType ||
     sceneType === filter.pendingSceneType ||
-    sceneConfidence >= filter.confidence + DECISIVE_CONFIDENCE_GAIN
+    sceneConfidence > filter.confidence + (filter.pendingSceneType ? 0 : DECISIVE_CONFIDENCE_GAIN)
   return isAccepted
     ? { sceneType, confidence: sceneConfidence, pendingSceneType: null }
     : { ...filter, pendingSceneType: sceneType }

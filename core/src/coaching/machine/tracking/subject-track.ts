@@ -8,8 +8,9 @@ import {
   getRectArea,
 } from '../../../geometry/rect'
 import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
+import { clampNumber } from '../../../math/clamp-number'
 import type { SceneAnalysis, Subject, SubjectLabel } from '../../scene-analysis'
-import { estimateSubjectExtent } from '../../subject-extent'
+import { estimateSubjectExtent, isTruncated } from '../../subject-extent'
 import { getPanAngleRad, type Viewpoint } from './viewpoint'
 
 /** The detector misses a subject in single frames, so a track survives this many replies. */
@@ -18,7 +19,9 @@ const MIN_MATCH_OVERLAP = 0.2
 const MAX_STEADY_PAN_RAD = 0.03
 const TAP_TOLERANCE = 0.04
 const TAP_REGION_SIZE = 0.25
-const PET_LABELS: readonly SubjectLabel[] = ['dog', 'cat', 'pet']
+const MAX_SPECIES_VOTE = 3
+/** Indexed by the sign of the species vote, plus one. */
+const PET_LABELS: readonly SubjectLabel[] = ['cat', 'pet', 'dog']
 
 /** Boxes are in the frame space of `viewpoint`. */
 export interface SubjectTrack {
@@ -26,7 +29,11 @@ export interface SubjectTrack {
   origin: 'detected' | 'tapped_candidate' | 'tapped_region'
   subject: Subject
   extent: NormalizedRect
+  /** Whether `extent` comes from a frame that showed the whole subject. */
+  isExtentKnown: boolean
   viewpoint: Viewpoint
+  /** Replies that said dog, less those that said cat. */
+  speciesVote: number
   speedPerS: number
   missCount: number
 }
@@ -56,11 +63,18 @@ export function updateSubjectTrack(
   if (subject.label !== previousLabel && !isSamePet) {
     return createTrack(track.origin, subject, viewpoint)
   }
-  // A changed name would make the same tip be spoken again.
-  const label = subject.label === 'pet' ? previousLabel : subject.label
+  // A changed name would make the same tip be spoken again, so replies vote on the species.
+  const speciesVote = clampNumber(
+    track.speciesVote + getSpeciesVote(subject),
+    -MAX_SPECIES_VOTE,
+    MAX_SPECIES_VOTE
+  )
+  const label = isSamePet ? PET_LABELS[Math.sign(speciesVote) + 1] : subject.label
   return {
     ...createTrack(track.origin, { ...subject, label }, viewpoint),
-    extent: estimateSubjectExtent(subject.box, previousExtent),
+    extent: estimateSubjectExtent(subject.box, track.isExtentKnown ? previousExtent : null),
+    isExtentKnown: track.isExtentKnown || !isTruncated(subject.box),
+    speciesVote,
     speedPerS: estimateSpeed(track, subject.box, viewpoint),
   }
 }
@@ -111,7 +125,21 @@ function createTrack(
   viewpoint: Viewpoint
 ): SubjectTrack {
   const extent = estimateSubjectExtent(subject.box)
-  return { origin, subject, extent, viewpoint, speedPerS: 0, missCount: 0 }
+  const isExtentKnown = !isTruncated(subject.box)
+  return {
+    origin,
+    subject,
+    extent,
+    isExtentKnown,
+    viewpoint,
+    speciesVote: getSpeciesVote(subject),
+    speedPerS: 0,
+    missCount: 0,
+  }
+}
+
+function getSpeciesVote({ label }: Subject): number {
+  return PET_LABELS.includes(label) ? PET_LABELS.indexOf(label) - 1 : 0
 }
 
 function findBestOverlap(candidates: readonly Subject[], box: NormalizedRect): Subject | undefined {
