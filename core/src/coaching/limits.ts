@@ -6,3 +6,5 @@ export const FRAME_LONG_EDGE_PX = 512
 export const FRAME_JPEG_QUALITY = 0.6
 export const MAX_FRAME_BYTES = 256 * 1024
 export const MAX_FRAME_EDGE_PX = 1_024
+/** The server believes that no tip arrived only while it has sent at most this many. */
+export const MAX_UNDELIVERED_TIP_COUNT = 2

@@ -68,6 +68,7 @@ export interface ActiveSession {
   id: string
   /** Time of the first start request, so that the app's session never outlasts the server's. */
   startedAtMs: number
+  sentFrameCount: number
   receivedTipCount: number
   consecutiveFailureCount: number
   frameSentAtMs: number

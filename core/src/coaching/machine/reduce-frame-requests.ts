@@ -1,13 +1,11 @@
 import type { FrameResponse } from '../../api/coaching'
-import { FRAME_TIMEOUT_MS, MIN_FRAME_INTERVAL_MS } from '../limits'
+import { FRAME_TIMEOUT_MS, MAX_UNDELIVERED_TIP_COUNT, MIN_FRAME_INTERVAL_MS } from '../limits'
 import type { CoachEvent } from './coach-event'
 import type { ActiveSession, CoachState, CoachTransition } from './coach-state'
+import { endSession, failSessionBeforeTip } from './end-session'
 import { applyFrameResponse } from './reduce-scene'
-import { endSession } from './reduce-session'
 import { selectViewpoint } from './selectors'
 import { isSameView, type Viewpoint } from './tracking/viewpoint'
-
-const MAX_FAILURE_COUNT_BEFORE_TIP = 3
 
 /** Keeps at most one frame in flight, and sends the next as soon as the interval allows. */
 export function reduceFrameRequests(state: CoachState, event: CoachEvent): CoachTransition {
@@ -27,7 +25,7 @@ export function reduceFrameRequests(state: CoachState, event: CoachEvent): Coach
   }
   if (event.type === 'frame_failed' && event.requestId === request.id) {
     return event.reason === 'session_closed'
-      ? endSession(state, settledSession, 'failed', 'closed_by_server')
+      ? endSession(state, settledSession, 'failed', 'interrupted')
       : applyFailure(state, settledSession)
   }
   return { state, effects: [] }
@@ -50,8 +48,8 @@ function applySuccess(
 /** After the first tip the session is paid for, so it continues on the device's own cues. */
 function applyFailure(state: CoachState, session: ActiveSession): CoachTransition {
   const consecutiveFailureCount = session.consecutiveFailureCount + 1
-  if (session.receivedTipCount === 0 && consecutiveFailureCount >= MAX_FAILURE_COUNT_BEFORE_TIP) {
-    return endSession(state, session, 'failed', 'failed_before_tip')
+  if (session.receivedTipCount === 0 && session.sentFrameCount >= MAX_UNDELIVERED_TIP_COUNT) {
+    return failSessionBeforeTip(state, session)
   }
   return sendFrameIfDue(state, { ...session, consecutiveFailureCount })
 }
@@ -69,7 +67,12 @@ function sendFrameIfDue(state: CoachState, session: ActiveSession): CoachTransit
     state: {
       ...state,
       lastRequestId: requestId,
-      session: { ...session, frameSentAtMs: state.timeMs, frameRequest },
+      session: {
+        ...session,
+        sentFrameCount: session.sentFrameCount + 1,
+        frameSentAtMs: state.timeMs,
+        frameRequest,
+      },
     },
     effects: [{ type: 'send_frame', sessionId: session.id, requestId }],
   }

@@ -1,7 +1,4 @@
-import type { EndReason } from '../../api/coaching'
 import { SESSION_DURATION_MS } from '../limits'
-import type { NoticeId } from '../tips/status-texts'
-import type { CoachEffect } from './coach-effect'
 import type { CoachEvent, StartFailureReason } from './coach-event'
 import {
   INITIAL_COACH_STATE,
@@ -11,6 +8,7 @@ import {
   type IdleSession,
   type StartingSession,
 } from './coach-state'
+import { createEndEffect, endSession, failSessionBeforeTip } from './end-session'
 import { createGuidanceState } from './guidance/guidance-state'
 import { showNotice } from './reduce-notice'
 import { cancelSpeech } from './reduce-speech'
@@ -28,26 +26,6 @@ export function reduceSession(state: CoachState, event: CoachEvent): CoachTransi
     case 'active':
       return reduceActiveSession(state, state.session, event)
   }
-}
-
-export function endSession(
-  state: CoachState,
-  session: StartingSession | ActiveSession,
-  endReason: EndReason,
-  noticeId: NoticeId | null
-): CoachTransition {
-  const isActive = session.status === 'active'
-  const { state: silentState, effects } = cancelSpeech(state)
-  if (isActive && session.frameRequest) {
-    effects.push({ type: 'abort_frame', requestId: session.frameRequest.id })
-  }
-  effects.push(createEndEffect(session.id, endReason, isActive ? session.receivedTipCount : 0))
-  const idleState: CoachState = {
-    ...silentState,
-    session: { status: 'idle', abandonedSessionId: isActive ? null : session.id },
-    scene: { ...state.scene, observation: null, subjectTrack: null },
-  }
-  return { state: noticeId ? showNotice(idleState, noticeId) : idleState, effects }
 }
 
 function reduceIdleSession(
@@ -137,7 +115,7 @@ function reduceActiveSession(
   // A user who gives up on a failing session is refunded as if it had run until it failed.
   const isAbandoned = event.type === 'end_requested' && session.consecutiveFailureCount > 0
   if (hasNoTip && (isAbandoned || !state.device.isOnline)) {
-    return endSession(state, session, 'failed', 'failed_before_tip')
+    return failSessionBeforeTip(state, session)
   }
   if (event.type !== 'end_requested') return { state, effects: [] }
   const { endReason } = event
@@ -149,17 +127,10 @@ function createActiveSession({ id, startedAtMs }: StartingSession): ActiveSessio
     status: 'active',
     id,
     startedAtMs,
+    sentFrameCount: 0,
     receivedTipCount: 0,
     consecutiveFailureCount: 0,
     frameSentAtMs: -Infinity,
     frameRequest: null,
   }
-}
-
-function createEndEffect(
-  sessionId: string,
-  endReason: EndReason,
-  receivedTipCount: number
-): CoachEffect {
-  return { type: 'end_session', sessionId, endReason, receivedTipCount }
 }

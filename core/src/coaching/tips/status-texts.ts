@@ -1,12 +1,12 @@
 export const WAITING_TEXT = 'Let me have a look…'
-export const WEAK_CONNECTION_TEXT = 'Weak connection. I can still check light and focus.'
+export const WEAK_CONNECTION_TEXT = 'Weak connection'
 
 export const NOTICE_TEXTS = {
   offline: 'Coaching needs a connection',
   start_rejected: 'Coaching couldn’t start. Try again in a moment.',
   no_session: 'Use the Coach button to get tips.',
   failed_before_tip: 'Coaching needs a connection. That session won’t count.',
-  closed_by_server: 'This session has ended. Use Coach to start another.',
+  interrupted: 'This session has ended. Use Coach to start another.',
   expired: 'Time’s up. Use Coach to start another session.',
   backgrounded: 'Coaching ended when you left the camera.',
 } as const

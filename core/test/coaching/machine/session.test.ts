@@ -114,6 +114,7 @@ describe('session end', () => {
   it.each(['failure', 'timeout'] as const)('requests a refund on repeated frame %s', (reply) => {
     const coach = startCoach({ reply }, 12_000)
     expect(coach.listEffects('end_session')).toMatchObject([REFUND_REQUEST])
+    expect(coach.listEffects('send_frame')).toHaveLength(2)
     expect(coach.bannerTexts.at(-1)).toMatch(/won’t count/)
   })
 

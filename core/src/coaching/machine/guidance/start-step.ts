@@ -6,7 +6,13 @@ import type { CoachState } from '../coach-state'
 import { selectCueContext, selectIsConnectionWeak, selectTipContext } from '../selectors'
 import { FOLLOW_UP_WINDOW_MS } from '../timing'
 import type { CueStep, GuidanceState, VerdictStep } from './guidance-state'
-import { dismissCues, isSingleStepTaken, listActionableCues, updateGuidance } from './raised-cues'
+import {
+  dismissCues,
+  isSameAdvice,
+  isSingleStepTaken,
+  listActionableCues,
+  updateGuidance,
+} from './raised-cues'
 
 /** Past this, the range between two opposite cues is narrower than the user can hit. */
 const MAX_REVERSAL_COUNT = 2

@@ -1,0 +1,41 @@
+import type { EndReason } from '../../api/coaching'
+import { MAX_UNDELIVERED_TIP_COUNT } from '../limits'
+import type { NoticeId } from '../tips/status-texts'
+import type { CoachEffect } from './coach-effect'
+import type { ActiveSession, CoachState, CoachTransition, StartingSession } from './coach-state'
+import { showNotice } from './reduce-notice'
+import { cancelSpeech } from './reduce-speech'
+
+export function endSession(
+  state: CoachState,
+  session: StartingSession | ActiveSession,
+  endReason: EndReason,
+  noticeId: NoticeId | null
+): CoachTransition {
+  const isActive = session.status === 'active'
+  const { state: silentState, effects } = cancelSpeech(state)
+  if (isActive && session.frameRequest) {
+    effects.push({ type: 'abort_frame', requestId: session.frameRequest.id })
+  }
+  effects.push(createEndEffect(session.id, endReason, isActive ? session.receivedTipCount : 0))
+  const idleState: CoachState = {
+    ...silentState,
+    session: { status: 'idle', abandonedSessionId: isActive ? null : session.id },
+    scene: { ...state.scene, observation: null, subjectTrack: null },
+  }
+  return { state: noticeId ? showNotice(idleState, noticeId) : idleState, effects }
+}
+
+/** The notice promises a refund only when the server will believe that no tip arrived. */
+export function failSessionBeforeTip(state: CoachState, session: ActiveSession): CoachTransition {
+  const isRefundable = session.sentFrameCount <= MAX_UNDELIVERED_TIP_COUNT
+  return endSession(state, session, 'failed', isRefundable ? 'failed_before_tip' : 'interrupted')
+}
+
+export function createEndEffect(
+  sessionId: string,
+  endReason: EndReason,
+  receivedTipCount: number
+): CoachEffect {
+  return { type: 'end_session', sessionId, endReason, receivedTipCount }
+}
