@@ -11,7 +11,7 @@ export function CameraFailureView(): ReactNode {
     <View role="alert" className="absolute inset-0 overflow-hidden rounded-xl bg-card">
       <EmptyState
         icon={CameraOff}
-        title="The camera stopped"
+        title="Camera stopped"
         description="Another app may be using it. Close that app, then try again."
       />
       <Button label="Try again" className="mx-4 mb-4" onPress={retrySession} />
