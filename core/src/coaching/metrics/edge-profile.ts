@@ -29,10 +29,13 @@ export function measureEdgeProfile(
   let previous = 0
   for (let position = -PROFILE_RADIUS_PX; position <= PROFILE_RADIUS_PX; position++) {
     // A [1, 2, 1] filter along the edge lowers noise without widening the edge.
-    const level =
-      getLuma(data, offset - lateralStep) +
-      2 * getLuma(data, offset) +
-      getLuma(data, offset + lateralStep)
+    const before = offset - lateralStep
+    const after = offset + lateralStep
+    const level = getLuma(
+      data[before] + 2 * data[offset] + data[after],
+      data[before + 1] + 2 * data[offset + 1] + data[after + 1],
+      data[before + 2] + 2 * data[offset + 2] + data[after + 2]
+    )
     if (level < minimum) minimum = level
     if (level > maximum) maximum = level
     if (position > -SLOPE_RADIUS_PX && position <= SLOPE_RADIUS_PX) {

@@ -10,6 +10,8 @@ export interface ToneMetrics {
 /** Pixel statistics of one frame. A sharpness is null where there is no edge to measure. */
 export interface FrameMetrics {
   frameTone: ToneMetrics
+  /** Of the means of 32 px blocks, in which only large shadows and large light sources remain. */
+  blockTone: ToneMetrics
   /** The centre of the subject's focus box, or of the frame when there is no subject. */
   subjectTone: ToneMetrics
   frameSharpness: Sharpness | null

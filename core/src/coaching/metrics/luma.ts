@@ -1,6 +1,4 @@
-import type { RgbaImage } from '../../geometry/types'
-
-/** BT.601 luma, as JPEG defines it, of the pixel that starts at byte `offset`. */
-export function getLuma(data: RgbaImage['data'], offset: number): number {
-  return (77 * data[offset] + 150 * data[offset + 1] + 29 * data[offset + 2] + 128) >> 8
+/** BT.601 luma, as JPEG defines it. It is linear, so the arguments may be sums or differences. */
+export function getLuma(red: number, green: number, blue: number): number {
+  return (77 * red + 150 * green + 29 * blue + 128) >> 8
 }

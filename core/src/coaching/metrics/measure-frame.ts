@@ -1,5 +1,6 @@
 import { createCenteredRect, FULL_FRAME_RECT, getRectCenter } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
+import { clampNumber } from '../../math/clamp-number'
 import type { Subject } from '../scene-analysis'
 import type { FrameMetrics, ToneMetrics } from './frame-metrics'
 import type { FrameSampler } from './frame-sampler'
@@ -7,22 +8,23 @@ import { measureHistogram } from './histogram'
 import { measureNoiseSigma } from './noise'
 import { readPatch, type Patch } from './patch'
 import { measureSharpness } from './sharpness'
-import { readThumbnail, type Thumbnail } from './thumbnail'
+import { averageBlocks, readThumbnail, type Thumbnail } from './thumbnail'
 
 /** The sides and corners of a box are mostly background, so only its centre is measured. */
 const PATCH_SCALE = 0.75
 const SUBJECT_TONE_SCALE = 0.55
 const MIN_PATCH_EDGE_PX = 72
+const MAX_SUBJECT_PATCH_EDGE_PX = 224
 
 /** Takes two readbacks, and a third when there is a subject. */
 export function measureFrame(sampler: FrameSampler, subject: Subject | null): FrameMetrics {
   const thumbnail = readThumbnail(sampler)
-  const framePatch = readCentralPatch(sampler, FULL_FRAME_RECT)
-  const subjectPatch = subject && readCentralPatch(sampler, subject.focusBox)
+  const framePatch = readCentralPatch(sampler, FULL_FRAME_RECT, Infinity)
+  const subjectPatch =
+    subject && readCentralPatch(sampler, subject.focusBox, MAX_SUBJECT_PATCH_EDGE_PX)
   const noiseSigma = measureNoiseSigma(framePatch)
   return {
-    frameTone: measureTone(thumbnail, FULL_FRAME_RECT),
-    subjectTone: measureCentralTone(thumbnail, subject?.focusBox ?? FULL_FRAME_RECT),
+    ...measureTones(thumbnail, subject?.focusBox ?? FULL_FRAME_RECT),
     frameSharpness: measureSharpness(thumbnail, framePatch, noiseSigma),
     subjectSharpness: subjectPatch && measureSharpness(thumbnail, subjectPatch, noiseSigma),
     noiseSigma,
@@ -31,13 +33,27 @@ export function measureFrame(sampler: FrameSampler, subject: Subject | null): Fr
 
 /** Histograms only, from one readback: sufficient for `evaluateClippingCues` and no other rule. */
 export function measureFrameExposure(sampler: FrameSampler): FrameMetrics {
-  const thumbnail = readThumbnail(sampler)
   return {
-    frameTone: measureTone(thumbnail, FULL_FRAME_RECT),
-    subjectTone: measureCentralTone(thumbnail, FULL_FRAME_RECT),
+    ...measureTones(readThumbnail(sampler), FULL_FRAME_RECT),
     frameSharpness: null,
     subjectSharpness: null,
     noiseSigma: 0,
+  }
+}
+
+function measureTones(
+  thumbnail: Thumbnail,
+  subjectBox: NormalizedRect
+): Pick<FrameMetrics, 'frameTone' | 'blockTone' | 'subjectTone'> {
+  const subjectRegion = createCenteredRect(
+    getRectCenter(subjectBox),
+    SUBJECT_TONE_SCALE * subjectBox.width,
+    SUBJECT_TONE_SCALE * subjectBox.height
+  )
+  return {
+    frameTone: measureTone(thumbnail, FULL_FRAME_RECT),
+    blockTone: measureTone(averageBlocks(thumbnail), FULL_FRAME_RECT),
+    subjectTone: measureTone(thumbnail, subjectRegion),
   }
 }
 
@@ -48,20 +64,15 @@ function measureTone(thumbnail: Thumbnail, region: NormalizedRect): ToneMetrics 
   }
 }
 
-function measureCentralTone(thumbnail: Thumbnail, box: NormalizedRect): ToneMetrics {
-  const region = createCenteredRect(
-    getRectCenter(box),
-    SUBJECT_TONE_SCALE * box.width,
-    SUBJECT_TONE_SCALE * box.height
+function readCentralPatch(sampler: FrameSampler, box: NormalizedRect, maxEdgePx: number): Patch {
+  const getPatchLength = (axis: 'width' | 'height'): number => {
+    const frameEdgePx = sampler.frameSize[axis]
+    const edgePx = clampNumber(PATCH_SCALE * box[axis] * frameEdgePx, MIN_PATCH_EDGE_PX, maxEdgePx)
+    return edgePx / frameEdgePx
+  }
+  const center = getRectCenter(box)
+  return readPatch(
+    sampler,
+    createCenteredRect(center, getPatchLength('width'), getPatchLength('height'))
   )
-  return measureTone(thumbnail, region)
-}
-
-function readCentralPatch(sampler: FrameSampler, box: NormalizedRect): Patch {
-  const region = createCenteredRect(
-    getRectCenter(box),
-    Math.max(PATCH_SCALE * box.width, MIN_PATCH_EDGE_PX / sampler.frameSize.width),
-    Math.max(PATCH_SCALE * box.height, MIN_PATCH_EDGE_PX / sampler.frameSize.height)
-  )
-  return readPatch(sampler, region)
 }

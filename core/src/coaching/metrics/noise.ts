@@ -1,32 +1,39 @@
 import type { RgbaImage } from '../../geometry/types'
+import { clampNumber } from '../../math/clamp-number'
 import { getLuma } from './luma'
 
 const SAMPLES_PER_AXIS = 24
 /** Mean of the smaller half of |a - b - c + d| for four independent unit normal variables. */
 const UNIT_NOISE_RESPONSE = 0.65
+/** Residual at 2 px over that at 1 px. It is 1 for noise, within the sampling error. */
+const RESIDUAL_GROWTH = { maxForNoise: 1.3, minForTexture: 1.6 }
 
 /**
- * Standard deviation of luma noise in levels. Texture grows with the distance between samples and
- * noise does not, so the variance is extrapolated from distances of 1 and 2 px to zero.
+ * Standard deviation of luma noise in levels. Differences caused by texture grow with the distance
+ * between pixels and those caused by noise do not, so a residual that grows is discounted.
  */
 export function measureNoiseSigma(patch: RgbaImage): number {
-  const variance = 2 * measureResidual(patch, 1) ** 2 - measureResidual(patch, 2) ** 2
-  return Math.sqrt(Math.max(0, variance))
+  const residual = measureResidual(patch, 1)
+  if (residual === 0) return 0
+  const growth = measureResidual(patch, 2) / residual
+  const { maxForNoise, minForTexture } = RESIDUAL_GROWTH
+  return residual * clampNumber((minForTexture - growth) / (minForTexture - maxForNoise), 0, 1)
 }
 
 /** The mixed second difference cancels gradients; dropping its larger half removes edges. */
 function measureResidual({ data, width, height }: RgbaImage, distancePx: number): number {
   const right = 4 * distancePx
   const down = right * width
+  const getResidual = (offset: number): number =>
+    data[offset] - data[offset + right] - data[offset + down] + data[offset + down + right]
   const columnStep = Math.ceil(width / SAMPLES_PER_AXIS)
   const rowStep = Math.ceil(height / SAMPLES_PER_AXIS)
   const residuals: number[] = []
   for (let row = 0; row < height - distancePx; row += rowStep) {
     for (let column = 0; column < width - distancePx; column += columnStep) {
       const offset = 4 * (row * width + column)
-      const upperDifference = getLuma(data, offset) - getLuma(data, offset + right)
-      const lowerDifference = getLuma(data, offset + down) - getLuma(data, offset + down + right)
-      residuals.push(Math.abs(upperDifference - lowerDifference))
+      const luma = getLuma(getResidual(offset), getResidual(offset + 1), getResidual(offset + 2))
+      residuals.push(Math.abs(luma))
     }
   }
   if (residuals.length < 2) return 0

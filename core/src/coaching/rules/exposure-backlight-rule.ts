@@ -13,29 +13,35 @@ import {
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
 import { selectThreshold } from './hysteresis'
 
-/** Luma of the brightest tenth of the frame. */
-const MIN_SURROUND_LEVEL = { entry: 165, exit: 155 }
+/** Luma of the brightest blocks. A subject may be dark by nature, so it needs a larger light. */
+const LIGHT_SOURCE_LEVELS = {
+  subject: { quantile: 0.9, entry: 162, exit: 152 },
+  foreground: { quantile: 0.95, entry: 180, exit: 170 },
+}
 /**
- * Level of the brightest twentieth of the subject. Dark skin and black fur reflect the light that
- * falls on them and so exceed it; a silhouette does not. A clipped frame needs less evidence,
- * because the alternative advice is to darken the subject further.
+ * Level of the subject's highlights. Dark skin and black fur reflect the light that falls on them
+ * and so exceed it, fur only in small glints; a silhouette does not. A clipped frame needs less
+ * evidence, because the alternative advice is to darken the subject further.
  */
 const SUBJECT_HIGHLIGHT_LEVELS = {
-  unclipped: { entry: 100, exit: 120, target: 165 },
-  clipped: { entry: 130, exit: 142, target: 170 },
+  face: { quantile: 0.95, entry: 100, exit: 120, target: 165 },
+  other: { quantile: 0.99, entry: 130, exit: 142, target: 180 },
+  clipped: { quantile: 0.95, entry: 130, exit: 142, target: 170 },
 }
-/** Level of the darkest quarter of the frame, or the darker half of its centre. */
+/** Median level of a face whose features are lost in black, whatever the skin tone. */
+const FACE_MEDIAN_LEVEL = { entry: 32, exit: 38, target: 60 }
+/** Level of the darkest fifth of the blocks. */
 const FOREGROUND_LEVELS = {
-  unclipped: { entry: 46, exit: 50, target: 60 },
-  clipped: { entry: 54, exit: 58, target: 68 },
+  unclipped: { entry: 48, exit: 52, target: 62 },
+  clipped: { entry: 60, exit: 64, target: 72 },
 }
-/** In these scenes a dark area is usually a table, a backdrop or fur, not a shadow. */
-const CLOSE_UP_SCENE_TYPES: readonly (SceneType | null)[] = ['document', 'food', 'pet']
+/** In these scenes a large dark area is usually a table or fur, not a shadow. */
+const CLOSE_UP_SCENE_TYPES: readonly (SceneType | null)[] = ['document', 'pet']
 
 export function evaluateBacklight(context: CueContext): Cue | null {
   const threshold = selectThreshold(context.raisedCueIds, 'backlight')
-  const surroundLevel = getQuantile(context.metrics.frameTone.luma, 0.9)
-  if (surroundLevel < MIN_SURROUND_LEVEL[threshold]) return null
+  const levels = LIGHT_SOURCE_LEVELS[context.subject ? 'subject' : 'foreground']
+  if (getQuantile(context.metrics.blockTone.luma, levels.quantile) < levels[threshold]) return null
   if (getBacklightDeficitEv(context, threshold) <= 0) return null
   return {
     id: 'backlight',
@@ -47,16 +53,18 @@ export function evaluateBacklight(context: CueContext): Cue | null {
 /** The gain that brings the subject, or without one the foreground, out of deep shadow. */
 export function getBacklightDeficitEv(context: CueContext, threshold: ExposureThreshold): number {
   const { metrics, subject, sceneType } = context
-  const clipping = getHighlightExcessEv(metrics, threshold) > 0 ? 'clipped' : 'unclipped'
-  if (subject) {
-    const highlightLevel = SUBJECT_HIGHLIGHT_LEVELS[clipping][threshold]
-    return getGainToLevelEv(metrics.subjectTone.maxChannel, 0.95, highlightLevel)
+  const isClipped = getHighlightExcessEv(metrics, threshold) > 0
+  if (!subject) {
+    if (CLOSE_UP_SCENE_TYPES.includes(sceneType)) return -Infinity
+    const foregroundLevel = FOREGROUND_LEVELS[isClipped ? 'clipped' : 'unclipped'][threshold]
+    return getGainToLevelEv(metrics.blockTone.maxChannel, 0.2, foregroundLevel)
   }
-  if (CLOSE_UP_SCENE_TYPES.includes(sceneType)) return -Infinity
-  const foregroundLevel = FOREGROUND_LEVELS[clipping][threshold]
+  const { maxChannel } = metrics.subjectTone
+  const isFace = subject.label === 'person' || subject.label === 'group'
+  const highlights = SUBJECT_HIGHLIGHT_LEVELS[isClipped ? 'clipped' : isFace ? 'face' : 'other']
   return Math.max(
-    getGainToLevelEv(metrics.frameTone.maxChannel, 0.25, foregroundLevel),
-    getGainToLevelEv(metrics.subjectTone.maxChannel, 0.5, foregroundLevel)
+    getGainToLevelEv(maxChannel, highlights.quantile, highlights[threshold]),
+    isFace ? getGainToLevelEv(maxChannel, 0.5, FACE_MEDIAN_LEVEL[threshold]) : -Infinity
   )
 }
 

@@ -1,4 +1,4 @@
-import type { Cue } from '../cue'
+import type { Cue, CueId } from '../cue'
 import type { CueContext } from './cue-context'
 import {
   createExposureCorrection,
@@ -14,6 +14,8 @@ export type ExposureContext = Pick<CueContext, 'metrics' | 'cameraState' | 'rais
 
 interface BiasRule {
   id: 'overexposure' | 'underexposure'
+  /** Replaces `id` when the bias is at its limit. */
+  escalationCueId?: CueId
   /** Positive while the frame is on the wrong side of `threshold`. */
   getErrorEv(threshold: ExposureThreshold): number
   /** The largest change of bias that does not raise the opposite cue. */
@@ -41,13 +43,10 @@ export function evaluateClippingCues(context: ExposureContext): Cue[] {
 /** When no bias satisfies both ends of the histogram, the correction is one small step. */
 export function evaluateBiasRule(
   { cameraState, raisedCueIds }: ExposureContext,
-  { id, getErrorEv, maxChangeEv }: BiasRule
+  { id, escalationCueId = id, getErrorEv, maxChangeEv }: BiasRule
 ): Cue | null {
-  if (getErrorEv(selectThreshold(raisedCueIds, id)) <= 0) return null
+  if (getErrorEv(selectThreshold(raisedCueIds, id, escalationCueId)) <= 0) return null
   const stepEv = Math.max(MIN_EXPOSURE_STEP_EV, Math.min(getErrorEv('target'), maxChangeEv))
-  return {
-    id,
-    errorMagnitude: getErrorEv('exit'),
-    correction: createExposureCorrection(cameraState, id === 'overexposure' ? -stepEv : stepEv),
-  }
+  const correction = createExposureCorrection(cameraState, id === 'overexposure' ? -stepEv : stepEv)
+  return { id: correction ? id : escalationCueId, errorMagnitude: getErrorEv('exit'), correction }
 }

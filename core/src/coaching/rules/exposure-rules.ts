@@ -21,9 +21,8 @@ const OCCLUSION_LEVEL = { entry: 32, exit: 40 }
 const WHITE_POINT_LEVEL = { entry: 175, exit: 198, target: 228 }
 /** A frame that is below all of these is dark apart from a lamp or a small window. */
 const DIM_FRAME_LEVELS = {
-  median: { entry: 64, exit: 70, target: 85 },
-  nightMedian: { entry: 38, exit: 42, target: 50 },
-  highlights: { entry: 180, exit: 195, target: 225 },
+  median: { entry: 60, exit: 66, target: 85 },
+  highlights: { entry: 145, exit: 155, target: 185 },
   subjectHighlights: { entry: 100, exit: 120, target: 150 },
 }
 const MAX_SUBJECT_CLIPPED_FRACTION = { entry: 0.2, exit: 0.12, target: 0.05 }
@@ -69,24 +68,17 @@ function evaluateOverexposure(context: CueContext): Cue | null {
 }
 
 function evaluateUnderexposure(context: CueContext): Cue | null {
-  const { metrics, sceneType, raisedCueIds } = context
   // Night keeps its shadows: it is brightened by one step, or until its lights fill the range.
   const sceneLimitEv =
-    sceneType === 'night'
+    context.sceneType === 'night'
       ? Math.max(MAX_NIGHT_STEP_EV, getUnusedRangeEv(context, 'target'))
       : Infinity
-  const cue = evaluateBiasRule(
-    {
-      ...context,
-      raisedCueIds: raisedCueIds.map((id) => (id === 'low_light' ? 'underexposure' : id)),
-    },
-    {
-      id: 'underexposure',
-      getErrorEv: (threshold) => getUnderexposureEv(context, threshold),
-      maxChangeEv: Math.min(getHighlightHeadroomEv(metrics), sceneLimitEv),
-    }
-  )
-  return cue && !cue.correction ? { ...cue, id: 'low_light' } : cue
+  return evaluateBiasRule(context, {
+    id: 'underexposure',
+    escalationCueId: 'low_light',
+    getErrorEv: (threshold) => getUnderexposureEv(context, threshold),
+    maxChangeEv: Math.min(getHighlightHeadroomEv(context.metrics), sceneLimitEv),
+  })
 }
 
 function evaluateNoise({ metrics, cameraState, raisedCueIds }: CueContext): Cue | null {
@@ -125,12 +117,12 @@ function getUnusedRangeEv({ metrics }: CueContext, threshold: ExposureThreshold)
 }
 
 function getDimFrameDeficitEv(context: CueContext, threshold: ExposureThreshold): number {
+  if (context.sceneType === 'night') return -Infinity
   const { frameTone, subjectTone } = context.metrics
-  const { median, nightMedian, highlights, subjectHighlights } = DIM_FRAME_LEVELS
-  const medianLevel = (context.sceneType === 'night' ? nightMedian : median)[threshold]
+  const { median, highlights, subjectHighlights } = DIM_FRAME_LEVELS
   return Math.min(
-    getGainToLevelEv(frameTone.maxChannel, 0.5, medianLevel),
-    getGainToLevelEv(frameTone.luma, 0.95, highlights[threshold]),
+    getGainToLevelEv(frameTone.maxChannel, 0.5, median[threshold]),
+    getGainToLevelEv(frameTone.maxChannel, 0.9, highlights[threshold]),
     context.subject
       ? getGainToLevelEv(subjectTone.maxChannel, 0.95, subjectHighlights[threshold])
       : Infinity
