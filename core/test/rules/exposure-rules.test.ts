@@ -74,6 +74,17 @@ describe('overexposure and underexposure', () => {
     expect(getBiasEv(evaluateFrame(frame, { sceneType: 'night' })[0])).toBeLessThan(1)
   })
 
+  it('does not brighten a dark frame until a small lit face clips', () => {
+    const subject = createWholeSubject('person', 0.15)
+    const pattern = overlayPattern(
+      () => 12,
+      subject.box,
+      () => 150
+    )
+    const gainEv = getBiasEv(evaluateFrame(renderFrame(pattern), { subject })[0])
+    expect(evaluateFrame(renderFrame(pattern, { gainEv }), { subject })).toEqual([])
+  })
+
   it('raises overexposure for a small clipped face', () => {
     const subject = createWholeSubject('person', 0.15)
     const frame = renderFrame(overlayPattern(SCENE, subject.box, () => 255))

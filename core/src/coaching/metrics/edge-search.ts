@@ -7,25 +7,23 @@ export interface ScanDirection {
   y: number
 }
 
-export interface EdgeCandidate {
-  /** Thumbnail index of the sample before the edge. */
-  index: number
-  contrast: number
-}
+/** A candidate is packed as contrast above index, which sorts without a comparison function. */
+const INDEX_BIT_COUNT = 16
 
 /**
- * Finds the largest luma step along `direction` in each cell of a grid over `bounds`, strongest
- * first. The grid keeps one high-contrast object from supplying every edge. `bounds` must leave a
- * margin of one sample inside the thumbnail.
+ * Finds the largest luma step along `direction` in each cell of a grid over `bounds`, and returns
+ * the thumbnail index of the sample before each of the `maxCount` largest. The grid keeps one
+ * high-contrast object from supplying every edge. `bounds` must leave a margin of one sample.
  */
-export function findEdgeCandidates(
+export function findEdgeIndices(
   { luma, width }: Thumbnail,
   bounds: PixelBounds,
   direction: ScanDirection,
-  cellSize: number
-): EdgeCandidate[] {
+  cellSize: number,
+  maxCount: number
+): number[] {
   const step = direction.y * width + direction.x
-  const candidates: EdgeCandidate[] = []
+  const candidates: number[] = []
   for (let top = bounds.top; top < bounds.bottom; top += cellSize) {
     const bottom = Math.min(top + cellSize, bounds.bottom)
     for (let left = bounds.left; left < bounds.right; left += cellSize) {
@@ -33,17 +31,20 @@ export function findEdgeCandidates(
       let contrast = -1
       let edgeIndex = 0
       for (let row = top; row < bottom; row++) {
-        for (let index = row * width + left, end = index + cellWidth; index < end; index++) {
-          let difference = luma[index + step] - luma[index]
-          if (difference < 0) difference = -difference
-          if (difference > contrast) {
-            contrast = difference
+        const start = row * width + left
+        const end = start + cellWidth
+        // An edge spans several samples, so a checkerboard finds it at half the cost.
+        for (let index = start + ((row - top) % 2); index < end; index += 2) {
+          const difference = luma[index + step] - luma[index]
+          if (difference > contrast || difference + contrast < 0) {
+            contrast = difference < 0 ? -difference : difference
             edgeIndex = index
           }
         }
       }
-      candidates.push({ index: edgeIndex, contrast })
+      candidates.push((contrast << INDEX_BIT_COUNT) | edgeIndex)
     }
   }
-  return candidates.sort((first, second) => second.contrast - first.contrast)
+  const strongestCandidates = new Int32Array(candidates).sort().subarray(-maxCount)
+  return Array.from(strongestCandidates, (candidate) => candidate & ((1 << INDEX_BIT_COUNT) - 1))
 }

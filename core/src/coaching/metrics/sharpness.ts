@@ -1,5 +1,5 @@
 import { measureEdgeProfile, PROFILE_RADIUS_PX, type EdgeProfile } from './edge-profile'
-import { findEdgeCandidates, type ScanDirection } from './edge-search'
+import { findEdgeIndices, type ScanDirection } from './edge-search'
 import type { Patch } from './patch'
 import type { Thumbnail } from './thumbnail'
 
@@ -78,14 +78,14 @@ function measureProfiles(
   }
   const sampleCount = (patch.width / strideX) * (patch.height / strideY)
   const cellSize = Math.max(MIN_CELL_SIZE, Math.floor(Math.sqrt(sampleCount / CELL_COUNT)))
-  return findEdgeCandidates(thumbnail, searchBounds, direction, cellSize)
-    .slice(0, PROFILE_COUNT)
-    .map(({ index }) => {
+  return findEdgeIndices(thumbnail, searchBounds, direction, cellSize, PROFILE_COUNT).map(
+    (index) => {
       const column = (index % thumbnail.width) + (1 + direction.x) / 2
       const row = Math.floor(index / thumbnail.width) + (1 + direction.y) / 2
       const centerX = Math.floor(column * strideX) - left
       return measureEdgeProfile(patch, centerX, Math.floor(row * strideY) - top, direction)
-    })
+    }
+  )
 }
 
 function averageSharpestProfiles(profiles: EdgeProfile[], noiseSigma: number): EdgeProfile {

@@ -12,6 +12,7 @@ export type ExposureThreshold = Threshold | 'target'
 export const MIN_EXPOSURE_STEP_EV = 0.3
 
 const CLIPPING_LEVEL = 250
+const NOISE_MARGIN_LEVELS = 3
 const MAX_CLIPPED_FRACTION = { entry: 0.05, exit: 0.04, target: 0.02 }
 const MAX_SHADOW_FRACTION = { entry: 0.4, exit: 0.38, target: 0.36 }
 const SHADOW_LEVEL = { entry: 20, exit: 22, target: 30 }
@@ -32,7 +33,12 @@ export function getShadowDeficitEv(metrics: FrameMetrics, threshold: ExposureThr
 
 /** How far the frame can be brightened while `overexposure` stays clear. */
 export function getHighlightHeadroomEv({ frameTone }: FrameMetrics): number {
-  return getGainToLevelEv(frameTone.luma, 1 - MAX_CLIPPED_FRACTION.exit, CLIPPING_LEVEL - 3)
+  return getClippingHeadroomEv(frameTone.luma, MAX_CLIPPED_FRACTION.exit)
+}
+
+/** The largest gain that leaves at most `maxFraction` of the samples clipped. */
+export function getClippingHeadroomEv(histogram: Histogram, maxFraction: number): number {
+  return getGainToLevelEv(histogram, 1 - maxFraction, CLIPPING_LEVEL - NOISE_MARGIN_LEVELS)
 }
 
 /** The change of exposure that moves a quantile to `level`; negative when it is already above. */

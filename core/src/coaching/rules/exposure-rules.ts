@@ -6,6 +6,7 @@ import { evaluateBiasRule } from './exposure-clipping-rules'
 import {
   createExposureCorrection,
   getClippingExcessEv,
+  getClippingHeadroomEv,
   getGainToLevelEv,
   getHighlightExcessEv,
   getHighlightHeadroomEv,
@@ -61,7 +62,11 @@ function evaluateOverexposure(context: CueContext): Cue | null {
   })
   if (!cue || !context.subject || !isSubjectTapped(context)) return cue
   // Dimming until the background is unclipped would undo the metering on a backlit subject.
-  const isSubjectClipped = getClippingExcessEv(context.metrics.subjectTone.maxChannel, 0.05) > 0
+  const isSubjectClipped =
+    getClippingExcessEv(
+      context.metrics.subjectTone.maxChannel,
+      MAX_SUBJECT_CLIPPED_FRACTION.target
+    ) > 0
   const isBacklit =
     !isSubjectClipped && cue.errorMagnitude > -getBacklightDeficitEv(context, 'target')
   return isBacklit ? { ...cue, correction: null } : cue
@@ -73,11 +78,14 @@ function evaluateUnderexposure(context: CueContext): Cue | null {
     context.sceneType === 'night'
       ? Math.max(MAX_NIGHT_STEP_EV, getUnusedRangeEv(context, 'target'))
       : Infinity
+  const subjectHeadroomEv = context.subject
+    ? getClippingHeadroomEv(context.metrics.subjectTone.luma, MAX_SUBJECT_CLIPPED_FRACTION.exit)
+    : Infinity
   return evaluateBiasRule(context, {
     id: 'underexposure',
     escalationCueId: 'low_light',
     getErrorEv: (threshold) => getUnderexposureEv(context, threshold),
-    maxChangeEv: Math.min(getHighlightHeadroomEv(context.metrics), sceneLimitEv),
+    maxChangeEv: Math.min(getHighlightHeadroomEv(context.metrics), subjectHeadroomEv, sceneLimitEv),
   })
 }
 

@@ -16,11 +16,11 @@ export interface Blur {
 
 const MAX_EDGE_WIDTH_PX = { entry: 2.4, exit: 2.2 }
 /** The fraction of the squared edge width that arises in the lens, which digital zoom magnifies. */
-const OPTICAL_VARIANCE_FRACTION = 0.25
+const OPTICAL_VARIANCE_FRACTION = 0.3
 /** Fur and skin often have sharp edges in one direction only, so a streak must be this much wider. */
 const SUBJECT_STREAK_FACTOR = 1.6
-/** Widest over narrowest edge width, by the cause that is currently assumed. */
-const MIN_ANISOTROPY = { unknown: 1.55, motion: 1.4, defocus: 1.8 }
+/** Widest over narrowest edge width, by the cause that other evidence suggests. */
+const MIN_ANISOTROPY = { unknown: 1.55, motion: 1.4, defocus: 1.85 }
 
 /** Null when the picture is sharp enough. A sharp subject excuses a blurred background. */
 export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): Blur | null {
@@ -30,10 +30,10 @@ export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): 
 
   const motionThreshold = selectThreshold(raisedCueIds, 'camera_shake', 'subject_motion')
   const defocusThreshold = selectThreshold(raisedCueIds, 'subject_defocus', 'min_focus_distance')
-  const assumedCause =
+  const raisedCause =
     defocusThreshold === 'exit' ? 'defocus' : motionThreshold === 'exit' ? 'motion' : 'unknown'
   const zoomScale = getZoomScale(cameraState)
-  const maxWidthPx = zoomScale * MAX_EDGE_WIDTH_PX[assumedCause === 'unknown' ? 'entry' : 'exit']
+  const maxWidthPx = zoomScale * MAX_EDGE_WIDTH_PX[raisedCause === 'unknown' ? 'entry' : 'exit']
 
   const widthPx = Math.max(
     Math.min(frame.maxEdgeWidthPx, subject.maxEdgeWidthPx),
@@ -43,13 +43,15 @@ export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): 
   if (widthPx <= maxWidthPx) return null
 
   const isConfinedToSubject = frame.maxEdgeWidthPx <= maxWidthPx
+  const isOmnidirectional = subject.minEdgeWidthPx > maxWidthPx
+  const likelyCause = raisedCause === 'unknown' && isOmnidirectional ? 'defocus' : raisedCause
   const anisotropy = isConfinedToSubject
     ? getAnisotropy(subject)
     : Math.min(getAnisotropy(frame), getAnisotropy(subject))
   return {
     excessWidthPx: widthPx - zoomScale * MAX_EDGE_WIDTH_PX.exit,
-    isDirectional: anisotropy > MIN_ANISOTROPY[assumedCause],
-    isOmnidirectional: subject.minEdgeWidthPx > maxWidthPx,
+    isDirectional: anisotropy > MIN_ANISOTROPY[likelyCause],
+    isOmnidirectional,
     isConfinedToSubject,
   }
 }
