@@ -8,37 +8,17 @@ import {
 } from '../../geometry/rect'
 import type { FrameEdge, NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
-import type { SubjectLabel } from '../scene-analysis'
 import type { CueContext } from './cue-context'
-
-/** A size is the larger of the subject's width and height, as a fraction of the frame's. */
-interface FramingTarget {
-  minSize: number
-  targetSize: number
-  /** Edges that must not cut the subject. A portrait may end at the chest or the shoulders. */
-  protectedEdges: readonly FrameEdge[]
-}
-
-const ALL_EDGES = ['left', 'top', 'right', 'bottom'] as const
-const UPPER_EDGES = ['left', 'top', 'right'] as const
-const PET_TARGET: FramingTarget = { minSize: 0.39, targetSize: 0.62, protectedEdges: ALL_EDGES }
-
-const FRAMING_TARGETS: Record<SubjectLabel, FramingTarget> = {
-  person: { minSize: 0.39, targetSize: 0.62, protectedEdges: ['top'] },
-  group: { minSize: 0.42, targetSize: 0.65, protectedEdges: UPPER_EDGES },
-  dog: PET_TARGET,
-  cat: PET_TARGET,
-  pet: PET_TARGET,
-  food: { minSize: 0.42, targetSize: 0.68, protectedEdges: ALL_EDGES },
-  document: { minSize: 0.48, targetSize: 0.76, protectedEdges: ALL_EDGES },
-  object: { minSize: 0.35, targetSize: 0.6, protectedEdges: ALL_EDGES },
-}
+import { selectThreshold } from './hysteresis'
+import { ALL_EDGES, FRAMING_TARGETS, getProtectedEdges } from './zoom-targets'
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
 const TARGET_MARGIN = 0.08
 const AIM_TOLERANCE = 0.08
 /** Ratios of the predicted zoom factor to the current one. */
 const ZOOM_IN_GAIN = { entry: 1.35, exit: 1.2 }
+/** A smaller subject that zoom would cut off or degrade is worth walking towards. */
+const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.2, exit: 0.26 }
 const CUT_OFF_MARGIN = { entry: 0, exit: 0.03 }
 /** Ratios of the zoom factor to the widest standard one. */
 const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
@@ -63,12 +43,12 @@ function isFramingSubject({ subject }: CueContext): boolean {
 function evaluateZoomOut(context: CueContext): Cue | null {
   const { subject, subjectExtent, cameraState, raisedCueIds } = context
   if (!subject || !subjectExtent) return null
-  const threshold = raisedCueIds.includes('zoom_out') ? 'exit' : 'entry'
+  const threshold = selectThreshold(raisedCueIds, 'zoom_out')
   // An ultra-wide lens distorts a subject that is close enough to be cut off at 1×.
   const widestZoomFactor = Math.max(1, cameraState.capabilities.minZoomFactor)
   if (cameraState.zoomFactor < widestZoomFactor * ZOOMED_RATIO[threshold]) return null
 
-  const margin = getSmallestMargin(subjectExtent, FRAMING_TARGETS[subject.label].protectedEdges)
+  const margin = getSmallestMargin(subjectExtent, getProtectedEdges(subject, cameraState.lens))
   if (margin >= CUT_OFF_MARGIN[threshold]) return null
   const zoomFactor = Math.max(widestZoomFactor, cameraState.zoomFactor * getFittingGain(margin))
   return createZoomCue('zoom_out', zoomFactor, cameraState)
@@ -79,22 +59,25 @@ function evaluateZoomIn(context: CueContext): Cue | null {
   if (!subject || !subjectExtent) return null
   // A small figure belongs in a wide view.
   if (context.sceneType === 'landscape' || context.sceneType === 'night') return null
-  const isRaised = raisedCueIds.includes('zoom_in')
+  const threshold = selectThreshold(raisedCueIds, 'zoom_in')
   const { minSize, targetSize } = FRAMING_TARGETS[subject.label]
   const size = Math.max(subjectExtent.width, subjectExtent.height)
-  if (!isRaised && size >= minSize) return null
+  if (threshold === 'entry' && size >= minSize) return null
 
   const gain = Math.min(
     targetSize / size,
     getFittingGain(getSmallestMargin(subjectExtent, ALL_EDGES)),
     getMaxClearZoomFactor(cameraState) / cameraState.zoomFactor
   )
-  if (gain < ZOOM_IN_GAIN[isRaised ? 'exit' : 'entry']) return null
-  return createZoomCue('zoom_in', cameraState.zoomFactor * gain, cameraState)
+  if (gain >= ZOOM_IN_GAIN[threshold]) {
+    return createZoomCue('zoom_in', cameraState.zoomFactor * gain, cameraState)
+  }
+  if (size >= MIN_SIZE_WITHOUT_ZOOM[threshold]) return null
+  return { id: 'zoom_in', errorMagnitude: Math.log2(targetSize / size), correction: null }
 }
 
 function evaluateExcessiveZoom({ cameraState, raisedCueIds }: CueContext): Cue | null {
-  const threshold = raisedCueIds.includes('zoom_excessive') ? 'exit' : 'entry'
+  const threshold = selectThreshold(raisedCueIds, 'zoom_excessive')
   const digitalZoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
   if (digitalZoomRatio <= DIGITAL_ZOOM_RATIO[threshold]) return null
   return createZoomCue('zoom_excessive', getMaxClearZoomFactor(cameraState), cameraState)

@@ -19,18 +19,20 @@ export const ZOOM_TIPS = {
   zoom_out: {
     ...ZOOM_CUE,
     oppositeCueId: 'zoom_in',
+    deferredCueIds: ['min_focus_distance'],
     getWording: (context) => {
-      const { whole, tapTarget } = getSubjectNames(context)
-      const subjectName = context.subjectLabel === 'person' ? tapTarget : whole
+      const { whole } = getSubjectNames(context)
+      const purpose =
+        context.subjectLabel === 'person' ? `to fit ${whole} in the picture` : `so ${whole} fits`
       return {
         ...WIDEN_PHRASES,
-        instruction: `Pinch in so ${subjectName} fits.`,
+        instruction: `Pinch in ${purpose}.`,
         // The part outside the frame is an estimate until the next reply, so this claims no fit.
         confirmation: 'That’s better. More room now.',
         caveat: 'It’s a tight fit, but ready when you are.',
         screenReader: {
           ...WIDEN_PHRASES.screenReader,
-          instruction: `Turn the Zoom control down so ${subjectName} fits.`,
+          instruction: `Turn the Zoom control down ${purpose}.`,
         },
       }
     },
@@ -40,14 +42,24 @@ export const ZOOM_TIPS = {
     oppositeCueId: 'zoom_out',
     getWording: (context) => {
       const { whole } = getSubjectNames(context)
+      const outcomes = {
+        confirmation: 'That’s it. Just the right size.',
+        caveat: 'A little far away, but ready when you are.',
+      }
+      if (context.control !== 'zoom') {
+        return {
+          ...outcomes,
+          instruction: `Aim at ${whole} and move closer.`,
+          rewording: 'Still far away. Try a few steps closer.',
+        }
+      }
       return {
+        ...outcomes,
         instruction: `Spread two fingers to bring ${whole} closer.`,
         rewording: 'Put two fingers on the picture and slide them apart.',
         improving: 'A smidge closer.',
         overshot: 'Too far. Spread your fingers a smidge.',
         wrongDirection: 'Other way. Spread your fingers apart.',
-        confirmation: 'That’s it. Just the right size.',
-        caveat: 'A little far away, but ready when you are.',
         screenReader: {
           instruction: `Turn the Zoom control up to bring ${whole} closer.`,
           rewording: 'Use the Fix it button to get closer.',
@@ -60,7 +72,7 @@ export const ZOOM_TIPS = {
   zoom_excessive: {
     ...ZOOM_CUE,
     oppositeCueId: 'zoom_in',
-    deferredCueIds: ['subject_defocus', 'min_focus_distance'],
+    deferredCueIds: ['backlight', 'subject_defocus', 'min_focus_distance'],
     getWording: () => ({
       ...WIDEN_PHRASES,
       instruction: 'Zoom out and walk closer for a clearer picture.',

@@ -32,7 +32,10 @@ export function advanceCueStep(previousState: CoachState, previousStep: CueStep)
 
   const { oppositeCueId } = CUE_DEFINITIONS[raised.cue.id]
   const opposite = raisedCues.find(
-    (other) => other.cue.id === oppositeCueId && isCueHeld(previousState, other)
+    (other) =>
+      other.cue.id === oppositeCueId &&
+      isCueHeld(previousState, other) &&
+      isAdjustmentSettled(previousState)
   )
   // No setting clears two opposite cues that are raised together, so only one is coached.
   const state = opposite ? dismissCues(previousState, [opposite.cue.id]) : previousState

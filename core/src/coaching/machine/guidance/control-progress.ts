@@ -67,11 +67,13 @@ export function isControlIneffective(state: CoachState, step: CueStep): boolean 
   )
 }
 
+/** A tap stops counting when a reply moves the target to another subject. */
 export function recordTargetTap({ device }: CoachState, step: CueStep): CueStep {
   const { correction } = step.cue
   const { focusPoint } = device.cameraState
-  if (step.tappedAtMs !== null || correction?.control !== 'focus' || !focusPoint) return step
-  const isOnTarget = containsPoint(expandRect(correction.targetBox, TAP_TOLERANCE), focusPoint)
-  const { tappedAtMs } = device
-  return isOnTarget && tappedAtMs >= step.startedAtMs ? { ...step, tappedAtMs } : step
+  if (correction?.control !== 'focus' || !focusPoint) return step
+  const isOnTarget =
+    device.tappedAtMs >= step.startedAtMs &&
+    containsPoint(expandRect(correction.targetBox, TAP_TOLERANCE), focusPoint)
+  return { ...step, tappedAtMs: isOnTarget ? (step.tappedAtMs ?? device.tappedAtMs) : null }
 }

@@ -12,7 +12,7 @@ import type { GuidanceState, RaisedCue } from './guidance-state'
 export function updateRaisedCues(state: CoachState): CoachState {
   const ruleCues = collectCues(state)
   const ineffectiveCues = state.guidance.ineffectiveCues.filter((ineffectiveCue) =>
-    ruleCues.some((cue) => isSameAdvice(cue, ineffectiveCue))
+    ruleCues.some((cue) => cue.id === ineffectiveCue.id)
   )
   const raisedCues = ruleCues
     .map((cue) => escalateCue(state, cue))

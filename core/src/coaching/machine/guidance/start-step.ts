@@ -39,6 +39,7 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
 
   const isResumed =
     previous && isSameAdvice(previous.cue, cue) && hasPhrase(state, cue, 'improving')
+  const isEscalation = previous !== null && previous.cue.correction !== null && !cue.correction
   const step: CueStep = {
     type: 'cue',
     startedAtMs: timeMs,
@@ -53,7 +54,7 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
     initialCue: cue,
     initialCameraState: state.device.cameraState,
     hadSubject: state.scene.subjectTrack !== null,
-    isEscalation: previous !== null && previous.cue.correction !== null && cue.correction === null,
+    isEscalation,
     hasConflict: false,
     reversalCount,
     settledTravelStops: 0,
@@ -63,7 +64,12 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
     rewordedAtMs: null,
     clearedAtMs: null,
   }
-  return updateGuidance(state, { step })
+  // The advice does not return to a control that it has given up on.
+  const ineffectiveCues = [
+    ...state.guidance.ineffectiveCues,
+    ...(isEscalation && CUE_DEFINITIONS[previous.cue.id].escalationCueId ? [previous.cue] : []),
+  ]
+  return updateGuidance(state, { step, ineffectiveCues })
 }
 
 export function createVerdictStep(state: CoachState): VerdictStep {
