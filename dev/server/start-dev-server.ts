@@ -22,7 +22,7 @@ const LOOPBACK_HOSTNAMES = [LOOPBACK_HOST, 'localhost', '[::1]']
 const WILDCARD_HOSTS = ['0.0.0.0', '::']
 
 /** All test accounts share one client address. The other limits keep their production values. */
-const DEV_RATE_LIMITS: RateLimitOverrides = {
+export const DEV_RATE_LIMITS: RateLimitOverrides = {
   installationsPerClient: 100_000,
   codesPerClient: 100_000,
   codeAttemptsPerClient: 100_000,

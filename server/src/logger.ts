@@ -12,6 +12,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp<Request, Response>({
     logger,
     wrapSerializers: false,
+    // pino-http synthesises an error for each 5xx status. The error handler logs the real cause.
+    customErrorObject: (_request, _response, _error, { err, ...fields }) => fields,
     serializers: {
       err: serializeError,
       req: (request: Request) => ({ id: request.id, method: request.method, path: request.path }),

@@ -12,7 +12,7 @@ import type { FrameAnalysisRequest } from '../analysis/frame-analyzer'
 import { authenticateRequest } from '../auth/authenticate-request'
 import type { Dependencies } from '../dependencies'
 import { ApiError } from '../http/api-error'
-import { parseInput, readBody, readJsonBody } from '../http/request-input'
+import { exceedsContentLength, parseInput, readBody, readJsonBody } from '../http/request-input'
 import { jsonTextSchema } from '../text-schemas'
 import { analyzeSessionFrame, loadActiveSession, recordTip } from './frames'
 import { createSessionNotFoundError } from './session-errors'
@@ -68,6 +68,9 @@ async function readFrameRequest(
   response: Response
 ): Promise<FrameAnalysisRequest> {
   const cameraState = parseInput(frameQuerySchema, request.query)[CAMERA_STATE_QUERY_PARAMETER]
+  if (exceedsContentLength(request, MAX_FRAME_BYTES)) {
+    throw new ApiError('request_too_large', `The frame exceeds ${MAX_FRAME_BYTES} bytes`)
+  }
   const jpegBytes = await readBody(jpegParser, request, response)
   if (!Buffer.isBuffer(jpegBytes) || jpegBytes.length === 0) {
     throw new ApiError('frame_not_jpeg', 'Expected a non-empty body with Content-Type image/jpeg')

@@ -2,12 +2,11 @@ import { addMilliseconds } from 'date-fns/addMilliseconds'
 import { min as getEarliestDate } from 'date-fns/min'
 import { eq } from 'drizzle-orm'
 import type { EndReason } from '@smidge/core/api/coaching'
-import { SESSION_DURATION_MS } from '@smidge/core/coaching/limits'
+import { MAX_UNDELIVERED_TIP_COUNT, SESSION_DURATION_MS } from '@smidge/core/coaching/limits'
 import type { Transaction } from '../db/database'
 import { coachingSessions, type CoachingSession, type UsageCounter } from '../db/schema'
 import { updateUsageCounter } from '../entitlement/usage-counters'
 
-const MAX_UNDELIVERED_TIP_COUNT = 2
 const MAX_UNVERIFIED_REFUNDS_PER_PERIOD = 3
 
 export interface SettlementContext {

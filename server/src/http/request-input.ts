@@ -16,6 +16,11 @@ export async function readBody(
   return request.body
 }
 
+/** The body parsers enforce their limits too, but read the entire request before they fail. */
+export function exceedsContentLength(request: Request, maxBytes: number): boolean {
+  return Number(request.headers['content-length']) > maxBytes
+}
+
 /** An absent body is validated as `{}`. */
 export async function readJsonBody<Output>(
   schema: z.ZodType<Output>,

@@ -1,4 +1,4 @@
-import { Router } from 'express'
+import { Router, type Request, type Response } from 'express'
 import multer from 'multer'
 import {
   ATTACHMENT_FIELD_NAME,
@@ -8,12 +8,21 @@ import {
 import { authenticateRequest } from '../auth/authenticate-request'
 import type { Dependencies } from '../dependencies'
 import { ApiError } from '../http/api-error'
-import { parseInput, readBody } from '../http/request-input'
+import { exceedsContentLength, parseInput, readBody } from '../http/request-input'
 import { getAttachmentFileName } from './attachment'
 import { storeSupportMessage } from './messages'
 
+const MAX_FIELD_BYTES = 32 * 1024
+const MAX_FIELD_COUNT = 8
+const MAX_REQUEST_BYTES = MAX_ATTACHMENT_BYTES + MAX_FIELD_COUNT * MAX_FIELD_BYTES
+
 const multipartParser = multer({
-  limits: { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 8, fieldSize: 32 * 1024 },
+  limits: {
+    fileSize: MAX_ATTACHMENT_BYTES,
+    files: 1,
+    fields: MAX_FIELD_COUNT,
+    fieldSize: MAX_FIELD_BYTES,
+  },
 }).single(ATTACHMENT_FIELD_NAME)
 
 export function createSupportRouter(dependencies: Dependencies): Router {
@@ -21,8 +30,7 @@ export function createSupportRouter(dependencies: Dependencies): Router {
     const { userId, email: accountEmail } = await authenticateRequest(dependencies, request)
     await dependencies.rateLimiter.consumePoint('supportRequestsPerAccount', userId)
 
-    const fields = await readBody(multipartParser, request, response).catch(throwUploadError)
-    if (!fields) throw new ApiError('request_invalid', 'Expected Content-Type multipart/form-data')
+    const fields = await readMultipartBody(request, response)
     const { id, body, email: replyEmail = accountEmail } = parseInput(supportRequestSchema, fields)
     if (!replyEmail)
       throw new ApiError('request_invalid', 'email: required for an anonymous account')
@@ -35,10 +43,22 @@ export function createSupportRouter(dependencies: Dependencies): Router {
   })
 }
 
+/** Returns the text fields, and leaves the attachment in `request.file`. */
+async function readMultipartBody(request: Request, response: Response): Promise<unknown> {
+  if (exceedsContentLength(request, MAX_REQUEST_BYTES)) throw createAttachmentSizeError()
+  const fields = await readBody(multipartParser, request, response).catch(throwUploadError)
+  if (!fields) throw new ApiError('request_invalid', 'Expected Content-Type multipart/form-data')
+  return fields
+}
+
+function createAttachmentSizeError(): ApiError {
+  return new ApiError('attachment_too_large', `attachment exceeds ${MAX_ATTACHMENT_BYTES} bytes`)
+}
+
 // The parser writes only to memory, so the request is the cause of each of its errors.
 function throwUploadError(error: Error): never {
   const { code, field = 'request' } = error as Partial<multer.MulterError>
   throw code === 'LIMIT_FILE_SIZE'
-    ? new ApiError('attachment_too_large', `attachment exceeds ${MAX_ATTACHMENT_BYTES} bytes`)
+    ? createAttachmentSizeError()
     : new ApiError('request_invalid', `${field}: ${error.message}`)
 }

@@ -111,6 +111,7 @@ describe('POST /support', () => {
       Buffer.concat([jpegBytes], MAX_ATTACHMENT_BYTES + 1),
       '413 attachment_too_large',
     ],
+    ['20 MB', Buffer.concat([jpegBytes], 2 * MAX_ATTACHMENT_BYTES), '413 attachment_too_large'],
     ['empty', Buffer.alloc(0), '415 attachment_not_image'],
     ['an SVG', Buffer.from('<svg width="9" height="9"/>'), '415 attachment_not_image'],
     ['a JPEG signature only', jpegBytes.subarray(0, 8), '415 attachment_not_image'],
