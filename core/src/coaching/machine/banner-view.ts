@@ -39,6 +39,7 @@ const PHASE_BY_PHRASE_KEY: Record<CueStep['phraseKey'], BannerPhase> = {
   wrongDirection: 'active',
   improving: 'improving',
   continuing: 'improving',
+  finishing: 'improving',
   overshot: 'overshot',
 }
 

@@ -4,7 +4,8 @@ import type { CoachEvent } from './coach-event'
 import type { CoachState, SceneState } from './coach-state'
 import { selectSceneAnalysis, selectViewpoint } from './selectors'
 import { filterSceneType } from './tracking/scene-type-filter'
-import { selectTappedSubject, updateSubjectTrack } from './tracking/subject-track'
+import { selectTappedSubject } from './tracking/select-tapped-subject'
+import { updateSubjectTrack } from './tracking/subject-track'
 import { isSameView, type Viewpoint } from './tracking/viewpoint'
 
 /** Forgets what the camera no longer points at, and lets a tap select the subject. */

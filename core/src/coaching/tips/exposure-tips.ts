@@ -48,7 +48,7 @@ const BRIGHTEN_WORDING = {
   improving: 'A smidge more.',
   overshot: 'Too far. Slide back up a smidge.',
   wrongDirection: 'Other way. Slide up.',
-  compromise: 'That’s the best balance for this light.',
+  compromise: 'That’s a good balance.',
   caveat: DARK_CAVEAT,
   screenReader: {
     instruction: 'Too dark. Turn the Brightness control up.',
@@ -62,7 +62,7 @@ function getBacklightWording(context: TipContext): CueWording {
   const { whole, tapTarget } = getSubjectNames(context)
   const diagnosis = `The light is behind ${whole}.`
   const outcomes = {
-    confirmation: 'That’s it. Out of the shadows.',
+    confirmation: 'That’s it. Nicely lit.',
     caveat: 'Still a bit shadowy, but ready when you are.',
   }
   if (context.control === 'focus') {
@@ -107,7 +107,7 @@ function getOverexposureWording({ control }: TipContext): CueWording {
     }
   }
   return {
-    instruction: 'Too bright. Slide down a little.',
+    instruction: 'Too bright. Slide down to dim it.',
     rewording: 'Put a finger on the picture and drag down.',
     improving: BRIGHTEN_WORDING.improving,
     overshot: 'Too far. Slide back down a smidge.',
@@ -129,7 +129,7 @@ function getUnderexposureWording(context: TipContext): CueWording {
   return {
     ...BRIGHTEN_WORDING,
     instruction: 'It’s dark out. Slide up just a smidge.',
-    compromise: 'That’s enough. Night should look like night.',
+    compromise: 'That’s enough for night.',
     screenReader: {
       ...BRIGHTEN_WORDING.screenReader,
       instruction: 'It’s dark out. Turn Brightness up one step.',
@@ -144,7 +144,7 @@ function getLowLightWording({ sceneType }: TipContext): CueWording {
       ? 'Not much light. Aim toward something brighter.'
       : 'Turn on a light, or move near a window.',
     rewording: 'It needs more light. Try a brighter spot.',
-    confirmation: 'That’s it. Much better light.',
+    confirmation: 'That’s it. Better light.',
     caveat: DARK_CAVEAT,
   }
 }

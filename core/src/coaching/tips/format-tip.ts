@@ -21,6 +21,7 @@ export function selectPhrase(
 ): string {
   const phrases: CuePhrases = {
     continuing: 'Keep going.',
+    finishing: 'Almost there.',
     confirmation: DEFAULT_CONFIRMATION,
     compromise: DEFAULT_CONFIRMATION,
     ...standardPhrases,

@@ -40,9 +40,11 @@ export const PHRASE_KEYS = [
   'instruction',
   // Replaces an instruction that was ignored.
   'rewording',
+  // Progress while the target is still far.
+  'continuing',
   'improving',
   // Alternates with `improving`, because a repeated text is not spoken.
-  'continuing',
+  'finishing',
   // Used when this cue was raised by overcorrecting its opposite.
   'overshot',
   // Used when the control moves away from the target.

@@ -28,7 +28,7 @@ export const ZOOM_TIPS = {
         ...WIDEN_PHRASES,
         instruction: `Pinch in ${purpose}.`,
         // The part outside the frame is an estimate until the next reply, so this claims no fit.
-        confirmation: 'That’s better. More room now.',
+        confirmation: 'That’s better.',
         caveat: 'It’s a tight fit, but ready when you are.',
         screenReader: {
           ...WIDEN_PHRASES.screenReader,
@@ -43,7 +43,7 @@ export const ZOOM_TIPS = {
     getWording: (context) => {
       const { whole } = getSubjectNames(context)
       const outcomes = {
-        confirmation: 'That’s it. Just the right size.',
+        confirmation: 'That’s it. A good size.',
         caveat: 'A little far away, but ready when you are.',
       }
       if (context.control !== 'zoom') {

@@ -15,7 +15,7 @@ describe('a followed cue', () => {
   it('takes a dark, soft dog through one correction at a time', () => {
     const coach = startCoach({ cues: [DARK_CUE, DEFOCUS_CUE] })
     expect(coach.banner).toMatchObject({ label: 'Brightness', correction: DARK_CUE.correction })
-    for (const exposureBiasEv of [0.3, 0.6]) {
+    for (const exposureBiasEv of [0.3, 0.6, 0.9]) {
       coach.changeCamera({ exposureBiasEv })
       coach.advanceTime(1_000)
     }
@@ -26,8 +26,9 @@ describe('a followed cue', () => {
 
     const expectedTexts = [
       'Too dark. Slide up to brighten.',
-      'A smidge more.',
       'Keep going.',
+      'A smidge more.',
+      'Almost there.',
       'That’s it.',
       'Tap your dog to make it sharp.',
       'That’s it. Nice and sharp.',
@@ -87,7 +88,7 @@ describe('a followed cue', () => {
     coach.advanceTime(20_000)
     expect(coach.spokenTexts).toEqual([
       'It’s dark out. Slide up just a smidge.',
-      'That’s enough. Night should look like night.',
+      'That’s enough for night.',
       'Sharp and steady. Go ahead.',
     ])
   })
@@ -207,8 +208,8 @@ describe('stability', () => {
     coach.changeCamera({ exposureBiasEv: -0.3 })
     coach.advanceTime(20_000)
     expect(coach.spokenTexts).toEqual([
-      'Too bright. Slide down a little.',
-      'That’s the best balance for this light.',
+      'Too bright. Slide down to dim it.',
+      'That’s a good balance.',
       'Still bright in places, but ready when you are.',
     ])
   })

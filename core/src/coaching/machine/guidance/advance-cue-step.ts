@@ -7,6 +7,7 @@ import {
   hasReachedTarget,
   isAdjustmentSettled,
   isControlIneffective,
+  isFarFromTarget,
   MIN_TRAVEL_STOPS,
 } from './control-progress'
 import { advanceClearedCueStep, dismissCueStep, recordCueEnd, resolveCueStep } from './end-cue-step'
@@ -62,7 +63,8 @@ function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue)
   const gestureStops = travelStops - step.settledTravelStops
   if (Math.abs(gestureStops) < MIN_TRAVEL_STOPS) {
     const isCloser = cue.errorMagnitude < PROGRESS_ERROR_RATIO * step.initialCue.errorMagnitude
-    const isImproving = isCloser && step.progressCount === 0 && hasPhrase(state, cue, 'improving')
+    const isImproving =
+      isCloser && step.progressAtMs === step.startedAtMs && hasPhrase(state, cue, 'improving')
     if (!isImproving || !isSettled) return step
     return { ...step, phraseKey: 'improving', progressCount: 1, progressAtMs: state.timeMs }
   }
@@ -71,9 +73,10 @@ function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue)
   const movedStep = { ...step, settledTravelStops, progressAtMs: state.device.adjustedAtMs }
   if (gestureStops < 0) return { ...movedStep, phraseKey: 'wrongDirection' }
   if (hasReachedTarget(state, step)) return movedStep
+  if (isFarFromTarget(state, cue)) return { ...movedStep, phraseKey: 'continuing' }
   return {
     ...movedStep,
-    phraseKey: step.progressCount % 2 === 0 ? 'improving' : 'continuing',
+    phraseKey: step.progressCount % 2 === 0 ? 'improving' : 'finishing',
     progressCount: step.progressCount + (isSettled ? 1 : 0),
   }
 }

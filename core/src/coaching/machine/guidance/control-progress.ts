@@ -1,7 +1,7 @@
 import type { CameraState } from '../../../camera/camera-state'
 import { containsPoint, expandRect } from '../../../geometry/rect'
 import { clampNumber } from '../../../math/clamp-number'
-import type { Correction } from '../../cue'
+import type { Correction, Cue } from '../../cue'
 import type { CoachState } from '../coach-state'
 import { ADJUSTMENT_SETTLE_MS, TAP_EFFECT_TIMEOUT_MS } from '../timing'
 import type { CueStep } from './guidance-state'
@@ -9,6 +9,7 @@ import type { CueStep } from './guidance-state'
 /** Distances along a control are in stops: 1 EV of exposure bias, or a doubling of the zoom. */
 export const MIN_TRAVEL_STOPS = 0.15
 export const AT_TARGET_STOPS = 0.02
+const FAR_FROM_TARGET_STOPS = 0.75
 const INEFFECTIVE_TRAVEL_STOPS = 1.5
 const TAP_TOLERANCE = 0.05
 
@@ -47,6 +48,10 @@ export function hasReachedTarget(state: CoachState, step: CueStep): boolean {
   const offset = getTargetOffsetStops(step.cue.correction, state.device.cameraState)
   if (initialOffset === null || offset === null) return false
   return offset * Math.sign(initialOffset) <= AT_TARGET_STOPS
+}
+
+export function isFarFromTarget({ device }: CoachState, { correction }: Cue): boolean {
+  return Math.abs(getTargetOffsetStops(correction, device.cameraState) ?? 0) > FAR_FROM_TARGET_STOPS
 }
 
 export function isAdjustmentSettled({ timeMs, device }: CoachState): boolean {

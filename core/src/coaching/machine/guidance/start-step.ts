@@ -5,6 +5,7 @@ import type { PhraseKey } from '../../tips/types'
 import type { CoachState } from '../coach-state'
 import { selectCueContext, selectIsConnectionWeak, selectTipContext } from '../selectors'
 import { FOLLOW_UP_WINDOW_MS } from '../timing'
+import { isFarFromTarget } from './control-progress'
 import type { CueStep, GuidanceState, VerdictStep } from './guidance-state'
 import {
   dismissCues,
@@ -37,19 +38,16 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
   const reversalCount = (previous?.reversalCount ?? 0) + (isReversal ? 1 : 0)
   if (reversalCount > MAX_REVERSAL_COUNT) return startNextStep(dismissCues(state, [cue.id]))
 
-  const isResumed =
-    previous && isSameAdvice(previous.cue, cue) && hasPhrase(state, cue, 'improving')
+  const phraseKey =
+    isReversal && hasPhrase(state, cue, 'overshot')
+      ? 'overshot'
+      : selectOpeningPhraseKey(state, cue, previous?.cue)
   const isEscalation = previous !== null && previous.cue.correction !== null && !cue.correction
   const step: CueStep = {
     type: 'cue',
     startedAtMs: timeMs,
     cue,
-    phraseKey:
-      isReversal && hasPhrase(state, cue, 'overshot')
-        ? 'overshot'
-        : isResumed
-          ? 'improving'
-          : 'instruction',
+    phraseKey,
     serverText: getServerText(state, cue.id),
     initialCue: cue,
     initialCameraState: state.device.cameraState,
@@ -58,7 +56,7 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
     hasConflict: false,
     reversalCount,
     settledTravelStops: 0,
-    progressCount: isResumed ? 1 : 0,
+    progressCount: phraseKey === 'improving' ? 1 : 0,
     progressAtMs: timeMs,
     tappedAtMs: null,
     rewordedAtMs: null,
@@ -88,6 +86,17 @@ export function createVerdictStep(state: CoachState): VerdictStep {
 
 export function hasPhrase(state: CoachState, cue: Cue, phraseKey: PhraseKey): boolean {
   return phraseKey in CUE_DEFINITIONS[cue.id].getWording(selectTipContext(state, cue))
+}
+
+/** A cue that returns just after its confirmation resumes, instead of starting over. */
+function selectOpeningPhraseKey(
+  state: CoachState,
+  cue: Cue,
+  previousCue?: Cue
+): CueStep['phraseKey'] {
+  const isResumed = previousCue && isSameAdvice(previousCue, cue)
+  if (!isResumed || !hasPhrase(state, cue, 'improving')) return 'instruction'
+  return isFarFromTarget(state, cue) ? 'continuing' : 'improving'
 }
 
 /** The previous step, if `cue` continues its adjustment. */

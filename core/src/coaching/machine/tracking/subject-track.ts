@@ -1,13 +1,6 @@
 import { projectRect, type FrameScale } from '../../../geometry/frame-projection'
-import {
-  clipRectToFrame,
-  containsPoint,
-  createCenteredRect,
-  expandRect,
-  getIntersectionOverUnion,
-  getRectArea,
-} from '../../../geometry/rect'
-import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
+import { clipRectToFrame, getIntersectionOverUnion, getRectArea } from '../../../geometry/rect'
+import type { NormalizedRect } from '../../../geometry/types'
 import { clampNumber } from '../../../math/clamp-number'
 import type { SceneAnalysis, Subject, SubjectLabel } from '../../scene-analysis'
 import { estimateSubjectExtent, isTruncated } from '../../subject-extent'
@@ -17,8 +10,6 @@ import { getPanAngleRad, type Viewpoint } from './viewpoint'
 const MAX_MISS_COUNT = 1
 const MIN_MATCH_OVERLAP = 0.2
 const MAX_STEADY_PAN_RAD = 0.03
-const TAP_TOLERANCE = 0.04
-const TAP_REGION_SIZE = 0.25
 const MAX_SPECIES_VOTE = 3
 /** Indexed by the sign of the species vote, plus one. */
 const PET_LABELS: readonly SubjectLabel[] = ['cat', 'pet', 'dog']
@@ -79,32 +70,6 @@ export function updateSubjectTrack(
   }
 }
 
-/** Returns the track that a tap selects. `candidates` are in the frame space of `viewpoint`. */
-export function selectTappedSubject(
-  track: SubjectTrack | null,
-  candidates: readonly Subject[],
-  point: NormalizedPoint,
-  viewpoint: Viewpoint
-): SubjectTrack {
-  const isHit = (box: NormalizedRect): boolean =>
-    containsPoint(expandRect(box, TAP_TOLERANCE), point)
-  const candidate = candidates
-    .filter(({ box }) => isHit(box))
-    .sort((first, second) => getRectArea(first.box) - getRectArea(second.box))
-    .at(0)
-
-  const current = track && projectTrackSubject(track, viewpoint.scale)
-  if (track && current && isHit(current.box)) {
-    const memberLabel = current.label === 'group' ? 'person' : current.label
-    if (!candidate || candidate.label === memberLabel || isHit(current.focusBox)) return track
-  }
-  if (candidate) return createTrack('tapped_candidate', candidate, viewpoint)
-
-  const box = clipRectToFrame(createCenteredRect(point, TAP_REGION_SIZE, TAP_REGION_SIZE))
-  const region: Subject = { label: 'object', box, focusBox: box, confidence: 0 }
-  return createTrack('tapped_region', region, viewpoint)
-}
-
 /** Returns null when zoom or crop has moved the subject out of the frame. */
 export function projectTrackSubject(track: SubjectTrack, scale: FrameScale): Subject | null {
   const box = clipRectToFrame(projectTrackExtent(track, scale))
@@ -119,7 +84,7 @@ export function projectTrackExtent(track: SubjectTrack, scale: FrameScale): Norm
   return projectRect(track.extent, track.viewpoint.scale, scale)
 }
 
-function createTrack(
+export function createTrack(
   origin: SubjectTrack['origin'],
   subject: Subject,
   viewpoint: Viewpoint
