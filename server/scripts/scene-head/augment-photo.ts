@@ -1,7 +1,7 @@
 import { FRAME_LONG_EDGE_PX } from '@smidge/core/coaching/limits'
 import type { RgbaImage } from '@smidge/core/geometry/types'
-import type { Region, Sharp } from 'sharp'
-import { decodeFrame } from '../../src/analysis/image/decode-frame'
+import type { Region } from 'sharp'
+import { decodeFrame, readRgbaImage } from '../../src/analysis/image/decode-frame'
 import { applyGain } from '../../src/analysis/image/normalize-brightness'
 import { encodeFrame, openImage } from '../../src/analysis/image/photo-frame'
 import { createRandomBytes, getRandomNumber } from './random-bytes'
@@ -66,11 +66,6 @@ function selectCrop(photo: RgbaImage, augmentation: Augmentation, seed: string):
   const left = Math.floor((photo.width - width) * getRandomNumber(`${seed}:left`, 0.3, 0.7))
   const top = Math.floor((photo.height - height) * getRandomNumber(`${seed}:top`, 0.3, 0.7))
   return { left, top, width, height }
-}
-
-export async function readRgbaImage(pipeline: Sharp): Promise<RgbaImage> {
-  const { data, info } = await pipeline.ensureAlpha().raw().toBuffer({ resolveWithObject: true })
-  return { data, width: info.width, height: info.height }
 }
 
 function addNoise(image: RgbaImage, amplitude: number, seed: string): RgbaImage {

@@ -1,8 +1,9 @@
 import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { RgbaImage } from '@smidge/core/geometry/types'
+import { readRgbaImage } from '../../src/analysis/image/decode-frame'
 import { applyGain } from '../../src/analysis/image/normalize-brightness'
 import { openImage } from '../../src/analysis/image/photo-frame'
-import { augmentPhoto, readRgbaImage, type Range } from './augment-photo'
+import { augmentPhoto, type Range } from './augment-photo'
 import { getRandomNumber } from './random-bytes'
 
 /** `self` is the labelled photo. A scene type is a random training photo of that type. */
@@ -17,6 +18,8 @@ interface Layer {
   /** The vertical compression of a flat surface that is seen at an angle. */
   foreshortening?: Range
   gainEv?: Range
+  /** Draws only the darkest pixels, which gives the thin, irregular outline of a pen or a cable. */
+  isCutout?: boolean
 }
 
 export interface Composite {
@@ -33,6 +36,18 @@ const OBLIQUE_PAGE: Layer = {
   foreshortening: [0.4, 0.7],
 }
 const OBJECT_ON_PAGE: Layer = { source: 'other', scale: [0.25, 0.4] }
+const BRIGHT_PAGE: Layer = {
+  ...OBLIQUE_PAGE,
+  scale: [1.2, 1.6],
+  foreshortening: [0.3, 0.6],
+  gainEv: [0.5, 1.5],
+}
+const CUTOUT: Layer = {
+  source: 'other',
+  scale: [0.5, 0.8],
+  rotationRadians: [-0.8, 0.8],
+  isCutout: true,
+}
 const UNLIT_OBJECT: Layer = {
   source: 'other',
   scale: [0.5, 0.75],
@@ -55,6 +70,7 @@ export const COMPOSITES: Record<SceneType, Composite[]> = {
     { background: 'other', layers: [PAGE] },
     { background: 'other', layers: [OBLIQUE_PAGE] },
     { background: 'other', layers: [OBLIQUE_PAGE, OBJECT_ON_PAGE] },
+    { background: 'other', layers: [BRIGHT_PAGE, CUTOUT] },
   ],
   night: [
     { background: 'self', layers: [UNLIT_OBJECT] },
@@ -62,7 +78,13 @@ export const COMPOSITES: Record<SceneType, Composite[]> = {
   ],
   // These two have seams as well, so that a seam is not evidence of the scene types above.
   landscape: [{ background: 'landscape', layers: [DISTANT_SUBJECT] }],
-  other: [{ background: 'other', layers: [DISTANT_SUBJECT] }],
+  other: [
+    { background: 'other', layers: [DISTANT_SUBJECT] },
+    {
+      background: 'landscape',
+      layers: [{ source: 'self', scale: [0.65, 0.9], centerY: [0.55, 0.7] }],
+    },
+  ],
 }
 
 const FRAME_SIZES = [
@@ -70,6 +92,7 @@ const FRAME_SIZES = [
   { width: 512, height: 384 },
 ]
 const FEATHER_PX = 10
+const CUTOUT_PIXEL_FRACTION = 0.35
 
 export async function compositePhoto(
   { background, layers }: Composite,
@@ -105,6 +128,7 @@ async function drawLayer(
   const foreshortening = sampleRange('foreshortening', layer.foreshortening ?? [1, 1])
   const rotationRadians = sampleRange('rotation', layer.rotationRadians ?? [0, 0])
   const [cosine, sine] = [Math.cos(rotationRadians), Math.sin(rotationRadians)]
+  const maxGreenLevel = layer.isCutout ? findCutoutLevel(data) : 255
 
   for (let pixelIndex = 0; pixelIndex < frame.width * frame.height; pixelIndex++) {
     const offsetX = (pixelIndex % frame.width) - centerX
@@ -112,10 +136,15 @@ async function drawLayer(
     const x = Math.round(width / 2 + offsetX * cosine - offsetY * sine)
     const y = Math.round(height / 2 + offsetX * sine + offsetY * cosine)
     const opacity = Math.min(FEATHER_PX, x, y, width - x, height - y) / FEATHER_PX
-    if (opacity <= 0) continue
+    if (opacity <= 0 || data[4 * (y * width + x) + 1] > maxGreenLevel) continue
     for (let channel = 0; channel < 3; channel++) {
       const offset = 4 * pixelIndex + channel
       frame.data[offset] += opacity * (data[4 * (y * width + x) + channel] - frame.data[offset])
     }
   }
+}
+
+function findCutoutLevel(data: RgbaImage['data']): number {
+  const greenLevels = data.filter((_, offset) => offset % 4 === 1).sort()
+  return greenLevels[Math.floor(CUTOUT_PIXEL_FRACTION * greenLevels.length)]
 }

@@ -22,7 +22,7 @@ export function crossValidate(
     const validationSamples = samples.filter((sample) => sample.foldIndex === foldIndex)
     const head = fitSceneHead(trainingSamples, hyperparameters, EPOCH_COUNT)
     for (const { features, sceneType } of validationSamples) {
-      const probabilities = getSceneProbabilities(head, features)
+      const probabilities = getSceneProbabilities([head], features)
       const expectedProbability = probabilities[SCENE_TYPES.indexOf(sceneType)]
       result.logLoss -= Math.log(expectedProbability) / samples.length
       result.accuracy += Number(expectedProbability === Math.max(...probabilities)) / samples.length

@@ -2,16 +2,10 @@ import type { SceneHead, SceneHeads } from '../../src/analysis/scene/scene-head'
 import { crossValidate } from './cross-validation'
 import { fitSceneHead, type Hyperparameters, type TrainingSample } from './fit-scene-head'
 
-const PENALTIES = [0.03, 0.1, 0.3]
+const PENALTIES = [0.03, 0.1, 0.3, 1]
 const FINAL_EPOCH_COUNT = 20
-const BASE_GROUP_SCALES = {
-  ssdShallow: 1,
-  ssdMiddle: 1,
-  ssdDeep: 1,
-  ssdClasses: 2,
-  ssdCategories: 5,
-  color: 2,
-}
+const SHARED_GROUP_SCALES = { ssdCategories: 5, color: 2 }
+const SSD_GROUP_SCALES = { ssdShallow: 1, ssdMiddle: 1, ssdDeep: 1, ssdClasses: 2 }
 const COCO_GROUP_SCALES = {
   cocoShallow: 1,
   cocoDeep: 1,
@@ -23,8 +17,8 @@ const COCO_GROUP_SCALES = {
 /** Fits each head with the penalty that has the lowest cross-validated log loss. */
 export function selectSceneHeads(samples: readonly TrainingSample[]): SceneHeads {
   return {
-    base: selectSceneHead(samples, BASE_GROUP_SCALES),
-    full: selectSceneHead(samples, { ...BASE_GROUP_SCALES, ...COCO_GROUP_SCALES }),
+    ssd: selectSceneHead(samples, { ...SHARED_GROUP_SCALES, ...SSD_GROUP_SCALES }),
+    nanoDet: selectSceneHead(samples, { ...SHARED_GROUP_SCALES, ...COCO_GROUP_SCALES }),
   }
 }
 

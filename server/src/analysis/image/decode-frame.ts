@@ -18,14 +18,17 @@ export async function decodeFrame(jpegBytes: Uint8Array): Promise<RgbaImage> {
 }
 
 /** Applies the EXIF orientation, converts to sRGB and reduces to `FRAME_LONG_EDGE_PX`. */
-export async function readUprightImage(decoder: Sharp): Promise<RgbaImage> {
-  const { data, info } = await decoder
-    .autoOrient()
-    .resize(FRAME_LONG_EDGE_PX, FRAME_LONG_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
-    .toColourspace('srgb')
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true })
+export function readUprightImage(decoder: Sharp): Promise<RgbaImage> {
+  return readRgbaImage(
+    decoder
+      .autoOrient()
+      .resize(FRAME_LONG_EDGE_PX, FRAME_LONG_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+      .toColourspace('srgb')
+  )
+}
+
+export async function readRgbaImage(pipeline: Sharp): Promise<RgbaImage> {
+  const { data, info } = await pipeline.ensureAlpha().raw().toBuffer({ resolveWithObject: true })
   return { data, width: info.width, height: info.height }
 }
 

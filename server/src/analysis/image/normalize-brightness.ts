@@ -7,15 +7,10 @@ const MIN_GAIN_EV = 0.05
 const WHITE_POINT_PIXEL_FRACTION = 0.002
 const HISTOGRAM_STRIDE_PX = 7
 
-export interface NormalizedImage {
-  image: RgbaImage
-  gainEv: number
-}
-
 /** Scales linear light until the brightest pixels are white, so that models ignore exposure bias. */
-export function normalizeBrightness(image: RgbaImage): NormalizedImage {
+export function normalizeBrightness(image: RgbaImage): RgbaImage {
   const gainEv = Math.min(MAX_GAIN_EV, -Math.log2(decodeSrgb(findWhitePoint(image) / 255)))
-  return gainEv < MIN_GAIN_EV ? { image, gainEv: 0 } : { image: applyGain(image, gainEv), gainEv }
+  return gainEv < MIN_GAIN_EV ? image : applyGain(image, gainEv)
 }
 
 /** Multiplies linear light by 2^gainEv and clips. */

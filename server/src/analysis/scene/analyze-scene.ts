@@ -29,14 +29,14 @@ export async function analyzeScene(
   if (!hasVisibleStructure(frame)) return UNRECOGNIZED_SCENE
 
   const { image, thumbnail, ssdDetections, features } = await runBaseStage(models.ssd, frame)
-  const baseResult = classifyScene(heads.base, features)
+  const baseResult = classifyScene([heads.ssd], features)
   const isEarlyExit =
     DETECTOR_FREE_SCENE_TYPES.includes(baseResult.sceneType) &&
     baseResult.sceneConfidence >= MIN_EARLY_EXIT_CONFIDENCE
 
   const cocoOutput = isEarlyExit ? null : await runNanoDetDetector(models.nanoDet, image)
   const classification = cocoOutput
-    ? classifyScene(heads.full, { ...features, ...extractCocoFeatures(cocoOutput) })
+    ? classifyScene([heads.ssd, heads.nanoDet], { ...features, ...extractCocoFeatures(cocoOutput) })
     : baseResult
   const subjectAnalysis = await analyzeSubject(models, {
     ...classification,

@@ -16,7 +16,7 @@ export interface BaseStage {
 
 /** The work done for every frame, in training as in production. */
 export async function runBaseStage(ssdModel: OnnxModel, frame: RgbaImage): Promise<BaseStage> {
-  const { image } = normalizeBrightness(frame)
+  const image = normalizeBrightness(frame)
   const thumbnail = createThumbnail(image)
   const ssdOutput = await runSsdDetector(ssdModel, image)
   const features = extractBaseFeatures(ssdOutput, thumbnail)

@@ -13,8 +13,8 @@ const sceneHeadSchema = z.record(
   z.object({ bias: z.number(), weights: z.record(z.string(), z.array(z.number())) })
 )
 
-/** `base` reads the SSD and the colour statistics. `full` reads NanoDet as well. */
-const sceneHeadsSchema = z.object({ base: sceneHeadSchema, full: sceneHeadSchema })
+/** One head for each detector's backbone. Fitted separately, they make different errors. */
+const sceneHeadsSchema = z.object({ ssd: sceneHeadSchema, nanoDet: sceneHeadSchema })
 
 export type SceneHead = z.infer<typeof sceneHeadSchema>
 export type SceneHeads = z.infer<typeof sceneHeadsSchema>
@@ -29,21 +29,32 @@ export async function loadSceneHeads(modelDirectory: string): Promise<SceneHeads
   return sceneHeadsSchema.parse(JSON.parse(text))
 }
 
-export function classifyScene(head: SceneHead, features: SceneFeatures): SceneClassification {
-  const probabilities = getSceneProbabilities(head, features)
+/** Averages the logits of `heads`. */
+export function classifyScene(
+  heads: readonly SceneHead[],
+  features: SceneFeatures
+): SceneClassification {
+  const probabilities = getSceneProbabilities(heads, features)
   const sceneConfidence = Math.max(...probabilities)
   return { sceneType: SCENE_TYPES[probabilities.indexOf(sceneConfidence)], sceneConfidence }
 }
 
 /** In the order of `SCENE_TYPES`. */
-export function getSceneProbabilities(head: SceneHead, features: SceneFeatures): number[] {
+export function getSceneProbabilities(
+  heads: readonly SceneHead[],
+  features: SceneFeatures
+): number[] {
   const logits = SCENE_TYPES.map((sceneType) =>
-    Object.entries(head[sceneType].weights).reduce(
-      (logit, [groupName, weights]) => logit + getDotProduct(weights, features[groupName]),
-      head[sceneType].bias
-    )
+    heads.reduce((sum, head) => sum + computeLogit(head[sceneType], features) / heads.length, 0)
   )
   return applySoftmax(logits)
+}
+
+function computeLogit({ bias, weights }: SceneHead[SceneType], features: SceneFeatures): number {
+  return Object.keys(weights).reduce(
+    (logit, groupName) => logit + getDotProduct(weights[groupName], features[groupName]),
+    bias
+  )
 }
 
 function getDotProduct(weights: readonly number[], values: ArrayLike<number>): number {

@@ -72,7 +72,7 @@ function selectNonPersonSubject(evidence: SubjectEvidence): Subject | null {
     case 'document':
       return createSubject('document', { box: locateDocument(thumbnail), score: sceneConfidence })
     case 'other':
-      return createObjectSubject(findObjects(cocoDetections))
+      return createObjectSubject(cocoDetections)
     default:
       return null
   }

@@ -5,6 +5,7 @@ import type { Detection } from '../models/detection'
 import {
   combineSubjects,
   createSubject,
+  getContainment,
   getProminence,
   sortByProminence,
   suppressNestedDetections,
@@ -13,6 +14,7 @@ import {
 const MIN_FOOD_SCORE = 0.25
 const MIN_SIDE_DISH_PROMINENCE_RATIO = 0.35
 const MIN_OBJECT_SCORE = 0.45
+const MAX_SEPARATE_CONTAINMENT = 0.7
 const NON_OBJECT_LABELS: CocoLabel[] = ['person', 'dog', 'cat', ...FURNITURE_LABELS]
 const CENTER_REGION = createCenteredRect({ x: 0.5, y: 0.5 }, 0.2, 0.2)
 /** In a room or a street, no one object stands out from the rest. */
@@ -39,12 +41,14 @@ export function findObjects(detections: readonly Detection<CocoLabel>[]): Detect
   const objects = detections.filter(
     ({ label, score }) => score >= MIN_OBJECT_SCORE && !NON_OBJECT_LABELS.includes(label)
   )
-  return sortByProminence(suppressNestedDetections(objects, 0.8))
+  return sortByProminence(suppressNestedDetections(objects, MAX_SEPARATE_CONTAINMENT))
 }
 
-export function createObjectSubject([first, second]: readonly Detection[]): Subject | null {
-  if (!first || getRectArea(intersectRects(first.box, CENTER_REGION)) === 0) return null
-  const isDominant =
-    !second || getProminence(first) >= MIN_OBJECT_DOMINANCE_RATIO * getProminence(second)
-  return isDominant ? createSubject('object', first) : null
+export function createObjectSubject(detections: readonly Detection<CocoLabel>[]): Subject | null {
+  const [object] = findObjects(detections)
+  if (!object || getRectArea(intersectRects(object.box, CENTER_REGION)) === 0) return null
+  const isDominant = detections
+    .filter(({ box }) => getContainment(box, object.box) < MAX_SEPARATE_CONTAINMENT)
+    .every((other) => getProminence(object) >= MIN_OBJECT_DOMINANCE_RATIO * getProminence(other))
+  return isDominant ? createSubject('object', object) : null
 }

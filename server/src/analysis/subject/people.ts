@@ -23,9 +23,10 @@ import type { VisionModels } from '../models/vision-models'
 import { combineSubjects, sortByProminence, suppressNestedDetections } from './prominence'
 
 const MIN_BODY_SCORE = 0.3
+const MAX_SEPARATE_CONTAINMENT = 0.85
 const MIN_FACELESS_MEMBER_SCORE = 0.45
 const MIN_BODILESS_FACE_SCORE = 0.65
-/** Someone less than half the main person's size is a passer-by, not a member of the group. */
+/** Someone about half the main person's size is a passer-by, not a member of the group. */
 const MIN_MEMBER_SIZE_RATIO = 0.55
 const MIN_MESH_FACE_HEIGHT_PX = 24
 const MAX_MESH_COUNT = 4
@@ -43,7 +44,7 @@ export function findBodies(detections: readonly Detection[]): Detection[] {
   const bodies = detections.filter(
     ({ label, score }) => label === 'person' && score >= MIN_BODY_SCORE
   )
-  return suppressNestedDetections(bodies, 0.85)
+  return suppressNestedDetections(bodies, MAX_SEPARATE_CONTAINMENT)
 }
 
 export async function analyzePeople(

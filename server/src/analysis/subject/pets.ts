@@ -20,6 +20,7 @@ const SSD_WEIGHT = 0.6
 const SSD_BOX_PENALTY = 0.8
 const MIN_SPECIES_SCORE_RATIO = 1.2
 const MIN_PET_SCORE = 0.15
+const MAX_SEPARATE_CONTAINMENT = 0.5
 const MIN_COMPANION_SCORE_RATIO = 0.6
 
 /** Fuses both detectors: the SSD finds and names pets more reliably, and NanoDet outlines them. */
@@ -47,7 +48,9 @@ export function findPets(
       .filter(({ label }) => label === 'dog' || label === 'cat')
       .map(({ box }) => scoreBox(box, SSD_BOX_PENALTY)),
   ]
-  return suppressNestedDetections(proposals, 0.5).filter(({ score }) => score >= MIN_PET_SCORE)
+  return suppressNestedDetections(proposals, MAX_SEPARATE_CONTAINMENT).filter(
+    ({ score }) => score >= MIN_PET_SCORE
+  )
 }
 
 export function createPetSubject(pets: readonly PetDetection[]): Subject | null {
