@@ -48,7 +48,7 @@ const CUE_CASES = [
     faults: { distanceFactor: 2 },
     expectedTip: /Spread two fingers/,
     markerName: 'pinch-guide',
-    performGesture: (page: Page) => pinchFingers(getPreview(page), 2.2),
+    performGesture: (page: Page) => pinchFingers(getPreview(page), 3),
     hasImproved: (before: LumaImage, after: LumaImage) => getMeanDifference(before, after) > 20,
   },
 ] as const
@@ -75,7 +75,7 @@ for (const { cueName, faults, expectedTip, markerName, ...cueCase } of CUE_CASES
 }
 
 test('reports progress and overshoot during a brightness correction', async ({ app, page }) => {
-  await openScene(app, 'pet-dog', { lightErrorEv: -1.5 })
+  await openScene(app, 'pet-dog-with-people', { lightErrorEv: -1.4 })
   await startCoaching(app)
   await expect(getBanner(page)).toContainText('Slide up')
 
@@ -85,7 +85,7 @@ test('reports progress and overshoot during a brightness correction', async ({ a
   await dragFinger(getPreview(page), { x: 0, y: -200 })
   await expect(getBanner(page)).toContainText('Too far')
 
-  await dragFinger(getPreview(page), { x: 0, y: 80 })
+  await dragFinger(getPreview(page), { x: 0, y: 100 })
   await waitForCaptureReady(page)
   expect(await getControlValue(getBrightnessControl(page))).toBeCloseTo(1.4, 0)
 })
@@ -107,7 +107,7 @@ test('gives each photo its own scene and advice', async ({ app, page }) => {
 })
 
 test('moves the banner off a target ring that is low in the frame', async ({ app, page }) => {
-  await openScene(app, 'pet-dog', { defocusSigmaPx: 1.8, offsetUp: 0.1 })
+  await openScene(app, 'pet-dog', { defocusSigmaPx: 1.8, offsetUp: 0.4 })
   await startCoaching(app)
   await expect(getBanner(page)).toContainText('Tap your dog')
 

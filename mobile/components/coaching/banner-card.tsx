@@ -36,7 +36,9 @@ export function BannerCard({ view, textScale, onTextScaleChange }: BannerCardPro
   const isActionInline = scaledWidth >= MIN_WIDTH_FOR_INLINE_ACTION
 
   return (
-    <ScrollView className="shrink grow-0 rounded-xl bg-card" alwaysBounceVertical={false}>
+    <ScrollView
+      className="shrink grow-0 rounded-xl border border-border bg-card"
+      alwaysBounceVertical={false}>
       <View
         className={mergeClassNames(
           'flex-row items-center gap-2 px-3 py-2',

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { AnimatedView } from '@/components/ui/animated-view'
 import { OverlayView } from '@/components/ui/overlay-view'
-import { VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { getDockInset } from '@/lib/coaching/marker-layout'
 import { useBannerDock } from '@/lib/coaching/use-banner-dock'
 import { useCoachState } from '@/lib/coaching/use-coach-state'
 import { BannerCard } from './banner-card'
@@ -12,6 +13,7 @@ import { FADE_IN } from './transitions'
 /** Fills the viewfinder, and docks the card between its two bars. */
 export function CoachBanner(): ReactNode {
   const view = useCoachState(selectBannerView)
+  const dockInset = useCameraStore(getDockInset)
   const [bannerHeight, setBannerHeight] = useState(0)
   const [textScale, setTextScale] = useState(1)
   const dock = useBannerDock(view, bannerHeight)
@@ -20,7 +22,7 @@ export function CoachBanner(): ReactNode {
     <OverlayView
       className="absolute inset-x-2 inset-y-0"
       style={{
-        paddingVertical: VIEWFINDER_BAR_HEIGHT,
+        paddingVertical: dockInset,
         justifyContent: dock === 'top' ? 'flex-start' : 'flex-end',
       }}>
       {/* A live region must exist before its text does. On Android, `aria-live` would repeat the

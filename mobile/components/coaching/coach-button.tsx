@@ -18,11 +18,12 @@ export function CoachButton(): ReactNode {
   const { coachRunner } = useRuntime()
   const isIdle = useCoachState(selectSessionStatus) === 'idle'
   const isCameraOn = useCameraStore(selectIsSessionRequested)
-  const pressedAtMsRef = useRef(-Infinity)
+  const lastPressRef = useRef({ timeMs: -Infinity, wasIdle: true })
 
   function toggleSession(): void {
-    if (performance.now() - pressedAtMsRef.current < DOUBLE_TAP_INTERVAL_MS) return
-    pressedAtMsRef.current = performance.now()
+    const { timeMs, wasIdle } = lastPressRef.current
+    if (isIdle !== wasIdle && performance.now() - timeMs < DOUBLE_TAP_INTERVAL_MS) return
+    lastPressRef.current = { timeMs: performance.now(), wasIdle: isIdle }
     if (isIdle) coachRunner.startSession()
     else coachRunner.stopSession()
   }

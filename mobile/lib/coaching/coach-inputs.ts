@@ -3,7 +3,7 @@ import { MEASUREMENT_INTERVAL_MS } from '@smidge/core/coaching/limits'
 import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
 import type { CoachState } from '@smidge/core/coaching/machine/coach-state'
 import { selectSessionStatus, selectSubject } from '@smidge/core/coaching/machine/selectors'
-import { measureFrame } from '@smidge/core/coaching/metrics/measure-frame'
+import { measureFrame, measureFrameExposure } from '@smidge/core/coaching/metrics/measure-frame'
 import type { StoreApi } from 'zustand'
 import type { CameraController } from '@/lib/camera/camera-controller'
 import { selectCameraState, selectIsSessionRequested } from '@/lib/camera/camera-store'
@@ -70,7 +70,9 @@ function startSampling(
     const isMeasurementDue = !isIdle() || ++tickCount % IDLE_TICKS_PER_MEASUREMENT === 0
     const sampler = isMeasurementDue ? frameReader.sampleFrame() : null
     if (!sampler) return dispatchInput({ type: 'clock_ticked' })
-    const metrics = measureFrame(sampler, selectSubject(coachStore.getState()))
+    const metrics = isIdle()
+      ? measureFrameExposure(sampler)
+      : measureFrame(sampler, selectSubject(coachStore.getState()))
     dispatchInput({ type: 'frame_measured', metrics })
   }, MEASUREMENT_INTERVAL_MS)
 

@@ -6,7 +6,7 @@ import {
   getPreviewSize,
   type PreviewLayout,
 } from '@/lib/camera/coordinate-spaces'
-import { VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
 
 const MIN_RING_RADIUS = 26
 const MAX_RING_RADIUS_FRACTION = 0.13
@@ -47,19 +47,25 @@ export function selectBannerDock(
   layout: PreviewLayout
 ): BannerDock {
   const centerY = getPreviewOffsetY(layout) + ring.centerY
+  const dockInset = getDockInset(layout)
   const getOverlap = (dock: BannerDock): number => {
     const edgeDistance = dock === 'top' ? centerY : layout.viewfinderSize.height - centerY
     const clampToBanner = (distance: number): number =>
-      clampNumber(distance, VIEWFINDER_BAR_HEIGHT, VIEWFINDER_BAR_HEIGHT + bannerHeight)
+      clampNumber(distance, dockInset, dockInset + bannerHeight)
     return clampToBanner(edgeDistance + ring.radius) - clampToBanner(edgeDistance - ring.radius)
   }
   const otherDock = currentDock === 'top' ? 'bottom' : 'top'
   return Math.round(getOverlap(currentDock) - getOverlap(otherDock)) > 0 ? otherDock : currentDock
 }
 
+/** Distance from the viewfinder's top or bottom edge to the inner edge of the bar there. */
+export function getDockInset(layout: PreviewLayout): number {
+  return getBarInset(layout) + VIEWFINDER_BAR_HEIGHT
+}
+
 /** Distance from the preview's top edge to the lower edge of the chip bar; 0 if that is above it. */
 export function getChipBarInset(layout: PreviewLayout): number {
-  return Math.max(0, VIEWFINDER_BAR_HEIGHT - getPreviewOffsetY(layout))
+  return Math.max(0, getDockInset(layout) - getPreviewOffsetY(layout))
 }
 
 function getPreviewOffsetY(layout: PreviewLayout): number {
