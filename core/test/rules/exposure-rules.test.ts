@@ -156,11 +156,16 @@ describe('backlight', () => {
     expect(cue).toMatchObject({ id: 'backlight', correction: null })
   })
 
-  it('does not ask to dim a metered subject back into shadow', () => {
-    const frame = renderSubject(255, createDiscs({ low: 90, high: 170 }))
+  it.each([170, 235])('does not dim a metered subject with highlights at %i', (high) => {
+    const frame = renderSubject(255, createDiscs({ low: 90, high }))
     expect(evaluateFrame(frame, { subject: PERSON, cameraState: TAPPED_STATE })).toMatchObject([
       { id: 'overexposure', correction: null },
     ])
+  })
+
+  it('is not raised for a lit face whose box is mostly dark hair', () => {
+    const frame = renderSubject(235, createDiscs({ low: 20, high: 200 }))
+    expect(evaluateFrame(frame, { subject: PERSON })).toEqual([])
   })
 
   it('is not raised for lit dark skin against a white wall', () => {

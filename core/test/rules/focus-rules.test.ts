@@ -93,6 +93,15 @@ describe('min_focus_distance', () => {
     )
   })
 
+  it('is not raised for a subject that zoom made large', () => {
+    const cameraState = {
+      ...DEFAULT_CAMERA_STATE,
+      zoomFactor: 2,
+      focusPoint: getRectCenter(DOG.box),
+    }
+    expect(listCueIds(DEFOCUSED, { subject: CLOSE_DOG, cameraState })).toEqual(['subject_defocus'])
+  })
+
   it('needs no tap on a fixed-focus lens', () => {
     const cameraState = createCameraState({ supportsFocusPoint: false })
     expect(listCueIds(DEFOCUSED, { subject: CLOSE_DOG, cameraState })).toEqual([
@@ -104,6 +113,10 @@ describe('min_focus_distance', () => {
 describe('camera_shake', () => {
   it('is raised from directional blur when there is no gyroscope', () => {
     expect(listCueIds(STREAKED)).toEqual(['camera_shake'])
+  })
+
+  it('is not raised for an uneven blur that is heavy in every direction', () => {
+    expect(listCueIds(createDiscs({ widthX: 12, widthY: 5 }))).toEqual(['subject_defocus'])
   })
 
   it('replaces subject_defocus while the phone rotates', () => {

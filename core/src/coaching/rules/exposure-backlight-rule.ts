@@ -28,7 +28,11 @@ const SUBJECT_HIGHLIGHT_LEVELS = {
   other: { quantile: 0.99, entry: 130, exit: 142, target: 180 },
   clipped: { quantile: 0.95, entry: 130, exit: 142, target: 170 },
 }
-/** Median level of a face whose features are lost in black, whatever the skin tone. */
+/**
+ * The highlights in a small head box can be background, so such a face is also judged by whether
+ * its median is lost in black.
+ */
+const MAX_SMALL_FACE_WIDTH = 0.15
 const FACE_MEDIAN_LEVEL = { entry: 32, exit: 38, target: 60 }
 /** Level of the darkest fifth of the blocks. */
 const FOREGROUND_LEVELS = {
@@ -64,7 +68,9 @@ export function getBacklightDeficitEv(context: CueContext, threshold: ExposureTh
   const highlights = SUBJECT_HIGHLIGHT_LEVELS[isClipped ? 'clipped' : isFace ? 'face' : 'other']
   return Math.max(
     getGainToLevelEv(maxChannel, highlights.quantile, highlights[threshold]),
-    isFace ? getGainToLevelEv(maxChannel, 0.5, FACE_MEDIAN_LEVEL[threshold]) : -Infinity
+    isFace && subject.focusBox.width < MAX_SMALL_FACE_WIDTH
+      ? getGainToLevelEv(maxChannel, 0.5, FACE_MEDIAN_LEVEL[threshold])
+      : -Infinity
   )
 }
 

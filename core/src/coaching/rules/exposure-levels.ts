@@ -47,9 +47,13 @@ export function getGainToLevelEv(histogram: Histogram, fraction: number, level: 
   return Math.log2(decodeSrgb(level / 255) / decodeSrgb(currentLevel / 255))
 }
 
+export function getClippedFraction(histogram: Histogram): number {
+  return getFractionAbove(histogram, CLIPPING_LEVEL)
+}
+
 /** The estimated reduction of exposure that leaves `maxFraction` of the samples clipped. */
 export function getClippingExcessEv(histogram: Histogram, maxFraction: number): number {
-  const clippedFraction = getFractionAbove(histogram, CLIPPING_LEVEL)
+  const clippedFraction = getClippedFraction(histogram)
   return EV_PER_HALVING_OF_CLIPPED_FRACTION * Math.log2(clippedFraction / maxFraction)
 }
 

@@ -5,6 +5,7 @@ import { evaluateBacklight, getBacklightDeficitEv } from './exposure-backlight-r
 import { evaluateBiasRule } from './exposure-clipping-rules'
 import {
   createExposureCorrection,
+  getClippedFraction,
   getClippingExcessEv,
   getClippingHeadroomEv,
   getGainToLevelEv,
@@ -29,6 +30,7 @@ const DIM_FRAME_LEVELS = {
 const MAX_SUBJECT_CLIPPED_FRACTION = { entry: 0.2, exit: 0.12, target: 0.05 }
 /** A saturated colour clips in one channel, and loses its texture, long before its luma does. */
 const MAX_CHANNEL_CLIPPED_FRACTION = { entry: 0.35, exit: 0.2, target: 0.08 }
+const HIDDEN_RANGE_EV_PER_CLIPPED_FRAME = 1
 const MAX_NOISE_SIGMA = { entry: 4, exit: 3 }
 const MAX_NIGHT_STEP_EV = 0.7
 /** Distance that a correction keeps from the entry threshold of the opposite cue. */
@@ -53,23 +55,44 @@ function evaluateLensOcclusion({ metrics, raisedCueIds }: CueContext): Cue | nul
 }
 
 function evaluateOverexposure(context: CueContext): Cue | null {
-  const backlightMarginEv = -getBacklightDeficitEv(context, 'entry')
-  const darkMarginEv = -getUnderexposureEv(context, 'entry')
+  const { exposureBiasEv } = context.cameraState
+  // Dimming far below the metered exposure would put a backlit subject back in shadow.
+  const meteringLimitEv = isSubjectMetered(context)
+    ? Math.max(0, exposureBiasEv) + MIN_EXPOSURE_STEP_EV
+    : Infinity
   const cue = evaluateBiasRule(context, {
     id: 'overexposure',
     getErrorEv: (threshold) => getOverexposureEv(context, threshold),
-    maxChangeEv: Math.min(backlightMarginEv, darkMarginEv) - OPPOSITE_CUE_MARGIN_EV,
+    maxChangeEv: Math.min(getDimmingLimitEv(context), meteringLimitEv),
   })
-  if (!cue || !context.subject || !isSubjectTapped(context)) return cue
-  // Dimming until the background is unclipped would undo the metering on a backlit subject.
-  const isSubjectClipped =
-    getClippingExcessEv(
-      context.metrics.subjectTone.maxChannel,
-      MAX_SUBJECT_CLIPPED_FRACTION.target
-    ) > 0
-  const isBacklit =
-    !isSubjectClipped && cue.errorMagnitude > -getBacklightDeficitEv(context, 'target')
-  return isBacklit ? { ...cue, correction: null } : cue
+  if (!cue || exposureBiasEv > MIN_EXPOSURE_STEP_EV) return cue
+  return cue.errorMagnitude > meteringLimitEv ? { ...cue, correction: null } : cue
+}
+
+function isSubjectMetered(context: CueContext): boolean {
+  const { metrics, subject, cameraState } = context
+  return (
+    subject !== null &&
+    cameraState.capabilities.supportsMeteringPoint &&
+    isSubjectTapped(context) &&
+    getClippingExcessEv(metrics.subjectTone.luma, MAX_SUBJECT_CLIPPED_FRACTION.target) <= 0
+  )
+}
+
+/** How far the frame can be dimmed while `underexposure` and `backlight` stay clear. */
+function getDimmingLimitEv(context: CueContext): number {
+  // The more of a scene is clipped, the further its white point is above 255. Paper is uniform.
+  const hiddenRangeEv =
+    context.sceneType === 'document'
+      ? 0
+      : HIDDEN_RANGE_EV_PER_CLIPPED_FRAME * getClippedFraction(context.metrics.frameTone.luma)
+  const limitEv = Math.min(
+    hiddenRangeEv - getUnusedRangeEv(context, 'entry'),
+    -getShadowDeficitEv(context.metrics, 'entry'),
+    -getDimFrameDeficitEv(context, 'entry'),
+    -getBacklightDeficitEv(context, 'entry')
+  )
+  return limitEv - OPPOSITE_CUE_MARGIN_EV
 }
 
 function evaluateUnderexposure(context: CueContext): Cue | null {

@@ -1,4 +1,3 @@
-import type { CameraState } from '../../camera/camera-state'
 import type { Sharpness } from '../metrics/sharpness'
 import type { CueContext } from './cue-context'
 import { selectThreshold } from './hysteresis'
@@ -19,6 +18,8 @@ const MAX_EDGE_WIDTH_PX = { entry: 2.4, exit: 2.2 }
 const OPTICAL_VARIANCE_FRACTION = 0.3
 /** Fur and skin often have sharp edges in one direction only, so a streak must be this much wider. */
 const SUBJECT_STREAK_FACTOR = 1.6
+/** A streak is thin across its path. In a heavier blur the widths are too noisy to compare. */
+const MAX_STREAK_THICKNESS_PX = 4.5
 /** Widest over narrowest edge width, by the cause that other evidence suggests. */
 const MIN_ANISOTROPY = { unknown: 1.55, motion: 1.4, defocus: 1.85 }
 
@@ -32,14 +33,19 @@ export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): 
   const defocusThreshold = selectThreshold(raisedCueIds, 'subject_defocus', 'min_focus_distance')
   const raisedCause =
     defocusThreshold === 'exit' ? 'defocus' : motionThreshold === 'exit' ? 'motion' : 'unknown'
-  const zoomScale = getZoomScale(cameraState)
+  // Digital zoom widens the edges of a focused picture, and refocusing cannot narrow them.
+  const digitalZoomFactor = Math.max(
+    1,
+    cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
+  )
+  const zoomScale = Math.sqrt(1 + OPTICAL_VARIANCE_FRACTION * (digitalZoomFactor ** 2 - 1))
   const maxWidthPx = zoomScale * MAX_EDGE_WIDTH_PX[raisedCause === 'unknown' ? 'entry' : 'exit']
 
-  const widthPx = Math.max(
-    Math.min(frame.maxEdgeWidthPx, subject.maxEdgeWidthPx),
-    subject.minEdgeWidthPx,
-    subject.maxEdgeWidthPx / SUBJECT_STREAK_FACTOR
-  )
+  // The natural softness of fur or skin is magnified in full.
+  const subjectWidthPx =
+    Math.max(subject.minEdgeWidthPx, subject.maxEdgeWidthPx / SUBJECT_STREAK_FACTOR) *
+    (zoomScale / digitalZoomFactor)
+  const widthPx = Math.max(Math.min(frame.maxEdgeWidthPx, subject.maxEdgeWidthPx), subjectWidthPx)
   if (widthPx <= maxWidthPx) return null
 
   const isConfinedToSubject = frame.maxEdgeWidthPx <= maxWidthPx
@@ -50,7 +56,8 @@ export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): 
     : Math.min(getAnisotropy(frame), getAnisotropy(subject))
   return {
     excessWidthPx: widthPx - zoomScale * MAX_EDGE_WIDTH_PX.exit,
-    isDirectional: anisotropy > MIN_ANISOTROPY[likelyCause],
+    isDirectional:
+      subject.minEdgeWidthPx < MAX_STREAK_THICKNESS_PX && anisotropy > MIN_ANISOTROPY[likelyCause],
     isOmnidirectional,
     isConfinedToSubject,
   }
@@ -58,10 +65,4 @@ export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): 
 
 function getAnisotropy({ minEdgeWidthPx, maxEdgeWidthPx }: Sharpness): number {
   return maxEdgeWidthPx / minEdgeWidthPx
-}
-
-/** Digital zoom widens the edges of a focused picture, and refocusing cannot narrow them. */
-function getZoomScale({ zoomFactor, capabilities }: CameraState): number {
-  const digitalZoomFactor = Math.max(1, zoomFactor / capabilities.maxOpticalZoomFactor)
-  return Math.sqrt(1 + OPTICAL_VARIANCE_FRACTION * (digitalZoomFactor ** 2 - 1))
 }

@@ -18,7 +18,7 @@ const STREAK_PX_PER_RAD_PER_S = 13
 const MAX_SUBJECT_SPEED_PER_S = { entry: 0.2, exit: 0.1 }
 const STREAK_PX_PER_FRAME_LENGTH_PER_S = 17
 const ANIMATE_LABELS: readonly SubjectLabel[] = ['person', 'group', 'dog', 'cat', 'pet']
-/** The longer side of the focus box, as a fraction of the frame's. */
+/** The longer side of the focus box, as a fraction of the frame's at 1× zoom. */
 const MIN_CLOSE_SUBJECT_SIZE = { entry: 0.5, exit: 0.4 }
 
 /** Attributes a blur to one cause: the phone, the subject's movement, or the focus. */
@@ -71,9 +71,10 @@ function createDefocusCues(context: CueContext, { excessWidthPx: errorMagnitude 
   return isClose && isSubjectTapped(context) ? [defocusCue, distanceCue] : [defocusCue]
 }
 
-function isCloseUp({ subject, sceneType, raisedCueIds }: CueContext): boolean {
+function isCloseUp({ subject, sceneType, cameraState, raisedCueIds }: CueContext): boolean {
   // An object that is too close often fills the frame and is not recognised.
   if (!subject) return sceneType !== 'landscape' && sceneType !== 'night'
   const minSize = MIN_CLOSE_SUBJECT_SIZE[selectThreshold(raisedCueIds, 'min_focus_distance')]
-  return Math.max(subject.focusBox.width, subject.focusBox.height) >= minSize
+  const { width, height } = subject.focusBox
+  return Math.max(width, height) / cameraState.zoomFactor >= minSize
 }
