@@ -1,8 +1,4 @@
-import {
-  FULL_FRAME_RECT,
-  getIntersectionOverUnion,
-  intersectRects,
-} from '@smidge/core/geometry/rect'
+import { clipRectToFrame, getIntersectionOverUnion } from '@smidge/core/geometry/rect'
 import type { NormalizedRect } from '@smidge/core/geometry/types'
 
 export interface Detection<Label extends string = string> {
@@ -41,7 +37,7 @@ export function mergeDetections<Item extends Detection>(
   return clusters
     .map((cluster) => ({
       ...cluster[0],
-      box: intersectRects(averageBoxes(cluster), FULL_FRAME_RECT),
+      box: clipRectToFrame(averageBoxes(cluster)),
     }))
     .filter(({ box }) => box.width > 0 && box.height > 0)
 }

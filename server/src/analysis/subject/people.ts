@@ -6,6 +6,7 @@ import {
   type Subject,
 } from '@smidge/core/coaching/scene-analysis'
 import {
+  clipRectToFrame,
   containsPoint,
   createCenteredRect,
   FULL_FRAME_RECT,
@@ -123,7 +124,7 @@ function isGroupMember(person: Person, mainPerson: Person): boolean {
 
 function estimateBustBox({ x, y, width, height }: NormalizedRect): NormalizedRect {
   const box = { x: x - 0.75 * width, y: y - 0.5 * height, width: 2.5 * width, height: 3 * height }
-  return intersectRects(box, FULL_FRAME_RECT)
+  return clipRectToFrame(box)
 }
 
 /** For a face that is turned away or too small to detect: around the nose, or the top of the body. */

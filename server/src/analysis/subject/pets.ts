@@ -18,6 +18,7 @@ const PET_LIKE_LABELS: CocoLabel[] = ['dog', 'cat', 'teddy bear', ...NON_PET_ANI
 const SSD_WEIGHT = 0.6
 /** The SSD's boxes are loose, so NanoDet's box wins when both describe one animal. */
 const SSD_BOX_PENALTY = 0.8
+const MIN_SPECIES_SCORE = 0.25
 const MIN_SPECIES_SCORE_RATIO = 1.2
 const MIN_PET_SCORE = 0.15
 const MAX_SEPARATE_CONTAINMENT = 0.5
@@ -69,6 +70,7 @@ function getSupport(box: NormalizedRect, label: string, detections: readonly Det
 }
 
 function selectSpecies(dogScore: number, catScore: number): PetDetection['label'] {
+  if (Math.max(dogScore, catScore) < MIN_SPECIES_SCORE) return 'pet'
   if (dogScore > MIN_SPECIES_SCORE_RATIO * catScore) return 'dog'
   return catScore > MIN_SPECIES_SCORE_RATIO * dogScore ? 'cat' : 'pet'
 }

@@ -1,0 +1,138 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import os from 'node:os'
+import path from 'node:path'
+import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
+import { sceneAnalysisSchema } from '@smidge/core/coaching/scene-analysis'
+import { getIntersectionOverUnion } from '@smidge/core/geometry/rect'
+import sharp, { type Sharp } from 'sharp'
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest'
+import { generateImageReports } from '../../scripts/image-reports'
+import { createFramePipeline } from '../../src/analysis/frame-pipeline'
+import { encodeFrame } from '../../src/analysis/image/photo-frame'
+import { SOURCE_ANALYZER_PATHS } from '../../src/analysis/source-paths'
+import { createGreyImage, createSampleFrame, getSamplePath } from './sample-frames'
+
+const pipeline = await createFramePipeline(SOURCE_ANALYZER_PATHS.modelDirectory)
+afterAll(() => pipeline.close())
+
+async function analyzeJpeg(jpegBytes: Uint8Array) {
+  const response = await pipeline.analyzeFrame({ jpegBytes, cameraState: DEFAULT_CAMERA_STATE })
+  return sceneAnalysisSchema.parse(response.sceneAnalysis)
+}
+
+describe('scene analysis', () => {
+  it.each([
+    ['document-notebook', 'document', 'document'],
+    ['food-citrus', 'food', 'food'],
+    ['food-fig', 'food', 'food'],
+    ['landscape-horizon', 'landscape', undefined],
+    ['landscape-lake', 'landscape', undefined],
+    ['night-city', 'night', undefined],
+    ['object-drum', 'other', undefined],
+    ['person-full-body', 'person', 'group'],
+    ['person-group', 'person', 'group'],
+    ['person-portrait', 'person', 'person'],
+    ['pet-dog', 'pet', 'dog'],
+    ['pet-dog-with-people', 'pet', expect.stringMatching(/^(dog|pet)$/)],
+  ])('classifies %s as %s', async (sampleName, expectedSceneType, expectedLabel) => {
+    const { sceneType, subject } = await analyzeJpeg(await createSampleFrame(sampleName))
+    expect([sceneType, subject?.label]).toEqual([expectedSceneType, expectedLabel])
+  })
+
+  it.each(['pet-dog', 'person-portrait', 'food-fig'])(
+    'keeps the subject of %s at -1.5 EV with a 1.5 px blur',
+    async (sampleName) => {
+      const expected = await analyzeJpeg(await createSampleFrame(sampleName))
+      const actual = await analyzeJpeg(
+        await createSampleFrame(sampleName, { gainEv: -1.5, blurSigmaPx: 1.5 })
+      )
+      expect(actual.subject?.label).toBe(expected.subject!.label)
+      expect(getIntersectionOverUnion(actual.subject!.box, expected.subject!.box)).toBeGreaterThan(
+        0.8
+      )
+    }
+  )
+
+  it.each<[string, (image: Sharp) => Sharp]>([
+    ['plain', (image) => image],
+    ['progressive', (image) => image.jpeg({ progressive: true })],
+    ['greyscale', (image) => image.toColourspace('b-w')],
+    ['CMYK', (image) => image.toColourspace('cmyk')],
+    ['EXIF-rotated', (image) => image.rotate(270).withMetadata({ orientation: 6 })],
+  ])('bounds both dogs in a JPEG that is %s', async (_, convertImage) => {
+    const { subject } = await analyzeJpeg(
+      await convertImage(sharp(await createSampleFrame('pet-dog'))).toBuffer()
+    )
+    const expectedBox = { x: 0.305, y: 0.196, width: 0.37, height: 0.478 }
+    expect(subject?.label).toBe('dog')
+    expect(getIntersectionOverUnion(subject!.box, expectedBox)).toBeGreaterThan(0.75)
+  })
+
+  it("focuses on one person's face and measures their pose", async () => {
+    const { subject, faces, bodyKeypoints } = await analyzeJpeg(
+      await createSampleFrame('person-portrait')
+    )
+    expect(faces).toHaveLength(1)
+    expect(subject?.focusBox).toEqual(faces[0].box)
+    expect(faces[0].headAngles?.yawDegrees).toBeLessThan(-10)
+    expect(bodyKeypoints?.leftShoulder.x).toBeGreaterThan(bodyKeypoints!.rightShoulder.x)
+  })
+
+  it('offers the people beside a pet as candidates', async () => {
+    const { candidateSubjects } = await analyzeJpeg(await createSampleFrame('pet-dog-with-people'))
+    expect(candidateSubjects.map(({ label }) => label)).toContain('person')
+  })
+
+  it.each([
+    ['a covered lens', () => encodeFrame(createGreyImage((x, y) => (x * 7 + y * 13) % 11))],
+    ['an unevenly lit wall', () => encodeFrame(createGreyImage((x, y) => 160 + (x + y) / 12))],
+    ['a dog blurred by 16 px', () => createSampleFrame('pet-dog', { blurSigmaPx: 16 })],
+    [
+      'a portrait blurred by 30 px',
+      () => createSampleFrame('person-portrait', { blurSigmaPx: 30 }),
+    ],
+  ])('names no subject for %s', async (_, createFrame) => {
+    expect((await analyzeJpeg(await createFrame())).subject).toBeNull()
+  })
+
+  it.each([
+    [1024, 16],
+    [16, 1024],
+    [16, 16],
+  ])('returns a valid analysis for a %dx%d frame', async (width, height) => {
+    const jpegBytes = await sharp(getSamplePath('person-group')).resize(width, height).toBuffer()
+    await expect(analyzeJpeg(jpegBytes)).resolves.toHaveProperty('sceneType')
+  })
+})
+
+describe('generateImageReports', () => {
+  it('reports full-size, nested and unreadable images and skips other files', async () => {
+    const imageDirectory = await mkdtemp(path.join(os.tmpdir(), 'smidge-images-'))
+    onTestFinished(() => rm(imageDirectory, { recursive: true }))
+    await mkdir(path.join(imageDirectory, 'my trip'))
+    await sharp(getSamplePath('pet-dog')).toFile(path.join(imageDirectory, 'DOG.JPG'))
+    await sharp(getSamplePath('landscape-lake'))
+      .resize(300)
+      .ensureAlpha()
+      .toColourspace('rgb16')
+      .toFile(path.join(imageDirectory, 'my trip', 'lake.png'))
+    await writeFile(path.join(imageDirectory, 'corrupt.jpg'), 'not an image')
+    await writeFile(path.join(imageDirectory, 'notes.txt'), 'not an image')
+
+    const reports = []
+    for await (const report of generateImageReports(pipeline, imageDirectory)) reports.push(report)
+    expect(reports).toMatchObject([
+      { relativePath: 'DOG.JPG', sceneType: 'pet', subjectBox: { x: expect.closeTo(0.3, 1) } },
+      { relativePath: 'corrupt.jpg', error: expect.stringContaining('unsupported image format') },
+      { relativePath: path.join('my trip', 'lake.png'), sceneType: 'landscape', subjectBox: null },
+    ])
+    expect(Object.keys(reports[0])).toEqual([
+      'relativePath',
+      'sceneType',
+      'subjectBox',
+      'cueIds',
+      'tip',
+      'cpuMs',
+    ])
+  })
+})
