@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import { createTierStore, type TierStore } from '@/lib/billing/tier-store'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
 import { createCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
@@ -12,6 +13,7 @@ export interface Runtime extends BaseRuntime {
   cameraRenderer: CameraRenderer
   speechOutput: SpeechOutput
   coachRunner: CoachRunner
+  tierStore: TierStore
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
@@ -26,5 +28,6 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     speechOutput,
     openPlans: () => router.navigate('/plans'),
   })
-  return { ...baseRuntime, cameraController, cameraRenderer, speechOutput, coachRunner }
+  const tierStore = createTierStore(baseRuntime.entitlementCache)
+  return { ...baseRuntime, cameraController, cameraRenderer, speechOutput, coachRunner, tierStore }
 }
