@@ -1,5 +1,7 @@
 import type { ExpoWebGLRenderingContext, GLView } from 'expo-gl'
 import type { CameraController } from '@/lib/camera/camera-controller'
+import type { FilterId } from '@/lib/filters/filter'
+import { loadLut } from '@/lib/filters/load-lut'
 import type { CameraSession, CameraTexture } from '@/lib/services/camera'
 import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
 import { createFrameReader, type FrameReader } from './frame-reader'
@@ -17,6 +19,10 @@ export interface RenderSurface {
 /** Keeps the preview running whenever there is both a surface and a camera session. */
 export interface CameraRenderer extends FrameReader {
   setSurface(surface: RenderSurface | null): void
+  /** Applies to the preview only; the frames of `FrameReader` stay unfiltered. */
+  setPreviewFilter(filterId: FilterId): void
+  /** For drawing stills. It outlives camera sessions, and is null while there is no GL context. */
+  getTextureRenderer(): TextureRenderer | null
   /** The live image, or null. It is the same object until the picture or its framing changes. */
   getFrameInput(): FrameInput | null
 }
@@ -35,6 +41,11 @@ export function createCameraRenderer(
   let surface: RenderSurface | null = null
   let textureRenderer: TextureRenderer | null = null
   let activeBinding: SessionBinding | null = null
+  let previewFilterId: FilterId = null
+
+  function getSurfaceRenderer({ gl }: RenderSurface): TextureRenderer {
+    return (textureRenderer ??= createTextureRenderer(gl, loadLut))
+  }
 
   async function openBinding(binding: SessionBinding): Promise<void> {
     const { glView, gl, pixelRatio } = binding.surface
@@ -42,9 +53,13 @@ export function createCameraRenderer(
       const cameraTexture = await binding.session.openTexture(glView, gl)
       if (binding !== activeBinding) return cameraTexture.release()
       binding.cameraTexture = cameraTexture
-      textureRenderer ??= createTextureRenderer(gl)
-      const options = { cameraController, textureRenderer, cameraTexture, pixelRatio }
-      binding.previewLoop = startPreviewLoop(options)
+      binding.previewLoop = startPreviewLoop({
+        cameraController,
+        textureRenderer: getSurfaceRenderer(binding.surface),
+        cameraTexture,
+        pixelRatio,
+        getFilterId: () => previewFilterId,
+      })
       cameraController.reportFirstFrame(cameraTexture.size)
     } catch (error) {
       // A lost context is followed by a new surface, which opens the texture again.
@@ -73,6 +88,11 @@ export function createCameraRenderer(
   return {
     ...createFrameReader(getFrameInput, jpegEncoder),
     getFrameInput,
+    getTextureRenderer: () =>
+      surface && !surface.gl.isContextLost() ? getSurfaceRenderer(surface) : null,
+    setPreviewFilter(filterId) {
+      previewFilterId = filterId
+    },
     setSurface(nextSurface) {
       // A browser restores a context in place, and its earlier textures can no longer be deleted.
       if (activeBinding && nextSurface?.gl === surface?.gl) delete activeBinding.cameraTexture

@@ -3,6 +3,7 @@ import {
   getFrameToSensorTransform,
   type CameraGeometry,
 } from '@/lib/camera/coordinate-spaces'
+import type { FilterId } from '@/lib/filters/filter'
 import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
 import { createOffscreenTarget, type RenderTarget, type SourceTexture } from './render-target'
 import type { TextureRenderer } from './texture-renderer'
@@ -19,16 +20,20 @@ export interface FrameEncodeOptions {
   quality: number
   /** Defaults to the crop's full resolution. */
   maxLongEdgePx?: number
+  /** Defaults to no filter. */
+  filterId?: FilterId
 }
 
-/** Draws the cropped, mirrored and upright frame. At the crop's own size it is an exact copy. */
+/** Draws the cropped, mirrored and upright frame. At the crop's own size it does not resample. */
 export function drawFrame(
   { textureRenderer, source, geometry }: FrameInput,
-  target: RenderTarget
+  target: RenderTarget,
+  filterId?: FilterId
 ): void {
   textureRenderer.drawTexture({
     source,
     target,
+    filterId,
     transform: getFrameToSensorTransform(geometry),
     // A centred crop can start on half a texel, where interpolation would blur every pixel.
     sampling: getFrameSize(geometry).width === target.size.width ? 'nearest' : 'area',
@@ -39,12 +44,12 @@ export function drawFrame(
 export async function encodeFrameAsJpeg(
   input: FrameInput,
   jpegEncoder: JpegEncoder,
-  { quality, maxLongEdgePx }: FrameEncodeOptions
+  { quality, maxLongEdgePx, filterId }: FrameEncodeOptions
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { gl } = input.textureRenderer
   const target = createOffscreenTarget(gl, getFrameSize(input.geometry, maxLongEdgePx))
   try {
-    drawFrame(input, target)
+    drawFrame(input, target, filterId)
     const { framebuffer, size } = target
     return await jpegEncoder.encodeFramebuffer({ gl, framebuffer, size, quality })
   } finally {

@@ -5,6 +5,7 @@ import {
   getPreviewToSensorTransform,
   getViewfinderToPreviewTransform,
 } from '@/lib/camera/coordinate-spaces'
+import type { FilterId } from '@/lib/filters/filter'
 import type { CameraTexture } from '@/lib/services/camera'
 import type { FrameInput } from './frame-rendering'
 import type { TextureRenderer } from './texture-renderer'
@@ -21,17 +22,19 @@ interface PreviewLoopOptions {
   cameraTexture: CameraTexture
   /** Physical pixels per layout point. */
   pixelRatio: number
+  getFilterId(): FilterId
 }
 
 /**
- * Draws `cameraTexture` on each display frame in which its content or placement has changed. The
- * image fills the viewfinder and a view clips it to the preview, so a ratio change resizes no buffer.
+ * Draws `cameraTexture` on each display frame in which its content, placement or filter has changed.
+ * The image fills the viewfinder and a view clips it, so a ratio change resizes no buffer.
  */
 export function startPreviewLoop({
   cameraController: { store, reportFailure },
   textureRenderer,
   cameraTexture,
   pixelRatio,
+  getFilterId,
 }: PreviewLoopOptions): PreviewLoop {
   const { gl } = textureRenderer
   let frameInput: FrameInput | null = null
@@ -62,12 +65,19 @@ export function startPreviewLoop({
     }
     // In a browser they change when the canvas is resized, which also clears it.
     const { drawingBufferWidth, drawingBufferHeight } = gl
-    const inputs = { input, ...size, drawingBufferWidth, drawingBufferHeight }
+    const filterId = getFilterId()
+    const inputs = { input, filterId, ...size, drawingBufferWidth, drawingBufferHeight }
     if (shallow(inputs, drawnInputs)) return
 
     drawnInputs = inputs
     const target = { framebuffer: null, size }
-    textureRenderer.drawTexture({ source: cameraTexture, target, transform, sampling: 'bilinear' })
+    textureRenderer.drawTexture({
+      source: cameraTexture,
+      target,
+      transform,
+      sampling: 'bilinear',
+      filterId,
+    })
     gl.endFrameEXP()
   }
 

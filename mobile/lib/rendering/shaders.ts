@@ -16,6 +16,8 @@ uniform highp sampler2D source;
 // Maps a target pixel to texture coordinates. Only the shader knows a phone camera's texel counts.
 uniform mat3 pixelToTexture;
 uniform int samplingMode;
+uniform highp sampler3D lut;
+uniform bool isLutEnabled;
 
 out vec4 outputColor;
 
@@ -51,7 +53,14 @@ vec3 sampleSource() {
   return averageFootprint(uv * texelCounts, max(footprint, 1.0));
 }
 
+// Levels 0 and 1 map to the centres of the first and last texels.
+vec3 applyLut(vec3 color) {
+  vec3 nodeCounts = vec3(textureSize(lut, 0));
+  return textureLod(lut, (color * (nodeCounts - 1.0) + 0.5) / nodeCounts, 0.0).rgb;
+}
+
 void main() {
-  outputColor = vec4(sampleSource(), 1.0);
+  vec3 color = sampleSource();
+  outputColor = vec4(isLutEnabled ? applyLut(color) : color, 1.0);
 }
 `

@@ -6,11 +6,14 @@ import {
   invertTransform,
   type AffineTransform,
 } from '@/lib/camera/affine-transform'
+import type { FilterId } from '@/lib/filters/filter'
 import { createProgram } from './gl-program'
+import { createLutTextureCache, type LutLoader } from './lut-texture-cache'
 import type { RenderTarget, SourceTexture } from './render-target'
 import { FRAGMENT_SHADER_SOURCE, SAMPLING_MODES, VERTEX_SHADER_SOURCE } from './shaders'
 
 const VIEWPORT_TRIANGLE = new Float32Array([-1, -1, 3, -1, -1, 3])
+const LUT_TEXTURE_UNIT = 1
 
 export interface DrawRequest {
   source: SourceTexture
@@ -19,6 +22,7 @@ export interface DrawRequest {
   transform: AffineTransform
   /** `area` averages every texel under a target pixel, so it does not alias at any reduction. */
   sampling: keyof typeof SAMPLING_MODES
+  filterId?: FilterId
 }
 
 /** Its GL objects live as long as the context. */
@@ -27,24 +31,34 @@ export interface TextureRenderer {
   drawTexture(request: DrawRequest): void
 }
 
-export function createTextureRenderer(gl: ExpoWebGLRenderingContext): TextureRenderer {
+export function createTextureRenderer(
+  gl: ExpoWebGLRenderingContext,
+  loadLut: LutLoader
+): TextureRenderer {
   const program = createProgram(gl, VERTEX_SHADER_SOURCE, FRAGMENT_SHADER_SOURCE)
   const vertexArray = createTriangleVertexArray(gl)
   // On a phone each lookup blocks on the GL thread, so none runs during a draw.
   const uniforms = {
     pixelToTexture: gl.getUniformLocation(program, 'pixelToTexture'),
     samplingMode: gl.getUniformLocation(program, 'samplingMode'),
+    lut: gl.getUniformLocation(program, 'lut'),
+    isLutEnabled: gl.getUniformLocation(program, 'isLutEnabled'),
   }
+  const { bindLutTexture } = createLutTextureCache(gl, loadLut)
 
   // The camera's own texture upload shares the context, so a draw assumes no earlier binding.
   function drawTexture(request: DrawRequest): void {
-    const { source, target, sampling } = request
+    const { source, target, sampling, filterId } = request
     const { a, b, c, d, e, f } = getPixelToTextureTransform(request)
 
     gl.bindFramebuffer(gl.FRAMEBUFFER, target.framebuffer)
     gl.viewport(0, 0, target.size.width, target.size.height)
     gl.useProgram(program)
     gl.bindVertexArray(vertexArray)
+    gl.activeTexture(gl.TEXTURE0 + LUT_TEXTURE_UNIT)
+    if (filterId) bindLutTexture(filterId)
+    gl.uniform1i(uniforms.lut, LUT_TEXTURE_UNIT)
+    gl.uniform1i(uniforms.isLutEnabled, filterId ? 1 : 0)
     bindSourceTexture(gl, source.texture)
     gl.uniformMatrix3fv(uniforms.pixelToTexture, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
     gl.uniform1i(uniforms.samplingMode, SAMPLING_MODES[sampling])
