@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { createTierStore, type TierStore } from '@/lib/billing/tier-store'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
 import { createCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
+import { loadFilterController, type FilterController } from '@/lib/filters/filter-controller'
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import { createSpeechOutput, type SpeechOutput } from '@/lib/speech/speech-output'
@@ -14,6 +15,7 @@ export interface Runtime extends BaseRuntime {
   speechOutput: SpeechOutput
   coachRunner: CoachRunner
   tierStore: TierStore
+  filterController: FilterController
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
@@ -29,5 +31,19 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     openPlans: () => router.navigate('/plans'),
   })
   const tierStore = createTierStore(baseRuntime.entitlementCache)
-  return { ...baseRuntime, cameraController, cameraRenderer, speechOutput, coachRunner, tierStore }
+  const filterController = await loadFilterController({
+    ...baseRuntime,
+    tierStore,
+    coachRunner,
+    cameraRenderer,
+  })
+  return {
+    ...baseRuntime,
+    cameraController,
+    cameraRenderer,
+    speechOutput,
+    coachRunner,
+    tierStore,
+    filterController,
+  }
 }
