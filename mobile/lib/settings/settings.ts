@@ -17,6 +17,7 @@ export const settingsSchema = z.object({
   voiceEnabled: z.boolean().catch(true),
   speechRate: z.number().min(MIN_SPEECH_RATE).max(MAX_SPEECH_RATE).catch(1),
   captureMode: captureModeSchema.catch('quality'),
+  livePhotoEnabled: z.boolean().catch(false),
   timerSeconds: z.literal(TIMER_DURATIONS_SECONDS).catch(0),
   aspect: aspectRatioSchema.catch('3:4'),
 })
