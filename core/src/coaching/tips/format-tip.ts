@@ -21,7 +21,7 @@ export function selectPhrase(
 ): string {
   const phrases: CuePhrases = {
     continuing: 'Keep going.',
-    finishing: 'Almost there.',
+    finishing: 'Almost there. A smidge more.',
     confirmation: DEFAULT_CONFIRMATION,
     compromise: DEFAULT_CONFIRMATION,
     ...standardPhrases,

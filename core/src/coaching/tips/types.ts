@@ -13,7 +13,7 @@ export interface CueDefinition {
   oppositeCueId?: CueId
   /** Replaces this cue, without a correction, when its control is at the limit or has no effect. */
   escalationCueId?: CueId
-  /** Cues that wait while this one can be shown, because it may be their cause. */
+  /** Cues that wait while this one can be shown, because correcting it may change them. */
   deferredCueIds?: readonly CueId[]
   /** The cue is never dismissed, because no photo is possible while it is raised. */
   isBlocking?: boolean

@@ -72,7 +72,15 @@ export const ZOOM_TIPS = {
   zoom_excessive: {
     ...ZOOM_CUE,
     oppositeCueId: 'zoom_in',
-    deferredCueIds: ['backlight', 'subject_defocus', 'min_focus_distance'],
+    // Zooming out replaces most of the picture, so brightness set first would be set twice.
+    deferredCueIds: [
+      'backlight',
+      'overexposure',
+      'underexposure',
+      'low_light',
+      'subject_defocus',
+      'min_focus_distance',
+    ],
     getWording: () => ({
       ...WIDEN_PHRASES,
       instruction: 'Zoom out and walk closer for a clearer picture.',

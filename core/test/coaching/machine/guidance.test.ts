@@ -28,7 +28,7 @@ describe('a followed cue', () => {
       'Too dark. Slide up to brighten.',
       'Keep going.',
       'A smidge more.',
-      'Almost there.',
+      'Almost there. A smidge more.',
       'That’s it.',
       'Tap your dog to make it sharp.',
       'That’s it. Nice and sharp.',
@@ -74,10 +74,10 @@ describe('a followed cue', () => {
     expect(coach.listEffects('play_haptic')).toEqual([])
   })
 
-  it('asks to zoom out before a tap when digital zoom may cause the blur', () => {
+  it('coaches excessive zoom before brightness and focus', () => {
     const coach = startCoach({ reply: createReply({ subject: null }) })
     coach.changeCamera({ zoomFactor: 6 })
-    coach.advanceTime(1_000, [DEFOCUS_CUE])
+    coach.advanceTime(1_000, [DARK_CUE, DEFOCUS_CUE])
     expect(coach.banner?.cueId).toBe('zoom_excessive')
   })
 

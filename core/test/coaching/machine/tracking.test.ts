@@ -68,6 +68,12 @@ describe('subject tracking', () => {
     expect(coach.bannerTexts.join()).not.toMatch(/That’s it/)
   })
 
+  it('does not confirm a zoom when only the detected size changed', () => {
+    const coach = startCoach({ reply: createReply({ subject: createSubject('dog', 0.2) }) })
+    receiveReply(coach, { subject: createSubject('dog', 0.6) })
+    expect(coach.bannerTexts.slice(2)).toEqual(['Sharp and well lit. Go ahead.'])
+  })
+
   it('keeps the species that most replies named', () => {
     const coach = startCoach({}, 2_500)
     receiveReply(coach, { subject: createSubject('cat') })

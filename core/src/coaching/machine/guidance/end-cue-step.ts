@@ -23,8 +23,10 @@ export function advanceClearedCueStep(state: CoachState, step: CueStep): CoachSt
     return isDue ? startCueStep(recordCueEnd(state, step), successor.cue) : pendingState
   }
 
+  // A subject that vanishes or changes size by itself is usually the detector's doing.
   const isSubjectLost = step.hadSubject && !state.scene.subjectTrack
-  if (isSubjectLost && !hasUsedControl(state, step) && !CUE_DEFINITIONS[step.cue.id].isBlocking) {
+  const isDoubtful = isSubjectLost || step.cue.correction?.control === 'zoom'
+  if (isDoubtful && !hasUsedControl(state, step) && !CUE_DEFINITIONS[step.cue.id].isBlocking) {
     return startNextStep(recordCueEnd(state, step))
   }
   return resolveCueStep(state, step, 'confirmation')
