@@ -46,7 +46,7 @@ export const headAnglesSchema = z.object({
 export const faceSchema = z.object({
   box: normalizedRectSchema,
   confidence: z.number(),
-  /** Null when the face is too small to measure. */
+  /** Null when the face is too small to measure, and after the third face of a group. */
   headAngles: headAnglesSchema.nullable(),
 })
 
@@ -89,6 +89,7 @@ export const horizonSchema = z.object({
 /** Model output for one frame. Boxes are in frame space. */
 export const sceneAnalysisSchema = z.object({
   sceneType: sceneTypeSchema,
+  /** 0, with the scene type `other`, when the frame is too degraded to recognise. */
   sceneConfidence: z.number(),
   /** Null when the scene has no distinct subject or the frame is too degraded to recognise one. */
   subject: subjectSchema.nullable(),

@@ -32,6 +32,8 @@ export async function createPooledFrameAnalyzer({
     workerData: { modelDirectory } satisfies AnalysisWorkerData,
     minThreads: workerCount,
     maxThreads: workerCount,
+    // The default moves a task that finds no free worker to the tail, which starves it under load.
+    stricterFIFO: true,
     execArgv: [],
   })
   // Piscina emits the error of a worker that died while idle, after it has started a replacement.
@@ -39,7 +41,8 @@ export async function createPooledFrameAnalyzer({
   try {
     await waitForWorkers(pool, workerCount)
   } catch (error) {
-    await pool.destroy()
+    // Not destroy(): terminating a thread inside a native call aborts the process.
+    await pool.close()
     throw error
   }
 

@@ -68,6 +68,17 @@ describe('scene analysis', () => {
     expect(getIntersectionOverUnion(subject!.box, expectedBox)).toBeGreaterThan(0.75)
   })
 
+  it('locates dogs that span a fifth of the frame', async () => {
+    const jpegBytes = await sharp(getSamplePath('pet-dog'))
+      .resize(160, 240)
+      .extend({ left: 112, right: 112, top: 136, bottom: 136, extendWith: 'copy' })
+      .toBuffer()
+    const { sceneType, subject } = await analyzeJpeg(jpegBytes)
+    const expectedBox = { x: 0.419, y: 0.373, width: 0.154, height: 0.199 }
+    expect(sceneType).toBe('pet')
+    expect(getIntersectionOverUnion(subject!.box, expectedBox)).toBeGreaterThan(0.6)
+  })
+
   it("focuses on one person's face and measures their pose", async () => {
     const { subject, faces, bodyKeypoints } = await analyzeJpeg(
       await createSampleFrame('person-portrait')

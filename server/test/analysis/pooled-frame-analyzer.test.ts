@@ -51,6 +51,16 @@ describe('createPooledFrameAnalyzer', () => {
     expect((await analyzeBytes(dogFrame)).sceneType).toBe('pet')
   })
 
+  it('completes queued frames in arrival order', async () => {
+    const completedIndices: number[] = []
+    await Promise.all(
+      [0, 1, 2, 3, 4].map((index) =>
+        analyzeBytes(dogFrame).then(() => completedIndices.push(index))
+      )
+    )
+    expect(completedIndices).toEqual([0, 1, 2, 3, 4])
+  })
+
   it('replaces a worker that exits and completes the frames queued behind it', async () => {
     const failedResponse = analyzeBytes(Buffer.from('exit'))
     const queuedResponse = analyzeBytes(dogFrame)

@@ -6,6 +6,7 @@ import {
   createRgbPlanes,
   getSquareRegion,
   type InputFormat,
+  type PixelVector,
 } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
 
@@ -19,11 +20,6 @@ const LANDMARK_INDICES = { rightEyeCorner: 33, leftEyeCorner: 263, forehead: 10,
 /** The nose tip's distance from the axis through the ears, as a fraction of that axis's length. */
 const NOSE_DEPTH_RATIO = 0.8
 const DEGREES_PER_RADIAN = 180 / Math.PI
-
-interface Vector {
-  x: number
-  y: number
-}
 
 /** Fits the face mesh. Where it does not fit, as on a profile, the detector's keypoints decide. */
 export async function estimateHeadAngles(
@@ -59,7 +55,7 @@ function estimateAnglesFromKeypoints(
   imageSize: PixelSize
 ): HeadAngles {
   const { rightEye, leftEye, nose, mouth, rightEar, leftEar } = keypoints
-  const subtractPoints = (end: NormalizedPoint, start: NormalizedPoint): Vector => ({
+  const subtractPoints = (end: NormalizedPoint, start: NormalizedPoint): PixelVector => ({
     x: (end.x - start.x) * imageSize.width,
     y: (end.y - start.y) * imageSize.height,
   })
@@ -67,7 +63,7 @@ function estimateAnglesFromKeypoints(
   const eyeAxis = subtractPoints(leftEye, rightEye)
   const verticalAxis = subtractPoints(mouth, getMidpoint(leftEye, rightEye))
   const rollRadians = Math.atan2(eyeAxis.y - verticalAxis.x, eyeAxis.x + verticalAxis.y)
-  const projectOnEyeAxis = ({ x, y }: Vector): number =>
+  const projectOnEyeAxis = ({ x, y }: PixelVector): number =>
     x * Math.cos(rollRadians) + y * Math.sin(rollRadians)
   const yawRadians = Math.atan2(
     projectOnEyeAxis(subtractPoints(getMidpoint(leftEar, rightEar), nose)) / NOSE_DEPTH_RATIO,

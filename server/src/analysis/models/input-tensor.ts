@@ -6,6 +6,16 @@ import type {
 } from '@smidge/core/geometry/types'
 import { createCenteredRect, getRectCenter } from '@smidge/core/geometry/rect'
 
+const WEIGHT_BITS = 8
+const WEIGHT_SCALE = 1 << WEIGHT_BITS
+const RED_AND_BLUE_MASK = 0xff00ff
+const GREEN_MASK = 0x00ff00
+
+export interface PixelVector {
+  x: number
+  y: number
+}
+
 /** Three planes of float32 values. */
 export interface InputTensor extends PixelSize {
   values: Float32Array
@@ -36,47 +46,29 @@ export function createInputTensor(
   region: NormalizedRect,
   rotationRadians = 0
 ): InputTensor {
-  const { data, width: imageWidth, height: imageHeight } = image
-  const { width, height, planes } = format
-  const planeLength = width * height
-  const values = new Float32Array(3 * planeLength)
+  const { width, height } = format
+  const values = new Float32Array(3 * width * height)
   const center = getRectCenter(region)
-  const columnStep = (region.width * imageWidth) / width
-  const rowStep = (region.height * imageHeight) / height
+  const columnStepPx = (region.width * image.width) / width
+  const rowStepPx = (region.height * image.height) / height
   const cosine = Math.cos(rotationRadians)
   const sine = Math.sin(rotationRadians)
-  const channelIndices = Int32Array.from(planes, (plane) => plane.channelIndex)
+  const step = { x: columnStepPx * cosine, y: columnStepPx * sine }
+  const pixels = new DataView(image.data.buffer, image.data.byteOffset, image.data.byteLength)
+  const rowSamples = new Int32Array(3 * width)
 
   for (let row = 0; row < height; row++) {
-    const offsetY = (row + 0.5 - height / 2) * rowStep
-    for (let column = 0; column < width; column++) {
-      const offsetX = (column + 0.5 - width / 2) * columnStep
-      const x = center.x * imageWidth - 0.5 + offsetX * cosine - offsetY * sine
-      const y = center.y * imageHeight - 0.5 + offsetX * sine + offsetY * cosine
-      if (x < -0.5 || y < -0.5 || x >= imageWidth - 0.5 || y >= imageHeight - 0.5) continue
-      const left = x | 0
-      const top = y | 0
-      const weightX = x < 0 ? 0 : x - left
-      const weightY = y < 0 ? 0 : y - top
-      const rightStride = left + 1 < imageWidth ? 4 : 0
-      const downStride = top + 1 < imageHeight ? 4 * imageWidth : 0
-      for (let planeIndex = 0; planeIndex < 3; planeIndex++) {
-        const upperOffset = 4 * (top * imageWidth + left) + channelIndices[planeIndex]
-        const lowerOffset = upperOffset + downStride
-        const upperLeft = data[upperOffset]
-        const lowerLeft = data[lowerOffset]
-        const upper = upperLeft + weightX * (data[upperOffset + rightStride] - upperLeft)
-        const lower = lowerLeft + weightX * (data[lowerOffset + rightStride] - lowerLeft)
-        values[planeIndex * planeLength + row * width + column] = upper + weightY * (lower - upper)
-      }
+    const offsetX = (0.5 - width / 2) * columnStepPx
+    const offsetY = (row + 0.5 - height / 2) * rowStepPx
+    const start = {
+      x: center.x * image.width - 0.5 + offsetX * cosine - offsetY * sine,
+      y: center.y * image.height - 0.5 + offsetX * sine + offsetY * cosine,
     }
-  }
-  planes.forEach((plane, planeIndex) =>
-    standardizePlane(
-      values.subarray(planeIndex * planeLength, (planeIndex + 1) * planeLength),
-      plane
+    sampleLine(pixels, image.width, image.height, start, step, rowSamples)
+    format.planes.forEach((plane, planeIndex) =>
+      writePlaneRow(rowSamples, plane, values, (planeIndex * height + row) * width)
     )
-  )
+  }
   return { values, width, height }
 }
 
@@ -95,7 +87,65 @@ export function mapRegionPoint(region: NormalizedRect, x: number, y: number): No
   return { x: region.x + x * region.width, y: region.y + y * region.height }
 }
 
-function standardizePlane(values: Float32Array, { mean, deviation }: PlaneFormat): void {
-  const scale = 1 / deviation
-  for (let index = 0; index < values.length; index++) values[index] = (values[index] - mean) * scale
+/**
+ * Fills `samples` with interleaved RGB, scaled by `WEIGHT_SCALE`. The weights are fixed-point so
+ * that red and blue interpolate together in the two halves of one 32-bit word.
+ */
+function sampleLine(
+  pixels: DataView,
+  width: number,
+  height: number,
+  start: PixelVector,
+  step: PixelVector,
+  samples: Int32Array
+): void {
+  samples.fill(0)
+  let { x, y } = start
+  for (let index = 0; index < samples.length; index += 3, x += step.x, y += step.y) {
+    if (x < -0.5 || y < -0.5 || x >= width - 0.5 || y >= height - 0.5) continue
+    const fixedX = x < 0 ? 0 : (x * WEIGHT_SCALE) | 0
+    const fixedY = y < 0 ? 0 : (y * WEIGHT_SCALE) | 0
+    const left = fixedX >> WEIGHT_BITS
+    const top = fixedY >> WEIGHT_BITS
+    const upperOffset = 4 * (top * width + left)
+    const lowerOffset = top + 1 < height ? upperOffset + 4 * width : upperOffset
+    const rightStride = left + 1 < width ? 4 : 0
+    const upperLeft = pixels.getInt32(upperOffset, true)
+    const upperRight = pixels.getInt32(upperOffset + rightStride, true)
+    const lowerLeft = pixels.getInt32(lowerOffset, true)
+    const lowerRight = pixels.getInt32(lowerOffset + rightStride, true)
+
+    const rightWeight = fixedX & (WEIGHT_SCALE - 1)
+    const lowerWeight = fixedY & (WEIGHT_SCALE - 1)
+    const lowerRightWeight = (rightWeight * lowerWeight) >> WEIGHT_BITS
+    const upperRightWeight = rightWeight - lowerRightWeight
+    const lowerLeftWeight = lowerWeight - lowerRightWeight
+    const upperLeftWeight = WEIGHT_SCALE - rightWeight - lowerLeftWeight
+    const redAndBlue =
+      Math.imul(upperLeft & RED_AND_BLUE_MASK, upperLeftWeight) +
+      Math.imul(upperRight & RED_AND_BLUE_MASK, upperRightWeight) +
+      Math.imul(lowerLeft & RED_AND_BLUE_MASK, lowerLeftWeight) +
+      Math.imul(lowerRight & RED_AND_BLUE_MASK, lowerRightWeight)
+    const green =
+      (upperLeft & GREEN_MASK) * upperLeftWeight +
+      (upperRight & GREEN_MASK) * upperRightWeight +
+      (lowerLeft & GREEN_MASK) * lowerLeftWeight +
+      (lowerRight & GREEN_MASK) * lowerRightWeight
+    samples[index] = redAndBlue & 0xffff
+    samples[index + 1] = green >> 8
+    samples[index + 2] = redAndBlue >>> 16
+  }
+}
+
+function writePlaneRow(
+  samples: Int32Array,
+  plane: PlaneFormat,
+  values: Float32Array,
+  startOffset: number
+): void {
+  const scale = 1 / (WEIGHT_SCALE * plane.deviation)
+  const bias = plane.mean / plane.deviation
+  for (let index = plane.channelIndex, offset = startOffset; index < samples.length; index += 3) {
+    values[offset++] = samples[index] * scale - bias
+  }
 }

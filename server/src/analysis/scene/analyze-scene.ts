@@ -4,10 +4,12 @@ import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
 import { measureFrame } from '@smidge/core/coaching/metrics/measure-frame'
 import type { SceneAnalysis, SceneType } from '@smidge/core/coaching/scene-analysis'
 import { getFrameMargins } from '@smidge/core/geometry/rect'
-import type { RgbaImage } from '@smidge/core/geometry/types'
+import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
 import { cropCenter } from '../image/crop-center'
+import type { Detection } from '../models/detection'
 import type { VisionModels } from '../models/vision-models'
 import { EMPTY_SUBJECT_ANALYSIS } from '../subject/analyze-subject'
+import { PET_LIKE_LABELS } from '../subject/pets'
 import { runModelCascade } from './model-cascade'
 import type { SceneHeads } from './scene-head'
 
@@ -20,6 +22,7 @@ const CENTER_MARGIN = (1 - 1 / CENTER_ZOOM_FACTOR) / 2
 const MAX_CENTER_SUBJECT_SIZE = 0.95
 /** A detail of any object can resemble food or paper. Both detectors confirm people and pets. */
 const DISTANT_SCENE_TYPES: SceneType[] = ['person', 'pet']
+const DISTANT_SUBJECT_LABELS = ['person', ...PET_LIKE_LABELS]
 
 const UNRECOGNIZED_SCENE: SceneAnalysis = {
   ...EMPTY_SUBJECT_ANALYSIS,
@@ -36,13 +39,18 @@ export async function analyzeScene(
   const metrics = measureFrame(createImageSampler(frame), null)
   if (isFeaturelessFrame(metrics)) return UNRECOGNIZED_SCENE
 
-  const analysis = await runModelCascade(models, heads, frame)
+  const { analysis, detections } = await runModelCascade(models, heads, frame)
   if ((metrics.frameSharpness?.minEdgeWidthPx ?? Infinity) >= BLURRED_EDGE_WIDTH_PX) {
     return isReliable(analysis) ? analysis : UNRECOGNIZED_SCENE
   }
-  if (!mayHaveDistantSubject(analysis)) return analysis
+  // The detectors lose a subject at about the size at which the user needs to be told to zoom.
+  if (isSettled(analysis) || !detections.some(isDistantSubjectHint)) return analysis
 
-  const centerAnalysis = await runModelCascade(models, heads, cropCenter(frame, CENTER_ZOOM_FACTOR))
+  const { analysis: centerAnalysis } = await runModelCascade(
+    models,
+    heads,
+    cropCenter(frame, CENTER_ZOOM_FACTOR)
+  )
   if (!hasCompleteSubject(centerAnalysis)) return analysis
   const centerScale = { x: CENTER_ZOOM_FACTOR, y: CENTER_ZOOM_FACTOR }
   return projectSceneAnalysis(centerAnalysis, centerScale, { x: 1, y: 1 })
@@ -52,12 +60,18 @@ function isReliable({ sceneConfidence }: SceneAnalysis): boolean {
   return sceneConfidence >= MIN_RELIABLE_CONFIDENCE
 }
 
-/** The detectors lose a subject at about the size at which the user needs to be told to zoom. */
-function mayHaveDistantSubject(analysis: SceneAnalysis): boolean {
+function isSettled(analysis: SceneAnalysis): boolean {
   const { sceneType, subject } = analysis
-  if (!subject) return !isReliable(analysis) || DISTANT_SCENE_TYPES.includes(sceneType)
-  const isInsideCenter = Math.min(...Object.values(getFrameMargins(subject.box))) >= CENTER_MARGIN
-  return !isReliable(analysis) && isInsideCenter
+  if (!DISTANT_SCENE_TYPES.includes(sceneType)) return isReliable(analysis)
+  return subject !== null && (isReliable(analysis) || !isInsideCenter(subject.box))
+}
+
+function isDistantSubjectHint({ label, box }: Detection): boolean {
+  return DISTANT_SUBJECT_LABELS.includes(label) && isInsideCenter(box)
+}
+
+function isInsideCenter(box: NormalizedRect): boolean {
+  return Math.min(...Object.values(getFrameMargins(box))) >= CENTER_MARGIN
 }
 
 function hasCompleteSubject(analysis: SceneAnalysis): boolean {

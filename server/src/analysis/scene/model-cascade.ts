@@ -1,5 +1,6 @@
 import type { SceneAnalysis, SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { RgbaImage } from '@smidge/core/geometry/types'
+import type { Detection } from '../models/detection'
 import { runNanoDetDetector } from '../models/nanodet-detector'
 import type { VisionModels } from '../models/vision-models'
 import { analyzeSubject } from '../subject/analyze-subject'
@@ -10,14 +11,20 @@ import { classifyScene, type SceneHeads } from './scene-head'
 
 const DETECTOR_FREE_SCENE_TYPES: SceneType[] = ['landscape', 'night', 'document']
 const HORIZON_SCENE_TYPES: SceneType[] = ['landscape', 'night']
-const MIN_EARLY_EXIT_CONFIDENCE = 0.85
+const MIN_EARLY_EXIT_CONFIDENCE = 0.75
+
+export interface CascadeResult {
+  analysis: SceneAnalysis
+  /** Of both detectors, including those too weak to be a subject. */
+  detections: Detection[]
+}
 
 /** Each model runs only when the cheaper ones before it have not settled the result. */
 export async function runModelCascade(
   models: VisionModels,
   heads: SceneHeads,
   frame: RgbaImage
-): Promise<SceneAnalysis> {
+): Promise<CascadeResult> {
   const { image, thumbnail, ssdDetections, features } = await runBaseStage(models.ssd, frame)
   const baseResult = classifyScene([heads.ssd], features)
   const isEarlyExit =
@@ -28,15 +35,19 @@ export async function runModelCascade(
   const classification = cocoOutput
     ? classifyScene([heads.ssd, heads.nanoDet], { ...features, ...extractCocoFeatures(cocoOutput) })
     : baseResult
+  const cocoDetections = cocoOutput?.detections ?? []
   const subjectAnalysis = await analyzeSubject(models, {
     ...classification,
     image,
     thumbnail,
     ssdDetections,
-    cocoDetections: cocoOutput?.detections ?? [],
+    cocoDetections,
   })
   const horizon = HORIZON_SCENE_TYPES.includes(classification.sceneType)
     ? detectHorizon(image)
     : null
-  return { ...classification, ...subjectAnalysis, horizon }
+  return {
+    analysis: { ...classification, ...subjectAnalysis, horizon },
+    detections: [...ssdDetections, ...cocoDetections],
+  }
 }

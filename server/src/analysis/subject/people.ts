@@ -30,7 +30,7 @@ const MIN_BODILESS_FACE_SCORE = 0.65
 /** Someone about half the main person's size is a passer-by, not a member of the group. */
 const MIN_MEMBER_SIZE_RATIO = 0.55
 const MIN_MESH_FACE_HEIGHT_PX = 24
-const MAX_MESH_COUNT = 4
+const MAX_MESH_COUNT = 3
 
 interface Person extends Detection {
   face: FaceDetection | null

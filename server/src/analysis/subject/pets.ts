@@ -14,7 +14,7 @@ import {
 export type PetDetection = Detection<'dog' | 'cat' | 'pet'>
 
 /** NanoDet often outlines a pet correctly and takes it for another animal. */
-const PET_LIKE_LABELS: CocoLabel[] = ['dog', 'cat', 'teddy bear', ...NON_PET_ANIMAL_LABELS]
+export const PET_LIKE_LABELS: CocoLabel[] = ['dog', 'cat', 'teddy bear', ...NON_PET_ANIMAL_LABELS]
 const SSD_WEIGHT = 0.6
 /** The SSD's boxes are loose, so NanoDet's box wins when both describe one animal. */
 const SSD_BOX_PENALTY = 0.8
