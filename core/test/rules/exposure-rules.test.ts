@@ -74,6 +74,14 @@ describe('overexposure and underexposure', () => {
     expect(getBiasEv(evaluateFrame(frame, { sceneType: 'night' })[0])).toBeLessThan(1)
   })
 
+  it.each([
+    [190, [{ id: 'underexposure' }]],
+    [245, []],
+  ])('judges a dim night scene by its lights at level %i', (lightLevel, expectedCues) => {
+    const frame = renderFrame((_, y) => (Math.abs(y - 256) < 8 ? lightLevel : 35))
+    expect(evaluateFrame(frame, { sceneType: 'night' })).toMatchObject(expectedCues)
+  })
+
   it('does not brighten a dark frame until a small lit face clips', () => {
     const subject = createWholeSubject('person', 0.15)
     const pattern = overlayPattern(

@@ -25,6 +25,7 @@ const WHITE_POINT_LEVEL = { entry: 175, exit: 198, target: 228 }
 const DIM_FRAME_LEVELS = {
   median: { entry: 60, exit: 66, target: 85 },
   highlights: { entry: 145, exit: 155, target: 185 },
+  nightLights: { entry: 215, exit: 225, target: 245 },
   subjectHighlights: { entry: 100, exit: 120, target: 150 },
 }
 const MAX_SUBJECT_CLIPPED_FRACTION = { entry: 0.2, exit: 0.12, target: 0.05 }
@@ -148,12 +149,15 @@ function getUnusedRangeEv({ metrics }: CueContext, threshold: ExposureThreshold)
 }
 
 function getDimFrameDeficitEv(context: CueContext, threshold: ExposureThreshold): number {
-  if (context.sceneType === 'night') return -Infinity
   const { frameTone, subjectTone } = context.metrics
-  const { median, highlights, subjectHighlights } = DIM_FRAME_LEVELS
+  const { median, highlights, nightLights, subjectHighlights } = DIM_FRAME_LEVELS
   return Math.min(
     getGainToLevelEv(frameTone.maxChannel, 0.5, median[threshold]),
     getGainToLevelEv(frameTone.maxChannel, 0.9, highlights[threshold]),
+    // An underexposed frame can be classified as night, but has no lights that fill the range.
+    context.sceneType === 'night'
+      ? getGainToLevelEv(frameTone.maxChannel, 0.99, nightLights[threshold])
+      : Infinity,
     context.subject
       ? getGainToLevelEv(subjectTone.maxChannel, 0.95, subjectHighlights[threshold])
       : Infinity
