@@ -30,10 +30,14 @@ export function applyFrameResponse(
   { sceneAnalysis: analysis, tip }: FrameResponse,
   viewpoint: Viewpoint
 ): SceneState {
+  const subjectTrack = updateSubjectTrack(scene.subjectTrack, analysis, viewpoint)
+  const isSubjectObscured = subjectTrack !== null && analysis.sceneConfidence === 0
   return {
-    typeFilter: filterSceneType(scene.observation && scene.typeFilter, analysis),
+    typeFilter: isSubjectObscured
+      ? scene.typeFilter
+      : filterSceneType(scene.observation && scene.typeFilter, analysis),
     observation: { analysis, tip, viewpoint },
-    subjectTrack: updateSubjectTrack(scene.subjectTrack, analysis, viewpoint),
+    subjectTrack,
   }
 }
 

@@ -26,6 +26,18 @@ describe('scene type', () => {
     expect(selectSceneType(coach.state)).toBe('pet')
   })
 
+  it('stays, with the subject, through four unrecognisable frames', () => {
+    const coach = startCoach()
+    coach.reply = createReply({ sceneType: 'other', sceneConfidence: 0, subject: null })
+    coach.advanceTime(6_000)
+    expect([selectSceneType(coach.state), selectSubject(coach.state)?.label]).toEqual([
+      'pet',
+      'dog',
+    ])
+    coach.advanceTime(3_000)
+    expect([selectSceneType(coach.state), selectSubject(coach.state)]).toEqual(['other', null])
+  })
+
   it('outlasts the session until a flip', () => {
     const coach = startCoach()
     coach.dispatchEvent({ type: 'end_requested', endReason: 'captured' })

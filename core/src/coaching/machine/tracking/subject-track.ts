@@ -8,6 +8,8 @@ import { getPanAngleRad, type Viewpoint } from './viewpoint'
 
 /** The detector misses a subject in single frames, so a track survives this many replies. */
 const MAX_MISS_COUNT = 1
+/** A frame that is too blurred to recognise says little about whether the subject has left. */
+const MAX_UNRECOGNIZED_MISS_COUNT = 4
 const MIN_MATCH_OVERLAP = 0.2
 const MAX_STEADY_PAN_RAD = 0.03
 const MAX_SPECIES_VOTE = 3
@@ -45,7 +47,9 @@ export function updateSubjectTrack(
       ? analysis.subject
       : findBestOverlap(analysis.candidateSubjects, clipRectToFrame(previousExtent))
   if (!subject) {
-    if (track.missCount >= MAX_MISS_COUNT) return defaultTrack
+    const maxMissCount =
+      analysis.sceneConfidence === 0 ? MAX_UNRECOGNIZED_MISS_COUNT : MAX_MISS_COUNT
+    if (track.missCount >= maxMissCount) return defaultTrack
     return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
   }
 
