@@ -45,6 +45,8 @@ export function createCameraController({
   const store = createStore<CameraStoreState>(() => ({
     ...getInitialLensState('back'),
     status: 'stopped',
+    isEnabled: false,
+    pendingExposureCount: 0,
     session: null,
     aspect: settingsStore.getState().aspect,
     rotationDegrees: 0,
@@ -52,12 +54,25 @@ export function createCameraController({
     viewfinderSize: { width: 0, height: 0 },
   }))
   const { getState } = store
+  let isFlipRequested = false
 
   function updateState(changes: Partial<CameraStoreState>): void {
     const nextState = constrainControls({ ...getState(), ...changes })
     if (!shallow(nextState, getState())) store.setState(nextState)
   }
 
+  function applyRequestedFlip(): void {
+    const { lens, status, pendingExposureCount } = getState()
+    if (!isFlipRequested || pendingExposureCount > 0) return
+    isFlipRequested = false
+    updateState({
+      ...getInitialLensState(lens === 'back' ? 'front' : 'back'),
+      status: status === 'stopped' ? 'stopped' : 'starting',
+      session: null,
+    })
+  }
+
+  store.subscribe(applyRequestedFlip)
   settingsStore.subscribe(({ aspect }) => updateState({ aspect }))
   syncSessionControls(store, () =>
     toastStore.showToast({ text: 'The camera didn’t take that change. Try it again.' })
@@ -80,12 +95,8 @@ export function createCameraController({
       updateState({ focusTarget: { sensorPoint, zoomFactor: state.zoomFactor } })
     },
     flipLens() {
-      const { lens, status } = getState()
-      updateState({
-        ...getInitialLensState(lens === 'back' ? 'front' : 'back'),
-        status: status === 'stopped' ? 'stopped' : 'starting',
-        session: null,
-      })
+      isFlipRequested = !isFlipRequested
+      applyRequestedFlip()
     },
     setViewfinderSize: (viewfinderSize) => updateState({ viewfinderSize }),
   }

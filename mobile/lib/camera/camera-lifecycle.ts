@@ -10,6 +10,8 @@ import { limitCapabilities } from './control-limits'
 export interface CameraLifecycle {
   /** The camera runs while it is enabled and the app is in the foreground. */
   setEnabled(isEnabled: boolean): void
+  /** Delays a flip, and the stop on leaving Camera, until `exposure` settles. Never rejects. */
+  retainSession(exposure: Promise<unknown>): Promise<void>
   setSession(session: CameraSession | null): void
   reportFirstFrame(sensorSize: PixelSize): void
   reportFailure(): void
@@ -23,7 +25,6 @@ export function createCameraLifecycle(
   getState: () => CameraStoreState,
   updateState: (changes: Partial<CameraStoreState>) => void
 ): CameraLifecycle {
-  let isEnabled = false
   let unsubscribeFromMotion: Unsubscribe | undefined
 
   function startCamera(): void {
@@ -39,17 +40,26 @@ export function createCameraLifecycle(
   }
 
   function reconcileStatus(): void {
-    const shouldRun = isEnabled && foregroundMonitor.getState().isForeground
-    const isStopped = getState().status === 'stopped'
-    if (shouldRun && isStopped) startCamera()
-    if (!shouldRun && !isStopped) stopCamera()
+    const { status, isEnabled, pendingExposureCount } = getState()
+    const { isForeground } = foregroundMonitor.getState()
+    if (status === 'stopped') {
+      if (isForeground && isEnabled) startCamera()
+    } else if (!isForeground || (!isEnabled && pendingExposureCount === 0)) {
+      stopCamera()
+    }
   }
 
   foregroundMonitor.subscribe(reconcileStatus)
 
   return {
-    setEnabled(nextIsEnabled) {
-      isEnabled = nextIsEnabled
+    setEnabled(isEnabled) {
+      updateState({ isEnabled })
+      reconcileStatus()
+    },
+    async retainSession(exposure) {
+      updateState({ pendingExposureCount: getState().pendingExposureCount + 1 })
+      await Promise.allSettled([exposure])
+      updateState({ pendingExposureCount: getState().pendingExposureCount - 1 })
       reconcileStatus()
     },
     setSession(session) {

@@ -19,6 +19,10 @@ export interface FocusTarget {
 
 export interface CameraStoreState extends CameraGeometry, PreviewLayout {
   status: CameraStatus
+  /** Whether Camera is the focused screen. */
+  isEnabled: boolean
+  /** Exposures that the session has not finished. A flip or a stop waits for them. */
+  pendingExposureCount: number
   session: CameraSession | null
   /** The session's capabilities within the app's own limits for the lens. */
   capabilities: CameraCapabilities

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Svg, { Circle } from 'react-native-svg'
+import { Text } from '@/components/ui/text'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useCaptureState } from '@/lib/capture/use-capture-state'
+import { useSetting } from '@/lib/settings/use-setting'
+import { useThemeColors } from '@/lib/theme/theme-context'
+
+const DIAMETER = 168
+const RING = { cx: DIAMETER / 2, cy: DIAMETER / 2, r: 76, fill: 'none', strokeWidth: 5 }
+const RING_LENGTH = 2 * Math.PI * RING.r
+
+/** Large enough to read from across a room, so it ignores the text size and stays upright. */
+export function CountdownOverlay(): ReactNode {
+  const remainingSeconds = useCaptureState((state) => state.remainingSeconds)
+  const rotationDegrees = useCameraStore((state) => state.rotationDegrees)
+  const [timerSeconds] = useSetting('timerSeconds')
+  const colors = useThemeColors()
+  if (remainingSeconds === null) return null
+
+  return (
+    <View className="pointer-events-none absolute inset-0 items-center justify-center">
+      <View
+        accessible
+        role="timer"
+        aria-label={`Photo in ${remainingSeconds}`}
+        className="items-center justify-center rounded-full bg-card"
+        style={{
+          width: DIAMETER,
+          height: DIAMETER,
+          transform: [{ rotate: `${-rotationDegrees}deg` }],
+        }}>
+        <View aria-hidden className="absolute inset-0 -rotate-90">
+          <Svg width={DIAMETER} height={DIAMETER}>
+            <Circle {...RING} stroke={colors.border} />
+            <Circle
+              {...RING}
+              stroke={colors.primary}
+              strokeLinecap="round"
+              strokeDasharray={[(RING_LENGTH * remainingSeconds) / timerSeconds, RING_LENGTH]}
+            />
+          </Svg>
+        </View>
+        <Text allowFontScaling={false} className="font-display text-[96px] leading-[116px]">
+          {remainingSeconds}
+        </Text>
+      </View>
+    </View>
+  )
+}

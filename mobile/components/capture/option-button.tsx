@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { Pressable } from 'react-native'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { mergeClassNames } from '@/lib/theme/merge-class-names'
+import { useThemeColors } from '@/lib/theme/theme-context'
+import type { ColorToken } from '@/lib/theme/tokens'
+
+/** Below this width the longest values fit one row only in the smaller type. */
+const MIN_REGULAR_WIDTH = 375
+
+const COLOR_BY_STATUS = {
+  off: 'foreground',
+  on: 'primary',
+  unavailable: 'muted-foreground',
+} satisfies Record<string, ColorToken>
+
+interface OptionButtonProps {
+  /** The accessible name: the option, then its value. */
+  label: string
+  text: string
+  icon: LucideIcon
+  status?: keyof typeof COLOR_BY_STATUS
+  onPress(): void
+}
+
+export function OptionButton({
+  label,
+  text,
+  icon,
+  status = 'off',
+  onPress,
+}: OptionButtonProps): ReactNode {
+  const { haptics } = useRuntime().services
+  const isCompact = useCameraStore(
+    ({ viewfinderSize: { width } }) => width > 0 && width < MIN_REGULAR_WIDTH
+  )
+  const colorToken = COLOR_BY_STATUS[status]
+  const color = useThemeColors()[colorToken]
+
+  function handlePress(): void {
+    haptics.playPattern('selection')
+    onPress()
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={status === 'unavailable'}
+      className={mergeClassNames(
+        'min-h-11 min-w-12 grow flex-row items-center justify-center rounded-full active:opacity-70',
+        isCompact ? 'gap-1 px-0.5' : 'gap-1.5 px-1'
+      )}
+      onPress={handlePress}>
+      <Icon icon={icon} color={colorToken} size={isCompact ? 16 : 18} />
+      <Text variant="strong" className={isCompact ? 'text-xs' : 'text-sm'} style={{ color }}>
+        {text}
+      </Text>
+    </Pressable>
+  )
+}

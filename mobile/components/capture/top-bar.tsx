@@ -1,0 +1,64 @@
+import {
+  ASPECT_RATIOS,
+  captureModeSchema,
+  TIMER_DURATIONS_SECONDS,
+} from '@smidge/core/camera/capture-options'
+import { router } from 'expo-router'
+import Gem from 'lucide-react-native/icons/gem'
+import Ratio from 'lucide-react-native/icons/ratio'
+import Settings from 'lucide-react-native/icons/settings'
+import Timer from 'lucide-react-native/icons/timer'
+import Zap from 'lucide-react-native/icons/zap'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { IconButton } from '@/components/ui/button'
+import { useSetting } from '@/lib/settings/use-setting'
+import { OptionButton } from './option-button'
+
+const APPEARANCE_BY_CAPTURE_MODE = {
+  quality: { text: 'Quality', icon: Gem },
+  balanced: { text: 'Balanced', icon: Zap },
+}
+
+/** Each option shows its value, and a press selects the next. Large text takes a second row. */
+export function TopBar(): ReactNode {
+  const [timerSeconds, setTimerSeconds] = useSetting('timerSeconds')
+  const [aspect, setAspect] = useSetting('aspect')
+  const [captureMode, setCaptureMode] = useSetting('captureMode')
+  const modeAppearance = APPEARANCE_BY_CAPTURE_MODE[captureMode]
+
+  return (
+    <View className="flex-row items-start px-1">
+      <View className="flex-1 flex-row flex-wrap">
+        <OptionButton
+          label={timerSeconds ? `Timer, ${timerSeconds} seconds` : 'Timer, off'}
+          text={timerSeconds ? `${timerSeconds} s` : 'Off'}
+          icon={Timer}
+          status={timerSeconds ? 'on' : 'off'}
+          onPress={() => setTimerSeconds(getNextOption(TIMER_DURATIONS_SECONDS, timerSeconds))}
+        />
+        <OptionButton
+          label={`Aspect ratio, ${aspect}`}
+          text={aspect}
+          icon={Ratio}
+          onPress={() => setAspect(getNextOption(ASPECT_RATIOS, aspect))}
+        />
+        <OptionButton
+          {...modeAppearance}
+          label={`Capture mode, ${modeAppearance.text}`}
+          onPress={() => setCaptureMode(getNextOption(captureModeSchema.options, captureMode))}
+        />
+      </View>
+      <IconButton
+        label="Settings"
+        icon={Settings}
+        variant="ghost"
+        onPress={() => router.navigate('/settings')}
+      />
+    </View>
+  )
+}
+
+function getNextOption<Option>(options: readonly Option[], currentOption: Option): Option {
+  return options[(options.indexOf(currentOption) + 1) % options.length]
+}
