@@ -1,0 +1,48 @@
+import { clampNumber } from '@smidge/core/math/clamp-number'
+import { decodeSrgb, encodeSrgb } from '@smidge/core/math/srgb'
+import type { Lut } from '@/lib/filters/lut'
+import { adjustHues } from './hue-adjustments'
+import type { Recipe } from './recipe'
+import { mapChannels, mixChannels, type RgbColor } from './rgb-color'
+import { applySplitToning } from './split-toning'
+import { applyToneCurve } from './tone-curve'
+
+/** 255 is a multiple of 15, so every node lies on a whole 8-bit level. */
+const LUT_SIZE = 16
+
+export function bakeLut(recipe: Recipe): Lut {
+  const rgbBytes = new Uint8Array(3 * LUT_SIZE ** 3)
+  for (let nodeIndex = 0; nodeIndex < LUT_SIZE ** 3; nodeIndex++) {
+    const inputColor = mapChannels(
+      [1, LUT_SIZE, LUT_SIZE ** 2],
+      (stride) => (Math.floor(nodeIndex / stride) % LUT_SIZE) / (LUT_SIZE - 1)
+    )
+    const outputBytes = applyRecipe(inputColor, recipe).map((level) => Math.round(255 * level))
+    rgbBytes.set(outputBytes, 3 * nodeIndex)
+  }
+  return { size: LUT_SIZE, rgbBytes }
+}
+
+export function applyRecipe(inputColor: RgbColor, recipe: Recipe): RgbColor {
+  let color = applyLinearStages(inputColor, recipe)
+  color = clampColor(adjustHues(color, recipe.hueAdjustments, recipe.saturation))
+  color = mapChannels(color, (level) => applyToneCurve(level, recipe.curve))
+  return clampColor(applySplitToning(color, recipe.toning))
+}
+
+function applyLinearStages(color: RgbColor, { balance = {}, monochromeMix }: Recipe): RgbColor {
+  const { exposureEv = 0, warmthEv = 0, tintEv = 0 } = balance
+  const channelGainsEv = [warmthEv + tintEv / 2, -tintEv / 2, -warmthEv + tintEv / 2]
+  const linearColor = mapChannels(color, decodeSrgb)
+
+  return mapChannels(linearColor, (channelLevel, index) => {
+    const level = monochromeMix ? mixChannels(linearColor, monochromeMix) : channelLevel
+    const gain = 2 ** (exposureEv + channelGainsEv[index])
+    // The gain falls to 1 at white, so no highlight clips or takes a cast.
+    return encodeSrgb((gain * level) / (1 + (gain - 1) * level))
+  })
+}
+
+function clampColor(color: RgbColor): RgbColor {
+  return mapChannels(color, (level) => clampNumber(level, 0, 1))
+}
