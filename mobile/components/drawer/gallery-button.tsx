@@ -1,0 +1,22 @@
+import Images from 'lucide-react-native/icons/images'
+import Lock from 'lucide-react-native/icons/lock'
+import { useSyncExternalStore, type ReactNode } from 'react'
+import { PhotoThumbnail } from '@/components/gallery/photo-thumbnail'
+import { IconButton } from '@/components/ui/button'
+import { openGallery } from '@/lib/photos/photo-navigation'
+import { usePhotoList } from '@/lib/photos/use-photo-list'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+
+/** Shows the newest visible photo. */
+export function GalleryButton(): ReactNode {
+  const { subscribe, getState } = useRuntime().services.lockStateMonitor
+  const isLocked = useSyncExternalStore(subscribe, () => getState().isLocked)
+  const newestPhoto = usePhotoList().photos.at(0)
+  const label = isLocked ? 'Gallery, unlock to open' : 'Gallery'
+  const buttonProps = { className: 'size-12 rounded-lg', onPress: openGallery }
+  return newestPhoto ? (
+    <PhotoThumbnail photo={newestPhoto} aria-label={label} {...buttonProps} />
+  ) : (
+    <IconButton icon={isLocked ? Lock : Images} label={label} {...buttonProps} />
+  )
+}

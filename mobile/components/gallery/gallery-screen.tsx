@@ -1,0 +1,35 @@
+import Camera from 'lucide-react-native/icons/camera'
+import Images from 'lucide-react-native/icons/images'
+import type { ReactNode } from 'react'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Screen } from '@/components/ui/screen'
+import { ScreenHeader } from '@/components/ui/screen-header'
+import { returnToCamera } from '@/lib/navigation'
+import { usePhotoList } from '@/lib/photos/use-photo-list'
+import { LoadFailure, LoadingIndicator } from './list-states'
+import { PhotoGrid } from './photo-grid'
+
+export function GalleryScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Gallery" />
+      <GalleryContent />
+    </Screen>
+  )
+}
+
+function GalleryContent(): ReactNode {
+  const { status, photos } = usePhotoList()
+  if (photos.length > 0) return <PhotoGrid />
+  if (status === 'loading') return <LoadingIndicator />
+  if (status === 'failed') return <LoadFailure />
+  return (
+    <EmptyState
+      icon={Images}
+      title="No photos yet"
+      description="The photos you take with Smidge will show up here.">
+      <Button label="Take a photo" icon={Camera} onPress={returnToCamera} />
+    </EmptyState>
+  )
+}

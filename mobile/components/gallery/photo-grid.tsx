@@ -1,0 +1,75 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useCallback, useRef, useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { Text } from '@/components/ui/text'
+import type { Photo } from '@/lib/photos/photo'
+import { getPinchedColumnCount, type ColumnCount } from '@/lib/photos/photo-gestures'
+import { formatPhotoCount } from '@/lib/photos/photo-text'
+import { usePhotoList } from '@/lib/photos/use-photo-list'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { GRID_COLUMN_COUNTS } from '@/lib/settings/settings'
+import { useSetting } from '@/lib/settings/use-setting'
+import { LibraryNotice } from './library-notice'
+import { LoadFailure } from './list-states'
+import { PhotoTile } from './photo-tile'
+import { PinchArea } from './pinch-area'
+
+const COLUMN_OPTIONS = GRID_COLUMN_COUNTS.map((value) => ({
+  value,
+  text: String(value),
+  accessibleName: value === 1 ? '1 column' : `${value} columns`,
+}))
+
+export function PhotoGrid(): ReactNode {
+  const { loadNextPage } = useRuntime().photoStorage
+  const { photos, totalCount, status } = usePhotoList()
+  const [columnCount, setColumnCount] = useSetting('gridColumns')
+  const [initialScrollIndex, setInitialScrollIndex] = useState<number>()
+  const listRef = useRef<FlashListRef<Photo>>(null)
+
+  function changeColumnCount(nextColumnCount: ColumnCount): void {
+    if (nextColumnCount === columnCount) return
+    const firstVisibleIndex = listRef.current?.getFirstVisibleIndex() ?? 0
+    setInitialScrollIndex(firstVisibleIndex >= nextColumnCount ? firstVisibleIndex : undefined)
+    setColumnCount(nextColumnCount)
+  }
+
+  const renderTile = useCallback(
+    ({ item }: { item: Photo }) => <PhotoTile photo={item} isCropped={columnCount > 1} />,
+    [columnCount]
+  )
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 pb-3 pt-1">
+        <Text variant="caption">{formatPhotoCount(totalCount)}</Text>
+        <SegmentedControl
+          label="Columns"
+          options={COLUMN_OPTIONS}
+          value={columnCount}
+          onChange={changeColumnCount}
+        />
+      </View>
+      <PinchArea
+        onPinchEnd={(scale) => changeColumnCount(getPinchedColumnCount(columnCount, scale))}>
+        <FlashList
+          // The list caches the height of each tile, and a new column count invalidates them all.
+          key={columnCount}
+          ref={listRef}
+          data={photos}
+          numColumns={columnCount}
+          initialScrollIndex={initialScrollIndex}
+          keyExtractor={(photo) => photo.id}
+          renderItem={renderTile}
+          // Otherwise a photo that is added at the top lands above the visible area.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={LibraryNotice}
+          ListFooterComponent={status === 'failed' ? LoadFailure : null}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1.5}
+        />
+      </PinchArea>
+    </>
+  )
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { AnimatedView } from '@/components/ui/animated-view'
+import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
+
+interface PinchAreaProps {
+  children: ReactNode
+  onPinchEnd(scale: number): void
+}
+
+/** Scales its content a little under the fingers, and reports the pinch when they lift. */
+export function PinchArea({ children, onPinchEnd }: PinchAreaProps): ReactNode {
+  const contentScale = useSharedValue(1)
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ scale: contentScale.get() }] }))
+  const pinch = Gesture.Pinch()
+    .onUpdate(({ scale }) => contentScale.set(clamp(Math.sqrt(scale), 0.85, 1.25)))
+    .onEnd(({ scale }, isCompleted) => {
+      contentScale.set(withTiming(1, { duration: TRANSITION_DURATION_MS }))
+      if (isCompleted) scheduleOnRN(onPinchEnd, scale)
+    })
+
+  return (
+    <GestureDetector gesture={pinch} touchAction="pan-y">
+      <View collapsable={false} className="flex-1 overflow-hidden">
+        {/* The margin hides the outer half of the gap between tiles. */}
+        <AnimatedView className="-mx-px flex-1" style={contentStyle}>
+          {children}
+        </AnimatedView>
+      </View>
+    </GestureDetector>
+  )
+}

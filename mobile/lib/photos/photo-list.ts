@@ -1,0 +1,144 @@
+import { createStore, type StoreApi } from 'zustand'
+import { countListedPhotos, selectPhoto, selectPhotoPage } from '@/db/photo-queries'
+import type { Services } from '@/lib/services/services'
+import type { Photo, PhotoRecord } from './photo'
+import { resolvePhotoUris } from './photo-paths'
+import type { RunWithRepository } from './photo-repository'
+
+const MIN_PAGE_SIZE = 120
+const MAX_PAGE_SIZE = 960
+
+export interface PhotoListState {
+  status: 'loading' | 'ready' | 'failed'
+  /** The loaded pages of the visible photos, newest first. */
+  photos: Photo[]
+  totalCount: number
+  /** Changes when a capture has been stored and can be shown. */
+  lastCapturedId: string | null
+}
+
+/**
+ * The only source of photos for screens and commands, so it alone enforces the lock: while the
+ * phone is locked it reads nothing from the index and holds only the photos taken since.
+ */
+export interface PhotoList {
+  store: StoreApi<PhotoListState>
+  findPhoto(id: string): Photo | undefined
+  /** Loads the next page, if there is one. Also retries after a failure. */
+  loadNextPage(): Promise<void>
+  /** Loads pages until they include `id`, unless no visible photo has that id. */
+  loadPagesThrough(id: string): Promise<void>
+  insertPhoto(record: PhotoRecord): void
+  updatePhoto(record: PhotoRecord): void
+  removePhoto(id: string): void
+}
+
+export type PhotoListServices = Pick<
+  Services,
+  'photoFileStore' | 'lockStateMonitor' | 'foregroundMonitor'
+>
+
+export function createPhotoList(
+  runWithRepository: RunWithRepository,
+  { photoFileStore, lockStateMonitor, foregroundMonitor }: PhotoListServices
+): PhotoList {
+  const store = createStore<PhotoListState>(() => createEmptyState('loading'))
+  // Replaced on each reset, so that a query that was started earlier can detect it.
+  let visibility: { lockedAtMs: number | null }
+
+  function resetList(): void {
+    const { isLocked } = lockStateMonitor.getState()
+    visibility = { lockedAtMs: isLocked ? Date.now() : null }
+    store.setState(createEmptyState(isLocked ? 'ready' : 'loading'))
+    void loadNextPage()
+  }
+
+  function hasNextPage(): boolean {
+    const { status, photos, totalCount } = store.getState()
+    return visibility.lockedAtMs === null && (status !== 'ready' || photos.length < totalCount)
+  }
+
+  function loadNextPage(): Promise<void> {
+    return runWithRepository(async ({ database }) => {
+      if (!hasNextPage()) return
+      const queryVisibility = visibility
+      const { photos } = store.getState()
+      // Pages grow with the scroll depth, so that a long scroll waits for few of them.
+      const pageSize = Math.min(MAX_PAGE_SIZE, Math.max(MIN_PAGE_SIZE, photos.length))
+      const [records, totalCount] = await Promise.all([
+        selectPhotoPage(database, photos.at(-1)?.id, pageSize),
+        countListedPhotos(database),
+      ])
+      if (visibility !== queryVisibility) return
+      const page = records.map((record) => resolvePhotoUris(record, photoFileStore))
+      store.setState({ status: 'ready', photos: [...photos, ...page], totalCount })
+    }).catch(reportFailure)
+  }
+
+  function reportFailure(error: unknown): void {
+    console.error('Reading the photo index failed', error)
+    if (visibility.lockedAtMs === null) store.setState({ status: 'failed' })
+  }
+
+  function findPhoto(id: string): Photo | undefined {
+    return store.getState().photos.find((photo) => photo.id === id)
+  }
+
+  resetList()
+  lockStateMonitor.subscribe(({ isLocked }) => {
+    if (isLocked !== (visibility.lockedAtMs !== null)) resetList()
+  })
+  // The next launch from the Lock Screen may be another person's.
+  foregroundMonitor.subscribe(({ isForeground }) => {
+    if (!isForeground && visibility.lockedAtMs !== null) resetList()
+  })
+
+  return {
+    store,
+    findPhoto,
+    loadNextPage,
+    async loadPagesThrough(id) {
+      const record = await runWithRepository(({ database }) => selectPhoto(database, id)).catch(
+        reportFailure
+      )
+      if (!record || record.state === 'deleting' || record.state === 'deleted') return
+      let loadedCount = -1
+      while (!findPhoto(id) && store.getState().photos.length > loadedCount) {
+        loadedCount = store.getState().photos.length
+        await loadNextPage()
+      }
+    },
+    insertPhoto(record) {
+      const { lockedAtMs } = visibility
+      if (lockedAtMs !== null && record.createdAt.getTime() < lockedAtMs) return
+      const { photos, totalCount, lastCapturedId } = store.getState()
+      const newerPhotos = photos.filter((photo) => photo.createdAt > record.createdAt)
+      const olderPhotos = photos.slice(newerPhotos.length)
+      const isInLaterPage = olderPhotos.length === 0 && hasNextPage()
+      const photo = resolvePhotoUris(record, photoFileStore)
+      store.setState({
+        photos: isInLaterPage ? photos : [...newerPhotos, photo, ...olderPhotos],
+        totalCount: totalCount + 1,
+        lastCapturedId: record.state === 'draft' ? record.id : lastCapturedId,
+      })
+      if (store.getState().status === 'failed') void loadNextPage()
+    },
+    updatePhoto(record) {
+      const updatedPhoto = resolvePhotoUris(record, photoFileStore)
+      store.setState(({ photos }) => ({
+        photos: photos.map((photo) => (photo.id === record.id ? updatedPhoto : photo)),
+      }))
+    },
+    removePhoto(id) {
+      if (visibility.lockedAtMs !== null && !findPhoto(id)) return
+      store.setState(({ photos, totalCount }) => ({
+        photos: photos.filter((photo) => photo.id !== id),
+        totalCount: Math.max(0, totalCount - 1),
+      }))
+    },
+  }
+}
+
+function createEmptyState(status: PhotoListState['status']): PhotoListState {
+  return { status, photos: [], totalCount: 0, lastCapturedId: null }
+}

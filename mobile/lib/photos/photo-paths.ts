@@ -1,0 +1,33 @@
+import type { PhotoFileStore } from '@/lib/services/photo-file-store'
+import type { Photo, PhotoRecord } from './photo'
+
+export const DRAFT_DIRECTORY = 'photos/drafts'
+export const ORIGINAL_DIRECTORY = 'photos/originals'
+
+export type PhotoPaths = Record<'draft' | 'original' | 'movie' | 'thumbnail', string>
+
+/** A valid id is safe to use as a file name and as a route parameter. */
+export function isValidPhotoId(id: string): boolean {
+  return /^[\w-]{1,100}$/.test(id)
+}
+
+/** Returns paths relative to the documents directory. */
+export function getPhotoPaths(id: string): PhotoPaths {
+  return {
+    draft: `${DRAFT_DIRECTORY}/${id}.jpg`,
+    original: `${ORIGINAL_DIRECTORY}/${id}.jpg`,
+    movie: `${ORIGINAL_DIRECTORY}/${id}.mov`,
+    thumbnail: `photos/thumbnails/${id}.jpg`,
+  }
+}
+
+export function resolvePhotoUris(record: PhotoRecord, fileStore: PhotoFileStore): Photo {
+  const paths = getPhotoPaths(record.id)
+  const isDraft = record.state === 'draft'
+  return {
+    ...record,
+    localUri: fileStore.getFileUri(isDraft ? paths.draft : paths.original),
+    thumbnailUri: fileStore.getFileUri(isDraft ? paths.draft : paths.thumbnail),
+    movieUri: record.isLive ? fileStore.getFileUri(paths.movie) : null,
+  }
+}

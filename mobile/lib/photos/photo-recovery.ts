@@ -1,0 +1,58 @@
+import {
+  hasPhotoRecords,
+  insertRecoveredPhotos,
+  selectDeletingPhotos,
+  selectPhoto,
+  upsertPhoto,
+  type RecoveredPhoto,
+} from '@/db/photo-queries'
+import type { StoredFile } from '@/lib/services/photo-file-store'
+import { DRAFT_DIRECTORY, getPhotoPaths, isValidPhotoId, ORIGINAL_DIRECTORY } from './photo-paths'
+import { erasePhoto, isDiskFull, readImageSize, type PhotoRepository } from './photo-writes'
+
+/**
+ * Completes the saves and deletions that the last launch left unfinished. It lists the originals
+ * only to rebuild a lost index, so its cost does not grow with the number of photo files.
+ */
+export async function recoverPhotos(repository: PhotoRepository): Promise<void> {
+  const { database, fileStore } = repository
+  if (!(await hasPhotoRecords(database))) {
+    const originals = describeFiles(await fileStore.listFiles(ORIGINAL_DIRECTORY), 'complete')
+    await insertRecoveredPhotos(database, originals)
+  }
+
+  try {
+    for (const { id } of await selectDeletingPhotos(database)) await erasePhoto(repository, id)
+
+    const drafts = describeFiles(await fileStore.listFiles(DRAFT_DIRECTORY), 'draft')
+    await insertRecoveredPhotos(database, drafts)
+    for (const { id } of drafts) await recoverDraft(repository, id)
+  } catch (error) {
+    // The photos stay readable on a full disk, and the next launch repeats these steps.
+    if (!isDiskFull(fileStore)) throw error
+  }
+}
+
+/** A draft without an original is the only copy of its photo, so it is kept. */
+async function recoverDraft({ database, fileStore }: PhotoRepository, id: string): Promise<void> {
+  const paths = getPhotoPaths(id)
+  if (!(await fileStore.hasFile(paths.original))) return
+  const size = readImageSize(await fileStore.readFile(paths.original))
+  if (!size) return
+
+  const record = await selectPhoto(database, id)
+  if (record?.state === 'draft') {
+    const isLive = await fileStore.hasFile(paths.movie)
+    await upsertPhoto(database, { ...record, ...size, isLive, state: 'complete' })
+  }
+  await fileStore.deleteFile(paths.draft)
+}
+
+function describeFiles(files: StoredFile[], state: RecoveredPhoto['state']): RecoveredPhoto[] {
+  const fileNames = new Set(files.map((file) => file.name))
+  return files.flatMap(({ name, modifiedAtMs }) => {
+    const id = name.slice(0, -'.jpg'.length)
+    if (!name.endsWith('.jpg') || !isValidPhotoId(id)) return []
+    return { id, state, createdAtMs: modifiedAtMs, isLive: fileNames.has(`${id}.mov`) }
+  })
+}
