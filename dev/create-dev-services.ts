@@ -4,9 +4,14 @@ import { simulatedMotionSensor } from './camera/simulated-motion-sensor'
 import { canvasJpegEncoder } from './fakes/canvas-jpeg-encoder'
 import { foregroundStore } from './fakes/fake-foreground-monitor'
 import { fakeHaptics } from './fakes/fake-haptics'
+import { fakeLivePhoto } from './fakes/fake-live-photo'
+import { fakeLockStateMonitor } from './fakes/fake-lock-state-monitor'
 import { fetchOverFakeNetwork, networkStore } from './fakes/fake-network'
 import { fakePermissionService } from './fakes/fake-permission-service'
+import { fakePhotoFileStore } from './fakes/fake-photo-file-store'
+import { fakePhotoLibrary } from './fakes/fake-photo-library'
 import { fakeScreenReader } from './fakes/fake-screen-reader'
+import { fakeShareService } from './fakes/fake-share-service'
 import { fakeTokenStore } from './fakes/fake-token-store'
 import { fakeVoice } from './fakes/fake-voice'
 import { addWheelZoom } from './fakes/wheel-zoom'
@@ -20,10 +25,15 @@ export function createDevServices(): Services {
     foregroundMonitor: foregroundStore,
     haptics: fakeHaptics,
     jpegEncoder: canvasJpegEncoder,
+    livePhoto: fakeLivePhoto,
+    lockStateMonitor: fakeLockStateMonitor,
     motionSensor: simulatedMotionSensor,
     networkMonitor: networkStore,
     permissionService: fakePermissionService,
+    photoFileStore: fakePhotoFileStore,
+    photoLibrary: fakePhotoLibrary,
     screenReader: fakeScreenReader,
+    shareService: fakeShareService,
     tokenStore: fakeTokenStore,
     voice: fakeVoice,
   }

@@ -1,6 +1,9 @@
 import { registerApp } from '@/lib/register-app'
 import { createDevServices } from './create-dev-services'
 import { mountDevPanel } from './panel/dev-panel'
+import { runInSingleTab } from './single-tab'
 
-registerApp(createDevServices())
-mountDevPanel()
+runInSingleTab(() => {
+  registerApp(createDevServices())
+  mountDevPanel()
+})

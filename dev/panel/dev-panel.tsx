@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native'
 import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
 import { CameraSection } from './camera-section'
 import { DeviceSection } from './device-section'
+import { PhotosSection } from './photos-section'
 import { QuotaSection } from './quota-section'
 import { SpeechSection } from './speech-section'
 
@@ -27,6 +28,7 @@ function DevPanel(): ReactNode {
       <CameraSection />
       <SpeechSection />
       <QuotaSection />
+      <PhotosSection />
       <DeviceSection />
     </div>
   )

@@ -2,13 +2,17 @@ import { fetch } from 'expo/fetch'
 import type { Services } from '@/lib/services/services'
 import { deviceCamera } from './camera/device-camera'
 import { deviceMotionSensor } from './device-motion-sensor'
+import { documentFileStore } from './document-file-store'
 import { createForegroundMonitor } from './foreground-monitor'
 import { createNetworkMonitor } from './network-monitor'
 import { createScreenReader } from './screen-reader'
 import { secureTokenStore } from './secure-token-store'
 import { snapshotJpegEncoder } from './snapshot-jpeg-encoder'
 import { systemHaptics } from './system-haptics'
+import { systemLivePhoto } from './system-live-photo'
 import { systemPermissionService } from './system-permission-service'
+import { systemPhotoLibrary } from './system-photo-library'
+import { systemShareService } from './system-share-service'
 import { systemVoice } from './system-voice'
 
 export function createServices(): Services {
@@ -22,10 +26,14 @@ export function createServices(): Services {
     foregroundMonitor: createForegroundMonitor(),
     haptics: systemHaptics,
     jpegEncoder: snapshotJpegEncoder,
+    livePhoto: systemLivePhoto,
     motionSensor: deviceMotionSensor,
     networkMonitor: createNetworkMonitor(),
     permissionService: systemPermissionService,
+    photoFileStore: documentFileStore,
+    photoLibrary: systemPhotoLibrary,
     screenReader: createScreenReader(),
+    shareService: systemShareService,
     tokenStore: secureTokenStore,
     voice: systemVoice,
   }

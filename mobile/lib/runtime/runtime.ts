@@ -1,8 +1,14 @@
+import { GLView } from 'expo-gl'
 import { router } from 'expo-router'
+import { openDatabase } from '@/db/open-database'
 import { createTierStore, type TierStore } from '@/lib/billing/tier-store'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
+import { createCaptureController, type CaptureController } from '@/lib/capture/capture-controller'
+import { createStillRenderer } from '@/lib/capture/still-renderer'
 import { createCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
 import { loadFilterController, type FilterController } from '@/lib/filters/filter-controller'
+import { loadLut } from '@/lib/filters/load-lut'
+import { createPhotoStorage, type PhotoStorage } from '@/lib/photos/photo-storage'
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import { createSpeechOutput, type SpeechOutput } from '@/lib/speech/speech-output'
@@ -16,6 +22,8 @@ export interface Runtime extends BaseRuntime {
   coachRunner: CoachRunner
   tierStore: TierStore
   filterController: FilterController
+  photoStorage: PhotoStorage
+  captureController: CaptureController
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
@@ -37,6 +45,21 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     coachRunner,
     cameraRenderer,
   })
+  const photoStorage = createPhotoStorage({ ...baseRuntime, tierStore, openDatabase })
+  const captureController = createCaptureController({
+    ...baseRuntime,
+    cameraController,
+    cameraRenderer,
+    coachRunner,
+    filterController,
+    speechOutput,
+    photoStorage,
+    stillRenderer: createStillRenderer({
+      services,
+      loadLut,
+      createGlContext: GLView.createContextAsync,
+    }),
+  })
   return {
     ...baseRuntime,
     cameraController,
@@ -45,5 +68,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     coachRunner,
     tierStore,
     filterController,
+    photoStorage,
+    captureController,
   }
 }

@@ -7,7 +7,12 @@ import type {
   ScreenReader,
 } from './device'
 import type { JpegEncoder } from './jpeg-encoder'
+import type { LivePhotoService } from './live-photo'
+import type { LockStateMonitor } from './lock-state-monitor'
 import type { PermissionService } from './permission-service'
+import type { PhotoFileStore } from './photo-file-store'
+import type { PhotoLibrary } from './photo-library'
+import type { ShareService } from './share-service'
 import type { TokenStore } from './token-store'
 import type { Voice } from './voice'
 
@@ -19,10 +24,15 @@ export interface Services {
   foregroundMonitor: ForegroundMonitor
   haptics: Haptics
   jpegEncoder: JpegEncoder
+  livePhoto: LivePhotoService
+  lockStateMonitor: LockStateMonitor
   motionSensor: MotionSensor
   networkMonitor: NetworkMonitor
   permissionService: PermissionService
+  photoFileStore: PhotoFileStore
+  photoLibrary: PhotoLibrary
   screenReader: ScreenReader
+  shareService: ShareService
   tokenStore: TokenStore
   voice: Voice
 }
