@@ -20,8 +20,11 @@ const CENTER_ZOOM_FACTOR = 2
 const CENTER_MARGIN = (1 - 1 / CENTER_ZOOM_FACTOR) / 2
 /** A subject that spans the crop extends beyond it, so its box would be too small. */
 const MAX_CENTER_SUBJECT_SIZE = 0.95
-/** A detail of any object can resemble food or paper. Both detectors confirm people and pets. */
-const DISTANT_SCENE_TYPES: SceneType[] = ['person', 'pet']
+/**
+ * Only people and pets, because a detail of any object can resemble food or paper. A person needs
+ * more evidence: a passer-by is often in the middle of a view by chance.
+ */
+const MIN_DISTANT_CONFIDENCE: Partial<Record<SceneType, number>> = { person: 0.8, pet: 0.45 }
 const DISTANT_SUBJECT_LABELS = ['person', ...PET_LIKE_LABELS]
 
 const UNRECOGNIZED_SCENE: SceneAnalysis = {
@@ -62,7 +65,7 @@ function isReliable({ sceneConfidence }: SceneAnalysis): boolean {
 
 function isSettled(analysis: SceneAnalysis): boolean {
   const { sceneType, subject } = analysis
-  if (!DISTANT_SCENE_TYPES.includes(sceneType)) return isReliable(analysis)
+  if (!(sceneType in MIN_DISTANT_CONFIDENCE)) return isReliable(analysis)
   return subject !== null && (isReliable(analysis) || !isInsideCenter(subject.box))
 }
 
@@ -74,8 +77,7 @@ function isInsideCenter(box: NormalizedRect): boolean {
   return Math.min(...Object.values(getFrameMargins(box))) >= CENTER_MARGIN
 }
 
-function hasCompleteSubject(analysis: SceneAnalysis): boolean {
-  const { sceneType, subject } = analysis
-  if (!subject || !isReliable(analysis) || !DISTANT_SCENE_TYPES.includes(sceneType)) return false
+function hasCompleteSubject({ sceneType, sceneConfidence, subject }: SceneAnalysis): boolean {
+  if (!subject || sceneConfidence < (MIN_DISTANT_CONFIDENCE[sceneType] ?? Infinity)) return false
   return Math.max(subject.box.width, subject.box.height) <= MAX_CENTER_SUBJECT_SIZE
 }
