@@ -17,12 +17,15 @@ export type PhotoSource =
 
 export interface CameraSimulatorState extends OpticsState {
   source: PhotoSource | { kind: 'webcam' }
+  /** The resolution of stills. The preview's is fixed. */
+  sensorLongEdgePx: number
 }
 
 /** Starts slightly dark and out of focus, so that the first session has something to coach. */
 export const cameraSimulatorStore = createDevStore<CameraSimulatorState>('camera', {
   ...NEUTRAL_OPTICS_STATE,
   source: { kind: 'sample', sceneId: 'pet-dog' },
+  sensorLongEdgePx: 2048,
   lightErrorEv: -1.3,
   defocusSigmaPx: 1.5,
 })

@@ -1,10 +1,7 @@
 import type { Lens } from '@smidge/core/camera/camera-state'
 import type { CaptureMode } from '@smidge/core/camera/capture-options'
-import {
-  createSensorTexture,
-  getMaxTextureEdgePx,
-  uploadTexture,
-} from '@/adapters/camera/sensor-texture'
+import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
+import { getStillLongEdgePx } from '@/adapters/camera/still-size'
 import { createValidatedSession } from '@/adapters/camera/validated-session'
 import type { CameraSession, CameraSessionViewProps, CameraStill } from '@/lib/services/camera'
 import { cameraSimulatorStore, getScene } from './camera-simulator-store'
@@ -15,7 +12,6 @@ import { createWorkerRenderer } from './worker-renderer'
 
 /** Twice a coaching frame, so that the GL downscale averages whole pixels. */
 const PREVIEW_LONG_EDGE_PX = 1024
-const STILL_LONG_EDGE_PX: Record<CaptureMode, number> = { quality: 2048, balanced: 1280 }
 
 // Stills have their own worker, so that the preview keeps running while one renders.
 const renderPreview = createWorkerRenderer()
@@ -92,7 +88,7 @@ async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
   return {
     async openTexture(gl) {
       if (isReleased) throw new Error('openTexture was called on a released still')
-      const longEdgePx = Math.min(STILL_LONG_EDGE_PX[captureMode], getMaxTextureEdgePx(gl))
+      const longEdgePx = getStillLongEdgePx(gl, captureMode, state.sensorLongEdgePx)
       const image = await renderStill(state, timeMs, longEdgePx)
       return createSensorTexture(gl, image, image)
     },

@@ -1,11 +1,7 @@
 import type { CameraCapabilities, Lens } from '@smidge/core/camera/camera-state'
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
 import type { PixelSize } from '@smidge/core/geometry/types'
-import {
-  createSensorTexture,
-  getMaxTextureEdgePx,
-  uploadTexture,
-} from '@/adapters/camera/sensor-texture'
+import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
+import { getStillLongEdgePx } from '@/adapters/camera/still-size'
 import type { CameraSession } from '@/lib/services/camera'
 
 const WEBCAM_CAPABILITIES: CameraCapabilities = {
@@ -18,7 +14,6 @@ const WEBCAM_CAPABILITIES: CameraCapabilities = {
   supportsMeteringPoint: false,
 }
 const MAX_FRAMES_PER_SECOND = 24
-const STILL_SCALE: Record<CaptureMode, number> = { quality: 1, balanced: 0.625 }
 
 /** `video` has a current frame. Zoom is a digital crop. */
 export function createWebcamSession(
@@ -26,6 +21,7 @@ export function createWebcamSession(
   video: HTMLVideoElement,
   videoSize: PixelSize
 ): CameraSession {
+  const videoLongEdgePx = Math.max(videoSize.width, videoSize.height)
   let currentZoomFactor = 1
   return {
     lens,
@@ -52,12 +48,12 @@ export function createWebcamSession(
     setExposureBias: async () => {},
     setFocusPoint: async () => {},
     async captureStill(captureMode) {
-      const canvas = createCanvas(videoSize, STILL_SCALE[captureMode])
+      const canvas = createCanvas(videoSize, 1)
       const bitmap = drawZoomed(video, canvas, currentZoomFactor).transferToImageBitmap()
       return {
         async openTexture(gl) {
-          const scale = getMaxTextureEdgePx(gl) / Math.max(bitmap.width, bitmap.height)
-          const image = drawZoomed(bitmap, createCanvas(bitmap, Math.min(1, scale)), 1)
+          const scale = getStillLongEdgePx(gl, captureMode, videoLongEdgePx) / videoLongEdgePx
+          const image = drawZoomed(bitmap, createCanvas(bitmap, scale), 1)
           return createSensorTexture(gl, image, image)
         },
         release: () => bitmap.close(),

@@ -6,12 +6,12 @@ import pLimit from 'p-limit'
 import type { CameraStill } from '@/lib/services/camera'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 import { getStillRotationDegrees } from './sensor-orientation'
-import { createSensorTexture, getMaxTextureEdgePx } from './sensor-texture'
+import { createSensorTexture } from './sensor-texture'
+import { getStillLongEdgePx } from './still-size'
 
-const STILL_SETTINGS: Record<CaptureMode, { jpegQuality: number; maxEdgePx: number }> = {
-  quality: { jpegQuality: 1, maxEdgePx: Infinity },
-  balanced: { jpegQuality: 0.9, maxEdgePx: 2048 },
-}
+const JPEG_QUALITY_BY_MODE: Record<CaptureMode, number> = { quality: 1, balanced: 0.9 }
+
+type PictureFile = Pick<CameraCapturedPicture, 'uri' | 'width' | 'height'>
 
 // iOS rejects a capture while another is in progress.
 const runExclusive = pLimit(1)
@@ -21,37 +21,45 @@ export function captureDeviceStill(
   getCameraInfo: () => Promise<NativeCameraInfo | null>,
   captureMode: CaptureMode
 ): Promise<CameraStill> {
-  const { jpegQuality, maxEdgePx } = STILL_SETTINGS[captureMode]
   return runExclusive(async () => {
-    // The phone's orientation, and even the lens, can change while a capture is queued.
+    // The phone's orientation can change while a capture is queued.
     const info = await getCameraInfo()
     if (!info) throw new Error('The camera closed before the still was captured')
     const picture = await cameraView.takePictureAsync({
-      quality: jpegQuality,
+      quality: JPEG_QUALITY_BY_MODE[captureMode],
       exif: true,
       skipProcessing: true,
     })
     const rotationDegrees = getStillRotationDegrees(info, picture.exif?.Orientation)
-
-    return {
-      async openTexture(gl) {
-        const edgeLimitPx = Math.min(maxEdgePx, getMaxTextureEdgePx(gl))
-        const image = await writeSensorImage(picture, rotationDegrees, edgeLimitPx, jpegQuality)
-        try {
-          // expo-gl decodes the file during this call.
-          return createSensorTexture(gl, { localUri: image.uri }, image)
-        } finally {
-          new File(image.uri).delete()
-        }
-      },
-      release: () => new File(picture.uri).delete(),
-    } satisfies CameraStill
+    return createFileStill(picture, rotationDegrees, captureMode)
   })
+}
+
+/** `rotationDegrees` takes `picture` to sensor space. Releasing the still deletes the file. */
+export function createFileStill(
+  picture: PictureFile,
+  rotationDegrees: number,
+  captureMode: CaptureMode
+): CameraStill {
+  return {
+    async openTexture(gl) {
+      const heightPx = getStillLongEdgePx(gl, captureMode, Math.max(picture.width, picture.height))
+      const jpegQuality = JPEG_QUALITY_BY_MODE[captureMode]
+      const image = await writeSensorImage(picture, rotationDegrees, heightPx, jpegQuality)
+      try {
+        // expo-gl decodes the file during this call.
+        return createSensorTexture(gl, { localUri: image.uri }, image)
+      } finally {
+        new File(image.uri).delete()
+      }
+    },
+    release: () => new File(picture.uri).delete(),
+  }
 }
 
 /** expo-gl's decoder neither applies EXIF orientation nor scales. ImageManipulator does both. */
 async function writeSensorImage(
-  picture: CameraCapturedPicture,
+  picture: PictureFile,
   rotationDegrees: number,
   maxEdgePx: number,
   jpegQuality: number

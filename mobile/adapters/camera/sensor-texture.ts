@@ -29,7 +29,3 @@ export function uploadTexture(
   gl.bindTexture(gl.TEXTURE_2D, texture)
   gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, source as TexImageSource)
 }
-
-export function getMaxTextureEdgePx(gl: WebGLRenderingContext): number {
-  return gl.getParameter(gl.MAX_TEXTURE_SIZE)
-}

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 interface CameraLayoutProps {
-  topBar?: ReactNode
+  topBar: ReactNode
   viewfinder: ReactNode
   filterStrip?: ReactNode
-  galleryButton?: ReactNode
+  /** Fills everything above the shutter's row, so that it can never cover the shutter. */
+  drawer: ReactNode
+  galleryButton: ReactNode
   flipButton: ReactNode
-  shutterButton?: ReactNode
+  shutterButton: ReactNode
   microphoneButton?: ReactNode
   coachButton: ReactNode
 }
@@ -16,13 +18,16 @@ interface CameraLayoutProps {
 export function CameraLayout(slots: CameraLayoutProps): ReactNode {
   return (
     <View className="flex-1">
-      <View className="min-h-11 grow justify-center">{slots.topBar}</View>
-      <View className="shrink overflow-hidden">
-        {/* Requests the height of a full-width 3:4 preview. A short screen grants less. */}
-        <View className="aspect-[3/4] w-full" />
-        <View className="absolute inset-0">{slots.viewfinder}</View>
+      <View className="shrink grow-[2]">
+        <View className="min-h-11 grow justify-center">{slots.topBar}</View>
+        <View className="shrink overflow-hidden">
+          {/* Requests the height of a full-width 3:4 preview. A short screen grants less. */}
+          <View className="aspect-[3/4] w-full" />
+          <View className="absolute inset-0">{slots.viewfinder}</View>
+        </View>
+        <View className="min-h-[84px] grow justify-center">{slots.filterStrip}</View>
+        {slots.drawer}
       </View>
-      <View className="min-h-[84px] grow justify-center">{slots.filterStrip}</View>
       <View className="min-h-[84px] grow-[2] flex-row items-center px-1">
         <View className="flex-1 flex-row items-center justify-around">
           <View className="w-12 items-center">{slots.galleryButton}</View>

@@ -1,6 +1,10 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera'
 import type { ReactNode } from 'react'
+import { ShutterButton } from '@/components/capture/shutter-button'
+import { TopBar } from '@/components/capture/top-bar'
 import { CoachButton } from '@/components/coaching/coach-button'
+import { GalleryButton } from '@/components/drawer/gallery-button'
+import { ThumbnailDrawer } from '@/components/drawer/thumbnail-drawer'
 import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { Heading } from '@/components/ui/text'
@@ -31,7 +35,10 @@ function CameraControls(): ReactNode {
         Camera
       </Heading>
       <CameraLayout
+        topBar={<TopBar />}
         viewfinder={<Viewfinder />}
+        drawer={<ThumbnailDrawer />}
+        galleryButton={<GalleryButton />}
         flipButton={
           <IconButton
             label="Flip camera"
@@ -40,6 +47,7 @@ function CameraControls(): ReactNode {
             onPress={flipLens}
           />
         }
+        shutterButton={<ShutterButton />}
         coachButton={<CoachButton />}
       />
     </>

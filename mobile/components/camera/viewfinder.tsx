@@ -1,6 +1,8 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, type ReactNode } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
+import { CountdownOverlay } from '@/components/capture/countdown-overlay'
+import { ShutterFlash } from '@/components/capture/shutter-flash'
 import { CoachBanner } from '@/components/coaching/coach-banner'
 import { CueOverlay } from '@/components/coaching/cue-overlay'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
@@ -37,6 +39,7 @@ export function Viewfinder(): ReactNode {
         <Preview>
           <CueOverlay />
           <FocusRing />
+          <ShutterFlash />
         </Preview>
       )}
       {hasFailed ? (
@@ -49,6 +52,7 @@ export function Viewfinder(): ReactNode {
         </>
       )}
       <CoachBanner />
+      <CountdownOverlay />
     </View>
   )
 }
