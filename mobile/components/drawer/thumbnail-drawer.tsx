@@ -13,7 +13,7 @@ const THUMBNAIL_PITCH_PX = 64
 /** The sheet's padding and its button. */
 const RESERVED_WIDTH_PX = 70
 
-/** Fills its parent without taking its touches, and slides up from its bottom after a capture. */
+/** Slides up from the bottom edge of its parent after a capture. */
 export function ThumbnailDrawer(): ReactNode {
   const { photos, lastCapturedId } = usePhotoList()
   const [dismissedId, setDismissedId] = useState(lastCapturedId)
@@ -33,7 +33,7 @@ export function ThumbnailDrawer(): ReactNode {
 
   return (
     <OverlayView
-      className="absolute inset-0 justify-end overflow-hidden"
+      className="absolute inset-x-0 bottom-0 h-48 justify-end overflow-hidden"
       onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)}>
       {lastCapturedId !== null && lastCapturedId !== dismissedId && (
         <DrawerSheet captureId={lastCapturedId} onExpand={expandDrawer} onClose={closeDrawer}>

@@ -1,0 +1,77 @@
+import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { usePhotoList } from '@/lib/photos/use-photo-list'
+import { DeleteDialog } from './delete-dialog'
+import { PageControls } from './page-controls'
+import { PhotoPage } from './photo-page'
+import { PhotoPager } from './photo-pager'
+import { ViewerActions } from './viewer-actions'
+import { ViewerHeader } from './viewer-header'
+
+interface PhotoBrowserProps {
+  index: number
+  onIndexChange(index: number): void
+  onDelete(): void
+}
+
+export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserProps): ReactNode {
+  const { photos, totalCount } = usePhotoList()
+  const photo = photos[index]
+  const [playingId, setPlayingId] = useState<string | null>(null)
+  const [confirmingId, setConfirmingId] = useState<string | null>(null)
+  const isPlaying = playingId === photo.id
+
+  function changeIndex(nextIndex: number): void {
+    setPlayingId(null)
+    onIndexChange(nextIndex)
+  }
+
+  function confirmDeletion(): void {
+    setConfirmingId(null)
+    onDelete()
+  }
+
+  return (
+    <>
+      <ViewerHeader photo={photo} />
+      <View className="flex-1">
+        <PhotoPager
+          photos={photos}
+          index={index}
+          renderPhoto={(pagePhoto) => (
+            <PhotoPage
+              photo={pagePhoto}
+              isPlaying={isPlaying && pagePhoto === photo}
+              onPlaybackEnd={() => setPlayingId(null)}
+            />
+          )}
+          onIndexChange={changeIndex}
+          onLongPressChange={(isPressed) => setPlayingId(isPressed ? photo.id : null)}
+        />
+        {photo.isLive && (
+          <Button
+            label="Live"
+            aria-label={isPlaying ? 'Stop Live Photo' : 'Play Live Photo'}
+            icon={isPlaying ? CircleStop : CircleDotDashed}
+            variant="secondary"
+            size="compact"
+            className="absolute left-4 top-2"
+            onPress={() => setPlayingId(isPlaying ? null : photo.id)}
+          />
+        )}
+      </View>
+      <PageControls index={index} totalCount={totalCount} onIndexChange={changeIndex} />
+      <ViewerActions photo={photo} onDelete={() => setConfirmingId(photo.id)} />
+      {confirmingId === photo.id && (
+        <DeleteDialog
+          photo={photo}
+          onConfirm={confirmDeletion}
+          onClose={() => setConfirmingId(null)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,42 @@
+import ImageOff from 'lucide-react-native/icons/image-off'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { PhotoImage } from '@/components/gallery/photo-image'
+import { Notice } from '@/components/ui/notice'
+import type { Photo } from '@/lib/photos/photo'
+import { formatPhotoLabel } from '@/lib/photos/photo-text'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+
+interface PhotoPageProps {
+  photo: Photo
+  isPlaying: boolean
+  onPlaybackEnd(): void
+}
+
+export function PhotoPage({ photo, ...playbackProps }: PhotoPageProps): ReactNode {
+  const { livePhoto } = useRuntime().services
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatPhotoLabel(photo)}
+      className="flex-1 justify-center">
+      {/* Shows while the full-size file is being decoded, and if that file is unreadable. */}
+      <PhotoImage uri={photo.thumbnailUri} contentFit="contain" />
+      <PhotoImage
+        uri={photo.localUri}
+        contentFit="contain"
+        fallback={
+          <Notice icon={ImageOff} text="This photo’s file is missing or damaged." className="m-4" />
+        }
+      />
+      {photo.movieUri && (
+        <livePhoto.PlayerView
+          photoUri={photo.localUri}
+          pairedVideoUri={photo.movieUri}
+          {...playbackProps}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react'
+import { navigateBack } from '@/lib/navigation'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { formatPhotoLabel } from './photo-text'
+import { usePhotoList } from './use-photo-list'
+
+const PREFETCH_PHOTO_COUNT = 10
+
+export interface ViewerSelection {
+  status: 'ready' | 'loading' | 'failed' | 'unavailable'
+  /** An index into the photo list while `status` is `ready`. */
+  index: number
+  selectIndex(index: number): void
+  deleteSelectedPhoto(): Promise<void>
+}
+
+/** Follows one photo by its id, so that a photo added or removed elsewhere does not replace it. */
+export function useViewerSelection(initialId: string): ViewerSelection {
+  const { photoStorage, services } = useRuntime()
+  const { photos, status: listStatus } = usePhotoList()
+  // During a deletion the photo's neighbours follow it, and the first id that is listed is shown.
+  const [candidateIds, setCandidateIds] = useState([initialId])
+  const [searchedId, setSearchedId] = useState<string>()
+  const [isDeleting, setIsDeleting] = useState(false)
+  const [selectedId] = candidateIds
+  const candidateIndexes = candidateIds.map((id) => photos.findIndex((photo) => photo.id === id))
+  const index = candidateIndexes.find((candidateIndex) => candidateIndex >= 0) ?? -1
+
+  useEffect(() => {
+    if (index < 0) {
+      void photoStorage.loadPagesThrough(selectedId).then(() => setSearchedId(selectedId))
+    } else if (index >= photos.length - PREFETCH_PHOTO_COUNT) {
+      void photoStorage.loadNextPage()
+    }
+  }, [photoStorage, selectedId, index, photos.length])
+
+  function getStatus(): ViewerSelection['status'] {
+    if (index >= 0) return 'ready'
+    if (listStatus !== 'ready') return listStatus
+    return searchedId === selectedId && !isDeleting ? 'unavailable' : 'loading'
+  }
+
+  return {
+    status: getStatus(),
+    index,
+    selectIndex(nextIndex) {
+      const photo = photos[nextIndex]
+      if (!photo || nextIndex === index) return
+      setCandidateIds([photo.id])
+      const { screenReader } = services
+      if (screenReader.getState().isEnabled) screenReader.announceText(formatPhotoLabel(photo))
+    },
+    async deleteSelectedPhoto() {
+      setCandidateIds(
+        [index, index + 1, index - 1].flatMap((nearIndex) => photos[nearIndex]?.id ?? [])
+      )
+      setIsDeleting(true)
+      const isDeleted = await photoStorage.deletePhoto(photos[index].id)
+      if (isDeleted && photoStorage.store.getState().totalCount === 0) navigateBack()
+      else setIsDeleting(false)
+    },
+  }
+}
