@@ -1,23 +1,32 @@
 import { tokenClaimsSchema, tokenResponseSchema, type TokenClaims } from '@smidge/core/api/auth'
+import type { VerifyCodeRequest } from '@smidge/core/api/sign-in'
 import { decodeJwt } from 'jose'
+import pLimit from 'p-limit'
+import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
 import { ApiError, type ApiClient, type ApiRequest } from '@/lib/api/http-client'
+import type { Unsubscribe } from '@/lib/services/subscription'
 import type { TokenStore } from '@/lib/services/token-store'
 import type { TokenVerifier } from './token-verifier'
 
 export interface AccountState {
   /** Null until the app has been online once. */
   claims: TokenClaims | null
+  /** The address that was signed in until the server rejected its token. */
+  expiredEmail: string | null
 }
 
 /** Sends requests as the current account, and creates an anonymous account when there is none. */
 export interface AccountSession extends ApiClient {
   store: StoreApi<AccountState>
-  /** Verifies `token`, stores it and makes its account the current one. */
-  acceptToken(token: string): Promise<void>
-  clearToken(): Promise<void>
+  signIn(credentials: VerifyCodeRequest): Promise<void>
+  /** Works offline. */
+  signOut(): Promise<void>
+  deleteAccount(): Promise<void>
   /** Extends the stored token's lifetime. Does nothing without one. */
   refreshToken(): Promise<void>
+  /** Calls `listener` when an account stops being the current one. */
+  subscribeToAccountChange(listener: (previousClaims: TokenClaims) => void): Unsubscribe
 }
 
 interface AccountSessionDependencies {
@@ -32,42 +41,50 @@ export async function loadAccountSession({
   verifyToken,
 }: AccountSessionDependencies): Promise<AccountSession> {
   let currentToken = await tokenStore.readSecret('token')
-  let pendingAnonymousToken: Promise<string> | null = null
+  let pendingToken: Promise<string> | null = null
+  // Sign-in invalidates the anonymous token. A request that then gets a 401 must wait for the
+  // e-mail account's token, or it would replace that token with a new anonymous one.
+  const runExclusive = pLimit(1)
   // A stored token was verified before it was written, so launch needs no key set or network.
   const store = createStore<AccountState>(() => ({
     claims: currentToken ? tokenClaimsSchema.parse(decodeJwt(currentToken)) : null,
+    expiredEmail: null,
   }))
 
   async function acceptToken(token: string): Promise<void> {
     const claims = await verifyToken(token)
     await tokenStore.writeSecret('token', token)
     currentToken = token
-    store.setState({ claims })
+    store.setState(claims.email ? { claims, expiredEmail: null } : { claims })
   }
 
   async function clearToken(): Promise<void> {
-    currentToken = null
     await tokenStore.deleteSecret('token')
+    currentToken = null
     store.setState({ claims: null })
   }
 
-  async function requestAnonymousToken(): Promise<string> {
+  async function discardRejectedToken(token: string): Promise<void> {
+    if (currentToken !== token) return
+    const email = store.getState().claims?.email
+    await clearToken()
+    if (email) store.setState({ expiredEmail: email })
+  }
+
+  async function ensureToken(): Promise<string> {
+    if (currentToken) return currentToken
     const installationId = (await tokenStore.readSecret('installationId')) ?? crypto.randomUUID()
     await tokenStore.writeSecret('installationId', installationId)
-    const { token } = await httpClient.sendRequest({
-      method: 'POST',
-      path: '/auth/anonymous',
-      json: { installationId },
-      responseSchema: tokenResponseSchema,
-    })
+    const request = createTokenRequest('/auth/anonymous', { installationId })
+    const { token } = await httpClient.sendRequest(request)
     await acceptToken(token)
     return token
   }
 
   async function getToken(): Promise<string> {
     if (currentToken) return currentToken
-    pendingAnonymousToken ??= requestAnonymousToken().finally(() => (pendingAnonymousToken = null))
-    return pendingAnonymousToken
+    pendingToken ??= runExclusive(ensureToken).finally(() => (pendingToken = null))
+    return pendingToken
   }
 
   function sendWithToken<Result>(request: ApiRequest<Result>, token: string): Promise<Result> {
@@ -75,30 +92,70 @@ export async function loadAccountSession({
     return httpClient.sendRequest({ ...request, headers })
   }
 
-  async function sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
+  /** Runs `operation` with the current token, and discards the token if the server rejects it. */
+  async function runWithToken<Result>(
+    operation: (token: string) => Promise<Result>
+  ): Promise<Result> {
     const token = await getToken()
     try {
-      return await sendWithToken(request, token)
+      return await operation(token)
     } catch (error) {
-      if (!isTokenRejection(error)) throw error
-      if (currentToken === token) await clearToken()
-      return sendWithToken(request, await getToken())
+      if (isTokenRejection(error)) await runExclusive(discardRejectedToken, token)
+      throw error
     }
   }
 
-  async function refreshToken(): Promise<void> {
-    const previousToken = currentToken
-    if (!previousToken) return
-    const { token } = await sendRequest({
-      method: 'POST',
-      path: '/auth/refresh',
-      responseSchema: tokenResponseSchema,
+  /** Repeats `operation` once, as the next account, if the server rejects the token. */
+  function runWithTokenRetry<Result>(
+    operation: (token: string) => Promise<Result>
+  ): Promise<Result> {
+    return runWithToken(operation).catch((error: unknown) => {
+      if (!isTokenRejection(error)) throw error
+      return runWithToken(operation)
     })
-    // A sign-in or sign-out during the request takes precedence.
-    if (currentToken === previousToken) await acceptToken(token)
   }
 
-  return { store, sendRequest, acceptToken, clearToken, refreshToken }
+  return {
+    store,
+    sendRequest: (request) => runWithTokenRetry((token) => sendWithToken(request, token)),
+    signIn: (credentials) =>
+      runWithTokenRetry((token) =>
+        runExclusive(async () => {
+          const request = createTokenRequest('/auth/verify', credentials)
+          await acceptToken((await sendWithToken(request, token)).token)
+        })
+      ),
+    signOut: () => runExclusive(clearToken),
+    // Not retried: that would delete a new anonymous account and report success.
+    deleteAccount: () =>
+      runWithToken((token) =>
+        runExclusive(async () => {
+          await sendWithToken(
+            { method: 'DELETE', path: '/account', responseSchema: z.void() },
+            token
+          )
+          await clearToken()
+        })
+      ),
+    async refreshToken() {
+      const previousToken = currentToken
+      if (!previousToken) return
+      const request = createTokenRequest('/auth/refresh')
+      const response = await runWithTokenRetry((token) => sendWithToken(request, token))
+      await runExclusive(async () => {
+        // A sign-in or sign-out during the request takes precedence.
+        if (currentToken === previousToken) await acceptToken(response.token)
+      })
+    },
+    subscribeToAccountChange: (listener) =>
+      store.subscribe(({ claims }, { claims: previousClaims }) => {
+        if (previousClaims && previousClaims.sub !== claims?.sub) listener(previousClaims)
+      }),
+  }
+}
+
+function createTokenRequest(path: string, json?: object): ApiRequest<{ token: string }> {
+  return { method: 'POST', path, json, responseSchema: tokenResponseSchema }
 }
 
 function isTokenRejection(error: unknown): boolean {

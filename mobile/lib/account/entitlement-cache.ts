@@ -2,8 +2,9 @@ import { entitlementSchema, type Entitlement } from '@smidge/core/entitlement/en
 import { QueryObserver, type QueryClient } from '@tanstack/react-query'
 import { z } from 'zod'
 import type { StoreApi } from 'zustand'
-import type { ApiClient } from '@/lib/api/http-client'
+import { restartQuery } from '@/lib/api/restart-query'
 import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
+import type { AccountSession } from './account-session'
 
 const QUERY_KEY = ['entitlement']
 const cachedEntitlementSchema = z.object({ entitlement: entitlementSchema.nullable().catch(null) })
@@ -17,7 +18,7 @@ export interface EntitlementCache {
 }
 
 export async function loadEntitlementCache(
-  apiClient: ApiClient,
+  accountSession: AccountSession,
   queryClient: QueryClient,
   storage: KeyValueStorage
 ): Promise<EntitlementCache> {
@@ -27,7 +28,7 @@ export async function loadEntitlementCache(
   new QueryObserver(queryClient, {
     queryKey: QUERY_KEY,
     queryFn: ({ signal }) =>
-      apiClient.sendRequest({
+      accountSession.sendRequest({
         method: 'GET',
         path: '/entitlement',
         responseSchema: entitlementSchema,
@@ -36,13 +37,20 @@ export async function loadEntitlementCache(
     notifyOnChangeProps: ['data'],
   }).subscribe(({ data }) => data && store.setState({ entitlement: data }))
 
+  accountSession.subscribeToAccountChange((previousClaims) => {
+    // An anonymous account's usage and plan carry over to the next account; an e-mail account's do not.
+    if (previousClaims.email) store.setState({ entitlement: null })
+    void queryClient.resetQueries({ queryKey: QUERY_KEY })
+  })
+
   return {
     store,
     setEntitlement(entitlement) {
+      if (entitlement.userId !== accountSession.store.getState().claims?.sub) return
       // A read that is still in flight predates this value.
       void queryClient.cancelQueries({ queryKey: QUERY_KEY }, { revert: false })
       queryClient.setQueryData(QUERY_KEY, entitlement)
     },
-    refreshEntitlement: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+    refreshEntitlement: () => restartQuery(queryClient, QUERY_KEY),
   }
 }

@@ -27,7 +27,8 @@ export class ApiError extends Error {
     readonly status: number,
     /** Null when the body is not the API's error format, as from a proxy or a captive portal. */
     readonly code: string | null,
-    message: string
+    message: string,
+    readonly retryAfterSeconds: number | null = null
   ) {
     super(message)
   }
@@ -61,5 +62,6 @@ export function createHttpClient(services: Pick<Services, 'apiUrl' | 'fetch'>): 
 async function readApiError(response: Response): Promise<ApiError> {
   const { data } = errorResponseSchema.safeParse(await response.json().catch(() => null))
   const message = data?.error.message ?? `Request failed with status ${response.status}`
-  return new ApiError(response.status, data?.error.code ?? null, message)
+  const retryAfterSeconds = Number(response.headers.get('Retry-After')) || null
+  return new ApiError(response.status, data?.error.code ?? null, message, retryAfterSeconds)
 }

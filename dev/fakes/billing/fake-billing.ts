@@ -1,0 +1,16 @@
+import { createDevStore } from '../../state/dev-store'
+import { launchOptions } from '../../state/launch-options'
+import { networkStore } from '../fake-network'
+import { createFakeBilling } from './create-fake-billing'
+import { NEW_STORE_ACCOUNT } from './store-account'
+import { showManagementSheet, showPurchaseSheet } from './store-sheets'
+
+export const billingStore = createDevStore('billing', NEW_STORE_ACCOUNT, { isPersisted: true })
+
+export const fakeBilling = createFakeBilling({
+  apiUrl: launchOptions.apiUrl,
+  accountStore: billingStore,
+  networkMonitor: networkStore,
+  showPurchaseSheet,
+  showManagementSheet,
+})

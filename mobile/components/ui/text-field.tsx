@@ -1,0 +1,78 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { useId, useState, type ReactNode, type Ref } from 'react'
+import { TextInput, View, type TextInputProps } from 'react-native'
+import { useAnnouncement } from '@/lib/notices/use-announcement'
+import { mergeClassNames } from '@/lib/theme/merge-class-names'
+import { useThemeColors } from '@/lib/theme/theme-context'
+import { Icon } from './icon'
+import { Text } from './text'
+
+interface TextFieldProps extends TextInputProps {
+  label: string
+  /** Shown under the field while it has no error. */
+  hintText?: string
+  errorText?: string | null
+  ref?: Ref<TextInput>
+}
+
+/** A labelled input with its error beneath it. `className` styles the input. */
+export function TextField({
+  label,
+  hintText,
+  errorText,
+  className,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const colors = useThemeColors()
+  const descriptionId = useId()
+  const [isFocused, setIsFocused] = useState(false)
+  const description = errorText || hintText
+  useAnnouncement(errorText)
+
+  return (
+    <View className="gap-2">
+      <Text variant="strong" className="text-sm">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(errorText)}
+        aria-describedby={description ? descriptionId : undefined}
+        accessibilityHint={description}
+        placeholderTextColor={colors['muted-foreground']}
+        cursorColor={colors.primary}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        className={mergeClassNames(
+          'min-h-[52px] rounded-lg border border-muted-foreground bg-card px-4 py-3 font-sans text-base text-foreground outline-none',
+          // The padding shrinks as the border grows, so that the text does not move.
+          isFocused && 'border-2 border-primary px-[15px] py-[11px]',
+          errorText && 'border-destructive',
+          className
+        )}
+        onFocus={(event) => {
+          setIsFocused(true)
+          onFocus?.(event)
+        }}
+        onBlur={(event) => {
+          setIsFocused(false)
+          onBlur?.(event)
+        }}
+        {...inputProps}
+      />
+      {errorText ? (
+        <View id={descriptionId} role="alert" className="flex-row items-center gap-2">
+          <Icon icon={CircleAlert} size={16} color="destructive" />
+          <Text className="flex-1 text-sm text-destructive">{errorText}</Text>
+        </View>
+      ) : (
+        Boolean(hintText) && (
+          <Text id={descriptionId} variant="caption">
+            {hintText}
+          </Text>
+        )
+      )}
+    </View>
+  )
+}

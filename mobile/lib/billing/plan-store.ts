@@ -1,0 +1,45 @@
+import type { Tier } from '@smidge/core/entitlement/entitlement'
+import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+import { createStore, type StoreApi } from 'zustand'
+import { shallow } from 'zustand/vanilla/shallow'
+import type { EntitlementCache } from '@/lib/account/entitlement-cache'
+import { getActiveProductId } from './active-plan'
+import type { PurchaseRecordStore } from './purchase-record'
+import { isHigherTier } from './tier-order'
+
+export interface PlanState {
+  tier: Tier
+  productId: ProductId | null
+  /** The plan is paid for, but the server has not granted its sessions yet. */
+  isQuotaPending: boolean
+  /** The plan came with the account, and this device's store account cannot change it. */
+  isBilledElsewhere: boolean
+}
+
+export function createPlanStore(
+  entitlementStore: EntitlementCache['store'],
+  recordStore: PurchaseRecordStore
+): StoreApi<PlanState> {
+  function readState(): PlanState {
+    const { entitlement } = entitlementStore.getState()
+    const { purchaseRecord } = recordStore.getState()
+    const productId = getActiveProductId(entitlement, purchaseRecord)
+    const tier = productId ? PLAN_BY_PRODUCT_ID[productId].tier : 'free'
+    const hasStorePurchase = purchaseRecord !== null && purchaseRecord.status !== 'ended'
+    return {
+      tier,
+      productId,
+      isQuotaPending: isHigherTier(tier, entitlement?.tier ?? 'free'),
+      isBilledElsewhere: productId !== null && !hasStorePurchase,
+    }
+  }
+
+  const store = createStore(readState)
+  function updateState(): void {
+    const nextState = readState()
+    if (!shallow(nextState, store.getState())) store.setState(nextState)
+  }
+  entitlementStore.subscribe(updateState)
+  recordStore.subscribe(updateState)
+  return store
+}

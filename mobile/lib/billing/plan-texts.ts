@@ -1,0 +1,23 @@
+import type { BillingPeriod, Tier } from '@smidge/core/entitlement/entitlement'
+import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+
+export const TIER_NAMES: Record<Tier, string> = { free: 'Free', premium: 'Premium', elite: 'Elite' }
+export const PERIOD_NAMES: Record<BillingPeriod, string> = { monthly: 'Monthly', annual: 'Annual' }
+export const PRICE_SUFFIXES: Record<BillingPeriod, string> = {
+  monthly: 'a month',
+  annual: 'a year',
+}
+
+export function getPlanName(productId: ProductId): string {
+  const { tier, period } = PLAN_BY_PRODUCT_ID[productId]
+  return `${TIER_NAMES[tier]} ${PERIOD_NAMES[period]}`
+}
+
+export function getActivationText(tier: Tier): string {
+  return `${TIER_NAMES[tier]} is on, with every filter and saving to Photos.`
+}
+
+/** Day and month, in the order of the user's locale. */
+export function formatDay(isoDate: string, month: 'short' | 'long'): string {
+  return new Date(isoDate).toLocaleDateString(undefined, { day: 'numeric', month })
+}
