@@ -2,7 +2,7 @@ import { waitForPreview } from '../support/camera'
 import { getBanner, getSceneChip, getSessionChip, getSpokenTexts } from '../support/coaching'
 import { expect, test } from '../support/fixtures'
 
-// The 3-second limit is a timing, so the benchmarks measure it.
+// The 3-second limit is not asserted, because test machines vary in speed.
 test('acceptance 2: scene filter', async ({ app, page }) => {
   await app.openApp()
   await waitForPreview(page)

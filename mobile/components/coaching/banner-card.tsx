@@ -2,12 +2,13 @@ import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native'
 import { AnimatedView } from '@/components/ui/animated-view'
 import { Button, IconButton } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
 import { useCoachState } from '@/lib/coaching/use-coach-state'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
@@ -20,14 +21,8 @@ const LABEL_LINE_HEIGHT = 16
 const MIN_WIDTH_FOR_INLINE_ICON = 350
 const MIN_WIDTH_FOR_INLINE_ACTION = 270
 
-interface BannerCardProps {
-  view: BannerView
-  /** The rendered text size as a multiple of the default, which the card measures on its label. */
-  textScale: number
-  onTextScaleChange(textScale: number): void
-}
-
-export function BannerCard({ view, textScale, onTextScaleChange }: BannerCardProps): ReactNode {
+export function BannerCard({ view }: { view: BannerView }): ReactNode {
+  const textScale = useBannerMetrics((metrics) => metrics.textScale)
   const noticeId = useCoachState((state) => state.notice?.id ?? null)
   const scaledWidth = useCameraStore((state) => state.viewfinderSize.width) / textScale
   const colors = useThemeColors()
@@ -53,9 +48,7 @@ export function BannerCard({ view, textScale, onTextScaleChange }: BannerCardPro
               numberOfLines={1}
               className={mergeClassNames('flex-1', !isActionInline && 'tracking-normal')}
               style={{ color: colors[appearance.labelColor] }}
-              onLayout={({ nativeEvent }) =>
-                onTextScaleChange(nativeEvent.layout.height / LABEL_LINE_HEIGHT)
-              }>
+              onLayout={recordTextScale}>
               {view.label}
             </Text>
             {!isActionInline && <BannerAction view={view} />}
@@ -74,6 +67,12 @@ export function BannerCard({ view, textScale, onTextScaleChange }: BannerCardPro
       )}
     </ScrollView>
   )
+}
+
+/** `fontScale` reports neither a browser's text size nor Android's non-linear scaling. */
+function recordTextScale({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  // A screen that is hidden under another one measures 0.
+  if (layout.height > 0) useBannerMetrics.setState({ textScale: layout.height / LABEL_LINE_HEIGHT })
 }
 
 function IconTile({ appearance, size }: { appearance: BannerAppearance; size: number }): ReactNode {

@@ -1,11 +1,12 @@
 import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { AnimatedView } from '@/components/ui/animated-view'
 import { OverlayView } from '@/components/ui/overlay-view'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { getDockInset } from '@/lib/coaching/marker-layout'
 import { useBannerDock } from '@/lib/coaching/use-banner-dock'
+import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
 import { useCoachState } from '@/lib/coaching/use-coach-state'
 import { BannerCard } from './banner-card'
 import { FADE_IN } from './transitions'
@@ -14,9 +15,7 @@ import { FADE_IN } from './transitions'
 export function CoachBanner(): ReactNode {
   const view = useCoachState(selectBannerView)
   const dockInset = useCameraStore(getDockInset)
-  const [bannerHeight, setBannerHeight] = useState(0)
-  const [textScale, setTextScale] = useState(1)
-  const dock = useBannerDock(view, bannerHeight)
+  const dock = useBannerDock(view)
 
   return (
     <OverlayView
@@ -31,10 +30,12 @@ export function CoachBanner(): ReactNode {
         role="status"
         aria-label="Coach"
         className="shrink"
-        onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+        onLayout={({ nativeEvent }) =>
+          useBannerMetrics.setState({ height: nativeEvent.layout.height })
+        }>
         {view && (
           <AnimatedView key={dock} entering={FADE_IN} className="shrink">
-            <BannerCard view={view} textScale={textScale} onTextScaleChange={setTextScale} />
+            <BannerCard view={view} />
           </AnimatedView>
         )}
       </View>

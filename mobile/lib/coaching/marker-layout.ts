@@ -68,6 +68,12 @@ export function getChipBarInset(layout: PreviewLayout): number {
   return Math.max(0, getDockInset(layout) - getPreviewOffsetY(layout))
 }
 
+/** Distance from the preview's top edge to the top edge of a banner at the bottom dock. */
+export function getBannerTop(layout: PreviewLayout, bannerHeight: number): number {
+  const bannerBottom = layout.viewfinderSize.height - getDockInset(layout)
+  return bannerBottom - bannerHeight - getPreviewOffsetY(layout)
+}
+
 function getPreviewOffsetY(layout: PreviewLayout): number {
   return (layout.viewfinderSize.height - getPreviewSize(layout).height) / 2
 }

@@ -2,7 +2,12 @@ import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { createCenteredRect } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
 import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { getChipBarInset, getRingLayout, selectBannerDock } from '@/lib/coaching/marker-layout'
+import {
+  getBannerTop,
+  getChipBarInset,
+  getRingLayout,
+  selectBannerDock,
+} from '@/lib/coaching/marker-layout'
 import { getTrackLayout, getTrackOffset, TRACK_WIDTH } from '@/lib/coaching/track-layout'
 
 const LAYOUT = { aspect: '3:4', rotationDegrees: 0, viewfinderSize: { width: 390, height: 520 } }
@@ -41,7 +46,7 @@ describe('the brightness track', () => {
   it.each(['3:4', '4:3', '1:1', '16:9'])('fits the %s preview below the chips', (aspect) => {
     for (const rotationDegrees of [0, 90, 180, 270]) {
       const layout = { ...LAYOUT, aspect, rotationDegrees }
-      const { left, top, length } = getTrackLayout(layout)
+      const { left, top, length } = getTrackLayout(layout, BANNER_HEIGHT)
       const [width, height] = rotationDegrees % 180 ? [length, TRACK_WIDTH] : [TRACK_WIDTH, length]
       const [centerX, centerY] = [left + TRACK_WIDTH / 2, top + length / 2]
 
@@ -50,6 +55,12 @@ describe('the brightness track', () => {
       expect(Math.round(centerY - height / 2)).toBeGreaterThanOrEqual(getChipBarInset(layout))
       expect(centerY + height / 2).toBeLessThan(getPreviewSize(layout).height)
     }
+  })
+
+  it('ends above a banner with 200% text on a small screen', () => {
+    const layout = { ...LAYOUT, viewfinderSize: { width: 320, height: 356 } }
+    const { top, length } = getTrackLayout(layout, 2 * BANNER_HEIGHT)
+    expect(top + length).toBeLessThan(getBannerTop(layout, 2 * BANNER_HEIGHT))
   })
 
   it('puts a brighter value higher, and clamps one beyond the range', () => {

@@ -163,7 +163,7 @@ describe('a failure after the first tip', () => {
     await app.apiClient.startSession()
     await app.advanceTime(1_500)
 
-    expect(app.getBanner().text).toBe(NOTICE_TEXTS.closed_by_server)
+    expect(app.getBanner().text).toBe(NOTICE_TEXTS.interrupted)
     await app.expectSessionsLeft(1)
   })
 

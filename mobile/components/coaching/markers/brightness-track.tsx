@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg'
 import { Icon } from '@/components/ui/icon'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { getTrackLayout, getTrackOffset, TRACK_WIDTH } from '@/lib/coaching/track-layout'
+import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
 import { useThemeColors } from '@/lib/theme/theme-context'
 import { MarkerLayer } from './marker-layer'
 
@@ -15,7 +16,10 @@ const CENTER_X = TRACK_WIDTH / 2
 
 /** The exposure bias as a thumb on a track, with an arrow to `targetBiasEv` if there is one. */
 export function BrightnessTrack({ targetBiasEv }: { targetBiasEv: number | null }): ReactNode {
-  const { left, top, length, rotationDegrees } = useCameraStore(getTrackLayout)
+  const bannerHeight = useBannerMetrics((metrics) => metrics.height)
+  const { left, top, length, rotationDegrees } = useCameraStore((layout) =>
+    getTrackLayout(layout, bannerHeight)
+  )
   const biasEv = useCameraStore((state) => state.exposureBiasEv)
   const capabilities = useCameraStore((state) => state.capabilities)
   const colors = useThemeColors()
