@@ -1,6 +1,7 @@
 import type { Services } from '@/lib/services/services'
 import { devCamera } from './camera/dev-camera'
 import { simulatedMotionSensor } from './camera/simulated-motion-sensor'
+import { fakeBilling } from './fakes/billing/fake-billing'
 import { canvasJpegEncoder } from './fakes/canvas-jpeg-encoder'
 import { foregroundStore } from './fakes/fake-foreground-monitor'
 import { fakeHaptics } from './fakes/fake-haptics'
@@ -20,6 +21,7 @@ import { launchOptions } from './state/launch-options'
 export function createDevServices(): Services {
   return {
     apiUrl: launchOptions.apiUrl,
+    billing: fakeBilling,
     camera: addWheelZoom(devCamera),
     fetch: fetchOverFakeNetwork,
     foregroundMonitor: foregroundStore,

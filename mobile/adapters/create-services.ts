@@ -1,5 +1,6 @@
 import { fetch } from 'expo/fetch'
 import type { Services } from '@/lib/services/services'
+import { storeBilling } from './billing/store-billing'
 import { deviceCamera } from './camera/device-camera'
 import { deviceMotionSensor } from './device-motion-sensor'
 import { documentFileStore } from './document-file-store'
@@ -21,6 +22,7 @@ export function createServices(): Services {
 
   return {
     apiUrl,
+    billing: storeBilling,
     camera: deviceCamera,
     fetch,
     foregroundMonitor: createForegroundMonitor(),

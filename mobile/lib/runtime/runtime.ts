@@ -1,7 +1,9 @@
 import { GLView } from 'expo-gl'
 import { router } from 'expo-router'
 import { openDatabase } from '@/db/open-database'
-import { createTierStore, type TierStore } from '@/lib/billing/tier-store'
+import { watchSignInExpiry } from '@/lib/account/watch-sign-in-expiry'
+import { loadBillingController, type BillingController } from '@/lib/billing/billing-controller'
+import type { TierStore } from '@/lib/billing/tier-store'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
 import { createCaptureController, type CaptureController } from '@/lib/capture/capture-controller'
 import { createStillRenderer } from '@/lib/capture/still-renderer'
@@ -20,6 +22,7 @@ export interface Runtime extends BaseRuntime {
   cameraRenderer: CameraRenderer
   speechOutput: SpeechOutput
   coachRunner: CoachRunner
+  billingController: BillingController
   tierStore: TierStore
   filterController: FilterController
   photoStorage: PhotoStorage
@@ -38,7 +41,9 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     speechOutput,
     openPlans: () => router.navigate('/plans'),
   })
-  const tierStore = createTierStore(baseRuntime.entitlementCache)
+  const billingController = await loadBillingController(baseRuntime)
+  const tierStore = billingController.planStore
+  watchSignInExpiry(baseRuntime, () => router.navigate('/sign-in'))
   const filterController = await loadFilterController({
     ...baseRuntime,
     tierStore,
@@ -66,6 +71,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     cameraRenderer,
     speechOutput,
     coachRunner,
+    billingController,
     tierStore,
     filterController,
     photoStorage,

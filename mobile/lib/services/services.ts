@@ -1,3 +1,4 @@
+import type { Billing } from './billing'
 import type { Camera } from './camera'
 import type {
   ForegroundMonitor,
@@ -19,6 +20,7 @@ import type { Voice } from './voice'
 /** Everything that the app needs from its host. An entry point passes it to `registerApp`. */
 export interface Services {
   apiUrl: string
+  billing: Billing
   camera: Camera
   fetch(url: string, init: RequestInit): Promise<Response>
   foregroundMonitor: ForegroundMonitor
