@@ -67,6 +67,16 @@ describe('subject_defocus', () => {
     expect(listCueIds(pattern, { raisedCueIds: ['subject_defocus'] })).toEqual(['subject_defocus'])
   })
 
+  it.each([
+    ['on a steady phone', { motion: createMotion(0) }],
+    ['after a tap', { cameraState: { ...DEFAULT_CAMERA_STATE, focusPoint: { x: 0.5, y: 0.5 } } }],
+  ])('clears %s for fur that is sharp in one direction', (_, overrides) => {
+    const fur = createDiscs({ widthX: 1.5, widthY: 2.35 })
+    const raisedCueIds = ['subject_defocus'] as const
+    expect(listCueIds(fur, { raisedCueIds })).toEqual(raisedCueIds)
+    expect(listCueIds(fur, { raisedCueIds, ...overrides })).toEqual([])
+  })
+
   it('tolerates the softness of digital zoom but not of optical zoom', () => {
     const pattern = createDefocusedDiscs(3.5)
     const digitalState = { ...DEFAULT_CAMERA_STATE, zoomFactor: 3 }

@@ -9,11 +9,14 @@ export interface Blur {
   isDirectional: boolean
   /** Whether the edges are too wide in every direction. */
   isOmnidirectional: boolean
+  /** Whether the edges are clearly sharp in some direction, which defocus does not allow. */
+  hasSharpDirection: boolean
   /** Whether the rest of the frame is sharp. */
   isConfinedToSubject: boolean
 }
 
 const MAX_EDGE_WIDTH_PX = { entry: 2.4, exit: 2.2 }
+const SHARP_DIRECTION_FACTOR = 0.85
 /** The fraction of the squared edge width that arises in the lens, which digital zoom magnifies. */
 const OPTICAL_VARIANCE_FRACTION = 0.3
 /** Fur and skin often have sharp edges in one direction only, so a streak must be this much wider. */
@@ -59,6 +62,9 @@ export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): 
     isDirectional:
       subject.minEdgeWidthPx < MAX_STREAK_THICKNESS_PX && anisotropy > MIN_ANISOTROPY[likelyCause],
     isOmnidirectional,
+    hasSharpDirection:
+      !isOmnidirectional &&
+      Math.min(frame.minEdgeWidthPx, subject.minEdgeWidthPx) < SHARP_DIRECTION_FACTOR * maxWidthPx,
     isConfinedToSubject,
   }
 }

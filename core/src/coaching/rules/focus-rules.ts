@@ -29,6 +29,8 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
   if (motionCue) return [motionCue]
   // With nothing in motion, edges that are sharp in one direction are a horizon or blinds.
   if (!blur || (blur.isDirectional && !blur.isOmnidirectional)) return []
+  // Without a gyroscope slight motion cannot be excluded, so the blur is reported until a tap.
+  if (blur.hasSharpDirection && (context.motion || isSubjectTapped(context))) return []
   return createDefocusCues(context, blur)
 }
 
