@@ -1,3 +1,5 @@
+import { toByteArray } from 'base64-js'
+
 /** A 3D lookup table from sRGB to sRGB: `size`³ RGB nodes, with red varying fastest. */
 export interface Lut {
   size: number
@@ -11,10 +13,5 @@ export interface LutAsset {
 }
 
 export function decodeLut({ size, rgbBase64 }: LutAsset): Lut {
-  const binaryString = atob(rgbBase64)
-  const rgbBytes = new Uint8Array(binaryString.length)
-  for (let index = 0; index < rgbBytes.length; index++) {
-    rgbBytes[index] = binaryString.charCodeAt(index)
-  }
-  return { size, rgbBytes }
+  return { size, rgbBytes: toByteArray(rgbBase64) }
 }

@@ -1,7 +1,7 @@
 import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { Tier } from '@smidge/core/entitlement/entitlement'
 import type { Filter, FilterId } from './filter'
-import { FILTERS } from './filter-catalog'
+import { FILTERS, getFilterName } from './filter-catalog'
 
 export interface StripItem {
   filterId: FilterId
@@ -32,6 +32,13 @@ export function listStripItems(tier: Tier, sceneType: SceneType | null): StripIt
     .sort((first, second) => getRank(first) - getRank(second))
     .map(createItem)
   return [...(suggestedFilter ? [createItem(suggestedFilter)] : []), ORIGINAL_ITEM, ...otherItems]
+}
+
+/** The name with the states that the swatch shows as icons. */
+export function formatItemLabel({ filterId, isLocked, isSuggested }: StripItem): string {
+  const name = getFilterName(filterId)
+  if (isLocked) return `${name}, locked, opens Plans`
+  return isSuggested ? `${name}, suggested` : name
 }
 
 function isFilterLocked(filter: Filter, tier: Tier): boolean {

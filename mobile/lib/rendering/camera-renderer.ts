@@ -21,8 +21,6 @@ export interface CameraRenderer extends FrameReader {
   setSurface(surface: RenderSurface | null): void
   /** Applies to the preview only; the frames of `FrameReader` stay unfiltered. */
   setPreviewFilter(filterId: FilterId): void
-  /** For drawing stills. It outlives camera sessions, and is null while there is no GL context. */
-  getTextureRenderer(): TextureRenderer | null
   /** The live image, or null. It is the same object until the picture or its framing changes. */
   getFrameInput(): FrameInput | null
 }
@@ -43,19 +41,16 @@ export function createCameraRenderer(
   let activeBinding: SessionBinding | null = null
   let previewFilterId: FilterId = null
 
-  function getSurfaceRenderer({ gl }: RenderSurface): TextureRenderer {
-    return (textureRenderer ??= createTextureRenderer(gl, loadLut))
-  }
-
   async function openBinding(binding: SessionBinding): Promise<void> {
     const { glView, gl, pixelRatio } = binding.surface
     try {
       const cameraTexture = await binding.session.openTexture(glView, gl)
       if (binding !== activeBinding) return cameraTexture.release()
       binding.cameraTexture = cameraTexture
+      textureRenderer ??= createTextureRenderer(gl, loadLut)
       binding.previewLoop = startPreviewLoop({
         cameraController,
-        textureRenderer: getSurfaceRenderer(binding.surface),
+        textureRenderer,
         cameraTexture,
         pixelRatio,
         getFilterId: () => previewFilterId,
@@ -88,8 +83,6 @@ export function createCameraRenderer(
   return {
     ...createFrameReader(getFrameInput, jpegEncoder),
     getFrameInput,
-    getTextureRenderer: () =>
-      surface && !surface.gl.isContextLost() ? getSurfaceRenderer(surface) : null,
     setPreviewFilter(filterId) {
       previewFilterId = filterId
     },

@@ -6,7 +6,7 @@ import { createRectTransform } from '@/lib/camera/affine-transform'
 import { getFrameSize } from '@/lib/camera/coordinate-spaces'
 import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
 import { drawFrame, encodeFrameAsJpeg, type FrameInput } from './frame-rendering'
-import { createOffscreenTarget, type OffscreenTarget } from './render-target'
+import { createOffscreenTarget, readTargetPixels, type OffscreenTarget } from './render-target'
 import type { TextureRenderer } from './texture-renderer'
 
 const MAX_REGION_SIZE: PixelSize = { width: FRAME_LONG_EDGE_PX, height: FRAME_LONG_EDGE_PX }
@@ -77,15 +77,14 @@ function createTargetSampler(
       if (Math.max(width, height) > FRAME_LONG_EDGE_PX) {
         throw new RangeError(`outputSize ${width}x${height} exceeds ${FRAME_LONG_EDGE_PX} px`)
       }
+      const target = { framebuffer: regionTarget.framebuffer, size: { width, height } }
       drawTexture({
         source: frameTarget,
-        target: { framebuffer: regionTarget.framebuffer, size: { width, height } },
+        target,
         transform: createRectTransform(region),
         sampling: 'nearest',
       })
-      const data = new Uint8Array(width * height * 4)
-      gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, data)
-      return { width, height, data }
+      return { width, height, data: readTargetPixels(gl, target) }
     },
   }
 }

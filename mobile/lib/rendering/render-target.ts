@@ -39,3 +39,14 @@ export function createOffscreenTarget(
     },
   }
 }
+
+/** Returns RGBA bytes. It blocks until the GPU has run every earlier command. */
+export function readTargetPixels(
+  gl: WebGL2RenderingContext,
+  { framebuffer, size }: RenderTarget
+): Uint8Array {
+  const data = new Uint8Array(size.width * size.height * 4)
+  gl.bindFramebuffer(gl.FRAMEBUFFER, framebuffer)
+  gl.readPixels(0, 0, size.width, size.height, gl.RGBA, gl.UNSIGNED_BYTE, data)
+  return data
+}

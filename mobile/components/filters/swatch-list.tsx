@@ -1,0 +1,110 @@
+import { router } from 'expo-router'
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react'
+import { FlatList, View } from 'react-native'
+import { useStore } from 'zustand'
+import { createInteractionTracker } from '@/lib/filters/interaction-tracker'
+import type { StripItem } from '@/lib/filters/strip-items'
+import {
+  getItemOffset,
+  listNearbyItems,
+  STRIP_PADDING,
+  type StripLayout,
+} from '@/lib/filters/strip-layout'
+import { useStripScroll } from '@/lib/filters/use-strip-scroll'
+import { useSwatchStore } from '@/lib/filters/use-swatch-store'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { Swatch } from './swatch'
+
+const CONTENT_STYLE = { paddingHorizontal: STRIP_PADDING }
+
+interface SwatchListProps {
+  layout: StripLayout
+  isAccessible: boolean
+}
+
+/** A FlatList, because FlashList recycles views out of order, which breaks the focus order. */
+export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode {
+  const { filterController, services } = useRuntime()
+  const filterState = useStore(filterController.store)
+  const { stripItems, selectedFilterId } = filterState
+  const { listRef, firstVisibleIndex, setScrollOffset } = useStripScroll(layout, filterState)
+  const [focusRequestIndex, setFocusRequestIndex] = useState<number | null>(null)
+
+  const [tracker] = useState(() => createInteractionTracker(filterController.setOrderFrozen))
+  useEffect(() => tracker.endInteraction, [tracker])
+
+  const nearbyFilterIds = useMemo(
+    () => listNearbyItems(stripItems, layout, firstVisibleIndex).map((item) => item.filterId),
+    [stripItems, layout, firstVisibleIndex]
+  )
+  const swatchStore = useSwatchStore(nearbyFilterIds)
+  // The group's one tab stop has to be a mounted swatch.
+  const tabStopId = nearbyFilterIds.includes(selectedFilterId)
+    ? selectedFilterId
+    : nearbyFilterIds[0]
+
+  const handlePress = useCallback(
+    ({ filterId, isLocked }: StripItem) => {
+      if (isLocked) return router.navigate('/plans')
+      filterController.selectFilter(filterId)
+      services.haptics.playPattern('selection')
+    },
+    [filterController, services]
+  )
+
+  const handleFocusRequest = useCallback(
+    (index: number | null) => {
+      const item = index === null ? undefined : stripItems[index]
+      setFocusRequestIndex(item ? index : null)
+      if (item) filterController.selectFilter(item.filterId)
+    },
+    [filterController, stripItems]
+  )
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label="Filters"
+      aria-hidden={!isAccessible}
+      onTouchStart={() => tracker.startContact('touch')}
+      onTouchEnd={() => tracker.endContact('touch')}
+      onTouchCancel={() => tracker.endContact('touch')}>
+      <FlatList
+        ref={listRef}
+        horizontal
+        data={stripItems}
+        keyExtractor={(item) => String(item.filterId)}
+        getItemLayout={(_, index) => ({
+          index,
+          length: layout.itemWidth,
+          offset: getItemOffset(layout, index),
+        })}
+        initialNumToRender={Math.ceil(layout.viewportWidth / layout.itemWidth)}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={CONTENT_STYLE}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          setScrollOffset(nativeEvent.contentOffset.x)
+          tracker.reportScroll()
+        }}
+        onScrollBeginDrag={() => tracker.startContact('drag')}
+        onScrollEndDrag={() => tracker.endContact('drag')}
+        renderItem={({ item, index }) => (
+          <Swatch
+            item={item}
+            index={index}
+            itemCount={stripItems.length}
+            width={layout.itemWidth}
+            swatchStore={swatchStore}
+            isSelected={item.filterId === selectedFilterId}
+            isTabStop={isAccessible && item.filterId === tabStopId}
+            isFocusRequested={index === focusRequestIndex}
+            onPress={handlePress}
+            onFocusRequest={handleFocusRequest}
+          />
+        )}
+      />
+    </View>
+  )
+}
