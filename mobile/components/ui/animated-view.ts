@@ -1,7 +1,10 @@
-import { cssInterop } from 'nativewind'
+import type { ComponentProps, ComponentType } from 'react'
 import Animated from 'react-native-reanimated'
 
-/** `Animated.View` with `className` support, which NativeWind adds only to core components. */
-export const AnimatedView = Animated.View
+type AnimatedViewProps = Omit<ComponentProps<typeof Animated.View>, 'className' | 'cssInterop'>
 
-cssInterop(AnimatedView, { className: 'style' })
+/**
+ * `Animated.View` without `className`; put classes on a child. On phones NativeWind merges all
+ * styles into one object, and Reanimated then drops the static ones. The browser does not show this.
+ */
+export const AnimatedView: ComponentType<AnimatedViewProps> = Animated.View
