@@ -34,7 +34,7 @@ export function CoachBanner(): ReactNode {
           useBannerMetrics.setState({ height: nativeEvent.layout.height })
         }>
         {view && (
-          <AnimatedView key={dock} entering={FADE_IN} className="shrink">
+          <AnimatedView key={dock} entering={FADE_IN} style={{ flexShrink: 1 }}>
             <BannerCard view={view} />
           </AnimatedView>
         )}
