@@ -111,10 +111,10 @@ export const CINEMA_RECIPES: Recipe[] = [
   {
     name: 'Monsoon',
     sceneTags: ['landscape', 'night'],
-    balance: { exposureEv: -0.3, warmthEv: -0.12, tintEv: -0.06 },
+    balance: { exposureEv: -0.28, warmthEv: -0.12, tintEv: -0.06 },
     saturation: 0.74,
     hueAdjustments: ['forestGreens'],
-    curve: { contrast: 0.05, shoulder: -0.2, blackLevel: 0.04, whiteLevel: 0.95 },
+    curve: { contrast: 0.2, shoulder: -0.1, blackLevel: 0.04, whiteLevel: 0.97 },
     toning: { shadows: ['teal', 0.012] },
   },
   {

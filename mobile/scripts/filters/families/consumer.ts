@@ -5,8 +5,8 @@ export const CONSUMER_RECIPES: Recipe[] = [
   {
     name: 'Picnic',
     sceneTags: ['food', 'pet', 'person'],
-    balance: { exposureEv: 0.18, warmthEv: 0.06 },
-    saturation: 1.2,
+    balance: { exposureEv: 0.18, warmthEv: 0.05 },
+    saturation: 1.17,
     hueAdjustments: ['lushGreens', 'orangeReds'],
     curve: { contrast: 0.22, toe: 0.25, shoulder: 0.15 },
   },
@@ -31,11 +31,11 @@ export const CONSUMER_RECIPES: Recipe[] = [
   {
     name: 'Lemonade',
     sceneTags: ['food', 'other'],
-    balance: { exposureEv: 0.35, warmthEv: 0.1, tintEv: -0.07 },
-    saturation: 1.12,
+    balance: { exposureEv: 0.38, warmthEv: 0.1, tintEv: -0.05 },
+    saturation: 1.02,
     hueAdjustments: ['lemonYellows', 'paleBlues'],
     curve: { contrast: 0.15, shoulder: 0.2 },
-    toning: { highlights: ['yellow', 0.016] },
+    toning: { highlights: ['yellow', 0.014] },
   },
   {
     name: 'Backyard',
@@ -66,11 +66,11 @@ export const CONSUMER_RECIPES: Recipe[] = [
   {
     name: 'Roadtrip',
     sceneTags: ['landscape', 'other'],
-    balance: { exposureEv: -0.08, warmthEv: 0.12, tintEv: -0.04 },
-    saturation: 1.02,
+    balance: { exposureEv: -0.12, warmthEv: 0.17, tintEv: -0.02 },
+    saturation: 1.04,
     hueAdjustments: ['tealBlues', 'oliveGreens'],
-    curve: { contrast: 0.3, blackLevel: 0.05, whiteLevel: 0.97 },
-    toning: { shadows: ['teal', 0.016], highlights: ['amber', 0.014] },
+    curve: { contrast: 0.32, blackLevel: 0.05, whiteLevel: 0.97 },
+    toning: { shadows: ['teal', 0.01], highlights: ['amber', 0.012] },
   },
   {
     name: 'Kite',

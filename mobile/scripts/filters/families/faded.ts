@@ -23,10 +23,10 @@ export const FADED_RECIPES: Recipe[] = [
   {
     name: 'Attic',
     sceneTags: ['other'],
-    balance: { exposureEv: -0.15, warmthEv: 0.18 },
-    saturation: 0.58,
+    balance: { exposureEv: -0.05, warmthEv: 0.18 },
+    saturation: 0.62,
     hueAdjustments: ['mutedBlues'],
-    curve: { contrast: 0.05, blackLevel: 0.1, whiteLevel: 0.91 },
+    curve: { contrast: 0.25, blackLevel: 0.09, whiteLevel: 0.94 },
     toning: { shadows: ['orange', 0.012], highlights: ['yellow', 0.014] },
   },
   {
@@ -48,19 +48,19 @@ export const FADED_RECIPES: Recipe[] = [
   {
     name: 'Moss',
     sceneTags: ['landscape'],
-    balance: { exposureEv: -0.22, warmthEv: 0.03, tintEv: -0.09 },
-    saturation: 0.7,
+    balance: { exposureEv: -0.15, warmthEv: 0.03, tintEv: -0.08 },
+    saturation: 0.74,
     hueAdjustments: ['forestGreens', 'mutedBlues'],
-    curve: { contrast: 0.05, blackLevel: 0.08, whiteLevel: 0.92 },
+    curve: { contrast: 0.22, blackLevel: 0.08, whiteLevel: 0.95 },
     toning: { shadows: ['green', 0.012] },
   },
   {
     name: 'Rosewood',
     sceneTags: ['other', 'pet'],
-    balance: { exposureEv: -0.22, warmthEv: 0.08, tintEv: 0.11 },
-    saturation: 0.68,
+    balance: { exposureEv: -0.18, warmthEv: 0.08, tintEv: 0.1 },
+    saturation: 0.7,
     hueAdjustments: ['mutedGreens'],
-    curve: { contrast: 0.12, blackLevel: 0.08, whiteLevel: 0.93 },
+    curve: { contrast: 0.25, blackLevel: 0.08, whiteLevel: 0.95 },
     toning: { shadows: ['rose', 0.014] },
   },
   {
@@ -75,9 +75,9 @@ export const FADED_RECIPES: Recipe[] = [
   {
     name: 'Pebble',
     sceneTags: ['other', 'document'],
-    balance: { exposureEv: -0.2, warmthEv: -0.03 },
+    balance: { exposureEv: -0.15, warmthEv: -0.03 },
     saturation: 0.48,
-    curve: { contrast: 0.05, blackLevel: 0.07, whiteLevel: 0.92 },
+    curve: { contrast: 0.2, blackLevel: 0.08, whiteLevel: 0.95 },
   },
   {
     name: 'Lilac',
@@ -125,10 +125,10 @@ export const FADED_RECIPES: Recipe[] = [
   {
     name: 'Hayloft',
     sceneTags: ['landscape', 'pet'],
-    balance: { exposureEv: 0.12, warmthEv: 0.16, tintEv: -0.1 },
-    saturation: 0.7,
+    balance: { exposureEv: 0.18, warmthEv: 0.17, tintEv: -0.07 },
+    saturation: 0.74,
     hueAdjustments: ['goldenYellows'],
-    curve: { contrast: -0.1, blackLevel: 0.09, whiteLevel: 0.94 },
+    curve: { contrast: 0.08, blackLevel: 0.09, whiteLevel: 0.96 },
     toning: { highlights: ['yellow', 0.012] },
   },
   {

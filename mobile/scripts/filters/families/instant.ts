@@ -23,11 +23,11 @@ export const INSTANT_RECIPES: Recipe[] = [
   {
     name: 'Keepsake',
     sceneTags: ['person', 'pet'],
-    balance: { exposureEv: 0.02, warmthEv: 0.1 },
+    balance: { exposureEv: 0.02, warmthEv: 0.1, tintEv: 0.01 },
     saturation: 0.88,
     hueAdjustments: ['oliveGreens'],
-    curve: { contrast: 0.28, blackLevel: 0.09, whiteLevel: 0.94 },
-    toning: { shadows: ['red', 0.006], highlights: ['yellow', 0.014] },
+    curve: { contrast: 0.28, blackLevel: 0.09, whiteLevel: 0.95 },
+    toning: { shadows: ['red', 0.006], highlights: ['amber', 0.014] },
   },
   {
     name: 'Seafoam',
@@ -77,10 +77,10 @@ export const INSTANT_RECIPES: Recipe[] = [
   {
     name: 'Souvenir',
     sceneTags: ['other', 'landscape'],
-    balance: { exposureEv: -0.1, warmthEv: 0.14, tintEv: -0.05 },
-    saturation: 0.86,
-    hueAdjustments: ['tealBlues'],
-    curve: { contrast: 0.35, blackLevel: 0.1, whiteLevel: 0.92 },
+    balance: { warmthEv: 0.12, tintEv: -0.04 },
+    saturation: 0.9,
+    hueAdjustments: ['crimsonReds'],
+    curve: { contrast: 0.42, blackLevel: 0.09, whiteLevel: 0.95 },
     toning: { shadows: ['green', 0.018], highlights: ['orange', 0.02] },
   },
   {

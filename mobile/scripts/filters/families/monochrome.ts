@@ -47,9 +47,9 @@ export const MONOCHROME_RECIPES: Recipe[] = [
   {
     name: 'Thunder',
     sceneTags: ['landscape'],
-    balance: { exposureEv: -0.15 },
-    monochromeMix: [0.85, 0.15, 0],
-    curve: { contrast: 0.55 },
+    balance: { exposureEv: -0.3 },
+    monochromeMix: [0.7, 0.3, 0],
+    curve: { contrast: 0.45, toe: 0.15, shoulder: -0.3 },
   },
   {
     name: 'Selenium',
@@ -94,9 +94,9 @@ export const MONOCHROME_RECIPES: Recipe[] = [
   {
     name: 'Smoke',
     sceneTags: ['other', 'landscape'],
-    balance: { exposureEv: -0.05 },
+    balance: { exposureEv: 0.05 },
     monochromeMix: [0.2, 0.5, 0.3],
-    curve: { contrast: -0.15, blackLevel: 0.11, whiteLevel: 0.9 },
+    curve: { contrast: 0, blackLevel: 0.11, whiteLevel: 0.93 },
   },
   {
     name: 'Frost',
