@@ -43,7 +43,7 @@ function WebcamSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
       const [track] = (video.srcObject as MediaStream).getVideoTracks()
       await track.applyConstraints(WEBCAM_CONSTRAINTS)
       const { width = video.videoWidth, height = video.videoHeight } = track.getSettings()
-      const session = createWebcamSession(lens, video, { width, height })
+      const session = createWebcamSession(lens, video, { width, height }, signal)
       if (!signal.aborted) onSessionChange(createValidatedSession(session, signal))
     }
 

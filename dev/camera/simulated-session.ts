@@ -5,6 +5,7 @@ import { getStillLongEdgePx } from '@/adapters/camera/still-size'
 import { createValidatedSession } from '@/adapters/camera/validated-session'
 import type { CameraSession, CameraSessionViewProps, CameraStill } from '@/lib/services/camera'
 import { cameraSimulatorStore, getScene } from './camera-simulator-store'
+import { CLIP_LONG_EDGE_PX, createClipRecorder, type ClipFrame } from './clip-recorder'
 import { applyFocusPoint } from './optics/lens-response'
 import { DEFAULT_LENS_CONTROLS, LENS_CAPABILITIES } from './optics/optics-state'
 import { startPreviewFeed } from './preview-feed'
@@ -12,6 +13,8 @@ import { createWorkerRenderer } from './worker-renderer'
 
 /** Twice a coaching frame, so that the GL downscale averages whole pixels. */
 const PREVIEW_LONG_EDGE_PX = 1024
+/** Nothing moves in a photo, so a clip drifts sideways as a handheld phone does. */
+const CLIP_DRIFT_PER_MS = 0.00002
 
 // Stills have their own worker, so that the preview keeps running while one renders.
 const renderPreview = createWorkerRenderer()
@@ -37,7 +40,7 @@ export function startSimulatedSession(options: CameraSessionViewProps): () => vo
       const isFirstFrame = !newestFrame
       newestFrame = frame
       if (!isFirstFrame) return
-      const session = createSession(lens, () => newestFrame ?? frame)
+      const session = createSession(lens, signal, () => newestFrame ?? frame)
       onSessionChange(createValidatedSession(session, signal))
     },
     onError,
@@ -50,10 +53,11 @@ export function startSimulatedSession(options: CameraSessionViewProps): () => vo
   }
 }
 
-function createSession(lens: Lens, getFrame: () => ImageData): CameraSession {
+function createSession(lens: Lens, signal: AbortSignal, getFrame: () => ImageData): CameraSession {
   return {
     lens,
     capabilities: LENS_CAPABILITIES[lens],
+    livePhotoRecorder: createClipRecorder(lens, signal, sampleClipFrame, captureStill),
     async openTexture(_glView, gl) {
       let uploadedFrame = getFrame()
       const sensorTexture = createSensorTexture(gl, uploadedFrame, uploadedFrame)
@@ -95,5 +99,14 @@ async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
     release() {
       isReleased = true
     },
+  }
+}
+
+function sampleClipFrame(): ClipFrame {
+  const state = cameraSimulatorStore.getState()
+  const timeMs = performance.now()
+  return (stillTimeMs) => {
+    const offsetRight = state.offsetRight + (timeMs - stillTimeMs) * CLIP_DRIFT_PER_MS
+    return renderStill({ ...state, offsetRight }, timeMs, CLIP_LONG_EDGE_PX)
   }
 }

@@ -1,8 +1,10 @@
 import type { CameraCapabilities, Lens } from '@smidge/core/camera/camera-state'
+import type { CaptureMode } from '@smidge/core/camera/capture-options'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
 import { getStillLongEdgePx } from '@/adapters/camera/still-size'
-import type { CameraSession } from '@/lib/services/camera'
+import type { CameraSession, CameraStill } from '@/lib/services/camera'
+import { CLIP_LONG_EDGE_PX, createClipRecorder, type ClipFrame } from './clip-recorder'
 
 const WEBCAM_CAPABILITIES: CameraCapabilities = {
   minZoomFactor: 1,
@@ -19,13 +21,35 @@ const MAX_FRAMES_PER_SECOND = 24
 export function createWebcamSession(
   lens: Lens,
   video: HTMLVideoElement,
-  videoSize: PixelSize
+  videoSize: PixelSize,
+  signal: AbortSignal
 ): CameraSession {
   const videoLongEdgePx = Math.max(videoSize.width, videoSize.height)
   let currentZoomFactor = 1
+
+  async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
+    const canvas = createCanvas(videoSize, 1)
+    const bitmap = drawZoomed(video, canvas, currentZoomFactor).transferToImageBitmap()
+    return {
+      async openTexture(gl) {
+        const scale = getStillLongEdgePx(gl, captureMode, videoLongEdgePx) / videoLongEdgePx
+        const image = drawZoomed(bitmap, createCanvas(bitmap, scale), 1)
+        return createSensorTexture(gl, image, image)
+      },
+      release: () => bitmap.close(),
+    }
+  }
+
+  function sampleClipFrame(): ClipFrame {
+    const canvas = createCanvas(videoSize, CLIP_LONG_EDGE_PX / videoLongEdgePx)
+    drawZoomed(video, canvas, currentZoomFactor)
+    return async () => canvas
+  }
+
   return {
     lens,
     capabilities: WEBCAM_CAPABILITIES,
+    livePhotoRecorder: createClipRecorder(lens, signal, sampleClipFrame, captureStill),
     async openTexture(_glView, gl) {
       const canvas = drawZoomed(video, createCanvas(videoSize, 1), currentZoomFactor)
       const sensorTexture = createSensorTexture(gl, canvas, canvas)
@@ -47,18 +71,7 @@ export function createWebcamSession(
     // The capabilities admit only a bias of 0, and no focus or metering point.
     setExposureBias: async () => {},
     setFocusPoint: async () => {},
-    async captureStill(captureMode) {
-      const canvas = createCanvas(videoSize, 1)
-      const bitmap = drawZoomed(video, canvas, currentZoomFactor).transferToImageBitmap()
-      return {
-        async openTexture(gl) {
-          const scale = getStillLongEdgePx(gl, captureMode, videoLongEdgePx) / videoLongEdgePx
-          const image = drawZoomed(bitmap, createCanvas(bitmap, scale), 1)
-          return createSensorTexture(gl, image, image)
-        },
-        release: () => bitmap.close(),
-      }
-    },
+    captureStill,
   }
 }
 

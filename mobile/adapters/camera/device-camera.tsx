@@ -3,7 +3,9 @@ import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react'
 import { findNodeHandle, PixelRatio, Platform, View, type ViewStyle } from 'react-native'
 import type { Camera, CameraSessionViewProps } from '@/lib/services/camera'
 import { cameraControls } from '@/modules/camera-controls'
+import { livePhotoModule } from '@/modules/live-photo'
 import { openDeviceConnection, PREVIEW_SIZE, type DeviceConnection } from './device-connection'
+import { openDeviceLiveRecorder } from './device-live-recorder'
 import { captureDeviceStill } from './device-still'
 
 export const deviceCamera: Camera = { SessionView: DeviceSessionView }
@@ -25,6 +27,7 @@ function DeviceSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
       nativeControls: cameraControls,
       captureStill: (captureMode) =>
         captureDeviceStill(cameraView, () => cameraControls.getCameraInfo(viewTag), captureMode),
+      openLiveRecorder: (info) => openDeviceLiveRecorder(livePhotoModule, viewTag, info),
       onSessionChange,
       onError,
     })

@@ -1,6 +1,11 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { GLView, WebGLObject } from 'expo-gl'
-import type { CameraSession, CameraSessionViewProps, CameraTexture } from '@/lib/services/camera'
+import type {
+  CameraSession,
+  CameraSessionViewProps,
+  CameraTexture,
+  LivePhotoRecorder,
+} from '@/lib/services/camera'
 import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls/types'
 import { getCapabilities } from './control-units'
 import { createLensControls, type LensControls } from './lens-controls'
@@ -14,6 +19,7 @@ export interface DeviceConnectionOptions extends CameraSessionViewProps {
   nativeControls: CameraControls
   viewTag: number
   captureStill: CameraSession['captureStill']
+  openLiveRecorder(info: NativeCameraInfo): Promise<LivePhotoRecorder | null>
 }
 
 export interface DeviceConnection {
@@ -44,6 +50,7 @@ export function openDeviceConnection(options: DeviceConnectionOptions): DeviceCo
       ...lensControls,
       lens,
       capabilities: getCapabilities(info),
+      livePhotoRecorder: await options.openLiveRecorder(info),
       openTexture: (glView) => openPreviewTexture(glView, viewTag, info),
       captureStill: options.captureStill,
     }

@@ -1,4 +1,9 @@
 import type { NormalizedPoint } from '@smidge/core/geometry/types'
+import {
+  getCounterclockwiseRotation,
+  transformPoint,
+  type AffineTransform,
+} from '@/lib/camera/affine-transform'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 
 /** AVFoundation's unrotated image is landscape with the home edge on the right, for both lenses. */
@@ -12,18 +17,13 @@ const ROTATION_DEGREES_BY_EXIF_ORIENTATION: Partial<Record<number, number>> = {
 /** Maps a sensor-space point to the unrotated buffer, in which both platforms take focus points. */
 export function mapSensorPointToBuffer(
   info: NativeCameraInfo,
-  { x, y }: NormalizedPoint
+  sensorPoint: NormalizedPoint
 ): NormalizedPoint {
-  switch (getSensorRotationDegrees(info)) {
-    case 90:
-      return { x: y, y: 1 - x }
-    case 180:
-      return { x: 1 - x, y: 1 - y }
-    case 270:
-      return { x: 1 - y, y: x }
-    default:
-      return { x, y }
-  }
+  return transformPoint(getSensorToBufferTransform(info), sensorPoint)
+}
+
+export function getSensorToBufferTransform(info: NativeCameraInfo): AffineTransform {
+  return getCounterclockwiseRotation(getSensorRotationDegrees(info))
 }
 
 /**

@@ -2,7 +2,7 @@ import type { CameraSession } from '@/lib/services/camera'
 
 /** Adds the rejections that `CameraSession` promises. `signal` aborts when the session ends. */
 export function createValidatedSession(session: CameraSession, signal: AbortSignal): CameraSession {
-  const { lens, capabilities } = session
+  const { lens, capabilities, livePhotoRecorder } = session
 
   function assertOpen(): void {
     if (signal.aborted) throw new Error(`The camera session of the ${lens} lens is closed`)
@@ -11,6 +11,17 @@ export function createValidatedSession(session: CameraSession, signal: AbortSign
   return {
     lens,
     capabilities,
+    livePhotoRecorder: livePhotoRecorder && {
+      captureModes: livePhotoRecorder.captureModes,
+      async setEnabled(isEnabled) {
+        assertOpen()
+        await livePhotoRecorder.setEnabled(isEnabled)
+      },
+      async captureStill(captureMode) {
+        assertOpen()
+        return livePhotoRecorder.captureStill(captureMode)
+      },
+    },
     async openTexture(glView, gl) {
       assertOpen()
       return session.openTexture(glView, gl)

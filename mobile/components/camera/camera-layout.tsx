@@ -4,7 +4,7 @@ import { View } from 'react-native'
 interface CameraLayoutProps {
   topBar: ReactNode
   viewfinder: ReactNode
-  filterStrip?: ReactNode
+  filterStrip: ReactNode
   /** Fills everything above the shutter's row, so that it can never cover the shutter. */
   drawer: ReactNode
   galleryButton: ReactNode

@@ -5,6 +5,7 @@ import { TopBar } from '@/components/capture/top-bar'
 import { CoachButton } from '@/components/coaching/coach-button'
 import { GalleryButton } from '@/components/drawer/gallery-button'
 import { ThumbnailDrawer } from '@/components/drawer/thumbnail-drawer'
+import { FilterStrip } from '@/components/filters/filter-strip'
 import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { Heading } from '@/components/ui/text'
@@ -37,6 +38,7 @@ function CameraControls(): ReactNode {
       <CameraLayout
         topBar={<TopBar />}
         viewfinder={<Viewfinder />}
+        filterStrip={<FilterStrip />}
         drawer={<ThumbnailDrawer />}
         galleryButton={<GalleryButton />}
         flipButton={

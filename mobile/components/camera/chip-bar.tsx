@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { LiveRecordingChip } from '@/components/capture/live-recording-chip'
 import { SceneChip } from '@/components/coaching/scene-chip'
 import { SessionChip } from '@/components/coaching/session-chip'
 import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
@@ -18,6 +19,7 @@ export function ChipBar(): ReactNode {
           <SceneChip />
         </View>
       </View>
+      <LiveRecordingChip />
     </View>
   )
 }

@@ -13,6 +13,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/button'
 import { useSetting } from '@/lib/settings/use-setting'
+import { LivePhotoButton } from './live-photo-button'
 import { OptionButton } from './option-button'
 
 const APPEARANCE_BY_CAPTURE_MODE = {
@@ -43,6 +44,7 @@ export function TopBar(): ReactNode {
           icon={Ratio}
           onPress={() => setAspect(getNextOption(ASPECT_RATIOS, aspect))}
         />
+        <LivePhotoButton />
         <OptionButton
           {...modeAppearance}
           label={`Capture mode, ${modeAppearance.text}`}

@@ -12,6 +12,18 @@ export interface AffineTransform {
 
 export const IDENTITY_TRANSFORM: AffineTransform = { a: 1, b: 0, c: 0, d: 1, e: 0, f: 0 }
 
+const QUARTER_TURN_TRANSFORMS: AffineTransform[] = [
+  IDENTITY_TRANSFORM,
+  { a: 0, b: -1, c: 1, d: 0, e: 0, f: 1 },
+  createCenteredScale(-1, -1),
+  { a: 0, b: 1, c: -1, d: 0, e: 1, f: 0 },
+]
+
+/** Rotates about the centre of the unit square. `angleDegrees` is 0, 90, 180 or 270. */
+export function getCounterclockwiseRotation(angleDegrees: number): AffineTransform {
+  return QUARTER_TURN_TRANSFORMS[angleDegrees / 90]
+}
+
 /** Maps the unit square onto `rect`. */
 export function createRectTransform({ x, y, width, height }: NormalizedRect): AffineTransform {
   return { a: width, b: 0, c: 0, d: height, e: x, f: y }

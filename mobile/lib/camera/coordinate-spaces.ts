@@ -14,7 +14,7 @@ import type { PixelSize } from '@smidge/core/geometry/types'
 import {
   composeTransforms,
   createCenteredScale,
-  IDENTITY_TRANSFORM,
+  getCounterclockwiseRotation,
   invertTransform,
   type AffineTransform,
 } from './affine-transform'
@@ -35,15 +35,8 @@ export interface PreviewLayout extends FrameShape {
   viewfinderSize: PixelSize
 }
 
-const FRAME_TO_PREVIEW_BY_ROTATION: Record<DeviceRotationDegrees, AffineTransform> = {
-  0: IDENTITY_TRANSFORM,
-  90: { a: 0, b: -1, c: 1, d: 0, e: 0, f: 1 },
-  180: createCenteredScale(-1, -1),
-  270: { a: 0, b: 1, c: -1, d: 0, e: 1, f: 0 },
-}
-
 export function getFrameToPreviewTransform({ rotationDegrees }: FrameShape): AffineTransform {
-  return FRAME_TO_PREVIEW_BY_ROTATION[rotationDegrees]
+  return getCounterclockwiseRotation(rotationDegrees)
 }
 
 export function getPreviewToSensorTransform(geometry: CameraGeometry): AffineTransform {

@@ -4,13 +4,13 @@ import type { CameraController } from '@/lib/camera/camera-controller'
 import { selectIsSessionRequested, type CameraStoreState } from '@/lib/camera/camera-store'
 import type { CoachRunner } from '@/lib/coaching/coach-runner'
 import type { FilterController } from '@/lib/filters/filter-controller'
-import type { ToastStore } from '@/lib/notices/toast-store'
 import type { CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import type { SettingsStore } from '@/lib/settings/settings'
 import { createCaptureProcessor, type CapturePipelineDependencies } from './capture-pipeline'
 import type { CaptureRequest } from './capture-request'
 import { startCountdown, type CountdownSpeech } from './countdown'
+import { syncLivePhotoMode, type LivePhotoStatus } from './live-photo-mode'
 
 /** Bounds the drafts in memory and the unrendered stills on disk. */
 export const MAX_PENDING_CAPTURE_COUNT = 50
@@ -22,6 +22,7 @@ export interface CaptureState {
   captureCount: number
   /** Captures whose full-size photo is not stored yet. */
   pendingCaptureCount: number
+  livePhotoStatus: LivePhotoStatus
 }
 
 export interface CaptureController {
@@ -35,7 +36,6 @@ export interface CaptureController {
 export interface CaptureControllerDependencies extends CapturePipelineDependencies {
   services: Pick<Services, 'haptics'>
   settingsStore: SettingsStore
-  toastStore: Pick<ToastStore, 'showToast'>
   cameraController: Pick<CameraController, 'store' | 'retainSession'>
   cameraRenderer: Pick<CameraRenderer, 'getFrameInput'>
   coachRunner: Pick<CoachRunner, 'store' | 'notifyCapture'>
@@ -51,6 +51,7 @@ export function createCaptureController(
     remainingSeconds: null,
     captureCount: 0,
     pendingCaptureCount: 0,
+    livePhotoStatus: 'off',
   }))
   const processCapture = createCaptureProcessor(dependencies)
   let stopCountdown: (() => void) | null = null
@@ -61,11 +62,11 @@ export function createCaptureController(
     isCaptureDeferred = cameraController.store.getState().status === 'starting'
     if (isCaptureDeferred) return
 
-    const { captureCount, pendingCaptureCount } = store.getState()
+    const { captureCount, pendingCaptureCount, livePhotoStatus } = store.getState()
     if (pendingCaptureCount >= MAX_PENDING_CAPTURE_COUNT) {
       return toastStore.showToast({ text: 'Still saving your last photos. Try again in a moment.' })
     }
-    const request = createCaptureRequest(dependencies)
+    const request = createCaptureRequest(dependencies, livePhotoStatus === 'on')
     if (!request) {
       return toastStore.showToast({ tone: 'error', text: 'No photo was taken. Please try again.' })
     }
@@ -86,6 +87,7 @@ export function createCaptureController(
     return true
   }
 
+  syncLivePhotoMode(dependencies, (livePhotoStatus) => store.setState({ livePhotoStatus }))
   cameraController.store.subscribe((cameraState) => {
     if (!selectIsShutterEnabled(cameraState)) {
       isCaptureDeferred = false
@@ -125,19 +127,23 @@ function selectIsShutterEnabled(state: CameraStoreState): boolean {
 }
 
 /** Null while the camera delivers no frames. */
-function createCaptureRequest({
-  settingsStore,
-  cameraController,
-  cameraRenderer,
-  coachRunner,
-  filterController,
-}: CaptureControllerDependencies): CaptureRequest | null {
+function createCaptureRequest(
+  {
+    settingsStore,
+    cameraController,
+    cameraRenderer,
+    coachRunner,
+    filterController,
+  }: CaptureControllerDependencies,
+  isLive: boolean
+): CaptureRequest | null {
   const { session, aspect, lens } = cameraController.store.getState()
   const previewInput = cameraRenderer.getFrameInput()
   if (!session || !previewInput) return null
   return {
     session,
     previewInput,
+    isLive,
     captureMode: settingsStore.getState().captureMode,
     metadata: {
       id: crypto.randomUUID(),

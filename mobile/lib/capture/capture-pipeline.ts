@@ -1,6 +1,10 @@
 import pLimit from 'p-limit'
 import type { CameraController } from '@/lib/camera/camera-controller'
+import type { ToastStore } from '@/lib/notices/toast-store'
+import type { PhotoFiles } from '@/lib/photos/photo'
 import type { PhotoStorage } from '@/lib/photos/photo-storage'
+import type { CameraStill } from '@/lib/services/camera'
+import type { SpeechOutput } from '@/lib/speech/speech-output'
 import type { CaptureRequest } from './capture-request'
 import type { StillRenderer } from './still-renderer'
 
@@ -10,7 +14,9 @@ export type CaptureProcessor = (request: CaptureRequest) => Promise<void>
 export interface CapturePipelineDependencies {
   cameraController: Pick<CameraController, 'retainSession'>
   photoStorage: Pick<PhotoStorage, 'savePhoto'>
+  speechOutput: Pick<SpeechOutput, 'suspendSpeech'>
   stillRenderer: StillRenderer
+  toastStore: Pick<ToastStore, 'showToast'>
 }
 
 /**
@@ -20,12 +26,37 @@ export interface CapturePipelineDependencies {
 export function createCaptureProcessor({
   cameraController,
   photoStorage,
+  speechOutput,
   stillRenderer,
+  toastStore,
 }: CapturePipelineDependencies): CaptureProcessor {
-  const runInOrder = pLimit(1)
+  // Drafts encode concurrently, but enter the drawer in the order of the presses.
+  const enqueueDraft = pLimit(1)
+  // Only one full-size image is in memory at a time.
+  const enqueueStill = pLimit(1)
+
+  function takeExposure({ session, captureMode, isLive }: CaptureRequest): Promise<CameraStill> {
+    if (!isLive || !session.livePhotoRecorder) return session.captureStill(captureMode)
+    const resumeSpeech = speechOutput.suspendSpeech()
+    return session.livePhotoRecorder.captureStill(captureMode).finally(resumeSpeech)
+  }
+
+  async function renderFiles(request: CaptureRequest, still: CameraStill): Promise<PhotoFiles> {
+    const files = await stillRenderer.renderStill(request, still)
+    const { id, filterId } = request.metadata
+    const { geometry } = request.previewInput
+    try {
+      const pair = await still.renderLivePair?.({ jpegBytes: files.jpegBytes, geometry, filterId })
+      return { ...files, ...pair }
+    } catch (error) {
+      console.error(`Rendering the movie of photo ${id} failed`, error)
+      toastStore.showToast({ text: 'That photo is a still, because its motion wasn’t recorded.' })
+      return files
+    }
+  }
 
   return async (request) => {
-    const exposure = request.session.captureStill(request.captureMode)
+    const exposure = takeExposure(request)
     void cameraController.retainSession(exposure)
 
     const draft = stillRenderer.renderDraft(request).catch((error: unknown) => {
@@ -34,9 +65,8 @@ export function createCaptureProcessor({
     })
     await photoStorage.savePhoto({
       metadata: request.metadata,
-      // Drafts encode concurrently, but enter the drawer in the order of the presses.
-      draftJpegBytes: await runInOrder(() => draft),
-      loadFiles: async () => stillRenderer.renderStill(request, await exposure),
+      draftJpegBytes: await enqueueDraft(() => draft),
+      loadFiles: () => enqueueStill(async () => renderFiles(request, await exposure)),
     })
 
     const [result] = await Promise.allSettled([exposure])

@@ -7,6 +7,7 @@ import type { CameraSession } from '@/lib/services/camera'
 export interface CaptureRequest {
   metadata: PhotoMetadata
   captureMode: CaptureMode
+  isLive: boolean
   session: CameraSession
   /** Its texture holds the exposure's frame only until the next `await`. */
   previewInput: FrameInput

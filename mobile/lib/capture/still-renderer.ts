@@ -1,6 +1,5 @@
 import type { CaptureMode } from '@smidge/core/camera/capture-options'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
-import pLimit from 'p-limit'
 import { DRAFT_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX, type PhotoFiles } from '@/lib/photos/photo'
 import { encodeFrameAsJpeg } from '@/lib/rendering/frame-rendering'
 import type { LutLoader } from '@/lib/rendering/lut-texture-cache'
@@ -17,7 +16,7 @@ const THUMBNAIL_OPTIONS = { quality: 0.8, maxLongEdgePx: THUMBNAIL_LONG_EDGE_PX 
 export interface StillRenderer {
   /** Draws the preview frame before it returns. */
   renderDraft(request: CaptureRequest): Promise<Uint8Array>
-  /** Calls run one at a time, so only one full-size image is in memory. */
+  /** Calls must not overlap. */
   renderStill(request: CaptureRequest, still: CameraStill): Promise<PhotoFiles>
 }
 
@@ -36,7 +35,6 @@ export function createStillRenderer({
   createGlContext,
   loadLut,
 }: StillRendererDependencies): StillRenderer {
-  const runExclusive = pLimit(1)
   let textureRenderer: TextureRenderer | undefined
 
   async function renderStill(request: CaptureRequest, still: CameraStill): Promise<PhotoFiles> {
@@ -67,6 +65,6 @@ export function createStillRenderer({
   return {
     renderDraft: ({ previewInput, metadata: { filterId } }) =>
       encodeFrameAsJpeg(previewInput, jpegEncoder, { ...DRAFT_OPTIONS, filterId }),
-    renderStill: (request, still) => runExclusive(renderStill, request, still),
+    renderStill,
   }
 }

@@ -3,6 +3,8 @@ import type { CaptureMode } from '@smidge/core/camera/capture-options'
 import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
 import type { ExpoWebGLRenderingContext, GLView } from 'expo-gl'
 import type { ComponentType } from 'react'
+import type { CameraGeometry } from '@/lib/camera/coordinate-spaces'
+import type { FilterId } from '@/lib/filters/filter'
 
 /**
  * Supplies frames as a GL texture. Its coordinates are in sensor space: the whole camera image
@@ -27,6 +29,8 @@ export interface CameraSessionViewProps {
 export interface CameraSession {
   lens: Lens
   capabilities: CameraCapabilities
+  /** Null if the lens cannot record Live Photos. */
+  livePhotoRecorder: LivePhotoRecorder | null
   openTexture(glView: GLView, gl: ExpoWebGLRenderingContext): Promise<CameraTexture>
   setZoomFactor(zoomFactor: number): Promise<void>
   setExposureBias(exposureBiasEv: number): Promise<void>
@@ -36,6 +40,26 @@ export interface CameraSession {
   captureStill(captureMode: CaptureMode): Promise<CameraStill>
 }
 
+export interface LivePhotoRecorder {
+  captureModes: readonly CaptureMode[]
+  /** A movie starts before its still, so the camera buffers frames while this is true. */
+  setEnabled(isEnabled: boolean): Promise<void>
+  /** Resolves when the movie has ended, to a still that has `renderLivePair`. Calls may overlap. */
+  captureStill(captureMode: CaptureMode): Promise<CameraStill>
+}
+
+export interface LivePairRequest {
+  /** The still, rendered with `geometry` and `filterId`. */
+  jpegBytes: Uint8Array
+  geometry: CameraGeometry
+  filterId: FilterId
+}
+
+export interface LivePair {
+  jpegBytes: Uint8Array
+  movieBytes: Uint8Array
+}
+
 /** One exposure. It stays valid after its session ends, until it is released. */
 export interface CameraStill {
   /**
@@ -43,6 +67,8 @@ export interface CameraStill {
    * `MAX_TEXTURE_SIZE`. The caller releases both the texture and the still.
    */
   openTexture(gl: ExpoWebGLRenderingContext): Promise<SensorTexture>
+  /** Crops and filters the movie like the still, and marks the two as one Live Photo. */
+  renderLivePair?(request: LivePairRequest): Promise<LivePair>
   release(): void
 }
 

@@ -20,6 +20,7 @@ function createConnection(info: NativeCameraInfo) {
     lens: info.lens,
     viewTag: VIEW_TAG,
     nativeControls,
+    openLiveRecorder: async () => null,
     ...callbacks,
   })
   return { connection, nativeControls, ...callbacks }

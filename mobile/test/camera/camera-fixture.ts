@@ -4,6 +4,7 @@ import { vi } from 'vitest'
 import { createStore } from 'zustand'
 import { createCameraController } from '@/lib/camera/camera-controller'
 import { createToastStore } from '@/lib/notices/toast-store'
+import type { LivePhotoRecorder } from '@/lib/services/camera'
 import { settingsSchema } from '@/lib/settings/settings'
 
 /** An enabled controller with a 300×400 viewfinder and no session yet. */
@@ -23,10 +24,14 @@ export function createCameraFixture() {
   controller.setViewfinderSize({ width: 300, height: 400 })
   controller.setEnabled(true)
 
-  function openSession(capabilities: Partial<CameraCapabilities> = {}) {
+  function openSession(
+    capabilities: Partial<CameraCapabilities> = {},
+    livePhotoRecorder: LivePhotoRecorder | null = null
+  ) {
     const session = {
       lens: controller.store.getState().lens,
       capabilities: { ...DEFAULT_CAMERA_STATE.capabilities, ...capabilities },
+      livePhotoRecorder,
       openTexture: vi.fn(),
       captureStill: vi.fn(),
       setZoomFactor: vi.fn().mockResolvedValue(undefined),

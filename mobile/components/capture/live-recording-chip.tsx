@@ -1,0 +1,18 @@
+import Disc2 from 'lucide-react-native/icons/disc-2'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Chip } from '@/components/ui/chip'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useCaptureState } from '@/lib/capture/use-capture-state'
+
+/** The movie runs on after the shutter, so this asks the user not to lower the phone yet. */
+export function LiveRecordingChip(): ReactNode {
+  const isLive = useCaptureState((state) => state.livePhotoStatus === 'on')
+  const isExposing = useCameraStore((state) => state.pendingExposureCount > 0)
+  if (!isLive || !isExposing) return null
+  return (
+    <View className="max-w-full px-2.5">
+      <Chip icon={Disc2} text="Live · hold still" className="border border-primary" />
+    </View>
+  )
+}
