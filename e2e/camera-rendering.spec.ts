@@ -76,6 +76,28 @@ test('encodes the upright frame as a JPEG', async ({ page }) => {
   expect(getMaxError(jpegImage.data, expected)).toBeLessThan(16)
 })
 
+test('applies a LUT to a photo and not to the coaching frame', async ({ page }) => {
+  // An affine mapping, which trilinear interpolation reproduces between the nodes.
+  const mapColor = ([red, green, blue]: number[]) => [255 - green, blue, red]
+  const nodeColors = Array.from({ length: 16 ** 3 }, (_, nodeIndex) =>
+    mapColor([0, 4, 8].map((bitOffset) => 17 * ((nodeIndex >> bitOffset) % 16)))
+  )
+  const lutAsset = { size: 16, rgbBase64: Buffer.from(nodeColors.flat()).toString('base64') }
+  const sensorImage = createImage(48, 64, getHashedLevel)
+  const expected = createImage(48, 64, (x, y, channel) => {
+    return mapColor([0, 1, 2].map((inputChannel) => getHashedLevel(x, y, inputChannel)))[channel]
+  })
+  const { maxError, photoData } = await compareFrame(
+    page,
+    sensorImage,
+    sensorImage,
+    {},
+    { lutAsset }
+  )
+  expect(getMaxError(photoData, expected)).toBeLessThanOrEqual(1)
+  expect(maxError).toBe(0)
+})
+
 async function compareFrame(
   page: Page,
   { data, ...sensorSize }: RgbaImage,
@@ -83,7 +105,7 @@ async function compareFrame(
   geometry: Partial<CameraGeometry>,
   overrides: Partial<FrameReadRequest> = {}
 ) {
-  const { pixels, jpeg } = await page.evaluate((request) => readFrame(request), {
+  const { pixels, photoPixels, jpeg } = await page.evaluate((request) => readFrame(request), {
     texturePixels: Buffer.from(data).toString('base64'),
     textureWidth: sensorSize.width,
     isFlippedX: false,
@@ -95,6 +117,7 @@ async function compareFrame(
   } satisfies FrameReadRequest)
   return {
     maxError: getMaxError(Buffer.from(pixels, 'base64'), expected),
+    photoData: Buffer.from(photoPixels, 'base64'),
     jpegImage: await runPipeline(sharp(Buffer.from(jpeg, 'base64'))),
   }
 }

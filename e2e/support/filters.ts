@@ -20,3 +20,11 @@ export function getSelectedSwatch(page: Page): Locator {
 export function listSwatchNames(page: Page): Promise<string[]> {
   return getSwatches(page).allTextContents()
 }
+
+/** Puts the swatch at `index` at the strip's left edge. */
+export function scrollStripToIndex(page: Page, index: number): Promise<void> {
+  return getFilterStrip(page).evaluate((strip, itemIndex) => {
+    const itemWidth = strip.querySelector('[role=radio]')!.clientWidth
+    strip.firstElementChild!.scrollLeft = itemIndex * itemWidth
+  }, index)
+}

@@ -3,7 +3,10 @@ import type { NormalizedRect, PixelSize } from '@smidge/core/geometry/types'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
 import { canvasJpegEncoder } from '../../dev/fakes/canvas-jpeg-encoder'
 import type { CameraGeometry } from '../../mobile/lib/camera/coordinate-spaces'
+import { decodeLut, type LutAsset } from '../../mobile/lib/filters/lut'
 import { createFrameReader } from '../../mobile/lib/rendering/frame-reader'
+import { drawFrame } from '../../mobile/lib/rendering/frame-rendering'
+import { createOffscreenTarget, readTargetPixels } from '../../mobile/lib/rendering/render-target'
 import { createTextureRenderer } from '../../mobile/lib/rendering/texture-renderer'
 
 /** Bytes cross to and from the page as base64. */
@@ -15,14 +18,20 @@ export interface FrameReadRequest {
   geometry: CameraGeometry
   region: NormalizedRect
   outputSize: PixelSize
+  lutAsset?: LutAsset
+}
+
+interface FrameReadResult {
+  photoPixels: string
+  pixels: string
+  jpeg: string
 }
 
 declare global {
-  var readFrame: (request: FrameReadRequest) => Promise<{ pixels: string; jpeg: string }>
+  var readFrame: (request: FrameReadRequest) => Promise<FrameReadResult>
 }
 
 const gl = document.createElement('canvas').getContext('webgl2') as ExpoWebGLRenderingContext
-const textureRenderer = createTextureRenderer(gl)
 const texture = gl.createTexture()
 
 globalThis.readFrame = async ({
@@ -31,6 +40,7 @@ globalThis.readFrame = async ({
   geometry,
   region,
   outputSize,
+  lutAsset,
   ...flips
 }) => {
   const size = geometry.sensorSize
@@ -45,9 +55,13 @@ globalThis.readFrame = async ({
     new ImageData(data, textureWidth)
   )
 
+  const textureRenderer = createTextureRenderer(gl, () => decodeLut(lutAsset!))
   const input = { textureRenderer, geometry, source: { texture, size, ...flips } }
   const frameReader = createFrameReader(() => input, canvasJpegEncoder)
+  const photoTarget = createOffscreenTarget(gl, outputSize)
+  drawFrame(input, photoTarget, lutAsset && 'test-filter')
   return {
+    photoPixels: encodeBase64(readTargetPixels(gl, photoTarget)),
     pixels: encodeBase64(frameReader.sampleFrame()!.readRegion(region, outputSize).data),
     jpeg: encodeBase64(await frameReader.encodeFrame()),
   }

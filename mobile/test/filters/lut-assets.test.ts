@@ -2,10 +2,11 @@ import { differenceCiede2000, lab65, lch65 } from 'culori'
 import { readdirSync } from 'node:fs'
 import { describe, expect, it } from 'vitest'
 import { FILTERS } from '@/lib/filters/filter-catalog'
+import { decodeLut } from '@/lib/filters/lut'
 import { applyRecipe } from '@/scripts/filters/bake-lut'
 import { RECIPES } from '@/scripts/filters/recipes'
 import { convertToCulori, type RgbColor } from '@/scripts/filters/rgb-color'
-import { LUT_DIRECTORY_URL, readLut, sampleLut } from './lut-fixtures'
+import { LUT_DIRECTORY, readLutAsset, sampleLut } from './lut-fixtures'
 
 /** The sRGB values of the classic 24-patch colour chart. */
 const CHART_COLORS = parseColors(`
@@ -14,13 +15,16 @@ const CHART_COLORS = parseColors(`
 /** The chart's two skin patches, one tone between them and one beyond each. */
 const SKIN_COLORS = parseColors('4a3126 735244 a5734f c29682 ecc8b4')
 
-const filters = FILTERS.map((filter) => ({ ...filter, lut: readLut(filter) }))
+const filters = FILTERS.map((filter) => ({
+  ...filter,
+  lut: decodeLut(readLutAsset(filter.lutAsset)),
+}))
 const getColorDifference = differenceCiede2000()
 
 describe('LUT assets', () => {
   it('has one complete LUT per filter and no other file', () => {
     const expectedFileNames = FILTERS.map((filter) => filter.lutAsset)
-    expect(readdirSync(LUT_DIRECTORY_URL).sort()).toEqual(expectedFileNames.sort())
+    expect(readdirSync(LUT_DIRECTORY).sort()).toEqual(expectedFileNames.sort())
     for (const { lut } of filters) expect(lut.rgbBytes.length).toBe(3 * lut.size ** 3)
   })
 

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs'
-import type { Filter } from '@/lib/filters/filter'
-import { decodeLut, type Lut } from '@/lib/filters/lut'
+import path from 'node:path'
+import type { Lut, LutAsset } from '@/lib/filters/lut'
 
-export const LUT_DIRECTORY_URL = new URL('../../assets/filters/luts/', import.meta.url)
+export const LUT_DIRECTORY = path.join(__dirname, '../../assets/filters/luts')
 
-export function readLut({ lutAsset }: Filter) {
-  return decodeLut(JSON.parse(readFileSync(new URL(lutAsset, LUT_DIRECTORY_URL), 'utf8')))
+export function readLutAsset(fileName: string): LutAsset {
+  return JSON.parse(readFileSync(path.join(LUT_DIRECTORY, fileName), 'utf8'))
 }
 
 /** Trilinear interpolation, as a GPU samples the texture. Levels are in [0, 255]. */
