@@ -5,9 +5,11 @@ import { useWindowDimensions } from 'react-native'
 import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
 import { CameraSection } from './camera-section'
 import { DeviceSection } from './device-section'
+import { MailboxSection } from './mailbox-section'
 import { PhotosSection } from './photos-section'
 import { QuotaSection } from './quota-section'
 import { SpeechSection } from './speech-section'
+import { StoreSection } from './store-section'
 
 const MIN_WINDOW_WIDTH_PX = 820
 
@@ -29,6 +31,8 @@ function DevPanel(): ReactNode {
       <SpeechSection />
       <QuotaSection />
       <PhotosSection />
+      <StoreSection />
+      <MailboxSection />
       <DeviceSection />
     </div>
   )

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import type { QueryClient } from '@tanstack/react-query'
+import { noop, type QueryClient } from '@tanstack/react-query'
 import { loadAccountSession, type AccountSession } from '@/lib/account/account-session'
 import { loadEntitlementCache, type EntitlementCache } from '@/lib/account/entitlement-cache'
 import { createTokenVerifier } from '@/lib/account/token-verifier'
@@ -35,10 +35,12 @@ export async function loadBaseRuntime(services: Services): Promise<BaseRuntime> 
   })
 
   // As a query, the refresh waits for a connection and retries without delaying the launch.
-  void queryClient.prefetchQuery({
-    queryKey: ['token-refresh'],
-    queryFn: () => accountSession.refreshToken().then(() => null),
-  })
+  queryClient
+    .query({
+      queryKey: ['token-refresh'],
+      queryFn: () => accountSession.refreshToken().then(() => null),
+    })
+    .catch(noop)
 
   return {
     services,
