@@ -1,0 +1,123 @@
+import { productIdSchema, type ProductId } from '@smidge/core/entitlement/products'
+import Constants from 'expo-constants'
+import {
+  deepLinkToSubscriptions,
+  ErrorCode,
+  finishTransaction,
+  getAvailablePurchases,
+  getPendingTransactionsIOS,
+  initConnection,
+  isUserCancelledError,
+  purchaseUpdatedListener,
+  restorePurchases,
+  type Purchase,
+  type PurchaseAndroid,
+} from 'expo-iap'
+import { Platform } from 'react-native'
+import { isUpgrade } from '@/lib/billing/tier-order'
+import type { Billing, PurchaseResult, StorePurchase } from '@/lib/services/billing'
+import { runPurchaseFlow } from './purchase-flow'
+import { fetchOffers } from './store-offers'
+
+const PENDING_ERROR_CODES: unknown[] = [ErrorCode.DeferredPayment, ErrorCode.Pending]
+
+export const storeBilling: Billing = {
+  currentEntitlement: findActivePurchase,
+  async getProducts() {
+    await ensureConnection()
+    return fetchOffers()
+  },
+  async purchase(productId) {
+    try {
+      return await purchaseProduct(productId)
+    } catch (error) {
+      const { code } = error as { code?: ErrorCode }
+      if (isUserCancelledError(error)) return { status: 'cancelled' }
+      if (PENDING_ERROR_CODES.includes(code)) return { status: 'pending' }
+      const purchase = code === ErrorCode.AlreadyOwned ? await findActivePurchase() : null
+      if (!purchase) throw error
+      return { status: 'purchased', purchase }
+    }
+  },
+  async restore() {
+    await ensureConnection()
+    try {
+      await restorePurchases()
+    } catch (error) {
+      if (isUserCancelledError(error)) return { status: 'cancelled' }
+      throw error
+    }
+    const purchase = await findActivePurchase()
+    return purchase ? { status: 'restored', purchase } : { status: 'not_found' }
+  },
+  async finishPurchase(verifiedPurchase) {
+    await ensureConnection()
+    for (const purchase of await listUnfinishedPurchases(verifiedPurchase)) {
+      await finishTransaction({ purchase, isConsumable: false })
+    }
+  },
+  async openSubscriptionManagement() {
+    await deepLinkToSubscriptions({
+      packageNameAndroid: Constants.expoConfig?.android?.package,
+      skuAndroid: (await findActivePurchase())?.productId,
+    })
+  },
+  subscribe(listener) {
+    const subscription = purchaseUpdatedListener(() => listener())
+    return () => subscription.remove()
+  },
+}
+
+/** `initConnection` is idempotent, and reconnects after Google Play has dropped the connection. */
+async function ensureConnection(): Promise<void> {
+  if (!(await initConnection())) throw new Error('initConnection returned false')
+}
+
+async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
+  const currentPurchase = await findActivePurchase()
+  const offer = (await fetchOffers()).find((candidate) => candidate.productId === productId)
+  if (!offer) throw new Error(`The store has no offer for ${productId}`)
+
+  const isDeferred = currentPurchase !== null && !isUpgrade(currentPurchase.productId, productId)
+  const transaction = await runPurchaseFlow({ offer, currentPurchase, isDeferred })
+  if (transaction?.purchaseState === 'pending') return { status: 'pending' }
+  if (isDeferred) return { status: 'scheduled' }
+  const purchase = transaction ? convertPurchase(transaction) : await findActivePurchase()
+  return purchase?.productId === productId
+    ? { status: 'purchased', purchase }
+    : { status: 'pending' }
+}
+
+/** Google Play has no subscription groups, so an account can hold both tiers. The higher wins. */
+async function findActivePurchase(): Promise<StorePurchase | null> {
+  await ensureConnection()
+  const purchases = (await getAvailablePurchases()).flatMap((item) => convertPurchase(item) ?? [])
+  const isHighestTier = ({ productId }: StorePurchase): boolean =>
+    !purchases.some((otherPurchase) => isUpgrade(productId, otherPurchase.productId))
+  return purchases.find(isHighestTier) ?? null
+}
+
+/** Returns null for an unpaid purchase or an unknown product. */
+function convertPurchase(purchase: Purchase): StorePurchase | null {
+  const { data: productId } = productIdSchema.safeParse(purchase.productId)
+  if (!productId || !purchase.purchaseToken || purchase.purchaseState !== 'purchased') return null
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android'
+  return { platform, productId, receipt: purchase.purchaseToken, transactionId: purchase.id }
+}
+
+async function listUnfinishedPurchases(verifiedPurchase: StorePurchase): Promise<Purchase[]> {
+  if (verifiedPurchase.platform === 'android') {
+    const purchases: PurchaseAndroid[] = await getAvailablePurchases()
+    return purchases.filter(
+      ({ purchaseToken, isAcknowledgedAndroid }) =>
+        purchaseToken === verifiedPurchase.receipt && !isAcknowledgedAndroid
+    )
+  }
+  // Each App Store renewal is a transaction, and the verified one supersedes those before it.
+  const transactions = await getPendingTransactionsIOS()
+  const verifiedTransaction = transactions.find(({ id }) => id === verifiedPurchase.transactionId)
+  if (!verifiedTransaction) return []
+  return transactions.filter(
+    ({ transactionDate }) => transactionDate <= verifiedTransaction.transactionDate
+  )
+}
