@@ -30,12 +30,17 @@ export function applyFrameResponse(
   { sceneAnalysis: analysis, tip }: FrameResponse,
   viewpoint: Viewpoint
 ): SceneState {
-  const subjectTrack = updateSubjectTrack(scene.subjectTrack, analysis, viewpoint)
+  const typeFilter = filterSceneType(scene.observation && scene.typeFilter, analysis)
+  const isSceneTypeDisputed = typeFilter.pendingSceneType !== null
+  const subjectTrack = updateSubjectTrack(
+    scene.subjectTrack,
+    analysis,
+    viewpoint,
+    isSceneTypeDisputed
+  )
   const isSubjectObscured = subjectTrack !== null && analysis.sceneConfidence === 0
   return {
-    typeFilter: isSubjectObscured
-      ? scene.typeFilter
-      : filterSceneType(scene.observation && scene.typeFilter, analysis),
+    typeFilter: isSubjectObscured ? scene.typeFilter : typeFilter,
     observation: { analysis, tip, viewpoint },
     subjectTrack,
   }

@@ -214,11 +214,14 @@ describe('stability', () => {
     ])
   })
 
-  it('does not dim a backlit subject that was just brightened', () => {
+  it.each([
+    ['accepts a bright background', createCue('overexposure'), 'ready'],
+    ['dims a clipped subject', BRIGHT_CUE, 'active'],
+  ])('%s after a tap for backlight', (_name, remainingCue, expectedPhase) => {
     const coach = startCoach({ cues: [createTapCue('backlight'), BRIGHT_CUE] })
     coach.changeCamera({ focusPoint: FRAME_CENTER })
-    coach.advanceTime(5_000, [BRIGHT_CUE])
-    expect(coach.banner?.phase).toBe('ready')
+    coach.advanceTime(5_000, [remainingCue])
+    expect(coach.banner?.phase).toBe(expectedPhase)
   })
 
   it('drops a cue that keeps coming and going', () => {

@@ -86,6 +86,17 @@ describe('subject tracking', () => {
     expect(coach.bannerTexts.slice(2)).toEqual(['Sharp and well lit. Go ahead.'])
   })
 
+  it('keeps a dog that is still in view when one reply prefers its owner', () => {
+    const coach = startCoach()
+    const subject = createSubject('person', 0.4, 0.8)
+    receiveReply(coach, {
+      sceneType: 'person',
+      subject,
+      candidateSubjects: [subject, createSubject('dog')],
+    })
+    expect(selectSubject(coach.state)?.label).toBe('dog')
+  })
+
   it('keeps the species that most replies named', () => {
     const coach = startCoach({}, 2_500)
     receiveReply(coach, { subject: createSubject('cat') })

@@ -38,8 +38,7 @@ export function advanceCueStep(previousState: CoachState, previousStep: CueStep)
       isCueHeld(previousState, other) &&
       isAdjustmentSettled(previousState)
   )
-  // No setting clears two opposite cues that are raised together, so only one is coached.
-  const state = opposite ? dismissCues(previousState, [opposite.cue.id]) : previousState
+  const state = opposite ? suppressOpposite(previousState, raised.cue, opposite.cue) : previousState
   const hasConflict =
     opposite !== undefined && CUE_DEFINITIONS[opposite.cue.id].oppositeCueId === raised.cue.id
   const step = trackProgress(state, { ...previousStep, hasConflict }, raised.cue)
@@ -50,6 +49,19 @@ export function advanceCueStep(previousState: CoachState, previousStep: CueStep)
     applyInactivityTimeout(state, step) ??
     updateGuidance(state, { step })
   )
+}
+
+/**
+ * No setting of one control clears two opposite cues, so only one of them is coached. A tap is
+ * another control: a subject that it leaves too bright may still be dimmed.
+ */
+function suppressOpposite(state: CoachState, cue: Cue, oppositeCue: Cue): CoachState {
+  if (cue.correction?.control !== 'focus') return dismissCues(state, [oppositeCue.id])
+  const escalatedCue = { ...oppositeCue, correction: null }
+  const otherCues = state.guidance.ineffectiveCues.filter(
+    (other) => !isSameAdvice(other, escalatedCue)
+  )
+  return updateGuidance(state, { ineffectiveCues: [...otherCues, escalatedCue] })
 }
 
 function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue): CueStep {

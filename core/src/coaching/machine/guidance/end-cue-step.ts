@@ -2,7 +2,12 @@ import { compareCuePriority, CUE_IDS, type Cue } from '../../cue'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import type { CoachState } from '../coach-state'
 import { CLEAR_HOLD_MS, STEP_TIMEOUT_MS } from '../timing'
-import { getTravelStops, hasUsedControl, MIN_TRAVEL_STOPS } from './control-progress'
+import {
+  getTravelStops,
+  hasReachedTarget,
+  hasUsedControl,
+  MIN_TRAVEL_STOPS,
+} from './control-progress'
 import type { CueStep, ResolvedStep } from './guidance-state'
 import { dismissCues, isCueHeld, listActionableCues, updateGuidance } from './raised-cues'
 import { startCueStep, startNextStep } from './start-step'
@@ -23,12 +28,7 @@ export function advanceClearedCueStep(state: CoachState, step: CueStep): CoachSt
     return isDue ? startCueStep(recordCueEnd(state, step), successor.cue) : pendingState
   }
 
-  // A subject that vanishes or changes size by itself is usually the detector's doing.
-  const isSubjectLost = step.hadSubject && !state.scene.subjectTrack
-  const isDoubtful = isSubjectLost || step.cue.correction?.control === 'zoom'
-  if (isDoubtful && !hasUsedControl(state, step) && !CUE_DEFINITIONS[step.cue.id].isBlocking) {
-    return startNextStep(recordCueEnd(state, step))
-  }
+  if (isDetectorArtifact(state, step)) return startNextStep(recordCueEnd(state, step))
   return resolveCueStep(state, step, 'confirmation')
 }
 
@@ -79,4 +79,13 @@ function canHideFault(state: CoachState, cue: Cue, step: CueStep): boolean {
   const isAdjusted = getTravelStops(state, step) >= MIN_TRAVEL_STOPS
   if (isAdjusted || compareCuePriority(cue, step.cue) > 0) return false
   return step.tappedAtMs === null || kind === clearedDefinition.kind
+}
+
+/** Whether the cue more likely cleared because the detector lost or resized the subject. */
+function isDetectorArtifact(state: CoachState, step: CueStep): boolean {
+  const isSubjectLost = step.hadSubject && !state.scene.subjectTrack
+  if (step.cue.correction?.control === 'zoom') {
+    return isSubjectLost ? !hasReachedTarget(state, step) : !hasUsedControl(state, step)
+  }
+  return isSubjectLost && !hasUsedControl(state, step) && !CUE_DEFINITIONS[step.cue.id].isBlocking
 }

@@ -38,8 +38,9 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
   const reversalCount = (previous?.reversalCount ?? 0) + (isReversal ? 1 : 0)
   if (reversalCount > MAX_REVERSAL_COUNT) return startNextStep(dismissCues(state, [cue.id]))
 
+  const isOvershoot = isReversal && previous.cue.correction?.control === cue.correction?.control
   const phraseKey =
-    isReversal && hasPhrase(state, cue, 'overshot')
+    isOvershoot && hasPhrase(state, cue, 'overshot')
       ? 'overshot'
       : selectOpeningPhraseKey(state, cue, previous?.cue)
   const isEscalation = previous !== null && previous.cue.correction !== null && !cue.correction

@@ -35,17 +35,18 @@ export interface SubjectTrack {
 export function updateSubjectTrack(
   track: SubjectTrack | null,
   analysis: SceneAnalysis,
-  viewpoint: Viewpoint
+  viewpoint: Viewpoint,
+  isSceneTypeDisputed: boolean
 ): SubjectTrack | null {
   const defaultTrack = analysis.subject && createTrack('detected', analysis.subject, viewpoint)
   if (!track) return defaultTrack
   if (track.origin === 'tapped_region') return track
 
   const previousExtent = projectTrackExtent(track, viewpoint.scale)
-  const subject =
-    track.origin === 'detected'
-      ? analysis.subject
-      : findBestOverlap(analysis.candidateSubjects, clipRectToFrame(previousExtent))
+  const match = findBestOverlap(analysis.candidateSubjects, clipRectToFrame(previousExtent))
+  // With a dog and its owner both in view, the subject changes no sooner than the scene type.
+  const isRetained = isSceneTypeDisputed && match?.label === track.subject.label
+  const subject = track.origin === 'detected' && !isRetained ? analysis.subject : match
   if (!subject) {
     const maxMissCount =
       analysis.sceneConfidence === 0 ? MAX_UNRECOGNIZED_MISS_COUNT : MAX_MISS_COUNT
