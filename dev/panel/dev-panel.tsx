@@ -10,6 +10,7 @@ import { PhotosSection } from './photos-section'
 import { QuotaSection } from './quota-section'
 import { SpeechSection } from './speech-section'
 import { StoreSection } from './store-section'
+import { VoiceSection } from './voice-section'
 
 const MIN_WINDOW_WIDTH_PX = 820
 
@@ -33,6 +34,7 @@ function DevPanel(): ReactNode {
       <PhotosSection />
       <StoreSection />
       <MailboxSection />
+      <VoiceSection />
       <DeviceSection />
     </div>
   )

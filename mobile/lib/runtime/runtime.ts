@@ -14,6 +14,7 @@ import { createPhotoStorage, type PhotoStorage } from '@/lib/photos/photo-storag
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import { createSpeechOutput, type SpeechOutput } from '@/lib/speech/speech-output'
+import { createVoiceController, type VoiceController } from '@/lib/voice/voice-controller'
 import { loadBaseRuntime, type BaseRuntime } from './base-runtime'
 
 /** The app's long-lived objects. They hold all state and logic; components only render them. */
@@ -27,6 +28,7 @@ export interface Runtime extends BaseRuntime {
   filterController: FilterController
   photoStorage: PhotoStorage
   captureController: CaptureController
+  voiceController: VoiceController
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
@@ -65,6 +67,14 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
       createGlContext: GLView.createContextAsync,
     }),
   })
+  const voiceController = createVoiceController({
+    ...baseRuntime,
+    speechOutput,
+    cameraController,
+    captureController,
+    coachRunner,
+    filterController,
+  })
   return {
     ...baseRuntime,
     cameraController,
@@ -76,5 +86,6 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     filterController,
     photoStorage,
     captureController,
+    voiceController,
   }
 }
