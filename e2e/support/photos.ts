@@ -29,6 +29,19 @@ export async function openGallery(app: AppDriver): Promise<void> {
   await expect(app.page.getByRole('heading', { name: 'Gallery' })).toBeVisible()
 }
 
+export async function openNewestPhoto(app: AppDriver): Promise<void> {
+  await openGallery(app)
+  await getGalleryPhotos(app.page).first().click()
+  await expect(getViewerImage(app.page)).toBeVisible()
+}
+
+/** Counts the distinct horizontal positions of the tiles on screen. */
+export function countGalleryColumns(page: Page): Promise<number> {
+  return getGalleryPhotos(page).evaluateAll(
+    (tiles) => new Set(tiles.map((tile) => Math.round(tile.getBoundingClientRect().x))).size
+  )
+}
+
 export async function deleteViewedPhoto(app: AppDriver): Promise<void> {
   await app.getButton('Delete').click()
   await app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()

@@ -38,14 +38,14 @@ export async function hasPhotoRecords(database: SqlDatabase): Promise<boolean> {
   return (await database.getAllAsync('SELECT 1 FROM photos LIMIT 1', [])).length > 0
 }
 
-/** For an existing id, updates only the fields that change during a photo's life. */
+/** An existing id keeps its `sequence`, which orders photos with equal dates. */
 export async function upsertPhoto(database: SqlDatabase, record: PhotoRecord): Promise<void> {
+  const columns = `(id, state, created_at_ms, width, height, aspect, lens, filter_id, scene_type,
+    is_live, library_asset_id)`
+  const values = '(?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11)'
   await database.runAsync(
-    `INSERT INTO photos (id, state, created_at_ms, width, height, aspect, lens, filter_id,
-      scene_type, is_live, library_asset_id) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
-    ON CONFLICT (id) DO UPDATE SET state = excluded.state, width = excluded.width,
-      height = excluded.height, is_live = excluded.is_live,
-      library_asset_id = excluded.library_asset_id`,
+    `INSERT INTO photos ${columns} VALUES ${values}
+    ON CONFLICT (id) DO UPDATE SET ${columns} = ${values}`,
     [
       record.id,
       record.state,

@@ -17,7 +17,7 @@ export function PhotoImage({ uri, fallback, ...imageProps }: PhotoImageProps): R
   if (failedUri === uri) return fallback
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={uri}
       // A disk cache would keep a copy of a photo after its deletion.
       cachePolicy="memory"

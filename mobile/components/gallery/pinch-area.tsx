@@ -26,7 +26,7 @@ export function PinchArea({ children, onPinchEnd }: PinchAreaProps): ReactNode {
     <GestureDetector gesture={pinch} touchAction="pan-y">
       <View collapsable={false} className="flex-1 overflow-hidden">
         {/* The margin hides the outer half of the gap between tiles. */}
-        <AnimatedView className="-mx-px flex-1" style={contentStyle}>
+        <AnimatedView style={[{ flex: 1, marginHorizontal: -1 }, contentStyle]}>
           {children}
         </AnimatedView>
       </View>

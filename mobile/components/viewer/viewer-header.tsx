@@ -16,7 +16,10 @@ export function ViewerHeader({ photo }: { photo: Photo }): ReactNode {
         <Heading level={1} variant="heading">
           {getFilterName(photo.filterId)}
         </Heading>
-        <Text variant="caption">{formatPhotoDate(photo)}</Text>
+        <Text variant="caption">
+          {formatPhotoDate(photo)}
+          {photo.state === 'draft' && ' · Small copy'}
+        </Text>
       </View>
     </View>
   )

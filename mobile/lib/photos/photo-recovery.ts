@@ -21,16 +21,17 @@ export async function recoverPhotos(repository: PhotoRepository): Promise<void> 
     await insertRecoveredPhotos(database, originals)
   }
 
-  try {
-    for (const { id } of await selectDeletingPhotos(database)) await erasePhoto(repository, id)
-
-    const drafts = describeFiles(await fileStore.listFiles(DRAFT_DIRECTORY), 'draft')
-    await insertRecoveredPhotos(database, drafts)
-    for (const { id } of drafts) await recoverDraft(repository, id)
-  } catch (error) {
-    // The photos stay readable on a full disk, and the next launch repeats these steps.
-    if (!isDiskFull(fileStore)) throw error
+  // A step that fails hides no other photo, and the next launch repeats it.
+  function reportFailure(error: unknown): void {
+    if (!isDiskFull(fileStore)) console.error('Recovering a save or a deletion failed', error)
   }
+
+  for (const { id } of await selectDeletingPhotos(database)) {
+    await erasePhoto(repository, id).catch(reportFailure)
+  }
+  const drafts = describeFiles(await fileStore.listFiles(DRAFT_DIRECTORY), 'draft')
+  await insertRecoveredPhotos(database, drafts).catch(reportFailure)
+  for (const { id } of drafts) await recoverDraft(repository, id).catch(reportFailure)
 }
 
 /** A draft without an original is the only copy of its photo, so it is kept. */
@@ -41,7 +42,8 @@ async function recoverDraft({ database, fileStore }: PhotoRepository, id: string
   if (!size) return
 
   const record = await selectPhoto(database, id)
-  if (record?.state === 'draft') {
+  if (!record) return
+  if (record.state === 'draft') {
     const isLive = await fileStore.hasFile(paths.movie)
     await upsertPhoto(database, { ...record, ...size, isLive, state: 'complete' })
   }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit'
 import { migrateDatabase } from '@/db/migrations'
-import type { SqlDatabase } from '@/db/sql-database'
+import { isCorruptionError, type SqlDatabase } from '@/db/sql-database'
 import type { PhotoFileStore } from '@/lib/services/photo-file-store'
 import { recoverPhotos } from './photo-recovery'
 import type { PhotoRepository } from './photo-writes'
@@ -16,14 +16,30 @@ export function createRepositoryQueue(
   fileStore: PhotoFileStore
 ): RunWithRepository {
   const runExclusive = pLimit(1)
+  let database: SqlDatabase | undefined
   let openedRepository: PhotoRepository | undefined
 
   async function openRepository(): Promise<PhotoRepository> {
-    const [database] = await Promise.all([openDatabase(), fileStore.openStore()])
+    await fileStore.openStore()
+    database ??= await openDatabase()
     await migrateDatabase(database)
     await recoverPhotos({ database, fileStore })
     return { database, fileStore }
   }
 
-  return (task) => runExclusive(async () => task((openedRepository ??= await openRepository())))
+  /** A corrupt index would fail every later save. An empty one is rebuilt from the photo files. */
+  async function replaceCorruptIndex(error: unknown): Promise<PhotoRepository> {
+    if (!database || !isCorruptionError(error)) throw error
+    console.error('The photo index is corrupt and will be rebuilt', error)
+    const corruptDatabase = database
+    database = undefined
+    await corruptDatabase.deleteDatabase()
+    return openRepository()
+  }
+
+  return (task) =>
+    runExclusive(async () => {
+      openedRepository ??= await openRepository().catch(replaceCorruptIndex)
+      return task(openedRepository)
+    })
 }

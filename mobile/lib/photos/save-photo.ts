@@ -24,11 +24,14 @@ export async function savePhoto(
       return draftRecord
     })
     hasDraft = record?.state === 'draft'
-    if (record && !hasDraft) return 'duplicate'
+    // A record that was rebuilt from its file has no size or metadata, which this save supplies.
+    const isRebuilt = record?.state === 'complete' && record.width === 0
+    if (record && !hasDraft && !isRebuilt) return 'duplicate'
 
     const files = await loadFiles()
     await runWithRepository(async (repository) => {
-      const completeRecord = await writeCompletePhoto(repository, record ?? metadata, files)
+      const completeRecord = await writeCompletePhoto(repository, metadata, files)
+      if (isRebuilt) photoList.removePhoto(id)
       if (hasDraft) photoList.updatePhoto(completeRecord)
       else photoList.insertPhoto(completeRecord)
     })

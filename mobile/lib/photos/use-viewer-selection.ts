@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { navigateBack } from '@/lib/navigation'
 import { useRuntime } from '@/lib/runtime/runtime-context'
@@ -17,12 +18,13 @@ export interface ViewerSelection {
 /** Follows one photo by its id, so that a photo added or removed elsewhere does not replace it. */
 export function useViewerSelection(initialId: string): ViewerSelection {
   const { photoStorage, services } = useRuntime()
+  const navigation = useNavigation()
   const { photos, status: listStatus } = usePhotoList()
   // During a deletion the photo's neighbours follow it, and the first id that is listed is shown.
   const [candidateIds, setCandidateIds] = useState([initialId])
   const [searchedId, setSearchedId] = useState<string>()
   const [isDeleting, setIsDeleting] = useState(false)
-  const [selectedId] = candidateIds
+  const [selectedId = initialId] = candidateIds
   const candidateIndexes = candidateIds.map((id) => photos.findIndex((photo) => photo.id === id))
   const index = candidateIndexes.find((candidateIndex) => candidateIndex >= 0) ?? -1
 
@@ -33,6 +35,11 @@ export function useViewerSelection(initialId: string): ViewerSelection {
       void photoStorage.loadNextPage()
     }
   }, [photoStorage, selectedId, index, photos.length])
+
+  function closeViewer(): void {
+    // The user may have left while the deletion was waiting for the photo's save.
+    if (navigation.isFocused()) navigateBack()
+  }
 
   function getStatus(): ViewerSelection['status'] {
     if (index >= 0) return 'ready'
@@ -55,9 +62,11 @@ export function useViewerSelection(initialId: string): ViewerSelection {
         [index, index + 1, index - 1].flatMap((nearIndex) => photos[nearIndex]?.id ?? [])
       )
       setIsDeleting(true)
-      const isDeleted = await photoStorage.deletePhoto(photos[index].id)
-      if (isDeleted && photoStorage.store.getState().totalCount === 0) navigateBack()
-      else setIsDeleting(false)
+      const { id } = photos[index]
+      const isDeleted = await photoStorage.deletePhoto(id)
+      if (isDeleted && photoStorage.store.getState().totalCount === 0) return closeViewer()
+      if (isDeleted) setCandidateIds((ids) => ids.filter((candidateId) => candidateId !== id))
+      setIsDeleting(false)
     },
   }
 }

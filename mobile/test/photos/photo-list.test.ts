@@ -1,0 +1,109 @@
+import { describe, expect, it, vi } from 'vitest'
+import { DRAFT_DIRECTORY } from '@/lib/photos/photo-paths'
+import { createCaptureRequest, createDeviceWithFiles, createImportRequest } from './photo-fixtures'
+import { launchApp, waitForIdle } from './test-device'
+
+describe('paging', () => {
+  it('reads one page through an index and lists no originals at a launch with 10,000 photos', async () => {
+    const { device } = await launchApp(createDeviceWithFiles(10_000))
+    const querySpy = vi.spyOn(device.database, 'getAllAsync')
+    const app = await launchApp(device)
+
+    expect(app.store.getState().totalCount).toBe(10_000)
+    expect(app.getPhotos()).toHaveLength(120)
+    expect(app.services.photoFileStore.listFiles.mock.calls).toEqual([[DRAFT_DIRECTORY]])
+
+    await app.loadNextPage()
+    for (const [sql, parameters] of querySpy.mock.calls.filter(([sql]) => sql.includes('WHERE'))) {
+      const plan = await device.database.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`, parameters)
+      expect(JSON.stringify(plan)).not.toMatch(/"SCAN photos"|TEMP B-TREE/)
+    }
+  })
+
+  it('lists each photo once when photos are added and deleted between pages', async () => {
+    const app = await launchApp(createDeviceWithFiles(300))
+    await app.savePhoto(createCaptureRequest('newest'))
+    await app.savePhoto(createImportRequest('oldest', { createdAt: new Date(1) }))
+    await app.deletePhoto('photo-119')
+    await Promise.all([app.loadNextPage(), app.loadNextPage(), app.loadNextPage()])
+
+    const seededIds = Array.from({ length: 300 }, (_, index) => `photo-${index}`)
+    expect(app.getPhotoIds()).toEqual(['newest', ...seededIds.toSpliced(119, 1), 'oldest'])
+    expect(app.store.getState().totalCount).toBe(301)
+  })
+
+  it('loads pages through a known id and none for an unknown id', async () => {
+    const app = await launchApp(createDeviceWithFiles(1_000))
+
+    await app.loadPagesThrough("' OR 1 = 1 --")
+    expect(app.getPhotos()).toHaveLength(120)
+    await app.loadPagesThrough('photo-300')
+    expect(app.getPhotos()).toHaveLength(480)
+  })
+})
+
+describe('while the phone is locked', () => {
+  const launchLockedApp = (overrides = {}) =>
+    launchApp(createDeviceWithFiles(2, { isLocked: true, ...overrides }))
+
+  it('never lists, loads, shares, copies or deletes an earlier photo', async () => {
+    const app = await launchLockedApp({ tier: 'elite', settings: { saveToLibraryEnabled: false } })
+    const listedIds = new Set(app.getPhotoIds())
+    app.store.subscribe(({ photos }) => photos.forEach(({ id }) => listedIds.add(id)))
+
+    await app.savePhoto(createCaptureRequest('new'))
+    await app.savePhoto(createImportRequest('imported', { createdAt: new Date(2_000_000) }))
+    expect(app.store.getState().totalCount).toBe(1)
+    await app.deletePhoto('new')
+    await app.loadNextPage()
+    await app.loadPagesThrough('photo-0')
+    await app.sharePhoto('photo-0')
+    await app.copyToLibrary('photo-0')
+
+    expect(await app.deletePhoto('photo-0')).toBe(false)
+    expect([...listedIds]).toEqual(['new'])
+    expect(app.services.shareService.sharePhoto).not.toHaveBeenCalled()
+    expect(app.device.assetById.size).toBe(0)
+  })
+
+  it('lists everything after an unlock and nothing after the next lock', async () => {
+    const app = await launchLockedApp()
+    await app.savePhoto(createCaptureRequest('new'))
+
+    app.services.lockStateMonitor.setState({ isLocked: false })
+    await waitForIdle()
+    expect(app.getPhotoIds()).toEqual(['new', 'photo-0', 'photo-1'])
+
+    app.services.lockStateMonitor.setState({ isLocked: true })
+    expect(app.store.getState()).toMatchObject({ photos: [], totalCount: 0, lastCapturedId: null })
+  })
+
+  it('discards a page that was being read when the phone locked', async () => {
+    const app = await launchApp(createDeviceWithFiles(200))
+    const { getAllAsync } = app.device.database
+    app.device.database.getAllAsync = (sql, parameters) => {
+      app.services.lockStateMonitor.setState({ isLocked: true })
+      return getAllAsync(sql, parameters)
+    }
+
+    await app.loadNextPage()
+    expect(app.getPhotos()).toEqual([])
+  })
+
+  it('hides the photos of one Lock Screen launch from the next', async () => {
+    const app = await launchLockedApp()
+    await app.savePhoto(createCaptureRequest('new'))
+
+    app.services.foregroundMonitor.setState({ isForeground: false })
+    await waitForIdle()
+    expect(app.getPhotos()).toEqual([])
+  })
+
+  it.each([true, false])('shares only if the unlock is accepted (%s)', async (isUnlockAccepted) => {
+    const app = await launchLockedApp({ isUnlockAccepted })
+    await app.savePhoto(createCaptureRequest('new'))
+    await app.sharePhoto('new')
+
+    expect(app.services.shareService.sharePhoto).toHaveBeenCalledTimes(Number(isUnlockAccepted))
+  })
+})
