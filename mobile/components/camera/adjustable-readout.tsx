@@ -1,20 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import type { KeyboardEvent, ReactNode } from 'react'
-import { Pressable, View, type PressableProps } from 'react-native'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
 import { IconButton } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
+import { getStepHandlers } from '@/components/ui/step-handlers'
 import type { StepDirection } from '@/lib/camera/control-steps'
 import type { Readout } from '@/lib/camera/readouts'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
-
-const DIRECTION_BY_KEY: Partial<Record<string, StepDirection>> = {
-  ArrowUp: 1,
-  ArrowRight: 1,
-  ArrowDown: -1,
-  ArrowLeft: -1,
-}
 
 interface AdjustableReadoutProps {
   label: string
@@ -74,20 +68,4 @@ export function AdjustableReadout(props: AdjustableReadoutProps): ReactNode {
 /** A phone's accessibility range holds integers only. */
 function countTenths(value: number): number {
   return Math.round(value * 10)
-}
-
-/** React Native's default typings do not declare `onKeyDown`. */
-function getStepHandlers(
-  onStep: (direction: StepDirection) => void
-): PressableProps & { onKeyDown(event: KeyboardEvent): void } {
-  return {
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: (event) => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1),
-    onKeyDown(event) {
-      const direction = DIRECTION_BY_KEY[event.nativeEvent.key]
-      if (!direction) return
-      event.preventDefault()
-      onStep(direction)
-    },
-  }
 }

@@ -12,6 +12,7 @@ export function CameraSurface(): ReactNode {
   const { cameraRenderer } = useRuntime()
   const viewfinderSize = useCameraStore((state) => state.viewfinderSize)
   const isSessionRequested = useCameraStore(selectIsSessionRequested)
+  const startCount = useCameraStore((state) => state.startCount)
   const glViewRef = useRef<GLView>(null)
   const [surface, setSurface] = useState<RenderSurface | null>(null)
 
@@ -26,7 +27,7 @@ export function CameraSurface(): ReactNode {
 
   return (
     <View aria-hidden style={viewfinderSize}>
-      {isSessionRequested && <CameraSessionHost />}
+      {isSessionRequested && <CameraSessionHost key={startCount} />}
       <GLView
         ref={glViewRef}
         msaaSamples={0}

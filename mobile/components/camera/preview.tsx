@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { AnimatedView } from '@/components/ui/animated-view'
 import { Text } from '@/components/ui/text'
@@ -46,7 +46,7 @@ function StartingCover(): ReactNode {
   const opacity = status === 'running' ? 0 : 1
   const opacityStyle = useAnimatedStyle(() => ({ opacity: withTiming(opacity, TIMING) }), [opacity])
   return (
-    <AnimatedView className="absolute inset-0" style={opacityStyle}>
+    <AnimatedView style={[StyleSheet.absoluteFill, opacityStyle]}>
       <View className="flex-1 items-center justify-center gap-3 bg-secondary px-4">
         {status === 'starting' && (
           <>

@@ -2,25 +2,29 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 import { Text } from '@/components/ui/text'
+import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
 import { useCaptureState } from '@/lib/capture/use-capture-state'
 import { useSetting } from '@/lib/settings/use-setting'
 import { useThemeColors } from '@/lib/theme/theme-context'
 
-const DIAMETER = 168
-const RING = { cx: DIAMETER / 2, cy: DIAMETER / 2, r: 76, fill: 'none', strokeWidth: 5 }
+const DIAMETER = 128
+const RING = { cx: DIAMETER / 2, cy: DIAMETER / 2, r: 57, fill: 'none', strokeWidth: 4 }
 const RING_LENGTH = 2 * Math.PI * RING.r
 
-/** Large enough to read from across a room, so it ignores the text size and stays upright. */
+/** Sits in a corner, so that people posing can still see themselves, and turns with the phone. */
 export function CountdownOverlay(): ReactNode {
   const remainingSeconds = useCaptureState((state) => state.remainingSeconds)
   const rotationDegrees = useCameraStore((state) => state.rotationDegrees)
+  const { width } = useCameraStore(getPreviewSize)
+  const top = useCameraStore(getBarInset) + VIEWFINDER_BAR_HEIGHT
   const [timerSeconds] = useSetting('timerSeconds')
   const colors = useThemeColors()
   if (remainingSeconds === null) return null
 
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center">
+    <View className="pointer-events-none absolute px-2.5" style={{ width, top }}>
       <View
         accessible
         role="timer"
@@ -42,7 +46,7 @@ export function CountdownOverlay(): ReactNode {
             />
           </Svg>
         </View>
-        <Text allowFontScaling={false} className="font-display text-[96px] leading-[116px]">
+        <Text allowFontScaling={false} className="font-display text-[76px] leading-[92px]">
           {remainingSeconds}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import {
   ReduceMotion,
   useAnimatedStyle,
@@ -31,7 +31,7 @@ export function ShutterFlash(): ReactNode {
   )
 
   return (
-    <AnimatedView className="absolute inset-0" style={opacityStyle}>
+    <AnimatedView style={[StyleSheet.absoluteFill, opacityStyle]}>
       <View className="flex-1 bg-background" />
     </AnimatedView>
   )

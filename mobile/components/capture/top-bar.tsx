@@ -29,28 +29,26 @@ export function TopBar(): ReactNode {
   const modeAppearance = APPEARANCE_BY_CAPTURE_MODE[captureMode]
 
   return (
-    <View className="flex-row items-start px-1">
-      <View className="flex-1 flex-row flex-wrap">
-        <OptionButton
-          label={timerSeconds ? `Timer, ${timerSeconds} seconds` : 'Timer, off'}
-          text={timerSeconds ? `${timerSeconds} s` : 'Off'}
-          icon={Timer}
-          status={timerSeconds ? 'on' : 'off'}
-          onPress={() => setTimerSeconds(getNextOption(TIMER_DURATIONS_SECONDS, timerSeconds))}
-        />
-        <OptionButton
-          label={`Aspect ratio, ${aspect}`}
-          text={aspect}
-          icon={Ratio}
-          onPress={() => setAspect(getNextOption(ASPECT_RATIOS, aspect))}
-        />
-        <LivePhotoButton />
-        <OptionButton
-          {...modeAppearance}
-          label={`Capture mode, ${modeAppearance.text}`}
-          onPress={() => setCaptureMode(getNextOption(captureModeSchema.options, captureMode))}
-        />
-      </View>
+    <View className="flex-row flex-wrap items-center justify-end px-1">
+      <OptionButton
+        label={timerSeconds ? `Timer, ${timerSeconds} seconds` : 'Timer, off'}
+        text={timerSeconds ? `${timerSeconds} s` : 'Off'}
+        icon={Timer}
+        status={timerSeconds ? 'on' : 'off'}
+        onPress={() => setTimerSeconds(getNextOption(TIMER_DURATIONS_SECONDS, timerSeconds))}
+      />
+      <OptionButton
+        label={`Aspect ratio, ${aspect}`}
+        text={aspect}
+        icon={Ratio}
+        onPress={() => setAspect(getNextOption(ASPECT_RATIOS, aspect))}
+      />
+      <LivePhotoButton />
+      <OptionButton
+        {...modeAppearance}
+        label={`Capture mode, ${modeAppearance.text}`}
+        onPress={() => setCaptureMode(getNextOption(captureModeSchema.options, captureMode))}
+      />
       <IconButton
         label="Settings"
         icon={Settings}

@@ -46,6 +46,7 @@ export function createCameraController({
     ...getInitialLensState('back'),
     status: 'stopped',
     isEnabled: false,
+    startCount: 0,
     pendingExposureCount: 0,
     session: null,
     aspect: settingsStore.getState().aspect,

@@ -28,7 +28,7 @@ export function createCameraLifecycle(
   let unsubscribeFromMotion: Unsubscribe | undefined
 
   function startCamera(): void {
-    updateState({ status: 'starting' })
+    updateState({ status: 'starting', startCount: getState().startCount + 1 })
     unsubscribeFromMotion = motionSensor.subscribe(({ gravity }) =>
       updateState({ rotationDegrees: getDeviceRotation(gravity, getState().rotationDegrees) })
     )

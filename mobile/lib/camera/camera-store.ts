@@ -21,6 +21,8 @@ export interface CameraStoreState extends CameraGeometry, PreviewLayout {
   status: CameraStatus
   /** Whether Camera is the focused screen. */
   isEnabled: boolean
+  /** Distinguishes two runs whose stop and start reach React in one batch. */
+  startCount: number
   /** Exposures that the session has not finished. A flip or a stop waits for them. */
   pendingExposureCount: number
   session: CameraSession | null
