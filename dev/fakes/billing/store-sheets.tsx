@@ -1,8 +1,7 @@
 import './store-sheets.css'
-import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
 import { flushSync } from 'react-dom'
 import { createRoot } from 'react-dom/client'
-import { formatDay, getPlanName, PRICE_SUFFIXES } from '@/lib/billing/plan-texts'
+import { formatDay, getPlanName, getPriceText, getTrialText } from '@/lib/billing/plan-texts'
 import type { StoreProduct } from '@/lib/services/billing'
 import {
   SHORT_SUBSCRIPTION_SECONDS,
@@ -12,11 +11,9 @@ import {
 import type { StoreTransaction } from './store-account'
 
 export function showPurchaseSheet(product: StoreProduct): Promise<PurchaseAnswer> {
-  const { productId, displayPrice, trialDayCount } = product
-  const priceText = `${displayPrice} ${PRICE_SUFFIXES[PLAN_BY_PRODUCT_ID[productId].period]}`
   return showSheet<PurchaseAnswer>(
-    `Smidge ${getPlanName(productId)}`,
-    trialDayCount ? `${trialDayCount} days free, then ${priceText}` : priceText,
+    `Smidge ${getPlanName(product.productId)}`,
+    [getTrialText(product), getPriceText(product)].filter(Boolean).join(', then '),
     {
       buy: 'Subscribe',
       pending: 'Leave pending',

@@ -1,10 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { useId, useState, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
-import { useAnnouncement } from '@/lib/notices/use-announcement'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { useThemeColors } from '@/lib/theme/theme-context'
-import { Icon } from './icon'
+import { ErrorText } from './error-text'
 import { Text } from './text'
 
 interface TextFieldProps extends TextInputProps {
@@ -29,7 +27,6 @@ export function TextField({
   const descriptionId = useId()
   const [isFocused, setIsFocused] = useState(false)
   const description = errorText || hintText
-  useAnnouncement(errorText)
 
   return (
     <View className="gap-2">
@@ -62,10 +59,7 @@ export function TextField({
         {...inputProps}
       />
       {errorText ? (
-        <View id={descriptionId} role="alert" className="flex-row items-center gap-2">
-          <Icon icon={CircleAlert} size={16} color="destructive" />
-          <Text className="flex-1 text-sm text-destructive">{errorText}</Text>
-        </View>
+        <ErrorText id={descriptionId} text={errorText} />
       ) : (
         Boolean(hintText) && (
           <Text id={descriptionId} variant="caption">

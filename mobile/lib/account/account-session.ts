@@ -4,7 +4,7 @@ import { decodeJwt } from 'jose'
 import pLimit from 'p-limit'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
-import { ApiError, type ApiClient, type ApiRequest } from '@/lib/api/http-client'
+import { hasErrorCode, type ApiClient, type ApiRequest } from '@/lib/api/http-client'
 import type { Unsubscribe } from '@/lib/services/subscription'
 import type { TokenStore } from '@/lib/services/token-store'
 import type { TokenVerifier } from './token-verifier'
@@ -100,7 +100,7 @@ export async function loadAccountSession({
     try {
       return await operation(token)
     } catch (error) {
-      if (isTokenRejection(error)) await runExclusive(discardRejectedToken, token)
+      if (hasErrorCode(error, 'token_invalid')) await runExclusive(discardRejectedToken, token)
       throw error
     }
   }
@@ -110,7 +110,7 @@ export async function loadAccountSession({
     operation: (token: string) => Promise<Result>
   ): Promise<Result> {
     return runWithToken(operation).catch((error: unknown) => {
-      if (!isTokenRejection(error)) throw error
+      if (!hasErrorCode(error, 'token_invalid')) throw error
       return runWithToken(operation)
     })
   }
@@ -156,8 +156,4 @@ export async function loadAccountSession({
 
 function createTokenRequest(path: string, json?: object): ApiRequest<{ token: string }> {
   return { method: 'POST', path, json, responseSchema: tokenResponseSchema }
-}
-
-function isTokenRejection(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401 && error.code !== null
 }

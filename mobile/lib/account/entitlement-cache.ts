@@ -1,8 +1,7 @@
 import { entitlementSchema, type Entitlement } from '@smidge/core/entitlement/entitlement'
-import { QueryObserver, type QueryClient } from '@tanstack/react-query'
+import { noop, QueryObserver, type QueryClient } from '@tanstack/react-query'
 import { z } from 'zod'
-import type { StoreApi } from 'zustand'
-import { restartQuery } from '@/lib/api/restart-query'
+import { createStore, type StoreApi } from 'zustand'
 import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
 import type { AccountSession } from './account-session'
 
@@ -12,7 +11,8 @@ const cachedEntitlementSchema = z.object({ entitlement: entitlementSchema.nullab
 /** The server's last known entitlement, which outlives restarts and outages. */
 export interface EntitlementCache {
   store: StoreApi<{ entitlement: Entitlement | null }>
-  /** Records the entitlement that another route returned. */
+  statusStore: StoreApi<{ hasRefreshFailed: boolean }>
+  /** Records the entitlement that another route returned, unless it is another account's. */
   setEntitlement(entitlement: Entitlement): void
   refreshEntitlement(): Promise<void>
 }
@@ -23,34 +23,51 @@ export async function loadEntitlementCache(
   storage: KeyValueStorage
 ): Promise<EntitlementCache> {
   const store = await loadPersistedStore(storage, 'entitlement', cachedEntitlementSchema)
+  const statusStore = createStore(() => ({ hasRefreshFailed: false }))
+
+  function recordEntitlement(entitlement: Entitlement): void {
+    store.setState({ entitlement })
+    statusStore.setState({ hasRefreshFailed: false })
+  }
+
+  // Unlike an invalidation, a reset never reuses a read that is already in flight.
+  const refreshEntitlement = (): Promise<void> => queryClient.resetQueries({ queryKey: QUERY_KEY })
 
   // A permanent observer refetches at launch, on reconnect and on return to the foreground.
   new QueryObserver(queryClient, {
     queryKey: QUERY_KEY,
-    queryFn: ({ signal }) =>
-      accountSession.sendRequest({
-        method: 'GET',
-        path: '/entitlement',
-        responseSchema: entitlementSchema,
-        signal,
-      }),
-    notifyOnChangeProps: ['data'],
-  }).subscribe(({ data }) => data && store.setState({ entitlement: data }))
+    async queryFn({ signal }) {
+      try {
+        const entitlement = await accountSession.sendRequest({
+          method: 'GET',
+          path: '/entitlement',
+          responseSchema: entitlementSchema,
+          signal,
+        })
+        if (!signal.aborted) recordEntitlement(entitlement)
+        return null
+      } catch (error) {
+        if (!signal.aborted) statusStore.setState({ hasRefreshFailed: true })
+        throw error
+      }
+    },
+  }).subscribe(noop)
 
   accountSession.subscribeToAccountChange((previousClaims) => {
-    // An anonymous account's usage and plan carry over to the next account; an e-mail account's do not.
+    // Only an anonymous account passes its usage and plan on to the next account.
     if (previousClaims.email) store.setState({ entitlement: null })
-    void queryClient.resetQueries({ queryKey: QUERY_KEY })
+    void refreshEntitlement()
   })
 
   return {
     store,
+    statusStore,
     setEntitlement(entitlement) {
       if (entitlement.userId !== accountSession.store.getState().claims?.sub) return
       // A read that is still in flight predates this value.
-      void queryClient.cancelQueries({ queryKey: QUERY_KEY }, { revert: false })
-      queryClient.setQueryData(QUERY_KEY, entitlement)
+      void queryClient.cancelQueries({ queryKey: QUERY_KEY })
+      recordEntitlement(entitlement)
     },
-    refreshEntitlement: () => restartQuery(queryClient, QUERY_KEY),
+    refreshEntitlement,
   }
 }

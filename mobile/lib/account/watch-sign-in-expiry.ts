@@ -5,12 +5,19 @@ export function watchSignInExpiry(
   { accountSession, toastStore }: Pick<BaseRuntime, 'accountSession' | 'toastStore'>,
   openSignIn: () => void
 ): void {
-  accountSession.store.subscribe(({ expiredEmail }, previousState) => {
-    if (!expiredEmail || previousState.expiredEmail) return
+  function showExpiryToast(expiredEmail: string | null): void {
+    if (!expiredEmail) return
     toastStore.showToast({
       tone: 'error',
-      text: `You’ve been signed out of ${expiredEmail}. Your photos are still here.`,
+      // It omits the address, because a toast can appear over the Lock Screen.
+      text: 'You’ve been signed out. Your photos are still here.',
       action: { label: 'Sign in again', onPress: openSignIn },
     })
+  }
+
+  // A request at launch can be rejected before the runtime has finished loading.
+  showExpiryToast(accountSession.store.getState().expiredEmail)
+  accountSession.store.subscribe(({ expiredEmail }, previousState) => {
+    if (!previousState.expiredEmail) showExpiryToast(expiredEmail)
   })
 }

@@ -1,4 +1,4 @@
-import { errorResponseSchema } from '@smidge/core/api/errors'
+import { errorResponseSchema, type ErrorCode } from '@smidge/core/api/errors'
 import type { z } from 'zod'
 import type { Services } from '@/lib/services/services'
 
@@ -32,6 +32,10 @@ export class ApiError extends Error {
   ) {
     super(message)
   }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && codes.some((code) => code === error.code)
 }
 
 /** Whether the same request can succeed later. */

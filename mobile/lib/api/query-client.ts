@@ -21,6 +21,8 @@ export function createQueryClient(
       queries: {
         retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
       },
+      // By default, a mutation that starts offline pauses and runs unasked on reconnect.
+      mutations: { networkMode: 'always' },
     },
   })
 }

@@ -13,13 +13,15 @@ const VERIFICATION_TIMEOUT_MS = 2_000
 /** `rejected`: the server refused the store's receipt. */
 export type BillingOutcome = (PurchaseResult | RestoreResult)['status'] | 'rejected'
 
-/** The methods reject if the store is unreachable or the payment fails. */
 export interface BillingController {
   planStore: StoreApi<PlanState>
   /** Not persisted, because the App Store reports nothing when an approval is declined. */
   pendingStore: StoreApi<{ pendingProductId: ProductId | null }>
+  /** Rejects if the store is unreachable or the payment fails. */
   purchasePlan(productId: ProductId): Promise<BillingOutcome>
+  /** Rejects if the store is unreachable. */
   restorePurchases(): Promise<BillingOutcome>
+  /** Shows its own failure. */
   manageSubscription(): Promise<void>
 }
 
@@ -60,8 +62,13 @@ export async function loadBillingController(
     },
     restorePurchases: async () => applyResult(await services.billing.restore()),
     async manageSubscription() {
-      await services.billing.openSubscriptionManagement()
-      void purchaseSync.refreshPurchase()
+      try {
+        await services.billing.openSubscriptionManagement()
+        void purchaseSync.refreshPurchase()
+      } catch {
+        const text = 'We couldn’t open the store. Check your connection and try again.'
+        toastStore.showToast({ tone: 'error', text })
+      }
     },
   }
 }

@@ -25,12 +25,11 @@ export function createPlanStore(
     const { purchaseRecord } = recordStore.getState()
     const productId = getActiveProductId(entitlement, purchaseRecord)
     const tier = productId ? PLAN_BY_PRODUCT_ID[productId].tier : 'free'
-    const hasStorePurchase = purchaseRecord !== null && purchaseRecord.status !== 'ended'
     return {
       tier,
       productId,
       isQuotaPending: isHigherTier(tier, entitlement?.tier ?? 'free'),
-      isBilledElsewhere: productId !== null && !hasStorePurchase,
+      isBilledElsewhere: productId !== null && purchaseRecord === null,
     }
   }
 

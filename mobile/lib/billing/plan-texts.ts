@@ -1,11 +1,23 @@
 import type { BillingPeriod, Tier } from '@smidge/core/entitlement/entitlement'
 import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+import type { StoreProduct } from '@/lib/services/billing'
 
 export const TIER_NAMES: Record<Tier, string> = { free: 'Free', premium: 'Premium', elite: 'Elite' }
 export const PERIOD_NAMES: Record<BillingPeriod, string> = { monthly: 'Monthly', annual: 'Annual' }
 export const PRICE_SUFFIXES: Record<BillingPeriod, string> = {
   monthly: 'a month',
   annual: 'a year',
+}
+
+export const QUOTA_PENDING_TEXT =
+  'Your plan is on. Its coaching sessions arrive as soon as Smidge can connect.'
+
+export function getPriceText({ productId, displayPrice }: StoreProduct): string {
+  return `${displayPrice} ${PRICE_SUFFIXES[PLAN_BY_PRODUCT_ID[productId].period]}`
+}
+
+export function getTrialText(product: StoreProduct | undefined): string | null {
+  return product?.trialDayCount ? `${product.trialDayCount} days free` : null
 }
 
 export function getPlanName(productId: ProductId): string {
@@ -17,7 +29,8 @@ export function getActivationText(tier: Tier): string {
   return `${TIER_NAMES[tier]} is on, with every filter and saving to Photos.`
 }
 
-/** Day and month, in the order of the user's locale. */
+/** Day and month in the order of the user's locale, joined by a no-break space. */
 export function formatDay(isoDate: string, month: 'short' | 'long'): string {
-  return new Date(isoDate).toLocaleDateString(undefined, { day: 'numeric', month })
+  const dayText = new Date(isoDate).toLocaleDateString(undefined, { day: 'numeric', month })
+  return dayText.replaceAll(' ', '\u00A0')
 }

@@ -1,15 +1,13 @@
 import { entitlementSchema } from '@smidge/core/entitlement/entitlement'
-import { QueryObserver } from '@tanstack/react-query'
+import { noop, QueryObserver } from '@tanstack/react-query'
 import { millisecondsInHour } from 'date-fns/constants'
-import { ApiError } from '@/lib/api/http-client'
-import { restartQuery } from '@/lib/api/restart-query'
+import { hasErrorCode } from '@/lib/api/http-client'
 import type { BaseRuntime } from '@/lib/runtime/base-runtime'
 import type { Billing, StorePurchase } from '@/lib/services/billing'
 import type { PurchaseRecord, PurchaseRecordStore } from './purchase-record'
 
 const STORE_QUERY_KEY = ['store-purchase']
 const VERIFICATION_QUERY_KEY = ['receipt-verification']
-const RECEIPT_REJECTION_CODES = ['receipt_invalid', 'receipt_expired']
 /** The server accepts 60 receipts an hour from an account. */
 const MAX_RETRY_DELAY_MS = 75_000
 
@@ -65,7 +63,7 @@ export function createPurchaseSync(
       entitlementCache.setEntitlement(entitlement)
       return 'verified'
     } catch (error) {
-      if (!isReceiptRejection(error)) throw error
+      if (!hasErrorCode(error, 'receipt_invalid', 'receipt_expired')) throw error
       void entitlementCache.refreshEntitlement()
       return 'rejected'
     }
@@ -73,7 +71,7 @@ export function createPurchaseSync(
 
   function verifyPurchase(purchase: StorePurchase): Promise<void> {
     if (!findRecord(purchase)) writeRecord(purchase, 'unverified')
-    return queryClient.prefetchQuery({
+    const verification = queryClient.query({
       queryKey: [...VERIFICATION_QUERY_KEY, purchase.transactionId, purchase.productId],
       async queryFn({ signal }) {
         const status = await sendReceipt(purchase, signal)
@@ -87,6 +85,8 @@ export function createPurchaseSync(
       staleTime: millisecondsInHour,
       gcTime: millisecondsInHour,
     })
+    // It rejects only when a newer verification cancels it.
+    return verification.then(noop, noop)
   }
 
   function clearVerifications(): void {
@@ -101,7 +101,9 @@ export function createPurchaseSync(
     void entitlementCache.refreshEntitlement()
   }
 
-  const refreshPurchase = (): Promise<void> => restartQuery(queryClient, STORE_QUERY_KEY)
+  // Unlike an invalidation, a reset never reuses a read that is already in flight.
+  const refreshPurchase = (): Promise<void> =>
+    queryClient.resetQueries({ queryKey: STORE_QUERY_KEY })
 
   // A permanent observer reads the store at launch, on reconnect and on return to the foreground.
   // It pauses offline, where a store's cache omits a subscription that renewed in the meantime.
@@ -114,7 +116,7 @@ export function createPurchaseSync(
       else endPurchase()
       return null
     },
-  }).subscribe(() => {})
+  }).subscribe(noop)
 
   billing.subscribe(refreshPurchase)
 
@@ -138,8 +140,4 @@ export function createPurchaseSync(
     },
     refreshPurchase,
   }
-}
-
-function isReceiptRejection(error: unknown): boolean {
-  return error instanceof ApiError && RECEIPT_REJECTION_CODES.includes(error.code ?? '')
 }

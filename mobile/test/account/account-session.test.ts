@@ -1,31 +1,17 @@
 import { entitlementSchema } from '@smidge/core/entitlement/entitlement'
 import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT } from 'jose'
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 import { loadAccountSession } from '@/lib/account/account-session'
 import { createTokenVerifier } from '@/lib/account/token-verifier'
 import { createHttpClient } from '@/lib/api/http-client'
-import { createTemporaryDatabase } from '../../../dev/server/databases'
-import { createScriptedFrameAnalyzer } from '../../../dev/server/scripted-frame-analyzer'
-import { startDevServer } from '../../../dev/server/start-dev-server'
 import { createMemoryStorage, createMemoryTokenStore } from '../support/memory-storage'
+import { server } from './account-fixture'
 
 const ENTITLEMENT_REQUEST = {
   method: 'GET',
   path: '/entitlement',
   responseSchema: entitlementSchema,
 }
-
-let database, server
-
-beforeAll(async () => {
-  database = await createTemporaryDatabase()
-  server = await startDevServer({ database, frameAnalyzer: createScriptedFrameAnalyzer() })
-})
-
-afterAll(async () => {
-  await server.close()
-  await database.drop()
-})
 
 async function loadSession(tokenStore = createMemoryTokenStore(), fetchFunction = fetch) {
   const httpClient = createHttpClient({ apiUrl: `${server.url}/`, fetch: fetchFunction })
@@ -61,9 +47,12 @@ describe('AccountSession', () => {
 
   it('rejects a token that the server did not sign and keeps the stored token', async () => {
     const { tokenStore, token } = await createRegisteredTokenStore()
-    const session = await loadSession(tokenStore)
+    const forgedToken = await signWithOtherKey(token)
+    const session = await loadSession(tokenStore, async (url, init) =>
+      url.endsWith('/auth/refresh') ? Response.json({ token: forgedToken }) : fetch(url, init)
+    )
 
-    await expect(session.acceptToken(await signWithOtherKey(token))).rejects.toThrow(/signature/)
+    await expect(session.refreshToken()).rejects.toThrow(/signature/)
     expect(await tokenStore.readSecret('token')).toBe(token)
   })
 

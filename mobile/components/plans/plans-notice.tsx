@@ -1,0 +1,49 @@
+import Clock from 'lucide-react-native/icons/clock'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import type { ComponentProps, ReactNode } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { Notice } from '@/components/ui/notice'
+import { useIsOnline } from '@/lib/api/use-is-online'
+import { getPlanName, QUOTA_PENDING_TEXT } from '@/lib/billing/plan-texts'
+import { usePlan } from '@/lib/billing/use-plan'
+import type { PlanActions } from '@/lib/billing/use-plan-actions'
+import type { StoreProducts } from '@/lib/billing/use-store-products'
+import { useAnnouncement } from '@/lib/notices/use-announcement'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+
+interface PlansNoticeProps {
+  actions: PlanActions
+  products: StoreProducts
+}
+
+/** Shows the most relevant of the screen's messages. */
+export function PlansNotice({ actions, products }: PlansNoticeProps): ReactNode {
+  const { pendingProductId } = useStore(useRuntime().billingController.pendingStore)
+  const { isQuotaPending, isBilledElsewhere } = usePlan()
+  const isOnline = useIsOnline()
+
+  function getNoticeProps(): ComponentProps<typeof Notice> | undefined {
+    if (actions.isPurchasing || actions.isRestoring) return undefined
+    if (!isOnline)
+      return { icon: CloudOff, text: 'You’re offline. Connect to buy or restore a plan.' }
+    if (products.status === 'unreachable') {
+      const action = { label: 'Try again', onPress: products.reloadProducts }
+      return { icon: CloudOff, text: 'We can’t reach the store right now.', action }
+    }
+    if (actions.resultMessage) return actions.resultMessage
+    if (pendingProductId) {
+      const text = `Your purchase is waiting for approval. ${getPlanName(pendingProductId)} starts as soon as the store confirms it.`
+      return { icon: Clock, text }
+    }
+    if (isQuotaPending) return { icon: Clock, text: QUOTA_PENDING_TEXT }
+    if (!isBilledElsewhere) return undefined
+    return {
+      text: 'Your plan isn’t on this phone’s store account. Change it where you bought it, so you don’t pay twice.',
+    }
+  }
+
+  const noticeProps = getNoticeProps()
+  useAnnouncement(noticeProps?.text)
+  return <View role="status">{noticeProps && <Notice className="mb-1" {...noticeProps} />}</View>
+}

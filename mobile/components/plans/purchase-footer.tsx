@@ -1,0 +1,83 @@
+import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Text } from '@/components/ui/text'
+import { getPriceText, getTrialText, TIER_NAMES } from '@/lib/billing/plan-texts'
+import { isUpgrade } from '@/lib/billing/tier-order'
+import { usePlan } from '@/lib/billing/use-plan'
+import { usePlanActions } from '@/lib/billing/use-plan-actions'
+import type { StoreProducts } from '@/lib/billing/use-store-products'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import type { StoreProduct } from '@/lib/services/billing'
+import { PlansNotice } from './plans-notice'
+
+const LINK_PROPS = { variant: 'ghost', size: 'compact', className: 'max-w-full px-2.5' } as const
+
+interface PurchaseFooterProps {
+  productId: ProductId
+  products: StoreProducts
+}
+
+export function PurchaseFooter({ productId, products }: PurchaseFooterProps): ReactNode {
+  const { billingController } = useRuntime()
+  const { productId: currentProductId } = usePlan()
+  const actions = usePlanActions()
+  const product = products.findProduct(productId)
+  // The plan becomes current just before the screen closes, and the button must not change then.
+  const isCurrent = productId === currentProductId && !actions.isPurchasing
+  const buyText = `Buy ${TIER_NAMES[PLAN_BY_PRODUCT_ID[productId].tier]}`
+
+  function getCaption(): string {
+    if (isCurrent) return 'This is your current plan.'
+    if (actions.isPurchasing) return 'Waiting for the store…'
+    if (product) return getRenewalText(product, currentProductId)
+    if (products.status === 'loading') return 'Getting prices from the store…'
+    return products.status === 'ready'
+      ? 'This plan isn’t on sale here.'
+      : 'Prices aren’t available.'
+  }
+
+  return (
+    <View className="mt-auto gap-2 pt-1">
+      <PlansNotice actions={actions} products={products} />
+      {isCurrent ? (
+        <Button
+          label="Manage subscription"
+          variant="outline"
+          onPress={billingController.manageSubscription}
+        />
+      ) : (
+        <Button
+          label={[buyText, getTrialText(product)].filter(Boolean).join(' · ')}
+          disabled={products.status !== 'ready' || !product || actions.isRestoring}
+          isBusy={actions.isPurchasing}
+          onPress={() => actions.purchasePlan(productId)}
+        />
+      )}
+      <Text variant="caption" className="text-center">
+        {getCaption()}
+      </Text>
+      <View className="-mt-2 flex-row flex-wrap justify-center">
+        <Button
+          {...LINK_PROPS}
+          label="Restore purchases"
+          disabled={actions.isPurchasing}
+          isBusy={actions.isRestoring}
+          onPress={actions.restorePurchases}
+        />
+        <Button {...LINK_PROPS} label="Terms" onPress={() => router.navigate('/terms')} />
+        <Button {...LINK_PROPS} label="Privacy" onPress={() => router.navigate('/privacy')} />
+      </View>
+    </View>
+  )
+}
+
+function getRenewalText(product: StoreProduct, currentProductId: ProductId | null): string {
+  const priceText = getPriceText(product)
+  if (currentProductId && !isUpgrade(currentProductId, product.productId)) {
+    return `Starts when your current plan ends, and renews at ${priceText}. Cancel any time.`
+  }
+  return `${product.trialDayCount ? 'Then renews' : 'Renews'} at ${priceText}. Cancel any time.`
+}

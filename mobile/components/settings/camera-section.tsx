@@ -1,0 +1,34 @@
+import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { ListSection } from '@/components/ui/list-section'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { Text } from '@/components/ui/text'
+import { useSetting } from '@/lib/settings/use-setting'
+
+const CAPTURE_MODE_OPTIONS = [
+  { value: 'quality', text: 'Quality' },
+  { value: 'balanced', text: 'Balanced' },
+] as const
+
+const DESCRIPTION_BY_CAPTURE_MODE: Record<CaptureMode, string> = {
+  quality: 'The most detail. Balanced shoots faster.',
+  balanced: 'Faster shots. Quality keeps more detail.',
+}
+
+export function CameraSection(): ReactNode {
+  const [captureMode, setCaptureMode] = useSetting('captureMode')
+  return (
+    <ListSection title="Camera">
+      <View className="gap-2.5 py-3.5">
+        <SegmentedControl
+          label="Capture mode"
+          options={CAPTURE_MODE_OPTIONS}
+          value={captureMode}
+          onChange={setCaptureMode}
+        />
+        <Text variant="caption">{DESCRIPTION_BY_CAPTURE_MODE[captureMode]}</Text>
+      </View>
+    </ListSection>
+  )
+}

@@ -1,0 +1,90 @@
+import { getRemainingSessionCount, type Entitlement } from '@smidge/core/entitlement/entitlement'
+import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
+import { router } from 'expo-router'
+import Clock from 'lucide-react-native/icons/clock'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import { useEffect, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { useEntitlement } from '@/lib/account/use-entitlement'
+import { useIsOnline } from '@/lib/api/use-is-online'
+import { formatDay, PERIOD_NAMES, QUOTA_PENDING_TEXT, TIER_NAMES } from '@/lib/billing/plan-texts'
+import { usePlan } from '@/lib/billing/use-plan'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+
+export function UsageCard(): ReactNode {
+  const { entitlementCache } = useRuntime()
+  const entitlement = useEntitlement()
+  const { tier, productId, isQuotaPending } = usePlan()
+  const { hasRefreshFailed } = useStore(entitlementCache.statusStore)
+  const isUnreachable = !useIsOnline() || hasRefreshFailed
+  const periodName = productId && PERIOD_NAMES[PLAN_BY_PRODUCT_ID[productId].period]
+  const statusText = isQuotaPending ? QUOTA_PENDING_TEXT : getStatusText(entitlement, isUnreachable)
+
+  useEffect(() => void entitlementCache.refreshEntitlement(), [entitlementCache])
+
+  return (
+    <Card role="group" aria-label="Your plan" className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="label" className="max-w-full text-primary">
+          {[TIER_NAMES[tier], periodName].filter(Boolean).join(' · ')}
+        </Text>
+        {entitlement && (
+          <Text variant="caption">Resets {formatDay(entitlement.periodResetAt, 'short')}</Text>
+        )}
+      </View>
+      {entitlement && <SessionMeter entitlement={entitlement} />}
+      {statusText && (
+        <View className="flex-row items-center gap-2">
+          <Icon icon={isUnreachable ? CloudOff : Clock} size={16} color="muted-foreground" />
+          <Text variant="caption" className="flex-1">
+            {statusText}
+          </Text>
+        </View>
+      )}
+      {tier !== 'elite' && (
+        <Button
+          label={tier === 'free' ? 'Upgrade' : 'Upgrade to Elite'}
+          variant={tier === 'free' ? 'primary' : 'secondary'}
+          size="compact"
+          className="mt-1"
+          onPress={() => router.navigate('/plans')}
+        />
+      )}
+    </Card>
+  )
+}
+
+function SessionMeter({ entitlement }: { entitlement: Entitlement }): ReactNode {
+  const { usedThisPeriod, monthlyQuota } = entitlement
+  const sessionCount = getRemainingSessionCount(entitlement)
+  return (
+    <View className="-mt-1 gap-2.5">
+      <Text variant="display">
+        {sessionCount}
+        <Text className="text-muted-foreground">
+          {` ${sessionCount === 1 ? 'session' : 'sessions'} left · ${usedThisPeriod}\u00A0used`}
+        </Text>
+      </Text>
+      <View aria-hidden className="h-1.5 rounded-full bg-border">
+        <View
+          className="h-full rounded-full bg-primary"
+          style={{ width: `${(100 * sessionCount) / monthlyQuota}%` }}
+        />
+      </View>
+    </View>
+  )
+}
+
+function getStatusText(entitlement: Entitlement | null, isUnreachable: boolean): string | null {
+  if (!entitlement) {
+    return isUnreachable ? 'Connect to see your coaching sessions.' : 'Checking your sessions…'
+  }
+  if (isUnreachable) return 'Not connected. This is your last known count.'
+  const { isTrial, expiresAt } = entitlement
+  return isTrial && expiresAt ? `Free trial until ${formatDay(expiresAt, 'long')}` : null
+}
