@@ -7,10 +7,10 @@ import { createInputTensor, type PlaneFormat } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
 
 /**
- * The network is fully convolutional. At the frame's aspect ratio and this area it costs less than
- * half of the 416 px square it was trained on, and a photo's subject is still large enough.
+ * The network is fully convolutional, and its cost is proportional to the input's area. A photo's
+ * subject does not need the 416 px square that it was trained on.
  */
-const INPUT_AREA_PX = 256 * 320
+export const NANODET_INPUT_AREAS_PX = { standard: 256 * 320, closeUp: 192 * 256 }
 const STRIDES_PX = [8, 16, 32]
 const MAX_STRIDE_PX = 32
 const DISTANCE_BIN_COUNT = 11
@@ -24,9 +24,10 @@ const BGR_PLANES: PlaneFormat[] = [
 
 export async function runNanoDetDetector(
   model: OnnxModel,
-  image: RgbaImage
+  image: RgbaImage,
+  inputAreaPx = NANODET_INPUT_AREAS_PX.standard
 ): Promise<DetectorOutput<CocoLabel>> {
-  const { width, height } = getInputSize(image)
+  const { width, height } = getInputSize(image, inputAreaPx)
   const outputs = await model.run(
     createInputTensor(image, { width, height, planes: BGR_PLANES }, FULL_FRAME_RECT)
   )
@@ -53,8 +54,8 @@ export async function runNanoDetDetector(
   }
 }
 
-function getInputSize({ width, height }: PixelSize): PixelSize {
-  const scale = Math.sqrt(INPUT_AREA_PX / (width * height))
+function getInputSize({ width, height }: PixelSize, areaPx: number): PixelSize {
+  const scale = Math.sqrt(areaPx / (width * height))
   const scaleEdge = (edgePx: number): number =>
     MAX_STRIDE_PX * Math.max(1, Math.round((edgePx * scale) / MAX_STRIDE_PX))
   return { width: scaleEdge(width), height: scaleEdge(height) }

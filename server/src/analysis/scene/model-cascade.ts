@@ -1,17 +1,27 @@
 import type { SceneAnalysis, SceneType } from '@smidge/core/coaching/scene-analysis'
+import { getRectArea } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
+import type { CocoLabel } from '../models/coco-labels'
 import type { Detection } from '../models/detection'
-import { runNanoDetDetector } from '../models/nanodet-detector'
+import { NANODET_INPUT_AREAS_PX, runNanoDetDetector } from '../models/nanodet-detector'
+import type { OnnxModel } from '../models/onnx-model'
+import type { SsdLabel } from '../models/ssd-detector'
 import type { VisionModels } from '../models/vision-models'
 import { analyzeSubject } from '../subject/analyze-subject'
-import { runBaseStage } from './base-stage'
+import { runBaseStage, type BaseStage } from './base-stage'
 import { detectHorizon } from './horizon'
 import { extractCocoFeatures } from './scene-features'
-import { classifyScene, type SceneHeads } from './scene-head'
+import { classifyScene, type SceneClassification, type SceneHeads } from './scene-head'
 
-const DETECTOR_FREE_SCENE_TYPES: SceneType[] = ['landscape', 'night', 'document']
 const HORIZON_SCENE_TYPES: SceneType[] = ['landscape', 'night']
-const MIN_EARLY_EXIT_CONFIDENCE = 0.75
+const DETECTOR_FREE_SCENE_TYPES: SceneType[] = ['landscape', 'night', 'document']
+const MIN_DETECTOR_FREE_CONFIDENCE = 0.75
+const MIN_CLOSE_UP_CONFIDENCE = 0.9
+const MIN_CLOSE_UP_AREA = 0.2
+const CLOSE_UP_LABELS: Partial<Record<SceneType, SsdLabel[]>> = {
+  person: ['person'],
+  pet: ['dog', 'cat'],
+}
 
 export interface CascadeResult {
   analysis: SceneAnalysis
@@ -25,29 +35,56 @@ export async function runModelCascade(
   heads: SceneHeads,
   frame: RgbaImage
 ): Promise<CascadeResult> {
-  const { image, thumbnail, ssdDetections, features } = await runBaseStage(models.ssd, frame)
-  const baseResult = classifyScene([heads.ssd], features)
-  const isEarlyExit =
-    DETECTOR_FREE_SCENE_TYPES.includes(baseResult.sceneType) &&
-    baseResult.sceneConfidence >= MIN_EARLY_EXIT_CONFIDENCE
-
-  const cocoOutput = isEarlyExit ? null : await runNanoDetDetector(models.nanoDet, image)
-  const classification = cocoOutput
-    ? classifyScene([heads.ssd, heads.nanoDet], { ...features, ...extractCocoFeatures(cocoOutput) })
-    : baseResult
-  const cocoDetections = cocoOutput?.detections ?? []
+  const baseStage = await runBaseStage(models.ssd, frame)
+  const { cocoDetections, ...classification } = await runCocoStage(models.nanoDet, heads, baseStage)
   const subjectAnalysis = await analyzeSubject(models, {
+    ...baseStage,
     ...classification,
-    image,
-    thumbnail,
-    ssdDetections,
     cocoDetections,
   })
   const horizon = HORIZON_SCENE_TYPES.includes(classification.sceneType)
-    ? detectHorizon(image)
+    ? detectHorizon(baseStage.image)
     : null
   return {
     analysis: { ...classification, ...subjectAnalysis, horizon },
-    detections: [...ssdDetections, ...cocoDetections],
+    detections: [...baseStage.ssdDetections, ...cocoDetections],
   }
+}
+
+async function runCocoStage(
+  nanoDetModel: OnnxModel,
+  heads: SceneHeads,
+  { image, features, ssdDetections }: BaseStage
+): Promise<SceneClassification & { cocoDetections: Detection<CocoLabel>[] }> {
+  const ssdResult = classifyScene([heads.ssd], features)
+  const { sceneType, sceneConfidence } = ssdResult
+  if (
+    sceneConfidence >= MIN_DETECTOR_FREE_CONFIDENCE &&
+    DETECTOR_FREE_SCENE_TYPES.includes(sceneType)
+  ) {
+    return { ...ssdResult, cocoDetections: [] }
+  }
+  if (sceneConfidence >= MIN_CLOSE_UP_CONFIDENCE && isCloseUp(sceneType, ssdDetections)) {
+    const { detections } = await runNanoDetDetector(
+      nanoDetModel,
+      image,
+      NANODET_INPUT_AREAS_PX.closeUp
+    )
+    return { ...ssdResult, cocoDetections: detections }
+  }
+  const output = await runNanoDetDetector(nanoDetModel, image)
+  const allFeatures = { ...features, ...extractCocoFeatures(output) }
+  return {
+    ...classifyScene([heads.ssd, heads.nanoDet], allFeatures),
+    cocoDetections: output.detections,
+  }
+}
+
+function isCloseUp(sceneType: SceneType, ssdDetections: readonly Detection<SsdLabel>[]): boolean {
+  // The SSD has no food class. Its head is confident only when food fills much of the frame.
+  if (sceneType === 'food') return true
+  const topDetection = ssdDetections.find(({ label }) =>
+    CLOSE_UP_LABELS[sceneType]?.includes(label)
+  )
+  return topDetection !== undefined && getRectArea(topDetection.box) >= MIN_CLOSE_UP_AREA
 }
