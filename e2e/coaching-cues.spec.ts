@@ -107,7 +107,15 @@ test('gives each photo its own scene and advice', async ({ app, page }) => {
 })
 
 test('moves the banner off a target ring that is low in the frame', async ({ app, page }) => {
-  await openScene(app, 'pet-dog', { defocusSigmaPx: 1.8, offsetUp: 0.4 })
+  // The models do not reliably detect a blurred subject at the frame's edge.
+  const box = { x: 0.45, y: 0.65, width: 0.35, height: 0.3 }
+  await page.route(/\/frame\?/, async (route) => {
+    const response = await route.fetch()
+    const json = await response.json()
+    json.sceneAnalysis.subject = { label: 'dog', box, focusBox: box, confidence: 1 }
+    await route.fulfill({ response, json })
+  })
+  await openScene(app, 'pet-dog', { defocusSigmaPx: 1.8 })
   await startCoaching(app)
   await expect(getBanner(page)).toContainText('Tap your dog')
 
@@ -116,4 +124,5 @@ test('moves the banner off a target ring that is low in the frame', async ({ app
     const ringBox = (await getMarker(page, 'target-ring').boundingBox())!
     expect(bannerBox.y + bannerBox.height).toBeLessThan(ringBox.y)
   }).toPass({ timeout: 5_000 })
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
 })
