@@ -2,6 +2,7 @@ import { estimateSpeechDurationMs } from '@smidge/core/voice/speech-duration'
 import { systemVoice } from '@/adapters/system-voice'
 import type { Voice } from '@/lib/services/voice'
 import { createDevStore } from '../state/dev-store'
+import { fakeRecognizer, recognitionStore } from './fake-recognizer'
 
 export const speechStore = createDevStore('speech', {
   spokenTexts: [] as string[],
@@ -25,6 +26,15 @@ export const fakeVoice: Voice = {
   stopSpeaking() {
     systemVoice.stopSpeaking()
     finishSilentSpeech()
+  },
+  recognizer: {
+    ...fakeRecognizer,
+    startRecognition(locale, listener) {
+      // In a browser, the real adapter's library wraps the Web Speech API.
+      const { isBrowserRecognitionEnabled } = recognitionStore.getState()
+      const recognizer = isBrowserRecognitionEnabled ? systemVoice.recognizer : fakeRecognizer
+      return recognizer.startRecognition(locale, listener)
+    },
   },
 }
 

@@ -1,5 +1,6 @@
 import { speak, stop } from 'expo-speech'
 import type { Voice } from '@/lib/services/voice'
+import { createSystemRecognizer } from './recognition/system-recognizer'
 
 export const systemVoice: Voice = {
   speakText: (text, speechRate) =>
@@ -17,4 +18,5 @@ export const systemVoice: Voice = {
       })
     }),
   stopSpeaking: () => void stop(),
+  recognizer: createSystemRecognizer(),
 }

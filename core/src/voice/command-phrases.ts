@@ -10,3 +10,5 @@ export const COMMAND_PHRASES = {
 } as const
 
 export type VoiceCommand = keyof typeof COMMAND_PHRASES
+
+export const VOICE_COMMANDS = Object.keys(COMMAND_PHRASES) as readonly VoiceCommand[]

@@ -1,3 +1,5 @@
+import type { SpeechRecognizer } from './speech-recognizer'
+
 export interface Voice {
   /**
    * Speaks `text` at `speechRate`, where 1 is the platform's normal speed. Resolves when speech
@@ -5,4 +7,5 @@ export interface Voice {
    */
   speakText(text: string, speechRate: number): Promise<void>
   stopSpeaking(): void
+  recognizer: SpeechRecognizer
 }
