@@ -1,5 +1,7 @@
+import filters from '../../mobile/assets/filters/filters.json' with { type: 'json' }
 import { waitForPreview } from '../support/camera'
 import { getBanner, getSceneChip, getSessionChip, getSpokenTexts } from '../support/coaching'
+import { getSelectedSwatch, getSwatches, listSwatchNames } from '../support/filters'
 import { expect, test } from '../support/fixtures'
 
 // The 3-second limit is not asserted, because test machines vary in speed.
@@ -15,4 +17,13 @@ test('acceptance 2: scene filter', async ({ app, page }) => {
   const [firstTip] = await getSpokenTexts(app)
   await expect(getBanner(page)).toContainText(firstTip)
   await expect(getSessionChip(page)).toHaveText(/^2 left · 1:\d\d$/)
+
+  await expect(getSwatches(page).first()).toHaveAccessibleName(/, suggested$/)
+  await expect(getSwatches(page).first()).toBeInViewport()
+  const [firstFilterName] = await listSwatchNames(page)
+  expect(filters.find((filter) => filter.name === firstFilterName)).toMatchObject({
+    sceneTags: expect.arrayContaining(['pet']),
+    tier: 'free',
+  })
+  await expect(getSelectedSwatch(page)).toHaveText('Original')
 })

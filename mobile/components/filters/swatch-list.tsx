@@ -10,6 +10,7 @@ import {
   STRIP_PADDING,
   type StripLayout,
 } from '@/lib/filters/strip-layout'
+import { useStripFocus } from '@/lib/filters/use-strip-focus'
 import { useStripScroll } from '@/lib/filters/use-strip-scroll'
 import { useSwatchStore } from '@/lib/filters/use-swatch-store'
 import { useRuntime } from '@/lib/runtime/runtime-context'
@@ -28,7 +29,7 @@ export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode
   const filterState = useStore(filterController.store)
   const { stripItems, selectedFilterId } = filterState
   const { listRef, firstVisibleIndex, setScrollOffset } = useStripScroll(layout, filterState)
-  const [focusRequestIndex, setFocusRequestIndex] = useState<number | null>(null)
+  const { requestedIndex, stepFocus, clearRequest } = useStripFocus(filterController)
 
   const [tracker] = useState(() => createInteractionTracker(filterController.setOrderFrozen))
   useEffect(() => tracker.endInteraction, [tracker])
@@ -50,15 +51,6 @@ export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode
       services.haptics.playPattern('selection')
     },
     [filterController, services]
-  )
-
-  const handleFocusRequest = useCallback(
-    (index: number | null) => {
-      const item = index === null ? undefined : stripItems[index]
-      setFocusRequestIndex(item ? index : null)
-      if (item) filterController.selectFilter(item.filterId)
-    },
-    [filterController, stripItems]
   )
 
   return (
@@ -99,9 +91,10 @@ export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode
             swatchStore={swatchStore}
             isSelected={item.filterId === selectedFilterId}
             isTabStop={isAccessible && item.filterId === tabStopId}
-            isFocusRequested={index === focusRequestIndex}
+            isFocusRequested={index === requestedIndex}
             onPress={handlePress}
-            onFocusRequest={handleFocusRequest}
+            onArrowKey={stepFocus}
+            onFocusTaken={clearRequest}
           />
         )}
       />

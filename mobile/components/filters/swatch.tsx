@@ -24,8 +24,8 @@ interface SwatchProps {
   isTabStop: boolean
   isFocusRequested: boolean
   onPress(item: StripItem): void
-  /** Receives a neighbour's index on an arrow key, and null once this swatch has taken the focus. */
-  onFocusRequest(index: number | null): void
+  onArrowKey(index: number, indexStep: number): void
+  onFocusTaken(): void
 }
 
 export const Swatch = memo(function Swatch({
@@ -38,7 +38,8 @@ export const Swatch = memo(function Swatch({
   isTabStop,
   isFocusRequested,
   onPress,
-  onFocusRequest,
+  onArrowKey,
+  onFocusTaken,
 }: SwatchProps): ReactNode {
   const imageUri = useStore(swatchStore, (state) => state.imageUris.get(item.filterId))
   const viewRef = useRef<View>(null)
@@ -46,15 +47,15 @@ export const Swatch = memo(function Swatch({
   useEffect(() => {
     if (!isFocusRequested) return
     viewRef.current?.focus()
-    onFocusRequest(null)
-  }, [isFocusRequested, onFocusRequest])
+    onFocusTaken()
+  }, [isFocusRequested, onFocusTaken])
 
   function handleKeyDown(event: KeyboardEvent): void {
     const { key } = event.nativeEvent
     const indexStep = INDEX_STEP_BY_KEY[key]
     if (!indexStep && key !== ' ') return
     event.preventDefault()
-    if (indexStep) onFocusRequest(index + indexStep)
+    if (indexStep) onArrowKey(index, indexStep)
     else onPress(item)
   }
 

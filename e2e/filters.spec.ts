@@ -1,0 +1,97 @@
+import type { Locator, Page } from '@playwright/test'
+import sharp from 'sharp'
+import { subscribeToPlan } from './support/billing'
+import { getPreview, waitForPreview } from './support/camera'
+import { createSceneState, getSceneChip, openScene } from './support/coaching'
+import { getSelectedSwatch, getSwatch, getSwatches, scrollStripToIndex } from './support/filters'
+import { expect, test } from './support/fixtures'
+import { getPagePoint } from './support/touch-gestures'
+
+const MAX_LUT_TEXTURE_COUNT = 16
+
+test('filters the preview and the swatches, and restores the selection', async ({ app, page }) => {
+  await openScene(app, 'food-citrus')
+  await expect.poll(() => measureWarmth(getSwatch(page, 'Original'))).toBeGreaterThan(50)
+  await app.setDevState('camera', createSceneState('night-city'))
+  await expect.poll(() => measureWarmth(getSwatch(page, 'Linen'))).toBeLessThan(-20)
+  expect(await measureWarmth(getSwatch(page, 'Graphite'))).toBeCloseTo(0, 0)
+
+  await scrollStripToIndex(page, 18)
+  await getSwatch(page, 'Ledger').tap()
+  await expect.poll(() => measureWarmth(getPreview(page))).toBeCloseTo(0, 0)
+
+  await app.restartApp()
+  await waitForPreview(page)
+  await expect(getSelectedSwatch(page)).toHaveText('Ledger')
+  await expect(getSelectedSwatch(page)).toBeInViewport({ ratio: 0.99 })
+  await expect.poll(() => measureWarmth(getPreview(page))).toBeCloseTo(0, 0)
+
+  await getSwatch(page, 'Porcelain, locked').tap()
+  await expect(page).toHaveURL(/\/plans$/)
+  await page.goBack()
+  await expect(getSelectedSwatch(page)).toHaveText('Ledger')
+  await expect(getSelectedSwatch(page)).toBeInViewport()
+})
+
+test('keeps the order under a finger, and is one slider for a screen reader', async ({
+  app,
+  page,
+}) => {
+  await openScene(app, 'pet-dog')
+  const session = await page.context().newCDPSession(page)
+  const touchPoints = [await getPagePoint(getSwatch(page, 'Linen'))]
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints })
+  await app.getButton('Coach').press('Enter')
+  await expect(getSceneChip(page)).toHaveText('Pet')
+  await expect(getSwatches(page).first()).toHaveText('Original')
+  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] })
+  await expect(getSwatches(page).first()).toHaveText('Biscuit')
+
+  await app.setDevState('screenReader', { isEnabled: true })
+  const slider = page.getByRole('slider', { name: 'Filters' })
+  await slider.press('ArrowLeft')
+  await expect(slider).toHaveAttribute('aria-valuetext', 'Biscuit, suggested, 1 of 21')
+  await expect(getSwatches(page)).toHaveCount(0)
+})
+
+test('steps through filters by keyboard with bounded textures and views', async ({ app, page }) => {
+  await openScene(app, 'pet-dog')
+  await subscribeToPlan(app, 'smidge.premium.monthly')
+  const getTextureGrowth = await trackTextureGrowth(page)
+
+  await getSwatch(page, 'Original').focus()
+  const stepCount = 3 * MAX_LUT_TEXTURE_COUNT
+  for (let index = 0; index < stepCount; index++) await page.keyboard.press('ArrowRight')
+
+  await expect(getSelectedSwatch(page)).toHaveAttribute('aria-posinset', `${stepCount + 1}`)
+  await expect(getSelectedSwatch(page)).toBeFocused()
+  await expect(getSelectedSwatch(page).locator('img').first()).toBeVisible()
+  await expect.poll(() => getSwatches(page).count()).toBeLessThan(30)
+  await expect.poll(getTextureGrowth).toBeLessThanOrEqual(MAX_LUT_TEXTURE_COUNT)
+})
+
+/** Mean red minus mean blue, in a patch that no badge, chip or grid line covers. */
+async function measureWarmth(locator: Locator): Promise<number> {
+  const clip = { ...(await getPagePoint(locator, { x: 0.4, y: 0.2 })), width: 16, height: 16 }
+  const { channels } = await sharp(await locator.page().screenshot({ clip })).stats()
+  return channels[0].mean - channels[2].mean
+}
+
+/** Returns a function that gives the textures created minus those deleted since this call. */
+async function trackTextureGrowth(page: Page): Promise<() => Promise<number>> {
+  const counterHandle = await page.evaluateHandle(() => {
+    const counter = { textureCount: 0 }
+    const { prototype } = WebGL2RenderingContext
+    const { createTexture, deleteTexture } = prototype
+    prototype.createTexture = function () {
+      counter.textureCount++
+      return createTexture.call(this)
+    }
+    prototype.deleteTexture = function (texture) {
+      counter.textureCount--
+      deleteTexture.call(this, texture)
+    }
+    return counter
+  })
+  return () => counterHandle.evaluate((counter) => counter.textureCount)
+}
