@@ -10,7 +10,7 @@ interface CameraLayoutProps {
   galleryButton: ReactNode
   flipButton: ReactNode
   shutterButton: ReactNode
-  microphoneButton?: ReactNode
+  microphoneButton: ReactNode
   coachButton: ReactNode
 }
 

@@ -9,6 +9,7 @@ import { FilterStrip } from '@/components/filters/filter-strip'
 import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { Heading } from '@/components/ui/text'
+import { MicrophoneButton } from '@/components/voice/microphone-button'
 import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { CameraLayout } from './camera-layout'
@@ -50,6 +51,7 @@ function CameraControls(): ReactNode {
           />
         }
         shutterButton={<ShutterButton />}
+        microphoneButton={<MicrophoneButton />}
         coachButton={<CoachButton />}
       />
     </>

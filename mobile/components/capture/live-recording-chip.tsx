@@ -11,7 +11,7 @@ export function LiveRecordingChip(): ReactNode {
   const isExposing = useCameraStore((state) => state.pendingExposureCount > 0)
   if (!isLive || !isExposing) return null
   return (
-    <View className="max-w-full px-2.5">
+    <View className="pointer-events-none max-w-full px-2.5">
       <Chip icon={Disc2} text="Live · hold still" className="border border-primary" />
     </View>
   )
