@@ -40,7 +40,7 @@ export async function createTrainingSamples(
 }
 
 /** Layers come from the photo's own fold, so that no fold contains pixels of another. */
-export async function createComposites(
+async function createComposites(
   datasetDirectory: string,
   entry: ManifestEntry,
   entries: readonly ManifestEntry[]

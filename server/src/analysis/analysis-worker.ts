@@ -4,11 +4,14 @@ import { createFramePipeline } from './frame-pipeline'
 import type { AnalysisWorkerData, AnalysisWorkerResult } from './worker-protocol'
 
 const { modelDirectory }: AnalysisWorkerData = workerData
-const pipeline = await createFramePipeline(modelDirectory)
+const pipelinePromise = createFramePipeline(modelDirectory)
+// A load error is thrown by each request. Thrown here, it would make the pool restart the worker.
+await Promise.allSettled([pipelinePromise])
 
 export default async function handleRequest(
   request: FrameAnalysisRequest
 ): Promise<AnalysisWorkerResult> {
+  const pipeline = await pipelinePromise
   try {
     return { response: await pipeline.analyzeFrame(request) }
   } catch (error) {

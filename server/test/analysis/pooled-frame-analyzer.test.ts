@@ -1,7 +1,10 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises'
+import os from 'node:os'
+import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { frameResponseSchema } from '@smidge/core/api/coaching'
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
-import { afterAll, beforeAll, describe, expect, it } from 'vitest'
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest'
 import {
   AnalyzerOverloadedError,
   InvalidFrameError,
@@ -68,8 +71,12 @@ describe('createPooledFrameAnalyzer', () => {
     expect((await queuedResponse).sceneType).toBe('pet')
   })
 
-  it('rejects when the models cannot be loaded', async () => {
-    const options = { ...SOURCE_ANALYZER_PATHS, workerCount: 1, modelDirectory: 'missing-models' }
-    await expect(createPooledFrameAnalyzer(options)).rejects.toThrow('missing-models')
+  it('rejects with the name of a missing model file', async () => {
+    const modelDirectory = await mkdtemp(path.join(os.tmpdir(), 'smidge-models-'))
+    onTestFinished(() => rm(modelDirectory, { recursive: true }))
+    await cp(SOURCE_ANALYZER_PATHS.modelDirectory, modelDirectory, { recursive: true })
+    await rm(path.join(modelDirectory, 'nanodet-coco.onnx'))
+    const options = { ...SOURCE_ANALYZER_PATHS, workerCount: 2, modelDirectory }
+    await expect(createPooledFrameAnalyzer(options)).rejects.toThrow('nanodet-coco.onnx')
   })
 })

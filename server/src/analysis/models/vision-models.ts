@@ -20,11 +20,12 @@ export const MODEL_FILE_NAMES = {
 export type VisionModels = Record<keyof typeof MODEL_FILE_NAMES, OnnxModel>
 
 export async function loadVisionModels(modelDirectory: string): Promise<VisionModels> {
-  const entries = Object.entries(MODEL_FILE_NAMES).map(async ([name, fileName]) => [
-    name,
-    await loadOnnxModel(path.join(modelDirectory, fileName)),
-  ])
-  const models: VisionModels = Object.fromEntries(await Promise.all(entries))
+  // In sequence: after a failure no load may still be running when the thread is terminated.
+  const entries: [string, OnnxModel][] = []
+  for (const [name, fileName] of Object.entries(MODEL_FILE_NAMES)) {
+    entries.push([name, await loadOnnxModel(path.join(modelDirectory, fileName))])
+  }
+  const models = Object.fromEntries(entries) as VisionModels
   await warmUpModels(models)
   return models
 }
