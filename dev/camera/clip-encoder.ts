@@ -21,7 +21,8 @@ export async function encodeClip(
   textureRenderer ??= createCanvasRenderer()
   const { gl } = textureRenderer
   const geometry = { ...stillGeometry, sensorSize: images[0] }
-  const canvas = Object.assign(gl.canvas as HTMLCanvasElement, getFrameSize(geometry))
+  const size = getFrameSize(geometry)
+  const canvas = Object.assign(gl.canvas as HTMLCanvasElement, size)
   const recorder = new MediaRecorder(canvas.captureStream())
   const recording = new Promise<Blob>((resolve, reject) => {
     recorder.ondataavailable = (event) => resolve(event.data)
@@ -31,7 +32,7 @@ export async function encodeClip(
   recorder.start()
   for (const image of images) {
     const source = createSensorTexture(gl, image, image)
-    drawFrame({ textureRenderer, source, geometry }, { framebuffer: null, size: canvas }, filterId)
+    drawFrame({ textureRenderer, source, geometry }, { framebuffer: null, size }, filterId)
     source.release()
     await new Promise((resolve) => setTimeout(resolve, CLIP_FRAME_INTERVAL_MS))
   }
