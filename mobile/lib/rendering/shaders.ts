@@ -1,4 +1,10 @@
-export const SAMPLING_MODES = { nearest: 0, bilinear: 1, area: 2 }
+const FUNCTION_NAME_BY_SAMPLING_MODE = {
+  nearest: 'sampleNearest',
+  bilinear: 'sampleBilinear',
+  area: 'sampleArea',
+}
+
+export type SamplingMode = keyof typeof FUNCTION_NAME_BY_SAMPLING_MODE
 
 export const VERTEX_SHADER_SOURCE = `#version 300 es
 layout(location = 0) in vec2 position;
@@ -8,16 +14,16 @@ void main() {
 }
 `
 
-export const FRAGMENT_SHADER_SOURCE = `#version 300 es
+/** The options are compiled in, because branching on uniforms doubles a software draw's time. */
+export function createFragmentShaderSource(sampling: SamplingMode, hasLut: boolean): string {
+  return `#version 300 es
 precision highp float;
 precision highp int;
 
 uniform highp sampler2D source;
 // Maps a target pixel to texture coordinates. Only the shader knows a phone camera's texel counts.
 uniform mat3 pixelToTexture;
-uniform int samplingMode;
 uniform highp sampler3D lut;
-uniform bool isLutEnabled;
 
 out vec4 outputColor;
 
@@ -42,13 +48,16 @@ vec3 averageFootprint(vec2 center, vec2 footprint) {
   return sum / (footprint.x * footprint.y);
 }
 
-vec3 sampleSource() {
-  vec2 uv = (pixelToTexture * vec3(gl_FragCoord.xy, 1.0)).xy;
-  if (samplingMode == ${SAMPLING_MODES.bilinear}) return textureLod(source, uv, 0.0).rgb;
+vec3 sampleNearest(vec2 uv) {
+  return fetchTexel(uv * vec2(textureSize(source, 0)) + TIE_BIAS);
+}
 
+vec3 sampleBilinear(vec2 uv) {
+  return textureLod(source, uv, 0.0).rgb;
+}
+
+vec3 sampleArea(vec2 uv) {
   vec2 texelCounts = vec2(textureSize(source, 0));
-  if (samplingMode == ${SAMPLING_MODES.nearest}) return fetchTexel(uv * texelCounts + TIE_BIAS);
-
   vec2 footprint = abs(pixelToTexture[0].xy + pixelToTexture[1].xy) * texelCounts;
   return averageFootprint(uv * texelCounts, max(footprint, 1.0));
 }
@@ -60,7 +69,9 @@ vec3 applyLut(vec3 color) {
 }
 
 void main() {
-  vec3 color = sampleSource();
-  outputColor = vec4(isLutEnabled ? applyLut(color) : color, 1.0);
+  vec2 uv = (pixelToTexture * vec3(gl_FragCoord.xy, 1.0)).xy;
+  vec3 color = ${FUNCTION_NAME_BY_SAMPLING_MODE[sampling]}(uv);
+  outputColor = vec4(${hasLut ? 'applyLut(color)' : 'color'}, 1.0);
 }
 `
+}

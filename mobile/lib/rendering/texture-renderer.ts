@@ -10,7 +10,7 @@ import type { FilterId } from '@/lib/filters/filter'
 import { createProgram } from './gl-program'
 import { createLutTextureCache, type LutLoader } from './lut-texture-cache'
 import type { RenderTarget, SourceTexture } from './render-target'
-import { FRAGMENT_SHADER_SOURCE, SAMPLING_MODES, VERTEX_SHADER_SOURCE } from './shaders'
+import { createFragmentShaderSource, VERTEX_SHADER_SOURCE, type SamplingMode } from './shaders'
 
 const VIEWPORT_TRIANGLE = new Float32Array([-1, -1, 3, -1, -1, 3])
 const LUT_TEXTURE_UNIT = 1
@@ -21,7 +21,7 @@ export interface DrawRequest {
   /** Maps the target's unit square into the source's; both have their origin at the top left. */
   transform: AffineTransform
   /** `area` averages every texel under a target pixel, so it does not alias at any reduction. */
-  sampling: keyof typeof SAMPLING_MODES
+  sampling: SamplingMode
   filterId?: FilterId
 }
 
@@ -31,41 +31,56 @@ export interface TextureRenderer {
   drawTexture(request: DrawRequest): void
 }
 
+interface ProgramVariant {
+  program: WebGLProgram
+  transformLocation: WebGLUniformLocation | null
+}
+
 export function createTextureRenderer(
   gl: ExpoWebGLRenderingContext,
   loadLut: LutLoader
 ): TextureRenderer {
-  const program = createProgram(gl, VERTEX_SHADER_SOURCE, FRAGMENT_SHADER_SOURCE)
   const vertexArray = createTriangleVertexArray(gl)
-  // On a phone each lookup blocks on the GL thread, so none runs during a draw.
-  const uniforms = {
-    pixelToTexture: gl.getUniformLocation(program, 'pixelToTexture'),
-    samplingMode: gl.getUniformLocation(program, 'samplingMode'),
-    lut: gl.getUniformLocation(program, 'lut'),
-    isLutEnabled: gl.getUniformLocation(program, 'isLutEnabled'),
-  }
+  const variantsByKey: Partial<Record<string, ProgramVariant>> = {}
   const { bindLutTexture } = createLutTextureCache(gl, loadLut)
+
+  function getProgramVariant(sampling: SamplingMode, hasLut: boolean): ProgramVariant {
+    return (variantsByKey[`${sampling}:${hasLut}`] ??= createProgramVariant(gl, sampling, hasLut))
+  }
 
   // The camera's own texture upload shares the context, so a draw assumes no earlier binding.
   function drawTexture(request: DrawRequest): void {
     const { source, target, sampling, filterId } = request
+    const { program, transformLocation } = getProgramVariant(sampling, Boolean(filterId))
     const { a, b, c, d, e, f } = getPixelToTextureTransform(request)
 
     gl.bindFramebuffer(gl.FRAMEBUFFER, target.framebuffer)
     gl.viewport(0, 0, target.size.width, target.size.height)
     gl.useProgram(program)
     gl.bindVertexArray(vertexArray)
-    gl.activeTexture(gl.TEXTURE0 + LUT_TEXTURE_UNIT)
-    if (filterId) bindLutTexture(filterId)
-    gl.uniform1i(uniforms.lut, LUT_TEXTURE_UNIT)
-    gl.uniform1i(uniforms.isLutEnabled, filterId ? 1 : 0)
+    if (filterId) {
+      gl.activeTexture(gl.TEXTURE0 + LUT_TEXTURE_UNIT)
+      bindLutTexture(filterId)
+    }
     bindSourceTexture(gl, source.texture)
-    gl.uniformMatrix3fv(uniforms.pixelToTexture, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
-    gl.uniform1i(uniforms.samplingMode, SAMPLING_MODES[sampling])
+    gl.uniformMatrix3fv(transformLocation, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
     gl.drawArrays(gl.TRIANGLES, 0, 3)
   }
 
   return { gl, drawTexture }
+}
+
+/** On a phone each uniform lookup blocks on the GL thread, so it runs once per variant. */
+function createProgramVariant(
+  gl: WebGL2RenderingContext,
+  sampling: SamplingMode,
+  hasLut: boolean
+): ProgramVariant {
+  const fragmentSource = createFragmentShaderSource(sampling, hasLut)
+  const program = createProgram(gl, VERTEX_SHADER_SOURCE, fragmentSource)
+  gl.useProgram(program)
+  if (hasLut) gl.uniform1i(gl.getUniformLocation(program, 'lut'), LUT_TEXTURE_UNIT)
+  return { program, transformLocation: gl.getUniformLocation(program, 'pixelToTexture') }
 }
 
 function getPixelToTextureTransform({ source, target, transform }: DrawRequest): AffineTransform {
