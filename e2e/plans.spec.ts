@@ -28,7 +28,7 @@ test('Plans handles an unreachable store and a cancelled, failed, pending and ex
   await buySelectedPlan(app, 'Decline the payment')
   await expect(notice).toContainText('The purchase didn’t go through')
   await buySelectedPlan(app, 'Cancel')
-  await expect(page.getByText('Then renews at $59.99 a year')).toBeVisible()
+  await expect(page.getByText('Then $59.99 a year')).toBeVisible()
   await expect(notice).toBeEmpty()
   await buySelectedPlan(app, 'Leave pending')
   await expect(notice).toContainText('waiting for approval')

@@ -16,7 +16,7 @@ test('acceptance 3: quota spent', async ({ app, page }) => {
   const resetDate = new Date((await apiClient.getEntitlement()).periodResetAt)
   const resetDay = resetDate.toLocaleDateString('en-GB', {
     day: 'numeric',
-    month: 'long',
+    month: 'short',
     timeZone: 'UTC',
   })
   const plansHeading = page.getByRole('heading', { name: `More sessions on ${resetDay}.` })

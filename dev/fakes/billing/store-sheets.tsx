@@ -30,7 +30,7 @@ export function showManagementSheet(
   if (!subscription) return showSheet('Subscriptions', 'None is active.', { cancel: 'Done' })
   return showSheet<ManagementAnswer>(
     `Smidge ${getPlanName(subscription.productId)}`,
-    `Renews on ${formatDay(subscription.expiresAt, 'long')}`,
+    `Renews on ${formatDay(subscription.expiresAt)}`,
     { cancel: 'Done', renew: 'Renew now', expire: 'Expire now' }
   )
 }

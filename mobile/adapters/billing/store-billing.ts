@@ -23,10 +23,7 @@ const PENDING_ERROR_CODES: unknown[] = [ErrorCode.DeferredPayment, ErrorCode.Pen
 
 export const storeBilling: Billing = {
   currentEntitlement: findActivePurchase,
-  async getProducts() {
-    await ensureConnection()
-    return fetchOffers()
-  },
+  getProducts: async () => fetchOffers((await findActivePurchase()) !== null),
   async purchase(productId) {
     try {
       return await purchaseProduct(productId)
@@ -41,12 +38,8 @@ export const storeBilling: Billing = {
   },
   async restore() {
     await ensureConnection()
-    try {
-      await restorePurchases()
-    } catch (error) {
-      if (isUserCancelledError(error)) return { status: 'cancelled' }
-      throw error
-    }
+    // A dismissed App Store password prompt rejects without a purchase error code.
+    await restorePurchases()
     const purchase = await findActivePurchase()
     return purchase ? { status: 'restored', purchase } : { status: 'not_found' }
   },
@@ -75,7 +68,8 @@ async function ensureConnection(): Promise<void> {
 
 async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
   const currentPurchase = await findActivePurchase()
-  const offer = (await fetchOffers()).find((candidate) => candidate.productId === productId)
+  const offers = await fetchOffers(currentPurchase !== null)
+  const offer = offers.find((candidate) => candidate.productId === productId)
   if (!offer) throw new Error(`The store has no offer for ${productId}`)
 
   const isDeferred = currentPurchase !== null && !isUpgrade(currentPurchase.productId, productId)

@@ -17,23 +17,30 @@ export interface StoreOffer extends StoreProduct {
 }
 
 /** Returns the offer that this store account would get for each product on sale. */
-export async function fetchOffers(): Promise<StoreOffer[]> {
+export async function fetchOffers(isSubscribed: boolean): Promise<StoreOffer[]> {
   const products = await fetchProducts({ skus: [...PRODUCT_IDS], type: 'subs' })
   const offers = await Promise.all(
     (products as ProductSubscription[]).map((product) =>
-      product.platform === 'ios' ? fetchAppStoreOffer(product) : getGooglePlayOffer(product)
+      product.platform === 'ios'
+        ? fetchAppStoreOffer(product, isSubscribed)
+        : getGooglePlayOffer(product)
     )
   )
   return offers.filter((offer) => offer !== null)
 }
 
 /** The App Store lists an introductory offer for every account, eligible or not. */
-async function fetchAppStoreOffer(product: ProductSubscriptionIOS): Promise<StoreOffer> {
+async function fetchAppStoreOffer(
+  product: ProductSubscriptionIOS,
+  isSubscribed: boolean
+): Promise<StoreOffer> {
   const { subscriptionOffers, subscriptionGroupIdIOS: groupId } = product
   const trialOffer = subscriptionOffers?.find(
     (offer) => offer.type === 'introductory' && isFreeTrial(offer)
   )
-  const isEligible = trialOffer && groupId && (await isEligibleForIntroOfferIOS(groupId))
+  // A plan change within the subscription group never gets the introductory offer.
+  const isEligible =
+    !isSubscribed && trialOffer && groupId && (await isEligibleForIntroOfferIOS(groupId))
   return {
     productId: productIdSchema.parse(product.id),
     displayPrice: product.displayPrice,

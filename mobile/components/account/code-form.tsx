@@ -33,7 +33,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
 
   return (
     <>
-      <FormIntro icon={MailCheck} title="Check your e-mail">
+      <FormIntro icon={MailCheck} title="Check your inbox">
         We sent a code to <Text variant="strong">{email}</Text>. It works for{' '}
         {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
       </FormIntro>

@@ -20,6 +20,12 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactNode
     },
   })
 
+  function manageSubscription(): void {
+    // The dialog would cover the toast that reports a failure.
+    onClose()
+    void billingController.manageSubscription()
+  }
+
   // A retry would delete the anonymous account that has replaced the user's.
   if (hasErrorCode(mutation.error, 'token_invalid')) {
     return (
@@ -40,7 +46,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactNode
       {tier !== 'free' && (
         <Notice
           text="It doesn’t cancel your subscription."
-          action={{ label: 'Manage subscription', onPress: billingController.manageSubscription }}
+          action={{ label: 'Manage subscription', onPress: manageSubscription }}
           className="mb-2"
         />
       )}

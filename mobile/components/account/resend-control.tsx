@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
 import { Button } from '@/components/ui/button'
 import { ErrorText } from '@/components/ui/error-text'
+import { Text } from '@/components/ui/text'
 import { getAccountErrorText } from '@/lib/account/error-texts'
 import { sendSignInCode } from '@/lib/account/send-sign-in-code'
 import { useResendDelay } from '@/lib/account/use-resend-delay'
@@ -38,12 +39,12 @@ export function ResendControl({ email, onCodeSent }: ResendControlProps): ReactN
 
 function ResendButton(buttonProps: { isBusy: boolean; onPress(): void }): ReactNode {
   const remainingSeconds = useResendDelay()
+  if (remainingSeconds === 0) {
+    return <Button label="Send a new code" variant="secondary" {...buttonProps} />
+  }
   return (
-    <Button
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      variant="secondary"
-      disabled={remainingSeconds > 0}
-      {...buttonProps}
-    />
+    <Text variant="caption" className="py-4 text-center">
+      You can send a new code in {remainingSeconds}&nbsp;s.
+    </Text>
   )
 }

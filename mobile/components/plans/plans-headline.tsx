@@ -5,10 +5,13 @@ import { View } from 'react-native'
 import { Heading, Text } from '@/components/ui/text'
 import { useEntitlement } from '@/lib/account/use-entitlement'
 import { formatDay } from '@/lib/billing/plan-texts'
+import { usePlan } from '@/lib/billing/use-plan'
 
 export function PlansHeadline(): ReactNode {
   const entitlement = useEntitlement()
+  const { isQuotaPending } = usePlan()
   const isQuotaExhausted =
+    !isQuotaPending &&
     entitlement !== null &&
     getRemainingSessionCount(entitlement) === 0 &&
     isFuture(entitlement.periodResetAt)
@@ -17,7 +20,7 @@ export function PlansHeadline(): ReactNode {
     <View className="gap-2 px-1">
       <Heading level={1} variant="display">
         {isQuotaExhausted
-          ? `More sessions on ${formatDay(entitlement.periodResetAt, 'long')}.`
+          ? `More sessions on ${formatDay(entitlement.periodResetAt)}.`
           : 'A coach for every photo.'}
       </Heading>
       {isQuotaExhausted && (

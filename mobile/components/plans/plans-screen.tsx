@@ -5,17 +5,15 @@ import {
   TRIAL_PRODUCT_ID,
   type PaidTier,
 } from '@smidge/core/entitlement/products'
-import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { IconButton } from '@/components/ui/button'
-import { Screen, ScreenBody } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { PERIOD_NAMES } from '@/lib/billing/plan-texts'
 import { usePlan } from '@/lib/billing/use-plan'
+import { usePlanActions } from '@/lib/billing/use-plan-actions'
 import { useStoreProducts } from '@/lib/billing/use-store-products'
-import { navigateBack } from '@/lib/navigation'
 import { PlansHeadline } from './plans-headline'
+import { PlansLayout } from './plans-layout'
 import { PurchaseFooter } from './purchase-footer'
 import { TierCard } from './tier-card'
 
@@ -28,42 +26,40 @@ const PERIOD_OPTIONS = billingPeriodSchema.options.map((value) => ({
 export function PlansScreen(): ReactNode {
   const { productId: currentProductId } = usePlan()
   const products = useStoreProducts()
+  const actions = usePlanActions()
   const [selectedTier, setSelectedTier] = useState<PaidTier>('elite')
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>()
   const period = selectedPeriod ?? PLAN_BY_PRODUCT_ID[currentProductId ?? TRIAL_PRODUCT_ID].period
+  const selectedProductId = getProductId({ tier: selectedTier, period })
 
   return (
-    <Screen>
-      <IconButton label="Back" icon={X} className="mx-4 my-3" onPress={navigateBack} />
-      <ScreenBody className="gap-3.5 pb-1">
-        <PlansHeadline />
-        <SegmentedControl
-          label="Billing period"
-          options={PERIOD_OPTIONS}
-          value={period}
-          onChange={setSelectedPeriod}
-        />
-        <View role="radiogroup" aria-label="Plans" className="gap-3">
-          {PAID_TIERS.map((tier) => {
-            const productId = getProductId({ tier, period })
-            return (
-              <TierCard
-                key={tier}
-                plan={{ tier, period }}
-                product={products.findProduct(productId)}
-                isLoading={products.status === 'loading'}
-                isCurrent={productId === currentProductId}
-                isSelected={tier === selectedTier}
-                onSelect={() => setSelectedTier(tier)}
-              />
-            )
-          })}
-        </View>
-        <PurchaseFooter
-          productId={getProductId({ tier: selectedTier, period })}
-          products={products}
-        />
-      </ScreenBody>
-    </Screen>
+    <PlansLayout
+      footer={
+        <PurchaseFooter productId={selectedProductId} products={products} actions={actions} />
+      }>
+      <PlansHeadline />
+      <SegmentedControl
+        label="Billing period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={setSelectedPeriod}
+      />
+      <View role="radiogroup" aria-label="Plans" className="gap-3">
+        {PAID_TIERS.map((tier) => {
+          const productId = getProductId({ tier, period })
+          return (
+            <TierCard
+              key={tier}
+              plan={{ tier, period }}
+              product={products.findProduct(productId)}
+              isLoading={products.status === 'loading'}
+              isCurrent={productId === currentProductId}
+              isSelected={tier === selectedTier}
+              onSelect={() => setSelectedTier(tier)}
+            />
+          )
+        })}
+      </View>
+    </PlansLayout>
   )
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text'
 import { getPriceText, getTrialText, TIER_NAMES } from '@/lib/billing/plan-texts'
 import { isUpgrade } from '@/lib/billing/tier-order'
 import { usePlan } from '@/lib/billing/use-plan'
-import { usePlanActions } from '@/lib/billing/use-plan-actions'
+import type { PlanActions } from '@/lib/billing/use-plan-actions'
 import type { StoreProducts } from '@/lib/billing/use-store-products'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import type { StoreProduct } from '@/lib/services/billing'
@@ -18,12 +18,12 @@ const LINK_PROPS = { variant: 'ghost', size: 'compact', className: 'max-w-full p
 interface PurchaseFooterProps {
   productId: ProductId
   products: StoreProducts
+  actions: PlanActions
 }
 
-export function PurchaseFooter({ productId, products }: PurchaseFooterProps): ReactNode {
+export function PurchaseFooter({ productId, products, actions }: PurchaseFooterProps): ReactNode {
   const { billingController } = useRuntime()
   const { productId: currentProductId } = usePlan()
-  const actions = usePlanActions()
   const product = products.findProduct(productId)
   // The plan becomes current just before the screen closes, and the button must not change then.
   const isCurrent = productId === currentProductId && !actions.isPurchasing
@@ -40,7 +40,7 @@ export function PurchaseFooter({ productId, products }: PurchaseFooterProps): Re
   }
 
   return (
-    <View className="mt-auto gap-2 pt-1">
+    <View className="gap-2">
       <PlansNotice actions={actions} products={products} />
       {isCurrent ? (
         <Button
@@ -79,5 +79,5 @@ function getRenewalText(product: StoreProduct, currentProductId: ProductId | nul
   if (currentProductId && !isUpgrade(currentProductId, product.productId)) {
     return `Starts when your current plan ends, and renews at ${priceText}. Cancel any time.`
   }
-  return `${product.trialDayCount ? 'Then renews' : 'Renews'} at ${priceText}. Cancel any time.`
+  return `${product.trialDayCount ? 'Then' : 'Renews at'} ${priceText}. Cancel any time.`
 }

@@ -23,7 +23,7 @@ export function AccountSection(): ReactNode {
           <ListRow
             icon={LogOut}
             title="Sign out"
-            description={`Signed in as ${email}`}
+            description={email}
             onPress={() => setDialogOpen(true)}
           />
         ) : (

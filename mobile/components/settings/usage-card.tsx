@@ -34,7 +34,7 @@ export function UsageCard(): ReactNode {
           {[TIER_NAMES[tier], periodName].filter(Boolean).join(' · ')}
         </Text>
         {entitlement && (
-          <Text variant="caption">Resets {formatDay(entitlement.periodResetAt, 'short')}</Text>
+          <Text variant="caption">Resets {formatDay(entitlement.periodResetAt)}</Text>
         )}
       </View>
       {entitlement && <SessionMeter entitlement={entitlement} />}
@@ -64,12 +64,12 @@ function SessionMeter({ entitlement }: { entitlement: Entitlement }): ReactNode 
   const sessionCount = getRemainingSessionCount(entitlement)
   return (
     <View className="-mt-1 gap-2.5">
-      <Text variant="display">
-        {sessionCount}
-        <Text className="text-muted-foreground">
-          {` ${sessionCount === 1 ? 'session' : 'sessions'} left · ${usedThisPeriod}\u00A0used`}
+      <View accessible className="flex-row flex-wrap items-baseline">
+        <Text variant="display">{sessionCount} </Text>
+        <Text className="max-w-full text-muted-foreground">
+          {sessionCount === 1 ? 'session' : 'sessions'} left · {usedThisPeriod}&nbsp;used
         </Text>
-      </Text>
+      </View>
       <View aria-hidden className="h-1.5 rounded-full bg-border">
         <View
           className="h-full rounded-full bg-primary"
@@ -86,5 +86,5 @@ function getStatusText(entitlement: Entitlement | null, isUnreachable: boolean):
   }
   if (isUnreachable) return 'Not connected. This is your last known count.'
   const { isTrial, expiresAt } = entitlement
-  return isTrial && expiresAt ? `Free trial until ${formatDay(expiresAt, 'long')}` : null
+  return isTrial && expiresAt ? `Free trial until ${formatDay(expiresAt)}` : null
 }

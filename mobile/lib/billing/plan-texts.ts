@@ -30,7 +30,10 @@ export function getActivationText(tier: Tier): string {
 }
 
 /** Day and month in the order of the user's locale, joined by a no-break space. */
-export function formatDay(isoDate: string, month: 'short' | 'long'): string {
-  const dayText = new Date(isoDate).toLocaleDateString(undefined, { day: 'numeric', month })
+export function formatDay(isoDate: string): string {
+  const dayText = new Date(isoDate).toLocaleDateString(undefined, {
+    day: 'numeric',
+    month: 'short',
+  })
   return dayText.replaceAll(' ', '\u00A0')
 }

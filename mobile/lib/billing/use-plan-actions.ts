@@ -23,7 +23,7 @@ const PURCHASE_FAILURE_MESSAGE: Toast = {
 }
 const RESTORE_FAILURE_MESSAGE: Toast = {
   tone: 'error',
-  text: 'We couldn’t reach the store to restore your plan. Try again in a moment.',
+  text: 'Restoring didn’t finish. Check that you’re signed in to the store, and try again.',
 }
 
 export interface PlanActions {

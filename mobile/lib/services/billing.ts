@@ -21,7 +21,7 @@ export type PurchaseResult =
   | { status: 'scheduled' | 'pending' | 'cancelled' }
 
 export type RestoreResult =
-  { status: 'restored'; purchase: StorePurchase } | { status: 'not_found' | 'cancelled' }
+  { status: 'restored'; purchase: StorePurchase } | { status: 'not_found' }
 
 /** The app store. A method rejects if the store is unreachable or the payment fails. */
 export interface Billing {

@@ -60,6 +60,13 @@ describe('storeBilling on the App Store', () => {
     ])
   })
 
+  it('offers no trial to a current subscriber', async () => {
+    iap.isEligibleForIntroOfferIOS.mockResolvedValue(true)
+    iap.getAvailablePurchases.mockResolvedValue([createPurchase(PREMIUM_ID)])
+
+    expect(await storeBilling.getProducts()).toMatchObject([{ trialDayCount: null }])
+  })
+
   it.each([
     ['user-cancelled', 'cancelled'],
     ['deferred-payment', 'pending'],
