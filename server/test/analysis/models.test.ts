@@ -62,6 +62,12 @@ describe('model decoders', () => {
     expectSimilarDetection(detections[0], REFERENCE.person)
   })
 
+  it('do not share an input buffer between concurrent runs', async () => {
+    const images = [portrait, await loadPhoto(getSamplePath('pet-dog'))]
+    const outputs = await Promise.all(images.map((image) => runSsdDetector(models.ssd, image)))
+    expect(outputs.map(({ detections }) => detections[0].label)).toEqual(['table', 'dog'])
+  })
+
   it('match the reference face', async () => {
     const [face] = await detectFaces(models.faceDetector, portrait, FULL_FRAME_RECT)
     expectSimilarDetection(face, REFERENCE.face)
@@ -100,7 +106,7 @@ describe('estimateHeadAngles', () => {
   it('takes the yaw direction from the keypoints when the mesh does not fit', async () => {
     const unfittedMeshModel = {
       ...models.faceMesh,
-      run: async () => ({ score: Float32Array.of(-5) }),
+      runOnRegion: async () => ({ score: Float32Array.of(-5) }),
     }
     const mirroredPortrait = await readUprightImage(openImage(portrait).flop())
     expect((await measureHeadAngles(portrait, unfittedMeshModel)).yawDegrees).toBeLessThan(-10)

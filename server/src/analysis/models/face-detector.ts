@@ -2,13 +2,7 @@ import { createCenteredRect } from '@smidge/core/geometry/rect'
 import type { NormalizedPoint, NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
 import { applySigmoid, getLogit } from './activation'
 import { mergeDetections, type Detection } from './detection'
-import {
-  createInputTensor,
-  createRgbPlanes,
-  getSquareRegion,
-  mapRegionPoint,
-  type InputFormat,
-} from './input-tensor'
+import { createRgbPlanes, getSquareRegion, mapRegionPoint, type InputFormat } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
 
 /** Left and right are anatomical. */
@@ -37,7 +31,7 @@ export async function detectFaces(
   searchBox: NormalizedRect
 ): Promise<FaceDetection[]> {
   const region = getSquareRegion(searchBox, image, SEARCH_REGION_SCALE)
-  const { scores, boxes } = await model.run(createInputTensor(image, INPUT_FORMAT, region))
+  const { scores, boxes } = await model.runOnRegion(image, INPUT_FORMAT, region)
   const faces: FaceDetection[] = []
   scores.forEach((logit, anchorIndex) => {
     if (logit >= MIN_LOGIT) faces.push(decodeFace(boxes, anchorIndex, applySigmoid(logit), region))

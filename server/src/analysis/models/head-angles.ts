@@ -2,7 +2,6 @@ import type { HeadAngles } from '@smidge/core/coaching/scene-analysis'
 import type { NormalizedPoint, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
 import type { FaceDetection } from './face-detector'
 import {
-  createInputTensor,
   createRgbPlanes,
   getSquareRegion,
   type InputFormat,
@@ -28,13 +27,11 @@ export async function estimateHeadAngles(
   face: FaceDetection
 ): Promise<HeadAngles> {
   const keypointAngles = estimateAnglesFromKeypoints(face, image)
-  const { mesh, score } = await meshModel.run(
-    createInputTensor(
-      image,
-      MESH_INPUT_FORMAT,
-      getSquareRegion(face.box, image, REGION_SCALE),
-      keypointAngles.rollDegrees / DEGREES_PER_RADIAN
-    )
+  const { mesh, score } = await meshModel.runOnRegion(
+    image,
+    MESH_INPUT_FORMAT,
+    getSquareRegion(face.box, image, REGION_SCALE),
+    keypointAngles.rollDegrees / DEGREES_PER_RADIAN
   )
   if (score[0] < 0) return keypointAngles
 

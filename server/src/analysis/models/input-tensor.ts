@@ -44,10 +44,10 @@ export function createInputTensor(
   image: RgbaImage,
   format: InputFormat,
   region: NormalizedRect,
-  rotationRadians = 0
+  rotationRadians = 0,
+  values: Float32Array = new Float32Array(3 * format.width * format.height)
 ): InputTensor {
   const { width, height } = format
-  const values = new Float32Array(3 * width * height)
   const center = getRectCenter(region)
   const columnStepPx = (region.width * image.width) / width
   const rowStepPx = (region.height * image.height) / height

@@ -3,7 +3,7 @@ import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry
 import { applySigmoid, applySoftmax, getLogit } from './activation'
 import { COCO_LABELS, type CocoLabel } from './coco-labels'
 import { mergeDetections, type Detection, type DetectorOutput } from './detection'
-import { createInputTensor, type PlaneFormat } from './input-tensor'
+import { type PlaneFormat } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
 
 /**
@@ -28,8 +28,10 @@ export async function runNanoDetDetector(
   inputAreaPx = NANODET_INPUT_AREAS_PX.standard
 ): Promise<DetectorOutput<CocoLabel>> {
   const { width, height } = getInputSize(image, inputAreaPx)
-  const outputs = await model.run(
-    createInputTensor(image, { width, height, planes: BGR_PLANES }, FULL_FRAME_RECT)
+  const outputs = await model.runOnRegion(
+    image,
+    { width, height, planes: BGR_PLANES },
+    FULL_FRAME_RECT
   )
   const maxClassLogits = new Float32Array(COCO_LABELS.length).fill(-Infinity)
   const detections: Detection<CocoLabel>[] = []

@@ -1,9 +1,19 @@
-import type { InputTensor } from './input-tensor'
+import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
+import { createInputTensor, type InputFormat, type InputTensor } from './input-tensor'
 import { importOnnxRuntime } from './onnx-runtime'
+
+type ModelOutputs = Record<string, Float32Array>
 
 /** A model with one image input, named `input`, and float32 outputs. */
 export interface OnnxModel {
-  run(input: InputTensor): Promise<Record<string, Float32Array>>
+  run(input: InputTensor): Promise<ModelOutputs>
+  /** Runs on the tensor that `createInputTensor` makes from the same arguments. */
+  runOnRegion(
+    image: RgbaImage,
+    format: InputFormat,
+    region: NormalizedRect,
+    rotationRadians?: number
+  ): Promise<ModelOutputs>
   release(): Promise<void>
 }
 
@@ -11,14 +21,28 @@ export async function loadOnnxModel(filePath: string): Promise<OnnxModel> {
   const { InferenceSession, Tensor } = await importOnnxRuntime()
   // Frames run in parallel across workers, which costs less CPU than splitting one across threads.
   const session = await InferenceSession.create(filePath, { intraOpNumThreads: 1 })
+  // A new megabyte for each run costs page faults and full garbage collections.
+  const freeBuffers: Float32Array[] = []
+
+  async function runSession({ values, width, height }: InputTensor): Promise<ModelOutputs> {
+    const outputs = await session.run({
+      input: new Tensor('float32', values, [1, 3, height, width]),
+    })
+    return Object.fromEntries(
+      Object.entries(outputs).map(([name, tensor]) => [name, tensor.data as Float32Array])
+    )
+  }
+
   return {
-    async run({ values, width, height }) {
-      const outputs = await session.run({
-        input: new Tensor('float32', values, [1, 3, height, width]),
-      })
-      return Object.fromEntries(
-        Object.entries(outputs).map(([name, tensor]) => [name, tensor.data as Float32Array])
-      )
+    run: runSession,
+    runOnRegion(image, format, region, rotationRadians) {
+      const valueCount = 3 * format.width * format.height
+      const freeBuffer = freeBuffers.pop()
+      const buffer =
+        freeBuffer && freeBuffer.length >= valueCount ? freeBuffer : new Float32Array(valueCount)
+      const values = buffer.subarray(0, valueCount)
+      const input = createInputTensor(image, format, region, rotationRadians, values)
+      return runSession(input).finally(() => freeBuffers.push(buffer))
     },
     release: () => session.release(),
   }

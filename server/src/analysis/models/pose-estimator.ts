@@ -1,12 +1,6 @@
 import { KEYPOINT_NAMES, type BodyKeypoints } from '@smidge/core/coaching/scene-analysis'
 import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
-import {
-  createInputTensor,
-  createRgbPlanes,
-  getSquareRegion,
-  mapRegionPoint,
-  type InputFormat,
-} from './input-tensor'
+import { createRgbPlanes, getSquareRegion, mapRegionPoint, type InputFormat } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
 
 const INPUT_FORMAT: InputFormat = { width: 192, height: 192, planes: createRgbPlanes(0, 1) }
@@ -21,9 +15,7 @@ export async function estimateBodyKeypoints(
   personBox: NormalizedRect
 ): Promise<BodyKeypoints> {
   const region = getSquareRegion(personBox, image, REGION_SCALE)
-  const { center, heatmap, regress, offset } = await model.run(
-    createInputTensor(image, INPUT_FORMAT, region)
-  )
+  const { center, heatmap, regress, offset } = await model.runOnRegion(image, INPUT_FORMAT, region)
   const centerCellIndex = findWeightedPeak(center, [GRID_SIZE / 2, GRID_SIZE / 2])
   const entries = KEYPOINT_NAMES.map((name, keypointIndex) => {
     const scores = heatmap.subarray(keypointIndex * CELL_COUNT)

@@ -2,7 +2,7 @@ import { createCenteredRect, FULL_FRAME_RECT, getRectCenter } from '@smidge/core
 import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
 import { applySigmoid, getLogit } from './activation'
 import { mergeDetections, type Detection, type DetectorOutput } from './detection'
-import { createInputTensor, createRgbPlanes, type InputFormat } from './input-tensor'
+import { createRgbPlanes, type InputFormat } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
 
 // prettier-ignore
@@ -29,8 +29,10 @@ export async function runSsdDetector(
   model: OnnxModel,
   image: RgbaImage
 ): Promise<DetectorOutput<SsdLabel>> {
-  const { scores, boxes, pool576, pool960, pool1280 } = await model.run(
-    createInputTensor(image, SSD_INPUT_FORMAT, FULL_FRAME_RECT)
+  const { scores, boxes, pool576, pool960, pool1280 } = await model.runOnRegion(
+    image,
+    SSD_INPUT_FORMAT,
+    FULL_FRAME_RECT
   )
   const maxClassLogits = new Float32Array(SSD_LABELS.length).fill(-Infinity)
   const detections: Detection<SsdLabel>[] = []

@@ -3,7 +3,6 @@ import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import { detectFaces } from './face-detector'
 import { MESH_INPUT_FORMAT } from './head-angles'
-import { createInputTensor } from './input-tensor'
 import { runNanoDetDetector } from './nanodet-detector'
 import { loadOnnxModel, type OnnxModel } from './onnx-model'
 import { estimateBodyKeypoints } from './pose-estimator'
@@ -40,6 +39,6 @@ async function warmUpModels(models: VisionModels): Promise<void> {
   await runSsdDetector(models.ssd, image)
   await runNanoDetDetector(models.nanoDet, image)
   await detectFaces(models.faceDetector, image, FULL_FRAME_RECT)
-  await models.faceMesh.run(createInputTensor(image, MESH_INPUT_FORMAT, FULL_FRAME_RECT))
+  await models.faceMesh.runOnRegion(image, MESH_INPUT_FORMAT, FULL_FRAME_RECT)
   await estimateBodyKeypoints(models.poseEstimator, image, FULL_FRAME_RECT)
 }
