@@ -51,6 +51,7 @@ export type Session = IdleSession | StartingSession | ActiveSession
 
 export interface IdleSession {
   status: 'idle'
+  endedAtMs: number
   /** A session that ended before its start was acknowledged, and may yet reach the server. */
   abandonedSessionId: string | null
 }
@@ -122,7 +123,7 @@ export const INITIAL_COACH_STATE: CoachState = {
     isOnline: true,
     preferences: { isVoiceEnabled: true, isScreenReaderEnabled: false, speechRate: 1 },
   },
-  session: { status: 'idle', abandonedSessionId: null },
+  session: { status: 'idle', endedAtMs: -Infinity, abandonedSessionId: null },
   lastRequestId: 0,
   scene: { typeFilter: null, observation: null, subjectTrack: null },
   guidance: createGuidanceState(-Infinity),

@@ -20,7 +20,11 @@ export function endSession(
   effects.push(createEndEffect(session.id, endReason, isActive ? session.receivedTipCount : 0))
   const idleState: CoachState = {
     ...silentState,
-    session: { status: 'idle', abandonedSessionId: isActive ? null : session.id },
+    session: {
+      status: 'idle',
+      endedAtMs: state.timeMs,
+      abandonedSessionId: isActive ? null : session.id,
+    },
     scene: { ...state.scene, observation: null, subjectTrack: null },
   }
   return { state: noticeId ? showNotice(idleState, noticeId) : idleState, effects }

@@ -1,16 +1,23 @@
 import type { FrameResponse } from '../../api/coaching'
 import type { NormalizedPoint } from '../../geometry/types'
 import type { CoachEvent } from './coach-event'
-import type { CoachState, SceneState } from './coach-state'
+import { INITIAL_COACH_STATE, type CoachState, type SceneState } from './coach-state'
 import { selectSceneAnalysis, selectViewpoint } from './selectors'
 import { filterSceneType } from './tracking/scene-type-filter'
 import { selectTappedSubject } from './tracking/select-tapped-subject'
 import { updateSubjectTrack } from './tracking/subject-track'
 import { isSameView, type Viewpoint } from './tracking/viewpoint'
 
+/** Long enough for a few more photos of the same scene. */
+const SCENE_TYPE_RETENTION_MS = 30_000
+
 /** Forgets what the camera no longer points at, and lets a tap select the subject. */
 export function reduceScene(state: CoachState, event: CoachEvent): CoachState {
-  if (state.session.status !== 'active') return state
+  const { session, timeMs } = state
+  if (session.status === 'idle' && timeMs - session.endedAtMs >= SCENE_TYPE_RETENTION_MS) {
+    return { ...state, scene: INITIAL_COACH_STATE.scene }
+  }
+  if (session.status !== 'active') return state
   const viewpoint = selectViewpoint(state)
   const keepIfInView = <Item extends { viewpoint: Viewpoint }>(item: Item | null): Item | null =>
     item && isSameView(item.viewpoint, viewpoint) ? item : null
@@ -20,7 +27,7 @@ export function reduceScene(state: CoachState, event: CoachEvent): CoachState {
     subjectTrack: keepIfInView(state.scene.subjectTrack),
   }
 
-  const isTap = event.type === 'camera_changed' && state.device.tappedAtMs === state.timeMs
+  const isTap = event.type === 'camera_changed' && state.device.tappedAtMs === timeMs
   const tapPoint = isTap ? event.cameraState.focusPoint : null
   return { ...state, scene: tapPoint ? applyTap({ ...state, scene }, tapPoint) : scene }
 }

@@ -38,11 +38,14 @@ describe('scene type', () => {
     expect([selectSceneType(coach.state), selectSubject(coach.state)]).toEqual(['other', null])
   })
 
-  it('outlasts the session until a flip', () => {
+  it.each([
+    ['a flip', (coach: CoachHarness) => coach.changeCamera({ lens: 'front' })],
+    ['30 s have passed', (coach: CoachHarness) => coach.advanceTime(30_000)],
+  ])('outlasts the session until %s', (_name, invalidateScene) => {
     const coach = startCoach()
     coach.dispatchEvent({ type: 'end_requested', endReason: 'captured' })
     expect(selectSceneType(coach.state)).toBe('pet')
-    coach.changeCamera({ lens: 'front' })
+    invalidateScene(coach)
     expect(selectSceneType(coach.state)).toBeNull()
   })
 })
