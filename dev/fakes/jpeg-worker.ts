@@ -1,0 +1,4 @@
+import { expose } from 'comlink'
+import { encodeImageData } from './encode-image-data'
+
+expose(encodeImageData)
