@@ -2,12 +2,10 @@ import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { MAX_FILTER_NAME_LENGTH } from '@/lib/filters/filter'
+import { createStripLayout } from '@/lib/filters/strip-layout'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { FilterAdjuster } from './filter-adjuster'
 import { SwatchList } from './swatch-list'
-
-const MIN_ITEM_WIDTH = 64
-const NAME_GAP = 2
 
 export function FilterStrip(): ReactNode {
   const { screenReader } = useRuntime().services
@@ -17,8 +15,10 @@ export function FilterStrip(): ReactNode {
   )
   const [viewportWidth, handleViewportLayout] = useMeasuredWidth()
   const [nameWidth, handleNameLayout] = useMeasuredWidth()
-  const itemWidth = Math.max(MIN_ITEM_WIDTH, Math.ceil(nameWidth) + NAME_GAP)
-  const layout = useMemo(() => ({ itemWidth, viewportWidth }), [itemWidth, viewportWidth])
+  const layout = useMemo(
+    () => createStripLayout(viewportWidth, nameWidth),
+    [viewportWidth, nameWidth]
+  )
 
   return (
     <View className="min-h-[84px] justify-center" onLayout={handleViewportLayout}>
@@ -31,7 +31,7 @@ export function FilterStrip(): ReactNode {
         {'n'.repeat(MAX_FILTER_NAME_LENGTH)}
       </Text>
       {viewportWidth > 0 && nameWidth > 0 && (
-        <SwatchList layout={layout} isAccessible={!isScreenReaderEnabled} />
+        <SwatchList layout={layout} isInteractive={!isScreenReaderEnabled} />
       )}
       {isScreenReaderEnabled && <FilterAdjuster />}
     </View>

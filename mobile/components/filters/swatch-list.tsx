@@ -20,11 +20,12 @@ const CONTENT_STYLE = { paddingHorizontal: STRIP_PADDING }
 
 interface SwatchListProps {
   layout: StripLayout
-  isAccessible: boolean
+  /** False while `FilterAdjuster` covers the list. */
+  isInteractive: boolean
 }
 
 /** A FlatList, because FlashList recycles views out of order, which breaks the focus order. */
-export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode {
+export function SwatchList({ layout, isInteractive }: SwatchListProps): ReactNode {
   const { filterController, services } = useRuntime()
   const filterState = useStore(filterController.store)
   const { stripItems, selectedFilterId } = filterState
@@ -57,7 +58,7 @@ export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode
     <View
       role="radiogroup"
       aria-label="Filters"
-      aria-hidden={!isAccessible}
+      aria-hidden={!isInteractive}
       onTouchStart={() => tracker.startContact('touch')}
       onTouchEnd={() => tracker.endContact('touch')}
       onTouchCancel={() => tracker.endContact('touch')}>
@@ -73,6 +74,7 @@ export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode
         })}
         initialNumToRender={Math.ceil(layout.viewportWidth / layout.itemWidth)}
         windowSize={3}
+        scrollEnabled={isInteractive}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={CONTENT_STYLE}
         scrollEventThrottle={16}
@@ -90,7 +92,7 @@ export function SwatchList({ layout, isAccessible }: SwatchListProps): ReactNode
             width={layout.itemWidth}
             swatchStore={swatchStore}
             isSelected={item.filterId === selectedFilterId}
-            isTabStop={isAccessible && item.filterId === tabStopId}
+            isTabStop={isInteractive && item.filterId === tabStopId}
             isFocusRequested={index === requestedIndex}
             onPress={handlePress}
             onArrowKey={stepFocus}

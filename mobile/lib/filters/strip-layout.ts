@@ -1,6 +1,9 @@
 import { clampNumber } from '@smidge/core/math/clamp-number'
 
 export const STRIP_PADDING = 10
+const MIN_ITEM_WIDTH = 64
+const NAME_GAP = 2
+const LAST_ITEM_FRACTION = { minimum: 0.35, maximum: 0.7 }
 const OVERSCAN_ITEM_COUNT = 2
 /** How much of the neighbour stays visible beside a revealed item, to show that there are more. */
 const NEIGHBOR_FRACTION = 0.6
@@ -9,6 +12,15 @@ const NEIGHBOR_FRACTION = 0.6
 export interface StripLayout {
   itemWidth: number
   viewportWidth: number
+}
+
+/** Items fit `nameWidth`, and the last visible one is cut off, to show that the strip scrolls. */
+export function createStripLayout(viewportWidth: number, nameWidth: number): StripLayout {
+  const { minimum, maximum } = LAST_ITEM_FRACTION
+  const availableWidth = viewportWidth - STRIP_PADDING
+  const maxItemCount = availableWidth / Math.max(MIN_ITEM_WIDTH, nameWidth + NAME_GAP)
+  const itemCount = Math.min(maxItemCount, Math.floor(maxItemCount - minimum) + maximum)
+  return { viewportWidth, itemWidth: Math.round(availableWidth / itemCount) }
 }
 
 export function getItemOffset({ itemWidth }: StripLayout, index: number): number {

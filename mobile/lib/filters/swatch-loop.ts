@@ -14,6 +14,8 @@ interface SwatchState {
   /** In rendering order. */
   requestedFilterIds: FilterId[]
   imageUris: ReadonlyMap<FilterId, string>
+  /** Left by a stopped loop for the next, which can tell whether its GL context still exists. */
+  lastSnapshot: SceneSnapshot | null
 }
 
 export type SwatchStore = StoreApi<SwatchState>
@@ -25,7 +27,11 @@ interface SwatchLoopOptions {
 }
 
 export function createSwatchStore(): SwatchStore {
-  return createStore<SwatchState>(() => ({ requestedFilterIds: [], imageUris: new Map() }))
+  return createStore<SwatchState>(() => ({
+    requestedFilterIds: [],
+    imageUris: new Map(),
+    lastSnapshot: null,
+  }))
 }
 
 /**
@@ -38,7 +44,7 @@ export function startSwatchLoop({
   getFrameInput,
 }: SwatchLoopOptions): () => void {
   const renderedFilterIds = new Set<FilterId>()
-  let snapshot: SceneSnapshot | null = null
+  let snapshot = swatchStore.getState().lastSnapshot
   let checkedInput: FrameInput | null = null
   let isRendering = false
 
@@ -100,7 +106,7 @@ export function startSwatchLoop({
   return () => {
     clearInterval(intervalId)
     unsubscribe()
-    snapshot?.release()
+    swatchStore.setState({ lastSnapshot: snapshot })
     snapshot = null
   }
 }

@@ -1,10 +1,12 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import {
+  createStripLayout,
   getFirstVisibleIndex,
   getItemOffset,
   getRevealOffset,
   listNearbyItems,
+  STRIP_PADDING,
 } from '@/lib/filters/strip-layout'
 
 const INDEXES = Array.from({ length: 143 }, (_, index) => index)
@@ -14,6 +16,16 @@ const layoutArbitrary = fc.record({
 })
 
 describe('strip layout', () => {
+  it.each([320, 360, 390, 412, 440])('fits the name and cuts off an item at width %i', (width) => {
+    for (const nameWidth of [62, 93, 124]) {
+      const { itemWidth } = createStripLayout(width, nameWidth)
+      const lastItemFraction = ((width - STRIP_PADDING) / itemWidth) % 1
+      expect(itemWidth).toBeGreaterThan(nameWidth)
+      expect(lastItemFraction).toBeGreaterThan(0.3)
+      expect(lastItemFraction).toBeLessThan(0.75)
+    }
+  })
+
   it('reveals the whole item from any scroll offset, and then scrolls no further', () => {
     fc.assert(
       fc.property(layoutArbitrary, fc.nat(142), fc.nat(9000), (layout, index, scrollOffset) => {

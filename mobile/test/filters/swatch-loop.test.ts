@@ -60,15 +60,27 @@ describe('startSwatchLoop', () => {
     expect(encodeFramebuffer).toHaveBeenCalledTimes(4)
   })
 
-  it('leaves only the camera texture and the cached LUT after it stops', async () => {
-    const { camera, stopLoop } = createFixture()
+  it('deletes no object of a lost GL context when it stops and restarts', async () => {
+    const { camera, startLoop, stopLoop } = createFixture()
+    await advanceSceneChecks(1)
+    camera.context.liveObjects.clear()
+    camera.context = createContext()
+    expect(stopLoop).not.toThrow()
+    expect(startLoop).not.toThrow()
+  })
+
+  it('holds the camera texture, one snapshot and one LUT across restarts', async () => {
+    const { camera, startLoop, stopLoop } = createFixture()
     for (const pixelLevel of [50, 50, 100, 150]) {
       camera.context.state.pixelLevel = pixelLevel
       await vi.advanceTimersByTimeAsync(SCENE_CHECK_INTERVAL_MS)
     }
     stopLoop()
+    camera.context.state.pixelLevel = 200
+    const stopSecondLoop = startLoop()
+    stopSecondLoop()
     await advanceSceneChecks(1)
-    expect(camera.context.liveObjects.size).toBe(2)
+    expect(camera.context.liveObjects.size).toBe(3)
     expect(vi.getTimerCount()).toBe(0)
   })
 })
@@ -82,13 +94,21 @@ function createFixture() {
   const swatchStore = createSwatchStore()
   swatchStore.setState({ requestedFilterIds: [null, 'linen'] })
   const encodeFramebuffer = vi.fn(async () => new Uint8Array(3))
-  const stopLoop = startSwatchLoop({
-    swatchStore,
-    jpegEncoder: { encodeFramebuffer },
-    getFrameInput: () => ({ ...camera.context.frameInput }),
-  })
+  const startLoop = () =>
+    startSwatchLoop({
+      swatchStore,
+      jpegEncoder: { encodeFramebuffer },
+      getFrameInput: () => ({ ...camera.context.frameInput }),
+    })
   const listRenderedIds = () => [...swatchStore.getState().imageUris.keys()]
-  return { camera, swatchStore, encodeFramebuffer, stopLoop, listRenderedIds }
+  return {
+    camera,
+    swatchStore,
+    encodeFramebuffer,
+    startLoop,
+    stopLoop: startLoop(),
+    listRenderedIds,
+  }
 }
 
 function createContext() {
