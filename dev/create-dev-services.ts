@@ -2,10 +2,10 @@ import type { Services } from '@/lib/services/services'
 import { devCamera } from './camera/dev-camera'
 import { simulatedMotionSensor } from './camera/simulated-motion-sensor'
 import { fakeBilling } from './fakes/billing/fake-billing'
-import { canvasJpegEncoder } from './fakes/canvas-jpeg-encoder'
 import { foregroundStore } from './fakes/fake-foreground-monitor'
 import { fakeHaptics } from './fakes/fake-haptics'
 import { fakeLivePhoto } from './fakes/fake-live-photo'
+import { fakeLockScreen } from './fakes/fake-lock-screen'
 import { fakeLockStateMonitor } from './fakes/fake-lock-state-monitor'
 import { fetchOverFakeNetwork, networkStore } from './fakes/fake-network'
 import { fakePermissionService } from './fakes/fake-permission-service'
@@ -16,6 +16,7 @@ import { fakeShareService } from './fakes/fake-share-service'
 import { fakeTokenStore } from './fakes/fake-token-store'
 import { fakeVoice } from './fakes/fake-voice'
 import { addWheelZoom } from './fakes/wheel-zoom'
+import { createWorkerJpegEncoder } from './fakes/worker-jpeg-encoder'
 import { launchOptions } from './state/launch-options'
 
 export function createDevServices(): Services {
@@ -26,8 +27,9 @@ export function createDevServices(): Services {
     fetch: fetchOverFakeNetwork,
     foregroundMonitor: foregroundStore,
     haptics: fakeHaptics,
-    jpegEncoder: canvasJpegEncoder,
+    jpegEncoder: createWorkerJpegEncoder(),
     livePhoto: fakeLivePhoto,
+    lockScreen: fakeLockScreen,
     lockStateMonitor: fakeLockStateMonitor,
     motionSensor: simulatedMotionSensor,
     networkMonitor: networkStore,

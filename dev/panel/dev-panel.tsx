@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native'
 import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
 import { CameraSection } from './camera-section'
 import { DeviceSection } from './device-section'
+import { LockScreenSection } from './lock-screen-section'
 import { MailboxSection } from './mailbox-section'
 import { PhotosSection } from './photos-section'
 import { QuotaSection } from './quota-section'
@@ -35,6 +36,7 @@ function DevPanel(): ReactNode {
       <StoreSection />
       <MailboxSection />
       <VoiceSection />
+      <LockScreenSection />
       <DeviceSection />
     </div>
   )

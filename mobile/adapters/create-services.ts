@@ -5,6 +5,8 @@ import { deviceCamera } from './camera/device-camera'
 import { deviceMotionSensor } from './device-motion-sensor'
 import { documentFileStore } from './document-file-store'
 import { createForegroundMonitor } from './foreground-monitor'
+import { createLockStateMonitor } from './lock-screen/lock-state-monitor'
+import { systemLockScreen } from './lock-screen/system-lock-screen'
 import { createNetworkMonitor } from './network-monitor'
 import { createScreenReader } from './screen-reader'
 import { secureTokenStore } from './secure-token-store'
@@ -29,6 +31,8 @@ export function createServices(): Services {
     haptics: systemHaptics,
     jpegEncoder: snapshotJpegEncoder,
     livePhoto: systemLivePhoto,
+    lockScreen: systemLockScreen,
+    lockStateMonitor: createLockStateMonitor(),
     motionSensor: deviceMotionSensor,
     networkMonitor: createNetworkMonitor(),
     permissionService: systemPermissionService,

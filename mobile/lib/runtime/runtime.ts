@@ -10,6 +10,7 @@ import { createStillRenderer } from '@/lib/capture/still-renderer'
 import { createCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
 import { loadFilterController, type FilterController } from '@/lib/filters/filter-controller'
 import { loadLut } from '@/lib/filters/load-lut'
+import { watchLockedCaptures } from '@/lib/lock-screen/capture-import'
 import { createPhotoStorage, type PhotoStorage } from '@/lib/photos/photo-storage'
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
@@ -53,6 +54,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     cameraRenderer,
   })
   const photoStorage = createPhotoStorage({ ...baseRuntime, tierStore, openDatabase })
+  watchLockedCaptures({ ...baseRuntime, photoStorage })
   const captureController = createCaptureController({
     ...baseRuntime,
     cameraController,

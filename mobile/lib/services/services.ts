@@ -9,6 +9,7 @@ import type {
 } from './device'
 import type { JpegEncoder } from './jpeg-encoder'
 import type { LivePhotoService } from './live-photo'
+import type { LockScreenService } from './lock-screen'
 import type { LockStateMonitor } from './lock-state-monitor'
 import type { PermissionService } from './permission-service'
 import type { PhotoFileStore } from './photo-file-store'
@@ -27,6 +28,7 @@ export interface Services {
   haptics: Haptics
   jpegEncoder: JpegEncoder
   livePhoto: LivePhotoService
+  lockScreen: LockScreenService
   lockStateMonitor: LockStateMonitor
   motionSensor: MotionSensor
   networkMonitor: NetworkMonitor
