@@ -2,32 +2,31 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { useCallback, useEffect, useState, type ReactNode } from 'react'
 import { ThemeScope } from '@/components/ui/theme-scope'
-import { loadRuntime, type Runtime } from '@/lib/runtime/runtime'
+import type { Runtime } from '@/lib/runtime/runtime'
 import { RuntimeContext } from '@/lib/runtime/runtime-context'
-import type { Services } from '@/lib/services/services'
 import { loadFonts } from '@/lib/theme/fonts'
 import { FailureView } from './failure-view'
 
 type LaunchState = { status: 'loading' | 'failed' } | { status: 'ready'; runtime: Runtime }
 
 interface RuntimeLoaderProps {
-  services: Services
+  loadRuntime(): Promise<Runtime>
   children: ReactNode
 }
 
 /** Keeps the splash screen up until stored state and fonts have loaded. */
-export function RuntimeLoader({ services, children }: RuntimeLoaderProps): ReactNode {
+export function RuntimeLoader({ loadRuntime, children }: RuntimeLoaderProps): ReactNode {
   const [launchState, setLaunchState] = useState<LaunchState>({ status: 'loading' })
 
   const launchApp = useCallback(() => {
-    Promise.all([loadRuntime(services), loadFonts()])
+    Promise.all([loadRuntime(), loadFonts()])
       .then(([runtime]) => setLaunchState({ status: 'ready', runtime }))
       .catch((error: unknown) => {
         console.error('Launch failed', error)
         setLaunchState({ status: 'failed' })
       })
       .finally(hideSplashScreen)
-  }, [services])
+  }, [loadRuntime])
 
   useEffect(launchApp, [launchApp])
 
