@@ -9,7 +9,7 @@ import {
   getViewerImage,
   openNewestPhoto,
 } from './support/photos'
-import { dragFinger, tapPosition } from './support/touch-gestures'
+import { dragFinger, getPagePoint } from './support/touch-gestures'
 
 function countDecodedImages(locator) {
   return locator
@@ -41,11 +41,12 @@ test('the drawer opens Viewer and Gallery, closes by itself, and frames resume',
   await app.setDevState('camera', { lightErrorEv: -3 })
   await expect.poll(measurePreviewLuma).toBeLessThan(70)
 
-  await getShutter(app).press('Enter')
+  await getShutter(app).click()
   await expect(getDrawerPhotos(page)).toHaveCount(3)
   await expect(getShutter(app)).toBeFocused()
-  // Unlike a locator's tap, this one does not wait for the drawer to uncover the shutter.
-  await tapPosition(getShutter(app), { x: 0.5, y: 0.1 })
+  // Unlike a locator's click, this one does not wait for the shutter to be uncovered.
+  const shutterTop = await getPagePoint(getShutter(app), { x: 0.5, y: 0.1 })
+  await page.mouse.click(shutterTop.x, shutterTop.y)
   await expect(getDrawerPhotos(page)).toHaveCount(4)
   await expect(getDrawer(page)).toBeHidden()
 })
@@ -103,7 +104,7 @@ test('Viewer browses across pages, shares, and deletes after a confirmation', as
   await expect(page.getByText('199 of 199')).toBeVisible()
 })
 
-test('Gallery scrolls to its oldest photo and keeps its position across a column change', async ({
+test('Gallery scrolls to its oldest photo and keeps its position across Viewer and a column change', async ({
   app,
   page,
 }) => {
@@ -115,6 +116,11 @@ test('Gallery scrolls to its oldest photo and keeps its position across a column
     await page.mouse.wheel(0, 10_000)
     await expect(oldestPhoto).toBeInViewport({ timeout: 300 })
   }).toPass()
+
+  await oldestPhoto.click()
+  await expect(page.getByText('200 of 200')).toBeVisible()
+  await app.getButton('Back').click()
+  await expect(oldestPhoto).toBeInViewport()
   expect(await getGalleryPhotos(page).count()).toBeLessThan(80)
 
   await page.getByRole('radio', { name: '5 columns' }).click()

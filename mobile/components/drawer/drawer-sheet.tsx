@@ -8,7 +8,8 @@ import { getSwipeDirection } from '@/lib/photos/photo-gestures'
 import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
 
 const VISIBLE_DURATION_MS = 5_000
-const SHEET_HEIGHT_PX = 92
+/** Covers the filter strip. */
+const SHEET_HEIGHT_PX = 112
 /** How far the sheet follows an upward drag. It extends that far below its clipping parent. */
 const MAX_LIFT_PX = 96
 const SWIPE_THRESHOLD_PX = 28
@@ -72,7 +73,7 @@ export function DrawerSheet({
           style={{ height: SHEET_HEIGHT_PX }}
           onFocus={() => setIsInUse(true)}
           onBlur={() => setIsInUse(false)}>
-          <View className="mb-2.5 mt-2 h-1 w-9 self-center rounded-full bg-muted-foreground" />
+          <View className="mb-3 mt-2 h-1 w-9 self-center rounded-full bg-muted-foreground" />
           <View className="flex-row items-center">{children}</View>
         </View>
         <View

@@ -9,7 +9,7 @@ import { usePhotoList } from '@/lib/photos/use-photo-list'
 import { DrawerSheet } from './drawer-sheet'
 
 /** A thumbnail and its gap. */
-const THUMBNAIL_PITCH_PX = 64
+const THUMBNAIL_PITCH_PX = 80
 /** The sheet's padding and its button. */
 const RESERVED_WIDTH_PX = 70
 
@@ -33,7 +33,7 @@ export function ThumbnailDrawer(): ReactNode {
 
   return (
     <OverlayView
-      className="absolute inset-x-0 bottom-0 h-48 justify-end overflow-hidden"
+      className="absolute inset-x-0 bottom-0 h-52 justify-end overflow-hidden"
       onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)}>
       {lastCapturedId !== null && lastCapturedId !== dismissedId && (
         <DrawerSheet captureId={lastCapturedId} onExpand={expandDrawer} onClose={closeDrawer}>
@@ -42,7 +42,7 @@ export function ThumbnailDrawer(): ReactNode {
               <PhotoThumbnail
                 key={photo.id}
                 photo={photo}
-                className="size-14 rounded-lg"
+                className="size-[72px] rounded-lg"
                 onPress={() => openPhoto(photo.id)}
               />
             ))}

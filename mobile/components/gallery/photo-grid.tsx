@@ -10,6 +10,7 @@ import { usePhotoList } from '@/lib/photos/use-photo-list'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { GRID_COLUMN_COUNTS } from '@/lib/settings/settings'
 import { useSetting } from '@/lib/settings/use-setting'
+import { CollapseBoundary } from './collapse-boundary'
 import { LibraryNotice } from './library-notice'
 import { LoadFailure } from './list-states'
 import { PhotoTile } from './photo-tile'
@@ -28,10 +29,16 @@ export function PhotoGrid(): ReactNode {
   const [initialScrollIndex, setInitialScrollIndex] = useState<number>()
   const listRef = useRef<FlashListRef<Photo>>(null)
 
+  /** Makes the list's next mount start at the photos that are on screen now. */
+  function saveScrollPosition(): void {
+    const firstVisibleIndex = listRef.current?.getFirstVisibleIndex() ?? 0
+    // An index of 0 would scroll past the notice above the first row.
+    setInitialScrollIndex(firstVisibleIndex > 0 ? firstVisibleIndex : undefined)
+  }
+
   function changeColumnCount(nextColumnCount: ColumnCount): void {
     if (nextColumnCount === columnCount) return
-    const firstVisibleIndex = listRef.current?.getFirstVisibleIndex() ?? 0
-    setInitialScrollIndex(firstVisibleIndex >= nextColumnCount ? firstVisibleIndex : undefined)
+    saveScrollPosition()
     setColumnCount(nextColumnCount)
   }
 
@@ -53,22 +60,27 @@ export function PhotoGrid(): ReactNode {
       </View>
       <PinchArea
         onPinchEnd={(scale) => changeColumnCount(getPinchedColumnCount(columnCount, scale))}>
-        <FlashList
-          // The list caches the height of each tile, and a new column count invalidates them all.
-          key={columnCount}
-          ref={listRef}
-          data={photos}
-          numColumns={columnCount}
-          initialScrollIndex={initialScrollIndex}
-          keyExtractor={(photo) => photo.id}
-          renderItem={renderTile}
-          // Otherwise a photo that is added at the top lands above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={LibraryNotice}
-          ListFooterComponent={status === 'failed' ? LoadFailure : null}
-          onEndReached={loadNextPage}
-          onEndReachedThreshold={1.5}
-        />
+        <CollapseBoundary onCollapse={saveScrollPosition}>
+          <FlashList
+            // The list caches the height of each tile, and a new column count invalidates them all.
+            key={columnCount}
+            ref={listRef}
+            data={photos}
+            numColumns={columnCount}
+            initialScrollIndex={
+              initialScrollIndex && Math.min(initialScrollIndex, photos.length - 1)
+            }
+            keyExtractor={(photo) => photo.id}
+            renderItem={renderTile}
+            // Otherwise a photo that is added at the top lands above the visible area.
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={LibraryNotice}
+            ListFooterComponent={status === 'failed' ? LoadFailure : null}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={1.5}
+            drawDistance={250}
+          />
+        </CollapseBoundary>
       </PinchArea>
     </>
   )
