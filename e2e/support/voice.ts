@@ -9,7 +9,7 @@ export function getMicrophoneButton(app: AppDriver): Locator {
 
 /** Its text is the live transcript, the command that ran, or a prompt. */
 export function getVoiceCaption(app: AppDriver): Locator {
-  return app.getButton('What can I say')
+  return app.page.getByTestId('voice-caption')
 }
 
 export async function startListening(app: AppDriver): Promise<void> {

@@ -6,14 +6,20 @@ import { useRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { useVoiceState } from '@/lib/voice/use-voice-state'
 import { formatCommand } from './command-appearance'
+
+/** Of the preview's width. It keeps the transcript clear of the brightness track. */
+const MAX_TRANSCRIPT_WIDTH_FRACTION = 0.55
 
 /** Hidden from screen readers, which would speak a phrase into the open microphone. */
 export function CaptionChip(): ReactNode {
   return (
     <View
       aria-hidden
+      testID="voice-caption"
       className="pointer-events-none min-h-8 flex-row items-center gap-1.5 rounded-full bg-card px-3">
       <CaptionContent />
     </View>
@@ -53,6 +59,7 @@ function CaptionContent(): ReactNode {
 /** One line that follows the newest words. */
 function Transcript({ text }: { text: string }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null)
+  const maxWidth = MAX_TRANSCRIPT_WIDTH_FRACTION * useCameraStore(getPreviewSize).width
   return (
     <>
       <Icon icon={Mic} color="primary" size={15} />
@@ -62,6 +69,7 @@ function Transcript({ text }: { text: string }): ReactNode {
         scrollEnabled={false}
         showsHorizontalScrollIndicator={false}
         className="shrink grow-0"
+        style={{ maxWidth }}
         onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
         <Text variant="caption">{text}</Text>
       </ScrollView>

@@ -1,4 +1,5 @@
 import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
+import { selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
 import { useState, type ReactNode } from 'react'
 import { Pressable } from 'react-native'
 import { OverlayView } from '@/components/ui/overlay-view'
@@ -8,6 +9,7 @@ import { useBannerDock } from '@/lib/coaching/use-banner-dock'
 import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
 import { useCoachState } from '@/lib/coaching/use-coach-state'
 import { useRuntime } from '@/lib/runtime/runtime-context'
+import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { getCaptionOffset } from '@/lib/voice/caption-layout'
 import { useVoiceState } from '@/lib/voice/use-voice-state'
 import { CaptionChip } from './caption-chip'
@@ -17,8 +19,13 @@ const MIN_HEIGHT = 44
 /** A row of the chip bar. It yields to the banner, and a press lists the commands. */
 export function VoiceCaption(): ReactNode {
   const { openCommandList } = useRuntime().voiceController
+  // A session draws markers to tap, so the chip then shows only captions and takes no touches.
+  const isCoaching = useCoachState(selectSessionStatus) !== 'idle'
   // It stays mounted under its dialog, so that the focus can return to it.
-  const isVisible = useVoiceState(({ status, dialog }) => status !== 'off' || dialog === 'commands')
+  const isVisible = useVoiceState(({ status, dialog, caption }) =>
+    isCoaching ? caption !== null : status !== 'off' || dialog === 'commands'
+  )
+  const [isPressed, setIsPressed] = useState(false)
   const [y, setY] = useState(0)
   const [height, setHeight] = useState(MIN_HEIGHT)
   const banner = {
@@ -35,15 +42,23 @@ export function VoiceCaption(): ReactNode {
       style={{ minWidth }}
       onLayout={({ nativeEvent }) => setY(nativeEvent.layout.y)}>
       {offset !== null && (
-        <Pressable
-          role="button"
-          aria-label="What can I say?"
-          className="max-w-full justify-center py-1 active:opacity-70"
+        <OverlayView
+          className={mergeClassNames('max-w-full justify-center py-1', isPressed && 'opacity-70')}
           style={{ marginTop: offset, minHeight: MIN_HEIGHT }}
-          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-          onPress={openCommandList}>
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           <CaptionChip />
-        </Pressable>
+          {/* A sibling of the chip, so that its name and focus outlast each caption. */}
+          {!isCoaching && (
+            <Pressable
+              role="button"
+              aria-label="What can I say?"
+              className="absolute inset-0 rounded-full"
+              onPressIn={() => setIsPressed(true)}
+              onPressOut={() => setIsPressed(false)}
+              onPress={openCommandList}
+            />
+          )}
+        </OverlayView>
       )}
     </OverlayView>
   )
