@@ -1,12 +1,13 @@
 import { createFramePipeline } from '../src/analysis/frame-pipeline'
 import { SOURCE_ANALYZER_PATHS } from '../src/analysis/source-paths'
-import { exitWithError, resolveDirectoryArgument } from './command-line'
+import { exitOnBrokenPipe, exitWithError, resolveDirectoryArgument } from './command-line'
 import { generateImageReports } from './image-reports'
 
 const imageDirectory = resolveDirectoryArgument(
   process.argv[2],
   'npm run analyze -- <image_directory>'
 )
+exitOnBrokenPipe()
 const pipeline = await createFramePipeline(SOURCE_ANALYZER_PATHS.modelDirectory)
 let imageCount = 0
 for await (const report of generateImageReports(pipeline, imageDirectory)) {

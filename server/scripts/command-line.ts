@@ -15,3 +15,11 @@ export function exitWithError(error: string | Error): never {
   console.error(error instanceof Error ? error.message : error)
   process.exit(1)
 }
+
+/** A reader such as `head` closes the pipe when it has read enough, which is not an error. */
+export function exitOnBrokenPipe(): void {
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error
+    process.exit(0)
+  })
+}
