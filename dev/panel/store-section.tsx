@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { billingStore, fakeBilling } from '../fakes/billing/fake-billing'
 import { getActiveSubscription } from '../fakes/billing/store-account'
-import { PanelSection, SelectControl, ToggleControl } from './controls'
+import { PanelSection, SelectControl, SliderControl, ToggleControl } from './controls'
 
 const PLAN_OPTIONS = ['free', ...PRODUCT_IDS] as const
 
@@ -29,6 +29,14 @@ export function StoreSection(): ReactNode {
         label="Eligible for the trial"
         value={account.isTrialEligible}
         onChange={(isTrialEligible) => billingStore.setState({ isTrialEligible })}
+      />
+      <SliderControl
+        label="Price delay (s)"
+        value={account.priceDelaySeconds}
+        min={0}
+        max={10}
+        step={1}
+        onChange={(priceDelaySeconds) => billingStore.setState({ priceDelaySeconds })}
       />
       {subscription && (
         <>

@@ -89,6 +89,8 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
     renewSubscription,
     expireSubscription,
     async getProducts() {
+      const delayMs = accountStore.getState().priceDelaySeconds * 1000
+      await new Promise((resolve) => setTimeout(resolve, delayMs))
       assertReachable()
       return PRODUCT_IDS.map(getProduct)
     },

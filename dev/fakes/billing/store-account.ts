@@ -15,6 +15,7 @@ export interface StoreTransaction extends FakeSubscription {
 /** The state of the user's account at the fake store. */
 export interface StoreAccount {
   isReachable: boolean
+  priceDelaySeconds: number
   /** False on a device that learns of the subscription only through a restore. */
   isSynced: boolean
   isTrialEligible: boolean
@@ -27,6 +28,7 @@ export interface StoreAccount {
 
 export const NEW_STORE_ACCOUNT: StoreAccount = {
   isReachable: true,
+  priceDelaySeconds: 0,
   isSynced: true,
   isTrialEligible: true,
   subscription: null,

@@ -27,11 +27,13 @@ export function PlansLayout({ footer, children }: PlansLayoutProps): ReactNode {
         className="flex-1"
         onLayout={(event) => setScreenHeightPx(event.nativeEvent.layout.height)}>
         <IconButton label="Back" icon={X} className="mx-4 my-3" onPress={navigateBack} />
-        <ScreenBody className="gap-3.5 pb-1">
+        <ScreenBody className="gap-3.5">
           {children}
           {!isFooterPinned && measuredFooter}
         </ScreenBody>
-        {isFooterPinned && <View className="px-4 pb-1">{measuredFooter}</View>}
+        {isFooterPinned && (
+          <View className="border-t border-border px-4 pb-1 pt-3">{measuredFooter}</View>
+        )}
       </View>
     </Screen>
   )

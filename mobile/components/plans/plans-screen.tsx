@@ -38,7 +38,7 @@ export function PlansScreen(): ReactNode {
         <PurchaseFooter productId={selectedProductId} products={products} actions={actions} />
       }>
       <PlansHeadline />
-      <SegmentedControl
+      <SegmentedControl<BillingPeriod>
         label="Billing period"
         options={PERIOD_OPTIONS}
         value={period}
