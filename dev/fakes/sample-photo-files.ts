@@ -25,7 +25,9 @@ export async function createSamplePhotoFiles(photoCount: number): Promise<Map<st
   return fileByPath
 }
 
-async function loadSample(sceneId: SampleSceneId): Promise<{ original: Blob; thumbnail: Blob }> {
+export async function loadSample(
+  sceneId: SampleSceneId
+): Promise<{ original: Blob; thumbnail: Blob }> {
   const original = await (await fetch(getSamplePhotoUri(sceneId))).blob()
   const bitmap = await createImageBitmap(original)
   const scale = THUMBNAIL_LONG_EDGE_PX / Math.max(bitmap.width, bitmap.height)

@@ -15,6 +15,6 @@ test('acceptance 1: first launch', async ({ app, page }) => {
 
   await openGallery(app)
   await expect(page.getByRole('heading', { name: 'No photos yet' })).toBeVisible()
-  await app.getButton('Take a photo').click()
+  await app.getButton('Open Camera').click()
   await waitForPreview(page)
 })

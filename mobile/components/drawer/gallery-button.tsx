@@ -1,16 +1,15 @@
 import Images from 'lucide-react-native/icons/images'
 import Lock from 'lucide-react-native/icons/lock'
-import { useSyncExternalStore, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { PhotoThumbnail } from '@/components/gallery/photo-thumbnail'
 import { IconButton } from '@/components/ui/button'
+import { useIsLocked } from '@/lib/lock-screen/use-is-locked'
 import { openGallery } from '@/lib/photos/photo-navigation'
 import { usePhotoList } from '@/lib/photos/use-photo-list'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 /** Shows the newest visible photo. */
 export function GalleryButton(): ReactNode {
-  const { subscribe, getState } = useRuntime().services.lockStateMonitor
-  const isLocked = useSyncExternalStore(subscribe, () => getState().isLocked)
+  const isLocked = useIsLocked()
   const newestPhoto = usePhotoList().photos.at(0)
   const label = isLocked ? 'Gallery, unlock to open' : 'Gallery'
   const buttonProps = { className: 'size-12 rounded-lg', onPress: openGallery }

@@ -29,7 +29,7 @@ function GalleryContent(): ReactNode {
       icon={Images}
       title="No photos yet"
       description="The photos you take with Smidge will show up here.">
-      <Button label="Take a photo" icon={Camera} onPress={returnToCamera} />
+      <Button label="Open Camera" icon={Camera} onPress={returnToCamera} />
     </EmptyState>
   )
 }

@@ -54,7 +54,7 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
         {photo.isLive && (
           <Button
             label="Live"
-            aria-label={isPlaying ? 'Stop Live Photo' : 'Play Live Photo'}
+            aria-label={isPlaying ? 'End Live Photo playback' : 'Play Live Photo'}
             icon={isPlaying ? CircleStop : CircleDotDashed}
             variant="secondary"
             size="compact"
