@@ -80,7 +80,8 @@ describe('startSwatchLoop', () => {
     const stopSecondLoop = startLoop()
     stopSecondLoop()
     await advanceSceneChecks(1)
-    expect(camera.context.liveObjects.size).toBe(3)
+    // The snapshot is a texture and a framebuffer.
+    expect(camera.context.liveObjects.size).toBe(4)
     expect(vi.getTimerCount()).toBe(0)
   })
 })
