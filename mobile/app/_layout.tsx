@@ -3,10 +3,15 @@ import { useEffect, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { LockGuard } from '@/components/lock-screen/lock-guard'
 import { ToastHost } from '@/components/shell/toast-host'
+import { returnToCamera } from '@/lib/navigation'
+import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export { FailureView as ErrorBoundary } from '@/components/shell/failure-view'
 
 export default function RootLayout(): ReactNode {
+  const { lockScreen } = useRuntime().services
+  useEffect(() => lockScreen.subscribeToCameraRequests(returnToCamera), [lockScreen])
+
   return (
     <GestureHandlerRootView>
       <Stack

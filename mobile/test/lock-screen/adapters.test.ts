@@ -1,0 +1,117 @@
+import { Platform } from 'react-native'
+import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { createLockStateMonitor } from '@/adapters/lock-screen/lock-state-monitor'
+import { systemLockScreen } from '@/adapters/lock-screen/system-lock-screen'
+import { lockScreenModule } from '@/modules/lock-screen'
+
+const images = vi.hoisted(() => ({ sourceSize: null, sizeByUri: new Map(), openObjectCount: 0 }))
+
+vi.mock('react-native', () => ({ Platform: {} }))
+vi.mock('@/modules/lock-screen', () => ({
+  lockScreenModule: { getKeyguardState: vi.fn(), dismissKeyguard: vi.fn(), addListener: vi.fn() },
+}))
+vi.mock('expo-file-system', () => ({
+  File: class {
+    constructor(...segments) {
+      this.uri = segments.join('')
+    }
+    bytes = async () => images.sizeByUri.get(this.uri)
+    delete = () => images.sizeByUri.delete(this.uri)
+  },
+}))
+vi.mock('expo-image-manipulator', () => {
+  function createSharedObject(members) {
+    images.openObjectCount++
+    return { ...members, release: () => images.openObjectCount-- }
+  }
+
+  function createImage(size) {
+    const uri = `file:///cache/${crypto.randomUUID()}.jpg`
+    async function saveAsync() {
+      images.sizeByUri.set(uri, size)
+      return { uri }
+    }
+    return createSharedObject({ ...size, saveAsync })
+  }
+
+  function manipulate() {
+    let size = images.sourceSize
+    return createSharedObject({
+      resize: (nextSize) => (size = nextSize),
+      renderAsync: async () => createImage(size),
+    })
+  }
+  return { ImageManipulator: { manipulate } }
+})
+
+beforeEach(() => {
+  vi.resetAllMocks()
+  Platform.OS = 'android'
+})
+
+describe('createLockStateMonitor', () => {
+  it.each([
+    [true, true, true],
+    [true, false, false],
+    [false, true, false],
+  ])(
+    'maps isSecureActivity %s and isKeyguardLocked %s to %s',
+    (isSecure, isKeyguardLocked, isLocked) => {
+      setKeyguardState(isSecure, isKeyguardLocked)
+      expect(createLockStateMonitor().getState()).toEqual({ isLocked })
+    }
+  )
+
+  it('notifies once when the secure activity replaces the main one', () => {
+    setKeyguardState(false, false)
+    const listener = vi.fn()
+    createLockStateMonitor().subscribe(listener)
+    const [[, emitKeyguardChange]] = lockScreenModule.addListener.mock.calls
+    setKeyguardState(true, true)
+    emitKeyguardChange()
+    emitKeyguardChange()
+    expect(listener).toHaveBeenCalledExactlyOnceWith({ isLocked: true }, { isLocked: false })
+  })
+
+  it('unlocks only if the keyguard is gone after the prompt', async () => {
+    vi.spyOn(console, 'error').mockReturnValue()
+    setKeyguardState(true, true)
+    const monitor = createLockStateMonitor()
+    expect(await monitor.requestUnlock()).toBe(false)
+    lockScreenModule.dismissKeyguard.mockRejectedValueOnce(new Error('No activity'))
+    expect(await monitor.requestUnlock()).toBe(false)
+    lockScreenModule.dismissKeyguard.mockImplementation(async () => setKeyguardState(true, false))
+    expect(await monitor.requestUnlock()).toBe(true)
+    expect(monitor.getState()).toEqual({ isLocked: false })
+  })
+
+  it('calls no Android function on iOS', async () => {
+    Platform.OS = 'ios'
+    expect(await createLockStateMonitor().requestUnlock()).toBe(true)
+    expect(lockScreenModule.getKeyguardState).not.toHaveBeenCalled()
+    expect(lockScreenModule.dismissKeyguard).not.toHaveBeenCalled()
+  })
+})
+
+describe('systemLockScreen', () => {
+  it('lists no sessions on Android', async () => {
+    expect(await systemLockScreen.listSessionUris()).toEqual([])
+  })
+
+  it.each([
+    [{ width: 3024, height: 4032 }, { height: 540 }],
+    [{ width: 4032, height: 3024 }, { width: 540 }],
+  ])('resizes %o to %o and leaves no file or native image', async (sourceSize, thumbnailSize) => {
+    images.sourceSize = sourceSize
+    expect(await systemLockScreen.loadPhotoFiles('file:///session/', 'photo.jpg')).toEqual({
+      jpegBytes: sourceSize,
+      thumbnailJpegBytes: thumbnailSize,
+    })
+    expect(images.sizeByUri.size).toBe(0)
+    expect(images.openObjectCount).toBe(0)
+  })
+})
+
+function setKeyguardState(isSecureActivity, isKeyguardLocked) {
+  lockScreenModule.getKeyguardState.mockReturnValue({ isSecureActivity, isKeyguardLocked })
+}
