@@ -2,6 +2,7 @@ import type { Services } from '@/lib/services/services'
 import { devCamera } from './camera/dev-camera'
 import { simulatedMotionSensor } from './camera/simulated-motion-sensor'
 import { fakeBilling } from './fakes/billing/fake-billing'
+import { fakeAttachmentStore } from './fakes/fake-attachment-store'
 import { foregroundStore } from './fakes/fake-foreground-monitor'
 import { fakeHaptics } from './fakes/fake-haptics'
 import { fakeLivePhoto } from './fakes/fake-live-photo'
@@ -22,6 +23,7 @@ import { launchOptions } from './state/launch-options'
 export function createDevServices(): Services {
   return {
     apiUrl: launchOptions.apiUrl,
+    attachmentStore: fakeAttachmentStore,
     billing: fakeBilling,
     camera: addWheelZoom(devCamera),
     fetch: fetchOverFakeNetwork,

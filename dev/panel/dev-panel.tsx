@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native'
 import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
 import { CameraSection } from './camera-section'
 import { DeviceSection } from './device-section'
+import { InstallationSection } from './installation-section'
 import { LockScreenSection } from './lock-screen-section'
 import { MailboxSection } from './mailbox-section'
 import { PhotosSection } from './photos-section'
@@ -37,6 +38,7 @@ function DevPanel(): ReactNode {
       <MailboxSection />
       <VoiceSection />
       <LockScreenSection />
+      <InstallationSection />
       <DeviceSection />
     </div>
   )

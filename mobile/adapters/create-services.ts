@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services/services'
 import { storeBilling } from './billing/store-billing'
 import { deviceCamera } from './camera/device-camera'
 import { deviceMotionSensor } from './device-motion-sensor'
+import { documentAttachmentStore } from './document-attachment-store'
 import { documentFileStore } from './document-file-store'
 import { createForegroundMonitor } from './foreground-monitor'
 import { createLockStateMonitor } from './lock-screen/lock-state-monitor'
@@ -24,6 +25,7 @@ export function createServices(): Services {
 
   return {
     apiUrl,
+    attachmentStore: documentAttachmentStore,
     billing: storeBilling,
     camera: deviceCamera,
     fetch,

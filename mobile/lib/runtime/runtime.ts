@@ -11,10 +11,15 @@ import { createCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner
 import { loadFilterController, type FilterController } from '@/lib/filters/filter-controller'
 import { loadLut } from '@/lib/filters/load-lut'
 import { watchLockedCaptures } from '@/lib/lock-screen/capture-import'
+import {
+  loadOnboardingController,
+  type OnboardingController,
+} from '@/lib/onboarding/onboarding-controller'
 import { createPhotoStorage, type PhotoStorage } from '@/lib/photos/photo-storage'
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import { createSpeechOutput, type SpeechOutput } from '@/lib/speech/speech-output'
+import { loadSupportController, type SupportController } from '@/lib/support/support-controller'
 import { createVoiceController, type VoiceController } from '@/lib/voice/voice-controller'
 import { loadBaseRuntime, type BaseRuntime } from './base-runtime'
 
@@ -30,6 +35,8 @@ export interface Runtime extends BaseRuntime {
   photoStorage: PhotoStorage
   captureController: CaptureController
   voiceController: VoiceController
+  onboardingController: OnboardingController
+  supportController: SupportController
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
@@ -77,6 +84,11 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     coachRunner,
     filterController,
   })
+  const onboardingController = await loadOnboardingController(baseRuntime)
+  const supportController = await loadSupportController({
+    ...baseRuntime,
+    openSupport: () => router.navigate('/support'),
+  })
   return {
     ...baseRuntime,
     cameraController,
@@ -89,5 +101,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     photoStorage,
     captureController,
     voiceController,
+    onboardingController,
+    supportController,
   }
 }

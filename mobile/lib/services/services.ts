@@ -1,3 +1,4 @@
+import type { AttachmentStore } from './attachment-store'
 import type { Billing } from './billing'
 import type { Camera } from './camera'
 import type {
@@ -21,6 +22,7 @@ import type { Voice } from './voice'
 /** Everything that the app needs from its host. An entry point passes it to `registerApp`. */
 export interface Services {
   apiUrl: string
+  attachmentStore: AttachmentStore
   billing: Billing
   camera: Camera
   fetch(url: string, init: RequestInit): Promise<Response>
