@@ -94,6 +94,14 @@ test('frames and controls resume after the background and a lost GL context', as
   await pollPreview(page, getMeanLuma).toBeGreaterThan(darkLuma * 1.25)
   expect(await app.getDevState('camera')).toMatchObject({ zoomFactor: 1.2 })
 
+  // Both changes reach React in one batch, as they do when a phone has suspended JavaScript.
+  await page.evaluate(() => {
+    for (const isForeground of [false, true]) {
+      globalThis.smidgeDevStores!.foreground.setState({ isForeground })
+    }
+  })
+  await waitForPreview(page)
+
   await page
     .locator('canvas')
     .first()

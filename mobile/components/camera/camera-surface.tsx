@@ -1,6 +1,6 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl'
 import { useKeepAwake } from 'expo-keep-awake'
-import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { useLayoutEffect, useRef, type ReactNode } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 import { selectIsSessionRequested } from '@/lib/camera/camera-store'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
@@ -14,15 +14,20 @@ export function CameraSurface(): ReactNode {
   const isSessionRequested = useCameraStore(selectIsSessionRequested)
   const startCount = useCameraStore((state) => state.startCount)
   const glViewRef = useRef<GLView>(null)
-  const [surface, setSurface] = useState<RenderSurface | null>(null)
+  const surfaceRef = useRef<RenderSurface>(null)
 
-  useEffect(() => cameraRenderer.setSurface(surface), [cameraRenderer, surface])
-  useEffect(() => () => cameraRenderer.setSurface(null), [cameraRenderer])
+  useLayoutEffect(() => {
+    cameraRenderer.setSurface(surfaceRef.current)
+    return () => cameraRenderer.setSurface(null)
+  }, [cameraRenderer])
 
   // Called again when a browser restores a lost context and when Android recreates the surface.
   function handleContextCreate(gl: ExpoWebGLRenderingContext): void {
     const glView = glViewRef.current
-    if (glView) setSurface({ glView, gl, pixelRatio: PixelRatio.get() })
+    if (!glView) return
+    // Through React state, a frame could be drawn first with the lost context's objects.
+    surfaceRef.current = { glView, gl, pixelRatio: PixelRatio.get() }
+    cameraRenderer.setSurface(surfaceRef.current)
   }
 
   return (
