@@ -38,7 +38,9 @@ export async function encodeClip(
   }
   recorder.stop()
   for (const track of recorder.stream.getTracks()) track.stop()
-  return new Uint8Array(await (await recording).arrayBuffer())
+  const movie = await recording
+  if (movie.size === 0) throw new Error(`MediaRecorder encoded none of ${images.length} frames`)
+  return new Uint8Array(await movie.arrayBuffer())
 }
 
 function createCanvasRenderer(): TextureRenderer {

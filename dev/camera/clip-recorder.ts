@@ -27,10 +27,16 @@ export function createClipRecorder(
 ): LivePhotoRecorder {
   const captureModes = livePhotoSupportStore.getState()[lens]
   let recentFrames: ClipFrame[] = []
+  let nextFrameTimeMs = 0
   let intervalId: ReturnType<typeof setInterval> | undefined
 
+  // A late tick repeats its frame, so that the clip keeps its duration.
   function recordFrame(): void {
-    recentFrames = [...recentFrames, sampleFrame()].slice(-CLIP_FRAME_COUNT)
+    const repeatCount =
+      1 + Math.round((performance.now() - nextFrameTimeMs) / CLIP_FRAME_INTERVAL_MS)
+    const newFrames = Array.from<ClipFrame>({ length: repeatCount }).fill(sampleFrame())
+    nextFrameTimeMs += newFrames.length * CLIP_FRAME_INTERVAL_MS
+    recentFrames = [...recentFrames, ...newFrames].slice(-CLIP_FRAME_COUNT)
   }
 
   signal.addEventListener('abort', () => clearInterval(intervalId))
@@ -41,6 +47,7 @@ export function createClipRecorder(
       clearInterval(intervalId)
       recentFrames = []
       if (!isEnabled) return
+      nextFrameTimeMs = performance.now()
       recordFrame()
       intervalId = setInterval(recordFrame, CLIP_FRAME_INTERVAL_MS)
     },

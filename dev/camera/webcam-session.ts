@@ -15,7 +15,9 @@ const WEBCAM_CAPABILITIES: CameraCapabilities = {
   supportsFocusPoint: false,
   supportsMeteringPoint: false,
 }
-const MAX_FRAMES_PER_SECOND = 24
+const MIN_FRAME_INTERVAL_MS = 1000 / 30
+/** Without a GPU, copying a frame is slow enough to occupy the main thread entirely. */
+const MAX_COPY_DUTY_CYCLE = 1 / 3
 
 /** `video` has a current frame. Zoom is a digital crop. */
 export function createWebcamSession(
@@ -25,6 +27,7 @@ export function createWebcamSession(
   signal: AbortSignal
 ): CameraSession {
   const videoLongEdgePx = Math.max(videoSize.width, videoSize.height)
+  const previewCanvas = drawZoomed(video, createCanvas(videoSize, 1), 1)
   let currentZoomFactor = 1
 
   async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
@@ -42,7 +45,7 @@ export function createWebcamSession(
 
   function sampleClipFrame(): ClipFrame {
     const canvas = createCanvas(videoSize, CLIP_LONG_EDGE_PX / videoLongEdgePx)
-    drawZoomed(video, canvas, currentZoomFactor)
+    drawZoomed(previewCanvas, canvas, 1)
     return async () => canvas
   }
 
@@ -51,16 +54,17 @@ export function createWebcamSession(
     capabilities: WEBCAM_CAPABILITIES,
     livePhotoRecorder: createClipRecorder(lens, signal, sampleClipFrame, captureStill),
     async openTexture(_glView, gl) {
-      const canvas = drawZoomed(video, createCanvas(videoSize, 1), currentZoomFactor)
-      const sensorTexture = createSensorTexture(gl, canvas, canvas)
-      let uploadedFrameIndex = -1
+      const sensorTexture = createSensorTexture(gl, previewCanvas, previewCanvas)
+      let nextFrameTimeMs = 0
       return {
         ...sensorTexture,
         updateFrame() {
-          const frameIndex = Math.floor(video.currentTime * MAX_FRAMES_PER_SECOND)
-          if (frameIndex === uploadedFrameIndex) return false
-          uploadedFrameIndex = frameIndex
-          uploadTexture(gl, sensorTexture.texture, drawZoomed(video, canvas, currentZoomFactor))
+          const startTimeMs = performance.now()
+          if (startTimeMs < nextFrameTimeMs) return false
+          drawZoomed(video, previewCanvas, currentZoomFactor)
+          uploadTexture(gl, sensorTexture.texture, previewCanvas)
+          const copyIntervalMs = (performance.now() - startTimeMs) / MAX_COPY_DUTY_CYCLE
+          nextFrameTimeMs = startTimeMs + Math.max(MIN_FRAME_INTERVAL_MS, copyIntervalMs)
           return true
         },
       }
