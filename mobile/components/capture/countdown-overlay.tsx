@@ -4,12 +4,13 @@ import Svg, { Circle } from 'react-native-svg'
 import { Text } from '@/components/ui/text'
 import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+import { getBarInset, getPreviewTop, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
 import { useCaptureState } from '@/lib/capture/use-capture-state'
 import { useSetting } from '@/lib/settings/use-setting'
 import { useThemeColors } from '@/lib/theme/theme-context'
 
 const DIAMETER = 128
+const MARGIN = 10
 const RING = { cx: DIAMETER / 2, cy: DIAMETER / 2, r: 57, fill: 'none', strokeWidth: 4 }
 const RING_LENGTH = 2 * Math.PI * RING.r
 
@@ -18,13 +19,15 @@ export function CountdownOverlay(): ReactNode {
   const remainingSeconds = useCaptureState((state) => state.remainingSeconds)
   const rotationDegrees = useCameraStore((state) => state.rotationDegrees)
   const { width } = useCameraStore(getPreviewSize)
-  const top = useCameraStore(getBarInset) + VIEWFINDER_BAR_HEIGHT
+  const top = useCameraStore((layout) =>
+    Math.max(getBarInset(layout) + VIEWFINDER_BAR_HEIGHT, getPreviewTop(layout) + MARGIN)
+  )
   const [timerSeconds] = useSetting('timerSeconds')
   const colors = useThemeColors()
   if (remainingSeconds === null) return null
 
   return (
-    <View className="pointer-events-none absolute px-2.5" style={{ width, top }}>
+    <View className="pointer-events-none absolute" style={{ width, top, paddingLeft: MARGIN }}>
       <View
         accessible
         role="timer"

@@ -29,7 +29,7 @@ export function TopBar(): ReactNode {
   const modeAppearance = APPEARANCE_BY_CAPTURE_MODE[captureMode]
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end px-1">
+    <View className="flex-row flex-wrap px-1">
       <OptionButton
         label={timerSeconds ? `Timer, ${timerSeconds} seconds` : 'Timer, off'}
         text={timerSeconds ? `${timerSeconds} s` : 'Off'}
@@ -44,17 +44,20 @@ export function TopBar(): ReactNode {
         onPress={() => setAspect(getNextOption(ASPECT_RATIOS, aspect))}
       />
       <LivePhotoButton />
-      <OptionButton
-        {...modeAppearance}
-        label={`Capture mode, ${modeAppearance.text}`}
-        onPress={() => setCaptureMode(getNextOption(captureModeSchema.options, captureMode))}
-      />
-      <IconButton
-        label="Settings"
-        icon={Settings}
-        variant="ghost"
-        onPress={() => router.navigate('/settings')}
-      />
+      {/* These two wrap together, so that Settings never has a row to itself. */}
+      <View className="grow flex-row items-center">
+        <OptionButton
+          {...modeAppearance}
+          label={`Capture mode, ${modeAppearance.text}`}
+          onPress={() => setCaptureMode(getNextOption(captureModeSchema.options, captureMode))}
+        />
+        <IconButton
+          label="Settings"
+          icon={Settings}
+          variant="ghost"
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
     </View>
   )
 }

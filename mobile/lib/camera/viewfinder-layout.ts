@@ -8,6 +8,11 @@ const CHIP_EXTENT = 42
 
 /** Distance of each bar from the viewfinder's edge, so that no chip straddles the preview's edge. */
 export function getBarInset(layout: PreviewLayout): number {
-  const margin = (layout.viewfinderSize.height - getPreviewSize(layout).height) / 2
+  const margin = getPreviewTop(layout)
   return margin < CHIP_EXTENT ? margin : 0
+}
+
+/** Distance of the preview's top edge from the viewfinder's. */
+export function getPreviewTop(layout: PreviewLayout): number {
+  return (layout.viewfinderSize.height - getPreviewSize(layout).height) / 2
 }
