@@ -11,7 +11,7 @@ import type {
 } from '@smidge/core/coaching/machine/coach-event'
 import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
 import { ApiError, isTransientError } from '@/lib/api/http-client'
-import { runMutation } from './run-mutation'
+import { runMutation } from '@/lib/api/run-mutation'
 import {
   loadSessionEndQueue,
   type SessionEnd,
@@ -38,9 +38,9 @@ export interface CoachClient {
   isQuotaExhausted(): boolean
 }
 
-export async function loadCoachClient(dependencies: CoachClientDependencies): Promise<CoachClient> {
+export async function loadCoachClient(dependencies: CoachClientDependencies, onRefund: (sessionId: string) => void): Promise<CoachClient> {
   const { accountSession, entitlementCache, queryClient } = dependencies
-  const endQueue = await loadSessionEndQueue(dependencies)
+  const endQueue = await loadSessionEndQueue(dependencies, onRefund)
 
   return {
     async startSession(sessionId) {

@@ -1,9 +1,9 @@
 import { endSessionRequestSchema, endSessionResponseSchema } from '@smidge/core/api/coaching'
 import { z } from 'zod'
 import { isTransientError } from '@/lib/api/http-client'
+import { runMutation } from '@/lib/api/run-mutation'
 import { loadPersistedStore } from '@/lib/persisted-store'
 import type { BaseRuntime } from '@/lib/runtime/base-runtime'
-import { runMutation } from './run-mutation'
 
 const sessionEndSchema = endSessionRequestSchema.extend({ sessionId: z.uuid() })
 const queueSchema = z.object({ sessionEnds: z.array(sessionEndSchema).catch([]) })
@@ -28,17 +28,18 @@ export async function loadSessionEndQueue({
   entitlementCache,
   queryClient,
   storage,
-}: SessionEndQueueDependencies): Promise<SessionEndQueue> {
+}: SessionEndQueueDependencies, onRefund: (sessionId: string) => void): Promise<SessionEndQueue> {
   const store = await loadPersistedStore(storage, 'session-end-queue', queueSchema)
 
   async function sendEnd({ sessionId, ...report }: SessionEnd): Promise<void> {
     try {
-      await accountSession.sendRequest({
+      const { isRefunded } = await accountSession.sendRequest({
         method: 'POST',
         path: `/coach/sessions/${sessionId}/end`,
         json: report,
         responseSchema: endSessionResponseSchema,
       })
+      if (isRefunded) onRefund(sessionId)
     } catch (error) {
       // A 404 is final: the start of this session never reached the server.
       if (isTransientError(error)) throw error

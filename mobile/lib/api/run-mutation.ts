@@ -7,7 +7,7 @@ import { MutationObserver, type MutationOptions, type QueryClient } from '@tanst
 export function runMutation<Result>(
   queryClient: QueryClient,
   mutationFn: () => Promise<Result>,
-  options: Pick<MutationOptions, 'networkMode' | 'retry'> = {}
+  options: Pick<MutationOptions, 'networkMode' | 'retry' | 'retryDelay'> = {}
 ): Promise<Result> {
   const observer = new MutationObserver(queryClient, {
     mutationFn,
