@@ -17,6 +17,7 @@ export const permissionPromptStore = createDevStore('permissionPrompt', {
 })
 
 export const fakePermissionService: PermissionService = {
+  hasSpeechPrompt: true,
   getStatus: async (name) => permissionStore.getState()[name],
   async requestPermission(name) {
     // A phone prompts only for a permission that the user has not yet decided.

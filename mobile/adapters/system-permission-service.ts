@@ -33,6 +33,7 @@ const API_BY_PERMISSION: Record<PermissionName, PermissionApi> = {
 }
 
 export const systemPermissionService: PermissionService = {
+  hasSpeechPrompt: API_BY_PERMISSION.speech !== MICROPHONE_API,
   getStatus: (name) => API_BY_PERMISSION[name].get().then(readStatus),
   requestPermission: (name) => API_BY_PERMISSION[name].request().then(readStatus),
   openSystemSettings: () => Linking.openSettings(),

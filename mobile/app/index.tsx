@@ -1,1 +1,11 @@
-export { CameraScreen as default } from '@/components/camera/camera-screen'
+import type { ReactNode } from 'react'
+import { CameraScreen } from '@/components/camera/camera-screen'
+import { OnboardingGate } from '@/components/onboarding/onboarding-gate'
+
+export default function CameraRoute(): ReactNode {
+  return (
+    <OnboardingGate>
+      <CameraScreen />
+    </OnboardingGate>
+  )
+}

@@ -1,0 +1,40 @@
+import { promisifyRequest } from 'idb-keyval'
+import { PERMISSION_NAMES } from '@/lib/services/permission-service'
+import { permissionStore } from './fakes/fake-permission-service'
+import { secretStore } from './fakes/fake-token-store'
+
+const ONBOARDING_KEY = 'smidge.onboarding'
+const REINSTALL_REQUEST_KEY = 'smidge-dev.isReinstallRequested'
+const SQLITE_DIRECTORY_NAME = 'expo-sqlite'
+
+/** Restarts the app as a new install. The store account and the photo library are the phone's. */
+export function reinstallApp(): void {
+  // The running app holds its database open, so the data is deleted after the reload.
+  sessionStorage.setItem(REINSTALL_REQUEST_KEY, 'true')
+  location.assign('/')
+}
+
+/** Runs before the app starts. The first run skips onboarding, so that it opens on Camera. */
+export async function prepareInstallation(): Promise<void> {
+  const isReinstall = sessionStorage.getItem(REINSTALL_REQUEST_KEY) !== null
+  if (isReinstall) await deleteAppData()
+  sessionStorage.removeItem(REINSTALL_REQUEST_KEY)
+  const state = { isComplete: !isReinstall }
+  localStorage[ONBOARDING_KEY] ??= JSON.stringify({ state, version: 0 })
+}
+
+async function deleteAppData(): Promise<void> {
+  for (const key of Object.keys(localStorage)) {
+    if (key.startsWith('smidge.')) localStorage.removeItem(key)
+  }
+  secretStore.setState({ token: null, installationId: null })
+  for (const name of PERMISSION_NAMES) permissionStore.setState({ [name]: 'undetermined' })
+
+  for (const { name } of await indexedDB.databases()) {
+    if (name?.startsWith('smidge-dev.')) await promisifyRequest(indexedDB.deleteDatabase(name))
+  }
+  const rootDirectory = await navigator.storage.getDirectory()
+  // `removeEntry` rejects for a directory that does not exist.
+  await rootDirectory.getDirectoryHandle(SQLITE_DIRECTORY_NAME, { create: true })
+  await rootDirectory.removeEntry(SQLITE_DIRECTORY_NAME, { recursive: true })
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { useIsLocked } from '@/lib/lock-screen/use-is-locked'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { OnboardingScreen } from './onboarding-screen'
+
+/** Shows onboarding in place of its children until it is complete. */
+export function OnboardingGate({ children }: { children: ReactNode }): ReactNode {
+  const step = useStore(useRuntime().onboardingController.store, (state) => state.step)
+  // The system shows no permission prompt over the Lock Screen.
+  const isLocked = useIsLocked()
+  return step && !isLocked ? <OnboardingScreen step={step} /> : children
+}

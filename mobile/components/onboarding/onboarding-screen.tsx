@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { useAnnouncement } from '@/lib/notices/use-announcement'
+import { TEXTS_BY_STEP } from '@/lib/onboarding/step-texts'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import type { PermissionName } from '@/lib/services/permission-service'
+import { StepActions } from './step-actions'
+import { StepExplanation } from './step-explanation'
+import { StepIllustration } from './step-illustration'
+
+export function OnboardingScreen({ step }: { step: PermissionName }): ReactNode {
+  const { steps } = useRuntime().onboardingController
+  const stepNumber = steps.indexOf(step) + 1
+  const progressText = `Step ${stepNumber} of ${steps.length}`
+  const { label, reason, privacyNote } = TEXTS_BY_STEP[step]
+  // The focus stays on Continue while the content above it changes.
+  useAnnouncement(`${progressText}: ${label}. ${reason} ${privacyNote}`)
+
+  return (
+    <Screen>
+      <View className="flex-row items-center justify-between px-6 pb-4 pt-5">
+        <Text variant="label" className="text-foreground">
+          Smidge
+        </Text>
+        <View accessible role="img" aria-label={progressText}>
+          <Text variant="label">{`${stepNumber} / ${steps.length}`}</Text>
+        </View>
+      </View>
+      <ScrollView key={step} tabIndex={0} contentContainerClassName="grow gap-5 px-6">
+        <StepIllustration step={step} />
+        <StepExplanation step={step} />
+      </ScrollView>
+      <StepActions step={step} />
+    </Screen>
+  )
+}

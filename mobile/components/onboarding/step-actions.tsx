@@ -1,0 +1,43 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import CircleOff from 'lucide-react-native/icons/circle-off'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import type { PermissionName } from '@/lib/services/permission-service'
+
+const APPEARANCE_BY_STATUS = {
+  granted: { icon: CircleCheck, color: 'success', text: 'Already allowed' },
+  denied: { icon: CircleOff, color: 'muted-foreground', text: 'Off in your phone’s settings' },
+} as const
+
+export function StepActions({ step }: { step: PermissionName }): ReactNode {
+  const { requestStepPermission, skipStep } = useRuntime().onboardingController
+  const status = usePermissionStatus(step)
+  return (
+    <View className="gap-1 px-6 pb-2 pt-4">
+      <Button label="Continue" onPress={requestStepPermission} />
+      {status === 'undetermined' ? (
+        <Button label="Not now" variant="ghost" className="min-h-11" onPress={skipStep} />
+      ) : (
+        <DecidedStatus status={status} />
+      )}
+    </View>
+  )
+}
+
+/** The system does not prompt twice, so there is nothing to skip. */
+function DecidedStatus({ status }: { status: 'granted' | 'denied' }): ReactNode {
+  const { text, ...iconProps } = APPEARANCE_BY_STATUS[status]
+  return (
+    <View className="min-h-11 flex-row items-center justify-center gap-2">
+      <Icon size={18} {...iconProps} />
+      <Text variant="caption" className="shrink">
+        {text}
+      </Text>
+    </View>
+  )
+}

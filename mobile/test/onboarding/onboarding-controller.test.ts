@@ -1,0 +1,101 @@
+import { describe, expect, it, vi } from 'vitest'
+import { createStore } from 'zustand'
+import { loadOnboardingController } from '@/lib/onboarding/onboarding-controller'
+import { loadPermissions } from '@/lib/permissions/permissions'
+import { PERMISSION_NAMES } from '@/lib/services/permission-service'
+import { createMemoryStorage } from '../support/memory-storage'
+
+async function launchApp({
+  storage = createMemoryStorage(),
+  hasSpeechPrompt = true,
+  answerPrompt = async () => 'granted',
+} = {}) {
+  const statusByName = {}
+  const promptedNames = []
+  const getSystemName = (name) => (name === 'speech' && !hasSpeechPrompt ? 'microphone' : name)
+  const services = {
+    foregroundMonitor: createStore(() => ({ isForeground: true })),
+    permissionService: {
+      hasSpeechPrompt,
+      getStatus: async (name) => statusByName[getSystemName(name)] ?? 'undetermined',
+      async requestPermission(name) {
+        promptedNames.push(name)
+        return (statusByName[getSystemName(name)] = await answerPrompt())
+      },
+    },
+  }
+  const permissions = await loadPermissions(services)
+  const controller = await loadOnboardingController({ permissions, services, storage })
+  const getStep = () => controller.store.getState().step
+  return { ...controller, ...services, permissions, storage, statusByName, promptedNames, getStep }
+}
+
+describe('loadOnboardingController', () => {
+  it.each(['granted', 'denied'])('prompts in order when each answer is %s', async (answer) => {
+    const app = await launchApp({ answerPrompt: async () => answer })
+    expect(app.promptedNames).toEqual([])
+
+    while (app.getStep()) await app.requestStepPermission()
+
+    expect(app.promptedNames).toEqual(['camera', 'microphone', 'speech', 'photoLibrary'])
+    expect(Object.values(app.permissions.store.getState())).toEqual(Array(4).fill(answer))
+  })
+
+  it('completes without a prompt when every step is skipped, and stays complete', async () => {
+    const app = await launchApp()
+    PERMISSION_NAMES.forEach(app.skipStep)
+    expect([app.getStep(), app.promptedNames, app.isFirstLaunch]).toEqual([null, [], true])
+
+    const restartedApp = await launchApp({ storage: app.storage })
+    expect([restartedApp.getStep(), restartedApp.isFirstLaunch]).toEqual([null, false])
+  })
+
+  it('starts again after a restart before the last step', async () => {
+    const app = await launchApp()
+    app.skipStep()
+    expect((await launchApp({ storage: app.storage })).getStep()).toBe('camera')
+  })
+
+  it('omits the speech step when the microphone permission covers it', async () => {
+    const app = await launchApp({ hasSpeechPrompt: false })
+    while (app.getStep()) await app.requestStepPermission()
+
+    expect(app.steps).toEqual(['camera', 'microphone', 'photoLibrary'])
+    expect(app.permissions.store.getState().speech).toBe('granted')
+  })
+
+  it('ignores both commands while a prompt is open', async () => {
+    const app = await launchApp()
+    await Promise.all([app.requestStepPermission(), app.requestStepPermission(), app.skipStep()])
+    expect([app.getStep(), app.promptedNames]).toEqual(['microphone', ['camera']])
+  })
+
+  it('advances and logs the error when the request rejects', async () => {
+    const errorSpy = vi.spyOn(console, 'error').mockImplementationOnce(() => {})
+    const app = await launchApp({ answerPrompt: () => Promise.reject(new Error('No activity')) })
+    await app.requestStepPermission()
+
+    expect(app.getStep()).toBe('microphone')
+    expect(errorSpy).toHaveBeenCalledOnce()
+  })
+})
+
+describe('loadPermissions', () => {
+  it.each(PERMISSION_NAMES)('reads %s again on return to the foreground', async (name) => {
+    const { foregroundMonitor, permissions, statusByName } = await launchApp()
+    for (const status of ['denied', 'granted']) {
+      foregroundMonitor.setState({ isForeground: false })
+      statusByName[name] = status
+      foregroundMonitor.setState({ isForeground: true })
+      await expect.poll(() => permissions.store.getState()[name]).toBe(status)
+    }
+  })
+
+  it('does not prompt for a decided permission', async () => {
+    const { permissions, promptedNames } = await launchApp({ answerPrompt: async () => 'denied' })
+    await permissions.requestPermission('camera')
+
+    expect(await permissions.requestPermission('camera')).toBe('denied')
+    expect(promptedNames).toEqual(['camera'])
+  })
+})
