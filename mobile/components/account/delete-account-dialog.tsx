@@ -10,11 +10,12 @@ import { usePlan } from '@/lib/billing/use-plan'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactNode {
-  const { accountSession, billingController, toastStore } = useRuntime()
+  const { accountSession, billingController, supportController, toastStore } = useRuntime()
   const { tier } = usePlan()
   const mutation = useMutation({
     mutationFn: accountSession.deleteAccount,
     onSuccess() {
+      supportController.deleteLocalData()
       onClose()
       toastStore.showToast({ tone: 'success', text: 'Your account has been deleted.' })
     },

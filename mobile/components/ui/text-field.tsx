@@ -7,6 +7,8 @@ import { Text } from './text'
 
 interface TextFieldProps extends TextInputProps {
   label: string
+  /** Shown at the end of the label's row, where the keyboard does not cover it. */
+  labelAccessory?: ReactNode
   /** Shown under the field while it has no error. */
   hintText?: string
   errorText?: string | null
@@ -16,6 +18,7 @@ interface TextFieldProps extends TextInputProps {
 /** A labelled input with its error beneath it. `className` styles the input. */
 export function TextField({
   label,
+  labelAccessory,
   hintText,
   errorText,
   className,
@@ -30,9 +33,12 @@ export function TextField({
 
   return (
     <View className="gap-2">
-      <Text variant="strong" className="text-sm">
-        {label}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="max-w-full text-sm">
+          {label}
+        </Text>
+        {labelAccessory}
+      </View>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(errorText)}

@@ -1,0 +1,33 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { ReactNode } from 'react'
+import { Notice } from '@/components/ui/notice'
+import { Text } from '@/components/ui/text'
+import { useAccountEmail } from '@/lib/account/use-account-email'
+import { useIsOnline } from '@/lib/api/use-is-online'
+import { useAnnouncement } from '@/lib/notices/use-announcement'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import type { SupportDraft } from '@/lib/support/support-state'
+import { TEXT_BY_REJECTION_REASON } from '@/lib/support/support-texts'
+
+/** The one thing to know before writing: a rejection, no connection, or where the reply goes. */
+export function FormNotice({ rejectionReason }: Pick<SupportDraft, 'rejectionReason'>): ReactNode {
+  const { updateDraft } = useRuntime().supportController
+  const accountEmail = useAccountEmail()
+  const isOnline = useIsOnline()
+  const rejectionText = rejectionReason && TEXT_BY_REJECTION_REASON[rejectionReason]
+  useAnnouncement(rejectionText)
+
+  if (rejectionText) {
+    const dismissNotice = (): void => updateDraft({ rejectionReason: null })
+    return <Notice tone="error" text={rejectionText} onDismiss={dismissNotice} />
+  }
+  if (!isOnline) {
+    return <Notice icon={WifiOff} text="You’re offline. Messages go out once you’re connected." />
+  }
+  return (
+    <Text className="text-muted-foreground">
+      A question, a problem or an idea? We’ll reply{' '}
+      {accountEmail ? `to ${accountEmail}` : 'by e-mail'}.
+    </Text>
+  )
+}

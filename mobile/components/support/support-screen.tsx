@@ -1,0 +1,47 @@
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useState, type ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { Notice } from '@/components/ui/notice'
+import { Screen, ScreenBody } from '@/components/ui/screen'
+import { ScreenHeader } from '@/components/ui/screen-header'
+import { useRuntime } from '@/lib/runtime/runtime-context'
+import { DeliveryView } from './delivery-view'
+import { MessageList } from './message-list'
+import { SupportForm } from './support-form'
+
+export function SupportScreen(): ReactNode {
+  const { store, activityStore, setScreenOpen } = useRuntime().supportController
+  const [submittedId, setSubmittedId] = useState<string | null>(null)
+  const submittedMessage = useStore(store, ({ messages }) =>
+    messages.find(({ id, status }) => id === submittedId && status !== 'rejected')
+  )
+  const hasStorageFailure = useStore(activityStore, (activity) => activity.hasStorageFailure)
+
+  useFocusEffect(
+    useCallback(() => {
+      setScreenOpen(true)
+      return () => setScreenOpen(false)
+    }, [setScreenOpen])
+  )
+
+  return (
+    <Screen>
+      <ScreenHeader title="Contact support" />
+      {hasStorageFailure && submittedMessage?.status !== 'sent' && (
+        <Notice
+          tone="error"
+          text="Your phone couldn’t save this message. Keep Smidge open until it’s sent."
+          className="mx-4 mb-3"
+        />
+      )}
+      {submittedMessage ? (
+        <DeliveryView message={submittedMessage} onNewMessage={() => setSubmittedId(null)} />
+      ) : (
+        <ScreenBody>
+          <SupportForm onSubmitted={setSubmittedId} />
+          <MessageList />
+        </ScreenBody>
+      )}
+    </Screen>
+  )
+}
