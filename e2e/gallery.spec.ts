@@ -34,7 +34,8 @@ test('the drawer opens Viewer and Gallery, closes by itself, and frames resume',
   await expect.poll(measurePreviewLuma).toBeGreaterThan(120)
 
   await getShutter(app).tap()
-  await dragFinger(getDrawer(page), { x: 0, y: -120 }, { x: 0.5, y: 0.1 })
+  await expect(getDrawer(page)).toBeInViewport({ ratio: 0.95 })
+  await dragFinger(getDrawer(page), { x: 0, y: -120 })
   await expect(page.getByText('2 photos')).toBeVisible()
   await app.getButton('Back').click()
   await waitForPreview(page)
