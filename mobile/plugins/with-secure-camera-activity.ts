@@ -2,6 +2,7 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
+  withMainActivity,
   type ConfigPlugin,
   type Mod,
 } from 'expo/config-plugins'
@@ -11,8 +12,11 @@ import path from 'node:path'
 const PACKAGE_NAME = 'app.smidge.securecamera'
 
 /** Adds targets/android to the app: the activity over the keyguard and the quick-settings tile. */
-const withSecureCameraActivity: ConfigPlugin = (config) =>
-  withAndroidManifest(withDangerousMod(config, ['android', copySources]), declareComponents)
+const withSecureCameraActivity: ConfigPlugin = (config) => {
+  config = withDangerousMod(config, ['android', copySources])
+  config = withMainActivity(config, replaceDelegate)
+  return withAndroidManifest(config, declareComponents)
+}
 
 export default withSecureCameraActivity
 
@@ -20,6 +24,14 @@ const copySources: Mod<unknown> = async (config) => {
   const { projectRoot, platformProjectRoot } = config.modRequest
   const outputDirectory = path.join(platformProjectRoot, 'app/src/main')
   await cp(path.join(projectRoot, 'targets/android'), outputDirectory, { recursive: true })
+  return config
+}
+
+const replaceDelegate: Mod<AndroidConfig.Paths.ApplicationProjectFile> = (config) => {
+  config.modResults.contents = config.modResults.contents.replace(
+    'object : DefaultReactActivityDelegate(',
+    `object : ${PACKAGE_NAME}.SharedHostDelegate(`
+  )
   return config
 }
 

@@ -171,12 +171,13 @@ describe('Android', () => {
     expect(existsSync(project.resolvePath(iconPath))).toBe(true)
   })
 
-  it('has a class for each declared component', async () => {
+  it('has a class for each component, and the shared host delegate in each activity', async () => {
     for (const component of [...application.activity, ...application.service]) {
       const segments = getName(component).replace(/^\./, 'app.smidge.camera.').split('.')
       const source = await project.readText(`${SOURCE_DIRECTORY}/java/${segments.join('/')}.kt`)
       expect(source).toContain(`package ${segments.slice(0, -1).join('.')}\n`)
       expect(source).toContain(`class ${segments.at(-1)} `)
+      expect(source.includes('SharedHostDelegate(')).toBe(application.activity.includes(component))
     }
   })
 

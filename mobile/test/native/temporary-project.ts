@@ -41,6 +41,7 @@ export async function createTemporaryProject() {
   return {
     resolvePath,
     readText,
+    runScript,
     readPlist: async (filePath) => plist.parse(await readText(filePath)),
     readXml: async (filePath) => XML.parseXMLAsync(await readText(filePath)),
     runPrebuild: (env, platform = 'all') =>

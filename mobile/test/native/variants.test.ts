@@ -45,6 +45,14 @@ it.each([
   }
 )
 
+it('resolves the config that a bundle export reads without EXPO_PUBLIC_API_URL', async () => {
+  const { stdout } = await project.runScript('expo/bin/cli', ['config', '--type=public', '--json'])
+  expect(JSON.parse(stdout)).toMatchObject({
+    name: 'Smidge',
+    extra: { router: { sitemap: false } },
+  })
+})
+
 it('rejects an unknown APP_VARIANT', async () => {
   await expect(project.runPrebuild({ APP_VARIANT: 'dev' })).rejects.toThrow(
     'APP_VARIANT must be "production" or "development", received "dev"'
