@@ -28,6 +28,7 @@ export const endSessionRequestSchema = z.object({
 })
 export const endSessionResponseSchema = z.object({
   state: sessionStateSchema,
+  isRefunded: z.boolean(),
   entitlement: entitlementSchema,
 })
 

@@ -15,6 +15,28 @@ export const CUE_IDS = [
   'zoom_out',
   'zoom_in',
   'zoom_excessive',
+  'rotate_left',
+  'rotate_right',
+  'move_left',
+  'move_right',
+  'move_back',
+  'tilt_up',
+  'tilt_down',
+  'pose_turn_left',
+  'pose_turn_right',
+  'pose_chin_up',
+  'pose_chin_down',
+  'pose_look_at_camera',
+  'pose_turn_shoulders',
+  'pose_close_gaps',
+  'pose_eye_level',
+  'style_person',
+  'style_landscape',
+  'style_pet',
+  'style_food',
+  'style_night',
+  'style_document',
+  'style_other',
   'no_subject',
   'capture_ready',
 ] as const
@@ -39,6 +61,13 @@ export type Correction =
   | { control: 'exposure'; exposureBiasEv: number }
   | { control: 'zoom'; zoomFactor: number }
 
+/** What the preview draws for a cue that the user follows by moving the phone. In frame space. */
+export type FramingGuide =
+  | { type: 'aim'; subjectPoint: NormalizedPoint; targetPoint: NormalizedPoint }
+  /** `rollDegrees` is positive when the phone's right side is low. */
+  | { type: 'level'; rollDegrees: number }
+  | { type: 'distance' }
+
 /** A detected fault and its correction. */
 export interface Cue {
   id: CueId
@@ -46,6 +75,8 @@ export interface Cue {
   errorMagnitude: number
   /** Null when no camera control can clear the fault. */
   correction: Correction | null
+  guide?: FramingGuide
+  isSubjectCutOff?: boolean
 }
 
 /** Sort comparator: negative when `first` has the higher priority. */

@@ -7,11 +7,12 @@ import type { CueContext } from './rules/cue-context'
 import { evaluateCues, getVerdictCueId } from './rules/evaluate-cues'
 import type { SceneAnalysis } from './scene-analysis'
 import { estimateSubjectExtent } from './subject-extent'
+import { CUE_DEFINITIONS } from './tips/cue-definitions'
 import { formatTip } from './tips/format-tip'
 
 export interface FrameEvaluation {
   response: FrameResponse
-  /** Every fault by priority, or the verdict alone when there is none. */
+  /** Every raised cue by priority, and last the verdict if none of them is a fault. */
   cues: Cue[]
 }
 
@@ -33,16 +34,18 @@ export function createFrameResponse(
     motion: null,
     raisedCueIds: [],
   }
-  const faults = evaluateCues(context)
-  const cues =
-    faults.length > 0
-      ? faults
-      : [{ id: getVerdictCueId(context), errorMagnitude: 0, correction: null }]
+  const cues = evaluateCues(context)
+  if (cues.every(({ id }) => CUE_DEFINITIONS[id].isUnverifiable)) {
+    cues.push({ id: getVerdictCueId(context), errorMagnitude: 0, correction: null })
+  }
   const tip = formatTip(cues[0].id, {
     subjectLabel: subject?.label ?? null,
     sceneType,
     lens: cameraState.lens,
     control: cues[0].correction?.control ?? null,
+    isSubjectCutOff: cues[0].isSubjectCutOff,
+    // A checksum differs between any two camera frames, yet keeps this function pure.
+    variantIndex: context.metrics.thumbnail.luma.reduce((sum, level) => sum + level, 0),
   })
   return { response: { tip, sceneType, sceneAnalysis }, cues }
 }

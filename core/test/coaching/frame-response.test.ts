@@ -18,13 +18,13 @@ function createCheckerboard([darkLevel, lightLevel]: number[]) {
 
 describe('createFrameResponse', () => {
   it.each([
-    ['a good frame', [70, 220], createSubject('dog'), ['capture_ready']],
+    ['a good frame', [70, 220], createSubject('dog'), ['style_pet', 'capture_ready']],
     ['a blank wall', [150, 150], null, ['no_subject']],
     [
       'a dark frame of a distant dog',
       [10, 80],
       createSubject('dog', 0.2),
-      ['underexposure', 'zoom_in'],
+      ['underexposure', 'zoom_in', 'style_pet'],
     ],
   ])('replies to %s with its first cue', (_name, levels, subject, expectedCueIds) => {
     const analysis = createSceneAnalysis({ subject })

@@ -1,20 +1,32 @@
 import type { CueId } from '@smidge/core/coaching/cue'
 import type { BannerPhase, BannerView } from '@smidge/core/coaching/machine/banner-view'
+import { CUE_DEFINITIONS } from '@smidge/core/coaching/tips/cue-definitions'
 import type { NoticeId } from '@smidge/core/coaching/tips/status-texts'
 import type { LucideIcon } from 'lucide-react-native'
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import ArrowRight from 'lucide-react-native/icons/arrow-right'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Check from 'lucide-react-native/icons/check'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Focus from 'lucide-react-native/icons/focus'
+import Footprints from 'lucide-react-native/icons/footprints'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Info from 'lucide-react-native/icons/info'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Scan from 'lucide-react-native/icons/scan'
+import ScanFace from 'lucide-react-native/icons/scan-face'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import Sun from 'lucide-react-native/icons/sun'
 import SunDim from 'lucide-react-native/icons/sun-dim'
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import Undo from 'lucide-react-native/icons/undo-2'
+import Users from 'lucide-react-native/icons/users'
 import Vibrate from 'lucide-react-native/icons/vibrate'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
@@ -55,6 +67,16 @@ const ICON_BY_CUE_ID: Partial<Record<CueId, LucideIcon>> = {
   zoom_out: ZoomOut,
   zoom_in: ZoomIn,
   zoom_excessive: ZoomOut,
+  rotate_left: RotateCcw,
+  rotate_right: RotateCw,
+  move_left: ArrowLeft,
+  move_right: ArrowRight,
+  move_back: Footprints,
+  tilt_up: ArrowUp,
+  tilt_down: ArrowDown,
+  pose_look_at_camera: Users,
+  pose_close_gaps: Users,
+  pose_eye_level: PawPrint,
 }
 
 const ICON_BY_NOTICE_ID: Partial<Record<NoticeId, LucideIcon>> = {
@@ -69,8 +91,15 @@ export function getBannerAppearance(
 ): BannerAppearance {
   const { icon: phaseIcon, ...colors } = APPEARANCE_BY_PHASE[phase]
   const noticeIcon = noticeId && ICON_BY_NOTICE_ID[noticeId]
-  const cueIcon = cueId && ICON_BY_CUE_ID[cueId]
+  const cueIcon = cueId && getCueIcon(cueId)
   return { ...colors, icon: noticeIcon ?? phaseIcon ?? cueIcon ?? Scan }
+}
+
+function getCueIcon(cueId: CueId): LucideIcon | undefined {
+  const { kind, isUnverifiable } = CUE_DEFINITIONS[cueId]
+  if (isUnverifiable) return Sparkles
+  // A pose cue has no arrow, because the subject's left is not the photographer's.
+  return ICON_BY_CUE_ID[cueId] ?? (kind === 'pose' ? ScanFace : undefined)
 }
 
 function getFilledColors(color: ColorToken): BannerColors {

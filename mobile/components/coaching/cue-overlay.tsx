@@ -3,7 +3,10 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useCoachState } from '@/lib/coaching/use-coach-state'
 import { useIsExposureChanging } from '@/lib/coaching/use-is-exposure-changing'
+import { AimGuide } from './markers/aim-guide'
 import { BrightnessTrack } from './markers/brightness-track'
+import { DistanceGuide } from './markers/distance-guide'
+import { LevelLine } from './markers/level-line'
 import { PinchGuide } from './markers/pinch-guide'
 import { ReadyOutline } from './markers/ready-outline'
 import { TargetRing } from './markers/target-ring'
@@ -13,6 +16,7 @@ export function CueOverlay(): ReactNode {
   const view = useCoachState(selectBannerView)
   const isExposureChanging = useIsExposureChanging()
   const correction = view?.correction
+  const guide = view?.guide
   const targetBiasEv = correction?.control === 'exposure' ? correction.exposureBiasEv : null
 
   return (
@@ -20,6 +24,9 @@ export function CueOverlay(): ReactNode {
       {view?.phase === 'ready' && <ReadyOutline />}
       {correction?.control === 'focus' && <TargetRing correction={correction} />}
       {correction?.control === 'zoom' && <PinchGuide targetZoomFactor={correction.zoomFactor} />}
+      {guide?.type === 'aim' && <AimGuide guide={guide} />}
+      {guide?.type === 'level' && <LevelLine rollDegrees={guide.rollDegrees} />}
+      {guide?.type === 'distance' && <DistanceGuide />}
       {(isExposureChanging || targetBiasEv !== null) && (
         <BrightnessTrack targetBiasEv={targetBiasEv} />
       )}

@@ -38,7 +38,10 @@ export interface CoachClient {
   isQuotaExhausted(): boolean
 }
 
-export async function loadCoachClient(dependencies: CoachClientDependencies, onRefund: (sessionId: string) => void): Promise<CoachClient> {
+export async function loadCoachClient(
+  dependencies: CoachClientDependencies,
+  onRefund: (sessionId: string) => void
+): Promise<CoachClient> {
   const { accountSession, entitlementCache, queryClient } = dependencies
   const endQueue = await loadSessionEndQueue(dependencies, onRefund)
 

@@ -2,7 +2,11 @@ import { getMotionState } from '@smidge/core/camera/motion-state'
 import { MEASUREMENT_INTERVAL_MS } from '@smidge/core/coaching/limits'
 import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
 import type { CoachState } from '@smidge/core/coaching/machine/coach-state'
-import { selectSessionStatus, selectSubject } from '@smidge/core/coaching/machine/selectors'
+import {
+  selectSceneType,
+  selectSessionStatus,
+  selectSubject,
+} from '@smidge/core/coaching/machine/selectors'
 import { measureFrame, measureFrameExposure } from '@smidge/core/coaching/metrics/measure-frame'
 import type { StoreApi } from 'zustand'
 import type { CameraController } from '@/lib/camera/camera-controller'
@@ -77,7 +81,8 @@ function startSampling(
   }, MEASUREMENT_INTERVAL_MS)
 
   const unsubscribeFromMotion = services.motionSensor.subscribe((sample) => {
-    if (isIdle()) return
+    // Outside a session, motion only expires the scene type.
+    if (isIdle() && !selectSceneType(coachStore.getState())) return
     const motion = getMotionState(sample, cameraController.store.getState().rotationDegrees)
     dispatchInput({ type: 'motion_changed', motion })
   })

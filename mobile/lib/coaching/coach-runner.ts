@@ -34,7 +34,9 @@ export async function createCoachRunner(
 ): Promise<CoachRunner> {
   const { cameraController, openPlans } = dependencies
   const store = createStore(() => INITIAL_COACH_STATE)
-  const coachClient = await loadCoachClient(dependencies)
+  const coachClient = await loadCoachClient(dependencies, (sessionId) =>
+    dispatchInput({ type: 'session_refunded', sessionId })
+  )
   const executeEffect = createEffectExecutor(dependencies, coachClient, dispatchInput)
 
   function dispatchInput(input: CoachInput): void {

@@ -1,5 +1,4 @@
 import type { Correction } from '@smidge/core/coaching/cue'
-import { clampNumber } from '@smidge/core/math/clamp-number'
 import { transformPoint, transformRect } from '@/lib/camera/affine-transform'
 import {
   getFrameToPreviewTransform,
@@ -12,7 +11,8 @@ const MIN_RING_RADIUS = 26
 const MAX_RING_RADIUS_FRACTION = 0.13
 
 export type FocusCorrection = Extract<Correction, { control: 'focus' }>
-export type BannerDock = 'top' | 'bottom'
+/** An outer dock covers the top bar or the filter strip, when the viewfinder has no room. */
+export type BannerDock = 'top' | 'bottom' | 'outer-top' | 'outer-bottom'
 
 /** In layout points from the preview's top left corner. */
 export interface RingLayout {
@@ -39,25 +39,6 @@ export function getRingLayout(
   }
 }
 
-/** Keeps `currentDock` unless the banner covers the ring there and less of it at the other dock. */
-export function selectBannerDock(
-  currentDock: BannerDock,
-  bannerHeight: number,
-  ring: RingLayout,
-  layout: PreviewLayout
-): BannerDock {
-  const centerY = getPreviewOffsetY(layout) + ring.centerY
-  const dockInset = getDockInset(layout)
-  const getOverlap = (dock: BannerDock): number => {
-    const edgeDistance = dock === 'top' ? centerY : layout.viewfinderSize.height - centerY
-    const clampToBanner = (distance: number): number =>
-      clampNumber(distance, dockInset, dockInset + bannerHeight)
-    return clampToBanner(edgeDistance + ring.radius) - clampToBanner(edgeDistance - ring.radius)
-  }
-  const otherDock = currentDock === 'top' ? 'bottom' : 'top'
-  return Math.round(getOverlap(currentDock) - getOverlap(otherDock)) > 0 ? otherDock : currentDock
-}
-
 /** Distance from the viewfinder's top or bottom edge to the inner edge of the bar there. */
 export function getDockInset(layout: PreviewLayout): number {
   return getBarInset(layout) + VIEWFINDER_BAR_HEIGHT
@@ -74,6 +55,6 @@ export function getBannerTop(layout: PreviewLayout, bannerHeight: number): numbe
   return bannerBottom - bannerHeight - getPreviewOffsetY(layout)
 }
 
-function getPreviewOffsetY(layout: PreviewLayout): number {
+export function getPreviewOffsetY(layout: PreviewLayout): number {
   return (layout.viewfinderSize.height - getPreviewSize(layout).height) / 2
 }

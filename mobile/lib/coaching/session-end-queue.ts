@@ -23,12 +23,10 @@ export type SessionEndQueueDependencies = Pick<
   'accountSession' | 'entitlementCache' | 'queryClient' | 'storage'
 >
 
-export async function loadSessionEndQueue({
-  accountSession,
-  entitlementCache,
-  queryClient,
-  storage,
-}: SessionEndQueueDependencies, onRefund: (sessionId: string) => void): Promise<SessionEndQueue> {
+export async function loadSessionEndQueue(
+  { accountSession, entitlementCache, queryClient, storage }: SessionEndQueueDependencies,
+  onRefund: (sessionId: string) => void
+): Promise<SessionEndQueue> {
   const store = await loadPersistedStore(storage, 'session-end-queue', queueSchema)
 
   async function sendEnd({ sessionId, ...report }: SessionEnd): Promise<void> {

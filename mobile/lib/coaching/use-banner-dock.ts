@@ -1,18 +1,22 @@
 import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
 import { useState } from 'react'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { getRingLayout, selectBannerDock, type BannerDock } from './marker-layout'
+import { useCaptureState } from '@/lib/capture/use-capture-state'
+import { getCenteredSpan, getMarkerSpan, selectBannerDock } from './banner-dock'
+import type { BannerDock } from './marker-layout'
 import { useBannerMetrics } from './use-banner-metrics'
 
-/** Moves the banner off the target ring. A confirmation appears where its instruction was. */
+/** Moves the banner off the marker or the countdown. A confirmation stays where its cue was. */
 export function useBannerDock(view: BannerView | null): BannerDock {
-  const bannerHeight = useBannerMetrics((metrics) => metrics.height)
+  const metrics = useBannerMetrics()
+  const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
   const [previousDock, setPreviousDock] = useState<BannerDock>('bottom')
   const dock = useCameraStore((layout): BannerDock => {
     if (view?.phase === 'resolved') return previousDock
-    if (view?.correction?.control !== 'focus') return 'bottom'
-    const ring = getRingLayout(view.correction, layout)
-    return selectBannerDock(previousDock, bannerHeight, ring, layout)
+    const span = isCountingDown
+      ? getCenteredSpan(layout)
+      : view && getMarkerSpan(view, metrics.height, layout)
+    return span ? selectBannerDock(previousDock, span, metrics, layout) : 'bottom'
   })
   if (dock !== previousDock) setPreviousDock(dock)
   return dock

@@ -2,12 +2,9 @@ import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { createCenteredRect } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
 import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import {
-  getBannerTop,
-  getChipBarInset,
-  getRingLayout,
-  selectBannerDock,
-} from '@/lib/coaching/marker-layout'
+import { getMarkerSpan, selectBannerDock } from '@/lib/coaching/banner-dock'
+import { getAimLayout } from '@/lib/coaching/guide-layout'
+import { getBannerTop, getChipBarInset, getRingLayout } from '@/lib/coaching/marker-layout'
 import { getTrackLayout, getTrackOffset, TRACK_WIDTH } from '@/lib/coaching/track-layout'
 
 const LAYOUT = { aspect: '3:4', rotationDegrees: 0, viewfinderSize: { width: 390, height: 520 } }
@@ -15,6 +12,12 @@ const BANNER_HEIGHT = 80
 
 function createFocusCorrection(focusPoint) {
   return { control: 'focus', focusPoint, targetBox: createCenteredRect(focusPoint, 0.2, 0.2) }
+}
+
+function selectDock(currentDock, correction, height, layout) {
+  const span = getMarkerSpan({ correction, guide: null }, height, layout)
+  const banner = { height, viewfinderInsets: { top: 88, bottom: 100 } }
+  return selectBannerDock(currentDock, span, banner, layout)
 }
 
 describe('getRingLayout', () => {
@@ -37,9 +40,34 @@ describe('selectBannerDock', () => {
     ['bottom', 0.5, 'bottom'],
     ['top', 0.5, 'top'],
   ])('from %s, with the ring at y = %d, returns %s', (currentDock, y, expectedDock) => {
-    const ring = getRingLayout(createFocusCorrection({ x: 0.5, y }), LAYOUT)
-    expect(selectBannerDock(currentDock, BANNER_HEIGHT, ring, LAYOUT)).toBe(expectedDock)
+    const correction = createFocusCorrection({ x: 0.5, y })
+    expect(selectDock(currentDock, correction, BANNER_HEIGHT, LAYOUT)).toBe(expectedDock)
   })
+
+  it.each([
+    ['a high ring', createFocusCorrection({ x: 0.5, y: 0.4 }), 'outer-bottom'],
+    ['a low ring', createFocusCorrection({ x: 0.5, y: 0.7 }), 'outer-top'],
+    ['the pinch guide', { control: 'zoom', zoomFactor: 2 }, 'outer-bottom'],
+    ['the brightness track', { control: 'exposure', exposureBiasEv: 1 }, 'outer-bottom'],
+  ])('clears %s with 200%% text on a small screen', (_name, correction, expectedDock) => {
+    const layout = { ...LAYOUT, viewfinderSize: { width: 320, height: 298 } }
+    expect(selectDock('bottom', correction, 194, layout)).toBe(expectedDock)
+  })
+})
+
+describe('getAimLayout', () => {
+  it.each([
+    [0, 180],
+    [90, 90],
+    [270, -90],
+  ])(
+    'points the arrow to the user’s left at a rotation of %d°',
+    (rotationDegrees, expectedDegrees) => {
+      const guide = { subjectPoint: { x: 0.1, y: 0.5 }, targetPoint: { x: 0.4, y: 0.5 } }
+      const { arrowDegrees } = getAimLayout(guide, { ...LAYOUT, rotationDegrees })
+      expect(arrowDegrees).toBeCloseTo(expectedDegrees)
+    }
+  )
 })
 
 describe('the brightness track', () => {

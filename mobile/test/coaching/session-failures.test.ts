@@ -49,7 +49,7 @@ describe('a failure before the first tip', () => {
     app.network.faults.frame = 'unreachable'
     await app.runSession(4_000)
 
-    expect(app.getBanner().text).toBe(NOTICE_TEXTS.failed_before_tip)
+    expect(app.getBanner().text).toBe(NOTICE_TEXTS.refunded)
     await app.expectSessionsLeft(3)
   })
 
@@ -61,8 +61,17 @@ describe('a failure before the first tip', () => {
     app.network.faults.frame = fault
     await app.runSession(durationMs)
 
-    expect(app.getBanner().text).toBe(NOTICE_TEXTS.failed_before_tip)
+    expect(app.getBanner().text).toBe(NOTICE_TEXTS.refunded)
     await app.expectSessionsLeft(3)
+  })
+
+  it('promises no refund when the server refuses a fourth unverifiable one', async () => {
+    const app = await createRunnerFixture()
+    app.network.faults.frame = 'reply_lost'
+    for (let sessionIndex = 0; sessionIndex < 4; sessionIndex++) await app.runSession(2_000)
+
+    expect(app.getBanner().text).toBe(NOTICE_TEXTS.failed_before_tip)
+    await app.expectSessionsLeft(2)
   })
 
   it('is refunded when the analyzer fails', async () => {
@@ -71,7 +80,7 @@ describe('a failure before the first tip', () => {
     onTestFinished(() => frameAnalyzer.setScript())
     await app.runSession(4_000)
 
-    expect(app.getBanner().text).toBe(NOTICE_TEXTS.failed_before_tip)
+    expect(app.getBanner().text).toBe(NOTICE_TEXTS.refunded)
     await app.expectSessionsLeft(3)
   })
 

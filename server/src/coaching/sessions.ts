@@ -45,7 +45,11 @@ export function endSession(
     if (session.endReason === null) {
       await settleSession(quota, session, { endReason, receivedTipCount })
     }
-    return { state: session.state, entitlement: getEntitlement(quota) }
+    return {
+      state: session.state,
+      isRefunded: session.isRefunded,
+      entitlement: getEntitlement(quota),
+    }
   })
 }
 

@@ -1,4 +1,4 @@
-import type { Correction, Cue, CueId } from '../cue'
+import type { Correction, Cue, CueId, FramingGuide } from '../cue'
 import { CUE_DEFINITIONS } from '../tips/cue-definitions'
 import { ADVISORY_WORDINGS } from '../tips/exposure-tips'
 import { formatTip, selectPhrase } from '../tips/format-tip'
@@ -19,6 +19,8 @@ export interface BannerView {
   phase: BannerPhase
   /** The preview draws it, and Fix it applies it. */
   correction: Correction | null
+  /** The preview draws it. It stays beside a verdict whose caveat is about composition. */
+  guide: FramingGuide | null
   isDismissible: boolean
   warningText: string | null
 }
@@ -29,6 +31,7 @@ const WAITING_VIEW: BannerView = {
   cueId: null,
   phase: 'waiting',
   correction: null,
+  guide: null,
   isDismissible: false,
   warningText: null,
 }
@@ -67,10 +70,10 @@ function getStepView(state: CoachState): BannerView {
       return WAITING_VIEW
     case 'cue': {
       const { cue, phraseKey } = step
-      const serverText = phraseKey === 'instruction' ? step.serverText : null
-      const text = serverText ?? formatCue(state, cue, phraseKey)
+      const fixedText = phraseKey === 'instruction' ? step.instructionText : null
+      const text = fixedText ?? formatCue(state, cue, phraseKey)
       const view = createCueView(cue.id, PHASE_BY_PHRASE_KEY[phraseKey], text)
-      return { ...view, correction: cue.correction }
+      return { ...view, correction: cue.correction, guide: cue.guide ?? null }
     }
     case 'resolved':
       return createCueView(step.cue.id, 'resolved', formatCue(state, step.cue, step.phraseKey))
@@ -84,7 +87,9 @@ function getVerdictView(state: CoachState, step: VerdictStep): BannerView {
   const text = caveatCue
     ? formatCue(state, caveatCue, 'caveat')
     : (serverText ?? formatTip(cueId, selectTipContext(state, null)).text)
-  return createCueView(cueId, cueId === 'capture_ready' ? 'ready' : 'active', text)
+  const view = createCueView(cueId, cueId === 'capture_ready' ? 'ready' : 'active', text)
+  const raised = state.guidance.raisedCues.find(({ cue }) => cue.id === caveatCue?.id)
+  return { ...view, guide: raised?.cue.guide ?? null }
 }
 
 function createCueView(cueId: CueId, phase: BannerPhase, text: string): BannerView {

@@ -12,6 +12,8 @@ export type CoachInput =
   | { type: 'start_succeeded'; sessionId: string }
   | { type: 'start_failed'; sessionId: string; reason: StartFailureReason }
   | { type: 'end_requested'; endReason: Exclude<EndReason, 'expired'> }
+  /** The server's reply to `end_session` said that the session does not count. */
+  | { type: 'session_refunded'; sessionId: string }
   | { type: 'tip_requested' }
   | { type: 'banner_dismissed' }
   /** Any event advances the timers; this one stands in when no frame could be measured. */

@@ -11,7 +11,7 @@ import type { CoachPreferences } from './coach-event'
 import { createGuidanceState, type GuidanceState } from './guidance/guidance-state'
 import type { SceneTypeFilter } from './tracking/scene-type-filter'
 import type { SubjectTrack } from './tracking/subject-track'
-import type { Viewpoint } from './tracking/viewpoint'
+import type { ImageTracking, Viewpoint } from './tracking/viewpoint'
 
 export interface CoachTransition {
   state: CoachState
@@ -22,10 +22,13 @@ export interface CoachState {
   /** Time of the latest event. */
   timeMs: number
   device: DeviceState
+  tracking: ImageTracking
   session: Session
   lastRequestId: number
   scene: SceneState
   guidance: GuidanceState
+  /** The distinct style tips of every session since launch, the most recent last. */
+  adviceHistory: readonly string[]
   speech: SpeechState
   advisory: AdvisoryState
   notice: Notice | null
@@ -51,7 +54,8 @@ export type Session = IdleSession | StartingSession | ActiveSession
 
 export interface IdleSession {
   status: 'idle'
-  endedAtMs: number
+  /** Null when no session has ended. */
+  lastSession: { id: string; endViewpoint: Viewpoint } | null
   /** A session that ended before its start was acknowledged, and may yet reach the server. */
   abandonedSessionId: string | null
 }
@@ -123,10 +127,12 @@ export const INITIAL_COACH_STATE: CoachState = {
     isOnline: true,
     preferences: { isVoiceEnabled: true, isScreenReaderEnabled: false, speechRate: 1 },
   },
-  session: { status: 'idle', endedAtMs: -Infinity, abandonedSessionId: null },
+  tracking: { offset: { x: 0, y: 0 }, pannedAtMs: -Infinity, lostAtMs: -Infinity },
+  session: { status: 'idle', lastSession: null, abandonedSessionId: null },
   lastRequestId: 0,
   scene: { typeFilter: null, observation: null, subjectTrack: null },
   guidance: createGuidanceState(-Infinity),
+  adviceHistory: [],
   speech: {
     utterance: null,
     lastUtteranceId: 0,

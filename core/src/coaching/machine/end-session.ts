@@ -1,10 +1,10 @@
 import type { EndReason } from '../../api/coaching'
-import { MAX_UNDELIVERED_TIP_COUNT } from '../limits'
 import type { NoticeId } from '../tips/status-texts'
 import type { CoachEffect } from './coach-effect'
 import type { ActiveSession, CoachState, CoachTransition, StartingSession } from './coach-state'
 import { showNotice } from './reduce-notice'
 import { cancelSpeech } from './reduce-speech'
+import { selectViewpoint } from './selectors'
 
 export function endSession(
   state: CoachState,
@@ -22,7 +22,7 @@ export function endSession(
     ...silentState,
     session: {
       status: 'idle',
-      endedAtMs: state.timeMs,
+      lastSession: { id: session.id, endViewpoint: selectViewpoint(state) },
       abandonedSessionId: isActive ? null : session.id,
     },
     scene: { ...state.scene, observation: null, subjectTrack: null },
@@ -30,10 +30,9 @@ export function endSession(
   return { state: noticeId ? showNotice(idleState, noticeId) : idleState, effects }
 }
 
-/** The notice promises a refund only when the server will believe that no tip arrived. */
+/** Asks for a refund. The notice mentions it only once the server has granted it. */
 export function failSessionBeforeTip(state: CoachState, session: ActiveSession): CoachTransition {
-  const isRefundable = session.sentFrameCount <= MAX_UNDELIVERED_TIP_COUNT
-  return endSession(state, session, 'failed', isRefundable ? 'failed_before_tip' : 'interrupted')
+  return endSession(state, session, 'failed', 'failed_before_tip')
 }
 
 export function createEndEffect(

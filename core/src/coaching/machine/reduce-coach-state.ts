@@ -9,11 +9,13 @@ import { reduceNotice } from './reduce-notice'
 import { reduceScene } from './reduce-scene'
 import { reduceSession } from './reduce-session'
 import { reduceSpeech } from './reduce-speech'
+import { reduceTracking } from './reduce-tracking'
 
 type Reducer = (state: CoachState, event: CoachEvent) => CoachState | CoachTransition
 
 /** Each reducer sees the state that the ones above it produced for the same event. */
 const REDUCERS: readonly Reducer[] = [
+  reduceTracking,
   reduceDevice,
   reduceScene,
   reduceAdvisory,

@@ -10,7 +10,8 @@ import { isSameView, type Viewpoint } from './tracking/viewpoint'
 /** Keeps at most one frame in flight, and sends the next as soon as the interval allows. */
 export function reduceFrameRequests(state: CoachState, event: CoachEvent): CoachTransition {
   const { session } = state
-  if (session.status !== 'active') return { state, effects: [] }
+  // A frame that is sent between two measurements would be ahead of the tracked offset.
+  if (session.status !== 'active' || event.type === 'motion_changed') return { state, effects: [] }
   const request = session.frameRequest
   if (!request) return sendFrameIfDue(state, session)
 

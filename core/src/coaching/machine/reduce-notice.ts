@@ -9,6 +9,11 @@ export function reduceNotice(state: CoachState, event: CoachEvent): CoachState {
   if (event.type === 'tip_requested' && state.session.status === 'idle') {
     return showNotice(state, 'no_session')
   }
+  if (event.type === 'session_refunded' && state.notice?.id === 'failed_before_tip') {
+    const { session } = state
+    const isLastSession = session.status === 'idle' && session.lastSession?.id === event.sessionId
+    return isLastSession ? showNotice(state, 'refunded') : state
+  }
   if (event.type === 'banner_dismissed') return { ...state, notice: null }
   if (!state.notice || !isTickEvent(event)) return state
   const elapsedTickCount = state.notice.elapsedTickCount + 1

@@ -10,15 +10,19 @@ import { isSameView, type Viewpoint } from './tracking/viewpoint'
 
 /** Long enough for a few more photos of the same scene. */
 const SCENE_TYPE_RETENTION_MS = 30_000
+/** Most of the field of view at 1×. */
+const MAX_RETENTION_PAN_RAD = 0.8
 
 /** Forgets what the camera no longer points at, and lets a tap select the subject. */
 export function reduceScene(state: CoachState, event: CoachEvent): CoachState {
   const { session, timeMs } = state
-  if (session.status === 'idle' && timeMs - session.endedAtMs >= SCENE_TYPE_RETENTION_MS) {
-    return { ...state, scene: INITIAL_COACH_STATE.scene }
+  const viewpoint = selectViewpoint(state)
+  if (session.status === 'idle') {
+    const isRetained =
+      session.lastSession && isSceneRetained(session.lastSession.endViewpoint, viewpoint)
+    return isRetained ? state : { ...state, scene: INITIAL_COACH_STATE.scene }
   }
   if (session.status !== 'active') return state
-  const viewpoint = selectViewpoint(state)
   const keepIfInView = <Item extends { viewpoint: Viewpoint }>(item: Item | null): Item | null =>
     item && isSameView(item.viewpoint, viewpoint) ? item : null
   const scene = {
@@ -45,12 +49,20 @@ export function applyFrameResponse(
     viewpoint,
     isSceneTypeDisputed
   )
-  const isSubjectObscured = subjectTrack !== null && analysis.sceneConfidence === 0
-  return {
-    typeFilter: isSubjectObscured ? scene.typeFilter : typeFilter,
-    observation: { analysis, tip, viewpoint },
-    subjectTrack,
-  }
+  return { typeFilter, observation: { analysis, tip, viewpoint }, subjectTrack }
+}
+
+function isSceneRetained(end: Viewpoint, current: Viewpoint): boolean {
+  // Rotation about z turns the phone on its side without changing what it points at.
+  const panRad = Math.hypot(
+    current.orientationRad.x - end.orientationRad.x,
+    current.orientationRad.y - end.orientationRad.y
+  )
+  return (
+    current.timeMs - end.timeMs < SCENE_TYPE_RETENTION_MS &&
+    current.tracking.lostAtMs <= end.timeMs &&
+    panRad < MAX_RETENTION_PAN_RAD
+  )
 }
 
 function applyTap(state: CoachState, point: NormalizedPoint): SceneState {

@@ -13,8 +13,10 @@ import {
   type SpeechState,
 } from './coach-state'
 import { isAdjustmentSettled } from './guidance/control-progress'
+import type { CueStep } from './guidance/guidance-state'
 import { listActionableCues } from './guidance/raised-cues'
 import { selectIsConnectionWeak } from './selectors'
+import { MOVEMENT_SETTLE_MS } from './timing'
 
 const CONFIRMATION_EXPIRY_MS = 1_500
 /** These answer a request. The others report a session's end, after which the voice is silent. */
@@ -104,6 +106,8 @@ function isBannerSpeakable(state: CoachState): boolean {
   if (session.status !== 'active') {
     const { isScreenReaderEnabled } = device.preferences
     if (!notice) return isScreenReaderEnabled && session.status === 'idle'
+    // The refund is usually confirmed while the failure is still being announced.
+    if (notice.id === 'refunded') return isScreenReaderEnabled
     if (notice.shownAtMs !== state.timeMs) return false
     return isScreenReaderEnabled || SPOKEN_NOTICE_IDS.includes(notice.id)
   }
@@ -113,12 +117,21 @@ function isBannerSpeakable(state: CoachState): boolean {
       return step.isRequested
     // "A smidge more", begun during a drag, would still be sounding when the target is passed.
     case 'cue':
-      return step.clearedAtMs === null && (isAdjustmentSettled(state) || isUrgent(step.phraseKey))
+      return (
+        step.clearedAtMs === null && (isUrgent(step.phraseKey) || !isUserAdjusting(state, step))
+      )
     case 'resolved':
       return false
     case 'verdict':
       return step.verifiedAtMs >= state.guidance.actionableAtMs
   }
+}
+
+function isUserAdjusting(state: CoachState, step: CueStep): boolean {
+  const { errorScale, isUnverifiable } = CUE_DEFINITIONS[step.cue.id]
+  if (!errorScale) return !isUnverifiable && !isAdjustmentSettled(state)
+  const { progressAtMs, startedAtMs } = step
+  return progressAtMs > startedAtMs && state.timeMs - progressAtMs < MOVEMENT_SETTLE_MS
 }
 
 function isUrgent(phraseKey: PhraseKey): boolean {

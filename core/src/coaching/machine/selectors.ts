@@ -3,8 +3,10 @@ import type { Cue, CueId } from '../cue'
 import { SESSION_DURATION_MS } from '../limits'
 import type { CueContext } from '../rules/cue-context'
 import type { SceneAnalysis, SceneType, Subject } from '../scene-analysis'
+import { CUE_DEFINITIONS } from '../tips/cue-definitions'
 import type { TipContext } from '../tips/types'
 import type { CoachState } from './coach-state'
+import { findShownCueId } from './guidance/exclusion-groups'
 import type { GuidanceState } from './guidance/guidance-state'
 import { projectSceneAnalysis } from './tracking/project-analysis'
 import { projectTrackExtent, projectTrackSubject } from './tracking/subject-track'
@@ -34,21 +36,22 @@ export function selectSceneType(state: CoachState): SceneType | null {
 /** The subject in the current frame, to pass to `measureFrame`. */
 export function selectSubject(state: CoachState): Subject | null {
   const { subjectTrack } = state.scene
-  return subjectTrack && projectTrackSubject(subjectTrack, selectViewpoint(state).scale)
+  return subjectTrack && projectTrackSubject(subjectTrack, selectViewpoint(state))
 }
 
 export function selectSceneAnalysis(state: CoachState): SceneAnalysis | null {
   if (!state.scene.observation) return null
   const { analysis, viewpoint } = state.scene.observation
-  return projectSceneAnalysis(analysis, viewpoint.scale, selectViewpoint(state).scale)
+  return projectSceneAnalysis(analysis, viewpoint, selectViewpoint(state))
 }
 
-export function selectViewpoint({ device, timeMs }: CoachState): Viewpoint {
+export function selectViewpoint({ device, tracking, timeMs }: CoachState): Viewpoint {
   return {
     timeMs,
     generation: device.viewGeneration,
     orientationRad: device.orientationRad,
     scale: getFrameScale(device.cameraState.zoomFactor, device.frameCrop),
+    tracking,
   }
 }
 
@@ -63,7 +66,7 @@ export function selectCueContext(state: CoachState): CueContext | null {
     sceneType: selectSceneType(state),
     sceneAnalysis: selectSceneAnalysis(state),
     subject: selectSubject(state),
-    subjectExtent: hasExtent ? projectTrackExtent(track, selectViewpoint(state).scale) : null,
+    subjectExtent: hasExtent ? projectTrackExtent(track, selectViewpoint(state)) : null,
     subjectSpeedPerS: track?.speedPerS ?? 0,
     cameraState,
     motion,
@@ -77,6 +80,7 @@ export function selectTipContext(state: CoachState, cue: Cue | null): TipContext
     sceneType: selectSceneType(state),
     lens: state.device.cameraState.lens,
     control: cue?.correction?.control ?? null,
+    isSubjectCutOff: cue?.isSubjectCutOff,
   }
 }
 
@@ -87,6 +91,7 @@ function listLatchedCueIds(guidance: GuidanceState): CueId[] {
     (id) =>
       (step.type === 'cue' && step.cue.id === id) ||
       dismissedCueIds.includes(id) ||
+      findShownCueId(guidance, CUE_DEFINITIONS[id].exclusionGroup) !== undefined ||
       ineffectiveCues.some((cue) => cue.id === id)
   )
 }

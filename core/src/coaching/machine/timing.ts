@@ -6,6 +6,8 @@ export const CLEAR_HOLD_MS = 100
 export const CONFIRMATION_DISPLAY_MS = 600
 /** Time without a control change after which a gesture is over and the picture reflects it. */
 export const ADJUSTMENT_SETTLE_MS = 200
+/** Time without progress after which a movement of the phone or the subject is over. */
+export const MOVEMENT_SETTLE_MS = 350
 /** Time after a tap in which autofocus and metering still change the picture. */
 export const TAP_SETTLE_MS = 400
 /** Time after a tap at which a cue that is still raised shows that the tap had no effect. */
@@ -20,7 +22,7 @@ export const FIRST_TIP_WAIT_MS = 700
 export const STEP_TIMEOUT_MS = 2_500
 /** A cue that starts within this time of the previous one's end continues that adjustment. */
 export const FOLLOW_UP_WINDOW_MS = 3_000
-/** Time on screen of advice whose result the coach does not wait for. */
-export const ADVICE_DISPLAY_MS = 4_000
+/** Minimum time on screen of advice whose result the coach does not wait for. */
+export const ADVICE_DISPLAY_MS = 3_000
 /** How long a different verdict holds before it replaces the one on screen. */
 export const VERDICT_CHANGE_HOLD_MS = 1_000

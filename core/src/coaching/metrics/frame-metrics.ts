@@ -1,5 +1,6 @@
 import type { Histogram } from './histogram'
 import type { Sharpness } from './sharpness'
+import type { Thumbnail } from './thumbnail'
 
 export interface ToneMetrics {
   luma: Histogram
@@ -18,4 +19,6 @@ export interface FrameMetrics {
   subjectSharpness: Sharpness | null
   /** Standard deviation of luma noise, in levels. JPEG compression removes most of it. */
   noiseSigma: number
+  /** Kept for measuring the movement to the next frame. */
+  thumbnail: Thumbnail
 }

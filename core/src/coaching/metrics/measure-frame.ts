@@ -28,16 +28,19 @@ export function measureFrame(sampler: FrameSampler, subject: Subject | null): Fr
     frameSharpness: measureSharpness(thumbnail, framePatch, noiseSigma),
     subjectSharpness: subjectPatch && measureSharpness(thumbnail, subjectPatch, noiseSigma),
     noiseSigma,
+    thumbnail,
   }
 }
 
 /** Histograms only, from one readback: sufficient for `evaluateClippingCues` and no other rule. */
 export function measureFrameExposure(sampler: FrameSampler): FrameMetrics {
+  const thumbnail = readThumbnail(sampler)
   return {
-    ...measureTones(readThumbnail(sampler), FULL_FRAME_RECT),
+    ...measureTones(thumbnail, FULL_FRAME_RECT),
     frameSharpness: null,
     subjectSharpness: null,
     noiseSigma: 0,
+    thumbnail,
   }
 }
 

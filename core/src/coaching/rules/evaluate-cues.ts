@@ -4,13 +4,20 @@ import type { VerdictCueId } from '../tips/verdict-tips'
 import type { CueContext } from './cue-context'
 import { evaluateExposureCues } from './exposure-rules'
 import { evaluateFocusCues } from './focus-rules'
+import { evaluateFramingCues } from './framing-rules'
+import { evaluateLevelCues } from './level-rule'
+import { evaluatePoseCues } from './pose-rules'
+import { evaluateStyleCues } from './style-rule'
 import { evaluateZoomCues } from './zoom-rules'
 
-const RULE_FAMILIES = [evaluateExposureCues, evaluateFocusCues, evaluateZoomCues]
+const CONTROL_RULES = [evaluateExposureCues, evaluateFocusCues, evaluateZoomCues]
+const CONTENT_RULES = [evaluateLevelCues, evaluateFramingCues, evaluatePoseCues, evaluateStyleCues]
 
-/** Returns every fault, highest priority first. */
+/** Returns every fault, highest priority first, and then the scene's style cue. */
 export function evaluateCues(context: CueContext): Cue[] {
-  return RULE_FAMILIES.flatMap((evaluateFamily) => evaluateFamily(context)).sort(compareCuePriority)
+  const isBlank = getVerdictCueId(context) === 'no_subject'
+  const rules = isBlank ? CONTROL_RULES : [...CONTROL_RULES, ...CONTENT_RULES]
+  return rules.flatMap((evaluateRule) => evaluateRule(context)).sort(compareCuePriority)
 }
 
 /** What to say when there is no fault to coach. */

@@ -1,66 +1,61 @@
 import type { CameraState } from '../../camera/camera-state'
-import {
-  containsPoint,
-  expandRect,
-  FULL_FRAME_RECT,
-  getFrameMargins,
-  getRectCenter,
-} from '../../geometry/rect'
+import { getFrameMargins } from '../../geometry/rect'
 import type { FrameEdge, NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
 import type { CueContext } from './cue-context'
+import { evaluateFramingCues } from './framing-rules'
+import { isWideView } from './framing-targets'
 import { selectThreshold } from './hysteresis'
-import { ALL_EDGES, FRAMING_TARGETS, getProtectedEdges } from './zoom-targets'
+import {
+  ALL_EDGES,
+  getProtectedEdges,
+  getWidestZoomFactor,
+  isAimedAt,
+  isZoomed,
+  ZOOM_TARGETS,
+} from './zoom-targets'
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
 const TARGET_MARGIN = 0.08
-const AIM_TOLERANCE = 0.08
 /** Ratios of the predicted zoom factor to the current one. */
 const ZOOM_IN_GAIN = { entry: 1.35, exit: 1.2 }
 /** A smaller subject that zoom would cut off or degrade is worth walking towards. */
 const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.2, exit: 0.26 }
 const CUT_OFF_MARGIN = { entry: 0, exit: 0.03 }
-/** Ratios of the zoom factor to the widest standard one. */
-const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
 /** Ratios of the zoom factor to the largest optical one. */
 const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 3 }
 
 export function evaluateZoomCues(context: CueContext): Cue[] {
-  const framingCues = isFramingSubject(context)
+  const framingCues = isAimedAt(context.subject)
     ? [evaluateZoomOut(context), evaluateZoomIn(context)]
     : []
   return [...framingCues, evaluateExcessiveZoom(context)].filter((cue) => cue !== null)
-}
-
-/** An object that the camera is not aimed at, such as a lamp in a room, is part of the scene. */
-function isFramingSubject({ subject }: CueContext): boolean {
-  return (
-    subject?.label !== 'object' ||
-    containsPoint(expandRect(subject.box, AIM_TOLERANCE), getRectCenter(FULL_FRAME_RECT))
-  )
 }
 
 function evaluateZoomOut(context: CueContext): Cue | null {
   const { subject, subjectExtent, cameraState, raisedCueIds } = context
   if (!subject || !subjectExtent) return null
   const threshold = selectThreshold(raisedCueIds, 'zoom_out')
-  // An ultra-wide lens distorts a subject that is close enough to be cut off at 1×.
-  const widestZoomFactor = Math.max(1, cameraState.capabilities.minZoomFactor)
-  if (cameraState.zoomFactor < widestZoomFactor * ZOOMED_RATIO[threshold]) return null
+  if (!isZoomed(cameraState, threshold)) return null
+  // The front lens is zoomed to avoid distortion, so a change of aim is preferred where it helps.
+  const isAimPreferred = threshold === 'entry' && cameraState.lens === 'front'
+  if (isAimPreferred && evaluateFramingCues(context).some((cue) => cue.isSubjectCutOff)) return null
 
   const margin = getSmallestMargin(subjectExtent, getProtectedEdges(subject, cameraState.lens))
   if (margin >= CUT_OFF_MARGIN[threshold]) return null
-  const zoomFactor = Math.max(widestZoomFactor, cameraState.zoomFactor * getFittingGain(margin))
+  const zoomFactor = Math.max(
+    getWidestZoomFactor(cameraState),
+    cameraState.zoomFactor * getFittingGain(margin)
+  )
   return createZoomCue('zoom_out', zoomFactor, cameraState)
 }
 
 function evaluateZoomIn(context: CueContext): Cue | null {
   const { subject, subjectExtent, cameraState, raisedCueIds } = context
   if (!subject || !subjectExtent) return null
-  // A small figure belongs in a wide view.
-  if (context.sceneType === 'landscape' || context.sceneType === 'night') return null
+  if (isWideView(context.sceneType)) return null
   const threshold = selectThreshold(raisedCueIds, 'zoom_in')
-  const { minSize, targetSize } = FRAMING_TARGETS[subject.label]
+  const { minSize, targetSize } = ZOOM_TARGETS[subject.label]
   const size = Math.max(subjectExtent.width, subjectExtent.height)
   if (threshold === 'entry' && size >= minSize) return null
 

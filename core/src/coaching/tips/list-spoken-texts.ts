@@ -5,7 +5,8 @@ import { CUE_DEFINITIONS } from './cue-definitions'
 import { ADVISORY_WORDINGS } from './exposure-tips'
 import { selectPhrase } from './format-tip'
 import { NOTICE_TEXTS, WAITING_TEXT, WEAK_CONNECTION_TEXT } from './status-texts'
-import { PHRASE_KEYS, type TipContext } from './types'
+import { STYLE_VARIANT_COUNT } from './style-tips'
+import { PHRASE_KEYS, type CueWording, type TipContext } from './types'
 
 // A record, so that a new control fails to compile until it is listed.
 const CONTROLS: { [Control in Correction['control']]: Control } = {
@@ -28,22 +29,35 @@ export function listTipTexts(isScreenReaderEnabled: boolean): string[] {
       selectPhrase(wording, { isScreenReaderEnabled })
     )
   )
-  for (const context of listTipContexts()) {
-    for (const cueId of CUE_IDS) {
-      const wording = CUE_DEFINITIONS[cueId].getWording(context)
-      for (const phraseKey of PHRASE_KEYS) {
-        texts.add(selectPhrase(wording, { phraseKey, isScreenReaderEnabled }))
-      }
+  for (const wording of listDistinctWordings()) {
+    for (const phraseKey of PHRASE_KEYS) {
+      texts.add(selectPhrase(wording, { phraseKey, isScreenReaderEnabled }))
     }
   }
   return [...texts]
 }
 
+function listDistinctWordings(): CueWording[] {
+  const wordings = listTipContexts().flatMap((context) =>
+    CUE_IDS.map((cueId) => CUE_DEFINITIONS[cueId].getWording(context))
+  )
+  return [...new Map(wordings.map((wording) => [JSON.stringify(wording), wording])).values()]
+}
+
 function listTipContexts(): TipContext[] {
+  // No cue reads more than one of these fields, so they need not be combined.
+  const cueDetails = [
+    ...Object.values(CONTROLS).map((control) => ({ control })),
+    { control: null, isSubjectCutOff: true },
+    ...Array.from({ length: STYLE_VARIANT_COUNT }, (_, variantIndex) => ({
+      control: null,
+      variantIndex,
+    })),
+  ]
   return [null, ...subjectLabelSchema.options].flatMap((subjectLabel) =>
     [null, ...SCENE_TYPES].flatMap((sceneType) =>
-      [null, ...Object.values(CONTROLS)].flatMap((control) =>
-        lensSchema.options.map((lens) => ({ subjectLabel, sceneType, control, lens }))
+      cueDetails.flatMap((details) =>
+        lensSchema.options.map((lens) => ({ subjectLabel, sceneType, lens, ...details }))
       )
     )
   )

@@ -1,5 +1,6 @@
 import type { Lens } from '../../camera/camera-state'
 import type { Correction, CueId, TipKind } from '../cue'
+import type { CueContext } from '../rules/cue-context'
 import type { SceneType, SubjectLabel } from '../scene-analysis'
 
 /** One row of a tip table: how a cue is worded and how the state machine treats it. */
@@ -15,15 +16,30 @@ export interface CueDefinition {
   escalationCueId?: CueId
   /** Cues that wait while this one can be shown, because correcting it may change them. */
   deferredCueIds?: readonly CueId[]
+  /** Cues that following this one raises for a moment. They wait until it has ended. */
+  sideEffectCueIds?: readonly CueId[]
   /** The cue is never dismissed, because no photo is possible while it is raised. */
   isBlocking?: boolean
-  /** The cue has no measurable result, so it ends once it has been delivered. */
+  /** Advice with no measurable result. It follows every fault, and ends once it is delivered. */
   isUnverifiable?: boolean
-  /** After one cue of this group has ended, the rest of the group is skipped for the session. */
+  /** After one cue of this group has been shown, the rest of the group is skipped. */
   exclusionGroup?: string
+  /** Reports progress from `errorMagnitude`, for a cue that has a direction but no control. */
+  errorScale?: ErrorScale
+  /** Replaces `INACTIVITY_TIMEOUT_MS`. */
+  inactivityTimeoutMs?: number
+  /** False when the rule lacks its input, so that a cue that cleared must not be confirmed. */
+  isMeasurable?(context: CueContext): boolean
   /** Whether one adjustment completes the cue, even if its condition still holds. */
   isSingleStep?(context: TipContext): boolean
   getWording(context: TipContext): CueWording
+}
+
+/** In the unit of the cue's `errorMagnitude`. */
+export interface ErrorScale {
+  /** A smaller change is noise. */
+  minChange: number
+  maxNearError: number
 }
 
 export type TipTable = Partial<Record<CueId, CueDefinition>>
@@ -34,6 +50,9 @@ export interface TipContext {
   lens: Lens
   /** The control named by the cue's correction. */
   control: Correction['control'] | null
+  isSubjectCutOff?: boolean
+  /** Any non-negative integer. It selects one of a style cue's texts. */
+  variantIndex?: number
 }
 
 export const PHRASE_KEYS = [

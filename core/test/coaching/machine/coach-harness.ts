@@ -9,12 +9,15 @@ import type { CoachInput, CoachPreferences } from '../../../src/coaching/machine
 import { INITIAL_COACH_STATE } from '../../../src/coaching/machine/coach-state'
 import { reduceCoachState } from '../../../src/coaching/machine/reduce-coach-state'
 import type { FrameMetrics } from '../../../src/coaching/metrics/frame-metrics'
+import type { NormalizedPoint } from '../../../src/geometry/types'
 import { createReply, createSubject } from '../../fixtures/scene-fixtures'
 
 // The pixel rules have their own tests. Here a measurement carries the cues that they would raise.
 interface ScriptedMetrics {
   cues: Cue[]
   isFeatureless: boolean
+  hasStyleCue: boolean
+  thumbnail: { width: number; shift: NormalizedPoint | null }
 }
 vi.mock('../../../src/coaching/rules/exposure-rules', () => ({
   evaluateExposureCues: ({ metrics }: { metrics: ScriptedMetrics }) => metrics.cues,
@@ -26,6 +29,17 @@ vi.mock('../../../src/coaching/rules/focus-rules', () => ({ evaluateFocusCues: (
 vi.mock('../../../src/coaching/metrics/featureless-frame', () => ({
   isFeaturelessFrame: (metrics: ScriptedMetrics) => metrics.isFeatureless,
 }))
+vi.mock('../../../src/coaching/metrics/image-shift', () => ({
+  estimateImageShift: (_previous: unknown, current: ScriptedMetrics['thumbnail']) => current.shift,
+}))
+vi.mock(import('../../../src/coaching/rules/style-rule'), async (importOriginal) => {
+  const { evaluateStyleCues } = await importOriginal()
+  return {
+    evaluateStyleCues: (context) => (context.metrics.hasStyleCue ? evaluateStyleCues(context) : []),
+  }
+})
+
+const NO_SHIFT = { x: 0, y: 0 }
 
 export const SESSION_ID = 'session-1'
 export const FRAME_CENTER = { x: 0.5, y: 0.5 }
@@ -56,6 +70,8 @@ export class CoachHarness {
   speechEndsMs: Record<number, number> = {}
   cues: Cue[] = []
   isFeatureless = false
+  hasStyleCue = false
+  imageShift: NormalizedPoint | null = NO_SHIFT
   reply: FrameResponse | 'failure' | 'timeout' = createReply()
   replyDelayMs = MEASUREMENT_INTERVAL_MS
   speechDurationMs = 500
@@ -95,7 +111,9 @@ export class CoachHarness {
       const dueInputs = this.scheduledInputs.filter(({ dueAtMs }) => dueAtMs <= this.timeMs)
       this.scheduledInputs = this.scheduledInputs.filter((entry) => !dueInputs.includes(entry))
       dueInputs.forEach(({ input }) => this.dispatchEvent(input))
-      const metrics = { cues, isFeatureless: this.isFeatureless } as unknown as FrameMetrics
+      const { isFeatureless, hasStyleCue } = this
+      const thumbnail = { width: 96, shift: this.imageShift }
+      const metrics = { cues, isFeatureless, hasStyleCue, thumbnail } as unknown as FrameMetrics
       this.dispatchEvent({ type: 'frame_measured', metrics })
     }
   }
@@ -110,14 +128,30 @@ export class CoachHarness {
     this.dispatchEvent({ type: 'preferences_changed', preferences })
   }
 
+  /** Measures one frame for each shift. Null is a frame that does not match the previous one. */
+  shiftImage(...shifts: (NormalizedPoint | null)[]) {
+    for (const shift of shifts) {
+      this.imageShift = shift
+      this.advanceTime(MEASUREMENT_INTERVAL_MS)
+    }
+    this.imageShift = NO_SHIFT
+  }
+
+  holdPhone(angles: { rollDegrees?: number; pitchDegrees?: number }, durationMs: number) {
+    const steady = { angularSpeedRadPerS: 0, rotationRateRadPerS: { x: 0, y: 0, z: 0 } }
+    const motion = { ...steady, rollDegrees: 0, pitchDegrees: 0, ...angles }
+    this.dispatchEvent({ type: 'motion_changed', motion })
+    this.advanceTime(durationMs)
+  }
+
   /** Reports each rate about the vertical axis for one measurement interval. */
-  rotatePhone(ratesRadPerS: number[]) {
+  rotatePhone(ratesRadPerS: number[], imageShift: NormalizedPoint | null = null) {
     for (const y of ratesRadPerS) {
       const rotationRateRadPerS = { x: 0, y, z: 0 }
       const level = { rollDegrees: 0, pitchDegrees: 0 }
       const motion = { ...level, angularSpeedRadPerS: Math.abs(y), rotationRateRadPerS }
       this.dispatchEvent({ type: 'motion_changed', motion })
-      this.advanceTime(MEASUREMENT_INTERVAL_MS)
+      this.shiftImage(imageShift)
     }
   }
 

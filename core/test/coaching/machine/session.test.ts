@@ -115,7 +115,15 @@ describe('session end', () => {
     const coach = startCoach({ reply }, 12_000)
     expect(coach.listEffects('end_session')).toMatchObject([REFUND_REQUEST])
     expect(coach.listEffects('send_frame')).toHaveLength(2)
-    expect(coach.bannerTexts.at(-1)).toMatch(/won’t count/)
+    expect(coach.bannerTexts.at(-1)).toBe('Coaching needs a connection.')
+  })
+
+  it('mentions a refund only once the server has granted it for that session', () => {
+    const coach = startCoach({ reply: 'failure' }, 3_000)
+    coach.dispatchEvent({ type: 'session_refunded', sessionId: 'earlier-session' })
+    expect(coach.banner?.text).not.toMatch(/won’t count/)
+    coach.dispatchEvent({ type: 'session_refunded', sessionId: SESSION_ID })
+    expect(coach.banner?.text).toMatch(/won’t count/)
   })
 
   it.each([

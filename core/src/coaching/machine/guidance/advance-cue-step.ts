@@ -11,6 +11,7 @@ import {
   MIN_TRAVEL_STOPS,
 } from './control-progress'
 import { advanceClearedCueStep, dismissCueStep, recordCueEnd, resolveCueStep } from './end-cue-step'
+import { trackErrorProgress } from './error-progress'
 import type { CueStep } from './guidance-state'
 import {
   dismissCues,
@@ -27,6 +28,9 @@ const PROGRESS_ERROR_RATIO = 0.6
 
 /** The lifecycle of the cue on screen. The first transition that applies ends its step. */
 export function advanceCueStep(previousState: CoachState, previousStep: CueStep): CoachState {
+  if (CUE_DEFINITIONS[previousStep.cue.id].isUnverifiable) {
+    return advanceAdviceStep(previousState, previousStep)
+  }
   const { raisedCues } = previousState.guidance
   const raised = raisedCues.find(({ cue }) => isSameAdvice(cue, previousStep.cue))
   if (!raised) return advanceClearedCueStep(previousState, previousStep)
@@ -51,6 +55,17 @@ export function advanceCueStep(previousState: CoachState, previousStep: CueStep)
   )
 }
 
+/** Advice is never confirmed. If a fault interrupts it before it is spoken, it is given later. */
+function advanceAdviceStep(state: CoachState, step: CueStep): CoachState {
+  if (isAdviceDelivered(state, step)) return dismissCueStep(state, step)
+  const isSpoken = state.speech.lastText === step.instructionText
+  return preemptCue(dismissCues(state, isSpoken ? [step.cue.id] : []), step) ?? state
+}
+
+function isAdviceDelivered({ timeMs, speech }: CoachState, step: CueStep): boolean {
+  return timeMs - step.startedAtMs >= ADVICE_DISPLAY_MS && !speech.utterance
+}
+
 /**
  * No setting of one control clears two opposite cues, so only one of them is coached. A tap is
  * another control: a subject that it leaves too bright may still be dimmed.
@@ -70,6 +85,8 @@ function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue)
   const isTargetFrozen = !isSettled && latestCue.correction?.control === 'exposure'
   const cue = isTargetFrozen ? { ...latestCue, correction: previousStep.cue.correction } : latestCue
   const step = { ...previousStep, cue, clearedAtMs: null }
+  const { errorScale } = CUE_DEFINITIONS[cue.id]
+  if (errorScale) return trackErrorProgress(state, step, errorScale)
 
   const travelStops = getTravelStops(state, step)
   const gestureStops = travelStops - step.settledTravelStops
@@ -124,17 +141,13 @@ function preemptCue(state: CoachState, step: CueStep): CoachState | null {
 }
 
 function applyInactivityTimeout(state: CoachState, step: CueStep): CoachState | null {
-  const { isBlocking, isUnverifiable } = CUE_DEFINITIONS[step.cue.id]
+  const { isBlocking, inactivityTimeoutMs = INACTIVITY_TIMEOUT_MS } = CUE_DEFINITIONS[step.cue.id]
   // The user may be unable to change the light, so that advice does not hold up other cues.
   const isYielding =
     step.isEscalation && listActionableCues(state).some(({ cue }) => cue.correction !== null)
-  if (isUnverifiable || isYielding) {
-    const isDelivered =
-      state.timeMs - step.startedAtMs >= ADVICE_DISPLAY_MS && !state.speech.utterance
-    return isDelivered ? dismissCueStep(state, step) : null
-  }
+  if (isYielding) return isAdviceDelivered(state, step) ? dismissCueStep(state, step) : null
   const inactiveMs = state.timeMs - Math.max(step.progressAtMs, step.rewordedAtMs ?? -Infinity)
-  if (inactiveMs < INACTIVITY_TIMEOUT_MS || step.tappedAtMs !== null) return null
+  if (inactiveMs < inactivityTimeoutMs || step.tappedAtMs !== null) return null
   if (step.rewordedAtMs !== null) return isBlocking ? null : dismissCueStep(state, step)
   return updateGuidance(state, {
     step: { ...step, phraseKey: 'rewording', rewordedAtMs: state.timeMs },

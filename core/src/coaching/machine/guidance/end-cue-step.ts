@@ -1,6 +1,7 @@
-import { compareCuePriority, CUE_IDS, type Cue } from '../../cue'
+import { compareCuePriority, type Cue } from '../../cue'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import type { CoachState } from '../coach-state'
+import { selectCueContext } from '../selectors'
 import { CLEAR_HOLD_MS, STEP_TIMEOUT_MS } from '../timing'
 import {
   getTravelStops,
@@ -49,18 +50,14 @@ export function dismissCueStep(state: CoachState, step: CueStep): CoachState {
 /** Updates the history that later steps depend on. The caller replaces `step`. */
 export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
   const cueId = step.cue.id
-  const { exclusionGroup, isBlocking } = CUE_DEFINITIONS[cueId]
+  const { isBlocking } = CUE_DEFINITIONS[cueId]
   const { recurrenceCounts } = state.guidance
   const isFollowed = hasUsedControl(state, step)
   const recurrenceCount = (recurrenceCounts[cueId] ?? 0) + (isFollowed || isBlocking ? 0 : 1)
-  const excludedCueIds = CUE_IDS.filter(
-    (otherId) =>
-      (exclusionGroup && CUE_DEFINITIONS[otherId].exclusionGroup === exclusionGroup) ||
-      (otherId === cueId && recurrenceCount >= MAX_RECURRENCE_COUNT)
-  )
+  const recurringCueIds = recurrenceCount >= MAX_RECURRENCE_COUNT ? [cueId] : []
   // "Too far" would blame the user for a change that their control did not cause.
   const canFollowUp = isFollowed || step.cue.correction === null
-  return updateGuidance(dismissCues(state, excludedCueIds), {
+  return updateGuidance(dismissCues(state, recurringCueIds), {
     recurrenceCounts: { ...recurrenceCounts, [cueId]: recurrenceCount },
     previousStep: canFollowUp
       ? { cue: step.cue, endedAtMs: state.timeMs, reversalCount: step.reversalCount }
@@ -70,12 +67,10 @@ export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
 
 /** Whether `cue` may be why the fault of `step` is not measured, as shake hides missed focus. */
 function canHideFault(state: CoachState, cue: Cue, step: CueStep): boolean {
-  const { topic, kind, exclusionGroup } = CUE_DEFINITIONS[cue.id]
+  const { topic, kind, isBlocking } = CUE_DEFINITIONS[cue.id]
   const clearedDefinition = CUE_DEFINITIONS[step.cue.id]
-  if (exclusionGroup && exclusionGroup === clearedDefinition.exclusionGroup) {
-    return cue.id === clearedDefinition.oppositeCueId
-  }
   if (topic === clearedDefinition.topic) return true
+  if (clearedDefinition.isMeasurable) return isBlocking ?? false
   const isAdjusted = getTravelStops(state, step) >= MIN_TRAVEL_STOPS
   if (isAdjusted || compareCuePriority(cue, step.cue) > 0) return false
   return step.tappedAtMs === null || kind === clearedDefinition.kind
@@ -83,6 +78,9 @@ function canHideFault(state: CoachState, cue: Cue, step: CueStep): boolean {
 
 /** Whether the cue more likely cleared because the detector lost or resized the subject. */
 function isDetectorArtifact(state: CoachState, step: CueStep): boolean {
+  const { isMeasurable } = CUE_DEFINITIONS[step.cue.id]
+  const context = selectCueContext(state)
+  if (isMeasurable && context) return !isMeasurable(context)
   const isSubjectLost = step.hadSubject && !state.scene.subjectTrack
   if (step.cue.correction?.control === 'zoom') {
     return isSubjectLost ? !hasReachedTarget(state, step) : !hasUsedControl(state, step)

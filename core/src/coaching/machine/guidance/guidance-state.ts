@@ -1,5 +1,6 @@
 import type { CameraState } from '../../../camera/camera-state'
 import type { Cue, CueId } from '../../cue'
+import type { SceneType } from '../../scene-analysis'
 import type { PhraseKey } from '../../tips/types'
 import type { VerdictCueId } from '../../tips/verdict-tips'
 
@@ -11,6 +12,12 @@ export interface GuidanceState {
   raisedCues: readonly RaisedCue[]
   /** The last time at which a cue that could be shown was raised. */
   actionableAtMs: number
+  /** In the order of their first steps. A new scene after a verdict clears the list. */
+  shownCueIds: readonly CueId[]
+  /** The scene type at the last `capture_ready`. */
+  readySceneType: SceneType | null
+  /** Zoom is not coached again at this factor, so that a composition step cannot reopen it. */
+  lockedZoomFactor: number | null
   dismissedCueIds: readonly CueId[]
   /** Single-step cues whose step was taken. They return if the scene type changes. */
   steppedCueIds: readonly CueId[]
@@ -40,7 +47,8 @@ export interface CueStep {
   startedAtMs: number
   cue: Cue
   phraseKey: Exclude<PhraseKey, ResolvedStep['phraseKey'] | 'caveat'>
-  serverText: string | null
+  /** Replaces the cue's own instruction: the server's text, or the chosen style tip. */
+  instructionText: string | null
   initialCue: Cue
   initialCameraState: CameraState
   hadSubject: boolean
@@ -52,6 +60,10 @@ export interface CueStep {
   reversalCount: number
   /** Travel of the control in the advised direction when the last gesture ended. */
   settledTravelStops: number
+  /** The cue's `errorMagnitude` when progress was last reported. */
+  acknowledgedErrorMagnitude: number
+  /** Time of the frame whose reply `cue` is based on. */
+  observedAtMs: number | null
   /** How often progress has been acknowledged. */
   progressCount: number
   progressAtMs: number
@@ -86,6 +98,9 @@ export function createGuidanceState(timeMs: number, isRequested = false): Guidan
     ruleCueIds: [],
     raisedCues: [],
     actionableAtMs: timeMs,
+    shownCueIds: [],
+    readySceneType: null,
+    lockedZoomFactor: null,
     dismissedCueIds: [],
     steppedCueIds: [],
     ineffectiveCues: [],

@@ -1,12 +1,18 @@
+import { FULL_FRAME_RECT, getIntersectionOverUnion } from '../../../geometry/rect'
 import { compareCuePriority, type Cue, type CueId } from '../../cue'
 import { evaluateCues } from '../../rules/evaluate-cues'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import { isVerdictCueId } from '../../tips/verdict-tips'
 import type { CoachState } from '../coach-state'
-import { selectCueContext, selectTipContext } from '../selectors'
+import { selectCueContext, selectSceneType, selectTipContext, selectViewpoint } from '../selectors'
 import { CUE_HOLD_MS, TAP_SETTLE_MS } from '../timing'
+import { reprojectRect } from '../tracking/viewpoint'
 import { AT_TARGET_STOPS, getTargetOffsetStops } from './control-progress'
+import { isCueExcluded } from './exclusion-groups'
 import type { GuidanceState, RaisedCue } from './guidance-state'
+
+/** Intersection over union of a reply's frame and the current one. */
+const MIN_UNCHANGED_OVERLAP = 0.96
 
 /** Runs the rules and records since when each cue has been raised. */
 export function updateRaisedCues(state: CoachState): CoachState {
@@ -19,22 +25,31 @@ export function updateRaisedCues(state: CoachState): CoachState {
     .sort(compareCuePriority)
     .map((cue) => ({ cue, raisedAtMs: getRaisedAtMs(state, cue) }))
   const ruleCueIds = ruleCues.map((cue) => cue.id)
-  const nextState = updateGuidance(state, { ruleCueIds, raisedCues, ineffectiveCues })
+  const { readySceneType } = state.guidance
+  const isNewScene = readySceneType !== null && readySceneType !== selectSceneType(state)
+  const nextState = updateGuidance(state, {
+    ruleCueIds,
+    raisedCues,
+    ineffectiveCues,
+    ...(isNewScene && { shownCueIds: [], readySceneType: null, lockedZoomFactor: null }),
+  })
   if (listActionableCues(nextState).length === 0) return nextState
   return updateGuidance(nextState, { actionableAtMs: state.timeMs })
 }
 
-/** The raised cues that may be shown, by priority. */
+/** The raised faults that may be shown, by priority. */
 export function listActionableCues(state: CoachState): RaisedCue[] {
-  const { raisedCues, dismissedCueIds } = state.guidance
-  const openCues = raisedCues.filter(
-    ({ cue }) =>
-      !dismissedCueIds.includes(cue.id) &&
-      !isSingleStepTaken(state, cue) &&
-      !isControlExhausted(state, cue)
-  )
-  const deferredCueIds = openCues.flatMap(({ cue }) => CUE_DEFINITIONS[cue.id].deferredCueIds ?? [])
-  return openCues.filter(({ cue }) => !deferredCueIds.includes(cue.id))
+  const openCues = listOpenCues(state).filter(({ cue }) => !CUE_DEFINITIONS[cue.id].isUnverifiable)
+  const waitingCueIds = [
+    ...openCues.flatMap(({ cue }) => CUE_DEFINITIONS[cue.id].deferredCueIds ?? []),
+    ...listSideEffectCueIds(state),
+  ]
+  return openCues.filter(({ cue }) => !waitingCueIds.includes(cue.id))
+}
+
+/** Unverifiable advice that has not been delivered yet. */
+export function findPendingAdvice(state: CoachState): Cue | undefined {
+  return listOpenCues(state).find(({ cue }) => CUE_DEFINITIONS[cue.id].isUnverifiable)?.cue
 }
 
 export function isCueHeld({ timeMs, device }: CoachState, { raisedAtMs }: RaisedCue): boolean {
@@ -63,6 +78,23 @@ export function updateGuidance(state: CoachState, changes: Partial<GuidanceState
   return { ...state, guidance: { ...state.guidance, ...changes } }
 }
 
+/** Empty once the user adjusts a control, which then explains a new cue better. */
+function listSideEffectCueIds({ guidance: { step }, device }: CoachState): readonly CueId[] {
+  if (!('cue' in step) || device.adjustedAtMs > step.startedAtMs) return []
+  return CUE_DEFINITIONS[step.cue.id].sideEffectCueIds ?? []
+}
+
+function listOpenCues(state: CoachState): RaisedCue[] {
+  const { guidance } = state
+  return guidance.raisedCues.filter(
+    ({ cue }) =>
+      !guidance.dismissedCueIds.includes(cue.id) &&
+      !isCueExcluded(state, cue.id) &&
+      !isSingleStepTaken(state, cue) &&
+      !isControlExhausted(state, cue)
+  )
+}
+
 /** The device's own measurement is newer than any reply, so it overrules the server's tip. */
 function collectCues(state: CoachState): Cue[] {
   const context = selectCueContext(state)
@@ -70,7 +102,16 @@ function collectCues(state: CoachState): Cue[] {
   const id = state.scene.observation?.tip.cueId
   if (!id || isVerdictCueId(id) || cues.some((cue) => cue.id === id)) return cues
   if (context && CUE_DEFINITIONS[id].isMeasuredOnDevice) return cues
-  return [...cues, { id, errorMagnitude: 1, correction: null }]
+  return isReplyCurrent(state) ? [...cues, { id, errorMagnitude: 1, correction: null }] : cues
+}
+
+/** Whether the last reply describes the current framing, scene type and choice of subject. */
+function isReplyCurrent(state: CoachState): boolean {
+  const { observation, subjectTrack } = state.scene
+  if (observation?.analysis.sceneType !== selectSceneType(state)) return false
+  if (subjectTrack && subjectTrack.origin !== 'detected') return false
+  const replyFrame = reprojectRect(FULL_FRAME_RECT, observation.viewpoint, selectViewpoint(state))
+  return getIntersectionOverUnion(replyFrame, FULL_FRAME_RECT) >= MIN_UNCHANGED_OVERLAP
 }
 
 function escalateCue(state: CoachState, cue: Cue): Cue {

@@ -19,7 +19,13 @@ import {
   type VerdictStep,
   type WaitingStep,
 } from './guidance-state'
-import { isCueHeld, listActionableCues, updateGuidance, updateRaisedCues } from './raised-cues'
+import {
+  findPendingAdvice,
+  isCueHeld,
+  listActionableCues,
+  updateGuidance,
+  updateRaisedCues,
+} from './raised-cues'
 import { createVerdictStep, startNextStep } from './start-step'
 
 /** Chooses the one thing that the coach says, on each measurement of an active session. */
@@ -69,6 +75,7 @@ function advanceResolvedStep(state: CoachState, step: ResolvedStep): CoachState 
 function advanceVerdictStep(state: CoachState, step: VerdictStep): CoachState {
   const first = listActionableCues(state).at(0)
   if (first) return isCueHeld(state, first) ? startNextStep(state) : state
+  if (findPendingAdvice(state) && !state.speech.utterance) return startNextStep(state)
   const latest = createVerdictStep(state)
   if (latest.cueId === step.cueId && latest.caveatCue?.id === step.caveatCue?.id) {
     return updateGuidance(state, { step: { ...step, verifiedAtMs: state.timeMs } })
@@ -78,14 +85,16 @@ function advanceVerdictStep(state: CoachState, step: VerdictStep): CoachState {
 }
 
 /**
- * A corrected picture can reveal a subject that was unrecognisable before, so the verdict waits
- * for the reply to a frame that shows the correction.
+ * A corrected picture can reveal a subject that was unrecognisable or cut off before, so the
+ * verdict and new advice on the subject wait for the reply to a frame that shows the correction.
  */
 function isNextStepKnown(state: CoachState, step: GuidanceStep): boolean {
   const first = listActionableCues(state).at(0)
-  if (first) return isCueHeld(state, first)
-  const isClear = state.timeMs - state.guidance.actionableAtMs >= CUE_HOLD_MS
-  return isClear && (hasFreshReply(state, step) || selectIsConnectionWeak(state))
+  const isSceneKnown = hasFreshReply(state, step) || selectIsConnectionWeak(state)
+  if (!first) return isSceneKnown && state.timeMs - state.guidance.actionableAtMs >= CUE_HOLD_MS
+  const { isMeasuredOnDevice, topic } = CUE_DEFINITIONS[first.cue.id]
+  const isFollowUp = step.type === 'resolved' && CUE_DEFINITIONS[step.cue.id].topic === topic
+  return isCueHeld(state, first) && (isMeasuredOnDevice || isFollowUp || isSceneKnown)
 }
 
 function hasFreshReply({ scene }: CoachState, step: GuidanceStep): boolean {

@@ -3,12 +3,20 @@ import { getVerdictCueId } from '../../rules/evaluate-cues'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import type { PhraseKey } from '../../tips/types'
 import type { CoachState } from '../coach-state'
-import { selectCueContext, selectIsConnectionWeak, selectTipContext } from '../selectors'
+import {
+  selectCueContext,
+  selectIsConnectionWeak,
+  selectSceneType,
+  selectTipContext,
+} from '../selectors'
 import { FOLLOW_UP_WINDOW_MS } from '../timing'
+import { recordAdviceText, selectAdviceText } from './advice-text'
 import { isFarFromTarget } from './control-progress'
+import { recordShownCue } from './exclusion-groups'
 import type { CueStep, GuidanceState, VerdictStep } from './guidance-state'
 import {
   dismissCues,
+  findPendingAdvice,
   isSameAdvice,
   isSingleStepTaken,
   listActionableCues,
@@ -20,15 +28,17 @@ const MAX_REVERSAL_COUNT = 2
 
 /** Moves on without waiting for a hold or a fresh reply. */
 export function startNextStep(state: CoachState): CoachState {
-  const nextCue = listActionableCues(state).at(0)?.cue
+  const nextCue = listActionableCues(state).at(0)?.cue ?? findPendingAdvice(state)
   if (nextCue) return startCueStep(state, nextCue)
   const isOnDeviceOnly = selectIsConnectionWeak(state) && state.device.metrics !== null
-  return updateGuidance(state, {
-    step:
-      state.scene.observation || isOnDeviceOnly
-        ? createVerdictStep(state)
-        : { type: 'waiting', startedAtMs: state.timeMs, isRequested: false },
-  })
+  if (!state.scene.observation && !isOnDeviceOnly) {
+    return updateGuidance(state, {
+      step: { type: 'waiting', startedAtMs: state.timeMs, isRequested: false },
+    })
+  }
+  const step = createVerdictStep(state)
+  const isReady = step.cueId === 'capture_ready'
+  return updateGuidance(state, { step, ...(isReady && { readySceneType: selectSceneType(state) }) })
 }
 
 export function startCueStep(state: CoachState, cue: Cue): CoachState {
@@ -44,12 +54,15 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
       ? 'overshot'
       : selectOpeningPhraseKey(state, cue, previous?.cue)
   const isEscalation = previous !== null && previous.cue.correction !== null && !cue.correction
+  const serverText = getServerText(state, cue.id)
+  const { isUnverifiable } = CUE_DEFINITIONS[cue.id]
+  const adviceText = isUnverifiable ? selectAdviceText(state, cue, serverText) : null
   const step: CueStep = {
     type: 'cue',
     startedAtMs: timeMs,
     cue,
     phraseKey,
-    serverText: getServerText(state, cue.id),
+    instructionText: adviceText ?? serverText,
     initialCue: cue,
     initialCameraState: state.device.cameraState,
     hadSubject: state.scene.subjectTrack !== null,
@@ -57,6 +70,8 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
     hasConflict: false,
     reversalCount,
     settledTravelStops: 0,
+    acknowledgedErrorMagnitude: cue.errorMagnitude,
+    observedAtMs: state.scene.observation?.viewpoint.timeMs ?? null,
     progressCount: phraseKey === 'improving' ? 1 : 0,
     progressAtMs: timeMs,
     tappedAtMs: null,
@@ -68,7 +83,12 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
     ...state.guidance.ineffectiveCues,
     ...(isEscalation && CUE_DEFINITIONS[previous.cue.id].escalationCueId ? [previous.cue] : []),
   ]
-  return updateGuidance(state, { step, ineffectiveCues })
+  const nextState = updateGuidance(state, {
+    step,
+    ineffectiveCues,
+    ...recordShownCue(state, cue.id),
+  })
+  return adviceText ? recordAdviceText(nextState, adviceText) : nextState
 }
 
 export function createVerdictStep(state: CoachState): VerdictStep {

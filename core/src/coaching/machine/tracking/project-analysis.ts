@@ -1,18 +1,16 @@
-import { projectPoint, projectRect, type FrameScale } from '../../../geometry/frame-projection'
 import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
 import type { BodyKeypoints, SceneAnalysis, Subject } from '../../scene-analysis'
+import { reprojectPoint, reprojectRect, type Viewpoint } from './viewpoint'
 
-/** Maps every coordinate of `analysis` to another zoom and crop. Nothing is clipped. */
+/** Maps every coordinate of `analysis` to another viewpoint. Nothing is clipped. */
 export function projectSceneAnalysis(
   analysis: SceneAnalysis,
-  sourceScale: FrameScale,
-  targetScale: FrameScale
+  source: Viewpoint,
+  target: Viewpoint
 ): SceneAnalysis {
-  if (sourceScale.x === targetScale.x && sourceScale.y === targetScale.y) return analysis
-  const mapRect = (rect: NormalizedRect): NormalizedRect =>
-    projectRect(rect, sourceScale, targetScale)
+  const mapRect = (rect: NormalizedRect): NormalizedRect => reprojectRect(rect, source, target)
   const mapPoint = (point: NormalizedPoint): NormalizedPoint =>
-    projectPoint(point, sourceScale, targetScale)
+    reprojectPoint(point, source, target)
   const mapSubject = (subject: Subject): Subject => ({
     ...subject,
     box: mapRect(subject.box),

@@ -1,28 +1,39 @@
 import type { SceneAnalysis, SceneType } from '../../scene-analysis'
 
-const DECISIVE_CONFIDENCE_GAIN = 0.25
+const REQUIRED_EVIDENCE = {
+  change: { replyCount: 2, confidenceGain: 0.25 },
+  /** A return to the scene type that was just replaced, so that two cannot alternate. */
+  reversal: { replyCount: 3, confidenceGain: 0.5 },
+  /** A blurred or blank frame says little about whether the scene has changed. */
+  unrecognized: { replyCount: 5, confidenceGain: Infinity },
+}
 
 export interface SceneTypeFilter {
   sceneType: SceneType
   confidence: number
+  replacedSceneType: SceneType | null
   /** The previous reply's scene type, if it disagreed with `sceneType`. */
   pendingSceneType: SceneType | null
+  /** Consecutive replies that named `pendingSceneType`. */
+  pendingCount: number
 }
 
-/**
- * The scene type changes on two agreeing replies, or on a more confident one: far more confident,
- * unless the previous reply disagreed too.
- */
+/** The scene type changes on consecutive agreeing replies, or on one that is far more confident. */
 export function filterSceneType(
   filter: SceneTypeFilter | null,
-  { sceneType, sceneConfidence }: SceneAnalysis
+  { sceneType, sceneConfidence: confidence }: SceneAnalysis
 ): SceneTypeFilter {
-  const isAccepted =
-    filter === null ||
-    sceneType === filter.sceneType ||
-    sceneType === filter.pendingSceneType ||
-    sceneConfidence > filter.confidence + (filter.pendingSceneType ? 0 : DECISIVE_CONFIDENCE_GAIN)
-  return isAccepted
-    ? { sceneType, confidence: sceneConfidence, pendingSceneType: null }
-    : { ...filter, pendingSceneType: sceneType }
+  const accepted = { sceneType, confidence, pendingSceneType: null, pendingCount: 0 }
+  if (filter === null) return { ...accepted, replacedSceneType: null }
+  if (sceneType === filter.sceneType) return { ...filter, ...accepted }
+
+  const isReversal = sceneType === filter.replacedSceneType
+  const changeType = confidence === 0 ? 'unrecognized' : isReversal ? 'reversal' : 'change'
+  const { replyCount, confidenceGain } = REQUIRED_EVIDENCE[changeType]
+  const pendingCount = sceneType === filter.pendingSceneType ? filter.pendingCount + 1 : 1
+  // After two replies against it, the current scene type yields to any more confident new one.
+  const minGain = filter.pendingSceneType && !isReversal ? 0 : confidenceGain
+  return pendingCount >= replyCount || confidence > filter.confidence + minGain
+    ? { ...accepted, replacedSceneType: filter.sceneType }
+    : { ...filter, pendingSceneType: sceneType, pendingCount }
 }

@@ -27,7 +27,7 @@ export function selectTappedSubject(
     .sort((first, second) => getRectArea(first.box) - getRectArea(second.box))
     .at(0)
 
-  const current = track && projectTrackSubject(track, viewpoint.scale)
+  const current = track && projectTrackSubject(track, viewpoint)
   if (track && current && isHit(current.box)) {
     const memberLabel = current.label === 'group' ? 'person' : current.label
     if (!candidate || candidate.label === memberLabel || isHit(current.focusBox)) return track

@@ -1,10 +1,10 @@
-import { projectRect, type FrameScale } from '../../../geometry/frame-projection'
+import { projectRect } from '../../../geometry/frame-projection'
 import { clipRectToFrame, getIntersectionOverUnion, getRectArea } from '../../../geometry/rect'
 import type { NormalizedRect } from '../../../geometry/types'
 import { clampNumber } from '../../../math/clamp-number'
 import type { SceneAnalysis, Subject, SubjectLabel } from '../../scene-analysis'
 import { estimateSubjectExtent, isTruncated } from '../../subject-extent'
-import { getPanAngleRad, type Viewpoint } from './viewpoint'
+import { getPanAngleRad, reprojectRect, type Viewpoint } from './viewpoint'
 
 /** The detector misses a subject in single frames, so a track survives this many replies. */
 const MAX_MISS_COUNT = 1
@@ -42,7 +42,7 @@ export function updateSubjectTrack(
   if (!track) return defaultTrack
   if (track.origin === 'tapped_region') return track
 
-  const previousExtent = projectTrackExtent(track, viewpoint.scale)
+  const previousExtent = projectTrackExtent(track, viewpoint)
   const match = findBestOverlap(analysis.candidateSubjects, clipRectToFrame(previousExtent))
   // With a dog and its owner both in view, the subject changes no sooner than the scene type.
   const isRetained = isSceneTypeDisputed && match?.label === track.subject.label
@@ -75,18 +75,18 @@ export function updateSubjectTrack(
   }
 }
 
-/** Returns null when zoom or crop has moved the subject out of the frame. */
-export function projectTrackSubject(track: SubjectTrack, scale: FrameScale): Subject | null {
-  const box = clipRectToFrame(projectTrackExtent(track, scale))
+/** Returns null when the subject has left the frame. */
+export function projectTrackSubject(track: SubjectTrack, viewpoint: Viewpoint): Subject | null {
+  const box = clipRectToFrame(projectTrackExtent(track, viewpoint))
   if (getRectArea(box) === 0) return null
   const focusBox = clipRectToFrame(
-    projectRect(track.subject.focusBox, track.viewpoint.scale, scale)
+    reprojectRect(track.subject.focusBox, track.viewpoint, viewpoint)
   )
   return { ...track.subject, box, focusBox: getRectArea(focusBox) > 0 ? focusBox : box }
 }
 
-export function projectTrackExtent(track: SubjectTrack, scale: FrameScale): NormalizedRect {
-  return projectRect(track.extent, track.viewpoint.scale, scale)
+export function projectTrackExtent(track: SubjectTrack, viewpoint: Viewpoint): NormalizedRect {
+  return reprojectRect(track.extent, track.viewpoint, viewpoint)
 }
 
 export function createTrack(
@@ -124,7 +124,9 @@ function findBestOverlap(candidates: readonly Subject[], box: NormalizedRect): S
 function estimateSpeed(track: SubjectTrack, box: NormalizedRect, viewpoint: Viewpoint): number {
   const previousBox = projectRect(track.subject.box, track.viewpoint.scale, viewpoint.scale)
   const elapsedS = (viewpoint.timeMs - track.viewpoint.timeMs) / 1000
-  const isSteady = getPanAngleRad(track.viewpoint, viewpoint) <= MAX_STEADY_PAN_RAD
+  const isSteady =
+    getPanAngleRad(track.viewpoint, viewpoint) <= MAX_STEADY_PAN_RAD &&
+    viewpoint.tracking.pannedAtMs <= track.viewpoint.timeMs
   if (elapsedS <= 0 || !isSteady || getIntersectionOverUnion(previousBox, box) === 0) return 0
   const shiftX = getRigidShift(box.x - previousBox.x, box.width - previousBox.width)
   const shiftY = getRigidShift(box.y - previousBox.y, box.height - previousBox.height)

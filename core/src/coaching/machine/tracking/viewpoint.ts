@@ -1,8 +1,20 @@
 import type { Vector3 } from '../../../camera/motion'
-import type { FrameScale } from '../../../geometry/frame-projection'
+import { projectPoint, projectRect, type FrameScale } from '../../../geometry/frame-projection'
+import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
 
 /** About a quarter of the field of view at 1×. */
-const MAX_PAN_RAD = 0.26
+const MAX_UNTRACKED_PAN_RAD = 0.26
+const MAX_TRACKED_PAN_RAD = 0.7
+
+/** The movement of the picture, measured between consecutive frames. */
+export interface ImageTracking {
+  /** Sum of the subject's shifts, as fractions of the unzoomed and uncropped image. */
+  offset: NormalizedPoint
+  /** The last time at which the whole picture moved. */
+  pannedAtMs: number
+  /** The last time at which a frame did not match the one before it. */
+  lostAtMs: number
+}
 
 /** How the camera was aimed and zoomed at `timeMs`. */
 export interface Viewpoint {
@@ -11,11 +23,38 @@ export interface Viewpoint {
   generation: number
   orientationRad: Vector3
   scale: FrameScale
+  tracking: ImageTracking
 }
 
 /** Whether boxes seen from `first` can be projected into the frame of `second`. */
 export function isSameView(first: Viewpoint, second: Viewpoint): boolean {
-  return first.generation === second.generation && getPanAngleRad(first, second) < MAX_PAN_RAD
+  const isTracked = second.tracking.lostAtMs <= first.timeMs
+  const maxPanRad = isTracked ? MAX_TRACKED_PAN_RAD : MAX_UNTRACKED_PAN_RAD
+  return first.generation === second.generation && getPanAngleRad(first, second) < maxPanRad
+}
+
+/** Applies the zoom, crop and movement between two viewpoints. The result is not clipped. */
+export function reprojectPoint(
+  point: NormalizedPoint,
+  source: Viewpoint,
+  target: Viewpoint
+): NormalizedPoint {
+  const { x, y } = projectPoint(point, source.scale, target.scale)
+  return {
+    x: x + (target.tracking.offset.x - source.tracking.offset.x) * target.scale.x,
+    y: y + (target.tracking.offset.y - source.tracking.offset.y) * target.scale.y,
+  }
+}
+
+export function reprojectRect(
+  rect: NormalizedRect,
+  source: Viewpoint,
+  target: Viewpoint
+): NormalizedRect {
+  return {
+    ...projectRect(rect, source.scale, target.scale),
+    ...reprojectPoint(rect, source, target),
+  }
 }
 
 export function getPanAngleRad(

@@ -1,0 +1,50 @@
+import { expandRect, FULL_FRAME_RECT } from '../../geometry/rect'
+import type { NormalizedPoint, NormalizedRect } from '../../geometry/types'
+import { estimateImageShift } from '../metrics/image-shift'
+import type { CoachEvent } from './coach-event'
+import type { CoachState } from './coach-state'
+import { selectSubject, selectViewpoint } from './selectors'
+
+/** The subject's outline is its most distinct feature, so the region includes some surround. */
+const REGION_MARGIN = 0.08
+/** The picture lags a zoom, whose expansion would be measured as a shift. */
+const ADJUSTMENT_LAG_MS = 400
+/** Per measurement, as a fraction of the unzoomed frame. Hand tremor stays below it. */
+const MIN_PAN_DISTANCE = 0.008
+
+/** Follows the subject, or else the whole picture, from each measurement to the next. */
+export function reduceTracking(state: CoachState, event: CoachEvent): CoachState {
+  const { device, tracking, timeMs } = state
+  const isIdle = state.session.status === 'idle'
+  if (event.type !== 'frame_measured' || (isIdle && !state.scene.typeFilter)) return state
+  const previous = device.metrics?.thumbnail
+  const current = event.metrics.thumbnail
+  if (previous?.width !== current.width) return state
+  const lostState = { ...state, tracking: { ...tracking, lostAtMs: timeMs } }
+  // Outside a session a lost picture means a new scene, which an adjustment is not.
+  if (timeMs - device.adjustedAtMs < ADJUSTMENT_LAG_MS) return isIdle ? state : lostState
+
+  const { scale } = selectViewpoint(state)
+  const measureShift = (region: NormalizedRect): NormalizedPoint | null => {
+    const shift = estimateImageShift(previous, current, region)
+    return shift && { x: shift.x / scale.x, y: shift.y / scale.y }
+  }
+  const subject = selectSubject(state)
+  const subjectShift = subject && measureShift(expandRect(subject.box, REGION_MARGIN))
+  const isSubjectStill = subjectShift !== null && !isPan(subjectShift)
+  const frameShift = isSubjectStill ? subjectShift : measureShift(FULL_FRAME_RECT)
+  const shift = subjectShift ?? frameShift
+  if (!shift) return lostState
+  return {
+    ...state,
+    tracking: {
+      ...tracking,
+      offset: { x: tracking.offset.x + shift.x, y: tracking.offset.y + shift.y },
+      pannedAtMs: frameShift && isPan(frameShift) ? timeMs : tracking.pannedAtMs,
+    },
+  }
+}
+
+function isPan({ x, y }: NormalizedPoint): boolean {
+  return Math.hypot(x, y) >= MIN_PAN_DISTANCE
+}

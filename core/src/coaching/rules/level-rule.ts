@@ -1,0 +1,43 @@
+import type { Cue } from '../cue'
+import type { Horizon } from '../scene-analysis'
+import type { CueContext } from './cue-context'
+import { getFramingTarget } from './framing-targets'
+import { selectThreshold } from './hysteresis'
+
+const EXIT_ROLL_DEGREES = 1.5
+/** A larger roll is deliberate, or the phone is being turned on its side. */
+const MAX_ACCIDENTAL_ROLL_DEGREES = 30
+/** A view from above or below has no upright. */
+const MAX_PITCH_DEGREES = 50
+/** Below this the line may be a hillside or a receding shore. */
+const MIN_HORIZON_CONFIDENCE = 0.8
+
+export function evaluateLevelCues(context: CueContext): Cue[] {
+  const rollDegrees = measureRollDegrees(context)
+  if (rollDegrees === null) return []
+  const id = rollDegrees > 0 ? 'rotate_left' : 'rotate_right'
+  const errorMagnitude = Math.abs(rollDegrees)
+  const isRaised =
+    selectThreshold(context.raisedCueIds, id) === 'exit'
+      ? errorMagnitude > EXIT_ROLL_DEGREES
+      : errorMagnitude > getFramingTarget(context.sceneType).maxRollDegrees &&
+        errorMagnitude < MAX_ACCIDENTAL_ROLL_DEGREES
+  if (!isRaised) return []
+  return [{ id, errorMagnitude, correction: null, guide: { type: 'level', rollDegrees } }]
+}
+
+/**
+ * Positive when the phone's right side is low. On either lens the horizon stays level in the
+ * world, so it turns against the phone in the frame.
+ */
+export function measureRollDegrees(context: CueContext): number | null {
+  const { motion } = context
+  if (motion) return Math.abs(motion.pitchDegrees) > MAX_PITCH_DEGREES ? null : motion.rollDegrees
+  const horizon = findHorizon(context)
+  return horizon && -horizon.angleDegrees
+}
+
+export function findHorizon({ sceneAnalysis }: CueContext): Horizon | null {
+  const horizon = sceneAnalysis?.horizon
+  return horizon && horizon.confidence >= MIN_HORIZON_CONFIDENCE ? horizon : null
+}

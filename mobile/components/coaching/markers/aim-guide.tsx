@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react'
+import Svg, { Circle, G, Rect } from 'react-native-svg'
+import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
+import { useCameraStore } from '@/lib/camera/use-camera-store'
+import {
+  AIM_BOX_HALF_SIZE,
+  AIM_DOT_RADIUS,
+  getAimLayout,
+  type AimFramingGuide,
+} from '@/lib/coaching/guide-layout'
+import { useThemeColors } from '@/lib/theme/theme-context'
+import { MarkerLayer } from './marker-layer'
+import { createArrowPath, createCornerPath, OutlinedPath } from './outlined-path'
+
+const BOX_SIZE = { width: 2 * AIM_BOX_HALF_SIZE, height: 2 * AIM_BOX_HALF_SIZE }
+const BOX_PATH = createCornerPath(BOX_SIZE, 14)
+const ARROW_PATH = createArrowPath(-13, 13)
+const TRAIL_GAP = 6
+
+/** A dot on the subject and a box where it belongs. The arrow is the way to move the phone. */
+export function AimGuide({ guide }: { guide: AimFramingGuide }): ReactNode {
+  const previewSize = useCameraStore(getPreviewSize)
+  const { dotX, dotY, boxX, boxY, arrowDegrees } = useCameraStore((layout) =>
+    getAimLayout(guide, layout)
+  )
+  const colors = useThemeColors()
+  const trailEnd = Math.hypot(dotX - boxX, dotY - boxY) - AIM_DOT_RADIUS - TRAIL_GAP
+
+  return (
+    <MarkerLayer>
+      <Svg testID="aim-guide" {...previewSize}>
+        <G transform={`translate(${boxX} ${boxY})`}>
+          <Rect
+            x={-AIM_BOX_HALF_SIZE}
+            y={-AIM_BOX_HALF_SIZE}
+            {...BOX_SIZE}
+            fill={colors.background}
+            fillOpacity={0.45}
+          />
+          <OutlinedPath pathData={BOX_PATH} />
+          <G transform={`rotate(${arrowDegrees})`}>
+            <OutlinedPath pathData={ARROW_PATH} />
+            {trailEnd > AIM_BOX_HALF_SIZE && (
+              <OutlinedPath pathData={`M${AIM_BOX_HALF_SIZE} 0H${trailEnd}`} dashPattern={[2, 6]} />
+            )}
+          </G>
+        </G>
+        <Circle
+          cx={dotX}
+          cy={dotY}
+          r={AIM_DOT_RADIUS}
+          fill={colors.primary}
+          stroke={colors.background}
+          strokeWidth={2.5}
+        />
+      </Svg>
+    </MarkerLayer>
+  )
+}
