@@ -1,3 +1,6 @@
+import { INITIAL_COACH_STATE } from '@smidge/core/coaching/machine/coach-state'
+import { selectViewpoint } from '@smidge/core/coaching/machine/selectors'
+import type { Viewpoint } from '@smidge/core/coaching/machine/tracking/viewpoint'
 import { projectSceneAnalysis } from '@smidge/core/coaching/machine/tracking/project-analysis'
 import { isFeaturelessFrame } from '@smidge/core/coaching/metrics/featureless-frame'
 import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
@@ -55,8 +58,15 @@ export async function analyzeScene(
     cropCenter(frame, CENTER_ZOOM_FACTOR)
   )
   if (!hasCompleteSubject(centerAnalysis)) return analysis
-  const centerScale = { x: CENTER_ZOOM_FACTOR, y: CENTER_ZOOM_FACTOR }
-  return projectSceneAnalysis(centerAnalysis, centerScale, { x: 1, y: 1 })
+  return projectSceneAnalysis(
+    centerAnalysis,
+    createViewpoint(CENTER_ZOOM_FACTOR),
+    createViewpoint(1)
+  )
+}
+
+function createViewpoint(zoomFactor: number): Viewpoint {
+  return { ...selectViewpoint(INITIAL_COACH_STATE), scale: { x: zoomFactor, y: zoomFactor } }
 }
 
 function isReliable({ sceneConfidence }: SceneAnalysis): boolean {
