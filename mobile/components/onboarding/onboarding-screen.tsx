@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
@@ -18,6 +18,11 @@ export function OnboardingScreen({ step }: { step: PermissionName }): ReactNode 
   // The focus stays on Continue while the content above it changes.
   useAnnouncement(`${progressText}: ${label}. ${reason} ${privacyNote}`)
 
+  const scrollRef = useRef<ScrollView>(null)
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [step])
+
   return (
     <Screen>
       <View className="flex-row items-center justify-between px-6 pb-4 pt-5">
@@ -28,11 +33,12 @@ export function OnboardingScreen({ step }: { step: PermissionName }): ReactNode 
           <Text variant="label">{`${stepNumber} / ${steps.length}`}</Text>
         </View>
       </View>
-      <ScrollView key={step} tabIndex={0} contentContainerClassName="grow gap-5 px-6">
+      {/* The buttons scroll too, so that large text cannot hide the explanation behind them. */}
+      <ScrollView ref={scrollRef} contentContainerClassName="grow gap-4 px-6 pb-2">
         <StepIllustration step={step} />
         <StepExplanation step={step} />
+        <StepActions step={step} />
       </ScrollView>
-      <StepActions step={step} />
     </Screen>
   )
 }

@@ -18,7 +18,7 @@ export function StepActions({ step }: { step: PermissionName }): ReactNode {
   const { requestStepPermission, skipStep } = useRuntime().onboardingController
   const status = usePermissionStatus(step)
   return (
-    <View className="gap-1 px-6 pb-2 pt-4">
+    <View className="mt-auto gap-1">
       <Button label="Continue" onPress={requestStepPermission} />
       {status === 'undetermined' ? (
         <Button label="Not now" variant="ghost" className="min-h-11" onPress={skipStep} />

@@ -9,7 +9,7 @@ import type { PermissionName } from '@/lib/services/permission-service'
 export function StepExplanation({ step }: { step: PermissionName }): ReactNode {
   const { label, title, reason, privacyNote } = TEXTS_BY_STEP[step]
   return (
-    <View className="gap-2">
+    <View className="mt-1 gap-2">
       <Text variant="label" className="text-primary">
         {label}
       </Text>

@@ -16,10 +16,10 @@ const SCENE_BY_STEP = {
 
 // The lower corners lie on the ground, which is dark in both schemes.
 const CORNER_CLASS_NAMES = [
-  'left-5 top-5 rounded-tl-sm border-l-[3px] border-t-[3px] border-foreground',
-  'right-5 top-5 rounded-tr-sm border-r-[3px] border-t-[3px] border-foreground',
-  'bottom-5 left-5 rounded-bl-sm border-b-[3px] border-l-[3px] border-white',
-  'bottom-5 right-5 rounded-br-sm border-b-[3px] border-r-[3px] border-white',
+  'left-4 top-4 rounded-tl-sm border-l-[3px] border-t-[3px] border-foreground',
+  'right-4 top-4 rounded-tr-sm border-r-[3px] border-t-[3px] border-foreground',
+  'bottom-4 left-4 rounded-bl-sm border-b-[3px] border-l-[3px] border-white',
+  'bottom-4 right-4 rounded-br-sm border-b-[3px] border-r-[3px] border-white',
 ]
 
 /** Takes the height that the text leaves. Each scene extends past its view box to fill the card. */
@@ -28,7 +28,7 @@ export function StepIllustration({ step }: { step: PermissionName }): ReactNode 
   return (
     <View
       aria-hidden
-      className="max-h-[390px] min-h-[120px] grow overflow-hidden rounded-2xl bg-secondary">
+      className="max-h-[390px] min-h-24 grow overflow-hidden rounded-2xl bg-secondary">
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 342 312" preserveAspectRatio="xMidYMid meet">
           <Scene />

@@ -6,7 +6,7 @@ export const TEXTS_BY_STEP: Record<PermissionName, StepTexts> = {
   camera: {
     label: 'Camera',
     title: 'Let Smidge see what you see.',
-    reason: 'It watches as you line up a shot, and tells you the one small change that helps most.',
+    reason: 'While you line up a shot, it tells you the one small change that would help most.',
     privacyNote: 'While it coaches you, small preview frames go to our server and are not kept.',
   },
   microphone: {
