@@ -33,7 +33,7 @@ export function BodyField({ errorText, ...inputProps }: BodyFieldProps): ReactNo
     <TextField
       label="Message"
       labelAccessory={counter}
-      placeholder="Tell us what happened, or what you’d like to see."
+      placeholder="How can we help?"
       multiline
       // At a fixed height the input scrolls itself, which keeps the caret above the keyboard.
       className="h-44"

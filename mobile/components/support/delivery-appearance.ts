@@ -25,19 +25,19 @@ export const APPEARANCE_BY_DELIVERY_STATUS: Record<DeliveryStatus, DeliveryAppea
     icon: WifiOff,
     color: 'primary',
     title: 'Waiting to send',
-    description: 'It’s saved, and Smidge will send it when you’re back online.',
+    description: 'It will go out the next time Smidge is open and online.',
   },
   server_unreachable: {
     icon: Clock,
     color: 'primary',
     title: 'Waiting to send',
-    description: 'Smidge can’t reach us right now. It’s saved, and Smidge will keep trying.',
+    description: 'Smidge can’t reach us right now. It will keep trying.',
   },
   rate_limited: {
     icon: Clock,
     color: 'primary',
     title: 'Waiting to send',
-    description: 'You’ve reached the limit for now. It’s saved, and Smidge will send it later.',
+    description: 'You’ve reached the limit for now. Smidge will send it later.',
   },
   sent: {
     icon: MailCheck,
@@ -49,6 +49,6 @@ export const APPEARANCE_BY_DELIVERY_STATUS: Record<DeliveryStatus, DeliveryAppea
     icon: CircleAlert,
     color: 'destructive',
     title: 'Not sent',
-    description: 'Edit it to see why, then send it again.',
+    description: 'It needs a change before it can go out.',
   },
 }

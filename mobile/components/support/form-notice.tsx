@@ -26,8 +26,7 @@ export function FormNotice({ rejectionReason }: Pick<SupportDraft, 'rejectionRea
   }
   return (
     <Text className="text-muted-foreground">
-      A question, a problem or an idea? We’ll reply{' '}
-      {accountEmail ? `to ${accountEmail}` : 'by e-mail'}.
+      A question or an idea? We’ll reply {accountEmail ? `to ${accountEmail}` : 'by e-mail'}.
     </Text>
   )
 }

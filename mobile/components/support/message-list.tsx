@@ -13,19 +13,23 @@ import { APPEARANCE_BY_DELIVERY_STATUS } from './delivery-appearance'
 
 const dateFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' })
 
-export function MessageList(): ReactNode {
+interface EditProps {
+  onEdit(messageId: string): void
+}
+
+export function MessageList({ onEdit }: EditProps): ReactNode {
   const messages = useStore(useRuntime().supportController.store, (state) => state.messages)
   if (messages.length === 0) return null
   return (
     <ListSection title="Your messages">
       {messages.map((message) => (
-        <MessageRow key={message.id} message={message} />
+        <MessageRow key={message.id} message={message} onEdit={onEdit} />
       ))}
     </ListSection>
   )
 }
 
-function MessageRow({ message }: { message: SupportMessage }): ReactNode {
+function MessageRow({ message, onEdit }: EditProps & { message: SupportMessage }): ReactNode {
   const status = useDeliveryStatus(message)
   const { icon, color, title, description } = APPEARANCE_BY_DELIVERY_STATUS[status]
   return (
@@ -43,18 +47,18 @@ function MessageRow({ message }: { message: SupportMessage }): ReactNode {
         {message.body}
       </Text>
       {status !== 'sent' && <Text variant="caption">{description}</Text>}
-      {status === 'rejected' && <EditButton messageId={message.id} />}
+      {status === 'rejected' && <EditButton messageId={message.id} onEdit={onEdit} />}
     </View>
   )
 }
 
-function EditButton({ messageId }: { messageId: string }): ReactNode {
-  const { store, editMessage } = useRuntime().supportController
+function EditButton({ messageId, onEdit }: EditProps & { messageId: string }): ReactNode {
+  const { store } = useRuntime().supportController
   const [isDialogOpen, setDialogOpen] = useState(false)
 
   function requestEdit(): void {
     if (hasDraftContent(store.getState().draft)) setDialogOpen(true)
-    else editMessage(messageId)
+    else onEdit(messageId)
   }
 
   return (
@@ -71,7 +75,7 @@ function EditButton({ messageId }: { messageId: string }): ReactNode {
           title="Replace what you’re writing?"
           description="This message takes the place of the one in the form. To keep that one, send it first."
           onClose={() => setDialogOpen(false)}>
-          <Button label="Replace" variant="destructive" onPress={() => editMessage(messageId)} />
+          <Button label="Replace" variant="destructive" onPress={() => onEdit(messageId)} />
         </Dialog>
       )}
     </>

@@ -10,8 +10,9 @@ import { MessageList } from './message-list'
 import { SupportForm } from './support-form'
 
 export function SupportScreen(): ReactNode {
-  const { store, activityStore, setScreenOpen } = useRuntime().supportController
+  const { store, activityStore, editMessage, setScreenOpen } = useRuntime().supportController
   const [submittedId, setSubmittedId] = useState<string | null>(null)
+  const [editedId, setEditedId] = useState<string | null>(null)
   const submittedMessage = useStore(store, ({ messages }) =>
     messages.find(({ id, status }) => id === submittedId && status !== 'rejected')
   )
@@ -23,6 +24,11 @@ export function SupportScreen(): ReactNode {
       return () => setScreenOpen(false)
     }, [setScreenOpen])
   )
+
+  function startEditing(messageId: string): void {
+    editMessage(messageId)
+    setEditedId(messageId)
+  }
 
   return (
     <Screen>
@@ -37,9 +43,10 @@ export function SupportScreen(): ReactNode {
       {submittedMessage ? (
         <DeliveryView message={submittedMessage} onNewMessage={() => setSubmittedId(null)} />
       ) : (
-        <ScreenBody>
+        // A new key scrolls back to the form and clears its errors.
+        <ScreenBody key={editedId}>
           <SupportForm onSubmitted={setSubmittedId} />
-          <MessageList />
+          <MessageList onEdit={startEditing} />
         </ScreenBody>
       )}
     </Screen>

@@ -17,6 +17,7 @@ export function createAttachmentFiles({
   activityStore,
   services: { attachmentStore },
   store,
+  waitForWrite,
 }: SupportContext): AttachmentFiles {
   // A file is unreferenced until its copy completes, so deletion must not overlap a copy.
   const runExclusive = pLimit(1)
@@ -39,7 +40,8 @@ export function createAttachmentFiles({
   function deleteUnreferencedFiles(): Promise<void> {
     return runExclusive(async () => {
       for (const id of await attachmentStore.listIds()) {
-        if (!isReferenced(id)) await attachmentStore.deleteFile(id)
+        // Until the write succeeds, the stored state can still refer to the file.
+        if (!isReferenced(id) && (await waitForWrite())) await attachmentStore.deleteFile(id)
       }
     }).catch((error: unknown) => console.error('Deleting unreferenced attachments failed', error))
   }

@@ -27,6 +27,8 @@ export interface SupportDependencies extends Pick<
 export interface SupportContext extends SupportDependencies {
   store: StoreApi<SupportState>
   activityStore: StoreApi<SupportActivity>
+  /** Resolves to whether the current state of `store` has reached storage. */
+  waitForWrite(): Promise<boolean>
 }
 
 export async function loadSupportContext(
@@ -40,13 +42,16 @@ export async function loadSupportContext(
     isScreenOpen: false,
   }))
 
-  function setItem(key: string, value: string): Promise<void> {
-    return storage.setItem(key, value).then(
-      () => activityStore.setState({ hasStorageFailure: false }),
-      () => activityStore.setState({ hasStorageFailure: true })
+  let lastWrite = Promise.resolve(true)
+
+  async function setItem(key: string, value: string): Promise<void> {
+    lastWrite = storage.setItem(key, value).then(
+      () => true,
+      () => false
     )
+    activityStore.setState({ hasStorageFailure: !(await lastWrite) })
   }
 
   const store = await loadPersistedStore({ ...storage, setItem }, 'support', supportStateSchema)
-  return { ...dependencies, store, activityStore }
+  return { ...dependencies, store, activityStore, waitForWrite: () => lastWrite }
 }

@@ -64,9 +64,10 @@ describe('stored state', () => {
     await waitUntil(() => expect([...attachmentById.keys()]).toEqual([app.getDraft().attachmentId]))
   })
 
-  it('reports a failed write and still sends the message', async () => {
+  it('reports a failed write, sends the message and keeps its file for the stored state', async () => {
     const app = await launchSupport()
     await app.waitForEntitlement({ tier: 'free' })
+    await app.attachPhoto(PHOTO_URI)
     vi.spyOn(app.storage, 'setItem').mockImplementation(async (key) => {
       if (key === 'smidge.support') throw new Error('SQLITE_FULL')
     })
@@ -74,6 +75,7 @@ describe('stored state', () => {
 
     await app.waitForStatuses(['sent'])
     expect(app.getActivity().hasStorageFailure).toBe(true)
+    expect(app.device.attachmentById.size).toBe(1)
   })
 
   it('discards only the invalid entry of the stored messages', () => {
