@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import type { ViewfinderInsets } from '@/lib/coaching/banner-dock'
 
 interface CameraLayoutProps {
   topBar: ReactNode
@@ -7,6 +8,8 @@ interface CameraLayoutProps {
   filterStrip: ReactNode
   /** Fills everything above the shutter's row, so that it can never cover the shutter. */
   drawer: ReactNode
+  /** Fills the same area as the drawer. */
+  renderBanner(viewfinderInsets: ViewfinderInsets): ReactNode
   galleryButton: ReactNode
   flipButton: ReactNode
   shutterButton: ReactNode
@@ -16,16 +19,27 @@ interface CameraLayoutProps {
 
 /** Every slot keeps its size while it is empty, so a control that comes or goes moves no other. */
 export function CameraLayout(slots: CameraLayoutProps): ReactNode {
+  const [topBarHeight, setTopBarHeight] = useState(0)
+  const [filterStripHeight, setFilterStripHeight] = useState(0)
   return (
     <View className="flex-1">
       <View className="shrink grow-[2]">
-        <View className="min-h-11 grow justify-center">{slots.topBar}</View>
+        <View
+          className="min-h-11 grow justify-center"
+          onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}>
+          {slots.topBar}
+        </View>
         <View className="shrink overflow-hidden">
           {/* Requests the height of a full-width 3:4 preview. A short screen grants less. */}
           <View className="aspect-[3/4] w-full" />
           <View className="absolute inset-0">{slots.viewfinder}</View>
         </View>
-        <View className="min-h-[84px] grow justify-center">{slots.filterStrip}</View>
+        <View
+          className="min-h-[84px] grow justify-center"
+          onLayout={({ nativeEvent }) => setFilterStripHeight(nativeEvent.layout.height)}>
+          {slots.filterStrip}
+        </View>
+        {slots.renderBanner({ top: topBarHeight, bottom: filterStripHeight })}
         {slots.drawer}
       </View>
       <View className="min-h-[84px] grow-[2] flex-row items-center px-1">

@@ -2,6 +2,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera'
 import type { ReactNode } from 'react'
 import { ShutterButton } from '@/components/capture/shutter-button'
 import { TopBar } from '@/components/capture/top-bar'
+import { CoachBanner } from '@/components/coaching/coach-banner'
 import { CoachButton } from '@/components/coaching/coach-button'
 import { GalleryButton } from '@/components/drawer/gallery-button'
 import { ThumbnailDrawer } from '@/components/drawer/thumbnail-drawer'
@@ -40,6 +41,7 @@ function CameraControls(): ReactNode {
         topBar={<TopBar />}
         viewfinder={<Viewfinder />}
         filterStrip={<FilterStrip />}
+        renderBanner={(insets) => <CoachBanner viewfinderInsets={insets} />}
         drawer={<ThumbnailDrawer />}
         galleryButton={<GalleryButton />}
         flipButton={

@@ -3,7 +3,6 @@ import { useCallback, type ReactNode } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
 import { CountdownOverlay } from '@/components/capture/countdown-overlay'
 import { ShutterFlash } from '@/components/capture/shutter-flash'
-import { CoachBanner } from '@/components/coaching/coach-banner'
 import { CueOverlay } from '@/components/coaching/cue-overlay'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { useRuntime } from '@/lib/runtime/runtime-context'
@@ -51,7 +50,6 @@ export function Viewfinder(): ReactNode {
           <ReadoutBar />
         </>
       )}
-      <CoachBanner />
       <CountdownOverlay />
     </View>
   )

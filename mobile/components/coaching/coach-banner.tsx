@@ -14,13 +14,11 @@ import { FADE_IN } from './transitions'
 
 interface CoachBannerProps {
   /** The distances from the parent's top and bottom edges to the viewfinder's. */
-  viewfinderInsets?: ViewfinderInsets
+  viewfinderInsets: ViewfinderInsets
 }
 
 /** Fills its parent, and docks the card between the viewfinder's two bars where it has room. */
-export function CoachBanner({
-  viewfinderInsets: { top, bottom } = { top: 0, bottom: 0 },
-}: CoachBannerProps): ReactNode {
+export function CoachBanner({ viewfinderInsets: { top, bottom } }: CoachBannerProps): ReactNode {
   const view = useCoachState(selectBannerView)
   const dockInset = useCameraStore(getDockInset)
   const dock = useBannerDock(view)

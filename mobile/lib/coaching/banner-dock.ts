@@ -8,6 +8,7 @@ import { getTrackLayout, TRACK_WIDTH } from './track-layout'
 const DOCKS: readonly BannerDock[] = ['bottom', 'top', 'outer-bottom', 'outer-top']
 /** Of the pinch arrows, the level line and the distance arrows, which are all centred. */
 const CENTERED_MARKER_HALF_HEIGHT = 44
+const COUNTDOWN_HEIGHT = 96
 
 /** The heights of the top bar and the filter strip, in layout points. */
 export interface ViewfinderInsets {
@@ -69,11 +70,13 @@ export function getMarkerSpan(
       bottom: offsetY + Math.max(dotY + AIM_DOT_RADIUS, boxY + AIM_BOX_HALF_SIZE),
     }
   }
-  return correction || guide ? getCenteredSpan(layout) : null
+  if (!correction && !guide) return null
+  return createSpan(layout.viewfinderSize.height / 2, CENTERED_MARKER_HALF_HEIGHT)
 }
 
-export function getCenteredSpan(layout: PreviewLayout): VerticalSpan {
-  return createSpan(layout.viewfinderSize.height / 2, CENTERED_MARKER_HALF_HEIGHT)
+/** The self-timer's countdown is drawn just below the chip bar. */
+export function getCountdownSpan(layout: PreviewLayout): VerticalSpan {
+  return { top: 0, bottom: getDockInset(layout) + COUNTDOWN_HEIGHT }
 }
 
 function createSpan(centerY: number, halfHeight: number): VerticalSpan {

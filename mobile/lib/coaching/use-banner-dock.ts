@@ -2,7 +2,7 @@ import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
 import { useState } from 'react'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { useCaptureState } from '@/lib/capture/use-capture-state'
-import { getCenteredSpan, getMarkerSpan, selectBannerDock } from './banner-dock'
+import { getCountdownSpan, getMarkerSpan, selectBannerDock } from './banner-dock'
 import type { BannerDock } from './marker-layout'
 import { useBannerMetrics } from './use-banner-metrics'
 
@@ -14,7 +14,7 @@ export function useBannerDock(view: BannerView | null): BannerDock {
   const dock = useCameraStore((layout): BannerDock => {
     if (view?.phase === 'resolved') return previousDock
     const span = isCountingDown
-      ? getCenteredSpan(layout)
+      ? getCountdownSpan(layout)
       : view && getMarkerSpan(view, metrics.height, layout)
     return span ? selectBannerDock(previousDock, span, metrics, layout) : 'bottom'
   })

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import Svg, { Circle, G, Rect } from 'react-native-svg'
+import Svg, { Circle, G } from 'react-native-svg'
 import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import {
@@ -14,7 +14,8 @@ import { createArrowPath, createCornerPath, OutlinedPath } from './outlined-path
 
 const BOX_SIZE = { width: 2 * AIM_BOX_HALF_SIZE, height: 2 * AIM_BOX_HALF_SIZE }
 const BOX_PATH = createCornerPath(BOX_SIZE, 14)
-const ARROW_PATH = createArrowPath(-13, 13)
+const ARROW_PATH = createArrowPath(-10, 10)
+const ARROW_BACKING_RADIUS = 18
 const TRAIL_GAP = 6
 
 /** A dot on the subject and a box where it belongs. The arrow is the way to move the phone. */
@@ -30,13 +31,7 @@ export function AimGuide({ guide }: { guide: AimFramingGuide }): ReactNode {
     <MarkerLayer>
       <Svg testID="aim-guide" {...previewSize}>
         <G transform={`translate(${boxX} ${boxY})`}>
-          <Rect
-            x={-AIM_BOX_HALF_SIZE}
-            y={-AIM_BOX_HALF_SIZE}
-            {...BOX_SIZE}
-            fill={colors.background}
-            fillOpacity={0.45}
-          />
+          <Circle r={ARROW_BACKING_RADIUS} fill={colors.card} />
           <OutlinedPath pathData={BOX_PATH} />
           <G transform={`rotate(${arrowDegrees})`}>
             <OutlinedPath pathData={ARROW_PATH} />
