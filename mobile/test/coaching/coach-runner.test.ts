@@ -35,7 +35,7 @@ describe('CoachRunner', () => {
     app.runner.applyCorrection()
     await app.advanceTime(375)
     expect(app.getBanner().phase).toBe('resolved')
-    await app.advanceTime(3_000)
+    await app.advanceTime(6_000)
 
     expect(app.getBanner().phase).toBe('ready')
     expect(app.services.haptics.playPattern.mock.calls.flat()).toEqual(['selection', 'success'])

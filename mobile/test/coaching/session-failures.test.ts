@@ -156,7 +156,7 @@ describe('a failure after the first tip', () => {
     await setLost(app.network, true)
     await app.advanceTime(3_000)
     app.camera.controller.setExposureBias(2)
-    await app.advanceTime(2_000)
+    await app.advanceTime(5_000)
     expect(app.getBanner()).toMatchObject({ phase: 'ready', warningText: WEAK_CONNECTION_TEXT })
 
     await setLost(app.network, false)

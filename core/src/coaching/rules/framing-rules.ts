@@ -14,7 +14,9 @@ const MIN_SHIFT = { entry: 0.08, exit: 0.045 }
 
 /** Says which way to move or tilt the phone. A mirrored preview moves as an unmirrored one does. */
 export function evaluateFramingCues(context: CueContext): Cue[] {
-  const placement = isAimedAt(context.subject) ? measureSubjectPlacement(context) : null
+  const isTappedRegion = context.subjectExtent === null
+  const placement =
+    isTappedRegion || isAimedAt(context.subject) ? measureSubjectPlacement(context) : null
   if (!placement) return []
   // While the lens is zoomed, `zoom_out` does the same without walking.
   if (placement.isOversized && !isZoomed(context.cameraState, 'entry')) {

@@ -14,32 +14,32 @@ export interface FramingTarget {
 
 const GRID_OFFSET = 1 / 6
 const CENTERED_TARGET: FramingTarget = {
-  maxRollDegrees: 5,
-  maxOffset: 0.24,
+  maxRollDegrees: 3,
+  maxOffset: 0.23,
   targetOffset: 0.04,
   maxFreeSpace: { left: 0.26, top: 0.26, right: 0.26, bottom: 0.32 },
 }
 const GRID_TARGET: FramingTarget = {
-  maxRollDegrees: 4,
-  maxOffset: 0.26,
+  maxRollDegrees: 3,
+  maxOffset: 0.24,
   targetOffset: GRID_OFFSET,
   maxFreeSpace: { left: 0.26, top: 0.22, right: 0.26, bottom: 0.32 },
 }
 
 /** In a landscape or a night view the offsets apply to the horizon. */
 export const FRAMING_TARGETS: Record<SceneType, FramingTarget> = {
-  person: { ...GRID_TARGET, maxFreeSpace: { left: 0.24, top: 0.2, right: 0.24, bottom: 0.24 } },
+  person: { ...GRID_TARGET, maxFreeSpace: { left: 0.18, top: 0.2, right: 0.18, bottom: 0.24 } },
   pet: GRID_TARGET,
   landscape: { ...GRID_TARGET, maxRollDegrees: 2.5, maxOffset: 0.35 },
-  night: { ...GRID_TARGET, maxRollDegrees: 3, maxOffset: 0.42 },
-  food: CENTERED_TARGET,
+  night: { ...GRID_TARGET, maxOffset: 0.42 },
+  food: { ...CENTERED_TARGET, maxRollDegrees: 5 },
   document: {
     ...CENTERED_TARGET,
-    maxOffset: 0.16,
+    maxOffset: GRID_OFFSET,
     targetOffset: 0,
     maxFreeSpace: { left: 0.2, top: 0.2, right: 0.2, bottom: 0.2 },
   },
-  other: { ...CENTERED_TARGET, maxRollDegrees: 4, maxOffset: 0.28 },
+  other: { ...CENTERED_TARGET, maxOffset: 0.25 },
 }
 
 export function getFramingTarget(sceneType: SceneType | null): FramingTarget {

@@ -6,10 +6,12 @@ import {
 } from '../../geometry/rect'
 import type { FrameEdge, NormalizedRect } from '../../geometry/types'
 import { clampNumber } from '../../math/clamp-number'
+import { estimateSubjectExtent } from '../subject-extent'
 import { findKeypoint, getHeadBox, listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
 import { getFramingTarget, isWideView, type FramingTarget } from './framing-targets'
 import { findHorizon } from './level-rule'
+import { listCompanionBoxes } from './pet-companions'
 
 /** All distances are fractions of the frame. */
 const TARGET_MARGIN = 0.08
@@ -45,7 +47,9 @@ export function measureSubjectPlacement(context: CueContext): SubjectPlacement |
   const { subject, subjectExtent, sceneType } = context
   const target = getFramingTarget(sceneType)
   if (isWideView(sceneType)) return measureHorizonPlacement(context, target)
-  if (!subject || !subjectExtent) return null
+  if (!subject) return null
+  // A tap is the only way to locate an unrecognised object. In another scene it only sets focus.
+  if (!subjectExtent) return sceneType === 'other' ? measureBoxPlacement(subject.box, target) : null
   if (subject.label === 'person' || subject.label === 'group') {
     return measurePeoplePlacement(context, subjectExtent, target)
   }
@@ -54,7 +58,11 @@ export function measureSubjectPlacement(context: CueContext): SubjectPlacement |
   ).length
   // A page is located by its brightness, and a region that reaches three edges is often just light.
   if (subject.label === 'document' && cutEdgeCount >= 3) return null
-  const placement = measureBoxPlacement(subjectExtent, target)
+  const companionExtents = listCompanionBoxes(context).map((box) => estimateSubjectExtent(box))
+  const placement = measureBoxPlacement(
+    getBoundingRect([subjectExtent, ...companionExtents]),
+    target
+  )
   // A close-up of a pet, a dish or an object is a style. A page without its edges loses text.
   return { ...placement, isOversized: placement.isOversized && subject.label === 'document' }
 }

@@ -1,11 +1,13 @@
 import type { CameraState } from '../../camera/camera-state'
-import { getFrameMargins } from '../../geometry/rect'
+import { getBoundingRect, getFrameMargins } from '../../geometry/rect'
 import type { FrameEdge, NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
+import { isTruncated } from '../subject-extent'
 import type { CueContext } from './cue-context'
 import { evaluateFramingCues } from './framing-rules'
 import { isWideView } from './framing-targets'
 import { selectThreshold } from './hysteresis'
+import { listCompanionBoxes } from './pet-companions'
 import {
   ALL_EDGES,
   getProtectedEdges,
@@ -56,12 +58,14 @@ function evaluateZoomIn(context: CueContext): Cue | null {
   if (isWideView(context.sceneType)) return null
   const threshold = selectThreshold(raisedCueIds, 'zoom_in')
   const { minSize, targetSize } = ZOOM_TARGETS[subject.label]
-  const size = Math.max(subjectExtent.width, subjectExtent.height)
+  const wholeCompanionBoxes = listCompanionBoxes(context).filter((box) => !isTruncated(box))
+  const extent = getBoundingRect([subjectExtent, ...wholeCompanionBoxes])
+  const size = Math.max(extent.width, extent.height)
   if (threshold === 'entry' && size >= minSize) return null
 
   const gain = Math.min(
     targetSize / size,
-    getFittingGain(getSmallestMargin(subjectExtent, ALL_EDGES)),
+    getFittingGain(getSmallestMargin(extent, ALL_EDGES)),
     getMaxClearZoomFactor(cameraState) / cameraState.zoomFactor
   )
   if (gain >= ZOOM_IN_GAIN[threshold]) {

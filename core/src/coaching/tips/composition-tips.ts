@@ -33,11 +33,9 @@ const FRAMING_CUE = {
 } satisfies Partial<CueDefinition>
 const AIM_CUE = { ...FRAMING_CUE, errorScale: { minChange: 0.04, maxNearError: 0.16 } }
 
-const AIM_OUTCOMES = {
-  confirmation: 'That’s it. Nicely framed.',
-  caveat: 'A little off center, but ready when you are.',
-}
+const AIM_CONFIRMATION = 'That’s it. Nicely framed.'
 
+/** A caveat names its direction, because a second composition fault gets no step of its own. */
 export const COMPOSITION_TIPS = {
   rotate_left: {
     ...LEVEL_CUE,
@@ -92,7 +90,7 @@ function getLevelWording(lowSide: Side): CueWording {
     overshot: `Too far. Lift the ${lowSide} side a smidge.`,
     wrongDirection: `Other way. Lift the ${lowSide} side.`,
     confirmation: 'That’s it. Nice and level.',
-    caveat: 'A little crooked, but ready when you are.',
+    caveat: `Ready now, or lift the ${lowSide} side first.`,
     screenReader: { rewording: `Still crooked. Lift the ${lowSide} side slowly.` },
   }
 }
@@ -100,7 +98,6 @@ function getLevelWording(lowSide: Side): CueWording {
 /** Turning the front lens works in reverse, so every phrase asks to move the phone instead. */
 function getMoveWording(context: TipContext, side: Side): CueWording {
   return {
-    ...AIM_OUTCOMES,
     instruction: context.isSubjectCutOff
       ? `Move the phone ${side} ${getFitPurpose(context)}.`
       : `Move the phone a little to the ${side}.`,
@@ -109,6 +106,8 @@ function getMoveWording(context: TipContext, side: Side): CueWording {
     improving: `A smidge more to the ${side}.`,
     overshot: `Too far. Move ${side} a smidge.`,
     wrongDirection: `Other way. Move the phone ${side}.`,
+    confirmation: AIM_CONFIRMATION,
+    caveat: `Ready now, or move ${side} a little first.`,
     screenReader: { rewording: `Move the whole phone slowly to your ${side}.` },
   }
 }
@@ -122,12 +121,13 @@ function getTiltWording(context: TipContext, direction: 'up' | 'down'): CueWordi
       : `for ${direction === 'up' ? 'more' : 'less'} sky`
   const isDocument = context.subjectLabel === 'document'
   return {
-    ...AIM_OUTCOMES,
     instruction: isDocument ? `${action}.` : `${action} ${purpose}.`,
     rewording: `${isDocument ? 'Move the phone' : `Tilt ${direction}`} until the dot is in the box.`,
     improving: 'A smidge more.',
     overshot: `Too far. ${action} a smidge.`,
     wrongDirection: `Other way. ${action}.`,
+    confirmation: AIM_CONFIRMATION,
+    caveat: `Ready now, or ${action.toLowerCase()} first.`,
     screenReader: { rewording: `${action}, slowly.` },
   }
 }

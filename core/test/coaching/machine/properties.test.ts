@@ -34,8 +34,13 @@ const cuesArbitrary = fc.subarray(
   { maxLength: 2 }
 )
 const subjectArbitrary = fc
-  .tuple(fc.constantFrom(...subjectLabelSchema.options), createRange(0.1, 1))
-  .map(([label, size]) => createSubject(label, size))
+  .tuple(
+    fc.constantFrom(...subjectLabelSchema.options),
+    createRange(0.1, 1),
+    createRange(0.1, 0.9),
+    createRange(0.1, 0.9)
+  )
+  .map((parameters) => createSubject(...parameters))
 const environmentArbitrary = fc.record({
   reply: fc.oneof(
     fc
@@ -43,6 +48,7 @@ const environmentArbitrary = fc.record({
       .map(createReply),
     fc.constantFrom('failure', 'timeout')
   ),
+  hasStyleCue: fc.boolean(),
   replyDelayMs: fc.integer({ min: 1, max: 5_000 }),
   speechDurationMs: fc.oneof(fc.integer({ min: 1, max: 9_000 }), fc.constant(Infinity)),
 })
@@ -77,6 +83,11 @@ const commandArbitrary = fc.oneof(
     arbitrary: createCommand(cameraArbitrary, (coach, changes) => coach.changeCamera(changes)),
   },
   createCommand(environmentArbitrary, Object.assign),
+  createCommand(createRange(-10, 10), (coach, rollDegrees) => coach.holdPhone({ rollDegrees }, 0)),
+  createCommand(
+    fc.option(fc.record({ x: createRange(-0.3, 0.3), y: createRange(-0.3, 0.3) })),
+    (coach, shift) => coach.shiftImage(shift)
+  ),
   createCommand(preferencesArbitrary, (coach, changes) => coach.changePreferences(changes)),
   createCommand(inputArbitrary, (coach, input) => {
     if (coach.state.session.status === 'active') coach.dispatchEvent(input)

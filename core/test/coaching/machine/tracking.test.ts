@@ -20,6 +20,15 @@ describe('scene type', () => {
     expect(sceneTypes).toEqual(['pet', 'pet', 'pet', 'pet', 'food'])
   })
 
+  it('does not alternate between two scene types of unequal confidence', () => {
+    const coach = startCoach({ reply: createReply({ sceneConfidence: 0.5 }) })
+    const sceneTypes = (['person', 'pet', 'pet', 'person', 'pet'] as const).map((sceneType) => {
+      receiveReply(coach, { sceneType, sceneConfidence: sceneType === 'pet' ? 0.5 : 0.8 })
+      return selectSceneType(coach.state)
+    })
+    expect(new Set(sceneTypes)).toEqual(new Set(['person']))
+  })
+
   it('replaces an uncertain guess at once', () => {
     const coach = startCoach({ reply: createReply({ sceneType: 'night', sceneConfidence: 0.4 }) })
     receiveReply(coach, { sceneType: 'pet' })
@@ -40,10 +49,13 @@ describe('scene type', () => {
 
   it.each([
     ['a flip', (coach: CoachHarness) => coach.changeCamera({ lens: 'front' })],
+    ['a 50° pan', (coach: CoachHarness) => coach.rotatePhone(Array(7).fill(1), { x: 0.1, y: 0 })],
+    ['an unrelated picture', (coach: CoachHarness) => coach.shiftImage(null)],
     ['30 s have passed', (coach: CoachHarness) => coach.advanceTime(30_000)],
   ])('outlasts the session until %s', (_name, invalidateScene) => {
     const coach = startCoach()
     coach.dispatchEvent({ type: 'end_requested', endReason: 'captured' })
+    coach.rotatePhone([0.5, 0.5], { x: 0.05, y: 0 })
     expect(selectSceneType(coach.state)).toBe('pet')
     invalidateScene(coach)
     expect(selectSceneType(coach.state)).toBeNull()

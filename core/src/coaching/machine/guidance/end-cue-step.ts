@@ -15,6 +15,7 @@ import { startCueStep, startNextStep } from './start-step'
 
 /** A cue that comes and goes by itself this often, as hand tremor does, is dismissed. */
 const MAX_RECURRENCE_COUNT = 4
+const MAX_GROUPED_RECURRENCE_COUNT = 2
 
 /** Handles a cue that is no longer raised, which is confirmed only if it was really corrected. */
 export function advanceClearedCueStep(state: CoachState, step: CueStep): CoachState {
@@ -50,11 +51,12 @@ export function dismissCueStep(state: CoachState, step: CueStep): CoachState {
 /** Updates the history that later steps depend on. The caller replaces `step`. */
 export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
   const cueId = step.cue.id
-  const { isBlocking } = CUE_DEFINITIONS[cueId]
+  const { exclusionGroup, isBlocking } = CUE_DEFINITIONS[cueId]
   const { recurrenceCounts } = state.guidance
   const isFollowed = hasUsedControl(state, step)
   const recurrenceCount = (recurrenceCounts[cueId] ?? 0) + (isFollowed || isBlocking ? 0 : 1)
-  const recurringCueIds = recurrenceCount >= MAX_RECURRENCE_COUNT ? [cueId] : []
+  const maxCount = exclusionGroup ? MAX_GROUPED_RECURRENCE_COUNT : MAX_RECURRENCE_COUNT
+  const recurringCueIds = recurrenceCount >= maxCount ? [cueId] : []
   // "Too far" would blame the user for a change that their control did not cause.
   const canFollowUp = isFollowed || step.cue.correction === null
   return updateGuidance(dismissCues(state, recurringCueIds), {

@@ -47,9 +47,9 @@ export function listActionableCues(state: CoachState): RaisedCue[] {
   return openCues.filter(({ cue }) => !waitingCueIds.includes(cue.id))
 }
 
-/** Unverifiable advice that has not been delivered yet. */
-export function findPendingAdvice(state: CoachState): Cue | undefined {
-  return listOpenCues(state).find(({ cue }) => CUE_DEFINITIONS[cue.id].isUnverifiable)?.cue
+/** Without an actionable cue: a side effect that outlasted its step, or undelivered advice. */
+export function findWaitingCue(state: CoachState): Cue | undefined {
+  return listOpenCues(state).at(0)?.cue
 }
 
 export function isCueHeld({ timeMs, device }: CoachState, { raisedAtMs }: RaisedCue): boolean {

@@ -4,6 +4,7 @@ import { isTickEvent, type CoachEvent } from '../coach-event'
 import type { CoachState, CoachTransition } from '../coach-state'
 import { selectIsConnectionWeak } from '../selectors'
 import {
+  CLEAR_HOLD_MS,
   CONFIRMATION_DISPLAY_MS,
   CUE_HOLD_MS,
   FIRST_TIP_WAIT_MS,
@@ -20,7 +21,7 @@ import {
   type WaitingStep,
 } from './guidance-state'
 import {
-  findPendingAdvice,
+  findWaitingCue,
   isCueHeld,
   listActionableCues,
   updateGuidance,
@@ -75,12 +76,15 @@ function advanceResolvedStep(state: CoachState, step: ResolvedStep): CoachState 
 function advanceVerdictStep(state: CoachState, step: VerdictStep): CoachState {
   const first = listActionableCues(state).at(0)
   if (first) return isCueHeld(state, first) ? startNextStep(state) : state
-  if (findPendingAdvice(state) && !state.speech.utterance) return startNextStep(state)
+  const isNewScene = state.guidance.readySceneType === null
+  if (isNewScene && findWaitingCue(state) && !state.speech.utterance) return startNextStep(state)
   const latest = createVerdictStep(state)
   if (latest.cueId === step.cueId && latest.caveatCue?.id === step.caveatCue?.id) {
     return updateGuidance(state, { step: { ...step, verifiedAtMs: state.timeMs } })
   }
-  const isHeld = state.timeMs - step.verifiedAtMs >= VERDICT_CHANGE_HOLD_MS
+  // A direction that stayed on screen after it was followed would cause an overshoot.
+  const holdMs = step.caveatCue?.guide ? CLEAR_HOLD_MS : VERDICT_CHANGE_HOLD_MS
+  const isHeld = state.timeMs - step.verifiedAtMs >= holdMs
   return isHeld ? updateGuidance(state, { step: latest }) : state
 }
 

@@ -16,7 +16,7 @@ import { recordShownCue } from './exclusion-groups'
 import type { CueStep, GuidanceState, VerdictStep } from './guidance-state'
 import {
   dismissCues,
-  findPendingAdvice,
+  findWaitingCue,
   isSameAdvice,
   isSingleStepTaken,
   listActionableCues,
@@ -28,7 +28,7 @@ const MAX_REVERSAL_COUNT = 2
 
 /** Moves on without waiting for a hold or a fresh reply. */
 export function startNextStep(state: CoachState): CoachState {
-  const nextCue = listActionableCues(state).at(0)?.cue ?? findPendingAdvice(state)
+  const nextCue = listActionableCues(state).at(0)?.cue ?? findWaitingCue(state)
   if (nextCue) return startCueStep(state, nextCue)
   const isOnDeviceOnly = selectIsConnectionWeak(state) && state.device.metrics !== null
   if (!state.scene.observation && !isOnDeviceOnly) {
