@@ -1,10 +1,13 @@
-import { useFocusEffect } from 'expo-router'
+import { router, useFocusEffect } from 'expo-router'
 import Camera from 'lucide-react-native/icons/camera'
 import CameraOff from 'lucide-react-native/icons/camera-off'
 import { useCallback, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { useRuntime } from '@/lib/runtime/runtime-context'
+
+const LINK_PROPS = { variant: 'ghost', size: 'compact', className: 'max-w-full' } as const
 
 const CONTENT_BY_STATUS = {
   undetermined: {
@@ -24,12 +27,17 @@ const CONTENT_BY_STATUS = {
 }
 
 export function CameraPermissionView({ status }: { status: 'undetermined' | 'denied' }): ReactNode {
-  const { permissions, services } = useRuntime()
+  const { onboardingController, permissions, services } = useRuntime()
   const requestCamera = useCallback(
     () => void permissions.requestPermission('camera'),
     [permissions]
   )
-  useFocusEffect(requestCamera)
+  useFocusEffect(
+    useCallback(() => {
+      // In the first launch the user has just chosen "Not now".
+      if (!onboardingController.isFirstLaunch) requestCamera()
+    }, [onboardingController, requestCamera])
+  )
 
   // Android lets the user close the prompt without deciding, so Continue asks again.
   const { actionLabel, ...explanation } = CONTENT_BY_STATUS[status]
@@ -39,9 +47,17 @@ export function CameraPermissionView({ status }: { status: 'undetermined' | 'den
       <EmptyState headingLevel={1} {...explanation} />
       <Button
         label={actionLabel}
-        className="m-4"
+        className="mx-4 mb-1 mt-4"
         onPress={status === 'denied' ? openSettings : requestCamera}
       />
+      <View className="mx-4 mb-2 flex-row flex-wrap justify-center">
+        <Button {...LINK_PROPS} label="Gallery" onPress={() => router.navigate('/gallery')} />
+        <Button
+          {...LINK_PROPS}
+          label="Account and help"
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
     </>
   )
 }
