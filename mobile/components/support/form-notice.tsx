@@ -26,7 +26,8 @@ export function FormNotice({ rejectionReason }: Pick<SupportDraft, 'rejectionRea
   }
   return (
     <Text className="text-muted-foreground">
-      A question or an idea? We’ll reply {accountEmail ? `to ${accountEmail}` : 'by e-mail'}.
+      A question, a problem or a suggestion? We’ll reply{' '}
+      {accountEmail ? `to ${accountEmail}` : 'by e-mail'}.
     </Text>
   )
 }

@@ -67,6 +67,7 @@ function PickerContent({ onSelect, onClose }: PhotoPickerProps): ReactNode {
         ListFooterComponent={status === 'failed' ? LoadFailure : null}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1.5}
+        drawDistance={250}
       />
     )
   }
