@@ -114,10 +114,14 @@ export default {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
-    // API level 27 introduced `showWhenLocked`.
     [
       'expo-build-properties',
-      { android: { minSdkVersion: 27, usesCleartextTraffic: isDevelopment } },
+      {
+        // API level 27 introduced `showWhenLocked`.
+        android: { minSdkVersion: 27, usesCleartextTraffic: isDevelopment },
+        // Built with Xcode 27, an app without the scene life cycle aborts at launch.
+        ios: { enableSceneSupport: true },
+      },
     ],
     [
       'expo-splash-screen',

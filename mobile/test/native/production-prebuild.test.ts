@@ -123,6 +123,13 @@ describe('iOS', () => {
     ])
   })
 
+  it('adopts the scene life cycle', async () => {
+    expect(infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations')
+    expect(await project.readText('ios/Smidge/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider'
+    )
+  })
+
   it('has a privacy manifest without tracking', async () => {
     const manifest = await project.readPlist('ios/Smidge/PrivacyInfo.xcprivacy')
     expect(manifest.NSPrivacyTracking).toBe(false)
