@@ -2,9 +2,11 @@ import { File } from 'expo-file-system'
 import { GLView } from 'expo-gl'
 import { PixelRatio, Platform } from 'react-native'
 import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+import { waitForGlResumption } from './gl-suspension'
 
 export const snapshotJpegEncoder: JpegEncoder = {
   async encodeFramebuffer({ gl, framebuffer, size, quality }) {
+    await waitForGlResumption()
     // The snapshot sees only the commands that have been handed to the GL thread.
     gl.flushEXP()
     const { localUri } = await GLView.takeSnapshotAsync(gl, {
@@ -20,6 +22,8 @@ export const snapshotJpegEncoder: JpegEncoder = {
       return await file.bytes()
     } finally {
       file.delete()
+      // The caller may go on to compile a shader, which is a blocking call.
+      await waitForGlResumption()
     }
   },
 }

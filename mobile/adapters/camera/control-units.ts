@@ -2,9 +2,6 @@ import type { CameraCapabilities } from '@smidge/core/camera/camera-state'
 import { clampNumber } from '@smidge/core/math/clamp-number'
 import type { AndroidCameraInfo, NativeCameraInfo } from '@/modules/camera-controls/types'
 
-/** Phones report over 100× of digital zoom and ±8 EV, far beyond what yields a usable photo. */
-const MAX_ZOOM_FACTOR = 10
-const MAX_EXPOSURE_BIAS_EV = 2
 /** A change this large is a command, such as a 0.3 EV voice step, and not one event of a drag. */
 const MIN_COMMAND_CHANGE_EV = 0.25
 
@@ -13,6 +10,7 @@ export interface ExposureSetting {
   exposureIndex: number
 }
 
+/** The device's full ranges. `limitCapabilities` narrows them to the usable ones. */
 export function getCapabilities(info: NativeCameraInfo): CameraCapabilities {
   const [minExposureBiasEv, maxExposureBiasEv] =
     info.platform === 'ios'
@@ -20,11 +18,11 @@ export function getCapabilities(info: NativeCameraInfo): CameraCapabilities {
       : [info.minExposureIndex * info.exposureStepEv, info.maxExposureIndex * info.exposureStepEv]
   return {
     minZoomFactor: info.minZoomFactor,
-    maxZoomFactor: Math.min(info.maxZoomFactor, MAX_ZOOM_FACTOR),
+    maxZoomFactor: info.maxZoomFactor,
     // expo-camera opens the single wide lens on iOS, and CameraX does not report a telephoto range.
     maxOpticalZoomFactor: 1,
-    minExposureBiasEv: Math.max(minExposureBiasEv, -MAX_EXPOSURE_BIAS_EV),
-    maxExposureBiasEv: Math.min(maxExposureBiasEv, MAX_EXPOSURE_BIAS_EV),
+    minExposureBiasEv,
+    maxExposureBiasEv,
     supportsFocusPoint: info.supportsFocusPoint,
     supportsMeteringPoint: info.supportsMeteringPoint,
   }

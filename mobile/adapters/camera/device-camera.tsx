@@ -4,9 +4,11 @@ import { findNodeHandle, PixelRatio, Platform, View, type ViewStyle } from 'reac
 import type { Camera, CameraSessionViewProps } from '@/lib/services/camera'
 import { cameraControls } from '@/modules/camera-controls'
 import { livePhotoModule } from '@/modules/live-photo'
-import { openDeviceConnection, PREVIEW_SIZE, type DeviceConnection } from './device-connection'
+import { deviceMotionSensor } from '../device-motion-sensor'
+import { openDeviceConnection, type DeviceConnection } from './device-connection'
 import { openDeviceLiveRecorder } from './device-live-recorder'
 import { captureDeviceStill } from './device-still'
+import { PREVIEW_SIZE } from './preview-texture'
 
 export const deviceCamera: Camera = { SessionView: DeviceSessionView }
 
@@ -25,6 +27,7 @@ function DeviceSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
       lens,
       viewTag,
       nativeControls: cameraControls,
+      motionSensor: deviceMotionSensor,
       captureStill: (captureMode) =>
         captureDeviceStill(cameraView, () => cameraControls.getCameraInfo(viewTag), captureMode),
       openLiveRecorder: (info) => openDeviceLiveRecorder(livePhotoModule, viewTag, info),

@@ -1,22 +1,20 @@
-import type { PixelSize } from '@smidge/core/geometry/types'
-import type { GLView, WebGLObject } from 'expo-gl'
+import { noop } from '@tanstack/react-query'
 import type {
   CameraSession,
   CameraSessionViewProps,
-  CameraTexture,
   LivePhotoRecorder,
 } from '@/lib/services/camera'
+import type { MotionSensor } from '@/lib/services/device'
 import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls/types'
 import { getCapabilities } from './control-units'
 import { createLensControls, type LensControls } from './lens-controls'
-import { isPreviewTextureMirrored } from './sensor-orientation'
+import { openPreviewTexture } from './preview-texture'
 import { createValidatedSession } from './validated-session'
-
-/** The 4:3 preview in sensor space. iOS chooses its own resolution, near the screen's. */
-export const PREVIEW_SIZE: PixelSize = { width: 1080, height: 1440 }
+import { watchReframing } from './watch-reframing'
 
 export interface DeviceConnectionOptions extends CameraSessionViewProps {
   nativeControls: CameraControls
+  motionSensor: MotionSensor
   viewTag: number
   captureStill: CameraSession['captureStill']
   openLiveRecorder(info: NativeCameraInfo): Promise<LivePhotoRecorder | null>
@@ -25,7 +23,7 @@ export interface DeviceConnectionOptions extends CameraSessionViewProps {
 export interface DeviceConnection {
   /**
    * Reports the session once the view has bound `lens`. Each later call restores the settings,
-   * which Android discards when a texture opens and when the app returns to the foreground.
+   * which Android discards whenever it reopens the camera.
    */
   handleCameraBound(): Promise<void>
   close(): void
@@ -44,14 +42,25 @@ export function openDeviceConnection(options: DeviceConnectionOptions): DeviceCo
     if (lensControls) return lensControls.restoreSettings()
 
     lensControls = createLensControls(nativeControls, viewTag, info)
+    const { restoreSettings, repeatFocus } = lensControls
+    // CameraX locks focus at a tapped distance, whereas iOS keeps focusing on the tapped point.
+    if (info.platform === 'android') {
+      const unsubscribe = watchReframing(options.motionSensor, () => void repeatFocus().catch(noop))
+      signal.addEventListener('abort', unsubscribe)
+    }
     // An iOS device keeps the bias and focus point of its previous session.
-    await lensControls.restoreSettings()
+    await restoreSettings()
     const session: CameraSession = {
       ...lensControls,
       lens,
       capabilities: getCapabilities(info),
       livePhotoRecorder: await options.openLiveRecorder(info),
-      openTexture: (glView) => openPreviewTexture(glView, viewTag, info),
+      async openTexture(glView, gl) {
+        const texture = await openPreviewTexture({ glView, gl, viewTag, info, signal })
+        // Opening a texture reconfigures the camera, which can discard values set meanwhile.
+        await restoreSettings()
+        return texture
+      },
       captureStill: options.captureStill,
     }
     if (!signal.aborted) options.onSessionChange(createValidatedSession(session, signal))
@@ -66,22 +75,5 @@ export function openDeviceConnection(options: DeviceConnectionOptions): DeviceCo
       abortController.abort()
       options.onSessionChange(null)
     },
-  }
-}
-
-async function openPreviewTexture(
-  glView: GLView,
-  viewTag: number,
-  info: NativeCameraInfo
-): Promise<CameraTexture> {
-  const texture = await glView.createCameraTextureAsync(viewTag)
-  return {
-    texture,
-    size: PREVIEW_SIZE,
-    isFlippedX: isPreviewTextureMirrored(info),
-    isFlippedY: false,
-    // expo-gl replaces the content natively and sends no event, so every frame counts as new.
-    updateFrame: () => true,
-    release: () => void glView.destroyObjectAsync(texture as WebGLObject),
   }
 }

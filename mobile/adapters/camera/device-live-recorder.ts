@@ -23,7 +23,7 @@ export async function openDeviceLiveRecorder(
       const livePhoto = await nativeModule.capturePair(viewTag)
       const { photoUri: uri, width, height, exifOrientation } = livePhoto
       const rotationDegrees = getStillRotationDegrees(info, exifOrientation)
-      const still = createFileStill({ uri, width, height }, rotationDegrees, captureMode)
+      const still = await createFileStill({ uri, width, height }, rotationDegrees, captureMode)
       return {
         openTexture: still.openTexture,
         renderLivePair: (request) => renderLivePair(nativeModule, info, livePhoto, request),

@@ -5,11 +5,13 @@ import { ImageManipulator, type ImageResult } from 'expo-image-manipulator'
 import pLimit from 'p-limit'
 import type { CameraStill } from '@/lib/services/camera'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
+import { waitForGlResumption } from '../gl-suspension'
 import { getStillRotationDegrees } from './sensor-orientation'
 import { createSensorTexture } from './sensor-texture'
 import { getStillLongEdgePx } from './still-size'
 
 const JPEG_QUALITY_BY_MODE: Record<CaptureMode, number> = { quality: 1, balanced: 0.9 }
+const CAPTURE_TIMEOUT_MS = 15_000
 
 type PictureFile = Pick<CameraCapturedPicture, 'uri' | 'width' | 'height'>
 
@@ -25,27 +27,33 @@ export function captureDeviceStill(
     // The phone's orientation can change while a capture is queued.
     const info = await getCameraInfo()
     if (!info) throw new Error('The camera closed before the still was captured')
-    const picture = await cameraView.takePictureAsync({
+    const capture = cameraView.takePictureAsync({
       quality: JPEG_QUALITY_BY_MODE[captureMode],
       exif: true,
       skipProcessing: true,
     })
+    // Android never settles a capture that completes as its view unmounts, which blocks the queue.
+    const picture = await (info.platform === 'android' ? addTimeout(capture) : capture)
     const rotationDegrees = getStillRotationDegrees(info, picture.exif?.Orientation)
     return createFileStill(picture, rotationDegrees, captureMode)
   })
 }
 
 /** `rotationDegrees` takes `picture` to sensor space. Releasing the still deletes the file. */
-export function createFileStill(
+export async function createFileStill(
   picture: PictureFile,
   rotationDegrees: number,
   captureMode: CaptureMode
-): CameraStill {
+): Promise<CameraStill> {
+  // The first still is followed by a new GL context, and iOS ends an app that draws in the background.
+  await waitForGlResumption()
   return {
     async openTexture(gl) {
+      await waitForGlResumption()
       const heightPx = getStillLongEdgePx(gl, captureMode, Math.max(picture.width, picture.height))
       const jpegQuality = JPEG_QUALITY_BY_MODE[captureMode]
       const image = await writeSensorImage(picture, rotationDegrees, heightPx, jpegQuality)
+      await waitForGlResumption()
       try {
         // expo-gl decodes the file during this call.
         return createSensorTexture(gl, { localUri: image.uri }, image)
@@ -55,6 +63,16 @@ export function createFileStill(
     },
     release: () => new File(picture.uri).delete(),
   }
+}
+
+function addTimeout<Result>(capture: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`takePictureAsync did not settle within ${CAPTURE_TIMEOUT_MS} ms`)),
+      CAPTURE_TIMEOUT_MS
+    )
+    void capture.then(resolve, reject).finally(() => clearTimeout(timeoutId))
+  })
 }
 
 /** expo-gl's decoder neither applies EXIF orientation nor scales. ImageManipulator does both. */

@@ -9,6 +9,8 @@ type LensSetters = Pick<CameraSession, 'setZoomFactor' | 'setExposureBias' | 'se
 export interface LensControls extends LensSetters {
   /** Sends every current value again. */
   restoreSettings(): Promise<void>
+  /** Does nothing while focus is automatic. */
+  repeatFocus(): Promise<void>
 }
 
 /** Converts the app's values to the platform's units, and remembers them. */
@@ -49,10 +51,15 @@ export function createLensControls(
     setFocusPoint,
     async restoreSettings() {
       await Promise.all([
+        // iPhones capture in Display P3, and expo-gl ignores color profiles, which dulls every color.
+        info.platform === 'ios' && nativeControls.disableWideColor(viewTag),
         setZoomFactor(currentZoomFactor),
         setExposureBias(currentExposure.exposureBiasEv),
         setFocusPoint(currentSensorPoint),
       ])
+    },
+    async repeatFocus() {
+      if (currentSensorPoint) await setFocusPoint(currentSensorPoint)
     },
   }
 }

@@ -11,7 +11,7 @@ import type { FrameInput } from './frame-rendering'
 import type { TextureRenderer } from './texture-renderer'
 
 export interface PreviewLoop {
-  /** The newest frame; null while the context is lost. */
+  /** The newest frame; null while the context is lost or suspended. */
   getFrameInput(): FrameInput | null
   stopLoop(): void
 }
@@ -42,7 +42,7 @@ export function startPreviewLoop({
   let animationFrameId = requestAnimationFrame(handleAnimationFrame)
 
   function getFrameInput(): FrameInput | null {
-    if (gl.isContextLost()) return null
+    if (gl.isContextLost() || cameraTexture.isSuspended?.()) return null
     const hasNewFrame = cameraTexture.updateFrame()
     const { lens, aspect, rotationDegrees } = store.getState()
     const geometry = { lens, aspect, rotationDegrees, sensorSize: cameraTexture.size }

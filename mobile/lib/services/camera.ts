@@ -31,6 +31,7 @@ export interface CameraSession {
   capabilities: CameraCapabilities
   /** Null if the lens cannot record Live Photos. */
   livePhotoRecorder: LivePhotoRecorder | null
+  /** Resolves once the texture holds a frame. */
   openTexture(glView: GLView, gl: ExpoWebGLRenderingContext): Promise<CameraTexture>
   setZoomFactor(zoomFactor: number): Promise<void>
   setExposureBias(exposureBiasEv: number): Promise<void>
@@ -90,4 +91,6 @@ export interface SensorTexture {
 export interface CameraTexture extends SensorTexture {
   /** Makes the newest frame current. Returns false when the texture's content is unchanged. */
   updateFrame(): boolean
+  /** Whether the platform has paused GL, so that a readback would block the JavaScript thread. */
+  isSuspended?(): boolean
 }

@@ -1,8 +1,11 @@
-import { expect, it, vi } from 'vitest'
+import { expect, it, onTestFinished, vi } from 'vitest'
+import { createStore } from 'zustand'
 import { openDeviceConnection } from '@/adapters/camera/device-connection'
 import type { CameraSession } from '@/lib/services/camera'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
+
+vi.mock('react-native', () => import('./fake-react-native'))
 
 const VIEW_TAG = 7
 
@@ -14,16 +17,19 @@ function createConnection(info: NativeCameraInfo) {
     setExposureIndex: vi.fn(),
     setFocusPoint: vi.fn(),
     resetFocusPoint: vi.fn(),
+    disableWideColor: vi.fn(),
   }
+  const motionSensor = createStore(() => ({}))
   const callbacks = { onSessionChange: vi.fn(), onError: vi.fn(), captureStill: vi.fn() }
   const connection = openDeviceConnection({
     lens: info.lens,
     viewTag: VIEW_TAG,
     nativeControls,
+    motionSensor,
     openLiveRecorder: async () => null,
     ...callbacks,
   })
-  return { connection, nativeControls, ...callbacks }
+  return { connection, nativeControls, motionSensor, ...callbacks }
 }
 
 async function openSession(info: NativeCameraInfo) {
@@ -56,14 +62,15 @@ it('restores zoom, exposure and focus after Android rebinds the camera', async (
   expect(nativeControls.setZoomFactor).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, 1.5)
   expect(nativeControls.setExposureIndex).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, -2)
   expect(nativeControls.setFocusPoint).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, 0.5, 0.75)
+  expect(nativeControls.disableWideColor).not.toHaveBeenCalled()
 })
 
 it('rejects values outside the capabilities without a native call', async () => {
   const { nativeControls, session } = await openSession(IOS_CAMERA)
-  await expect(session.setZoomFactor(11)).rejects.toThrow(
-    'zoomFactor must be in [1, 10], received 11'
+  await expect(session.setZoomFactor(190)).rejects.toThrow(
+    'zoomFactor must be in [1, 189], received 190'
   )
-  await expect(session.setExposureBias(NaN)).rejects.toThrow('exposureBiasEv must be in [-2, 2]')
+  await expect(session.setExposureBias(NaN)).rejects.toThrow('exposureBiasEv must be in [-8, 8]')
   await expect(session.setFocusPoint({ x: 0, y: 1.1 })).rejects.toThrow('sensorPoint.y')
   for (const method of Object.values(nativeControls)) expect(method).not.toHaveBeenCalled()
 })
@@ -85,22 +92,34 @@ it('passes a native failure to onError', async () => {
   expect(onError).toHaveBeenCalledExactlyOnceWith(error)
 })
 
-it.each([
-  [IOS_CAMERA, 'back', true],
-  [IOS_CAMERA, 'front', true],
-  [ANDROID_CAMERA, 'back', true],
-  [ANDROID_CAMERA, 'front', false],
-] as const)(
-  'describes and destroys the preview texture (case %#)',
-  async (info, lens, isFlippedX) => {
-    const { session } = await openSession({ ...info, lens })
-    const glView = {
-      createCameraTextureAsync: async () => ({ id: 3 }),
-      destroyObjectAsync: vi.fn(),
+it('sends the zoom again and disables wide color once the iOS texture has a frame', async () => {
+  const { nativeControls, session } = await openSession(IOS_CAMERA)
+  await session.setZoomFactor(1.5)
+  vi.clearAllMocks()
+  const glView = { createCameraTextureAsync: async () => ({ id: 3 }) }
+  await session.openTexture(glView as never, { getError: () => 0, isTexture: () => true } as never)
+  expect(nativeControls.setZoomFactor).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, 1.5)
+  expect(nativeControls.disableWideColor).toHaveBeenCalledExactlyOnceWith(VIEW_TAG)
+})
+
+it('focuses on the tapped point again after an Android phone pans and settles', async () => {
+  vi.useFakeTimers()
+  onTestFinished(() => void vi.useRealTimers())
+  const { connection, nativeControls, session, motionSensor } = await openSession(ANDROID_CAMERA)
+  function rotatePhone(ratesRadPerS: number[]) {
+    for (const y of ratesRadPerS) {
+      vi.advanceTimersByTime(100)
+      motionSensor.setState({ rotationRateRadPerS: { x: 0, y, z: 0 } })
     }
-    const texture = await session.openTexture(glView as never, {} as never)
-    expect(texture).toMatchObject({ isFlippedX, isFlippedY: false })
-    texture.release()
-    expect(glView.destroyObjectAsync).toHaveBeenCalledExactlyOnceWith({ id: 3 })
   }
-)
+
+  rotatePhone([1, 1, 0])
+  await session.setFocusPoint({ x: 0.25, y: 0.5 })
+  rotatePhone([0.3, -0.3, 0.3, -0.3, 0, 1, 1])
+  expect(nativeControls.setFocusPoint).toHaveBeenCalledOnce()
+  rotatePhone([0, 0])
+  expect(nativeControls.setFocusPoint).toHaveBeenCalledTimes(2)
+  connection.close()
+  rotatePhone([1, 1, 0])
+  expect(nativeControls.setFocusPoint).toHaveBeenCalledTimes(2)
+})

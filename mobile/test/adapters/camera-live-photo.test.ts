@@ -8,6 +8,7 @@ import type { MovieExportRequest, NativeLivePhoto } from '@/modules/live-photo/t
 import { IOS_CAMERA } from './camera-fixtures'
 
 const fileUris = vi.hoisted(() => new Set<string>())
+vi.mock('react-native', () => import('./fake-react-native'))
 vi.mock('expo-image-manipulator', () => ({}))
 vi.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },

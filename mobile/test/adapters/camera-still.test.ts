@@ -1,6 +1,7 @@
-import { beforeEach, expect, it, vi } from 'vitest'
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest'
 import { captureDeviceStill } from '@/adapters/camera/device-still'
-import { IOS_CAMERA } from './camera-fixtures'
+import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
+import { setAppState } from './fake-react-native'
 
 const { deleteFile, context } = vi.hoisted(() => ({
   deleteFile: vi.fn(),
@@ -14,6 +15,7 @@ const { deleteFile, context } = vi.hoisted(() => ({
     }),
   },
 }))
+vi.mock('react-native', () => import('./fake-react-native'))
 vi.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: () => context } }))
 vi.mock('expo-file-system', () => ({
   File: class {
@@ -27,7 +29,7 @@ beforeEach(() => void vi.clearAllMocks())
 const getCameraInfo = async () => IOS_CAMERA
 
 /** Rejects an overlapping call, as expo-camera does on iOS. */
-function createFakeCameraView(exifOrientation = 6) {
+function createFakeCameraView(exifOrientation = 6, width = 4032) {
   let isCapturing = false
   let pictureCount = 0
   return {
@@ -37,7 +39,7 @@ function createFakeCameraView(exifOrientation = 6) {
       await new Promise((resolve) => setImmediate(resolve))
       isCapturing = false
       const exif = { Orientation: exifOrientation }
-      return { uri: `${pictureCount++}.jpg`, width: 5712, height: 4284, exif } as never
+      return { uri: `${pictureCount++}.jpg`, width, height: 0.75 * width, exif } as never
     }),
   }
 }
@@ -61,13 +63,39 @@ it('continues with the queue after a failed capture', async () => {
   expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled'])
 })
 
+it('continues with the queue after an Android capture that never settles', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  onTestFinished(() => void vi.useRealTimers())
+  const cameraView = createFakeCameraView()
+  cameraView.takePictureAsync.mockReturnValueOnce(new Promise(() => {}))
+  const pendingResults = Promise.allSettled([
+    captureDeviceStill(cameraView, async () => ANDROID_CAMERA, 'quality'),
+    captureDeviceStill(cameraView, async () => ANDROID_CAMERA, 'quality'),
+  ])
+  await vi.advanceTimersByTimeAsync(15_000)
+  expect((await pendingResults).map((result) => result.status)).toEqual(['rejected', 'fulfilled'])
+})
+
+it('withholds a still while an iOS app is in the background', async () => {
+  setAppState('background')
+  const cameraView = createFakeCameraView()
+  const onCapture = vi.fn()
+  const pendingCapture = captureDeviceStill(cameraView, getCameraInfo, 'quality').then(onCapture)
+  await vi.waitFor(() => expect(cameraView.takePictureAsync).toHaveResolved())
+  expect(onCapture).not.toHaveBeenCalled()
+  setAppState('active')
+  await pendingCapture
+  expect(onCapture).toHaveBeenCalledOnce()
+})
+
 it.each([
-  ['quality', 8192, 6, [], []],
-  ['quality', 4096, 1, [90], [{ height: 4096 }]],
-  ['balanced', 8192, 3, [270], [{ height: 2048 }]],
+  ['quality', 4656, 8192, 6, [], []],
+  ['quality', 9248, 16384, 6, [], [{ height: 5120 }]],
+  ['quality', 4656, 4096, 1, [90], [{ height: 4096 }]],
+  ['balanced', 4656, 8192, 3, [270], [{ height: 2048 }]],
 ] as const)(
-  'opens a %s still with MAX_TEXTURE_SIZE %d and EXIF orientation %d',
-  async (captureMode, maxTextureSize, exifOrientation, expectedRotations, expectedSizes) => {
+  'opens a %s still of %d px with MAX_TEXTURE_SIZE %d and EXIF orientation %d',
+  async (captureMode, width, maxTextureSize, exifOrientation, expectedRotations, expectedSizes) => {
     const gl = {
       getParameter: () => maxTextureSize,
       createTexture: vi.fn(),
@@ -76,7 +104,7 @@ it.each([
       texImage2D: vi.fn(),
     }
     const still = await captureDeviceStill(
-      createFakeCameraView(exifOrientation),
+      createFakeCameraView(exifOrientation, width),
       getCameraInfo,
       captureMode
     )

@@ -8,11 +8,11 @@ import {
 import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
 
 describe('getCapabilities', () => {
-  it('limits the iOS zoom and bias ranges', () => {
+  it('reports the full iOS zoom and bias ranges', () => {
     expect(getCapabilities(IOS_CAMERA)).toMatchObject({
-      maxZoomFactor: 10,
-      minExposureBiasEv: -2,
-      maxExposureBiasEv: 2,
+      maxZoomFactor: 189,
+      minExposureBiasEv: -8,
+      maxExposureBiasEv: 8,
     })
   })
 
