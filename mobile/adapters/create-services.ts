@@ -23,20 +23,24 @@ export function createServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled')
 
+  const foregroundMonitor = createForegroundMonitor()
+  // Android binds its speech engine on first use, which would delay the first tip or countdown.
+  systemVoice.stopSpeaking()
+
   return {
     apiUrl,
     attachmentStore: documentAttachmentStore,
     billing: storeBilling,
     camera: deviceCamera,
     fetch,
-    foregroundMonitor: createForegroundMonitor(),
+    foregroundMonitor,
     haptics: systemHaptics,
     jpegEncoder: snapshotJpegEncoder,
     livePhoto: systemLivePhoto,
     lockScreen: systemLockScreen,
     lockStateMonitor: createLockStateMonitor(),
     motionSensor: deviceMotionSensor,
-    networkMonitor: createNetworkMonitor(),
+    networkMonitor: createNetworkMonitor(foregroundMonitor),
     permissionService: systemPermissionService,
     photoFileStore: documentFileStore,
     photoLibrary: systemPhotoLibrary,

@@ -5,7 +5,13 @@ import type { TokenStore } from '@/lib/services/token-store'
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
 export const secureTokenStore: TokenStore = {
-  readSecret: (name) => SecureStore.getItemAsync(name, OPTIONS),
+  readSecret: (name) => SecureStore.getItemAsync(name, OPTIONS).catch(handleReadError),
   writeSecret: (name, value) => SecureStore.setItemAsync(name, value, OPTIONS),
   deleteSecret: (name) => SecureStore.deleteItemAsync(name, OPTIONS),
+}
+
+/** A value that the Android Keystore can no longer decrypt would otherwise fail every launch. */
+function handleReadError(error: { code?: string }): null {
+  if (error.code !== 'ERR_DECRYPT') throw error
+  return null
 }

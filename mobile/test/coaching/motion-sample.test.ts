@@ -21,8 +21,14 @@ describe('convertMotionMeasurement', () => {
     }
   )
 
-  it('returns null until every sensor has reported', () => {
-    expect(convertMotionMeasurement(MEASUREMENT, 'android')).toBeNull()
+  it('returns gravity and no rotation for a phone without a gyroscope', () => {
+    expect(convertMotionMeasurement(MEASUREMENT, 'android')).toEqual({
+      gravity: { x: 0, y: -1, z: 0 },
+      rotationRateRadPerS: { x: 0, y: 0, z: 0 },
+    })
+  })
+
+  it('returns null until gravity has been reported', () => {
     expect(convertMotionMeasurement({}, 'android')).toBeNull()
   })
 })
