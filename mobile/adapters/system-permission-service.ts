@@ -1,4 +1,6 @@
-import { Camera, type PermissionResponse } from 'expo-camera'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { noop } from '@tanstack/react-query'
+import { Camera } from 'expo-camera'
 import * as MediaLibrary from 'expo-media-library'
 import { ExpoSpeechRecognitionModule as SpeechRecognition } from 'expo-speech-recognition'
 import { Linking, Platform } from 'react-native'
@@ -7,6 +9,11 @@ import type {
   PermissionService,
   PermissionStatus,
 } from '@/lib/services/permission-service'
+
+interface PermissionResponse {
+  status: PermissionStatus
+  canAskAgain: boolean
+}
 
 type PermissionApi = Record<'get' | 'request', () => Promise<PermissionResponse>>
 
@@ -34,11 +41,23 @@ const API_BY_PERMISSION: Record<PermissionName, PermissionApi> = {
 
 export const systemPermissionService: PermissionService = {
   hasSpeechPrompt: API_BY_PERMISSION.speech !== MICROPHONE_API,
-  getStatus: (name) => API_BY_PERMISSION[name].get().then(readStatus),
-  requestPermission: (name) => API_BY_PERMISSION[name].request().then(readStatus),
+  async getStatus(name) {
+    const { status, canAskAgain } = await API_BY_PERMISSION[name].get()
+    if (status !== 'denied' || !canAskAgain) return status
+    // Android reports an expired "Only this time" grant exactly like a refusal.
+    const lastAnswer = await AsyncStorage.getItem(getAnswerKey(name))
+    return lastAnswer === 'granted' ? 'undetermined' : status
+  },
+  async requestPermission(name) {
+    const { status } = await API_BY_PERMISSION[name].request()
+    // A full disk must not fail the request.
+    await AsyncStorage.setItem(getAnswerKey(name), status).catch(noop)
+    return status
+  },
   openSystemSettings: () => Linking.openSettings(),
 }
 
-function readStatus(response: PermissionResponse): PermissionStatus {
-  return response.status
+function getAnswerKey(name: PermissionName): string {
+  const promptName = API_BY_PERMISSION[name] === MICROPHONE_API ? 'microphone' : name
+  return `smidge.permission-answer.${promptName}`
 }
