@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises'
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { Piscina } from 'piscina'
 import {
@@ -12,6 +13,7 @@ import type { AnalysisWorkerData, AnalysisWorkerResult } from './worker-protocol
 
 /** About a second of work. A frame that waited longer would describe a view that has changed. */
 export const MAX_PENDING_FRAMES_PER_WORKER = 16
+const READINESS_POLL_INTERVAL_MS = 25
 
 export interface PooledFrameAnalyzerOptions {
   workerCount: number
@@ -38,8 +40,9 @@ export async function createPooledFrameAnalyzer({
   })
   // Piscina emits the error of a worker that died while idle, after it has started a replacement.
   pool.on('error', (error) => process.emitWarning(error))
+  const waitUntilWorkersReady = trackWorkerReadiness(pool)
   try {
-    await waitForWorkers(pool, workerCount)
+    await warmUpWorkers(pool, workerCount)
   } catch (error) {
     // Not destroy(): terminating a thread inside a native call aborts the process.
     await pool.close()
@@ -58,12 +61,30 @@ export async function createPooledFrameAnalyzer({
       if ('response' in result) return result.response
       throw new InvalidFrameError(result.invalidFrame.code, result.invalidFrame.message)
     },
-    close: () => pool.close(),
+    async close() {
+      await waitUntilWorkersReady()
+      await pool.close()
+    },
+  }
+}
+
+/**
+ * `pool.close()` waits for tasks only. It terminates a replacement worker that is still loading
+ * its models, inside a native call, which aborts the process.
+ */
+function trackWorkerReadiness(pool: Piscina): () => Promise<void> {
+  const readyThreadIds = new Set<number>()
+  // For a replacement, Piscina emits this event once the worker's module has been evaluated.
+  pool.on('workerCreate', ({ id }: { id: number }) => readyThreadIds.add(id))
+  return async () => {
+    while (pool.threads.some(({ threadId }) => !readyThreadIds.has(threadId))) {
+      await setTimeout(READINESS_POLL_INTERVAL_MS)
+    }
   }
 }
 
 /** A worker takes one task at a time, so `workerCount` simultaneous tasks reach every worker. */
-async function waitForWorkers(
+async function warmUpWorkers(
   pool: Piscina<FrameAnalysisRequest, AnalysisWorkerResult>,
   workerCount: number
 ): Promise<void> {

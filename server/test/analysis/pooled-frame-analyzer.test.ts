@@ -4,7 +4,7 @@ import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { frameResponseSchema } from '@smidge/core/api/coaching'
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest'
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest'
 import {
   AnalyzerOverloadedError,
   InvalidFrameError,
@@ -69,6 +69,16 @@ describe('createPooledFrameAnalyzer', () => {
     const queuedResponse = analyzeBytes(dogFrame)
     await expect(failedResponse).rejects.toThrow('exited')
     expect((await queuedResponse).sceneType).toBe('pet')
+  })
+
+  it('lets a replacement worker finish loading before it closes', async () => {
+    const channel = new BroadcastChannel('worker-loaded')
+    onTestFinished(() => channel.close())
+    const handleWorkerLoaded = vi.fn()
+    channel.onmessage = handleWorkerLoaded
+    await expect(analyzeBytes(Buffer.from('exit'))).rejects.toThrow('exited')
+    await analyzer.close()
+    await vi.waitFor(() => expect(handleWorkerLoaded).toHaveBeenCalledOnce())
   })
 
   it('rejects with the name of a missing model file', async () => {
