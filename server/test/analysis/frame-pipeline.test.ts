@@ -10,6 +10,7 @@ import { generateImageReports } from '../../scripts/image-reports'
 import { createFramePipeline } from '../../src/analysis/frame-pipeline'
 import { encodeFrame } from '../../src/analysis/image/photo-frame'
 import { SOURCE_ANALYZER_PATHS } from '../../src/analysis/source-paths'
+import { getContainment } from '../../src/analysis/subject/prominence'
 import { createGreyImage, createSampleFrame, getSamplePath } from './sample-frames'
 
 const pipeline = await createFramePipeline(SOURCE_ANALYZER_PATHS.modelDirectory)
@@ -77,6 +78,22 @@ describe('scene analysis', () => {
     const expectedBox = { x: 0.419, y: 0.373, width: 0.154, height: 0.199 }
     expect(sceneType).toBe('pet')
     expect(getIntersectionOverUnion(subject!.box, expectedBox)).toBeGreaterThan(0.6)
+  })
+
+  it('bounds a centred object of a class that neither detector has', async () => {
+    const image = sharp(getSamplePath('object-drum'))
+    const { width, height } = await image.metadata()
+    const region = {
+      left: 0,
+      top: Math.round(0.3 * height),
+      width: Math.round(0.7 * width),
+      height: Math.round(0.63 * height),
+    }
+    const { subject } = await analyzeJpeg(await image.extract(region).resize(384, 512).toBuffer())
+    const drumBox = { x: 0.04, y: 0.29, width: 0.86, height: 0.43 }
+    expect(getContainment(subject!.box, drumBox)).toBeGreaterThan(0.9)
+    // The box may include the stool under the drum.
+    expect(getIntersectionOverUnion(subject!.box, drumBox)).toBeGreaterThan(0.5)
   })
 
   it("focuses on one person's face and measures their pose", async () => {

@@ -1,7 +1,12 @@
 import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
-import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
+import type {
+  NormalizedPoint,
+  NormalizedRect,
+  PixelSize,
+  RgbaImage,
+} from '@smidge/core/geometry/types'
 import { applySigmoid, applySoftmax, getLogit } from './activation'
-import { COCO_LABELS, type CocoLabel } from './coco-labels'
+import { COCO_LABELS, FURNITURE_LABELS, type CocoLabel } from './coco-labels'
 import { mergeDetections, type Detection, type DetectorOutput } from './detection'
 import { type PlaneFormat } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
@@ -22,11 +27,23 @@ const BGR_PLANES: PlaneFormat[] = [
   { channelIndex: 0, mean: 123.675, deviation: 58.395 },
 ]
 
+const MIN_OBJECTNESS = 0.5
+/** As a fraction of the frame. */
+const MAX_CENTRAL_CELL_DISTANCE = 0.15
+const OBJECT_CLASS_INDICES = COCO_LABELS.flatMap((label, classIndex) =>
+  FURNITURE_LABELS.includes(label) ? [] : [classIndex]
+)
+
+export interface NanoDetOutput extends DetectorOutput<CocoLabel> {
+  /** Objects of any class, COCO's or not, from the cells near the frame's centre. */
+  centralObjects: Detection[]
+}
+
 export async function runNanoDetDetector(
   model: OnnxModel,
   image: RgbaImage,
   inputAreaPx = NANODET_INPUT_AREAS_PX.standard
-): Promise<DetectorOutput<CocoLabel>> {
+): Promise<NanoDetOutput> {
   const { width, height } = getInputSize(image, inputAreaPx)
   const outputs = await model.runOnRegion(
     image,
@@ -35,6 +52,7 @@ export async function runNanoDetDetector(
   )
   const maxClassLogits = new Float32Array(COCO_LABELS.length).fill(-Infinity)
   const detections: Detection<CocoLabel>[] = []
+  const centralObjects: Detection[] = []
   for (const stridePx of STRIDES_PX) {
     const head = outputs[`head${stridePx}`]
     const gridSize = { width: width / stridePx, height: height / stridePx }
@@ -48,11 +66,41 @@ export async function runNanoDetDetector(
         detections.push({ label: COCO_LABELS[classIndex], score: applySigmoid(logit), box })
       }
     }
+    centralObjects.push(...decodeCentralObjects(head, gridSize))
   }
   return {
+    centralObjects: mergeDetections(centralObjects, MERGE_INTERSECTION_OVER_UNION),
     detections: mergeDetections(detections, MERGE_INTERSECTION_OVER_UNION),
     maxClassLogits,
     pooledFeatures: [outputs.pool16, outputs.pool32, outputs.poolNeck],
+  }
+}
+
+/**
+ * The box regression is class-agnostic. An object that COCO lacks gets an accurate box and weak
+ * scores for many classes, so its objectness is the Euclidean norm of the scores.
+ */
+function decodeCentralObjects(head: Float32Array, gridSize: PixelSize): Detection[] {
+  const cellCount = gridSize.width * gridSize.height
+  const objects: Detection[] = []
+  for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
+    const { x, y } = getCellCenter(gridSize, cellIndex)
+    if (Math.hypot(x - 0.5, y - 0.5) > MAX_CENTRAL_CELL_DISTANCE) continue
+    let squaredNorm = 0
+    for (const classIndex of OBJECT_CLASS_INDICES) {
+      squaredNorm += applySigmoid(head[classIndex * cellCount + cellIndex]) ** 2
+    }
+    const score = Math.min(1, Math.sqrt(squaredNorm))
+    if (score < MIN_OBJECTNESS) continue
+    objects.push({ label: 'object', score, box: decodeBox(head, gridSize, cellIndex) })
+  }
+  return objects
+}
+
+function getCellCenter({ width, height }: PixelSize, cellIndex: number): NormalizedPoint {
+  return {
+    x: ((cellIndex % width) + 0.5) / width,
+    y: (Math.floor(cellIndex / width) + 0.5) / height,
   }
 }
 
@@ -74,9 +122,10 @@ function decodeBox(head: Float32Array, gridSize: PixelSize, cellIndex: number): 
     }
     return applySoftmax(logits).reduce((sum, weight, binIndex) => sum + weight * binIndex, 0)
   })
+  const center = getCellCenter(gridSize, cellIndex)
   return {
-    x: ((cellIndex % gridSize.width) + 0.5 - left) / gridSize.width,
-    y: (Math.floor(cellIndex / gridSize.width) + 0.5 - top) / gridSize.height,
+    x: center.x - left / gridSize.width,
+    y: center.y - top / gridSize.height,
     width: (left + right) / gridSize.width,
     height: (top + bottom) / gridSize.height,
   }

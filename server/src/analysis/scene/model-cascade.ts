@@ -1,13 +1,12 @@
 import type { SceneAnalysis, SceneType } from '@smidge/core/coaching/scene-analysis'
 import { getRectArea } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
-import type { CocoLabel } from '../models/coco-labels'
 import type { Detection } from '../models/detection'
 import { NANODET_INPUT_AREAS_PX, runNanoDetDetector } from '../models/nanodet-detector'
 import type { OnnxModel } from '../models/onnx-model'
 import type { SsdLabel } from '../models/ssd-detector'
 import type { VisionModels } from '../models/vision-models'
-import { analyzeSubject } from '../subject/analyze-subject'
+import { analyzeSubject, type CocoEvidence } from '../subject/analyze-subject'
 import { runBaseStage, type BaseStage } from './base-stage'
 import { detectHorizon } from './horizon'
 import { extractCocoFeatures } from './scene-features'
@@ -36,11 +35,16 @@ export async function runModelCascade(
   frame: RgbaImage
 ): Promise<CascadeResult> {
   const baseStage = await runBaseStage(models.ssd, frame)
-  const { cocoDetections, ...classification } = await runCocoStage(models.nanoDet, heads, baseStage)
+  const { cocoDetections, centralObjects, ...classification } = await runCocoStage(
+    models.nanoDet,
+    heads,
+    baseStage
+  )
   const subjectAnalysis = await analyzeSubject(models, {
     ...baseStage,
     ...classification,
     cocoDetections,
+    centralObjects,
   })
   const horizon = HORIZON_SCENE_TYPES.includes(classification.sceneType)
     ? detectHorizon(baseStage.image)
@@ -55,28 +59,29 @@ async function runCocoStage(
   nanoDetModel: OnnxModel,
   heads: SceneHeads,
   { image, features, ssdDetections }: BaseStage
-): Promise<SceneClassification & { cocoDetections: Detection<CocoLabel>[] }> {
+): Promise<SceneClassification & CocoEvidence> {
   const ssdResult = classifyScene([heads.ssd], features)
   const { sceneType, sceneConfidence } = ssdResult
   if (
     sceneConfidence >= MIN_DETECTOR_FREE_CONFIDENCE &&
     DETECTOR_FREE_SCENE_TYPES.includes(sceneType)
   ) {
-    return { ...ssdResult, cocoDetections: [] }
+    return { ...ssdResult, cocoDetections: [], centralObjects: [] }
   }
   if (sceneConfidence >= MIN_CLOSE_UP_CONFIDENCE && isCloseUp(sceneType, ssdDetections)) {
-    const { detections } = await runNanoDetDetector(
+    const { detections, centralObjects } = await runNanoDetDetector(
       nanoDetModel,
       image,
       NANODET_INPUT_AREAS_PX.closeUp
     )
-    return { ...ssdResult, cocoDetections: detections }
+    return { ...ssdResult, cocoDetections: detections, centralObjects }
   }
   const output = await runNanoDetDetector(nanoDetModel, image)
   const allFeatures = { ...features, ...extractCocoFeatures(output) }
   return {
     ...classifyScene([heads.ssd, heads.nanoDet], allFeatures),
     cocoDetections: output.detections,
+    centralObjects: output.centralObjects,
   }
 }
 

@@ -21,11 +21,15 @@ export const EMPTY_SUBJECT_ANALYSIS: SubjectAnalysis = {
   bodyKeypoints: null,
 }
 
-interface SubjectEvidence extends SceneClassification {
+export interface CocoEvidence {
+  cocoDetections: Detection<CocoLabel>[]
+  centralObjects: Detection[]
+}
+
+interface SubjectEvidence extends SceneClassification, CocoEvidence {
   image: RgbaImage
   thumbnail: Thumbnail
   ssdDetections: Detection<SsdLabel>[]
-  cocoDetections: Detection<CocoLabel>[]
 }
 
 /** Below this the scene type is a guess, and naming the wrong subject is worse than naming none. */
@@ -63,16 +67,17 @@ export async function analyzeSubject(
 }
 
 function selectNonPersonSubject(evidence: SubjectEvidence): Subject | null {
-  const { sceneType, sceneConfidence, thumbnail, ssdDetections, cocoDetections } = evidence
+  const { sceneType, sceneConfidence, thumbnail, ssdDetections, cocoDetections, centralObjects } =
+    evidence
   switch (sceneType) {
     case 'pet':
       return createPetSubject(findPets(ssdDetections, cocoDetections))
     case 'food':
-      return createFoodSubject(cocoDetections)
+      return createFoodSubject(cocoDetections, centralObjects)
     case 'document':
       return createSubject('document', { box: locateDocument(thumbnail), score: sceneConfidence })
     case 'other':
-      return createObjectSubject(cocoDetections)
+      return createObjectSubject(cocoDetections, centralObjects)
     default:
       return null
   }

@@ -7,6 +7,7 @@ import {
   createSubject,
   getContainment,
   getProminence,
+  isCentered,
   sortByProminence,
   suppressNestedDetections,
 } from './prominence'
@@ -21,7 +22,10 @@ const CENTER_REGION = createCenteredRect({ x: 0.5, y: 0.5 }, 0.2, 0.2)
 /** In a room or a street, no one object stands out from the rest. */
 const MIN_OBJECT_DOMINANCE_RATIO = 1.5
 
-export function createFoodSubject(detections: readonly Detection<CocoLabel>[]): Subject | null {
+export function createFoodSubject(
+  detections: readonly Detection<CocoLabel>[],
+  centralObjects: readonly Detection[]
+): Subject | null {
   const foods = detections.filter(
     ({ label, score }) =>
       score >= MIN_FOOD_SCORE && (FOOD_LABELS.includes(label) || DRINK_LABELS.includes(label))
@@ -36,7 +40,8 @@ export function createFoodSubject(detections: readonly Detection<CocoLabel>[]): 
       (item) => getProminence(item) >= MIN_SIDE_DISH_PROMINENCE_RATIO * getProminence(items[0])
     )
     .map((item) => createSubject('food', item))
-  return combineSubjects('food', members)
+  const aimedObject = findAimedObject(centralObjects)
+  return combineSubjects('food', members) ?? (aimedObject && createSubject('food', aimedObject))
 }
 
 /**
@@ -58,13 +63,28 @@ export function findObjects(detections: readonly Detection<CocoLabel>[]): Detect
   return sortByProminence(suppressNestedDetections(objects, MAX_SEPARATE_CONTAINMENT))
 }
 
-export function createObjectSubject(detections: readonly Detection<CocoLabel>[]): Subject | null {
+export function createObjectSubject(
+  detections: readonly Detection<CocoLabel>[],
+  centralObjects: readonly Detection[]
+): Subject | null {
+  const [object] = [findDominantObject(detections), findAimedObject(centralObjects)]
+    .filter((candidate) => candidate !== null)
+    .sort((first, second) => second.score - first.score)
+  return object ? createSubject('object', object) : null
+}
+
+/** The most prominent rather than the most confident, which is often one part of the whole. */
+function findAimedObject(centralObjects: readonly Detection[]): Detection | null {
+  return sortByProminence(centralObjects).find(({ box }) => isCentered(box)) ?? null
+}
+
+function findDominantObject(detections: readonly Detection<CocoLabel>[]): Detection | null {
   const [object] = findObjects(detections)
   if (!object || !isCentral(object)) return null
   const isDominant = detections
     .filter(({ box }) => getContainment(box, object.box) < MAX_SEPARATE_CONTAINMENT)
     .every((other) => getProminence(object) >= MIN_OBJECT_DOMINANCE_RATIO * getProminence(other))
-  return isDominant ? createSubject('object', object) : null
+  return isDominant ? object : null
 }
 
 function isCentral({ box }: Detection): boolean {

@@ -21,6 +21,7 @@ import { detectFaces, type FaceDetection } from '../models/face-detector'
 import { estimateHeadAngles } from '../models/head-angles'
 import { estimateBodyKeypoints } from '../models/pose-estimator'
 import type { VisionModels } from '../models/vision-models'
+import { removeBystanders } from './bystanders'
 import { combineSubjects, sortByProminence, suppressNestedDetections } from './prominence'
 
 const MIN_BODY_SCORE = 0.3
@@ -58,7 +59,10 @@ export async function analyzePeople(
     bodies.length > 0 ? getBoundingRect(bodies.map(({ box }) => box)) : FULL_FRAME_RECT
   const faceDetections = await detectFaces(models.faceDetector, image, searchBox)
   const people = sortByProminence(assignFaces(bodies, faceDetections))
-  const members = people.filter((person, index) => index === 0 || isGroupMember(person, people[0]))
+  const members = removeBystanders(
+    people.filter((person, index) => index === 0 || isGroupMember(person, people[0])),
+    image
+  )
 
   const faces: Face[] = []
   for (const { face } of members) {

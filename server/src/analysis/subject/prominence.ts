@@ -8,6 +8,16 @@ import {
 import type { NormalizedRect } from '@smidge/core/geometry/types'
 import type { Detection } from '../models/detection'
 
+/** Distance from a box's centre to the frame's, as a fraction of the box's size. */
+const MAX_CENTERED_OFFSET = 0.22
+
+/** Whether the camera is aimed squarely at `box`. A small box must be closer to the centre. */
+export function isCentered(box: NormalizedRect): boolean {
+  const { x, y } = getRectCenter(box)
+  const offset = Math.max(Math.abs(x - 0.5) / box.width, Math.abs(y - 0.5) / box.height)
+  return offset <= MAX_CENTERED_OFFSET
+}
+
 /** How likely a detection is what the user is pointing at: confident, large and central. */
 export function getProminence({ score, box }: Detection): number {
   const { x, y } = getRectCenter(box)
