@@ -1,5 +1,6 @@
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import { expose, transfer } from 'comlink'
+import { decodeImage } from '../decode-image'
 import { createOpticsRenderer, type OpticsRenderer } from './optics/optics-renderer'
 import type { OpticsState } from './optics/optics-state'
 import type { Scene } from './optics/scenes'
@@ -33,13 +34,6 @@ async function renderSensorImage(request: RenderRequest): Promise<ImageData> {
 async function decodePhoto(photoUri: string): Promise<RgbaImage> {
   const response = await fetch(photoUri)
   if (!response.ok) throw new Error(`GET ${photoUri} returned status ${response.status}`)
-  const bitmap = await createImageBitmap(await response.blob())
-  const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(bitmap.width, bitmap.height))
-  const width = Math.ceil(bitmap.width * scale)
-  const height = Math.ceil(bitmap.height * scale)
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!
-  context.imageSmoothingQuality = 'high'
-  context.drawImage(bitmap, 0, 0, width, height)
-  bitmap.close()
-  return context.getImageData(0, 0, width, height)
+  const context = await decodeImage(await response.blob(), MAX_PHOTO_EDGE_PX)
+  return context.getImageData(0, 0, context.canvas.width, context.canvas.height)
 }

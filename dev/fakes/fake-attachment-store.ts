@@ -1,5 +1,6 @@
 import * as indexedDb from 'idb-keyval'
 import type { AttachmentStore } from '@/lib/services/attachment-store'
+import { decodeImage } from '../decode-image'
 import { photoFilesStore } from './fake-photo-file-store'
 
 const fileTable = indexedDb.createStore('smidge-dev.attachments', 'files')
@@ -8,12 +9,7 @@ const uriById = new Map<string, string>()
 export const fakeAttachmentStore: AttachmentStore = {
   async copyImage(id, sourceUri, { maxLongEdgePx, jpegQuality }) {
     if (photoFilesStore.getState().isDiskFull) throw new Error(`ENOSPC: cannot write ${id}`)
-    const bitmap = await createImageBitmap(await (await fetch(sourceUri)).blob())
-    const scale = Math.min(1, maxLongEdgePx / Math.max(bitmap.width, bitmap.height))
-    const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale)
-    const context = canvas.getContext('2d', { willReadFrequently: true })!
-    context.drawImage(bitmap, 0, 0, canvas.width, canvas.height)
-    bitmap.close()
+    const { canvas } = await decodeImage(await (await fetch(sourceUri)).blob(), maxLongEdgePx)
     const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: jpegQuality })
     await indexedDb.set(id, blob, fileTable)
   },

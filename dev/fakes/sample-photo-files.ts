@@ -2,6 +2,7 @@ import { THUMBNAIL_LONG_EDGE_PX } from '@/lib/photos/photo'
 import { getPhotoPaths } from '@/lib/photos/photo-paths'
 import { SAMPLE_SCENE_IDS, type SampleSceneId } from '../camera/optics/scenes'
 import { getSamplePhotoUri } from '../camera/sample-photo-assets'
+import { decodeImage } from '../decode-image'
 
 const NEWEST_PHOTO_TIME_MS = Date.parse('2026-06-20T18:30:00Z')
 const PHOTO_INTERVAL_MS = 3_600_000
@@ -29,10 +30,6 @@ export async function loadSample(
   sceneId: SampleSceneId
 ): Promise<{ original: Blob; thumbnail: Blob }> {
   const original = await (await fetch(getSamplePhotoUri(sceneId))).blob()
-  const bitmap = await createImageBitmap(original)
-  const scale = THUMBNAIL_LONG_EDGE_PX / Math.max(bitmap.width, bitmap.height)
-  const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale)
-  const context = canvas.getContext('2d', { willReadFrequently: true })!
-  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height)
+  const { canvas } = await decodeImage(original, THUMBNAIL_LONG_EDGE_PX)
   return { original, thumbnail: await canvas.convertToBlob({ type: 'image/jpeg' }) }
 }

@@ -1,3 +1,4 @@
+import { DEGREES_PER_RADIAN } from '../math/angles'
 import { clampNumber } from '../math/clamp-number'
 import type { DeviceRotationDegrees, MotionSample, MotionState, Vector3 } from './motion'
 
@@ -5,7 +6,6 @@ import type { DeviceRotationDegrees, MotionSample, MotionState, Vector3 } from '
 const MIN_SCREEN_PLANE_GRAVITY = 0.4
 /** The rotation switches 15° past the diagonal, so a phone held near 45° does not alternate. */
 const ROTATION_SWITCH_DEGREES = 60
-const DEGREES_PER_RADIAN = 180 / Math.PI
 
 /** A phone that lies flat, as over a document, keeps `previousRotationDegrees`. */
 export function getDeviceRotation(

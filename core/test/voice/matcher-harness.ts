@@ -1,8 +1,8 @@
 import { confirmStop, matchTranscript } from '../../src/voice/match-transcript'
 import { INITIAL_MATCHER_STATE } from '../../src/voice/matcher-state'
 
-export const WORD_INTERVAL_MS = 300
-export const SILENCE_MS = 2_000
+const WORD_INTERVAL_MS = 300
+const SILENCE_MS = 2_000
 
 export function createMatcherHarness(echoTexts: string[] = []) {
   let timeMs = 0

@@ -1,8 +1,8 @@
 import type { MotionSample } from '@smidge/core/camera/motion'
+import { RADIANS_PER_DEGREE } from '@smidge/core/math/angles'
 import type { OpticsState, PhonePose } from './optics-state'
 import type { Scene } from './scenes'
 
-export const RADIANS_PER_DEGREE = Math.PI / 180
 const TREMOR_FREQUENCY_RAD_PER_S = 2 * Math.PI * 4.7
 
 /** Rotation about the device's x and y axes. */

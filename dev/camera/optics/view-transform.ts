@@ -1,7 +1,8 @@
 import type { Lens } from '@smidge/core/camera/camera-state'
 import { getBoundingRect } from '@smidge/core/geometry/rect'
 import type { NormalizedPoint, NormalizedRect } from '@smidge/core/geometry/types'
-import { getTotalRollRad, getTremor, RADIANS_PER_DEGREE } from './motion'
+import { RADIANS_PER_DEGREE } from '@smidge/core/math/angles'
+import { getTotalRollRad, getTremor } from './motion'
 import type { OpticsState } from './optics-state'
 import { SENSOR_ASPECT_RATIO, type Scene } from './scenes'
 
