@@ -1,7 +1,7 @@
 import type { SqlDatabase } from './sql-database'
 
 /** Append only: `PRAGMA user_version` holds the number of entries that have been applied. */
-export const MIGRATIONS: readonly string[] = [
+const MIGRATIONS: readonly string[] = [
   `CREATE TABLE photos (
     sequence INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,

@@ -1,4 +1,5 @@
 import { MutationObserver, type MutationOptions, type QueryClient } from '@tanstack/react-query'
+import { getRetryDelayMs } from './retry-delay'
 
 /**
  * Runs one mutation outside React. By default it is attempted once and immediately: React Query
@@ -17,4 +18,16 @@ export function runMutation<Result>(
   })
   // The mutation cache retains a mutation, and its request body, until its observer detaches.
   return observer.mutate().finally(() => observer.reset())
+}
+
+/** Repeats `attemptRequest` until it resolves. Retries pause offline and in the background. */
+export function retryUntilResolved(
+  queryClient: QueryClient,
+  attemptRequest: () => Promise<void>
+): Promise<void> {
+  return runMutation(queryClient, attemptRequest, {
+    networkMode: 'online',
+    retry: true,
+    retryDelay: getRetryDelayMs,
+  })
 }

@@ -1,5 +1,5 @@
-import { ApiError, hasErrorCode } from '@/lib/api/http-client'
-import { runMutation } from '@/lib/api/run-mutation'
+import { hasErrorCode } from '@/lib/api/http-client'
+import { retryUntilResolved } from '@/lib/api/run-mutation'
 import { sendSupportMessage } from './send-support-message'
 import type { SupportContext } from './support-context'
 import {
@@ -9,16 +9,9 @@ import {
   type RejectionReason,
 } from './support-state'
 
-const MIN_RETRY_DELAY_MS = 1_000
-const MAX_RETRY_DELAY_MS = 60_000
-
 /** Resolves once the message has left the queue. Attempts pause while the phone is offline. */
 export function deliverMessage(context: SupportContext, id: string): Promise<void> {
-  return runMutation(context.queryClient, () => attemptDelivery(context, id), {
-    networkMode: 'online',
-    retry: true,
-    retryDelay: getRetryDelayMs,
-  })
+  return retryUntilResolved(context.queryClient, () => attemptDelivery(context, id))
 }
 
 async function attemptDelivery(context: SupportContext, id: string): Promise<void> {
@@ -55,9 +48,4 @@ function recordResult(
           action: { label: 'See why', onPress: openSupport },
         }
   )
-}
-
-function getRetryDelayMs(failureCount: number, error: unknown): number {
-  if (error instanceof ApiError && error.retryAfterSeconds) return error.retryAfterSeconds * 1_000
-  return Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS)
 }

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest'
 import { selectCameraState } from '@/lib/camera/camera-store'
 import { applyDrag, applyPinch, applyTap } from '@/lib/camera/gesture-commands'
 import { selectExposureReadout, selectZoomReadout } from '@/lib/camera/readouts'
-import { createCameraFixture, flushPromises } from './camera-fixture'
+import { flushPromises } from '../support/flush-promises'
+import { createCameraFixture } from './camera-fixture'
 import { matchPoint } from './point-matcher'
 
 describe('zoom and exposure bias', () => {

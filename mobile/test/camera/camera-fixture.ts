@@ -52,7 +52,3 @@ export function createCameraFixture() {
     setGravity: (gravity: Vector3) => motionSensor.setState({ gravity }),
   }
 }
-
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve))
-}

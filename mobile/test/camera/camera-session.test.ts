@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
-import { createCameraFixture, flushPromises } from './camera-fixture'
+import { flushPromises } from '../support/flush-promises'
+import { createCameraFixture } from './camera-fixture'
 import { matchPoint } from './point-matcher'
 
 const SENSOR_SIZE = { width: 768, height: 1024 }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand'
-import { flushPromises } from '../camera/camera-fixture'
+import { flushPromises } from '../support/flush-promises'
 
 type RouteName = 'sessions' | 'frame' | 'end'
 /** With the last two, the server handles the request. */

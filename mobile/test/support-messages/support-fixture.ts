@@ -10,7 +10,7 @@ const jpegBytes = await sharp({ create: { width: 8, height: 8, channels: 3, back
   .jpeg()
   .toBuffer()
 
-export function createSupportDevice() {
+function createSupportDevice() {
   const device = {
     ...createDevice(),
     photoByUri: new Map([[PHOTO_URI, new Blob([jpegBytes])]]),
