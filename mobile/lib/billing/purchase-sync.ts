@@ -2,14 +2,13 @@ import { entitlementSchema } from '@smidge/core/entitlement/entitlement'
 import { noop, QueryObserver } from '@tanstack/react-query'
 import { millisecondsInHour } from 'date-fns/constants'
 import { hasErrorCode } from '@/lib/api/http-client'
+import { getRetryDelayMs } from '@/lib/api/retry-delay'
 import type { BaseRuntime } from '@/lib/runtime/base-runtime'
 import type { Billing, StorePurchase } from '@/lib/services/billing'
 import type { PurchaseRecord, PurchaseRecordStore } from './purchase-record'
 
 const STORE_QUERY_KEY = ['store-purchase']
 const VERIFICATION_QUERY_KEY = ['receipt-verification']
-/** The server accepts 60 receipts an hour from an account. */
-const MAX_RETRY_DELAY_MS = 75_000
 
 /** Keeps the purchase record and the server up to date with the store. */
 export interface PurchaseSync {
@@ -72,7 +71,7 @@ export function createPurchaseSync(
   function verifyPurchase(purchase: StorePurchase): Promise<void> {
     if (!findRecord(purchase)) writeRecord(purchase, 'unverified')
     const verification = queryClient.query({
-      queryKey: [...VERIFICATION_QUERY_KEY, purchase.transactionId, purchase.productId],
+      queryKey: getVerificationKey(purchase),
       async queryFn({ signal }) {
         const status = await sendReceipt(purchase, signal)
         if (findRecord(purchase)) writeRecord(purchase, status)
@@ -81,7 +80,7 @@ export function createPurchaseSync(
         return status
       },
       retry: true,
-      retryDelay: (retryCount) => Math.min(1000 * 2 ** retryCount, MAX_RETRY_DELAY_MS),
+      retryDelay: getRetryDelayMs,
       staleTime: millisecondsInHour,
       gcTime: millisecondsInHour,
     })
@@ -96,6 +95,9 @@ export function createPurchaseSync(
   function endPurchase(): void {
     const { purchaseRecord } = recordStore.getState()
     if (!purchaseRecord) return
+    // The store's list can lag behind a purchase, so the server's pending answer takes precedence.
+    const verification = queryClient.getQueryState(getVerificationKey(purchaseRecord))
+    if (purchaseRecord.status === 'unverified' && verification?.status === 'pending') return
     writeRecord(purchaseRecord, 'ended')
     clearVerifications()
     void entitlementCache.refreshEntitlement()
@@ -140,4 +142,8 @@ export function createPurchaseSync(
     },
     refreshPurchase,
   }
+}
+
+function getVerificationKey(purchase: StorePurchase | PurchaseRecord): string[] {
+  return [...VERIFICATION_QUERY_KEY, purchase.transactionId, purchase.productId]
 }

@@ -6,6 +6,7 @@ import {
   launchSubscribedApp,
   waitUntil,
 } from '../account/account-fixture'
+import { flushPromises } from '../support/flush-promises'
 
 const PREMIUM_ID = 'smidge.premium.monthly'
 const ELITE_ID = 'smidge.elite.annual'
@@ -38,6 +39,15 @@ describe('purchasePlan', () => {
     await app.waitForFinishedPurchase()
     expect(app.getEntitlement().monthlyQuota).toBe(100)
     expect(app.getPlan().isQuotaPending).toBe(false)
+  })
+
+  it('verifies and finishes a purchase that currentEntitlement does not list yet', async () => {
+    const app = await launchApp()
+    app.billing.currentEntitlement.mockResolvedValue(null)
+
+    expect(await app.purchasePlan(PREMIUM_ID)).toBe('purchased')
+    expect(app.getPlan().tier).toBe('premium')
+    await app.waitForFinishedPurchase()
   })
 
   it('keeps an unverified purchase through an offline restart and verifies it on reconnect', async () => {
@@ -147,7 +157,7 @@ describe('the end of a plan', () => {
     app.device.networkMonitor.setState({ isOnline: false })
 
     const restartedApp = await restartAfterExpiry(app)
-    await new Promise(setImmediate)
+    await flushPromises()
 
     expect(restartedApp.getPlan().tier).toBe('premium')
   })
