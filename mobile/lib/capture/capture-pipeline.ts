@@ -6,13 +6,14 @@ import type { PhotoStorage } from '@/lib/photos/photo-storage'
 import type { CameraStill } from '@/lib/services/camera'
 import type { SpeechOutput } from '@/lib/speech/speech-output'
 import type { CaptureRequest } from './capture-request'
+import { addSessionTimeout } from './session-timeout'
 import type { StillRenderer } from './still-renderer'
 
 /** Resolves when the photo is stored or its failure has been shown. */
 export type CaptureProcessor = (request: CaptureRequest) => Promise<void>
 
 export interface CapturePipelineDependencies {
-  cameraController: Pick<CameraController, 'retainSession'>
+  cameraController: Pick<CameraController, 'store' | 'retainSession'>
   photoStorage: Pick<PhotoStorage, 'savePhoto'>
   speechOutput: Pick<SpeechOutput, 'suspendSpeech'>
   stillRenderer: StillRenderer
@@ -41,6 +42,15 @@ export function createCaptureProcessor({
     return session.livePhotoRecorder.captureStill(captureMode).finally(resumeSpeech)
   }
 
+  async function renderDraft(request: CaptureRequest): Promise<Uint8Array | undefined> {
+    try {
+      return await addSessionTimeout(cameraController.store, stillRenderer.renderDraft(request))
+    } catch (error) {
+      console.error(`Encoding the draft of photo ${request.metadata.id} failed`, error)
+      return undefined
+    }
+  }
+
   async function renderFiles(request: CaptureRequest, still: CameraStill): Promise<PhotoFiles> {
     const files = await stillRenderer.renderStill(request, still)
     const { id, filterId } = request.metadata
@@ -59,10 +69,7 @@ export function createCaptureProcessor({
     const exposure = takeExposure(request)
     void cameraController.retainSession(exposure)
 
-    const draft = stillRenderer.renderDraft(request).catch((error: unknown) => {
-      console.error(`Encoding the draft of photo ${request.metadata.id} failed`, error)
-      return undefined
-    })
+    const draft = renderDraft(request)
     await photoStorage.savePhoto({
       metadata: request.metadata,
       draftJpegBytes: await enqueueDraft(() => draft),

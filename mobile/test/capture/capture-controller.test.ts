@@ -1,6 +1,7 @@
 import * as coachSelectors from '@smidge/core/coaching/machine/selectors'
 import { expect, it, vi } from 'vitest'
 import { MAX_PENDING_CAPTURE_COUNT } from '@/lib/capture/capture-controller'
+import { STALE_OPERATION_TIMEOUT_MS } from '@/lib/capture/session-timeout'
 import {
   createCaptureFixture,
   EXPOSURE_DURATION_MS,
@@ -120,6 +121,32 @@ it('stores the still when its draft cannot be encoded', async () => {
   controller.pressShutter()
   await vi.runAllTimersAsync()
   expect(savedPhotos).toMatchObject([{ draftJpegBytes: undefined, files: STILL_FILES }])
+})
+
+it('stores every still when a draft of an ended session never settles', async () => {
+  vi.spyOn(console, 'error').mockImplementation(() => {})
+  const fixture = createCaptureFixture()
+  fixture.stillRenderer.renderDraft.mockReturnValueOnce(new Promise(() => {}))
+  fixture.controller.pressShutter()
+  fixture.foregroundMonitor.setState({ isForeground: false })
+  fixture.foregroundMonitor.setState({ isForeground: true })
+  fixture.startSession()
+  fixture.controller.pressShutter()
+  await vi.runAllTimersAsync()
+
+  expect(fixture.savedPhotos.map((photo) => photo.files)).toEqual([STILL_FILES, STILL_FILES])
+})
+
+it('stores a draft that settles after a long time in the background', async () => {
+  const { controller, stillRenderer, foregroundMonitor, savedPhotos } = createCaptureFixture()
+  const draftJpegBytes = Uint8Array.of(7)
+  stillRenderer.renderDraft.mockReturnValueOnce(
+    resolveAfter(2 * STALE_OPERATION_TIMEOUT_MS, draftJpegBytes)
+  )
+  controller.pressShutter()
+  foregroundMonitor.setState({ isForeground: false })
+  await vi.runAllTimersAsync()
+  expect(savedPhotos).toMatchObject([{ draftJpegBytes }])
 })
 
 it('shows an error and keeps the coaching session when there is no frame', () => {
