@@ -57,9 +57,7 @@ export async function loadOnboardingController({
       const { step, isPromptOpen } = store.getState()
       if (!step || isPromptOpen) return
       store.setState({ isPromptOpen: true })
-      await permissions
-        .requestPermission(step)
-        .catch((error: unknown) => console.error(`Requesting permission ${step} failed`, error))
+      await permissions.requestPermission(step)
       finishStep(step)
     },
     skipStep() {

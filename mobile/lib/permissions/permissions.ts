@@ -10,7 +10,7 @@ export type PermissionStatuses = Record<PermissionName, PermissionStatus>
 
 export interface Permissions {
   store: StoreApi<PermissionStatuses>
-  /** Prompts if the user has not decided yet, and returns the resulting status. */
+  /** Prompts if the user has not decided yet, and returns the resulting status. Never rejects. */
   requestPermission(name: PermissionName): Promise<PermissionStatus>
 }
 
@@ -29,18 +29,27 @@ export async function loadPermissions({
   const initialStatuses = await readStatuses()
   const store = createStore(() => initialStatuses)
 
+  function refreshStatuses(): Promise<void> {
+    return readStatuses().then(
+      (statuses) => store.setState(statuses),
+      (error: unknown) => console.error('Reading the permission statuses failed', error)
+    )
+  }
+
   // The user can change a permission in the system settings while the app is in the background.
-  foregroundMonitor.subscribe(async ({ isForeground }) => {
-    if (isForeground) store.setState(await readStatuses())
+  foregroundMonitor.subscribe(({ isForeground }) => {
+    if (isForeground) void refreshStatuses()
   })
 
   return {
     store,
     async requestPermission(name) {
       if (store.getState()[name] === 'undetermined') {
-        await permissionService.requestPermission(name)
+        await permissionService
+          .requestPermission(name)
+          .catch((error: unknown) => console.error(`Requesting permission ${name} failed`, error))
         // One prompt can decide two permissions: Android has no separate one for speech.
-        store.setState(await readStatuses())
+        await refreshStatuses()
       }
       return store.getState()[name]
     },

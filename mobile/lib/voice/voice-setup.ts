@@ -11,7 +11,7 @@ const DENIAL_TEXTS = {
 }
 
 export interface SetupDependencies {
-  services: Pick<Services, 'voice' | 'permissionService'>
+  services: Pick<Services, 'voice' | 'permissionService' | 'lockStateMonitor'>
   permissions: Permissions
   settingsStore: SettingsStore
   toastStore: Pick<ToastStore, 'showToast'>
@@ -29,7 +29,12 @@ export async function requestVoicePermissions({
   permissions,
   toastStore,
 }: SetupDependencies): Promise<boolean> {
+  const { lockStateMonitor } = services
   for (const name of VOICE_PERMISSIONS) {
+    // The system shows no permission prompt over the Lock Screen.
+    const needsUnlock =
+      permissions.store.getState()[name] === 'undetermined' && lockStateMonitor.getState().isLocked
+    if (needsUnlock && !(await lockStateMonitor.requestUnlock())) return false
     if ((await permissions.requestPermission(name)) === 'granted') continue
     toastStore.showToast({
       text: DENIAL_TEXTS[name],

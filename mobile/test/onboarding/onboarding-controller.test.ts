@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { loadOnboardingController } from '@/lib/onboarding/onboarding-controller'
 import { loadPermissions } from '@/lib/permissions/permissions'
@@ -89,6 +89,16 @@ describe('loadPermissions', () => {
       foregroundMonitor.setState({ isForeground: true })
       await expect.poll(() => permissions.store.getState()[name]).toBe(status)
     }
+  })
+
+  it('keeps the last statuses when the prompt and the next read both reject', async () => {
+    const errorSpy = vi.spyOn(console, 'error').mockImplementation(() => {})
+    onTestFinished(() => errorSpy.mockRestore())
+    const rejectCall = () => Promise.reject(new Error('No activity'))
+    const { permissions, permissionService } = await launchApp({ answerPrompt: rejectCall })
+    permissionService.getStatus = rejectCall
+
+    expect(await permissions.requestPermission('camera')).toBe('undetermined')
   })
 
   it('does not prompt for a decided permission', async () => {

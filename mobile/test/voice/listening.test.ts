@@ -150,3 +150,22 @@ describe('on-device support', () => {
     expect(getState().status).toBe('listening')
   })
 })
+
+describe('while the phone is locked', () => {
+  it.each([
+    { status: 'granted', isUnlockAccepted: false, expectedIsOpen: true },
+    { status: 'undetermined', isUnlockAccepted: false, expectedIsOpen: false },
+    { status: 'undetermined', isUnlockAccepted: true, expectedIsOpen: true },
+  ])(
+    'requires an unlock only for a permission prompt: %o',
+    async ({ status, isUnlockAccepted, expectedIsOpen }) => {
+      const fixture = await createVoiceFixture({ statuses: { microphone: status } })
+      fixture.services.lockStateMonitor.setState({ isLocked: true })
+      fixture.services.lockStateMonitor.requestUnlock.mockResolvedValue(isUnlockAccepted)
+
+      await fixture.toggleListening()
+
+      expect(fixture.isMicrophoneOpen()).toBe(expectedIsOpen)
+    }
+  )
+})

@@ -17,6 +17,7 @@ export async function createVoiceFixture({ statuses = {}, promptAnswer = 'grante
   const { settingsStore, toastStore, foregroundMonitor, controller: cameraController } = camera
   const services = {
     foregroundMonitor,
+    lockStateMonitor: { ...createStore(() => ({ isLocked: false })), requestUnlock: vi.fn() },
     haptics: { playPattern: vi.fn() },
     screenReader: { ...createStore(() => ({ isEnabled: false })), announceText: vi.fn() },
     permissionService: {
