@@ -12,16 +12,28 @@ export interface KeyValueStorage {
 /**
  * Loads a store that writes every change to `storage`. Each field of `schema` needs a `.catch()`
  * default, so that one invalid field does not discard the others.
+ *
+ * After a failed write the state stays in memory, and the next change stores all of it. `onWrite`
+ * receives each write as a promise of whether it succeeds.
  */
 export async function loadPersistedStore<State extends object>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<State>
+  schema: z.ZodType<State>,
+  onWrite?: (writeResult: Promise<boolean>) => void
 ): Promise<StoreApi<State>> {
+  function setItem(name: string, value: string): void {
+    const writeResult = storage.setItem(name, value).then(
+      () => true,
+      () => false
+    )
+    onWrite?.(writeResult)
+  }
+
   const store = createStore<State>()(
     persist(() => schema.parse({}), {
       name: `smidge.${key}`,
-      storage: createJSONStorage(() => storage),
+      storage: createJSONStorage(() => ({ ...storage, setItem })),
       merge: (storedState) => schema.parse({ ...(storedState as object) }),
       skipHydration: true,
     })

@@ -6,7 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactNode } from 'react'
 import { ExclusiveRoot } from '@/components/lock-screen/exclusive-root'
 import { RuntimeLoader } from '@/components/shell/runtime-loader'
-import { memoizeLoader } from './lock-screen/memoize-loader'
+import { memoizeLoader } from './runtime/memoize-loader'
 import { loadRuntime } from './runtime/runtime'
 import type { Services } from './services/services'
 

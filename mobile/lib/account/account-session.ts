@@ -40,16 +40,14 @@ export async function loadAccountSession({
   tokenStore,
   verifyToken,
 }: AccountSessionDependencies): Promise<AccountSession> {
-  let currentToken = await tokenStore.readSecret('token')
+  const storedToken = await tokenStore.readSecret('token')
+  const storedClaims = storedToken ? decodeStoredClaims(storedToken) : null
+  let currentToken = storedClaims && storedToken
   let pendingToken: Promise<string> | null = null
   // Sign-in invalidates the anonymous token. A request that then gets a 401 must wait for the
   // e-mail account's token, or it would replace that token with a new anonymous one.
   const runExclusive = pLimit(1)
-  // A stored token was verified before it was written, so launch needs no key set or network.
-  const store = createStore<AccountState>(() => ({
-    claims: currentToken ? tokenClaimsSchema.parse(decodeJwt(currentToken)) : null,
-    expiredEmail: null,
-  }))
+  const store = createStore<AccountState>(() => ({ claims: storedClaims, expiredEmail: null }))
 
   async function acceptToken(token: string): Promise<void> {
     const claims = await verifyToken(token)
@@ -151,6 +149,16 @@ export async function loadAccountSession({
       store.subscribe(({ claims }, { claims: previousClaims }) => {
         if (previousClaims && previousClaims.sub !== claims?.sub) listener(previousClaims)
       }),
+  }
+}
+
+/** A stored token was verified before it was written, so launch needs no key set or network. */
+function decodeStoredClaims(token: string): TokenClaims | null {
+  try {
+    return tokenClaimsSchema.parse(decodeJwt(token))
+  } catch {
+    // The iOS keychain survives a reinstall, so a malformed token would fail every launch.
+    return null
   }
 }
 

@@ -16,7 +16,7 @@ const cachedKeySetSchema = z.object({ keys: keySetResponseSchema.shape.keys.catc
 export type TokenVerifier = (token: string) => Promise<TokenClaims>
 
 /** Verifies tokens against the server's cached public keys, which it refetches on an unknown key. */
-export async function createTokenVerifier(
+export async function loadTokenVerifier(
   httpClient: ApiClient,
   storage: KeyValueStorage
 ): Promise<TokenVerifier> {

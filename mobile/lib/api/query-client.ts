@@ -16,7 +16,7 @@ export function createQueryClient(
     foregroundMonitor.subscribe(({ isForeground }) => setFocused(isForeground))
   )
 
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
@@ -25,4 +25,8 @@ export function createQueryClient(
       mutations: { networkMode: 'always' },
     },
   })
+  // The runtime outlives React roots. Unmounted, the client would miss a reconnect or a return to
+  // the foreground, and its retries would stay paused.
+  queryClient.mount()
+  return queryClient
 }

@@ -2,7 +2,7 @@ import type { ProductId } from '@smidge/core/entitlement/products'
 import { createStore, type StoreApi } from 'zustand'
 import type { BaseRuntime } from '@/lib/runtime/base-runtime'
 import type { PurchaseResult, RestoreResult } from '@/lib/services/billing'
-import { createPlanStore, type PlanState } from './plan-store'
+import { createPlanStore, type PlanStore } from './plan-store'
 import { getActivationText } from './plan-texts'
 import { loadPurchaseRecordStore } from './purchase-record'
 import { createPurchaseSync, type PurchaseSyncDependencies } from './purchase-sync'
@@ -14,7 +14,7 @@ const VERIFICATION_TIMEOUT_MS = 2_000
 export type BillingOutcome = (PurchaseResult | RestoreResult)['status'] | 'rejected'
 
 export interface BillingController {
-  planStore: StoreApi<PlanState>
+  planStore: PlanStore
   /** Not persisted, because the App Store reports nothing when an approval is declined. */
   pendingStore: StoreApi<{ pendingProductId: ProductId | null }>
   /** Rejects if the store is unreachable or the payment fails. */

@@ -1,13 +1,14 @@
 import type { Tier } from '@smidge/core/entitlement/entitlement'
 import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
 import { createStore, type StoreApi } from 'zustand'
-import { shallow } from 'zustand/vanilla/shallow'
+import { shallow } from 'zustand/shallow'
 import type { EntitlementCache } from '@/lib/account/entitlement-cache'
 import { getActiveProductId } from './active-plan'
 import type { PurchaseRecordStore } from './purchase-record'
 import { isHigherTier } from './tier-order'
 
 export interface PlanState {
+  /** Unlocks the on-device features: filters and saving to the library. */
   tier: Tier
   productId: ProductId | null
   /** The plan is paid for, but the server has not granted its sessions yet. */
@@ -16,10 +17,12 @@ export interface PlanState {
   isBilledElsewhere: boolean
 }
 
+export type PlanStore = StoreApi<PlanState>
+
 export function createPlanStore(
   entitlementStore: EntitlementCache['store'],
   recordStore: PurchaseRecordStore
-): StoreApi<PlanState> {
+): PlanStore {
   function readState(): PlanState {
     const { entitlement } = entitlementStore.getState()
     const { purchaseRecord } = recordStore.getState()

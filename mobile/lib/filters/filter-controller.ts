@@ -2,7 +2,7 @@ import { selectSceneType } from '@smidge/core/coaching/machine/selectors'
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
-import type { TierStore } from '@/lib/billing/tier-store'
+import type { PlanStore } from '@/lib/billing/plan-store'
 import type { CoachRunner } from '@/lib/coaching/coach-runner'
 import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
 import type { CameraRenderer } from '@/lib/rendering/camera-renderer'
@@ -30,14 +30,14 @@ export interface FilterController {
 
 interface FilterControllerDependencies {
   storage: KeyValueStorage
-  tierStore: TierStore
+  planStore: PlanStore
   coachRunner: Pick<CoachRunner, 'store'>
   cameraRenderer: Pick<CameraRenderer, 'setPreviewFilter'>
 }
 
 export async function loadFilterController({
   storage,
-  tierStore,
+  planStore,
   coachRunner,
   cameraRenderer,
 }: FilterControllerDependencies): Promise<FilterController> {
@@ -48,7 +48,7 @@ export async function loadFilterController({
   const store = createStore(computeState)
 
   function computeState(): FilterState {
-    const stripItems = listStripItems(tierStore.getState().tier, sceneType)
+    const stripItems = listStripItems(planStore.getState().tier, sceneType)
     const { filterId } = choiceStore.getState()
     const isUsable = listUsableFilterIds(stripItems).includes(filterId)
     return { selectedFilterId: isUsable ? filterId : null, stripItems }
@@ -77,7 +77,7 @@ export async function loadFilterController({
   cameraRenderer.setPreviewFilter(store.getState().selectedFilterId)
   store.subscribe((state) => cameraRenderer.setPreviewFilter(state.selectedFilterId))
   choiceStore.subscribe(updateState)
-  tierStore.subscribe(updateState)
+  planStore.subscribe(updateState)
   coachRunner.store.subscribe(updateSceneType)
 
   return {

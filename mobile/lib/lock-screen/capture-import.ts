@@ -1,6 +1,7 @@
 import pLimit from 'p-limit'
 import type { ToastStore } from '@/lib/notices/toast-store'
 import type { PhotoStorage } from '@/lib/photos/photo-storage'
+import { formatPhotoCount } from '@/lib/photos/photo-text'
 import type { LockScreenService } from '@/lib/services/lock-screen'
 import type { Services } from '@/lib/services/services'
 import { parseCaptureFileName } from './capture-file-name'
@@ -57,8 +58,8 @@ async function importSessions({
   }
   // A toast that is showing may report a failed save, which matters more.
   if (importedCount > 0 && toastStore.getState().toast?.tone !== 'error') {
-    const subject = importedCount === 1 ? '1 photo' : `${importedCount} photos`
-    toastStore.showToast({ tone: 'success', text: `Added ${subject} from your Lock Screen.` })
+    const text = `Added ${formatPhotoCount(importedCount)} from your Lock Screen.`
+    toastStore.showToast({ tone: 'success', text })
   }
 }
 

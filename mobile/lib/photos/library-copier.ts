@@ -14,13 +14,13 @@ export interface LibraryCopier {
 }
 
 export function createLibraryCopier(context: PhotoContext): LibraryCopier {
-  const { services, permissions, settingsStore, tierStore, toastStore } = context
+  const { services, permissions, settingsStore, planStore, toastStore } = context
   // One at a time, so that a burst shows one permission prompt and keeps its order in the library.
   const runExclusive = pLimit(1)
   let hasShownDeniedNotice = false
 
   async function copyPhoto(id: string, isRequested: boolean): Promise<void> {
-    if (tierStore.getState().tier === 'free') return
+    if (planStore.getState().tier === 'free') return
     try {
       if ((await permissions.requestPermission('photoLibrary')) === 'granted') {
         await addLibraryAsset(context, id)

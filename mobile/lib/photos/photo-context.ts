@@ -1,9 +1,9 @@
 import type { SqlDatabase } from '@/db/sql-database'
-import type { TierStore } from '@/lib/billing/tier-store'
+import type { PlanStore } from '@/lib/billing/plan-store'
 import type { BaseRuntime } from '@/lib/runtime/base-runtime'
 import type { Services } from '@/lib/services/services'
 import type { PhotoList, PhotoListServices } from './photo-list'
-import type { RunWithRepository } from './photo-repository'
+import type { RunWithRepository } from './repository-queue'
 
 export interface PhotoDependencies extends Pick<
   BaseRuntime,
@@ -11,7 +11,7 @@ export interface PhotoDependencies extends Pick<
 > {
   services: PhotoListServices &
     Pick<Services, 'photoLibrary' | 'shareService' | 'permissionService'>
-  tierStore: TierStore
+  planStore: PlanStore
   openDatabase(): Promise<SqlDatabase>
 }
 

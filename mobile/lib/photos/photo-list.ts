@@ -3,7 +3,7 @@ import { countListedPhotos, selectPhoto, selectPhotoPage } from '@/db/photo-quer
 import type { Services } from '@/lib/services/services'
 import type { Photo, PhotoRecord } from './photo'
 import { resolvePhotoUris } from './photo-paths'
-import type { RunWithRepository } from './photo-repository'
+import type { RunWithRepository } from './repository-queue'
 
 const MIN_PAGE_SIZE = 120
 const MAX_PAGE_SIZE = 960

@@ -3,7 +3,7 @@ import { createLibraryCopier } from './library-copier'
 import type { SavePhotoRequest } from './photo'
 import type { PhotoContext, PhotoDependencies } from './photo-context'
 import { createPhotoList, type PhotoList } from './photo-list'
-import { createRepositoryQueue } from './photo-repository'
+import { createRepositoryQueue } from './repository-queue'
 import { savePhoto } from './save-photo'
 
 /** No command rejects: each shows its own failure. Commands on one photo run in call order. */

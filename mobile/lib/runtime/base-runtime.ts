@@ -2,14 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { noop, type QueryClient } from '@tanstack/react-query'
 import { loadAccountSession, type AccountSession } from '@/lib/account/account-session'
 import { loadEntitlementCache, type EntitlementCache } from '@/lib/account/entitlement-cache'
-import { createTokenVerifier } from '@/lib/account/token-verifier'
+import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { createHttpClient, type ApiClient } from '@/lib/api/http-client'
 import { createQueryClient } from '@/lib/api/query-client'
 import { createToastStore, type ToastStore } from '@/lib/notices/toast-store'
 import { loadPermissions, type Permissions } from '@/lib/permissions/permissions'
-import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
+import type { KeyValueStorage } from '@/lib/persisted-store'
 import type { Services } from '@/lib/services/services'
-import { settingsSchema, type SettingsStore } from '@/lib/settings/settings'
+import { loadSettingsStore } from '@/lib/settings/load-settings-store'
+import type { SettingsStore } from '@/lib/settings/settings'
+import { preloadStorage } from './preload-storage'
 
 /** The objects that every feature may depend on. */
 export interface BaseRuntime {
@@ -25,15 +27,19 @@ export interface BaseRuntime {
 }
 
 export async function loadBaseRuntime(services: Services): Promise<BaseRuntime> {
-  const storage = AsyncStorage
-  const queryClient = createQueryClient(services.networkMonitor, services.foregroundMonitor)
+  // Every read that can fail precedes the first subscription and request, so a launch that is
+  // retried leaves no second runtime behind.
+  const storage = await preloadStorage(AsyncStorage)
   const httpClient = createHttpClient(services)
   const accountSession = await loadAccountSession({
     httpClient,
     tokenStore: services.tokenStore,
-    verifyToken: await createTokenVerifier(httpClient, storage),
+    verifyToken: await loadTokenVerifier(httpClient, storage),
   })
+  const permissions = await loadPermissions(services)
 
+  const toastStore = createToastStore()
+  const queryClient = createQueryClient(services.networkMonitor, services.foregroundMonitor)
   // As a query, the refresh waits for a connection and retries without delaying the launch.
   queryClient
     .query({
@@ -45,9 +51,9 @@ export async function loadBaseRuntime(services: Services): Promise<BaseRuntime> 
   return {
     services,
     storage,
-    settingsStore: await loadPersistedStore(storage, 'settings', settingsSchema),
-    toastStore: createToastStore(),
-    permissions: await loadPermissions(services),
+    settingsStore: await loadSettingsStore(storage, toastStore),
+    toastStore,
+    permissions,
     queryClient,
     httpClient,
     accountSession,

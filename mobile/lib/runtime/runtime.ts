@@ -3,7 +3,6 @@ import { router } from 'expo-router'
 import { openDatabase } from '@/db/open-database'
 import { watchSignInExpiry } from '@/lib/account/watch-sign-in-expiry'
 import { loadBillingController, type BillingController } from '@/lib/billing/billing-controller'
-import type { TierStore } from '@/lib/billing/tier-store'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
 import { createCaptureController, type CaptureController } from '@/lib/capture/capture-controller'
 import { createStillRenderer } from '@/lib/capture/still-renderer'
@@ -30,7 +29,7 @@ export interface Runtime extends BaseRuntime {
   speechOutput: SpeechOutput
   coachRunner: CoachRunner
   billingController: BillingController
-  tierStore: TierStore
+  tierStore: BillingController['planStore']
   filterController: FilterController
   photoStorage: PhotoStorage
   captureController: CaptureController
@@ -52,15 +51,15 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     openPlans: () => router.navigate('/plans'),
   })
   const billingController = await loadBillingController(baseRuntime)
-  const tierStore = billingController.planStore
+  const { planStore } = billingController
   watchSignInExpiry(baseRuntime, () => router.navigate('/sign-in'))
   const filterController = await loadFilterController({
     ...baseRuntime,
-    tierStore,
+    planStore,
     coachRunner,
     cameraRenderer,
   })
-  const photoStorage = createPhotoStorage({ ...baseRuntime, tierStore, openDatabase })
+  const photoStorage = createPhotoStorage({ ...baseRuntime, planStore, openDatabase })
   watchLockedCaptures({ ...baseRuntime, photoStorage })
   const captureController = createCaptureController({
     ...baseRuntime,
@@ -96,7 +95,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     speechOutput,
     coachRunner,
     billingController,
-    tierStore,
+    tierStore: planStore,
     filterController,
     photoStorage,
     captureController,

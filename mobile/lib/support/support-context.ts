@@ -42,16 +42,10 @@ export async function loadSupportContext(
     isScreenOpen: false,
   }))
 
-  let lastWrite = Promise.resolve(true)
-
-  async function setItem(key: string, value: string): Promise<void> {
-    lastWrite = storage.setItem(key, value).then(
-      () => true,
-      () => false
-    )
-    activityStore.setState({ hasStorageFailure: !(await lastWrite) })
-  }
-
-  const store = await loadPersistedStore({ ...storage, setItem }, 'support', supportStateSchema)
-  return { ...dependencies, store, activityStore, waitForWrite: () => lastWrite }
+  let lastWriteResult = Promise.resolve(true)
+  const store = await loadPersistedStore(storage, 'support', supportStateSchema, async (result) => {
+    lastWriteResult = result
+    activityStore.setState({ hasStorageFailure: !(await result) })
+  })
+  return { ...dependencies, store, activityStore, waitForWrite: () => lastWriteResult }
 }

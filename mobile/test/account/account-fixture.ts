@@ -3,7 +3,7 @@ import { createStore } from 'zustand'
 import { loadAccountSession } from '@/lib/account/account-session'
 import { loadEntitlementCache } from '@/lib/account/entitlement-cache'
 import { sendSignInCode } from '@/lib/account/send-sign-in-code'
-import { createTokenVerifier } from '@/lib/account/token-verifier'
+import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { watchSignInExpiry } from '@/lib/account/watch-sign-in-expiry'
 import { createHttpClient } from '@/lib/api/http-client'
 import { createQueryClient } from '@/lib/api/query-client'
@@ -63,7 +63,6 @@ export async function launchApp(device = createDevice()) {
     networkMonitor,
     createStore(() => ({ isForeground: true }))
   )
-  queryClient.mount()
   const httpClient = createHttpClient({
     apiUrl: server.url,
     fetch(url, init) {
@@ -80,7 +79,7 @@ export async function launchApp(device = createDevice()) {
   })
   const storeReadSpy = vi.spyOn(billing, 'currentEntitlement')
   const toastStore = createToastStore()
-  const verifyToken = await createTokenVerifier(httpClient, storage)
+  const verifyToken = await loadTokenVerifier(httpClient, storage)
   const accountSession = await loadAccountSession({ httpClient, tokenStore, verifyToken })
   const entitlementCache = await loadEntitlementCache(accountSession, queryClient, storage)
   const runtime = { accountSession, entitlementCache, httpClient, queryClient, storage, toastStore }

@@ -2,7 +2,7 @@ import { entitlementSchema } from '@smidge/core/entitlement/entitlement'
 import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT } from 'jose'
 import { describe, expect, it, vi } from 'vitest'
 import { loadAccountSession } from '@/lib/account/account-session'
-import { createTokenVerifier } from '@/lib/account/token-verifier'
+import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { createHttpClient } from '@/lib/api/http-client'
 import { createMemoryStorage, createMemoryTokenStore } from '../support/memory-storage'
 import { server } from './account-fixture'
@@ -15,7 +15,7 @@ const ENTITLEMENT_REQUEST = {
 
 async function loadSession(tokenStore = createMemoryTokenStore(), fetchFunction = fetch) {
   const httpClient = createHttpClient({ apiUrl: `${server.url}/`, fetch: fetchFunction })
-  const verifyToken = await createTokenVerifier(httpClient, createMemoryStorage())
+  const verifyToken = await loadTokenVerifier(httpClient, createMemoryStorage())
   return loadAccountSession({ httpClient, tokenStore, verifyToken })
 }
 
@@ -63,6 +63,15 @@ describe('AccountSession', () => {
     const entitlement = await (await loadSession(tokenStore)).sendRequest(ENTITLEMENT_REQUEST)
 
     expect(entitlement.monthlyQuota).toBe(3)
+  })
+
+  it('replaces a malformed stored token', async () => {
+    const tokenStore = createMemoryTokenStore()
+    await tokenStore.writeSecret('token', 'truncated')
+
+    const entitlement = await (await loadSession(tokenStore)).sendRequest(ENTITLEMENT_REQUEST)
+
+    expect(decodeJwt(await tokenStore.readSecret('token')).sub).toBe(entitlement.userId)
   })
 
   it.each([

@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { loadAccountSession } from '@/lib/account/account-session'
 import { loadEntitlementCache } from '@/lib/account/entitlement-cache'
-import { createTokenVerifier } from '@/lib/account/token-verifier'
+import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { createHttpClient } from '@/lib/api/http-client'
 import { createQueryClient } from '@/lib/api/query-client'
 import { createCoachRunner } from '@/lib/coaching/coach-runner'
@@ -52,7 +52,6 @@ export async function createRunnerFixture({
     screenReader: { ...createStore(() => ({ isEnabled: false })), announceText: vi.fn() },
   }
   const queryClient = createQueryClient(network.networkMonitor, foregroundMonitor)
-  queryClient.mount()
   const account = await loadAccount(installation, network, queryClient)
   const frameReader = createTestFrameReader(camera.getState, lightErrorEv)
   const openPlans = vi.fn()
@@ -118,7 +117,7 @@ export async function createRunnerFixture({
 
 async function loadAccount({ storage, tokenStore }, network, queryClient) {
   const httpClient = createHttpClient({ apiUrl: server.url, fetch: network.fetch })
-  const verifyToken = await createTokenVerifier(httpClient, storage)
+  const verifyToken = await loadTokenVerifier(httpClient, storage)
   const accountSession = await loadAccountSession({ httpClient, tokenStore, verifyToken })
   const entitlementCache = await loadEntitlementCache(accountSession, queryClient, storage)
   await entitlementCache.refreshEntitlement()

@@ -49,15 +49,15 @@ describe('FilterController', () => {
   })
 
   it('falls back to Original while the selected filter is locked', async () => {
-    const { controller, tierStore, getSelection, setPreviewFilter } = await createFixture('premium')
+    const { controller, planStore, getSelection, setPreviewFilter } = await createFixture('premium')
     controller.selectFilter('harbor')
     controller.setOrderFrozen(true)
 
-    tierStore.setState({ tier: 'free' })
+    planStore.setState({ tier: 'free' })
     expect(getSelection()).toBeNull()
     expect(setPreviewFilter).toHaveBeenLastCalledWith(null)
 
-    tierStore.setState({ tier: 'elite' })
+    planStore.setState({ tier: 'elite' })
     expect(getSelection()).toBe('harbor')
   })
 
@@ -90,19 +90,19 @@ describe('FilterController', () => {
 })
 
 async function createFixture(tier: Tier = 'free', storage = createMemoryStorage()) {
-  const tierStore = createStore(() => ({ tier }))
+  const planStore = createStore(() => ({ tier }))
   const coachStore = createStore(() => INITIAL_COACH_STATE)
   const setPreviewFilter = vi.fn()
   const controller = await loadFilterController({
     storage,
-    tierStore,
+    planStore,
     coachRunner: { store: coachStore },
     cameraRenderer: { setPreviewFilter },
   })
   return {
     controller,
     storage,
-    tierStore,
+    planStore,
     setPreviewFilter,
     getSelection: () => controller.store.getState().selectedFilterId,
     getFirstFilterId: () => controller.store.getState().stripItems[0].filterId,

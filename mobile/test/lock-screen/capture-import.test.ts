@@ -2,7 +2,8 @@ import { afterEach, describe, expect, it, vi } from 'vitest'
 import { parseCaptureFileName } from '@/lib/lock-screen/capture-file-name'
 import { watchLockedCaptures } from '@/lib/lock-screen/capture-import'
 import { PHOTO_FILES, readFileAtUri } from '../photos/photo-fixtures'
-import { createTestDevice, launchApp, waitForIdle } from '../photos/test-device'
+import { createTestDevice, launchApp } from '../photos/test-device'
+import { flushPromises } from '../support/flush-promises'
 
 const START_TIME_MS = Date.parse('2026-05-01T09:00:00Z')
 
@@ -35,7 +36,7 @@ describe('watchLockedCaptures', () => {
       const app = await launchApp(device)
       device.remainingWriteCount = killCount
       startImport(app, sessions)
-      if ((await Promise.race([app.killPromise, waitForIdle()])) !== 'killed') break
+      if ((await Promise.race([app.killPromise, flushPromises()])) !== 'killed') break
 
       device.remainingWriteCount = Infinity
       const photos = (await launchAndImport(device, sessions)).getPhotos()
@@ -62,7 +63,7 @@ describe('watchLockedCaptures', () => {
     const sessions = createSessions([0, 1])
     const app = await launchApp(createTestDevice({ tier: 'premium' }))
     startImport(app, sessions).invalidateSession.mockRejectedValue(new Error('Interrupted'))
-    await waitForIdle()
+    await flushPromises()
     expect(app.getToastText()).toBe('Added 2 photos from your Lock Screen.')
     await app.deletePhoto(createId(0))
 
@@ -82,7 +83,7 @@ describe('watchLockedCaptures', () => {
 
     app.device.maxFileCount = Infinity
     app.services.foregroundMonitor.setState({ isForeground: true })
-    await waitForIdle()
+    await flushPromises()
     expect(app.getPhotoIds()).toEqual([createId(1), createId(0)])
     expect(sessions.size).toBe(0)
   })
@@ -92,7 +93,7 @@ describe('watchLockedCaptures', () => {
     const sessions = createSessions([0], [1])
     const app = await launchApp()
     startImport(app, sessions).listFileNames.mockRejectedValueOnce(new Error('Not readable'))
-    await waitForIdle()
+    await flushPromises()
     expect(app.getPhotoIds()).toEqual([createId(1)])
     expect([...sessions.keys()]).toEqual(['session-0'])
   })
@@ -104,7 +105,7 @@ describe('watchLockedCaptures', () => {
       sessions.get('session-0').push(createFileName(1))
       return PHOTO_FILES
     })
-    await waitForIdle()
+    await flushPromises()
     expect(sessions.get('session-0')).toHaveLength(2)
   })
 
@@ -112,13 +113,13 @@ describe('watchLockedCaptures', () => {
     const sessions = createSessions()
     const app = await launchApp()
     const lockScreen = startImport(app, sessions)
-    await waitForIdle()
+    await flushPromises()
 
     sessions.set('late-session', [createFileName(0), '.dat.nosync1A2B.c3D4e5'])
     const [[notifySessionsChange]] = lockScreen.subscribeToSessions.mock.calls
     notifySessionsChange()
     notifySessionsChange()
-    await waitForIdle()
+    await flushPromises()
     expect(app.getToastText()).toBe('Added 1 photo from your Lock Screen.')
     expect(lockScreen.loadPhotoFiles).toHaveBeenCalledOnce()
     expect(lockScreen.invalidateSession).toHaveBeenCalledExactlyOnceWith('late-session')
@@ -129,7 +130,7 @@ describe('watchLockedCaptures', () => {
     const app = await launchAndImport(createTestDevice({ isLocked: true }), sessions)
     expect(sessions.size).toBe(1)
     await app.services.lockStateMonitor.requestUnlock()
-    await waitForIdle()
+    await flushPromises()
     expect(app.getPhotoIds()).toEqual([createId(0)])
   })
 })
@@ -137,7 +138,7 @@ describe('watchLockedCaptures', () => {
 async function launchAndImport(device, sessions) {
   const app = await launchApp(device)
   startImport(app, sessions)
-  await waitForIdle()
+  await flushPromises()
   return app
 }
 

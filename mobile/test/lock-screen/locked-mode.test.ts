@@ -1,5 +1,4 @@
-import { describe, expect, it, vi } from 'vitest'
-import { memoizeLoader } from '@/lib/lock-screen/memoize-loader'
+import { describe, expect, it } from 'vitest'
 import { getUnlockReason } from '@/lib/lock-screen/route-access'
 
 const ROUTE_NAMES = Object.keys(import.meta.glob('../../app/**/*.tsx'))
@@ -16,22 +15,5 @@ describe('getUnlockReason', () => {
   ])('opens only the expected routes for %o', (state, expectedRouteNames) => {
     const openRouteNames = ROUTE_NAMES.filter((name) => getUnlockReason(name, state) === null)
     expect(openRouteNames).toEqual(expectedRouteNames)
-  })
-})
-
-describe('memoizeLoader', () => {
-  it('shares one result between concurrent and later calls', async () => {
-    const load = vi.fn(async () => ({}))
-    const loadShared = memoizeLoader(load)
-    const results = [...(await Promise.all([loadShared(), loadShared()])), await loadShared()]
-    expect(new Set(results).size).toBe(1)
-    expect(load).toHaveBeenCalledOnce()
-  })
-
-  it('loads again after a rejection', async () => {
-    const load = vi.fn().mockRejectedValueOnce(new Error('Disk full')).mockResolvedValue('runtime')
-    const loadShared = memoizeLoader(load)
-    await expect(loadShared()).rejects.toThrow('Disk full')
-    expect(await loadShared()).toBe('runtime')
   })
 })

@@ -1,7 +1,8 @@
 import sharp from 'sharp'
 import { vi } from 'vitest'
 import { getPhotoPaths } from '@/lib/photos/photo-paths'
-import { createTestDevice, launchApp, waitForIdle } from './test-device'
+import { flushPromises } from '../support/flush-promises'
+import { createTestDevice, launchApp } from './test-device'
 
 export const DRAFT_JPEG = await createJpeg(30, 40)
 export const ORIGINAL_JPEG = await createJpeg(300, 400)
@@ -30,7 +31,7 @@ export function createCaptureRequest(id: string, options = {}) {
 export async function launchWithPhotos(ids: string[], deviceOverrides = {}, requestOptions = {}) {
   const app = await launchApp(createTestDevice(deviceOverrides))
   for (const id of ids) await app.savePhoto(createCaptureRequest(id, requestOptions))
-  await waitForIdle()
+  await flushPromises()
   return app
 }
 

@@ -1,8 +1,9 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { deleteLibraryAsset } from '@/adapters/delete-library-asset'
 import { LIBRARY_DENIED_TEXT } from '@/lib/photos/photo-text'
+import { flushPromises } from '../support/flush-promises'
 import { createCaptureRequest, launchWithPhotos } from './photo-fixtures'
-import { launchApp, waitForIdle } from './test-device'
+import { launchApp } from './test-device'
 
 const MIRRORING_DEVICE = { tier: 'premium', settings: { syncMode: 'mirrorDeletes' } }
 
@@ -32,7 +33,7 @@ describe('copying to the library', () => {
     expect(app.getToastText()).toBe(LIBRARY_DENIED_TEXT)
 
     app.toastStore.dismissToast()
-    await app.savePhoto(createCaptureRequest('b')).then(waitForIdle)
+    await app.savePhoto(createCaptureRequest('b')).then(flushPromises)
     expect(app.getToastText()).toBeUndefined()
     expect(app.getPhotoIds()).toEqual(['b', 'a'])
     expect(app.device.assetById.size).toBe(0)
@@ -44,7 +45,7 @@ describe('copying to the library', () => {
     vi.spyOn(app.services.photoLibrary, 'addAsset').mockRejectedValueOnce(new Error('I/O error'))
 
     expect(await app.savePhoto(createCaptureRequest('a'))).toBe(true)
-    await waitForIdle()
+    await flushPromises()
     expect(app.getToastText()).toContain('couldn’t be saved to Photos')
 
     await Promise.all([app.copyToLibrary('a'), app.copyToLibrary('a')])

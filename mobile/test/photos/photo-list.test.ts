@@ -1,7 +1,8 @@
 import { describe, expect, it, vi } from 'vitest'
 import { DRAFT_DIRECTORY } from '@/lib/photos/photo-paths'
+import { flushPromises } from '../support/flush-promises'
 import { createCaptureRequest, createDeviceWithFiles, createImportRequest } from './photo-fixtures'
-import { launchApp, waitForIdle } from './test-device'
+import { launchApp } from './test-device'
 
 describe('paging', () => {
   it('reads one page through an index and lists no originals at a launch with 10,000 photos', async () => {
@@ -71,7 +72,7 @@ describe('while the phone is locked', () => {
     await app.savePhoto(createCaptureRequest('new'))
 
     app.services.lockStateMonitor.setState({ isLocked: false })
-    await waitForIdle()
+    await flushPromises()
     expect(app.getPhotoIds()).toEqual(['new', 'photo-0', 'photo-1'])
 
     app.services.lockStateMonitor.setState({ isLocked: true })
@@ -95,7 +96,7 @@ describe('while the phone is locked', () => {
     await app.savePhoto(createCaptureRequest('new'))
 
     app.services.foregroundMonitor.setState({ isForeground: false })
-    await waitForIdle()
+    await flushPromises()
     expect(app.getPhotos()).toEqual([])
   })
 

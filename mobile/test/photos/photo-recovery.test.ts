@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { getPhotoPaths } from '@/lib/photos/photo-paths'
+import { flushPromises } from '../support/flush-promises'
 import {
   createCaptureRequest,
   createImportRequest,
@@ -9,7 +10,7 @@ import {
   readFileAtUri,
 } from './photo-fixtures'
 import { createTestDatabase } from './test-database'
-import { launchApp, waitForIdle } from './test-device'
+import { launchApp } from './test-device'
 
 afterEach(() => vi.restoreAllMocks())
 
@@ -18,7 +19,7 @@ async function* killAtEachWrite(createApp, runCommand) {
   for (let writeCount = 0; ; writeCount++) {
     const app = await createApp()
     app.device.remainingWriteCount = writeCount
-    const outcome = await Promise.race([app.killPromise, runCommand(app).then(waitForIdle)])
+    const outcome = await Promise.race([app.killPromise, runCommand(app).then(flushPromises)])
     if (outcome !== 'killed') return
     app.device.remainingWriteCount = Infinity
     yield app
@@ -122,6 +123,16 @@ describe('after damage between launches', () => {
       { id: 'b', isLive: true },
       { id: 'a', isLive: true },
     ])
+  })
+
+  it('rebuilds an index whose corruption first shows in a save, and stores that photo', async () => {
+    vi.spyOn(console, 'error').mockImplementation(() => {})
+    const app = await launchWithPhotos(['a'])
+    const corruptionError = new Error('database disk image is malformed')
+    vi.spyOn(app.device.database, 'runAsync').mockRejectedValueOnce(corruptionError)
+
+    expect(await app.savePhoto(createCaptureRequest('b'))).toBe(true)
+    expect((await launchApp(app.device)).getPhotoIds()).toEqual(['b', 'a'])
   })
 
   it('reports an unreadable index and loads it on a retry', async () => {

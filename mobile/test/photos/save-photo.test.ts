@@ -1,4 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
+import { flushPromises } from '../support/flush-promises'
 import {
   createCaptureRequest,
   createImportRequest,
@@ -8,7 +9,7 @@ import {
   PHOTO_FILES,
   readFileAtUri,
 } from './photo-fixtures'
-import { launchApp, waitForIdle } from './test-device'
+import { launchApp } from './test-device'
 
 afterEach(() => vi.restoreAllMocks())
 
@@ -16,7 +17,7 @@ async function startSlowSave(app, id) {
   let resolveFiles
   const loadFiles = () => new Promise((resolve) => (resolveFiles = resolve))
   const savePromise = app.savePhoto({ ...createCaptureRequest(id), loadFiles })
-  await waitForIdle()
+  await flushPromises()
   return function finishSave() {
     resolveFiles(PHOTO_FILES)
     return savePromise

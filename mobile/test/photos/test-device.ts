@@ -4,6 +4,7 @@ import { createToastStore } from '@/lib/notices/toast-store'
 import { loadPermissions } from '@/lib/permissions/permissions'
 import { createPhotoStorage } from '@/lib/photos/photo-storage'
 import { settingsSchema } from '@/lib/settings/settings'
+import { flushPromises } from '../support/flush-promises'
 import { createTestDatabase } from './test-database'
 
 /** The state that outlives a launch, and the faults that the next calls meet. */
@@ -64,7 +65,7 @@ export async function launchApp(device = createTestDevice()) {
     toastStore,
     permissions: await loadPermissions(services),
     settingsStore: createStore(() => settingsSchema.parse(device.settings)),
-    tierStore: createStore(() => ({ tier: device.tier })),
+    planStore: createStore(() => ({ tier: device.tier })),
     openDatabase: async () => ({
       deleteDatabase: device.database.deleteDatabase,
       getAllAsync: (sql, parameters) => device.database.getAllAsync(sql, parameters),
@@ -76,7 +77,7 @@ export async function launchApp(device = createTestDevice()) {
         }),
     }),
   })
-  await waitForIdle()
+  await flushPromises()
 
   return {
     ...storage,
@@ -88,11 +89,6 @@ export async function launchApp(device = createTestDevice()) {
     getPhotoIds: () => storage.store.getState().photos.map((photo) => photo.id),
     getToastText: () => toastStore.getState().toast?.text,
   }
-}
-
-/** Every fake settles in microtasks, so one macrotask completes all background work. */
-export function waitForIdle() {
-  return new Promise((resolve) => setImmediate(resolve))
 }
 
 function assertFreeSpace(device) {

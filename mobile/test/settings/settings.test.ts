@@ -1,15 +1,28 @@
-import { describe, expect, it } from 'vitest'
-import { loadPersistedStore } from '@/lib/persisted-store'
-import { settingsSchema } from '@/lib/settings/settings'
+import { describe, expect, it, vi } from 'vitest'
+import { createToastStore } from '@/lib/notices/toast-store'
+import { loadSettingsStore } from '@/lib/settings/load-settings-store'
 import { createMemoryStorage } from '../support/memory-storage'
 
-const loadSettings = (storage) => loadPersistedStore(storage, 'settings', settingsSchema)
+const loadSettings = (storage) => loadSettingsStore(storage, createToastStore())
 
 describe('settings store', () => {
   it('restores a changed value on the next load', async () => {
     const storage = createMemoryStorage()
     const firstStore = await loadSettings(storage)
     firstStore.setState({ gridColumns: 5 })
+
+    expect((await loadSettings(storage)).getState().gridColumns).toBe(5)
+  })
+
+  it('reports a failed write, and stores its value with the next change', async () => {
+    const storage = createMemoryStorage()
+    const toastStore = createToastStore()
+    const store = await loadSettingsStore(storage, toastStore)
+    vi.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('No space left on device'))
+
+    store.setState({ gridColumns: 5 })
+    await vi.waitFor(() => expect(toastStore.getState().toast.text).toContain('wasn’t saved'))
+    store.setState({ aspect: '1:1' })
 
     expect((await loadSettings(storage)).getState().gridColumns).toBe(5)
   })

@@ -28,18 +28,23 @@ export function createRepositoryQueue(
   }
 
   /** A corrupt index would fail every later save. An empty one is rebuilt from the photo files. */
-  async function replaceCorruptIndex(error: unknown): Promise<PhotoRepository> {
+  async function deleteCorruptIndex(error: unknown): Promise<void> {
     if (!database || !isCorruptionError(error)) throw error
     console.error('The photo index is corrupt and will be rebuilt', error)
     const corruptDatabase = database
     database = undefined
+    openedRepository = undefined
     await corruptDatabase.deleteDatabase()
-    return openRepository()
   }
 
   return (task) =>
     runExclusive(async () => {
-      openedRepository ??= await openRepository().catch(replaceCorruptIndex)
-      return task(openedRepository)
+      try {
+        return await task((openedRepository ??= await openRepository()))
+      } catch (error) {
+        // SQLite reports a corrupt page only to the statement that reads it.
+        await deleteCorruptIndex(error)
+        return task((openedRepository = await openRepository()))
+      }
     })
 }
