@@ -18,6 +18,6 @@ beforeAll(async () => {
 })
 
 it.each(Object.entries(FONT_FAMILIES))('sets font-%s in %s on phones', (name, fontFamily) => {
-  const [, value] = new RegExp(`\\.font-${name} \\{\\s*font-family: (.+)`).exec(stylesheet)
+  const [, value] = new RegExp(`\\.font-${name} \\{\\s*font-family: ([^;\\n]+)`).exec(stylesheet)
   expect(value).toBe(fontFamily)
 })
