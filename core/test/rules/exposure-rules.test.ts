@@ -82,6 +82,35 @@ describe('overexposure and underexposure', () => {
     expect(evaluateFrame(frame, { sceneType: 'night' })).toMatchObject(expectedCues)
   })
 
+  it('takes the white point of a night scene from lights under a hundredth of the frame', () => {
+    const frame = renderFrame(
+      overlayPattern(
+        createDiscs({ low: 25, high: 70 }),
+        createWholeSubject('object', 0.08).box,
+        () => 245
+      )
+    )
+    expect(evaluateFrame(frame, { sceneType: 'night' })).toEqual([])
+    expect(evaluateFrame(frame, { sceneType: 'other' })).toMatchObject([{ id: 'underexposure' }])
+  })
+
+  it('dims a night scene with a grey sky and clipped lights', () => {
+    const frame = renderFrame((_, y) => (Math.abs(y - 256) < 9 ? 255 : 175))
+    expect(evaluateFrame(frame, { sceneType: 'landscape' })).toEqual([])
+    const [cue] = evaluateFrame(frame, { sceneType: 'night' })
+    expect(cue.id).toBe('overexposure')
+    expect(getBiasEv(cue)).toBeLessThan(-1)
+  })
+
+  it('takes the white point from a small lit subject', () => {
+    const subject = createWholeSubject('person', 0.08)
+    const frame = renderFrame(
+      overlayPattern(createDiscs({ low: 60, high: 130 }), subject.box, () => 200)
+    )
+    expect(evaluateFrame(frame)).toMatchObject([{ id: 'underexposure' }])
+    expect(evaluateFrame(frame, { subject })).toEqual([])
+  })
+
   it('does not brighten a dark frame until a small lit face clips', () => {
     const subject = createWholeSubject('person', 0.15)
     const pattern = overlayPattern(
@@ -184,6 +213,28 @@ describe('backlight', () => {
   it('is not raised for a black dog with glints against snow', () => {
     const frame = renderSubject(240, (x, y) => ((7 * x + 13 * y) % 37 === 0 ? 160 : 28))
     expect(evaluateFrame(frame, { subject: createWholeSubject('dog') })).toEqual([])
+  })
+
+  it('is raised against a red sky of low luma', () => {
+    const pattern = overlayPattern(() => 230, PERSON.box, createDiscs({ low: 25, high: 60 }))
+    const frame = renderFrame(pattern, { tint: [1, 0.3, 0.2] })
+    expect(evaluateFrame(frame, { subject: PERSON })[0].id).toBe('backlight')
+  })
+
+  it('is raised for an unrecognised silhouette that covers less than a fifth of the frame', () => {
+    const frame = renderFrame(
+      overlayPattern(
+        () => 210,
+        createWholeSubject('object', 0.41).box,
+        () => 35
+      )
+    )
+    expect(evaluateFrame(frame)).toMatchObject([{ id: 'backlight' }])
+  })
+
+  it('is not raised for a view with more midtones than shadows', () => {
+    const frame = renderFrame((_, y) => (y < 100 ? 220 : y < 360 ? 115 : 35))
+    expect(evaluateFrame(frame, { sceneType: 'landscape' })).toEqual([])
   })
 
   it('is raised without a subject for a dark foreground, but not for a dark table', () => {

@@ -54,6 +54,25 @@ describe('subject_defocus', () => {
     expect(evaluateFocusCues(createFrameContext(frame))).toMatchObject(expectedCues)
   })
 
+  it('is raised for soft lamps whose edges clipping has narrowed', () => {
+    const edges = { low: 10, widthX: 2, widthY: 2 }
+    expect(listCueIds(createDiscs({ ...edges, high: 220 }))).toEqual([])
+    expect(listCueIds(createDiscs({ ...edges, high: 255 }))).toEqual(['subject_defocus'])
+    expect(listCueIds(createDiscs({ low: 10, high: 255 }))).toEqual([])
+  })
+
+  it('yields to camera_shake when the surround of a still object is streaked', () => {
+    const context = createFrameContext(renderFrame(STREAKED), {
+      subject: createWholeSubject('object'),
+    })
+    context.metrics.subjectSharpness = {
+      minEdgeWidthPx: 1.5,
+      maxEdgeWidthPx: 2.2,
+      edgeContrast: 100,
+    }
+    expect(evaluateFocusCues(context)).toMatchObject([{ id: 'camera_shake' }])
+  })
+
   it('lowers errorMagnitude as the edges narrow', () => {
     const errors = [9, 6, 4, 3].map(
       (widthPx) => evaluatePattern(createDefocusedDiscs(widthPx))[0].errorMagnitude

@@ -6,6 +6,11 @@ export const PROFILE_RADIUS_PX = 6
 /** The slope is taken near the centre only, where the profile contains both sides of the edge. */
 const SLOPE_RADIUS_PX = 4
 
+/** An edge from darkness into clipping belongs to a lamp. */
+const LAMP_EDGE_LEVELS = { maxDark: 60, minBright: 245 }
+/** Clipping hides most of a lamp's rise, so even its blurred disc or trail has a narrow edge. */
+const LAMP_SLOPE_FACTOR = 2 / 3
+
 /** Both values are in luma levels. Their ratio is the edge's width, whatever its contrast. */
 export interface EdgeProfile {
   amplitude: number
@@ -45,5 +50,9 @@ export function measureEdgeProfile(
     previous = level
     offset += step
   }
-  return { amplitude: (maximum - minimum) / 4, slope: slope / 4 }
+  const isLamp = minimum < 4 * LAMP_EDGE_LEVELS.maxDark && maximum > 4 * LAMP_EDGE_LEVELS.minBright
+  return {
+    amplitude: (maximum - minimum) / 4,
+    slope: ((isLamp ? LAMP_SLOPE_FACTOR : 1) * slope) / 4,
+  }
 }

@@ -1,5 +1,6 @@
 import type { Correction, Cue } from '../cue'
-import { getQuantile } from '../metrics/histogram'
+import { getFractionAbove, getQuantile } from '../metrics/histogram'
+import type { FrameMetrics } from '../metrics/frame-metrics'
 import type { SceneType } from '../scene-analysis'
 import type { CueContext } from './cue-context'
 import {
@@ -11,13 +12,15 @@ import {
   type ExposureThreshold,
 } from './exposure-levels'
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
-import { selectThreshold } from './hysteresis'
+import { selectThreshold, type Threshold } from './hysteresis'
 
 /** Luma of the brightest blocks. A subject may be dark by nature, so it needs a larger light. */
 const LIGHT_SOURCE_LEVELS = {
   subject: { quantile: 0.9, entry: 162, exit: 152 },
   foreground: { quantile: 0.95, entry: 180, exit: 170 },
 }
+/** A sunset or a lamplit wall is bright in one channel only. */
+const COLORED_LIGHT_LEVEL = { entry: 195, exit: 185 }
 /**
  * Level of the subject's highlights. Dark skin and black fur reflect the light that falls on them
  * and so exceed it, fur only in small glints; a silhouette does not. A clipped frame needs less
@@ -39,14 +42,23 @@ const FOREGROUND_LEVELS = {
   unclipped: { entry: 48, exit: 52, target: 62 },
   clipped: { entry: 60, exit: 64, target: 72 },
 }
+/** Median of the frame's centre, where an unrecognised subject is too small to be a fifth of it. */
+const CENTER_MEDIAN_LEVEL = { entry: 58, exit: 64, target: 80 }
+const MIN_FRAME_TO_CENTER_RATIO = 2
+const MAX_SHADOW_LEVEL = 60
+const MIDTONE_LEVELS = { min: 70, max: 160 }
+/** Forest and rock are dark by nature, so a landscape needs more shadow. */
+const MIN_SHADOW_TO_MIDTONE_RATIO = { landscape: 1.4, other: 0.85 }
+/** Level of the darkest tenth of the frame's centre. */
+const MAX_CENTRAL_SHADOW_LEVEL = 48
 /** In these scenes a large dark area is usually a table or fur, not a shadow. */
 const CLOSE_UP_SCENE_TYPES: readonly (SceneType | null)[] = ['document', 'pet']
 
 export function evaluateBacklight(context: CueContext): Cue | null {
   const threshold = selectThreshold(context.raisedCueIds, 'backlight')
-  const levels = LIGHT_SOURCE_LEVELS[context.subject ? 'subject' : 'foreground']
-  if (getQuantile(context.metrics.blockTone.luma, levels.quantile) < levels[threshold]) return null
+  if (!hasLightSource(context, threshold)) return null
   if (getBacklightDeficitEv(context, threshold) <= 0) return null
+  if (!context.subject && threshold === 'entry' && isOrdinaryContrast(context)) return null
   return {
     id: 'backlight',
     errorMagnitude: getBacklightDeficitEv(context, 'exit'),
@@ -61,7 +73,12 @@ export function getBacklightDeficitEv(context: CueContext, threshold: ExposureTh
   if (!subject) {
     if (CLOSE_UP_SCENE_TYPES.includes(sceneType)) return -Infinity
     const foregroundLevel = FOREGROUND_LEVELS[isClipped ? 'clipped' : 'unclipped'][threshold]
-    return getGainToLevelEv(metrics.blockTone.maxChannel, 0.2, foregroundLevel)
+    return Math.max(
+      getGainToLevelEv(metrics.blockTone.maxChannel, 0.2, foregroundLevel),
+      hasDarkCenter(metrics)
+        ? getGainToLevelEv(metrics.subjectTone.maxChannel, 0.5, CENTER_MEDIAN_LEVEL[threshold])
+        : -Infinity
+    )
   }
   const { maxChannel } = metrics.subjectTone
   const isFace = subject.label === 'person' || subject.label === 'group'
@@ -71,6 +88,35 @@ export function getBacklightDeficitEv(context: CueContext, threshold: ExposureTh
     isFace && subject.focusBox.width < MAX_SMALL_FACE_WIDTH
       ? getGainToLevelEv(maxChannel, 0.5, FACE_MEDIAN_LEVEL[threshold])
       : -Infinity
+  )
+}
+
+function hasLightSource({ metrics, subject }: CueContext, threshold: Threshold): boolean {
+  const { luma, maxChannel } = metrics.blockTone
+  const levels = LIGHT_SOURCE_LEVELS[subject ? 'subject' : 'foreground']
+  return (
+    getQuantile(luma, levels.quantile) >= levels[threshold] ||
+    (subject !== null && getQuantile(maxChannel, levels.quantile) >= COLORED_LIGHT_LEVEL[threshold])
+  )
+}
+
+function hasDarkCenter({ blockTone, subjectTone }: FrameMetrics): boolean {
+  const centerLevel = getQuantile(subjectTone.maxChannel, 0.5)
+  return getQuantile(blockTone.maxChannel, 0.5) >= MIN_FRAME_TO_CENTER_RATIO * centerLevel
+}
+
+/** A sunlit view has deep shadows too, but more midtones than shadows, or a lit centre. */
+function isOrdinaryContrast({ metrics, sceneType }: CueContext): boolean {
+  if (getHighlightExcessEv(metrics, 'entry') > 0 || hasDarkCenter(metrics)) return false
+  const { maxChannel } = metrics.blockTone
+  const shadowFraction = 1 - getFractionAbove(maxChannel, MAX_SHADOW_LEVEL)
+  const midtoneFraction =
+    getFractionAbove(maxChannel, MIDTONE_LEVELS.min) -
+    getFractionAbove(maxChannel, MIDTONE_LEVELS.max)
+  const minRatio = MIN_SHADOW_TO_MIDTONE_RATIO[sceneType === 'landscape' ? 'landscape' : 'other']
+  return (
+    shadowFraction < minRatio * midtoneFraction ||
+    getQuantile(metrics.subjectTone.maxChannel, 0.1) > MAX_CENTRAL_SHADOW_LEVEL
   )
 }
 

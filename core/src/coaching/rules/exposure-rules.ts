@@ -21,16 +21,21 @@ import { selectThreshold } from './hysteresis'
 /** Levels of the brightest hundredth of the frame. 175 leaves over half the linear range unused. */
 const OCCLUSION_LEVEL = { entry: 32, exit: 40 }
 const WHITE_POINT_LEVEL = { entry: 175, exit: 198, target: 228 }
+/** The lights of a night view cover far less than a hundredth of it. */
+const WHITE_POINT_QUANTILE = { day: 0.99, night: 0.998 }
 /** A frame that is below all of these is dark apart from a lamp or a small window. */
 const DIM_FRAME_LEVELS = {
   median: { entry: 60, exit: 66, target: 85 },
   highlights: { entry: 145, exit: 155, target: 185 },
-  nightLights: { entry: 215, exit: 225, target: 245 },
+  nightLights: { entry: 210, exit: 225, target: 245 },
   subjectHighlights: { entry: 100, exit: 120, target: 150 },
 }
 const MAX_SUBJECT_CLIPPED_FRACTION = { entry: 0.2, exit: 0.12, target: 0.05 }
 /** A saturated colour clips in one channel, and loses its texture, long before its luma does. */
 const MAX_CHANNEL_CLIPPED_FRACTION = { entry: 0.35, exit: 0.2, target: 0.08 }
+/** Metering lifts a night view towards mid-grey, which greys its sky and burns out its lights. */
+const MAX_NIGHT_MEDIAN_LEVEL = { entry: 150, exit: 140, target: 115 }
+const MIN_NIGHT_CLIPPED_FRACTION = { entry: 0.025, exit: 0.01, target: 0.01 }
 const HIDDEN_RANGE_EV_PER_CLIPPED_FRAME = 1
 const MAX_NOISE_SIGMA = { entry: 4, exit: 3 }
 const MAX_NIGHT_STEP_EV = 0.7
@@ -75,8 +80,8 @@ function isSubjectMetered(context: CueContext): boolean {
   return (
     subject !== null &&
     cameraState.capabilities.supportsMeteringPoint &&
-    isSubjectTapped(context) &&
-    getClippingExcessEv(metrics.subjectTone.luma, MAX_SUBJECT_CLIPPED_FRACTION.target) <= 0
+    isSubjectTapped(context, 'box') &&
+    getClippingExcessEv(metrics.subjectTone.maxChannel, MAX_SUBJECT_CLIPPED_FRACTION.target) <= 0
   )
 }
 
@@ -122,9 +127,18 @@ function evaluateNoise({ metrics, cameraState, raisedCueIds }: CueContext): Cue 
   return { id: 'low_light', errorMagnitude, correction: null }
 }
 
-function getOverexposureEv({ metrics, subject }: CueContext, threshold: ExposureThreshold): number {
+function getOverexposureEv(
+  { metrics, subject, sceneType }: CueContext,
+  threshold: ExposureThreshold
+): number {
   const { frameTone, subjectTone } = metrics
+  const hasClippedNightLights =
+    sceneType === 'night' &&
+    getClippedFraction(frameTone.maxChannel) > MIN_NIGHT_CLIPPED_FRACTION[threshold]
   return Math.max(
+    hasClippedNightLights
+      ? -getGainToLevelEv(frameTone.maxChannel, 0.5, MAX_NIGHT_MEDIAN_LEVEL[threshold])
+      : -Infinity,
     getHighlightExcessEv(metrics, threshold),
     getClippingExcessEv(frameTone.maxChannel, MAX_CHANNEL_CLIPPED_FRACTION[threshold]),
     subject
@@ -144,8 +158,17 @@ function getUnderexposureEv(context: CueContext, threshold: ExposureThreshold): 
   )
 }
 
-function getUnusedRangeEv({ metrics }: CueContext, threshold: ExposureThreshold): number {
-  return getGainToLevelEv(metrics.frameTone.maxChannel, 0.99, WHITE_POINT_LEVEL[threshold])
+/** A small, well-lit subject on a dark background supplies the white point itself. */
+function getUnusedRangeEv(
+  { metrics, subject, sceneType }: CueContext,
+  threshold: ExposureThreshold
+): number {
+  const level = WHITE_POINT_LEVEL[threshold]
+  const quantile = WHITE_POINT_QUANTILE[sceneType === 'night' ? 'night' : 'day']
+  return Math.min(
+    getGainToLevelEv(metrics.frameTone.maxChannel, quantile, level),
+    subject ? getGainToLevelEv(metrics.subjectTone.maxChannel, 0.95, level) : Infinity
+  )
 }
 
 function getDimFrameDeficitEv(context: CueContext, threshold: ExposureThreshold): number {
@@ -156,7 +179,7 @@ function getDimFrameDeficitEv(context: CueContext, threshold: ExposureThreshold)
     getGainToLevelEv(frameTone.maxChannel, 0.9, highlights[threshold]),
     // An underexposed frame can be classified as night, but has no lights that fill the range.
     context.sceneType === 'night'
-      ? getGainToLevelEv(frameTone.maxChannel, 0.99, nightLights[threshold])
+      ? getGainToLevelEv(frameTone.maxChannel, WHITE_POINT_QUANTILE.night, nightLights[threshold])
       : Infinity,
     context.subject
       ? getGainToLevelEv(subjectTone.maxChannel, 0.95, subjectHighlights[threshold])

@@ -27,10 +27,11 @@ const MAX_STREAK_THICKNESS_PX = 4.5
 const MIN_ANISOTROPY = { unknown: 1.55, motion: 1.4, defocus: 1.85 }
 
 /** Null when the picture is sharp enough. A sharp subject excuses a blurred background. */
-export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): Blur | null {
+export function detectBlur(context: CueContext): Blur | null {
+  const { metrics, cameraState, raisedCueIds } = context
   const frame = metrics.frameSharpness ?? metrics.subjectSharpness
   if (!frame) return null
-  const subject = metrics.subjectSharpness ?? frame
+  const subject = selectSubjectSharpness(context, frame)
 
   const motionThreshold = selectThreshold(raisedCueIds, 'camera_shake', 'subject_motion')
   const defocusThreshold = selectThreshold(raisedCueIds, 'subject_defocus', 'min_focus_distance')
@@ -67,6 +68,14 @@ export function detectBlur({ metrics, cameraState, raisedCueIds }: CueContext): 
       Math.min(frame.minEdgeWidthPx, subject.minEdgeWidthPx) < SHARP_DIRECTION_FACTOR * maxWidthPx,
     isConfinedToSubject,
   }
+}
+
+/** Shake streaks a still object as much as its surround, even if its own edges do not show it. */
+function selectSubjectSharpness({ metrics, subject }: CueContext, frame: Sharpness): Sharpness {
+  const sharpness = metrics.subjectSharpness ?? frame
+  const isFrameStreaked =
+    getAnisotropy(frame) > MIN_ANISOTROPY.unknown && frame.maxEdgeWidthPx > sharpness.maxEdgeWidthPx
+  return subject?.label === 'object' && isFrameStreaked ? frame : sharpness
 }
 
 function getAnisotropy({ minEdgeWidthPx, maxEdgeWidthPx }: Sharpness): number {

@@ -18,7 +18,10 @@ export function createFocusCorrection(subject: Subject | null): Correction {
 }
 
 /** Whether the focus and metering point is on the subject. Without a subject, any point counts. */
-export function isSubjectTapped({ subject, cameraState: { focusPoint } }: CueContext): boolean {
-  const box = subject?.focusBox ?? FULL_FRAME_RECT
+export function isSubjectTapped(
+  { subject, cameraState: { focusPoint } }: CueContext,
+  region: 'focusBox' | 'box' = 'focusBox'
+): boolean {
+  const box = subject?.[region] ?? FULL_FRAME_RECT
   return focusPoint !== null && containsPoint(expandRect(box, TAP_TOLERANCE), focusPoint)
 }
