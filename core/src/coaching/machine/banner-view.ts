@@ -7,6 +7,7 @@ import type { PhraseKey } from '../tips/types'
 import type { CoachState } from './coach-state'
 import type { CueStep, VerdictStep } from './guidance/guidance-state'
 import { selectIsConnectionWeak, selectTipContext } from './selectors'
+import { CONFIRMATION_DISPLAY_MS } from './timing'
 
 /** `advisory` is an exposure check outside a session; `notice` reports a failure or an end. */
 export type BannerPhase =
@@ -38,6 +39,7 @@ const WAITING_VIEW: BannerView = {
 
 const PHASE_BY_PHRASE_KEY: Record<CueStep['phraseKey'], BannerPhase> = {
   instruction: 'active',
+  chained: 'active',
   rewording: 'active',
   wrongDirection: 'active',
   improving: 'improving',
@@ -70,16 +72,32 @@ function getStepView(state: CoachState): BannerView {
       return WAITING_VIEW
     case 'cue': {
       const { cue, phraseKey } = step
-      const fixedText = phraseKey === 'instruction' ? step.instructionText : null
+      const fixedText =
+        phraseKey === 'instruction' || phraseKey === 'chained' ? step.instructionText : null
       const text = fixedText ?? formatCue(state, cue, phraseKey)
       const view = createCueView(cue.id, PHASE_BY_PHRASE_KEY[phraseKey], text)
-      return { ...view, correction: cue.correction, guide: cue.guide ?? null }
+      return {
+        ...view,
+        ...getConfirmationHeader(state, step),
+        correction: cue.correction,
+        guide: cue.guide ?? null,
+      }
     }
     case 'resolved':
       return createCueView(step.cue.id, 'resolved', formatCue(state, step.cue, step.phraseKey))
     case 'verdict':
       return getVerdictView(state, step)
   }
+}
+
+function getConfirmationHeader(
+  { timeMs }: CoachState,
+  { confirmedCue, phraseKey, startedAtMs }: CueStep
+): Pick<BannerView, 'label' | 'phase'> | null {
+  const isShown = phraseKey === 'chained' && timeMs - startedAtMs < CONFIRMATION_DISPLAY_MS
+  return confirmedCue && isShown
+    ? { label: CUE_DEFINITIONS[confirmedCue.id].topic, phase: 'resolved' }
+    : null
 }
 
 function getVerdictView(state: CoachState, step: VerdictStep): BannerView {
@@ -96,7 +114,7 @@ function createCueView(cueId: CueId, phase: BannerPhase, text: string): BannerVi
   return { ...WAITING_VIEW, label: CUE_DEFINITIONS[cueId].topic, text, cueId, phase }
 }
 
-function formatCue(state: CoachState, cue: Cue, phraseKey: PhraseKey): string {
+export function formatCue(state: CoachState, cue: Cue, phraseKey: PhraseKey): string {
   const { isScreenReaderEnabled } = state.device.preferences
   return formatTip(cue.id, selectTipContext(state, cue), { phraseKey, isScreenReaderEnabled }).text
 }

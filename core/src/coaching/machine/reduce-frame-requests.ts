@@ -55,10 +55,20 @@ function applyFailure(state: CoachState, session: ActiveSession): CoachTransitio
   return sendFrameIfDue(state, { ...session, consecutiveFailureCount })
 }
 
+/** Another blurred frame would find no subject either, and would delay the first sharp one. */
+function getFrameIntervalMs({ guidance: { step }, scene }: CoachState): number {
+  const isAwaitingFocus =
+    step.type === 'cue' &&
+    step.cue.id === 'subject_defocus' &&
+    step.clearedAtMs === null &&
+    scene.observation?.analysis.sceneConfidence === 0
+  return MIN_FRAME_INTERVAL_MS * (isAwaitingFocus ? 2 : 1)
+}
+
 function sendFrameIfDue(state: CoachState, session: ActiveSession): CoachTransition {
   // A lens that is still opening has no frame, which must not count as a connection failure.
   const isLensOpening = state.device.metrics === null && session.receivedTipCount > 0
-  const isDue = state.timeMs - session.frameSentAtMs >= MIN_FRAME_INTERVAL_MS
+  const isDue = state.timeMs - session.frameSentAtMs >= getFrameIntervalMs(state)
   if (!isDue || isLensOpening || !state.device.isOnline) {
     return { state: { ...state, session }, effects: [] }
   }

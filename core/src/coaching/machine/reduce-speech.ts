@@ -135,5 +135,5 @@ function isUserAdjusting(state: CoachState, step: CueStep): boolean {
 }
 
 function isUrgent(phraseKey: PhraseKey): boolean {
-  return phraseKey === 'overshot' || phraseKey === 'wrongDirection'
+  return phraseKey === 'chained' || phraseKey === 'overshot' || phraseKey === 'wrongDirection'
 }

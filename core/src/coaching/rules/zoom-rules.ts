@@ -18,14 +18,14 @@ import {
 } from './zoom-targets'
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
-const TARGET_MARGIN = 0.08
+const TARGET_MARGIN = { zoomIn: 0.08, zoomOut: 0.11 }
 /** Ratios of the predicted zoom factor to the current one. */
 const ZOOM_IN_GAIN = { entry: 1.35, exit: 1.2 }
 /** A smaller subject that zoom would cut off or degrade is worth walking towards. */
 const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.2, exit: 0.26 }
-const CUT_OFF_MARGIN = { entry: 0, exit: 0.03 }
-/** Ratios of the zoom factor to the largest optical one. */
-const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 3 }
+const CUT_OFF_MARGIN = { entry: 0, exit: 0.06 }
+/** Ratios of the zoom factor to the largest optical one. An imprecise pinch stays under `entry`. */
+const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 2.5 }
 
 export function evaluateZoomCues(context: CueContext): Cue[] {
   const framingCues = isAimedAt(context.subject)
@@ -47,7 +47,7 @@ function evaluateZoomOut(context: CueContext): Cue | null {
   if (margin >= CUT_OFF_MARGIN[threshold]) return null
   const zoomFactor = Math.max(
     getWidestZoomFactor(cameraState),
-    cameraState.zoomFactor * getFittingGain(margin)
+    cameraState.zoomFactor * getFittingGain(margin, TARGET_MARGIN.zoomOut)
   )
   return createZoomCue('zoom_out', zoomFactor, cameraState)
 }
@@ -65,7 +65,7 @@ function evaluateZoomIn(context: CueContext): Cue | null {
 
   const gain = Math.min(
     targetSize / size,
-    getFittingGain(getSmallestMargin(extent, ALL_EDGES)),
+    getFittingGain(getSmallestMargin(extent, ALL_EDGES), TARGET_MARGIN.zoomIn),
     getMaxClearZoomFactor(cameraState) / cameraState.zoomFactor
   )
   if (gain >= ZOOM_IN_GAIN[threshold]) {
@@ -88,8 +88,8 @@ function getSmallestMargin(rect: NormalizedRect, edges: readonly FrameEdge[]): n
 }
 
 /** Zoom scales about the centre, so the side nearest to an edge limits the gain. */
-function getFittingGain(smallestMargin: number): number {
-  return (0.5 - TARGET_MARGIN) / (0.5 - smallestMargin)
+function getFittingGain(smallestMargin: number, targetMargin: number): number {
+  return (0.5 - targetMargin) / (0.5 - smallestMargin)
 }
 
 function getMaxClearZoomFactor({ capabilities }: CameraState): number {

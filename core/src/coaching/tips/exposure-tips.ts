@@ -44,6 +44,7 @@ const DARK_CAVEAT = 'Still a bit dark, but ready when you are.'
 
 const BRIGHTEN_WORDING = {
   instruction: 'Too dark. Slide up to brighten.',
+  chained: 'That’s it. Now slide up to brighten.',
   rewording: 'Put a finger on the picture and drag up.',
   improving: 'A smidge more.',
   overshot: 'Too far. Slide back up a smidge.',
@@ -52,6 +53,7 @@ const BRIGHTEN_WORDING = {
   caveat: DARK_CAVEAT,
   screenReader: {
     instruction: 'Too dark. Turn the Brightness control up.',
+    chained: 'That’s it. Now turn the Brightness control up.',
     rewording: 'Use the Fix it button to brighten the picture.',
     overshot: 'Too far. Turn Brightness back up a smidge.',
     wrongDirection: 'Other way. Turn Brightness up.',
@@ -108,6 +110,7 @@ function getOverexposureWording({ control }: TipContext): CueWording {
   }
   return {
     instruction: 'Too bright. Slide down to dim it.',
+    chained: 'That’s it. Now slide down to dim the picture.',
     rewording: 'Put a finger on the picture and drag down.',
     improving: BRIGHTEN_WORDING.improving,
     overshot: 'Too far. Slide back down a smidge.',
@@ -116,6 +119,7 @@ function getOverexposureWording({ control }: TipContext): CueWording {
     caveat,
     screenReader: {
       instruction: 'Too bright. Turn the Brightness control down.',
+      chained: 'That’s it. Now turn the Brightness control down.',
       rewording: 'Use the Fix it button to dim the picture.',
       overshot: 'Too far. Turn Brightness back down a smidge.',
       wrongDirection: 'Other way. Turn Brightness down.',

@@ -57,9 +57,11 @@ export const FOCUS_TIPS = {
         instruction: context.subjectLabel
           ? `Tap ${tapTarget} to make it sharp.`
           : 'Tap the circle to make the picture sharp.',
+        chained: `That’s it. Now tap ${tapTarget} to make it sharp.`,
         rewording: 'Still blurry. Touch the middle of the circle once.',
         screenReader: {
           instruction: `Use Fix it to make ${context.subjectLabel ? tapTarget : 'the picture'} sharp.`,
+          chained: 'That’s it. Now use Fix it to sharpen the picture.',
           rewording: 'Still blurry. The Fix it button sharpens it.',
         },
       }

@@ -57,6 +57,8 @@ export interface TipContext {
 
 export const PHRASE_KEYS = [
   'instruction',
+  // Confirms the previous correction and gives this instruction in one text.
+  'chained',
   // Replaces an instruction that was ignored.
   'rewording',
   // Progress while the target is still far.

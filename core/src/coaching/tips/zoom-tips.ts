@@ -3,6 +3,9 @@ import { getSubjectNames } from './subject-names'
 
 const ZOOM_CUE = { kind: 'control', topic: 'Zoom', isMeasuredOnDevice: true } as const
 
+/** Zooming out replaces most of the picture, so brightness set first would be set twice. */
+const BRIGHTNESS_CUE_IDS = ['backlight', 'overexposure', 'underexposure', 'low_light'] as const
+
 const WIDEN_PHRASES = {
   rewording: 'Put two fingers on the picture and slide them together.',
   improving: 'A smidge wider.',
@@ -19,7 +22,7 @@ export const ZOOM_TIPS = {
   zoom_out: {
     ...ZOOM_CUE,
     oppositeCueId: 'zoom_in',
-    deferredCueIds: ['min_focus_distance'],
+    deferredCueIds: [...BRIGHTNESS_CUE_IDS, 'min_focus_distance'],
     getWording: (context) => {
       const { whole } = getSubjectNames(context)
       const purpose =
@@ -27,12 +30,14 @@ export const ZOOM_TIPS = {
       return {
         ...WIDEN_PHRASES,
         instruction: `Pinch in ${purpose}.`,
+        chained: `That’s it. Now pinch in ${purpose}.`,
         // The part outside the frame is an estimate until the next reply, so this claims no fit.
         confirmation: 'That’s better.',
         caveat: 'It’s a tight fit, but ready when you are.',
         screenReader: {
           ...WIDEN_PHRASES.screenReader,
           instruction: `Turn the Zoom control down ${purpose}.`,
+          chained: `That’s it. Now turn Zoom down ${purpose}.`,
         },
       }
     },
@@ -56,12 +61,14 @@ export const ZOOM_TIPS = {
       return {
         ...outcomes,
         instruction: `Spread two fingers to bring ${whole} closer.`,
+        chained: `That’s it. Now spread two fingers to bring ${whole} closer.`,
         rewording: 'Put two fingers on the picture and slide them apart.',
         improving: 'A smidge closer.',
         overshot: 'Too far. Spread your fingers a smidge.',
         wrongDirection: 'Other way. Spread your fingers apart.',
         screenReader: {
           instruction: `Turn the Zoom control up to bring ${whole} closer.`,
+          chained: `That’s it. Now turn Zoom up to bring ${whole} closer.`,
           rewording: 'Use the Fix it button to get closer.',
           overshot: 'Too far. Turn Zoom back up a smidge.',
           wrongDirection: 'Other way. Turn Zoom up.',
@@ -72,15 +79,7 @@ export const ZOOM_TIPS = {
   zoom_excessive: {
     ...ZOOM_CUE,
     oppositeCueId: 'zoom_in',
-    // Zooming out replaces most of the picture, so brightness set first would be set twice.
-    deferredCueIds: [
-      'backlight',
-      'overexposure',
-      'underexposure',
-      'low_light',
-      'subject_defocus',
-      'min_focus_distance',
-    ],
+    deferredCueIds: [...BRIGHTNESS_CUE_IDS, 'subject_defocus', 'min_focus_distance'],
     getWording: () => ({
       ...WIDEN_PHRASES,
       instruction: 'Zoom out and walk closer for a clearer picture.',

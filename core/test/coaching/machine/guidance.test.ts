@@ -29,8 +29,7 @@ describe('a followed cue', () => {
       'Keep going.',
       'A smidge more.',
       'Almost there. A smidge more.',
-      'That’s it.',
-      'Tap your dog to make it sharp.',
+      'That’s it. Now tap your dog to make it sharp.',
       'That’s it. Nice and sharp.',
       'Sharp and well lit. Go ahead.',
     ]

@@ -11,8 +11,7 @@ describe('speech', () => {
     coach.advanceTime(5_000, [DEFOCUS_CUE])
     expect(coach.spokenTexts).toEqual([
       'Too dark. Slide up to brighten.',
-      'That’s it.',
-      'Tap your dog to make it sharp.',
+      'That’s it. Now tap your dog to make it sharp.',
     ])
   })
 

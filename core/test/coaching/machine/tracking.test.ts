@@ -122,7 +122,7 @@ describe('subject tracking', () => {
     const coach = startCoach()
     coach.changeCamera({ zoomFactor: 3 })
     receiveReply(coach, { subject: createSubject('dog', 1) })
-    expect(coach.banner?.correction).toEqual({ control: 'zoom', zoomFactor: expect.closeTo(1.4) })
+    expect(coach.banner?.correction).toEqual({ control: 'zoom', zoomFactor: expect.closeTo(1.3) })
   })
 
   it('measures speed from a shift but not from a change of size', () => {

@@ -5,6 +5,7 @@ import { ADVICE_DISPLAY_MS, INACTIVITY_TIMEOUT_MS, PREEMPTION_DELAY_MS } from '.
 import {
   getTravelStops,
   hasReachedTarget,
+  hasUsedControl,
   isAdjustmentSettled,
   isControlIneffective,
   isFarFromTarget,
@@ -17,6 +18,7 @@ import {
   dismissCues,
   isCueHeld,
   isSameAdvice,
+  isSameTopic,
   isSingleStepCue,
   listActionableCues,
   updateGuidance,
@@ -133,19 +135,37 @@ function abandonIneffectiveControl(state: CoachState, step: CueStep): CoachState
 
 function preemptCue(state: CoachState, step: CueStep): CoachState | null {
   const first = listActionableCues(state).at(0)
-  if (!first || compareCuePriority(first.cue, step.cue) >= 0) return null
+  if (!first || !isCueHeld(state, first)) return null
+  // The gesture that this step confirmed has gone on too far.
+  if (
+    step.confirmedCue &&
+    isSameTopic(first.cue, step.confirmedCue) &&
+    !hasUsedControl(state, step)
+  ) {
+    return startCueStep(state, first.cue)
+  }
+  if (compareCuePriority(first.cue, step.cue) >= 0) return null
   const { adjustedAtMs, tappedAtMs } = state.device
   const idleMs = state.timeMs - Math.max(step.startedAtMs, adjustedAtMs, tappedAtMs)
-  if (!isCueHeld(state, first) || idleMs < PREEMPTION_DELAY_MS) return null
+  if (idleMs < PREEMPTION_DELAY_MS) return null
   return startCueStep(recordCueEnd(state, step), first.cue)
+}
+
+/** The user may be unable to change the light, so that advice does not hold up other cues. */
+function isYielding(state: CoachState, step: CueStep): boolean {
+  const isLightingAdvice = !step.cue.correction && CUE_DEFINITIONS[step.cue.id].kind === 'exposure'
+  // A clipped window or sky does not hold up the verdict either.
+  if (isLightingAdvice && step.cue.id === 'overexposure') return true
+  return (
+    (step.isEscalation || isLightingAdvice) &&
+    listActionableCues(state).some(({ cue }) => cue.correction !== null)
+  )
 }
 
 function applyInactivityTimeout(state: CoachState, step: CueStep): CoachState | null {
   const { isBlocking, inactivityTimeoutMs = INACTIVITY_TIMEOUT_MS } = CUE_DEFINITIONS[step.cue.id]
-  // The user may be unable to change the light, so that advice does not hold up other cues.
-  const isYielding =
-    step.isEscalation && listActionableCues(state).some(({ cue }) => cue.correction !== null)
-  if (isYielding) return isAdviceDelivered(state, step) ? dismissCueStep(state, step) : null
+  if (isYielding(state, step))
+    return isAdviceDelivered(state, step) ? dismissCueStep(state, step) : null
   const inactiveMs = state.timeMs - Math.max(step.progressAtMs, step.rewordedAtMs ?? -Infinity)
   if (inactiveMs < inactivityTimeoutMs || step.tappedAtMs !== null) return null
   if (step.rewordedAtMs !== null) return isBlocking ? null : dismissCueStep(state, step)

@@ -10,8 +10,14 @@ import {
   MIN_TRAVEL_STOPS,
 } from './control-progress'
 import type { CueStep, ResolvedStep } from './guidance-state'
-import { dismissCues, isCueHeld, listActionableCues, updateGuidance } from './raised-cues'
-import { startCueStep, startNextStep } from './start-step'
+import {
+  dismissCues,
+  isCueHeld,
+  isSameTopic,
+  listActionableCues,
+  updateGuidance,
+} from './raised-cues'
+import { hasPhrase, startCueStep, startNextStep } from './start-step'
 
 /** A cue that comes and goes by itself this often, as hand tremor does, is dismissed. */
 const MAX_RECURRENCE_COUNT = 4
@@ -39,7 +45,10 @@ export function resolveCueStep(
   step: CueStep,
   phraseKey: ResolvedStep['phraseKey']
 ): CoachState {
-  return updateGuidance(recordCueEnd(state, step), {
+  const endedState = recordCueEnd(state, step)
+  const chainedCue = findChainedCue(endedState, step)
+  if (chainedCue) return startCueStep(endedState, chainedCue, step.cue)
+  return updateGuidance(endedState, {
     step: { type: 'resolved', startedAtMs: state.timeMs, cue: step.cue, phraseKey },
   })
 }
@@ -65,6 +74,13 @@ export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
       ? { cue: step.cue, endedAtMs: state.timeMs, reversalCount: step.reversalCount }
       : null,
   })
+}
+
+/** A correction that is already due follows in the confirmation's own text, without a pause. */
+function findChainedCue(state: CoachState, step: CueStep): Cue | null {
+  const next = listActionableCues(state).at(0)
+  if (!next || !isCueHeld(state, next) || !hasPhrase(state, next.cue, 'chained')) return null
+  return isSameTopic(next.cue, step.cue) ? null : next.cue
 }
 
 /** Whether `cue` may be why the fault of `step` is not measured, as shake hides missed focus. */

@@ -47,8 +47,10 @@ export interface CueStep {
   startedAtMs: number
   cue: Cue
   phraseKey: Exclude<PhraseKey, ResolvedStep['phraseKey'] | 'caveat'>
-  /** Replaces the cue's own instruction: the server's text, or the chosen style tip. */
+  /** A fixed first text: the server's, a style tip, or a confirmation, which must not repeat. */
   instructionText: string | null
+  /** The cue that this step's first text confirms. */
+  confirmedCue: Cue | null
   initialCue: Cue
   initialCameraState: CameraState
   hadSubject: boolean

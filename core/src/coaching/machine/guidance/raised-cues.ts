@@ -52,8 +52,10 @@ export function findWaitingCue(state: CoachState): Cue | undefined {
   return listOpenCues(state).at(0)?.cue
 }
 
-export function isCueHeld({ timeMs, device }: CoachState, { raisedAtMs }: RaisedCue): boolean {
-  return timeMs - Math.max(raisedAtMs, device.tappedAtMs + TAP_SETTLE_MS) >= CUE_HOLD_MS
+export function isCueHeld({ timeMs, device }: CoachState, { cue, raisedAtMs }: RaisedCue): boolean {
+  // Autofocus and metering do not change the subject's size.
+  const settledAtMs = device.tappedAtMs + (cue.correction?.control === 'zoom' ? 0 : TAP_SETTLE_MS)
+  return timeMs - Math.max(raisedAtMs, settledAtMs) >= CUE_HOLD_MS
 }
 
 export function isSingleStepCue(state: CoachState, cue: Cue): boolean {
@@ -67,6 +69,10 @@ export function isSingleStepTaken(state: CoachState, cue: Cue): boolean {
 /** One cue id gives different advice for each control, as backlight does. */
 export function isSameAdvice(first: Cue, second: Cue): boolean {
   return first.id === second.id && first.correction?.control === second.correction?.control
+}
+
+export function isSameTopic(first: Cue, second: Cue): boolean {
+  return CUE_DEFINITIONS[first.id].topic === CUE_DEFINITIONS[second.id].topic
 }
 
 export function dismissCues(state: CoachState, cueIds: readonly CueId[]): CoachState {
@@ -126,12 +132,13 @@ function isControlExhausted({ guidance, device }: CoachState, cue: Cue): boolean
   return isAtLimit || guidance.ineffectiveCues.some((other) => isSameAdvice(cue, other))
 }
 
-function getRaisedAtMs({ guidance, scene, timeMs }: CoachState, cue: Cue): number {
+function getRaisedAtMs({ guidance, scene, device, timeMs }: CoachState, cue: Cue): number {
   const previous = guidance.raisedCues.find((raised) => isSameAdvice(raised.cue, cue))
   const raisedAtMs = previous?.raisedAtMs ?? timeMs
   const { observation } = scene
-  // A reply that names the cue shows that it already held when the frame was sent.
-  return guidance.step.type === 'waiting' && observation?.tip.cueId === cue.id
-    ? Math.min(raisedAtMs, observation.viewpoint.timeMs)
-    : raisedAtMs
+  // It depends on the zoom factor alone, so it has held since the last adjustment.
+  if (cue.id === 'zoom_excessive') return Math.min(raisedAtMs, device.adjustedAtMs)
+  if (guidance.step.type !== 'waiting' || observation?.tip.cueId !== cue.id) return raisedAtMs
+  // The reply and the device have found it in two different frames, which replaces the hold.
+  return Math.min(raisedAtMs, cue.correction ? timeMs - CUE_HOLD_MS : observation.viewpoint.timeMs)
 }

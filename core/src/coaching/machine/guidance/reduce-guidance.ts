@@ -23,6 +23,7 @@ import {
 import {
   findWaitingCue,
   isCueHeld,
+  isSameTopic,
   listActionableCues,
   updateGuidance,
   updateRaisedCues,
@@ -67,8 +68,7 @@ function advanceWaitingStep(state: CoachState, step: WaitingStep): CoachState {
 function advanceResolvedStep(state: CoachState, step: ResolvedStep): CoachState {
   const elapsedMs = state.timeMs - step.startedAtMs
   const nextCue = listActionableCues(state).at(0)?.cue
-  const isContradicted =
-    nextCue && CUE_DEFINITIONS[nextCue.id].topic === CUE_DEFINITIONS[step.cue.id].topic
+  const isContradicted = nextCue && isSameTopic(nextCue, step.cue)
   if (elapsedMs < CONFIRMATION_DISPLAY_MS && !isContradicted) return state
   return elapsedMs >= STEP_TIMEOUT_MS || isNextStepKnown(state, step) ? startNextStep(state) : state
 }
@@ -107,7 +107,8 @@ function hasFreshReply({ scene }: CoachState, step: GuidanceStep): boolean {
 
 function getHaptics(previousStep: GuidanceStep, step: GuidanceStep): CoachEffect[] {
   if (step.type === previousStep.type && step.startedAtMs === previousStep.startedAtMs) return []
-  if (step.type === 'resolved') return [{ type: 'play_haptic', pattern: 'selection' }]
+  if (step.type === 'resolved' || (step.type === 'cue' && step.confirmedCue))
+    return [{ type: 'play_haptic', pattern: 'selection' }]
   if (step.type === 'cue' && step.phraseKey === 'overshot') {
     return [{ type: 'play_haptic', pattern: 'impact' }]
   }

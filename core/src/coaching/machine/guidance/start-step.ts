@@ -2,6 +2,7 @@ import type { Cue, CueId } from '../../cue'
 import { getVerdictCueId } from '../../rules/evaluate-cues'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import type { PhraseKey } from '../../tips/types'
+import { formatCue } from '../banner-view'
 import type { CoachState } from '../coach-state'
 import {
   selectCueContext,
@@ -41,7 +42,11 @@ export function startNextStep(state: CoachState): CoachState {
   return updateGuidance(state, { step, ...(isReady && { readySceneType: selectSceneType(state) }) })
 }
 
-export function startCueStep(state: CoachState, cue: Cue): CoachState {
+export function startCueStep(
+  state: CoachState,
+  cue: Cue,
+  confirmedCue: Cue | null = null
+): CoachState {
   const { timeMs } = state
   const previous = getFollowedUpStep(state, cue)
   const isReversal = previous !== null && CUE_DEFINITIONS[previous.cue.id].oppositeCueId === cue.id
@@ -61,8 +66,9 @@ export function startCueStep(state: CoachState, cue: Cue): CoachState {
     type: 'cue',
     startedAtMs: timeMs,
     cue,
-    phraseKey,
-    instructionText: adviceText ?? serverText,
+    phraseKey: confirmedCue ? 'chained' : phraseKey,
+    confirmedCue,
+    instructionText: confirmedCue ? formatCue(state, cue, 'chained') : (adviceText ?? serverText),
     initialCue: cue,
     initialCameraState: state.device.cameraState,
     hadSubject: state.scene.subjectTrack !== null,

@@ -1,0 +1,59 @@
+import { describe, expect, it } from 'vitest'
+import { createReply } from '../../fixtures/scene-fixtures'
+import {
+  BRIGHT_CUE,
+  createCue,
+  DARK_CUE,
+  DEFOCUS_CUE,
+  FRAME_CENTER,
+  startCoach,
+} from './coach-harness'
+
+function correctBrightness() {
+  const coach = startCoach({ cues: [DARK_CUE, DEFOCUS_CUE] })
+  coach.changeCamera({ exposureBiasEv: 1.2 })
+  coach.advanceTime(250, [DEFOCUS_CUE])
+  return coach
+}
+
+describe('a correction with another one due', () => {
+  it('confirms the first and shows the next marker at once', () => {
+    const coach = correctBrightness()
+    const view = {
+      text: 'That’s it. Now tap your dog to make it sharp.',
+      correction: DEFOCUS_CUE.correction,
+    }
+    expect(coach.banner).toMatchObject({ ...view, label: 'Brightness', phase: 'resolved' })
+    expect(coach.listEffects('play_haptic')).toMatchObject([{ pattern: 'selection' }])
+    coach.advanceTime(625)
+    expect(coach.banner).toMatchObject({ ...view, label: 'Focus', phase: 'active' })
+  })
+
+  it('reports an overshoot of the confirmed gesture', () => {
+    const coach = correctBrightness()
+    coach.changeCamera({ exposureBiasEv: 2 })
+    coach.advanceTime(500, [BRIGHT_CUE, DEFOCUS_CUE])
+    expect(coach.banner?.text).toBe('Too far. Slide back down a smidge.')
+  })
+})
+
+describe('overexposure that no control can correct', () => {
+  it('is stated once and then becomes a caveat', () => {
+    const coach = startCoach({ cues: [createCue('overexposure')] }, 4_000)
+    expect(coach.spokenTexts).toEqual([
+      'Too bright here. Turn away from the light.',
+      'Still bright in places, but ready when you are.',
+    ])
+  })
+})
+
+describe('a frame that is too blurred to recognise', () => {
+  it('is followed by the first sharp frame instead of another blurred one', () => {
+    const reply = createReply()
+    Object.assign(reply.sceneAnalysis, { sceneType: 'other', sceneConfidence: 0, subject: null })
+    const coach = startCoach({ cues: [DEFOCUS_CUE], reply }, 1_750)
+    coach.changeCamera({ focusPoint: FRAME_CENTER })
+    coach.advanceTime(500, [])
+    expect(coach.listEffects('send_frame').map(({ timeMs }) => timeMs)).toEqual([0, 2_000])
+  })
+})
