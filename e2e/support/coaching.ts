@@ -42,7 +42,7 @@ export function getSessionChip(page: Page): Locator {
 
 export function getMarker(
   page: Page,
-  markerName: 'target-ring' | 'brightness-track' | 'pinch-guide'
+  markerName: 'target-ring' | 'brightness-track' | 'pinch-guide' | 'aim-guide' | 'level-line'
 ): Locator {
   return page.getByTestId(markerName)
 }

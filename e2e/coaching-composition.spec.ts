@@ -1,0 +1,40 @@
+import {
+  createSceneState,
+  getBanner,
+  getMarker,
+  getSceneChip,
+  getSpokenTexts,
+  openScene,
+  startCoaching,
+  waitForCaptureReady,
+} from './support/coaching'
+import { expect, test } from './support/fixtures'
+
+test('levels a landscape, then frames and directs a portrait', async ({ app, page }) => {
+  await openScene(app, 'landscape-horizon', { rollDegrees: 9 })
+  await startCoaching(app)
+  await expect(getBanner(page)).toContainText('Lift the phone’s right side')
+  await expect(getMarker(page, 'level-line')).toBeVisible()
+  await app.setDevState('camera', { rollDegrees: 4 })
+  await expect(getBanner(page)).toContainText('A smidge higher on the right')
+  await app.setDevState('camera', { rollDegrees: 0 })
+  await expect(getBanner(page)).toHaveText(/^Idea/)
+  const styleTip = (await getBanner(page).textContent())!.replace('Idea', '')
+  await waitForCaptureReady(page)
+  expect(await getSpokenTexts(app)).toEqual(
+    expect.arrayContaining(['That’s it. Nice and level.', styleTip])
+  )
+
+  await app.setDevState('camera', createSceneState('person-portrait', { offsetRight: 0.24 }))
+  await expect(getBanner(page)).toHaveText(/^FramingMove the phone.* left/)
+  await expect(getMarker(page, 'aim-guide')).toBeVisible()
+  await app.setDevState('camera', { offsetRight: 0 })
+  await expect(getBanner(page)).toContainText('Turn your face a little to your right')
+  await expect(getMarker(page, 'aim-guide')).toBeHidden()
+
+  await app.getButton('Coach').tap()
+  await expect(getBanner(page)).toBeEmpty()
+  await expect(getSceneChip(page)).toHaveText('Person')
+  await app.setDevState('camera', createSceneState('pet-dog'))
+  await expect(getSceneChip(page)).toBeHidden()
+})
