@@ -30,7 +30,7 @@ export function CoachBanner({ viewfinderInsets: { top, bottom } }: CoachBannerPr
 
   return (
     <OverlayView
-      className="absolute inset-x-2 inset-y-0"
+      className={isInViewfinder ? 'absolute inset-x-2 inset-y-0' : 'absolute inset-0'}
       style={{
         paddingTop: isInViewfinder ? top + dockInset : 0,
         paddingBottom: isInViewfinder ? bottom + dockInset : 0,

@@ -1,14 +1,16 @@
 import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
 import type { PreviewLayout } from '@/lib/camera/coordinate-spaces'
+import { getPreviewTop } from '@/lib/camera/viewfinder-layout'
 import { AIM_BOX_HALF_SIZE, AIM_DOT_RADIUS, getAimLayout } from './guide-layout'
-import { getDockInset, getPreviewOffsetY, getRingLayout, type BannerDock } from './marker-layout'
+import { getDockInset, getRingLayout, type BannerDock } from './marker-layout'
 import { getTrackLayout, TRACK_WIDTH } from './track-layout'
 
 /** In order of preference. */
 const DOCKS: readonly BannerDock[] = ['bottom', 'top', 'outer-bottom', 'outer-top']
 /** Of the pinch arrows, the level line and the distance arrows, which are all centred. */
 const CENTERED_MARKER_HALF_HEIGHT = 44
-const COUNTDOWN_HEIGHT = 96
+/** The self-timer's countdown lies within this upper fraction of the viewfinder. */
+const COUNTDOWN_FRACTION = 0.6
 
 /** The heights of the top bar and the filter strip, in layout points. */
 export interface ViewfinderInsets {
@@ -53,7 +55,7 @@ export function getMarkerSpan(
   bannerHeight: number,
   layout: PreviewLayout
 ): VerticalSpan | null {
-  const offsetY = getPreviewOffsetY(layout)
+  const offsetY = getPreviewTop(layout)
   if (correction?.control === 'focus') {
     const { centerY, radius } = getRingLayout(correction, layout)
     return createSpan(offsetY + centerY, radius)
@@ -74,9 +76,8 @@ export function getMarkerSpan(
   return createSpan(layout.viewfinderSize.height / 2, CENTERED_MARKER_HALF_HEIGHT)
 }
 
-/** The self-timer's countdown is drawn just below the chip bar. */
 export function getCountdownSpan(layout: PreviewLayout): VerticalSpan {
-  return { top: 0, bottom: getDockInset(layout) + COUNTDOWN_HEIGHT }
+  return { top: 0, bottom: COUNTDOWN_FRACTION * layout.viewfinderSize.height }
 }
 
 function createSpan(centerY: number, halfHeight: number): VerticalSpan {

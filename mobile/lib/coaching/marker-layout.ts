@@ -5,7 +5,7 @@ import {
   getPreviewSize,
   type PreviewLayout,
 } from '@/lib/camera/coordinate-spaces'
-import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
+import { getBarInset, getPreviewTop, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
 
 const MIN_RING_RADIUS = 26
 const MAX_RING_RADIUS_FRACTION = 0.13
@@ -46,15 +46,11 @@ export function getDockInset(layout: PreviewLayout): number {
 
 /** Distance from the preview's top edge to the lower edge of the chip bar; 0 if that is above it. */
 export function getChipBarInset(layout: PreviewLayout): number {
-  return Math.max(0, getDockInset(layout) - getPreviewOffsetY(layout))
+  return Math.max(0, getDockInset(layout) - getPreviewTop(layout))
 }
 
 /** Distance from the preview's top edge to the top edge of a banner at the bottom dock. */
 export function getBannerTop(layout: PreviewLayout, bannerHeight: number): number {
   const bannerBottom = layout.viewfinderSize.height - getDockInset(layout)
-  return bannerBottom - bannerHeight - getPreviewOffsetY(layout)
-}
-
-export function getPreviewOffsetY(layout: PreviewLayout): number {
-  return (layout.viewfinderSize.height - getPreviewSize(layout).height) / 2
+  return bannerBottom - bannerHeight - getPreviewTop(layout)
 }

@@ -3,6 +3,7 @@ import type { Cue, CueId } from '../cue'
 import type { Face } from '../scene-analysis'
 import { findKeypoint, listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
+import { isWideView } from './framing-targets'
 import { selectThreshold, type Threshold } from './hysteresis'
 
 type Limit = Record<Threshold, number>
@@ -21,6 +22,7 @@ const MAX_GROUP_GAP: Limit = { entry: 0.6, exit: 0.25 }
 const MAX_PET_DEPRESSION_DEGREES: Limit = { entry: 35, exit: 22 }
 
 export function evaluatePoseCues(context: CueContext): Cue[] {
+  if (isWideView(context.sceneType)) return []
   switch (context.subject?.label) {
     case 'person':
       return listSubjectFaces(context).flatMap((face) => [
