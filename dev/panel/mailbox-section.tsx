@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react'
+import { sendDevRequest } from '../send-dev-request'
 import type { MailboxResponse, ReceivedMail } from '../server/received-mail'
 import { launchOptions } from '../state/launch-options'
 import { PanelSection } from './controls'
@@ -39,8 +40,7 @@ export function MailboxSection(): ReactNode {
 }
 
 async function fetchMessages(): Promise<ReceivedMail[]> {
-  const response = await fetch(`${launchOptions.apiUrl}/dev/mail`)
-  if (!response.ok) throw new Error(`GET /dev/mail returned status ${response.status}`)
+  const response = await sendDevRequest(`${launchOptions.apiUrl}/dev/mail`)
   const { messages }: MailboxResponse = await response.json()
   return messages
 }

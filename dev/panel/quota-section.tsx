@@ -2,6 +2,7 @@ import { entitlementSchema, type Entitlement } from '@smidge/core/entitlement/en
 import { useState, type ReactNode } from 'react'
 import { runInBackground } from '../fakes/fake-foreground-monitor'
 import { secretStore } from '../fakes/fake-token-store'
+import { sendDevRequest } from '../send-dev-request'
 import { launchOptions } from '../state/launch-options'
 import { PanelSection } from './controls'
 
@@ -33,14 +34,10 @@ async function exhaustQuota(): Promise<Entitlement> {
 }
 
 async function setUsage(usedThisPeriod: number): Promise<Entitlement> {
-  const response = await fetch(`${launchOptions.apiUrl}/dev/usage`, {
+  const response = await sendDevRequest(`${launchOptions.apiUrl}/dev/usage`, {
     method: 'PUT',
-    headers: {
-      Authorization: `Bearer ${secretStore.getState().token}`,
-      'Content-Type': 'application/json',
-    },
+    headers: { Authorization: `Bearer ${secretStore.getState().token}` },
     body: JSON.stringify({ usedThisPeriod }),
   })
-  if (!response.ok) throw new Error(`PUT /dev/usage returned status ${response.status}`)
   return entitlementSchema.parse(await response.json())
 }

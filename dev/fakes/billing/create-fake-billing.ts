@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand'
 import { isUpgrade } from '@/lib/billing/tier-order'
 import type { Billing, StoreProduct, StorePurchase } from '@/lib/services/billing'
 import type { NetworkMonitor } from '@/lib/services/device'
+import { sendDevRequest } from '../../send-dev-request'
 import { encodeFakeReceipt } from '../../server/fake-receipt'
 import {
   getActiveSubscription,
@@ -75,12 +76,10 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
     if (!activeSubscription) return
     const subscription = { ...activeSubscription, expiresAt: new Date().toISOString() }
     // The server cannot query a store that lives in the browser, so the change is pushed to it.
-    const response = await fetch(`${apiUrl}/dev/store/receipts`, {
+    await sendDevRequest(`${apiUrl}/dev/store/receipts`, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify(createPurchase(subscription)),
     })
-    if (!response.ok) throw new Error(`POST /dev/store/receipts returned status ${response.status}`)
     accountStore.setState({ subscription, scheduledProductId: null })
   }
 
