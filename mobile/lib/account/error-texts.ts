@@ -8,7 +8,7 @@ const TEXT_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   mail_unavailable: 'We can’t send e-mail right now. Try again in a few minutes.',
 }
 
-/** Words the failure of an account request for the user. */
+/** Maps the error of an account request to user-facing text. */
 export function getAccountErrorText(error: unknown): string {
   if (!(error instanceof ApiError) || error.code === null) {
     return 'Smidge can’t connect. Check your connection and try again.'

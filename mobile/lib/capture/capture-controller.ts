@@ -7,7 +7,7 @@ import type { FilterController } from '@/lib/filters/filter-controller'
 import type { CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import type { SettingsStore } from '@/lib/settings/settings'
-import { createCaptureProcessor, type CapturePipelineDependencies } from './capture-pipeline'
+import { createCaptureProcessor, type CaptureProcessorDependencies } from './capture-processor'
 import type { CaptureRequest } from './capture-request'
 import { startCountdown, type CountdownSpeech } from './countdown'
 import { syncLivePhotoMode, type LivePhotoStatus } from './live-photo-mode'
@@ -33,7 +33,7 @@ export interface CaptureController {
   cancelCountdown(): boolean
 }
 
-export interface CaptureControllerDependencies extends CapturePipelineDependencies {
+export interface CaptureControllerDependencies extends CaptureProcessorDependencies {
   services: Pick<Services, 'haptics'>
   settingsStore: SettingsStore
   cameraController: Pick<CameraController, 'store' | 'retainSession'>

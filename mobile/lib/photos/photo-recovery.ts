@@ -17,7 +17,10 @@ import { erasePhoto, isDiskFull, readImageSize, type PhotoRepository } from './p
 export async function recoverPhotos(repository: PhotoRepository): Promise<void> {
   const { database, fileStore } = repository
   if (!(await hasPhotoRecords(database))) {
-    const originals = describeFiles(await fileStore.listFiles(ORIGINAL_DIRECTORY), 'complete')
+    const originals = createRecoveredPhotos(
+      await fileStore.listFiles(ORIGINAL_DIRECTORY),
+      'complete'
+    )
     await insertRecoveredPhotos(database, originals)
   }
 
@@ -29,7 +32,7 @@ export async function recoverPhotos(repository: PhotoRepository): Promise<void> 
   for (const { id } of await selectDeletingPhotos(database)) {
     await erasePhoto(repository, id).catch(reportFailure)
   }
-  const drafts = describeFiles(await fileStore.listFiles(DRAFT_DIRECTORY), 'draft')
+  const drafts = createRecoveredPhotos(await fileStore.listFiles(DRAFT_DIRECTORY), 'draft')
   await insertRecoveredPhotos(database, drafts).catch(reportFailure)
   for (const { id } of drafts) await recoverDraft(repository, id).catch(reportFailure)
 }
@@ -50,7 +53,10 @@ async function recoverDraft({ database, fileStore }: PhotoRepository, id: string
   await fileStore.deleteFile(paths.draft)
 }
 
-function describeFiles(files: StoredFile[], state: RecoveredPhoto['state']): RecoveredPhoto[] {
+function createRecoveredPhotos(
+  files: StoredFile[],
+  state: RecoveredPhoto['state']
+): RecoveredPhoto[] {
   const fileNames = new Set(files.map((file) => file.name))
   return files.flatMap(({ name, modifiedAtMs }) => {
     const id = name.slice(0, -'.jpg'.length)

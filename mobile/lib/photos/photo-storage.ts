@@ -57,7 +57,7 @@ export function createPhotoStorage(dependencies: PhotoDependencies): PhotoStorag
     deletePhoto: (id) => enqueueCommand(id, () => deletePhoto(context, id)),
     copyToLibrary: (id) => enqueueCommand(id, () => libraryCopier.copyRequestedPhoto(id)),
     async sharePhoto(id) {
-      // Waits for the full-size file, but an open share sheet holds up no later command.
+      // Waits for the full-size file, but an open share sheet blocks no later command.
       await lastCommandById.get(id)
       await sharePhoto(context, id)
     },

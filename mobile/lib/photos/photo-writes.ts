@@ -67,7 +67,7 @@ export async function erasePhoto(
   await markPhotoDeleted(database, id)
 }
 
-/** The platforms word a full disk differently, so a failed write is classified by the free space. */
+/** Out-of-space errors differ by platform, so a failed write is classified by the free space. */
 export function isDiskFull(fileStore: PhotoFileStore): boolean {
   const largestPhotoBytes = 50_000_000
   return fileStore.getAvailableBytes() < largestPhotoBytes

@@ -38,16 +38,16 @@ export async function savePhoto(
   } catch (error) {
     const isOutOfSpace = isDiskFull(services.photoFileStore)
     if (!isOutOfSpace) console.error(`Saving photo ${id} failed`, error)
-    toastStore.showToast({ tone: 'error', text: formatFailure(isOutOfSpace, hasDraft) })
+    toastStore.showToast({ tone: 'error', text: getFailureText(isOutOfSpace, hasDraft) })
     return 'failed'
   }
 
-  // The photo is safe by now, and the next launch removes a draft that is left over.
+  // The photo is already durable, and the next launch deletes an orphaned draft.
   await Promise.allSettled([services.photoFileStore.deleteFile(getPhotoPaths(id).draft)])
   return 'saved'
 }
 
-function formatFailure(isOutOfSpace: boolean, hasDraft: boolean): string {
+function getFailureText(isOutOfSpace: boolean, hasDraft: boolean): string {
   const outcome = hasDraft
     ? 'Only a small copy of that photo was saved.'
     : 'That photo wasn’t saved.'

@@ -2,8 +2,8 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { KeyValueStorage } from '@/lib/persisted-store'
 
 /**
- * Reads every stored value in one batch, and rejects if that fails. A store that met the failure
- * itself would start from its defaults and then overwrite the stored value.
+ * Reads every stored value in one batch, and rejects if that fails. A store whose own read
+ * failed would start from its defaults and then overwrite the stored value.
  */
 export async function preloadStorage(asyncStorage: AsyncStorageStatic): Promise<KeyValueStorage> {
   const valueByKey = new Map(await asyncStorage.multiGet(await asyncStorage.getAllKeys()))

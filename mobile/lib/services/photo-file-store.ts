@@ -5,7 +5,7 @@ export interface StoredFile {
 
 /** The app's photo files. Every path is relative to the documents directory. */
 export interface PhotoFileStore {
-  /** Precedes every other call of a launch, and discards the remains of interrupted writes. */
+  /** Precedes every other call of a launch, and deletes the temporary files of failed writes. */
   openStore(): Promise<void>
   /** Valid for this launch only. The file need not exist. */
   getFileUri(path: string): string

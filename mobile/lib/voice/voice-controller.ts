@@ -9,7 +9,7 @@ import {
   downloadLanguage,
   isVoiceEnabled,
   requestVoicePermissions,
-  type SetupDependencies,
+  type VoiceSetupDependencies,
 } from './voice-setup'
 import type { Caption, VoiceState } from './voice-state'
 
@@ -26,7 +26,7 @@ export interface VoiceController {
 }
 
 export function createVoiceController(
-  dependencies: CommandDependencies & SetupDependencies
+  dependencies: CommandDependencies & VoiceSetupDependencies
 ): VoiceController {
   const { services, cameraController, speechOutput, permissions, settingsStore } = dependencies
   const { recognizer } = services.voice

@@ -10,14 +10,14 @@ const DENIAL_TEXTS = {
   speech: 'Voice commands need speech recognition.',
 }
 
-export interface SetupDependencies {
+export interface VoiceSetupDependencies {
   services: Pick<Services, 'voice' | 'permissionService' | 'lockStateMonitor'>
   permissions: Permissions
   settingsStore: SettingsStore
   toastStore: Pick<ToastStore, 'showToast'>
 }
 
-export function isVoiceEnabled({ permissions, settingsStore }: SetupDependencies): boolean {
+export function isVoiceEnabled({ permissions, settingsStore }: VoiceSetupDependencies): boolean {
   const statuses = permissions.store.getState()
   const isDenied = VOICE_PERMISSIONS.some((name) => statuses[name] === 'denied')
   return settingsStore.getState().voiceEnabled && !isDenied
@@ -28,7 +28,7 @@ export async function requestVoicePermissions({
   services,
   permissions,
   toastStore,
-}: SetupDependencies): Promise<boolean> {
+}: VoiceSetupDependencies): Promise<boolean> {
   const { lockStateMonitor } = services
   for (const name of VOICE_PERMISSIONS) {
     // The system shows no permission prompt over the Lock Screen.
@@ -48,7 +48,10 @@ export async function requestVoicePermissions({
   return true
 }
 
-export async function downloadLanguage({ services, toastStore }: SetupDependencies): Promise<void> {
+export async function downloadLanguage({
+  services,
+  toastStore,
+}: VoiceSetupDependencies): Promise<void> {
   toastStore.showToast({ text: 'Getting English for voice commands. This can take a few minutes.' })
   try {
     if ((await services.voice.recognizer.downloadLanguage()) === 'pending') return

@@ -17,7 +17,7 @@ async function launchSignedInApp() {
 }
 
 describe('sign-in', () => {
-  it('accepts the right code after a refused one, and keeps the usage', async () => {
+  it('accepts a valid code after a rejected one, and keeps the usage', async () => {
     const app = await launchApp()
     await app.waitForEntitlement({ usedThisPeriod: 0 })
     await (await app.createApiClient()).startSession()
@@ -61,7 +61,7 @@ describe('sign-in', () => {
     expect(createAnonymousAccount).not.toHaveBeenCalled()
   })
 
-  it('words a rejected address, a rate limit and an outage differently', async () => {
+  it('maps a rejected address, a rate limit and an outage to distinct texts', async () => {
     const app = await launchApp()
     const email = createEmail()
     const getErrorText = (address) => app.requestCode(address).catch(getAccountErrorText)

@@ -79,7 +79,7 @@ describe('after a kill', () => {
   })
 })
 
-describe('after damage between launches', () => {
+describe('after storage changes between launches', () => {
   it('opens photos from a moved documents directory', async () => {
     const { device } = await launchWithPhotos(['a'], {}, { isLive: true })
     device.documentsUri = 'file:///container-2/Documents'

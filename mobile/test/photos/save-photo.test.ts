@@ -103,7 +103,7 @@ describe('savePhoto', () => {
     expect(app.device.fileByPath.size).toBe(0)
   })
 
-  it('keeps the draft and says so when loadFiles rejects', async () => {
+  it('keeps the draft and shows an error when loadFiles rejects', async () => {
     vi.spyOn(console, 'error').mockImplementation(() => {})
     const app = await launchApp()
     const loadFiles = () => Promise.reject(new Error('GL context lost'))

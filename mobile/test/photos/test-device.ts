@@ -7,7 +7,7 @@ import { settingsSchema } from '@/lib/settings/settings'
 import { flushPromises } from '../support/flush-promises'
 import { createTestDatabase } from './test-database'
 
-/** The state that outlives a launch, and the faults that the next calls meet. */
+/** The state that outlives a launch, and the injected faults. */
 export function createTestDevice(overrides = {}) {
   return {
     database: createTestDatabase(),

@@ -36,7 +36,7 @@ describe('delivery', () => {
     expect(requests.map(({ id }) => id)).toEqual([messageId, messageId])
   })
 
-  it('does not take a captive portal’s 200 response for a delivery', async () => {
+  it('does not treat a captive portal’s 200 response as a delivery', async () => {
     const app = await launchSupport()
     app.device.handleRequest.mockResolvedValueOnce(new Response('<h1>Hotel Wi-Fi</h1>'))
     app.submitMessage()

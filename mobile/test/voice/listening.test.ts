@@ -96,7 +96,7 @@ describe('listening', () => {
 describe('permissions', () => {
   const createUndecidedStatuses = () => ({ microphone: 'undetermined', speech: 'undetermined' })
 
-  it('asks for both at first use, then listens', async () => {
+  it('requests both at first use, then listens', async () => {
     const fixture = await createVoiceFixture({ statuses: createUndecidedStatuses() })
     const { requestPermission } = fixture.services.permissionService
     expect(requestPermission).not.toHaveBeenCalled()
@@ -105,7 +105,7 @@ describe('permissions', () => {
     expect(fixture.getState().status).toBe('listening')
   })
 
-  it('stops asking after a denial, and explains why the button is gone', async () => {
+  it('requests no further permission after a denial, and shows a toast', async () => {
     const statuses = createUndecidedStatuses()
     const fixture = await createVoiceFixture({ statuses, promptAnswer: 'denied' })
     await fixture.toggleListening()

@@ -12,7 +12,7 @@ import type { StillRenderer } from './still-renderer'
 /** Resolves when the photo is stored or its failure has been shown. */
 export type CaptureProcessor = (request: CaptureRequest) => Promise<void>
 
-export interface CapturePipelineDependencies {
+export interface CaptureProcessorDependencies {
   cameraController: Pick<CameraController, 'store' | 'retainSession'>
   photoStorage: Pick<PhotoStorage, 'savePhoto'>
   speechOutput: Pick<SpeechOutput, 'suspendSpeech'>
@@ -30,7 +30,7 @@ export function createCaptureProcessor({
   speechOutput,
   stillRenderer,
   toastStore,
-}: CapturePipelineDependencies): CaptureProcessor {
+}: CaptureProcessorDependencies): CaptureProcessor {
   // Drafts encode concurrently, but enter the drawer in the order of the presses.
   const enqueueDraft = pLimit(1)
   // Only one full-size image is in memory at a time.
