@@ -79,8 +79,9 @@ export class ApiClient {
     attachmentBytes?: Uint8Array
   ): Promise<ApiResponse<{ id: string }>> {
     const form = new FormData()
-    for (const [name, value] of Object.entries({ id: randomUUID(), ...fields }))
+    for (const [name, value] of Object.entries({ id: randomUUID(), ...fields })) {
       form.set(name, value)
+    }
     if (attachmentBytes) {
       form.set('attachment', new Blob([new Uint8Array(attachmentBytes)]), 'photo.jpg')
     }

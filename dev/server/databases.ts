@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto'
 import pg from 'pg'
 import {
-  executeStatement,
   getDatabaseName,
   readEnvironment,
   replaceDatabaseName,
   resolveDatabaseUrl,
 } from './database-address'
+import { executeStatement } from './execute-statement'
 
 const MAINTENANCE_DATABASE_NAME = 'postgres'
 const UNDEFINED_DATABASE_SQLSTATE = '3D000'
@@ -36,18 +36,31 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `smidge_test_${randomBytes(8).toString('hex')}`
   const url = replaceDatabaseName(resolveDatabaseUrl(readEnvironment()), databaseName)
   await createDatabase(url)
-  return {
-    url,
-    drop: () =>
-      executeMaintenanceStatement(url, `drop database if exists ${databaseName} with (force)`),
-  }
+  return { url, drop: () => dropDatabase(url) }
+}
+
+/** Runs `statement` on the maintenance database of the server at `url`. */
+export function executeMaintenanceStatement(url: string, statement: string): Promise<void> {
+  return executeStatement(replaceDatabaseName(url, MAINTENANCE_DATABASE_NAME), statement)
 }
 
 function createDatabase(url: string): Promise<void> {
-  const identifier = pg.escapeIdentifier(getDatabaseName(url))
-  return executeMaintenanceStatement(url, `create database ${identifier}`)
+  return executeMaintenanceStatement(url, `create database ${quoteDatabaseName(url)}`)
 }
 
-function executeMaintenanceStatement(url: string, statement: string): Promise<void> {
-  return executeStatement(replaceDatabaseName(url, MAINTENANCE_DATABASE_NAME), statement)
+/**
+ * `DROP DATABASE ... WITH (FORCE)` fails for a non-superuser while an autovacuum worker is
+ * connected. A plain drop stops that worker itself, so only this role's connections are terminated.
+ */
+async function dropDatabase(url: string): Promise<void> {
+  await executeMaintenanceStatement(
+    url,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${pg.escapeLiteral(getDatabaseName(url))} and usename = current_user`
+  )
+  await executeMaintenanceStatement(url, `drop database if exists ${quoteDatabaseName(url)}`)
+}
+
+function quoteDatabaseName(url: string): string {
+  return pg.escapeIdentifier(getDatabaseName(url))
 }

@@ -4,7 +4,7 @@ import { productIdSchema } from '@smidge/core/entitlement/products'
 
 const RECEIPT_PREFIX = 'dev-store:'
 
-export const fakeSubscriptionSchema = z.object({
+const fakeSubscriptionSchema = z.object({
   /** Constant across renewals and plan changes, which therefore share one quota. */
   originalTransactionId: z.string().min(1).max(100),
   productId: productIdSchema,

@@ -5,7 +5,7 @@ import type {
 import { ApiError } from '@smidge/server/http/api-error'
 import { decodeFakeReceipt, type FakeReceipt } from './fake-receipt'
 
-/** Like a real store, it answers an old receipt with the subscription's newest known state. */
+/** Like a real store, it returns a subscription's newest known state for any of its receipts. */
 export function createFakeStoreVerifier(): StoreVerifier {
   const newestReceiptById = new Map<string, FakeReceipt>()
 

@@ -29,9 +29,9 @@ export const CANNED_TIPS: CoachTip[] = [
 ]
 
 /** A fixed reply, or a function that can delay or reject it. */
-export type ScriptStep = FrameResponse | ((request: FrameAnalysisRequest) => Promise<FrameResponse>)
+type ScriptStep = FrameResponse | ((request: FrameAnalysisRequest) => Promise<FrameResponse>)
 
-export interface ScriptedFrameAnalyzer extends FrameAnalyzer {
+interface ScriptedFrameAnalyzer extends FrameAnalyzer {
   /** Replaces the script and restarts it. The default is the canned tips. */
   setScript(steps?: ScriptStep[]): void
 }

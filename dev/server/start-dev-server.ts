@@ -6,6 +6,7 @@ import type { FrameAnalyzer } from '@smidge/server/analysis/frame-analyzer'
 import { createApp } from '@smidge/server/app'
 import { closeDependencies, createDependencies } from '@smidge/server/dependencies'
 import type { Dependencies, Secrets, Settings } from '@smidge/server/dependencies'
+import type { StoreVerifiers } from '@smidge/server/entitlement/stores/store-verifier'
 import { startHttpServer } from '@smidge/server/http/http-server'
 import type { RateLimitOverrides } from '@smidge/server/http/rate-limiter'
 import { startBackgroundTasks } from '@smidge/server/jobs/background-tasks'
@@ -32,6 +33,8 @@ export interface DevServerOptions {
   database: DatabaseAddress
   /** Closed together with the server. */
   frameAnalyzer: FrameAnalyzer
+  /** The default is the fake store on both platforms. */
+  storeVerifiers?: StoreVerifiers
   port?: number
   host?: string
   secrets?: Secrets
@@ -74,7 +77,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     {
       logger: createLogger(options.logLevel ?? 'error', options.logDestination),
       frameAnalyzer: options.frameAnalyzer,
-      storeVerifiers: { ios: fakeStore, android: fakeStore },
+      storeVerifiers: options.storeVerifiers ?? { ios: fakeStore, android: fakeStore },
     }
   )
   const stopBackgroundTasks = runsBackgroundTasks ? startBackgroundTasks(dependencies) : undefined

@@ -26,7 +26,7 @@ export interface Settings extends Secrets {
 }
 
 /** The collaborators that each entry point constructs itself. */
-export interface Adapters {
+interface Adapters {
   logger: Logger
   frameAnalyzer: FrameAnalyzer
   storeVerifiers: StoreVerifiers

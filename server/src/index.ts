@@ -1,8 +1,9 @@
 import { fileURLToPath } from 'node:url'
 import type { Logger } from 'pino'
+import { storePlatformSchema } from '@smidge/core/api/purchases'
 import { createPooledFrameAnalyzer } from './analysis/pooled-frame-analyzer'
 import { createApp } from './app'
-import { ConfigError, loadConfig, type Config } from './config/load-config'
+import { ConfigError, listStoreVariableNames, loadConfig, type Config } from './config/load-config'
 import { closeDependencies, createDependencies, type Settings } from './dependencies'
 import { createStoreVerifiers } from './entitlement/stores/create-store-verifiers'
 import { startHttpServer } from './http/http-server'
@@ -22,8 +23,9 @@ try {
 
 async function runServer(config: Config, logger: Logger): Promise<void> {
   const storeVerifiers = createStoreVerifiers(config)
-  for (const [platform, verifier] of Object.entries(storeVerifiers)) {
-    if (!verifier) logger.warn({ platform }, 'Store is not configured; its receipts get a 503')
+  for (const platform of storePlatformSchema.options.filter((name) => !storeVerifiers[name])) {
+    const unsetVariables = listStoreVariableNames(platform)
+    logger.warn({ platform, unsetVariables }, 'Store is not configured; its receipts get a 503')
   }
   const frameAnalyzer = await createPooledFrameAnalyzer({
     workerCount: config.ANALYSIS_WORKER_COUNT,

@@ -19,7 +19,7 @@ const REQUIRED_VARIABLES = {
   SUPPORT_EMAIL: 'support@example.com',
 }
 
-function listProblems(environment: Record<string, string>) {
+function listIssues(environment: Record<string, string>) {
   try {
     loadConfig(environment)
     return []
@@ -30,7 +30,7 @@ function listProblems(environment: Record<string, string>) {
 
 describe('loadConfig', () => {
   it('names every required variable that is missing or empty', () => {
-    expect(listProblems({ HASH_SECRET: ' ' })).toEqual(
+    expect(listIssues({ HASH_SECRET: ' ' })).toEqual(
       Object.keys(REQUIRED_VARIABLES).map((name) => `${name}: is not set`)
     )
   })
@@ -54,15 +54,15 @@ describe('loadConfig', () => {
     ['RATE_LIMITS', '{"unknownLimit":1}'],
     ['ALLOW_SANDBOX_PURCHASES', 'sometimes'],
   ])('names an invalid %s without its value', (name, value) => {
-    const problems = listProblems({ ...REQUIRED_VARIABLES, [name]: value })
+    const issues = listIssues({ ...REQUIRED_VARIABLES, [name]: value })
 
-    expect(problems).toEqual([expect.stringContaining(name)])
-    expect(problems[0]).not.toContain(value)
+    expect(issues).toEqual([expect.stringContaining(name)])
+    expect(issues[0]).not.toContain(value)
   })
 
   it('requires all variables of a store once one is set', () => {
     expect(
-      listProblems({ ...REQUIRED_VARIABLES, GOOGLE_PLAY_PACKAGE_NAME: 'com.example.smidge' })
+      listIssues({ ...REQUIRED_VARIABLES, GOOGLE_PLAY_PACKAGE_NAME: 'com.example.smidge' })
     ).toEqual(['GOOGLE_PLAY_SERVICE_ACCOUNT_KEY: is not set'])
   })
 

@@ -1,25 +1,16 @@
-import { randomUUID } from 'node:crypto'
 import { sql } from 'drizzle-orm'
 import { describe, expect, it, vi } from 'vitest'
-import {
-  executeStatement,
-  getDatabaseName,
-  replaceDatabaseName,
-} from '../../dev/server/database-address'
+import { getDatabaseName } from '../../dev/server/database-address'
+import { executeMaintenanceStatement } from '../../dev/server/databases'
 import { runTransaction } from '../src/db/database'
-import { startHttpServer } from '../src/http/http-server'
-import {
-  advanceClock,
-  createEmail,
-  createImage,
-  DAY_MS,
-  formatOutcome,
-  setUpTestServer,
-} from './fixtures/test-server'
+import { advanceClock, DAY_MS } from './fixtures/clock'
+import { formatOutcome } from './fixtures/requests'
+import { createEmail, createImage } from './fixtures/test-data'
+import { setUpTestServer } from './fixtures/test-server'
 
-describe('logging and database faults', () => {
-  const context = setUpTestServer()
+const context = setUpTestServer()
 
+describe('logging', () => {
   it('logs requests as JSON without tokens, codes, addresses or frames', async () => {
     const email = createEmail()
     const code = await context.requestCode(email)
@@ -56,18 +47,23 @@ describe('logging and database faults', () => {
     expect(context.logLines.join('')).toContain('reject_all')
     expect(context.logLines.join('')).not.toContain('A private message')
   })
+})
 
+describe('database operation', () => {
   it('reports an outage on /health and resumes after losing a connection in a transaction', async () => {
     const { database } = context.server.dependencies
-    const databaseName = getDatabaseName(context.database.url)
-    const executeOnServer = (statement: string) =>
-      executeStatement(replaceDatabaseName(context.database.url, 'postgres'), statement)
+    const { url } = context.database
+    const databaseName = getDatabaseName(url)
     const getHealth = async () => formatOutcome(await context.client.sendRequest('GET', '/health'))
     const client = await context.client.createAnonymousClient()
 
     const interruptedTransaction = runTransaction(database, async (transaction) => {
-      await executeOnServer(`alter database ${databaseName} allow_connections false`)
-      await executeOnServer(
+      await executeMaintenanceStatement(
+        url,
+        `alter database ${databaseName} allow_connections false`
+      )
+      await executeMaintenanceStatement(
+        url,
         `select pg_terminate_backend(pid, 10000) from pg_stat_activity
          where datname = '${databaseName}' and usename = current_user`
       )
@@ -76,7 +72,7 @@ describe('logging and database faults', () => {
     await expect(interruptedTransaction).rejects.toThrow('Failed query')
     expect(await getHealth()).toBe('503 database_unavailable')
 
-    await executeOnServer(`alter database ${databaseName} allow_connections true`)
+    await executeMaintenanceStatement(url, `alter database ${databaseName} allow_connections true`)
     expect(await getHealth()).toBe('200')
     expect((await client.startSession()).body.entitlement.usedThisPeriod).toBe(1)
     expect(database.$client.idleCount).toBe(database.$client.totalCount)
@@ -92,63 +88,5 @@ describe('logging and database faults', () => {
     advanceClock(2 * DAY_MS)
     await context.runBackgroundTasks()
     expect(await selectRows()).toHaveLength(0)
-  })
-
-  it.each([
-    ['malformed JSON', '/auth/anonymous', '{', '400 request_invalid'],
-    ['a body above 32 KB', '/auth/anonymous', ' '.repeat(40_000), '413 request_too_large'],
-    ['a malformed path', '/coach/sessions/%E0/end', '', '400 request_invalid'],
-  ])('returns a JSON error for %s', async (_name, path, body, expectedOutcome) => {
-    const response = await context.client.sendRequest('POST', path, Buffer.from(body), {
-      'Content-Type': 'application/json',
-    })
-
-    expect(formatOutcome(response)).toBe(expectedOutcome)
-  })
-})
-
-describe.each([0, 1])('per-client limits with trustedProxyCount %i', (trustedProxyCount) => {
-  const rateLimitOverrides = {
-    installationsPerClient: 1,
-    codesPerClient: 1,
-    codeAttemptsPerClient: 1,
-  }
-  const context = setUpTestServer({ settings: { trustedProxyCount, rateLimitOverrides } })
-
-  it.each([
-    ['/auth/anonymous', () => ({ installationId: randomUUID() })],
-    ['/auth/code', () => ({ email: createEmail() })],
-    ['/auth/verify', () => ({ email: createEmail(), code: '123456' })],
-  ])('count %s by the address that a trusted proxy appended', async (path, createBody) => {
-    const isLimited = async (forwardedFor: string) =>
-      (
-        await context.client.sendRequest('POST', path, createBody(), {
-          'X-Forwarded-For': forwardedFor,
-        })
-      ).status === 429
-
-    expect(await isLimited('2001:db8::1')).toBe(false)
-    expect(await isLimited('2001:db8::2')).toBe(true)
-    expect(await isLimited('192.0.2.1, 2001:db8::1')).toBe(true)
-    expect(await isLimited('192.0.2.1')).toBe(trustedProxyCount === 0)
-    expect(await isLimited('::ffff:192.0.2.1')).toBe(true)
-  })
-})
-
-describe('HTTP server shutdown', () => {
-  it('completes a request in flight and refuses new connections', async () => {
-    let closed: Promise<void> | undefined
-    const httpServer = await startHttpServer(
-      (_request, response) => {
-        closed = httpServer.close()
-        setTimeout(() => response.end('complete'), 120)
-      },
-      { port: 0, host: '127.0.0.1' }
-    )
-    const url = `http://127.0.0.1:${httpServer.port}`
-
-    expect(await (await fetch(url)).text()).toBe('complete')
-    await closed
-    await expect(fetch(url)).rejects.toThrow('fetch failed')
   })
 })

@@ -8,7 +8,7 @@ import { ApiClient } from '../../dev/server/api-client'
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/server/databases'
 import { loadPersistentSecrets } from '../../dev/server/secrets'
 import journal from '../migrations/meta/_journal.json'
-import { countOutcomes, runInParallel } from './fixtures/test-server'
+import { countOutcomes, runInParallel } from './fixtures/requests'
 
 const childProcesses: ChildProcess[] = []
 let stateDirectory: string

@@ -12,5 +12,3 @@ export const tokenResponseSchema = z.object({ token: z.string() })
 export const keySetResponseSchema = z.object({ keys: z.array(z.looseObject({ kty: z.string() })) })
 
 export type TokenClaims = z.infer<typeof tokenClaimsSchema>
-export type TokenResponse = z.infer<typeof tokenResponseSchema>
-export type KeySetResponse = z.infer<typeof keySetResponseSchema>

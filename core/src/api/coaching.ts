@@ -6,8 +6,8 @@ import { entitlementSchema } from '../entitlement/entitlement'
 /** The frame route's optional query parameter, whose value is a `CameraState` as JSON. */
 export const CAMERA_STATE_QUERY_PARAMETER = 'camera'
 
-export const sessionStateSchema = z.enum(['active', 'ended', 'failed'])
-export const endReasonSchema = z.enum(['stopped', 'captured', 'expired', 'backgrounded', 'failed'])
+const sessionStateSchema = z.enum(['active', 'ended', 'failed'])
+const endReasonSchema = z.enum(['stopped', 'captured', 'expired', 'backgrounded', 'failed'])
 
 export const startSessionRequestSchema = z.object({ id: z.uuid().optional() })
 export const startSessionResponseSchema = z.object({

@@ -31,5 +31,4 @@ export const signInCodeSchema = z
 export const sendCodeRequestSchema = z.object({ email: emailSchema })
 export const verifyCodeRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema })
 
-export type SendCodeRequest = z.infer<typeof sendCodeRequestSchema>
 export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>

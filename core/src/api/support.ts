@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { emailSchema } from './sign-in'
 
-export const MIN_SUPPORT_BODY_LENGTH = 10
+const MIN_SUPPORT_BODY_LENGTH = 10
 export const MAX_SUPPORT_BODY_LENGTH = 2_000
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024
 export const ATTACHMENT_FIELD_NAME = 'attachment'
@@ -26,9 +26,6 @@ export const supportRequestSchema = z.object({
   email: emailSchema.optional(),
 })
 export const supportResponseSchema = z.object({ id: z.uuid() })
-
-export type SupportRequest = z.infer<typeof supportRequestSchema>
-export type SupportResponse = z.infer<typeof supportResponseSchema>
 
 /** Counts the code points that the length limits apply to. */
 export function getSupportBodyLength(body: string): number {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-export const tierSchema = z.enum(['free', 'premium', 'elite'])
+const tierSchema = z.enum(['free', 'premium', 'elite'])
 export const billingPeriodSchema = z.enum(['monthly', 'annual'])
 
 export const entitlementSchema = z.object({

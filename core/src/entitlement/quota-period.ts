@@ -3,7 +3,7 @@ import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 
 /** The half-open interval [startAt, resetAt). */
-export interface QuotaPeriod {
+interface QuotaPeriod {
   startAt: Date
   resetAt: Date
 }

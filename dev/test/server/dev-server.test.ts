@@ -2,11 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import os from 'node:os'
 import path from 'node:path'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
-import {
-  createSubscription,
-  sendFakeReceipt,
-  setUpTestServer,
-} from '../../../server/test/fixtures/test-server'
+import { sendFakeReceipt } from '../../../server/test/fixtures/requests'
+import { createSubscription } from '../../../server/test/fixtures/test-data'
+import { setUpTestServer } from '../../../server/test/fixtures/test-server'
 import { encodeFakeReceipt } from '../../server/fake-receipt'
 import { formatMail } from '../../server/mail-server'
 import { DEV_SUPPORT_EMAIL } from '../../server/received-mail'
@@ -20,7 +18,7 @@ describe('dev server', () => {
     ['http://localhost:8081', true],
     ['http://127.0.0.1:4000', true],
     ['https://localhost.example.com', false],
-  ])('answers CORS for %s with %s', async (origin, isAllowed) => {
+  ])('allows the CORS origin %s: %s', async (origin, isAllowed) => {
     const { headers } = await context.client.sendRequest('GET', '/dev/mail', undefined, {
       Origin: origin,
     })

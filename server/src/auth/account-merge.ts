@@ -42,7 +42,7 @@ export async function mergeAnonymousAccount(
 
 /**
  * Adds the usage of `source` to `target`. The installation's usage is the minimum result, so
- * signing in with another address on the same installation refills nothing.
+ * signing in with another address on the same installation does not reset the usage.
  */
 export async function transferFreeUsage(
   transaction: Transaction,
@@ -57,12 +57,16 @@ export async function transferFreeUsage(
     [installationCounterId, ...summedIds],
     new Date()
   )
+  const installationCounter = counterById[installationCounterId]
+  const targetCounter = counterById[target.usageCounterId]
+  // Otherwise the installation's usage may precede the target's last reset, and would count twice.
+  const isWithinTargetPeriod = installationCounter.periodStartAt >= targetCounter.periodStartAt
   const getTotal = (field: 'usedCount' | 'unverifiedRefundCount'): number =>
     Math.max(
-      counterById[installationCounterId][field],
+      isWithinTargetPeriod ? installationCounter[field] : 0,
       summedIds.reduce((sum, id) => sum + counterById[id][field], 0)
     )
-  await updateUsageCounter(transaction, counterById[target.usageCounterId], {
+  await updateUsageCounter(transaction, targetCounter, {
     usedCount: getTotal('usedCount'),
     unverifiedRefundCount: getTotal('unverifiedRefundCount'),
   })

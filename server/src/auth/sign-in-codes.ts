@@ -21,16 +21,6 @@ export async function sendSignInCode(
   await rateLimiter.consumePoint('codesPerEmail', email)
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0')
-  const values = {
-    ...hashCredentials(computeHash, { email, code }),
-    expiresAt: addMinutes(new Date(), SIGN_IN_CODE_LIFETIME_MINUTES),
-    attemptCount: 0,
-  }
-  await database
-    .insert(signInCodes)
-    .values(values)
-    .onConflictDoUpdate({ target: signInCodes.emailHash, set: values })
-
   try {
     await mailer.sendMail(composeCodeMail(email, code))
   } catch (cause) {
@@ -40,6 +30,17 @@ export async function sendSignInCode(
       ? new ApiError('email_rejected', 'The SMTP server rejected the address', { cause })
       : new ApiError('mail_unavailable', 'The SMTP server is unavailable', { cause })
   }
+
+  // Stored after delivery, so that a failed resend leaves the previous code valid.
+  const values = {
+    ...hashCredentials(computeHash, { email, code }),
+    expiresAt: addMinutes(new Date(), SIGN_IN_CODE_LIFETIME_MINUTES),
+    attemptCount: 0,
+  }
+  await database
+    .insert(signInCodes)
+    .values(values)
+    .onConflictDoUpdate({ target: signInCodes.emailHash, set: values })
 }
 
 /**

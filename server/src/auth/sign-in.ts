@@ -20,7 +20,7 @@ export async function signInWithCode(
   await rateLimiter.consumePoint('codeFailuresPerEmail', email)
   const account = await runTransaction(database, async (transaction) => {
     const isRedeemed = await redeemSignInCode(transaction, computeHash, credentials)
-    return isRedeemed ? openEmailAccount(transaction, email, caller) : undefined
+    return isRedeemed ? signInToEmailAccount(transaction, email, caller) : undefined
   })
   if (!account) throw new ApiError('code_invalid', 'code is incorrect, expired or already used')
 
@@ -28,7 +28,7 @@ export async function signInWithCode(
   return { userId: account.id, email, installationId: caller?.installationId }
 }
 
-async function openEmailAccount(
+async function signInToEmailAccount(
   transaction: Transaction,
   email: string,
   caller?: Principal

@@ -1,11 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm'
 import type { FrameResponse } from '@smidge/core/api/coaching'
-import { AnalyzerOverloadedError, InvalidFrameError } from '../analysis/frame-analyzer'
-import type { FrameAnalysisRequest } from '../analysis/frame-analyzer'
 import type { Database } from '../db/database'
 import { coachingSessions, coachTips, type CoachingSession } from '../db/schema'
-import type { Dependencies } from '../dependencies'
-import { ApiError } from '../http/api-error'
 import { createSessionEndedError, createSessionNotFoundError } from './session-errors'
 import { getSessionExpiry } from './session-settlement'
 
@@ -23,23 +19,6 @@ export async function loadActiveSession(
     throw createSessionEndedError(sessionId)
   }
   return session
-}
-
-export async function analyzeSessionFrame(
-  { database, frameAnalyzer }: Dependencies,
-  session: CoachingSession,
-  request: FrameAnalysisRequest
-): Promise<FrameResponse> {
-  try {
-    return await frameAnalyzer.analyzeFrame(request)
-  } catch (error) {
-    if (error instanceof InvalidFrameError) throw new ApiError(error.code, error.message)
-    await recordAnalysisFailure(database, session)
-    if (!(error instanceof AnalyzerOverloadedError)) throw error
-    throw new ApiError('analyzer_overloaded', 'The frame analysis queue is full', {
-      retryAfterSeconds: 1,
-    })
-  }
 }
 
 /** Rejects if the session ended during analysis, so a refunded session never yields a tip. */
@@ -63,7 +42,10 @@ export async function recordTip(
 }
 
 /** Marks a failure before the first tip, which is refundable even if the user then stops. */
-async function recordAnalysisFailure(database: Database, session: CoachingSession): Promise<void> {
+export async function recordAnalysisFailure(
+  database: Database,
+  session: CoachingSession
+): Promise<void> {
   if (session.tipsGiven > 0 || session.hasAnalysisFailure) return
   await database
     .update(coachingSessions)

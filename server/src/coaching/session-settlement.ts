@@ -16,7 +16,7 @@ export interface SettlementContext {
   counterById: Record<string, UsageCounter>
 }
 
-export interface EndReport {
+interface EndReport {
   endReason: EndReason
   receivedTipCount?: number
 }

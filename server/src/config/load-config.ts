@@ -1,4 +1,5 @@
 import type { z } from 'zod'
+import type { StorePlatform } from '@smidge/core/api/purchases'
 import {
   appStoreVariablesSchema,
   googlePlayVariablesSchema,
@@ -21,12 +22,14 @@ export function loadConfig(environment: Record<string, string | undefined>): Con
   const variables = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
   )
-  const problems: string[] = []
+  const issueDescriptions: string[] = []
 
   function parseGroup<Schema extends z.ZodObject>(schema: Schema): z.infer<Schema> | undefined {
     const { data, error } = schema.safeParse(variables)
     for (const { path, message } of error?.issues ?? []) {
-      problems.push(`${path.join('.')}: ${variables[String(path[0])] ? message : 'is not set'}`)
+      issueDescriptions.push(
+        `${path.join('.')}: ${variables[String(path[0])] ? message : 'is not set'}`
+      )
     }
     return data
   }
@@ -41,8 +44,15 @@ export function loadConfig(environment: Record<string, string | undefined>): Con
   const server = parseGroup(serverVariablesSchema)
   const appStore = parseOptionalGroup(appStoreVariablesSchema)
   const googlePlay = parseOptionalGroup(googlePlayVariablesSchema)
-  if (!server || problems.length > 0) {
-    throw new ConfigError(['Invalid configuration (see .env.example):', ...problems].join('\n  '))
+  if (!server || issueDescriptions.length > 0) {
+    throw new ConfigError(
+      ['Invalid configuration (see .env.example):', ...issueDescriptions].join('\n  ')
+    )
   }
   return { ...server, appStore, googlePlay }
+}
+
+export function listStoreVariableNames(platform: StorePlatform): string[] {
+  const schema = platform === 'ios' ? appStoreVariablesSchema : googlePlayVariablesSchema
+  return Object.keys(schema.shape)
 }

@@ -11,7 +11,7 @@ export type Transaction = QueryExecutor & { $client: pg.PoolClient }
 
 const CONNECTION_TIMEOUT_MS = 5_000
 const KEEP_ALIVE_DELAY_MS = 10_000
-/** Releases the row locks of a replica that vanished without closing its connections. */
+/** Releases the row locks of a replica that crashed without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000
 
 export function connectDatabase(url: string, logger: Logger, poolSize = 10): Database {

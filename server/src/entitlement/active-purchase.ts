@@ -1,12 +1,9 @@
-import { millisecondsInDay } from 'date-fns/constants'
 import { eq, getTableColumns } from 'drizzle-orm'
 import { MONTHLY_QUOTA_BY_TIER, type Tier } from '@smidge/core/entitlement/entitlement'
 import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
 import type { QueryExecutor } from '../db/database'
 import { accountPurchases, purchases, type Purchase } from '../db/schema'
-
-/** How long a plan outlasts `expiresAt` while the store has neither confirmed nor renewed it. */
-const UNCONFIRMED_EXPIRY_GRACE_MS = 3 * millisecondsInDay
+import { BILLING_RECOVERY_MS } from './purchase-records'
 
 /** Returns the account's active purchase of the highest tier. */
 export async function findActivePurchase(
@@ -31,7 +28,11 @@ export function getTier(purchase: Purchase | undefined): Tier {
   return purchase ? PLAN_BY_PRODUCT_ID[purchase.productId].tier : 'free'
 }
 
+/**
+ * A subscription may have renewed while its store was unreachable, so it stays active until a check
+ * confirms the expiry or the checks stop.
+ */
 function isPurchaseActive({ expiresAt, checkedAt }: Purchase, now: Date): boolean {
   const isExpiryConfirmed = checkedAt >= expiresAt
-  return !isExpiryConfirmed && now.getTime() < expiresAt.getTime() + UNCONFIRMED_EXPIRY_GRACE_MS
+  return !isExpiryConfirmed && now.getTime() < expiresAt.getTime() + BILLING_RECOVERY_MS
 }

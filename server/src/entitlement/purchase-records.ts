@@ -10,7 +10,7 @@ import { insertUsageCounter, restartUsageCounter } from './usage-counters'
 
 /** Both stores can recover a failed payment for up to 60 days. */
 export const BILLING_RECOVERY_MS = 60 * millisecondsInDay
-/** A plan change ends one subscription and starts the next within moments. That is not a lapse. */
+/** A plan change ends one subscription and starts the next within seconds. That is not a lapse. */
 const MIN_LAPSE_MS = 60_000
 
 /**
@@ -54,6 +54,15 @@ export function recordSubscription(
       .onConflictDoNothing()
     return purchaseId
   })
+}
+
+/** Records a check that changed nothing, so the plan ends at its stored `expiresAt`. */
+export async function recordCheckTime(database: Database, purchase: Purchase): Promise<void> {
+  const now = new Date()
+  await database
+    .update(purchases)
+    .set({ checkedAt: now, nextCheckAt: getNextCheckTime(purchase.expiresAt, now) })
+    .where(eq(purchases.id, purchase.id))
 }
 
 async function insertPurchase(

@@ -41,28 +41,33 @@ export async function lockQuota(
     ? [purchase.usageCounterId]
     : await listFreeCounterIds(transaction, account, principal)
 
-  const openSession = await lockSession(transaction, account, eq(coachingSessions.state, 'active'))
+  const unsettledSession = await lockSession(
+    transaction,
+    account,
+    eq(coachingSessions.state, 'active')
+  )
   let requestedSession: CoachingSession | undefined
   if (requestedSessionId) {
     requestedSession =
-      requestedSessionId === openSession?.id
-        ? openSession
+      requestedSessionId === unsettledSession?.id
+        ? unsettledSession
         : await lockSession(transaction, account, eq(coachingSessions.id, requestedSessionId))
   }
 
-  const chargedIds = [openSession, requestedSession].flatMap(
+  const chargedIds = [unsettledSession, requestedSession].flatMap(
     (session) => session?.chargedCounterIds ?? []
   )
   const counterById = await lockUsageCounters(transaction, [...chargeableIds, ...chargedIds], now)
   const context = { transaction, now, counterById }
-  if (openSession && getSessionExpiry(openSession) <= now) await settleSession(context, openSession)
+  if (unsettledSession && getSessionExpiry(unsettledSession) <= now)
+    await settleSession(context, unsettledSession)
 
   return {
     ...context,
     account,
     purchase,
     chargeableCounters: chargeableIds.map((id) => counterById[id]),
-    activeSession: openSession?.state === 'active' ? openSession : undefined,
+    activeSession: unsettledSession?.state === 'active' ? unsettledSession : undefined,
     requestedSession,
   }
 }

@@ -17,3 +17,7 @@ export class ApiError extends Error {
     this.retryAfterSeconds = options.retryAfterSeconds
   }
 }
+
+export function createBodySizeError(maxBytes: number | undefined): ApiError {
+  return new ApiError('request_too_large', `Request body exceeds ${maxBytes} bytes`)
+}

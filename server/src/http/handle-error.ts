@@ -1,7 +1,7 @@
 import type { NextFunction, Request, Response } from 'express'
 import { z } from 'zod'
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorResponse } from '@smidge/core/api/errors'
-import { ApiError } from './api-error'
+import { ApiError, createBodySizeError } from './api-error'
 
 /** The errors that Express's router and body parsers raise for a malformed request. */
 const clientErrorSchema = z.object({
@@ -31,6 +31,6 @@ function convertToApiError(error: unknown): ApiError {
   const clientError = clientErrorSchema.safeParse(error).data
   if (!clientError) return new ApiError('internal_error', 'Internal server error', { cause: error })
   return clientError.status === 413
-    ? new ApiError('request_too_large', `Request body exceeds ${clientError.limit} bytes`)
+    ? createBodySizeError(clientError.limit)
     : new ApiError('request_invalid', `Malformed request: ${clientError.message}`)
 }

@@ -7,7 +7,7 @@ import type { Database } from '../db/database'
 import { rateLimits } from '../db/schema'
 import { ApiError } from './api-error'
 
-export const DEFAULT_RATE_LIMITS = {
+const DEFAULT_RATE_LIMITS = {
   installationsPerClient: { maxCount: 30, windowSeconds: secondsInHour },
   codeResendsPerEmail: { maxCount: 1, windowSeconds: SIGN_IN_RESEND_DELAY_SECONDS },
   codesPerEmail: { maxCount: 5, windowSeconds: secondsInHour },
@@ -21,7 +21,7 @@ export const DEFAULT_RATE_LIMITS = {
   supportRequestsPerAccount: { maxCount: 60, windowSeconds: secondsInHour },
 }
 
-export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS
+type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS
 /** Replacement `maxCount` values. */
 export type RateLimitOverrides = Partial<Record<RateLimitName, number>>
 

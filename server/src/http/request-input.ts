@@ -1,10 +1,23 @@
 import { promisify } from 'node:util'
 import express, { type Request, type RequestHandler, type Response } from 'express'
 import type { z } from 'zod'
-import { ApiError } from './api-error'
+import { ApiError, createBodySizeError } from './api-error'
 
-// Any Content-Type is parsed: a skipped body would silently drop optional fields such as `id`.
-const jsonParser = express.json({ limit: '32kb', type: () => true })
+const MAX_JSON_BYTES = 32 * 1024
+
+const readJson = createBodyReader(express.json, MAX_JSON_BYTES)
+
+/** The reader ignores Content-Type: a skipped body would silently drop optional fields such as `id`. */
+export function createBodyReader(
+  createParser: typeof express.raw,
+  maxBytes: number
+): (request: Request, response: Response) => Promise<unknown> {
+  const parser = createParser({ limit: maxBytes, type: () => true })
+  return async (request, response) => {
+    if (exceedsContentLength(request, maxBytes)) throw createBodySizeError(maxBytes)
+    return readBody(parser, request, response)
+  }
+}
 
 /** Runs a body parser inside a handler, so that nothing is buffered before authentication. */
 export async function readBody(
@@ -27,7 +40,7 @@ export async function readJsonBody<Output>(
   request: Request,
   response: Response
 ): Promise<Output> {
-  return parseInput(schema, (await readBody(jsonParser, request, response)) ?? {})
+  return parseInput(schema, (await readJson(request, response)) ?? {})
 }
 
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {

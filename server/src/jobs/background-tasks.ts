@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants'
 import { lt } from 'drizzle-orm'
 import { rateLimits, signInCodes } from '../db/schema'
 import type { Dependencies } from '../dependencies'
-import { checkPurchase, enqueueDuePurchaseChecks } from '../entitlement/purchase-verification'
+import { checkPurchase, enqueueDuePurchaseChecks } from '../entitlement/purchase-checks'
 import { deliverSupportMessage } from '../support/staff-mail'
 
 interface BackgroundTask {

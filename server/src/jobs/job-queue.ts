@@ -20,7 +20,7 @@ const QUEUES = {
   'purchase-check': { batchSize: 10, retryLimit: 0 },
 }
 
-export type QueueName = keyof typeof QUEUES
+type QueueName = keyof typeof QUEUES
 
 /** A job holds only the id of the row that it concerns. */
 export interface JobQueue {

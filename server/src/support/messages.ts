@@ -37,7 +37,7 @@ export function storeSupportMessage(
   })
 }
 
-/** Counts stored messages, so that retries and rejected requests do not use up the limit. */
+/** Counts stored messages, so that retries and rejected requests are not counted. */
 async function assertBelowDailyLimit(
   transaction: Transaction,
   userId: string,

@@ -32,8 +32,9 @@ export function createSupportRouter(dependencies: Dependencies): Router {
 
     const fields = await readMultipartBody(request, response)
     const { id, body, email: replyEmail = accountEmail } = parseInput(supportRequestSchema, fields)
-    if (!replyEmail)
+    if (!replyEmail) {
       throw new ApiError('request_invalid', 'email: required for an anonymous account')
+    }
 
     const attachmentBytes = request.file?.buffer
     const attachmentFileName = attachmentBytes && (await getAttachmentFileName(attachmentBytes))

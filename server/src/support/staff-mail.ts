@@ -25,7 +25,7 @@ export async function deliverSupportMessage(
 
 function composeStaffMail(message: SupportMessage, supportEmail: string): OutgoingMail {
   const { attachmentFileName: filename, attachmentBytes: content } = message
-  // The metadata precedes the body, so that the user's text cannot pass for it.
+  // The metadata precedes the body, so that the user's text cannot spoof it.
   const lines = [
     `Account: ${message.userId}`,
     `Tier: ${message.tier}`,

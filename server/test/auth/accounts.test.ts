@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, it } from 'vitest'
 import type { ApiClient } from '../../../dev/server/api-client'
-import {
-  advanceClock,
-  createEmail,
-  createImage,
-  createSubscription,
-  DAY_MS,
-  formatOutcome,
-  runInParallel,
-  sendFakeReceipt,
-  setUpTestServer,
-} from '../fixtures/test-server'
+import { advanceClock, DAY_MS } from '../fixtures/clock'
+import { formatOutcome, runInParallel, sendFakeReceipt } from '../fixtures/requests'
+import { createEmail, createImage, createSubscription } from '../fixtures/test-data'
+import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()
 let email: string
@@ -27,15 +20,15 @@ beforeEach(async () => {
   anonymousClient = await context.client.createAnonymousClient(installationId)
 })
 
-async function spendSessions(client: ApiClient, sessionCount: number) {
+async function consumeSessions(client: ApiClient, sessionCount: number) {
   for (let index = 0; index < sessionCount; index++) {
     await client.endSession((await client.startSession()).body.id)
   }
 }
 
 describe('account merge', () => {
-  it('carries usage and the reset date over, and invalidates the anonymous token', async () => {
-    await spendSessions(anonymousClient, 2)
+  it('transfers usage and periodResetAt, and invalidates the anonymous token', async () => {
+    await consumeSessions(anonymousClient, 2)
     const { periodResetAt } = await anonymousClient.getEntitlement()
     advanceClock(5 * DAY_MS)
     const client = await context.signIn(anonymousClient, email)
@@ -57,9 +50,9 @@ describe('account merge', () => {
     expect(await getUsedCount(firstClient)).toBe(1)
   })
 
-  it('carries the plan and its usage over', async () => {
+  it('transfers the plan and its usage', async () => {
     await sendFakeReceipt(anonymousClient, createSubscription())
-    await spendSessions(anonymousClient, 1)
+    await consumeSessions(anonymousClient, 1)
     const client = await context.signIn(anonymousClient, email)
 
     expect(await client.getEntitlement()).toMatchObject({ tier: 'premium', usedThisPeriod: 1 })
@@ -77,7 +70,7 @@ describe('account merge', () => {
     expect(await getUsedCount(client)).toBe(statuses.filter((status) => status === 200).length)
   })
 
-  it('does not spend the code of a request with a stale bearer token', async () => {
+  it('does not redeem the code of a request with a stale bearer token', async () => {
     await anonymousClient.sendRequest('DELETE', '/account')
     const credentials = { email, code: await context.requestCode(email) }
 
@@ -87,10 +80,10 @@ describe('account merge', () => {
 })
 
 describe('sign-out', () => {
-  it('opens a free anonymous account that keeps the free usage of the installation', async () => {
-    await spendSessions(anonymousClient, 1)
+  it('creates a free anonymous account that keeps the free usage of the installation', async () => {
+    await consumeSessions(anonymousClient, 1)
     const client = await context.signIn(anonymousClient, email)
-    await spendSessions(client, 1)
+    await consumeSessions(client, 1)
     const { userId } = (await sendFakeReceipt(client, createSubscription())).body
     const entitlement = await (await signOut()).getEntitlement()
 
@@ -99,16 +92,26 @@ describe('sign-out', () => {
   })
 
   it('counts each session once over repeated sign-ins', async () => {
-    await spendSessions(anonymousClient, 1)
+    await consumeSessions(anonymousClient, 1)
     await context.signIn(anonymousClient, email)
-    await spendSessions(await signOut(), 1)
+    await consumeSessions(await signOut(), 1)
     await context.signIn(await signOut(), email)
 
     expect(await getUsedCount(await context.signIn(await signOut(), email))).toBe(2)
   })
 
-  it('refills nothing for another address on the same installation', async () => {
-    await spendSessions(await context.signIn(anonymousClient, email), 3)
+  it("does not count an installation's sessions again after the account's reset", async () => {
+    await context.signIn(context.client, email)
+    advanceClock(20 * DAY_MS)
+    installationId = randomUUID()
+    await consumeSessions(await context.signIn(await signOut(), email), 3)
+    advanceClock(15 * DAY_MS)
+
+    expect(await getUsedCount(await context.signIn(await signOut(), email))).toBe(0)
+  })
+
+  it('does not reset usage for another address on the same installation', async () => {
+    await consumeSessions(await context.signIn(anonymousClient, email), 3)
     const secondClient = await context.signIn(await signOut(), createEmail())
     const thirdClient = await context.signIn(secondClient, createEmail())
 
@@ -118,7 +121,7 @@ describe('sign-out', () => {
 })
 
 describe('DELETE /account', () => {
-  it('deletes the address, sessions, tips and support messages, and refills nothing', async () => {
+  it('deletes the address, sessions, tips and support messages, and keeps the usage', async () => {
     const jpegBytes = await createImage().jpeg().toBuffer()
     const sessionId = (await anonymousClient.startSession()).body.id
     await anonymousClient.sendFrame(sessionId, jpegBytes)

@@ -1,14 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 import { decodeJwt } from 'jose'
-import {
-  advanceClock,
-  countOutcomes,
-  createEmail,
-  DAY_MS,
-  formatOutcome,
-  runInParallel,
-  setUpTestServer,
-} from '../fixtures/test-server'
+import { advanceClock, DAY_MS } from '../fixtures/clock'
+import { countOutcomes, formatOutcome, runInParallel } from '../fixtures/requests'
+import { createEmail } from '../fixtures/test-data'
+import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()
 let email: string
@@ -73,6 +68,15 @@ describe('POST /auth/code', () => {
     expect(formatOutcome(await sendCodeRequest())).toBe('204')
   })
 
+  it('keeps the previous code valid when a resend fails', async () => {
+    const code = await context.requestCode(email)
+    advanceClock(30_000)
+    context.server.mailServer.setAvailability(false)
+
+    expect(formatOutcome(await sendCodeRequest())).toBe('503 mail_unavailable')
+    expect(formatOutcome(await submitCode(code))).toBe('200')
+  })
+
   it.each([
     ['ann@example.invalid', '400 email_rejected'],
     ['ann@example.com\r\nBcc: bob@example.com', '400 request_invalid'],
@@ -111,7 +115,7 @@ describe('POST /auth/verify', () => {
   it.each([
     [599_999, '200'],
     [600_000, '400 code_invalid'],
-  ])('answers a code of age %i ms with %s', async (ageMs, expectedOutcome) => {
+  ])('for a code of age %i ms, returns %s', async (ageMs, expectedOutcome) => {
     const code = await context.requestCode(email)
     advanceClock(ageMs)
 
@@ -122,7 +126,7 @@ describe('POST /auth/verify', () => {
     [4, '200'],
     [5, '400 code_invalid'],
   ])(
-    'answers the correct code after %i parallel failures with %s',
+    'for the correct code after %i parallel failures, returns %s',
     async (failureCount, expectedOutcome) => {
       const code = await context.requestCode(email)
       await runInParallel(failureCount, () => submitCode(getIncorrectCode(code)))

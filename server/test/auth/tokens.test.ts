@@ -5,13 +5,9 @@ import { TOKEN_AUDIENCE, TOKEN_ISSUER } from '@smidge/core/api/auth'
 import { ApiClient } from '../../../dev/server/api-client'
 import { generateSecrets } from '../../../dev/server/secrets'
 import { createTokenService } from '../../src/auth/token-service'
-import {
-  advanceClock,
-  DAY_MS,
-  formatOutcome,
-  runInParallel,
-  setUpTestServer,
-} from '../fixtures/test-server'
+import { advanceClock, DAY_MS } from '../fixtures/clock'
+import { formatOutcome, runInParallel } from '../fixtures/requests'
+import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()
 

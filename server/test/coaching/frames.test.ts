@@ -4,14 +4,10 @@ import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { MAX_FRAME_BYTES } from '@smidge/core/coaching/limits'
 import type { ApiClient } from '../../../dev/server/api-client'
 import { CANNED_TIPS, createCannedResponse } from '../../../dev/server/scripted-frame-analyzer'
-import {
-  advanceClock,
-  countOutcomes,
-  createImage,
-  formatOutcome,
-  runInParallel,
-  setUpTestServer,
-} from '../fixtures/test-server'
+import { advanceClock } from '../fixtures/clock'
+import { countOutcomes, formatOutcome, runInParallel } from '../fixtures/requests'
+import { createImage } from '../fixtures/test-data'
+import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()
 const cannedResponse = createCannedResponse(CANNED_TIPS[0])
@@ -87,12 +83,24 @@ describe('POST /coach/sessions/:id/frame', () => {
     }
   )
 
-  it('returns 415 for a Content-Type other than image/jpeg', async () => {
-    const response = await client.sendRequest('POST', framePath, jpegBytes, {
-      'Content-Type': 'text/plain',
-    })
+  it.each(['', 'application/octet-stream', 'image/jpg'])(
+    'accepts a JPEG with Content-Type %j',
+    async (contentType) => {
+      const response = await client.sendRequest('POST', framePath, jpegBytes, {
+        'Content-Type': contentType,
+      })
+
+      expect(response.body).toEqual(cannedResponse)
+    }
+  )
+
+  it('returns 415 naming the expected encoding for a multipart body', async () => {
+    const form = new FormData()
+    form.set('frame', new Blob([jpegBytes]))
+    const response = await client.sendRequest('POST', framePath, form)
 
     expect(formatOutcome(response)).toBe('415 frame_not_jpeg')
+    expect(response.body.error?.message).toContain('raw bytes')
   })
 
   it("returns 404 for another account's session and for a malformed id", async () => {
@@ -111,7 +119,7 @@ describe('POST /coach/sessions/:id/frame', () => {
     expect(formatOutcome(await client.sendFrame(sessionId, jpegBytes))).toBe('409 session_ended')
   })
 
-  it('withholds the tip of a session that was refunded during analysis', async () => {
+  it('returns 409 and no tip for a session that was refunded during analysis', async () => {
     context.frameAnalyzer.setScript([
       () => client.endSession(sessionId, { endReason: 'failed' }).then(() => cannedResponse),
     ])

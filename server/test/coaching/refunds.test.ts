@@ -1,13 +1,11 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { MAX_FRAME_BYTES } from '@smidge/core/coaching/limits'
 import type { ApiClient } from '../../../dev/server/api-client'
 import { AnalyzerOverloadedError } from '../../src/analysis/frame-analyzer'
-import {
-  advanceClock,
-  createImage,
-  formatOutcome,
-  runInParallel,
-  setUpTestServer,
-} from '../fixtures/test-server'
+import { advanceClock } from '../fixtures/clock'
+import { formatOutcome, runInParallel } from '../fixtures/requests'
+import { createImage } from '../fixtures/test-data'
+import { setUpTestServer } from '../fixtures/test-server'
 
 const RESET_TIME_MS = Date.parse('2027-02-10T12:00:00Z')
 const FAILURE_REPORT = { endReason: 'failed', receivedTipCount: 0 } as const
@@ -114,6 +112,23 @@ describe('POST /coach/sessions/:id/end', () => {
       expect(await getUsedCount()).toBe(0)
     }
   )
+
+  it.each([
+    ['truncated', 0, 0, jpegBytes.subarray(0, 200)],
+    ['oversized', 0, 0, Buffer.concat([jpegBytes], MAX_FRAME_BYTES + 1)],
+    ['truncated', 1, 1, jpegBytes.subarray(0, 200)],
+  ])(
+    'without a report, when a frame is %s after %i tips, gives usedThisPeriod %i',
+    async (_name, sentTipCount, usedThisPeriod, frameBytes) => {
+      const id = await startSessionWithTips(sentTipCount)
+      await client.sendFrame(id, frameBytes)
+
+      expect((await client.endSession(id)).body).toMatchObject({
+        isRefunded: usedThisPeriod === 0,
+        entitlement: { usedThisPeriod },
+      })
+    }
+  )
 })
 
 describe('session expiry', () => {
@@ -129,7 +144,7 @@ describe('session expiry', () => {
     expect(await getUsedCount()).toBe(1)
   })
 
-  it('lets a new start use the refund of the expired last session', async () => {
+  it('refunds an expired session before the quota check of a new start', async () => {
     for (const tipCount of [1, 1, 0]) await startSessionWithTips(tipCount)
     advanceClock(90_000)
 

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 import type { ApiClient } from '../../../dev/server/api-client'
-import {
-  countOutcomes,
-  formatOutcome,
-  runInParallel,
-  setUpTestServer,
-} from '../fixtures/test-server'
+import { countOutcomes, formatOutcome, runInParallel } from '../fixtures/requests'
+import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()
 let client: ApiClient
@@ -94,7 +90,7 @@ describe('monthly reset', () => {
     })
   })
 
-  it('rolls no unused sessions over', async () => {
+  it('does not add unused sessions to a later period', async () => {
     vi.setSystemTime('2027-04-02T00:00:00Z')
     const responses = await runInParallel(5, () => client.startSession())
 

@@ -1,31 +1,21 @@
-import { AppStoreServerAPIClient, Status } from '@apple/app-store-server-library'
+import { SignedDataVerifier, Status } from '@apple/app-store-server-library'
 import { decodeJwt, UnsecuredJWT } from 'jose'
-import { describe, expect, it } from 'vitest'
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { encodeFakeReceipt } from '../../../dev/server/fake-receipt'
-import { generateSecrets, serializeSecrets } from '../../../dev/server/secrets'
-import { createAppStoreVerifier } from '../../src/entitlement/stores/app-store-verifier'
 import { createCertificateChain } from '../fixtures/certificate-chain'
-import { setUpMockStoreApi } from '../fixtures/mock-store-api'
-import { createSubscription, DAY_MS } from '../fixtures/test-server'
+import {
+  BUNDLE_ID,
+  createMockAppStore,
+  NOW_MS,
+  STATUS_PATH,
+  TRANSACTION,
+} from '../fixtures/mock-app-store'
+import { startMockStoreApi } from '../fixtures/mock-store-api'
+import { DAY_MS } from '../fixtures/clock'
+import { createSubscription } from '../fixtures/test-data'
 
-const BUNDLE_ID = 'com.example.smidge'
-const STATUS_PATH = '/inApps/v1/subscriptions/1000'
-const NOW_MS = Date.now()
-const TRANSACTION = {
-  originalTransactionId: '1000',
-  transactionId: '1001',
-  bundleId: BUNDLE_ID,
-  environment: 'Production',
-  productId: 'smidge.elite.annual',
-  transactionReason: 'PURCHASE',
-  originalPurchaseDate: NOW_MS - 400 * DAY_MS,
-  purchaseDate: NOW_MS - 2 * DAY_MS,
-  expiresDate: NOW_MS + 5 * DAY_MS,
-}
-
-const mockApi = setUpMockStoreApi()
-const chain = createCertificateChain()
-const signTransaction = (overrides = {}) => chain.signPayload({ ...TRANSACTION, ...overrides })
+const mockApi = await startMockStoreApi()
+const { signTransaction, createVerifier, setStoreStatus } = createMockAppStore(mockApi)
 const receipt = await signTransaction()
 const [header, , signature] = receipt.split('.')
 const alteredPayload = (await signTransaction({ originalTransactionId: '2000' })).split('.')[1]
@@ -42,34 +32,8 @@ const invalidReceipts = Object.entries({
   "the fake store's format": encodeFakeReceipt(createSubscription()),
 })
 
-class LoopbackApiClient extends AppStoreServerAPIClient {
-  protected override makeFetchRequest(path, query, method, body, headers) {
-    return fetch(`${mockApi.url}${path}?${query}`, { method, body, headers })
-  }
-}
-
-function createVerifier({ allowsSandbox = false } = {}) {
-  const apiKeyPem = serializeSecrets(generateSecrets()).tokenSigningKey
-  return createAppStoreVerifier({
-    bundleId: BUNDLE_ID,
-    appAppleId: 1,
-    rootCertificates: [chain.rootCertificate],
-    allowsSandbox,
-    checksRevocation: false,
-    createApiClient: (environment) =>
-      new LoopbackApiClient(apiKeyPem, 'key-id', 'issuer-id', BUNDLE_ID, environment),
-  })
-}
-
-async function setStoreStatus(status: Status, transactionOverrides = {}, renewalInfo = {}) {
-  const lastTransaction = {
-    originalTransactionId: '1000',
-    status,
-    signedTransactionInfo: await signTransaction(transactionOverrides),
-    signedRenewalInfo: await chain.signPayload({ environment: 'Production', ...renewalInfo }),
-  }
-  mockApi.setReply(STATUS_PATH, { data: [{ lastTransactions: [lastTransaction] }] })
-}
+beforeEach(mockApi.clearRequests)
+afterAll(mockApi.close)
 
 describe('App Store verifier', () => {
   it('returns the subscription that the authenticated status request reports', async () => {
@@ -148,6 +112,17 @@ describe('App Store verifier', () => {
       purchasedAt: new Date(TRANSACTION.originalPurchaseDate),
       isTrial: false,
     })
+  })
+
+  it('reuses one SignedDataVerifier, which holds the OCSP cache, for all receipts', async () => {
+    const decodeTransaction = vi.spyOn(SignedDataVerifier.prototype, 'verifyAndDecodeTransaction')
+    onTestFinished(() => decodeTransaction.mockRestore())
+    await setStoreStatus(Status.ACTIVE)
+    const verifier = createVerifier()
+    await verifier.verifyReceipt(receipt)
+    await verifier.verifyReceipt(receipt)
+
+    expect(new Set(decodeTransaction.mock.contexts).size).toBe(1)
   })
 
   it.each([401, 429, 500])('rejects with store_unavailable on status %i', async (status) => {

@@ -1,44 +1,26 @@
-import { androidpublisher, auth } from '@googleapis/androidpublisher'
-import { beforeEach, describe, expect, it } from 'vitest'
+import { afterAll, beforeEach, describe, expect, it } from 'vitest'
 import { encodeFakeReceipt } from '../../../dev/server/fake-receipt'
-import { createGooglePlayVerifier } from '../../src/entitlement/stores/google-play-verifier'
-import { setUpMockStoreApi } from '../fixtures/mock-store-api'
-import { createSubscription, DAY_MS } from '../fixtures/test-server'
+import {
+  createMockGooglePlay,
+  EXPIRY_TIME,
+  LINE_ITEM,
+  OAUTH_PATH,
+  START_TIME,
+  TOKENS_PATH,
+} from '../fixtures/mock-google-play'
+import { startMockStoreApi } from '../fixtures/mock-store-api'
+import { createSubscription } from '../fixtures/test-data'
 
-const PACKAGE_NAME = 'com.example.smidge'
-const TOKENS_PATH = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases/subscriptionsv2/tokens`
-const OAUTH_PATH = '/oauth'
-const START_TIME = new Date(Date.now() - DAY_MS)
-const EXPIRY_TIME = new Date(Date.now() + 6 * DAY_MS)
-const LINE_ITEM = { productId: 'smidge.elite.annual', expiryTime: EXPIRY_TIME }
-
-const mockApi = setUpMockStoreApi()
+const mockApi = await startMockStoreApi()
+const { createVerifier, setPurchase } = createMockGooglePlay(mockApi)
+const verifyReceipt = (receipt: string, options = {}) =>
+  createVerifier(options).verifyReceipt(receipt)
 
 beforeEach(() => {
-  mockApi.setReply(OAUTH_PATH, { access_token: 'access-token' })
+  mockApi.clearRequests()
+  setPurchase('token')
 })
-
-function verifyReceipt(receipt: string, { allowsSandbox = false } = {}) {
-  const authClient = new auth.OAuth2({
-    endpoints: { oauth2TokenUrl: mockApi.url + OAUTH_PATH },
-    credentials: { refresh_token: 'refresh-token' },
-  })
-  const publisher = androidpublisher({ version: 'v3', auth: authClient, rootUrl: mockApi.url })
-  return createGooglePlayVerifier({
-    packageName: PACKAGE_NAME,
-    allowsSandbox,
-    publisher,
-  }).verifyReceipt(receipt)
-}
-
-function setPurchase(token: string, overrides = {}) {
-  mockApi.setReply(`${TOKENS_PATH}/${token}`, {
-    subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
-    startTime: START_TIME,
-    lineItems: [LINE_ITEM],
-    ...overrides,
-  })
-}
+afterAll(mockApi.close)
 
 describe('Google Play verifier', () => {
   it('returns the subscription that the authenticated request reports', async () => {
@@ -67,7 +49,7 @@ describe('Google Play verifier', () => {
     expect((await verifyReceipt('token')).expiresAt > new Date()).toBe(hasAccess)
   })
 
-  it('follows linkedPurchaseToken until a token is no longer on record', async () => {
+  it('follows linkedPurchaseToken until a token returns 410', async () => {
     setPurchase('third', { linkedPurchaseToken: 'second' })
     setPurchase('second', { linkedPurchaseToken: 'first' })
     mockApi.setReply(`${TOKENS_PATH}/first`, {}, 410)
@@ -116,7 +98,6 @@ describe('Google Play verifier', () => {
   })
 
   it('maps OAuth status 400 to store_unavailable', async () => {
-    setPurchase('token')
     mockApi.setReply(OAUTH_PATH, { error: 'invalid_grant' }, 400)
 
     await expect(verifyReceipt('token')).rejects.toMatchObject({ code: 'store_unavailable' })

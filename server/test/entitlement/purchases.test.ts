@@ -2,18 +2,11 @@ import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 import type { ProductId } from '@smidge/core/entitlement/products'
 import type { ApiClient } from '../../../dev/server/api-client'
-import { encodeFakeReceipt, type FakeSubscription } from '../../../dev/server/fake-receipt'
-import { ApiError } from '../../src/http/api-error'
-import {
-  advanceClock,
-  countOutcomes,
-  createSubscription,
-  DAY_MS,
-  formatOutcome,
-  runInParallel,
-  sendFakeReceipt,
-  setUpTestServer,
-} from '../fixtures/test-server'
+import type { FakeSubscription } from '../../../dev/server/fake-receipt'
+import { advanceClock, DAY_MS } from '../fixtures/clock'
+import { countOutcomes, formatOutcome, runInParallel, sendFakeReceipt } from '../fixtures/requests'
+import { createSubscription } from '../fixtures/test-data'
+import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()
 let client: ApiClient
@@ -27,13 +20,6 @@ beforeEach(async () => {
 })
 
 const getStore = () => context.server.dependencies.storeVerifiers.ios!
-
-/** Changes the subscription at the store without informing the server. */
-function updateStoreExpiry(expiresAt: Date) {
-  return getStore().verifyReceipt(
-    encodeFakeReceipt({ ...subscription, expiresAt: expiresAt.toISOString() })
-  )
-}
 
 describe('POST /entitlement/verify', () => {
   it('starts a full quota that resets monthly on the purchase anniversary', async () => {
@@ -149,57 +135,5 @@ describe('POST /entitlement/verify', () => {
     ).toBe('422 receipt_invalid')
     expect(formatOutcome(await sendFakeReceipt(client, subscription))).toBe('422 receipt_expired')
     expect((await client.getEntitlement()).tier).toBe('free')
-  })
-})
-
-describe('scheduled purchase checks', () => {
-  beforeEach(async () => {
-    await sendFakeReceipt(client, subscription)
-  })
-
-  async function getTierAfter(durationMs: number) {
-    advanceClock(durationMs)
-    await context.runBackgroundTasks()
-    return (await client.getEntitlement()).tier
-  }
-
-  it('apply a refund at the daily check', async () => {
-    await updateStoreExpiry(new Date())
-
-    expect(await getTierAfter(DAY_MS - 1)).toBe('premium')
-    expect(await getTierAfter(1)).toBe('free')
-  })
-
-  it('end the plan at expiry', async () => {
-    expect(await getTierAfter(30 * DAY_MS - 1)).toBe('premium')
-    expect(await getTierAfter(1)).toBe('free')
-  })
-
-  it('apply a renewal, also one that follows a failed payment', async () => {
-    expect(await getTierAfter(30 * DAY_MS)).toBe('free')
-    await updateStoreExpiry(new Date('2027-03-10T12:00:00Z'))
-
-    expect(await getTierAfter(DAY_MS)).toBe('premium')
-    expect((await client.getEntitlement()).expiresAt).toBe('2027-03-10T12:00:00.000Z')
-  })
-
-  it('keep the plan for three days past expiry while the store is unreachable', async () => {
-    const fetchSubscription = vi
-      .spyOn(getStore(), 'fetchSubscription')
-      .mockRejectedValue(new ApiError('store_unavailable', 'Timeout'))
-
-    expect(await getTierAfter(30 * DAY_MS)).toBe('premium')
-    expect(await getTierAfter(3 * DAY_MS - 1)).toBe('premium')
-    expect(await getTierAfter(1)).toBe('free')
-    expect(fetchSubscription).toHaveBeenCalledTimes(2)
-  })
-
-  it('stop 60 days after expiry', async () => {
-    advanceClock(90 * DAY_MS)
-    await context.runBackgroundTasks()
-
-    expect(await context.queryRows('select next_check_at from purchases')).toEqual([
-      { next_check_at: null },
-    ])
   })
 })

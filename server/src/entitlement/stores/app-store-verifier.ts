@@ -1,4 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises'
 import {
   APIException,
   Environment,
@@ -12,10 +11,10 @@ import {
 } from '@apple/app-store-server-library'
 import { z } from 'zod'
 import { ApiError } from '../../http/api-error'
-import { getAccessEnd, parseProductId, STORE_TIMEOUT_MS } from './store-verifier'
+import { createSandboxError, getAccessEnd, parseProductId } from './store-verifier'
 import type { StoreSubscription, StoreVerifier } from './store-verifier'
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   bundleId: string
   appAppleId: number
   /** Apple's root certificates, in DER or PEM. */
@@ -38,28 +37,43 @@ const transactionDatesSchema = z.object({
   expiresDate: z.number(),
 })
 
+interface EnvironmentClients {
+  dataVerifier: SignedDataVerifier
+  apiClient: AppStoreServerAPIClient
+}
+
+/** Throws for an environment that this server does not accept. */
+type GetClients = (environment: Environment) => EnvironmentClients
+
 /** Its transaction ids are `<environment>:<originalTransactionId>`. */
 export function createAppStoreVerifier(options: AppStoreOptions): StoreVerifier {
+  // Created once, because each SignedDataVerifier caches its OCSP results. There is none for the
+  // Xcode and LocalTesting environments, for which the library skips the signature check.
+  const productionClients = createClients(options, Environment.PRODUCTION)
+  const sandboxClients = createClients(options, Environment.SANDBOX)
+  const getClients: GetClients = (environment) => {
+    if (environment === Environment.PRODUCTION) return productionClients
+    if (!options.allowsSandbox) throw createSandboxError()
+    return sandboxClients
+  }
   const fetchSubscription = (transactionId: string): Promise<StoreSubscription> =>
-    // The API client has no timeout option.
-    Promise.race([querySubscription(options, transactionId), rejectOnTimeout()]).catch(
-      throwUnavailableError
-    )
+    querySubscription(getClients, transactionId).catch(throwUnavailableError)
 
   return {
     // A signature stays valid after a refund, so the receipt only identifies the subscription.
-    verifyReceipt: async (receipt) => fetchSubscription(await readTransactionId(options, receipt)),
+    verifyReceipt: async (receipt) =>
+      fetchSubscription(await readTransactionId(getClients, receipt)),
     fetchSubscription,
   }
 }
 
 async function readTransactionId(
-  options: AppStoreOptions,
+  getClients: GetClients,
   receipt: string,
   environment = Environment.PRODUCTION
 ): Promise<string> {
   try {
-    const dataVerifier = createDataVerifier(options, environment)
+    const { dataVerifier } = getClients(environment)
     const transaction = await dataVerifier.verifyAndDecodeTransaction(receipt)
     parseProductId(transaction.productId)
     return `${environment}:${transaction.originalTransactionId}`
@@ -67,7 +81,7 @@ async function readTransactionId(
     if (!(error instanceof VerificationException)) throw error
     const { status } = error
     if (status === VerificationStatus.INVALID_ENVIRONMENT && environment !== Environment.SANDBOX) {
-      return readTransactionId(options, receipt, Environment.SANDBOX)
+      return readTransactionId(getClients, receipt, Environment.SANDBOX)
     }
     if (status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) throwUnavailableError(error)
     throw new ApiError('receipt_invalid', `Receipt rejected: ${VerificationStatus[status]}`)
@@ -75,14 +89,12 @@ async function readTransactionId(
 }
 
 async function querySubscription(
-  options: AppStoreOptions,
+  getClients: GetClients,
   transactionId: string
 ): Promise<StoreSubscription> {
   const [environment, originalTransactionId] = transactionId.split(':') as [Environment, string]
-  const dataVerifier = createDataVerifier(options, environment)
-  const { data: groups = [] } = await options
-    .createApiClient(environment)
-    .getAllSubscriptionStatuses(originalTransactionId)
+  const { dataVerifier, apiClient } = getClients(environment)
+  const { data: groups = [] } = await apiClient.getAllSubscriptionStatuses(originalTransactionId)
   const { status, signedTransactionInfo, signedRenewalInfo } = statusItemSchema.parse(
     groups
       .flatMap((group) => group.lastTransactions ?? [])
@@ -109,27 +121,18 @@ async function querySubscription(
   }
 }
 
-/** `environment` never comes from a receipt: the library skips the signature for Xcode's. */
-function createDataVerifier(
-  options: AppStoreOptions,
-  environment: Environment
-): SignedDataVerifier {
-  const { rootCertificates, checksRevocation, bundleId, appAppleId, allowsSandbox } = options
-  if (environment !== Environment.PRODUCTION && !allowsSandbox) {
-    throw new ApiError('receipt_invalid', 'This server accepts only production purchases')
+function createClients(options: AppStoreOptions, environment: Environment): EnvironmentClients {
+  const { rootCertificates, checksRevocation, bundleId, appAppleId } = options
+  return {
+    dataVerifier: new SignedDataVerifier(
+      rootCertificates,
+      checksRevocation,
+      environment,
+      bundleId,
+      appAppleId
+    ),
+    apiClient: options.createApiClient(environment),
   }
-  return new SignedDataVerifier(
-    rootCertificates,
-    checksRevocation,
-    environment,
-    bundleId,
-    appAppleId
-  )
-}
-
-async function rejectOnTimeout(): Promise<never> {
-  await delay(STORE_TIMEOUT_MS, undefined, { ref: false })
-  throw new Error(`No response within ${STORE_TIMEOUT_MS} ms`)
 }
 
 function throwUnavailableError(cause: unknown): never {

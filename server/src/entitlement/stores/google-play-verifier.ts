@@ -1,11 +1,16 @@
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher'
 import { ApiError } from '../../http/api-error'
-import { getAccessEnd, parseProductId, STORE_TIMEOUT_MS } from './store-verifier'
+import {
+  createSandboxError,
+  getAccessEnd,
+  parseProductId,
+  STORE_TIMEOUT_MS,
+} from './store-verifier'
 import type { StoreSubscription, StoreVerifier } from './store-verifier'
 
 type PlayPurchase = androidpublisher_v3.Schema$SubscriptionPurchaseV2
 
-export interface GooglePlayOptions {
+interface GooglePlayOptions {
   packageName: string
   allowsSandbox: boolean
   publisher: androidpublisher_v3.Androidpublisher
@@ -39,9 +44,7 @@ async function querySubscription(
       `receipt is not a purchase token of ${options.packageName}`
     )
   }
-  if (purchase.testPurchase && !options.allowsSandbox) {
-    throw new ApiError('receipt_invalid', 'This server accepts only production purchases')
-  }
+  if (purchase.testPurchase && !options.allowsSandbox) throw createSandboxError()
 
   // A deferred plan change adds a line item that has no expiryTime until it takes effect.
   const lineItem = (purchase.lineItems ?? [])
@@ -96,7 +99,7 @@ async function fetchPurchase(
       code?: string
       config?: { url: URL }
     }
-    // The OAuth endpoint also answers 400, when the service account's key has been revoked.
+    // The OAuth endpoint also returns 400, when the service account's key has been revoked.
     const isPurchaseRequest = String(config?.url).includes('/purchases/')
     if (isPurchaseRequest && UNKNOWN_TOKEN_STATUSES.includes(status ?? 0)) return undefined
     // The library's message can contain the request URL, and with it the purchase token.

@@ -32,6 +32,10 @@ export function parseProductId(value: unknown): ProductId {
   return productId
 }
 
+export function createSandboxError(): ApiError {
+  return new ApiError('receipt_invalid', 'A sandbox purchase requires ALLOW_SANDBOX_PURCHASES')
+}
+
 /** A revoked or suspended subscription can still report an expiry time in the future. */
 export function getAccessEnd(expiryTimeMs: number, hasAccess: boolean): Date {
   return new Date(hasAccess ? expiryTimeMs : Math.min(expiryTimeMs, Date.now()))
