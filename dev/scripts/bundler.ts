@@ -1,13 +1,13 @@
-import { once } from 'node:events'
-import { createServer } from 'node:net'
-import { setTimeout as sleep } from 'node:timers/promises'
+import { setTimeout as delay } from 'node:timers/promises'
 import { spawnExpoCli } from './expo-cli'
 
 const POLL_INTERVAL_MS = 250
 
-/** Starts Metro for the life of this process, and returns the app's URL once its bundle is built. */
+/**
+ * Starts Metro for the life of this process, and returns the app's URL once its bundle is built.
+ * `port` must be free: another HTTP server on it would be mistaken for Metro.
+ */
 export async function startBundler(port: number, apiUrl: string): Promise<string> {
-  await assertPortIsFree(port)
   const bundlerProcess = spawnExpoCli(
     ['start', '--web', '--localhost', '--port', String(port)],
     ['ignore', 'inherit', 'inherit'],
@@ -24,17 +24,10 @@ export async function startBundler(port: number, apiUrl: string): Promise<string
   return appUrl
 }
 
-/** Without this check, another program on `port` would be mistaken for Metro. */
-async function assertPortIsFree(port: number): Promise<void> {
-  const probeServer = createServer().listen(port, 'localhost')
-  await once(probeServer, 'listening')
-  await once(probeServer.close(), 'close')
-}
-
 async function waitForPage(url: string): Promise<string> {
   for (;;) {
     const response = await fetch(url).catch(() => null)
     if (response) return response.text()
-    await sleep(POLL_INTERVAL_MS)
+    await delay(POLL_INTERVAL_MS)
   }
 }

@@ -1,11 +1,7 @@
-import { createPooledFrameAnalyzer } from '@smidge/server/analysis/pooled-frame-analyzer'
-import { SOURCE_ANALYZER_PATHS } from '@smidge/server/analysis/source-paths'
 import { parseArgs } from 'node:util'
 import { prepareDevDatabase } from '../server/databases'
-import { formatMail } from '../server/mail-server'
-import { loadPersistentSecrets } from '../server/secrets'
-import { startDevServer } from '../server/start-dev-server'
 import { startBundler } from './bundler'
+import { assertPortIsFree } from './port-check'
 
 const API_PORT = 8787
 const APP_PORT = 8081
@@ -14,18 +10,16 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exi
 
 try {
   const { values } = parseArgs({ options: { host: { type: 'string', default: '127.0.0.1' } } })
-  const apiServer = await startDevServer({
-    host: values.host,
-    port: API_PORT,
-    database: await prepareDevDatabase(),
-    secrets: await loadPersistentSecrets(),
-    frameAnalyzer: await createPooledFrameAnalyzer({ workerCount: 1, ...SOURCE_ANALYZER_PATHS }),
-    logLevel: 'warn',
-    onMail: (mail) => console.log(formatMail(mail)),
-  })
-  console.log(`API listening on ${apiServer.url}\nBundling the app. The first run takes longest.`)
+  await assertPortIsFree(API_PORT, values.host, 'API')
+  await assertPortIsFree(APP_PORT, 'localhost', 'app')
+  const database = await prepareDevDatabase()
 
-  const appUrl = await startBundler(APP_PORT, apiServer.url.replace('0.0.0.0', '127.0.0.1'))
+  // The server's modules take seconds to load, which would delay the errors above.
+  const { startApi } = await import('./start-api')
+  const apiUrl = await startApi(API_PORT, values.host, database)
+  console.log(`API listening on ${apiUrl}\nBundling the app. The first run takes longest.`)
+
+  const appUrl = await startBundler(APP_PORT, apiUrl)
   console.log(`\nSmidge is running at ${appUrl}\nPress Ctrl-C to stop.`)
 } catch (error) {
   console.error(error instanceof Error ? error.message : error)
