@@ -11,7 +11,9 @@ const MIN_CORRELATION = 0.7
 /** In samples. Smaller shifts are interpolation error, which would accumulate. */
 const MIN_SHIFT = 0.1
 const PROFILE_STRIDE = 2
-const VERIFICATION_STRIDE = 4
+const VERIFICATION_STRIDE = 6
+/** Blocks are compared, because a shift of half a sample changes every sample of a fine texture. */
+const BLOCK_SIZE = 4
 
 type Axis = 'x' | 'y'
 /** Sample indices; the end is exclusive. */
@@ -138,10 +140,10 @@ function correlateRegions(
   const [top, bottom] = getOverlap(bounds.y, shiftY, height)
   let [count, previousSum, currentSum] = [0, 0, 0]
   let [productSum, previousEnergy, currentEnergy] = [0, 0, 0]
-  for (let row = top; row < bottom; row += VERIFICATION_STRIDE) {
-    for (let column = left; column < right; column += VERIFICATION_STRIDE, count++) {
-      const previousValue = previous.luma[row * width + column]
-      const currentValue = luma[(row + shiftY) * width + column + shiftX]
+  for (let row = top; row + BLOCK_SIZE <= bottom; row += VERIFICATION_STRIDE) {
+    for (let column = left; column + BLOCK_SIZE <= right; column += VERIFICATION_STRIDE, count++) {
+      const previousValue = sumBlock(previous.luma, row * width + column, width)
+      const currentValue = sumBlock(luma, (row + shiftY) * width + column + shiftX, width)
       previousSum += previousValue
       currentSum += currentValue
       productSum += previousValue * currentValue
@@ -153,4 +155,13 @@ function correlateRegions(
   const varianceProduct =
     (count * previousEnergy - previousSum ** 2) * (count * currentEnergy - currentSum ** 2)
   return varianceProduct === 0 ? 0 : covariance / Math.sqrt(varianceProduct)
+}
+
+function sumBlock(luma: Uint8Array, startOffset: number, width: number): number {
+  let sum = 0
+  // Each row of `BLOCK_SIZE` samples is unrolled, which is much faster without a JIT.
+  for (let row = 0, offset = startOffset; row < BLOCK_SIZE; row++, offset += width) {
+    sum += luma[offset] + luma[offset + 1] + luma[offset + 2] + luma[offset + 3]
+  }
+  return sum
 }

@@ -11,6 +11,7 @@ import { isAimedAt, isZoomed } from './zoom-targets'
 
 /** Distance to the target, as a fraction of the frame. */
 const MIN_SHIFT = { entry: 0.08, exit: 0.045 }
+const MINOR_SHIFT_RATIO = 1.5
 
 /** Says which way to move or tilt the phone. A mirrored preview moves as an unmirrored one does. */
 export function evaluateFramingCues(context: CueContext): Cue[] {
@@ -36,7 +37,14 @@ function createAimCues(context: CueContext, { box, x, y }: SubjectPlacement): Cu
     y: subjectPoint.y + (verticalCue ? y.shift : 0),
   }
   const guide: FramingGuide = { type: 'aim', subjectPoint, targetPoint }
-  return [horizontalCue, verticalCue].flatMap((cue) => (cue ? [{ ...cue, guide }] : []))
+  // Only one gets a step and the horizontal one has priority, so it yields to a larger fault.
+  const isHorizontalMinor =
+    verticalCue !== null &&
+    Math.abs(y.shift) > MINOR_SHIFT_RATIO * Math.abs(x.shift) &&
+    !context.raisedCueIds.some((id) => id === horizontalCue?.id)
+  return [isHorizontalMinor ? null : horizontalCue, verticalCue].flatMap((cue) =>
+    cue ? [{ ...cue, guide }] : []
+  )
 }
 
 function createAimCue(

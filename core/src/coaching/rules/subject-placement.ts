@@ -47,7 +47,7 @@ export function measureSubjectPlacement(context: CueContext): SubjectPlacement |
   const { subject, subjectExtent, sceneType } = context
   const target = getFramingTarget(sceneType)
   if (isWideView(sceneType)) return measureHorizonPlacement(context, target)
-  if (!subject) return null
+  if (!subject) return measurePeripheralPetPlacement(context)
   // A tap is the only way to locate an unrecognised object. In another scene it only sets focus.
   if (!subjectExtent) return sceneType === 'other' ? measureBoxPlacement(subject.box, target) : null
   if (subject.label === 'person' || subject.label === 'group') {
@@ -58,13 +58,23 @@ export function measureSubjectPlacement(context: CueContext): SubjectPlacement |
   ).length
   // A page is located by its brightness, and a region that reaches three edges is often just light.
   if (subject.label === 'document' && cutEdgeCount >= 3) return null
+  // The same box around food is the plate or the table, so the main dish is placed instead.
+  const extent =
+    subject.label === 'food' && cutEdgeCount >= 3
+      ? estimateSubjectExtent(subject.focusBox)
+      : subjectExtent
   const companionExtents = listCompanionBoxes(context).map((box) => estimateSubjectExtent(box))
-  const placement = measureBoxPlacement(
-    getBoundingRect([subjectExtent, ...companionExtents]),
-    target
-  )
+  const placement = measureBoxPlacement(getBoundingRect([extent, ...companionExtents]), target)
   // A close-up of a pet, a dish or an object is a style. A page without its edges loses text.
   return { ...placement, isOversized: placement.isOversized && subject.label === 'document' }
+}
+
+/** A pet at the frame's edge is detected, but is too small a part of it to decide the scene type. */
+function measurePeripheralPetPlacement({ sceneAnalysis }: CueContext): SubjectPlacement | null {
+  const pet = sceneAnalysis?.candidateSubjects.find(
+    ({ label }) => label === 'dog' || label === 'cat'
+  )
+  return pet ? measureBoxPlacement(estimateSubjectExtent(pet.box), getFramingTarget('pet')) : null
 }
 
 function measureHorizonPlacement(

@@ -1,3 +1,4 @@
+import { isWideView } from '../rules/framing-targets'
 import { measureRollDegrees } from '../rules/level-rule'
 import { measureSubjectPlacement } from '../rules/subject-placement'
 import { getSubjectNames } from './subject-names'
@@ -116,9 +117,9 @@ function getTiltWording(context: TipContext, direction: 'up' | 'down'): CueWordi
   const action = getTiltAction(context, direction)
   const purpose = context.isSubjectCutOff
     ? getFitPurpose(context)
-    : context.subjectLabel
-      ? 'a little'
-      : `for ${direction === 'up' ? 'more' : 'less'} sky`
+    : isWideView(context.sceneType)
+      ? `for ${direction === 'up' ? 'more' : 'less'} sky`
+      : 'a little'
   const isDocument = context.subjectLabel === 'document'
   return {
     instruction: isDocument ? `${action}.` : `${action} ${purpose}.`,

@@ -50,6 +50,23 @@ describe('evaluateFramingCues', () => {
       createScene('pet', 'dog', [0.65, 0.65, 0.95, 0.95]),
       ['move_right', 'tilt_down'],
     ],
+    ['a dog that is mostly too low', createScene('pet', 'dog', [0.1, 0.7, 0.4, 1]), ['tilt_down']],
+    [
+      'a dog at the edge of a room',
+      { sceneType: 'other', subject: null, candidateSubjects: [createSubject('dog', 0.2, 0.1)] },
+      ['move_left'],
+    ],
+    [
+      'a dish cut off on a full table',
+      {
+        sceneType: 'food',
+        subject: {
+          ...createSubject('food', 1),
+          focusBox: createSubject('food', 0.4, 0.5, 0.2).box,
+        },
+      },
+      ['tilt_up'],
+    ],
     ['a close-up of a dog', createScene('pet', 'dog', [0, 0.1, 1, 0.9]), []],
     [
       'a dog whose owner is cut off',
