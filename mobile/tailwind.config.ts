@@ -6,6 +6,7 @@ import defaultTheme from 'tailwindcss/defaultTheme'
 import { CARD_RADIUS, COLORS_BY_SCHEME, FONT_FAMILIES } from './lib/theme/tokens'
 
 const GRID_UNIT_PX = 4
+const REM_PX = 16
 
 // Spacing is in px and only type is in rem, so larger text scales the text alone, as on a phone.
 const spacing = Object.fromEntries(
@@ -26,16 +27,14 @@ export default {
   presets: [nativewindPreset],
   theme: {
     spacing,
-    fontFamily: FONT_FAMILIES,
     fontSize: {
-      xs: ['0.75rem', '1rem'],
-      sm: ['0.875rem', '1.25rem'],
-      base: ['1rem', '1.5rem'],
-      lg: ['1.0625rem', '1.375rem'],
-      xl: ['1.375rem', '1.75rem'],
-      '2xl': ['1.75rem', '2.25rem'],
-      '3xl': ['2.125rem', '2.5rem'],
-      '9xl': ['8rem', '9rem'],
+      xs: createFontSize(12, 16),
+      sm: createFontSize(14, 20),
+      base: createFontSize(16, 24),
+      lg: createFontSize(17, 22),
+      xl: createFontSize(22, 28),
+      '2xl': createFontSize(28, 36),
+      '3xl': createFontSize(34, 40),
     },
     borderRadius: {
       none: '0px',
@@ -46,6 +45,18 @@ export default {
       '2xl': '24px',
       full: '9999px',
     },
-    extend: { colors },
+    // On phones the preset extends `sans` and `mono`, which only a later extension overrides.
+    extend: { colors, fontFamily: FONT_FAMILIES },
   },
 } satisfies Config
+
+function createFontSize(fontSizePx: number, lineHeightPx: number): [string, string] {
+  return [createTextLength(fontSizePx), createTextLength(lineHeightPx)]
+}
+
+/** A browser has no `maxFontSizeMultiplier`, so `Text` passes it there as `--max-text-scale`. */
+function createTextLength(lengthPx: number): string {
+  const length = `${lengthPx / REM_PX}rem`
+  if (process.env.NATIVEWIND_OS !== 'web') return length
+  return `min(${length}, ${lengthPx}px * var(--max-text-scale, infinity))`
+}

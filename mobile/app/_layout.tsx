@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useReducedMotion } from 'react-native-reanimated'
 import { LockGuard } from '@/components/lock-screen/lock-guard'
 import { ToastHost } from '@/components/shell/toast-host'
 import { returnToCamera } from '@/lib/navigation'
@@ -10,12 +11,13 @@ export { FailureView as ErrorBoundary } from '@/components/shell/failure-view'
 
 export default function RootLayout(): ReactNode {
   const { lockScreen } = useRuntime().services
+  const isMotionReduced = useReducedMotion()
   useEffect(() => lockScreen.subscribeToCameraRequests(returnToCamera), [lockScreen])
 
   return (
     <GestureHandlerRootView>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         screenLayout={({ route, children }) => (
           <LockGuard routeName={route.name}>{children}</LockGuard>
         )}>

@@ -3,18 +3,23 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
+import { useAnnouncement } from '@/lib/notices/use-announcement'
 import { useRuntime } from '@/lib/runtime/runtime-context'
+
+const TITLE = 'Camera stopped'
+const DESCRIPTION = 'Another app may be using it. Close that app, then try again.'
 
 export function CameraFailureView(): ReactNode {
   const { retrySession } = useRuntime().cameraController
+  useAnnouncement(`${TITLE}. ${DESCRIPTION}`)
   return (
     <View role="alert" className="absolute inset-0 overflow-hidden rounded-xl bg-card">
       <EmptyState
         icon={CameraOff}
-        title="Camera stopped"
-        description="Another app may be using it. Close that app, then try again."
+        title={TITLE}
+        description={DESCRIPTION}
+        footer={<Button label="Try again" onPress={retrySession} />}
       />
-      <Button label="Try again" className="mx-4 mb-4" onPress={retrySession} />
     </View>
   )
 }

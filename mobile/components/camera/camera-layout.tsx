@@ -1,14 +1,19 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { createLayoutHandler } from '@/components/ui/layout-handler'
 import type { ViewfinderInsets } from '@/lib/coaching/banner-dock'
+import { MaxTextScaleContext } from '@/lib/theme/text-scale'
+
+/** Below this height, text at twice its size would cover most of the preview. */
+const MIN_REGULAR_HEIGHT_PX = 700
 
 interface CameraLayoutProps {
   topBar: ReactNode
   viewfinder: ReactNode
   filterStrip: ReactNode
+  /** `heightPx` is the filter strip's, so that the drawer covers no other control. */
+  renderDrawer(heightPx: number): ReactNode
   /** Fills everything above the shutter's row, so that it can never cover the shutter. */
-  drawer: ReactNode
-  /** Fills the same area as the drawer. */
   renderBanner(viewfinderInsets: ViewfinderInsets): ReactNode
   galleryButton: ReactNode
   flipButton: ReactNode
@@ -21,26 +26,33 @@ interface CameraLayoutProps {
 export function CameraLayout(slots: CameraLayoutProps): ReactNode {
   const [topBarHeight, setTopBarHeight] = useState(0)
   const [filterStripHeight, setFilterStripHeight] = useState(0)
+  const [isShort, setIsShort] = useState(false)
   return (
-    <View className="flex-1">
+    <View
+      className="flex-1"
+      onLayout={createLayoutHandler(({ height }) => setIsShort(height < MIN_REGULAR_HEIGHT_PX))}>
       <View className="shrink grow-[2]">
-        <View
-          className="min-h-11 grow justify-center"
-          onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}>
-          {slots.topBar}
-        </View>
-        <View className="shrink overflow-hidden">
-          {/* Requests the height of a full-width 3:4 preview. A short screen grants less. */}
-          <View className="aspect-[3/4] w-full" />
-          <View className="absolute inset-0">{slots.viewfinder}</View>
-        </View>
-        <View
-          className="min-h-[84px] grow justify-center"
-          onLayout={({ nativeEvent }) => setFilterStripHeight(nativeEvent.layout.height)}>
-          {slots.filterStrip}
-        </View>
-        {slots.renderBanner({ top: topBarHeight, bottom: filterStripHeight })}
-        {slots.drawer}
+        <MaxTextScaleContext value={isShort ? 1.25 : 2}>
+          <View
+            className="min-h-11 grow justify-center"
+            onLayout={createLayoutHandler(({ height }) => setTopBarHeight(height))}>
+            {slots.topBar}
+          </View>
+          <View className="shrink overflow-hidden">
+            {/* Requests the height of a full-width 3:4 preview. A short screen grants less. */}
+            <View className="aspect-[3/4] w-full" />
+            <View className="absolute inset-0">{slots.viewfinder}</View>
+          </View>
+          <View
+            className="min-h-[84px] grow justify-center"
+            onLayout={createLayoutHandler(({ height }) => setFilterStripHeight(height))}>
+            {slots.filterStrip}
+          </View>
+        </MaxTextScaleContext>
+        <MaxTextScaleContext value={isShort ? 1.5 : 2}>
+          {slots.renderBanner({ top: topBarHeight, bottom: filterStripHeight })}
+        </MaxTextScaleContext>
+        {slots.renderDrawer(filterStripHeight)}
       </View>
       <View className="min-h-[84px] grow-[2] flex-row items-center px-1">
         <View className="flex-1 flex-row items-center justify-around">

@@ -3,11 +3,10 @@ import Camera from 'lucide-react-native/icons/camera'
 import CameraOff from 'lucide-react-native/icons/camera-off'
 import { useCallback, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button } from '@/components/ui/button'
+import { Button, TextButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
+import { openGallery } from '@/lib/photos/photo-navigation'
 import { useRuntime } from '@/lib/runtime/runtime-context'
-
-const LINK_PROPS = { variant: 'ghost', size: 'compact', className: 'max-w-full' } as const
 
 const CONTENT_BY_STATUS = {
   undetermined: {
@@ -43,21 +42,21 @@ export function CameraPermissionView({ status }: { status: 'undetermined' | 'den
   const { actionLabel, ...explanation } = CONTENT_BY_STATUS[status]
   const openSettings = (): void => void services.permissionService.openSystemSettings()
   return (
-    <>
-      <EmptyState headingLevel={1} {...explanation} />
-      <Button
-        label={actionLabel}
-        className="mx-4 mb-1 mt-4"
-        onPress={status === 'denied' ? openSettings : requestCamera}
-      />
-      <View className="mx-4 mb-2 flex-row flex-wrap justify-center">
-        <Button {...LINK_PROPS} label="Gallery" onPress={() => router.navigate('/gallery')} />
-        <Button
-          {...LINK_PROPS}
-          label="Account and help"
-          onPress={() => router.navigate('/settings')}
-        />
-      </View>
-    </>
+    <EmptyState
+      headingLevel={1}
+      {...explanation}
+      footer={
+        <>
+          <Button
+            label={actionLabel}
+            onPress={status === 'denied' ? openSettings : requestCamera}
+          />
+          <View className="-mb-2 flex-row flex-wrap justify-center gap-x-3">
+            <TextButton label="Gallery" onPress={openGallery} />
+            <TextButton label="Account and help" onPress={() => router.navigate('/settings')} />
+          </View>
+        </>
+      }
+    />
   )
 }

@@ -1,4 +1,3 @@
-import SwitchCamera from 'lucide-react-native/icons/switch-camera'
 import type { ReactNode } from 'react'
 import { ShutterButton } from '@/components/capture/shutter-button'
 import { TopBar } from '@/components/capture/top-bar'
@@ -7,14 +6,13 @@ import { CoachButton } from '@/components/coaching/coach-button'
 import { GalleryButton } from '@/components/drawer/gallery-button'
 import { ThumbnailDrawer } from '@/components/drawer/thumbnail-drawer'
 import { FilterStrip } from '@/components/filters/filter-strip'
-import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { Heading } from '@/components/ui/text'
 import { MicrophoneButton } from '@/components/voice/microphone-button'
 import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { CameraLayout } from './camera-layout'
 import { CameraPermissionView } from './camera-permission-view'
+import { FlipButton } from './flip-button'
 import { Viewfinder } from './viewfinder'
 
 export function CameraScreen(): ReactNode {
@@ -31,7 +29,6 @@ export function CameraScreen(): ReactNode {
 }
 
 function CameraControls(): ReactNode {
-  const { flipLens } = useRuntime().cameraController
   return (
     <>
       <Heading level={1} className="absolute size-px overflow-hidden opacity-0">
@@ -42,16 +39,9 @@ function CameraControls(): ReactNode {
         viewfinder={<Viewfinder />}
         filterStrip={<FilterStrip />}
         renderBanner={(insets) => <CoachBanner viewfinderInsets={insets} />}
-        drawer={<ThumbnailDrawer />}
+        renderDrawer={(heightPx) => <ThumbnailDrawer heightPx={heightPx} />}
         galleryButton={<GalleryButton />}
-        flipButton={
-          <IconButton
-            label="Flip camera"
-            icon={SwitchCamera}
-            className="size-12"
-            onPress={flipLens}
-          />
-        }
+        flipButton={<FlipButton />}
         shutterButton={<ShutterButton />}
         microphoneButton={<MicrophoneButton />}
         coachButton={<CoachButton />}

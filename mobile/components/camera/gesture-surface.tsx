@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler'
+import { getKeyHandlers } from '@/components/ui/key-handlers'
 import type { CameraController } from '@/lib/camera/camera-controller'
 import { applyDrag, applyPinch, applyTap } from '@/lib/camera/gesture-commands'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
@@ -13,6 +14,7 @@ export function GestureSurface(): ReactNode {
   const { cameraController } = useRuntime()
   const isRunning = useCameraStore((state) => state.status === 'running')
   const gesture = useMemo(() => createCameraGesture(cameraController), [cameraController])
+  const focusCenter = (): void => cameraController.focusAtPoint({ x: 0.5, y: 0.5 })
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -22,8 +24,10 @@ export function GestureSurface(): ReactNode {
         aria-busy={!isRunning}
         accessibilityHint="Focuses on the middle of the picture"
         accessibilityActions={[{ name: 'activate' }]}
-        className="absolute inset-0"
-        onAccessibilityAction={() => cameraController.focusAtPoint({ x: 0.5, y: 0.5 })}
+        tabIndex={0}
+        className="absolute inset-0 rounded-xl"
+        onAccessibilityAction={focusCenter}
+        {...getKeyHandlers({ Enter: focusCenter, ' ': focusCenter })}
       />
     </GestureDetector>
   )

@@ -7,6 +7,7 @@ import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { AdjustableReadout } from './adjustable-readout'
+import { useBannerOverhang } from './use-banner-overhang'
 
 type ControlName = 'zoom' | 'exposure'
 
@@ -15,7 +16,7 @@ export function ReadoutBar(): ReactNode {
   const { stepZoomFactor, stepExposureBias } = useRuntime().cameraController
   const zoomReadout = useCameraStore(selectZoomReadout)
   const exposureReadout = useCameraStore(selectExposureReadout)
-  const bottom = useCameraStore(getBarInset)
+  const bottom = Math.max(useCameraStore(getBarInset), useBannerOverhang() ?? 0)
   const [expandedControl, setExpandedControl] = useState<ControlName | null>(null)
 
   function toggleControl(name: ControlName): void {

@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, type ReactNode } from 'react'
-import { View, type LayoutChangeEvent } from 'react-native'
+import { View } from 'react-native'
 import { CountdownOverlay } from '@/components/capture/countdown-overlay'
 import { ShutterFlash } from '@/components/capture/shutter-flash'
 import { CueOverlay } from '@/components/coaching/cue-overlay'
+import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { CameraFailureView } from './camera-failure-view'
@@ -26,11 +27,9 @@ export function Viewfinder(): ReactNode {
     }, [setEnabled])
   )
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const { width, height } = nativeEvent.layout
-    // A screen that is hidden under another one measures 0.
-    if (width > 0 && height > 0) setViewfinderSize({ width, height })
-  }
+  const handleLayout = createLayoutHandler(({ width, height }) =>
+    setViewfinderSize({ width, height })
+  )
 
   return (
     <View className="flex-1 items-center justify-center" onLayout={handleLayout}>

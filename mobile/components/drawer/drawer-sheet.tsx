@@ -4,20 +4,20 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { AnimatedView } from '@/components/ui/animated-view'
+import { useAnnouncement } from '@/lib/notices/use-announcement'
 import { getSwipeDirection } from '@/lib/photos/photo-gestures'
 import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
 
 const VISIBLE_DURATION_MS = 5_000
-/** Covers the filter strip. */
-const SHEET_HEIGHT_PX = 112
 /** How far the sheet follows an upward drag. It extends that far below its clipping parent. */
-const MAX_LIFT_PX = 96
+export const MAX_LIFT_PX = 96
 const SWIPE_THRESHOLD_PX = 28
 const SLIDE_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) }
 
 interface DrawerSheetProps {
   /** A new value restarts the time for which the sheet stays. */
   captureId: string
+  heightPx: number
   children: ReactNode
   onExpand(): void
   onClose(): void
@@ -26,23 +26,26 @@ interface DrawerSheetProps {
 /** Slides in when mounted. It never moves the focus, and stays while touched or focused. */
 export function DrawerSheet({
   captureId,
+  heightPx,
   children,
   onExpand,
   onClose,
 }: DrawerSheetProps): ReactNode {
   const [isInUse, setIsInUse] = useState(false)
-  const offsetPx = useSharedValue(SHEET_HEIGHT_PX)
+  const offsetPx = useSharedValue(heightPx)
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: MAX_LIFT_PX + offsetPx.get() }],
   }))
 
+  useAnnouncement('Picture saved.', captureId)
+
   const slideOut = useCallback(() => {
     offsetPx.set(
-      withTiming(SHEET_HEIGHT_PX, SLIDE_TIMING, (isFinished) => {
+      withTiming(heightPx, SLIDE_TIMING, (isFinished) => {
         if (isFinished) scheduleOnRN(onClose)
       })
     )
-  }, [offsetPx, onClose])
+  }, [offsetPx, heightPx, onClose])
 
   useEffect(() => offsetPx.set(withTiming(0, SLIDE_TIMING)), [offsetPx, captureId])
 
@@ -69,17 +72,14 @@ export function DrawerSheet({
         <View
           role="region"
           aria-label="Recent photos"
-          className="rounded-t-xl border border-b-0 border-border bg-card px-3"
-          style={{ height: SHEET_HEIGHT_PX }}
+          className="rounded-t-xl bg-card px-3"
+          style={{ height: heightPx }}
           onFocus={() => setIsInUse(true)}
           onBlur={() => setIsInUse(false)}>
-          <View className="mb-3 mt-2 h-1 w-9 self-center rounded-full bg-muted-foreground" />
-          <View className="flex-row items-center">{children}</View>
+          <View className="mt-1.5 h-1 w-9 self-center rounded-full bg-muted-foreground" />
+          <View className="flex-1 flex-row items-center">{children}</View>
         </View>
-        <View
-          className="-mt-px border-x border-border bg-card"
-          style={{ height: MAX_LIFT_PX + 1 }}
-        />
+        <View className="-mt-px bg-card" style={{ height: MAX_LIFT_PX + 1 }} />
       </AnimatedView>
     </GestureDetector>
   )

@@ -6,20 +6,24 @@ import { IconButton } from '@/components/ui/button'
 import { OverlayView } from '@/components/ui/overlay-view'
 import { openGallery, openViewer } from '@/lib/photos/photo-navigation'
 import { usePhotoList } from '@/lib/photos/use-photo-list'
-import { DrawerSheet } from './drawer-sheet'
+import { DrawerSheet, MAX_LIFT_PX } from './drawer-sheet'
 
-/** A thumbnail and its gap. */
-const THUMBNAIL_PITCH_PX = 80
+const MAX_THUMBNAIL_SIZE_PX = 72
+const THUMBNAIL_GAP_PX = 8
+/** The sheet's handle and the space around the thumbnails. */
+const RESERVED_HEIGHT_PX = 28
 /** The sheet's padding and its button. */
 const RESERVED_WIDTH_PX = 70
 
 /** Slides up from the bottom edge of its parent after a capture. */
-export function ThumbnailDrawer(): ReactNode {
+export function ThumbnailDrawer({ heightPx }: { heightPx: number }): ReactNode {
   const { photos, lastCapturedId } = usePhotoList()
   const [dismissedId, setDismissedId] = useState(lastCapturedId)
   const [widthPx, setWidthPx] = useState(0)
   const closeDrawer = useCallback(() => setDismissedId(lastCapturedId), [lastCapturedId])
-  const thumbnailCount = Math.max(1, Math.floor((widthPx - RESERVED_WIDTH_PX) / THUMBNAIL_PITCH_PX))
+  const sizePx = Math.min(MAX_THUMBNAIL_SIZE_PX, heightPx - RESERVED_HEIGHT_PX)
+  const pitchPx = sizePx + THUMBNAIL_GAP_PX
+  const thumbnailCount = Math.max(1, Math.floor((widthPx - RESERVED_WIDTH_PX) / pitchPx))
 
   function expandDrawer(): void {
     closeDrawer()
@@ -33,16 +37,22 @@ export function ThumbnailDrawer(): ReactNode {
 
   return (
     <OverlayView
-      className="absolute inset-x-0 bottom-0 h-52 justify-end overflow-hidden"
+      className="absolute inset-x-0 bottom-0 justify-end overflow-hidden rounded-xl"
+      style={{ height: heightPx + MAX_LIFT_PX }}
       onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)}>
       {lastCapturedId !== null && lastCapturedId !== dismissedId && (
-        <DrawerSheet captureId={lastCapturedId} onExpand={expandDrawer} onClose={closeDrawer}>
-          <View className="flex-1 flex-row gap-2">
+        <DrawerSheet
+          captureId={lastCapturedId}
+          heightPx={heightPx}
+          onExpand={expandDrawer}
+          onClose={closeDrawer}>
+          <View className="flex-1 flex-row" style={{ gap: THUMBNAIL_GAP_PX }}>
             {photos.slice(0, thumbnailCount).map((photo) => (
               <PhotoThumbnail
                 key={photo.id}
                 photo={photo}
-                className="size-[72px] rounded-lg"
+                className="rounded-lg"
+                style={{ width: sizePx, height: sizePx }}
                 onPress={() => openPhoto(photo.id)}
               />
             ))}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Pressable } from 'react-native'
 import { useStore } from 'zustand'
-import { getStepHandlers } from '@/components/ui/step-handlers'
+import { getStepHandlers } from '@/components/ui/key-handlers'
 import { formatItemLabel } from '@/lib/filters/strip-items'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 
@@ -22,7 +22,7 @@ export function FilterAdjuster(): ReactNode {
       aria-valuenow={index + 1}
       aria-valuetext={`${formatItemLabel(usableItems[index])}, ${index + 1} of ${usableItems.length}`}
       accessibilityHint={lockedCount > 0 ? `A plan unlocks ${lockedCount} more.` : undefined}
-      className="absolute inset-0"
+      className="absolute inset-0 rounded-lg"
       {...getStepHandlers((direction) =>
         direction > 0 ? selectNextFilter() : selectPreviousFilter()
       )}

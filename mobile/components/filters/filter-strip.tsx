@@ -1,18 +1,18 @@
-import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
+import { useBannerOverhang } from '@/components/camera/use-banner-overhang'
+import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { Text } from '@/components/ui/text'
 import { MAX_FILTER_NAME_LENGTH } from '@/lib/filters/filter'
 import { createStripLayout } from '@/lib/filters/strip-layout'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { useIsScreenReaderEnabled } from '@/lib/notices/use-is-screen-reader-enabled'
+import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { FilterAdjuster } from './filter-adjuster'
 import { SwatchList } from './swatch-list'
 
 export function FilterStrip(): ReactNode {
-  const { screenReader } = useRuntime().services
-  const isScreenReaderEnabled = useSyncExternalStore(
-    screenReader.subscribe,
-    () => screenReader.getState().isEnabled
-  )
+  const isScreenReaderEnabled = useIsScreenReaderEnabled()
+  const isCovered = useBannerOverhang() !== null
   const [viewportWidth, handleViewportLayout] = useMeasuredWidth()
   const [nameWidth, handleNameLayout] = useMeasuredWidth()
   const layout = useMemo(
@@ -21,7 +21,12 @@ export function FilterStrip(): ReactNode {
   )
 
   return (
-    <View className="min-h-[84px] justify-center" onLayout={handleViewportLayout}>
+    <View
+      className={mergeClassNames(
+        'min-h-[84px] justify-center',
+        isCovered && 'pointer-events-none opacity-0'
+      )}
+      onLayout={handleViewportLayout}>
       {/* Measures the longest name at the user's text size; virtualisation needs one item width. */}
       <Text
         aria-hidden
@@ -31,7 +36,7 @@ export function FilterStrip(): ReactNode {
         {'n'.repeat(MAX_FILTER_NAME_LENGTH)}
       </Text>
       {viewportWidth > 0 && nameWidth > 0 && (
-        <SwatchList layout={layout} isInteractive={!isScreenReaderEnabled} />
+        <SwatchList layout={layout} isInteractive={!isScreenReaderEnabled && !isCovered} />
       )}
       {isScreenReaderEnabled && <FilterAdjuster />}
     </View>
@@ -40,9 +45,5 @@ export function FilterStrip(): ReactNode {
 
 function useMeasuredWidth(): [number, (event: LayoutChangeEvent) => void] {
   const [width, setWidth] = useState(0)
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    // A screen that is hidden under another one measures 0.
-    if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width)
-  }
-  return [width, handleLayout]
+  return [width, createLayoutHandler((layout) => setWidth(layout.width))]
 }

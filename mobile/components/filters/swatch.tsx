@@ -1,18 +1,12 @@
-import { memo, useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react'
+import { memo, useEffect, useRef, type ReactNode } from 'react'
 import { Platform, Pressable, type View } from 'react-native'
 import { useStore } from 'zustand'
+import { getRadioKeyHandlers } from '@/components/ui/key-handlers'
 import { Text } from '@/components/ui/text'
 import { getFilterName } from '@/lib/filters/filter-catalog'
 import { formatItemLabel, type StripItem } from '@/lib/filters/strip-items'
 import type { SwatchStore } from '@/lib/filters/swatch-loop'
 import { SwatchTile } from './swatch-tile'
-
-const INDEX_STEP_BY_KEY: Partial<Record<string, number>> = {
-  ArrowLeft: -1,
-  ArrowUp: -1,
-  ArrowRight: 1,
-  ArrowDown: 1,
-}
 
 interface SwatchProps {
   item: StripItem
@@ -50,15 +44,6 @@ export const Swatch = memo(function Swatch({
     onFocusTaken()
   }, [isFocusRequested, onFocusTaken])
 
-  function handleKeyDown(event: KeyboardEvent): void {
-    const { key } = event.nativeEvent
-    const indexStep = INDEX_STEP_BY_KEY[key]
-    if (!indexStep && key !== ' ') return
-    event.preventDefault()
-    if (indexStep) onArrowKey(index, indexStep)
-    else onPress(item)
-  }
-
   return (
     <Pressable
       ref={viewRef}
@@ -72,8 +57,10 @@ export const Swatch = memo(function Swatch({
       className="my-0.5 items-center gap-0.5 rounded-lg active:opacity-70"
       style={{ width }}
       onPress={() => onPress(item)}
-      // React Native's default typings do not declare `onKeyDown`.
-      {...{ onKeyDown: handleKeyDown }}>
+      {...getRadioKeyHandlers(
+        () => onPress(item),
+        (indexStep) => onArrowKey(index, indexStep)
+      )}>
       <SwatchTile item={item} imageUri={imageUri} isSelected={isSelected} />
       <Text numberOfLines={1} variant={isSelected ? 'strong' : 'caption'} className="text-xs">
         {getFilterName(item.filterId)}

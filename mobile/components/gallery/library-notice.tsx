@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
 import { createStore, useStore } from 'zustand'
 import { Notice } from '@/components/ui/notice'
+import { usePlan } from '@/lib/billing/use-plan'
 import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
 import { LIBRARY_DENIED_TEXT } from '@/lib/photos/photo-text'
 import { useRuntime } from '@/lib/runtime/runtime-context'
@@ -13,8 +14,8 @@ const dismissalStore = createStore(() => ({ isUpgradeDismissed: false, isDenialD
 
 /** Explains why photos are not being copied to the system library. */
 export function LibraryNotice(): ReactNode {
-  const { tierStore, services } = useRuntime()
-  const { tier } = useStore(tierStore)
+  const { services } = useRuntime()
+  const { tier } = usePlan()
   const { isUpgradeDismissed, isDenialDismissed } = useStore(dismissalStore)
   const [isSavingEnabled] = useSetting('saveToLibraryEnabled')
   const isDenied = usePermissionStatus('photoLibrary') === 'denied'

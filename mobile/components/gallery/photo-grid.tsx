@@ -5,6 +5,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import type { Photo } from '@/lib/photos/photo'
 import { getPinchedColumnCount, type ColumnCount } from '@/lib/photos/photo-gestures'
+import { openViewer } from '@/lib/photos/photo-navigation'
 import { formatPhotoCount } from '@/lib/photos/photo-text'
 import { usePhotoList } from '@/lib/photos/use-photo-list'
 import { useRuntime } from '@/lib/runtime/runtime-context'
@@ -15,6 +16,7 @@ import { LibraryNotice } from './library-notice'
 import { LoadFailure } from './list-states'
 import { PhotoTile } from './photo-tile'
 import { PinchArea } from './pinch-area'
+import { useTileFocus } from './use-tile-focus'
 
 const COLUMN_OPTIONS = GRID_COLUMN_COUNTS.map((value) => ({
   value,
@@ -28,6 +30,7 @@ export function PhotoGrid(): ReactNode {
   const [columnCount, setColumnCount] = useSetting('gridColumns')
   const [initialScrollIndex, setInitialScrollIndex] = useState<number>()
   const listRef = useRef<FlashListRef<Photo>>(null)
+  const { getFocusProps, requestFocusReturn } = useTileFocus()
 
   /** Makes the list's next mount start at the photos that are on screen now. */
   function saveScrollPosition(): void {
@@ -42,9 +45,21 @@ export function PhotoGrid(): ReactNode {
     setColumnCount(nextColumnCount)
   }
 
+  function handleCollapse(): void {
+    saveScrollPosition()
+    requestFocusReturn()
+  }
+
   const renderTile = useCallback(
-    ({ item }: { item: Photo }) => <PhotoTile photo={item} isCropped={columnCount > 1} />,
-    [columnCount]
+    ({ item }: { item: Photo }) => (
+      <PhotoTile
+        photo={item}
+        isCropped={columnCount > 1}
+        onPress={() => openViewer(item.id)}
+        {...getFocusProps(item.id)}
+      />
+    ),
+    [columnCount, getFocusProps]
   )
 
   return (
@@ -60,7 +75,7 @@ export function PhotoGrid(): ReactNode {
       </View>
       <PinchArea
         onPinchEnd={(scale) => changeColumnCount(getPinchedColumnCount(columnCount, scale))}>
-        <CollapseBoundary onCollapse={saveScrollPosition}>
+        <CollapseBoundary onCollapse={handleCollapse}>
           <FlashList
             // The list caches the height of each tile, and a new column count invalidates them all.
             key={columnCount}

@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off'
 import type { ReactNode } from 'react'
-import { Pressable, type PressableProps } from 'react-native'
+import { Pressable, type PressableProps, type View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import type { Photo } from '@/lib/photos/photo'
 import { formatPhotoLabel } from '@/lib/photos/photo-text'
@@ -10,6 +10,7 @@ import { PhotoImage } from './photo-image'
 interface PhotoThumbnailProps extends PressableProps {
   photo: Photo
   children?: ReactNode
+  ref?(view: View | null): void
 }
 
 /** A button that shows `photo`. Without its thumbnail file it shows the original. */

@@ -3,15 +3,22 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import type { Photo } from '@/lib/photos/photo'
-import { openViewer } from '@/lib/photos/photo-navigation'
 import { PhotoThumbnail } from './photo-thumbnail'
 
-export function PhotoTile({ photo, isCropped }: { photo: Photo; isCropped: boolean }): ReactNode {
+interface PhotoTileProps {
+  photo: Photo
+  isCropped: boolean
+  ref?(view: View | null): void
+  onFocus?(): void
+  onPress(): void
+}
+
+export function PhotoTile({ photo, isCropped, ...buttonProps }: PhotoTileProps): ReactNode {
   const isSizeKnown = photo.width > 0 && photo.height > 0
   const aspectRatio = isCropped || !isSizeKnown ? 1 : photo.width / photo.height
   return (
     <View className="w-full p-px" style={{ aspectRatio }}>
-      <PhotoThumbnail photo={photo} className="flex-1" onPress={() => openViewer(photo.id)}>
+      <PhotoThumbnail photo={photo} className="flex-1" {...buttonProps}>
         {photo.isLive && (
           <View className="absolute left-1.5 top-1.5 rounded-full bg-card p-1">
             <Icon icon={CircleDotDashed} size={14} strokeWidth={2.2} />

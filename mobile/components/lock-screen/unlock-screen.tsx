@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
@@ -36,17 +35,23 @@ export function UnlockScreen({ reason }: { reason: UnlockReason }): ReactNode {
   const { lockStateMonitor } = useRuntime().services
   return (
     <Screen>
-      <EmptyState icon={Lock} headingLevel={1} {...TEXT_BY_REASON[reason]} />
-      <View className="gap-1 p-4">
-        <Button
-          label="Unlock"
-          icon={LockOpen}
-          onPress={() => void lockStateMonitor.requestUnlock()}
-        />
-        {reason !== 'cameraPermission' && (
-          <Button label="Back to Camera" variant="ghost" onPress={returnToCamera} />
-        )}
-      </View>
+      <EmptyState
+        icon={Lock}
+        headingLevel={1}
+        {...TEXT_BY_REASON[reason]}
+        footer={
+          <>
+            <Button
+              label="Unlock"
+              icon={LockOpen}
+              onPress={() => void lockStateMonitor.requestUnlock()}
+            />
+            {reason !== 'cameraPermission' && (
+              <Button label="Back to Camera" variant="ghost" onPress={returnToCamera} />
+            )}
+          </>
+        }
+      />
     </Screen>
   )
 }

@@ -8,6 +8,7 @@ import {
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { SegmentedControl } from '@/components/ui/segmented-control'
+import { useRadioGroup } from '@/components/ui/use-radio-group'
 import { PERIOD_NAMES } from '@/lib/billing/plan-texts'
 import { usePlan } from '@/lib/billing/use-plan'
 import { usePlanActions } from '@/lib/billing/use-plan-actions'
@@ -31,6 +32,7 @@ export function PlansScreen(): ReactNode {
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>()
   const period = selectedPeriod ?? PLAN_BY_PRODUCT_ID[currentProductId ?? TRIAL_PRODUCT_ID].period
   const selectedProductId = getProductId({ tier: selectedTier, period })
+  const getRadioProps = useRadioGroup(PAID_TIERS, selectedTier, setSelectedTier)
 
   return (
     <PlansLayout
@@ -54,8 +56,7 @@ export function PlansScreen(): ReactNode {
               product={products.findProduct(productId)}
               isLoading={products.status === 'loading'}
               isCurrent={productId === currentProductId}
-              isSelected={tier === selectedTier}
-              onSelect={() => setSelectedTier(tier)}
+              radioProps={getRadioProps(tier)}
             />
           )
         })}

@@ -2,7 +2,7 @@ import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/pro
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button } from '@/components/ui/button'
+import { Button, TextButton } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { getPriceText, getTrialText, TIER_NAMES } from '@/lib/billing/plan-texts'
 import { isUpgrade } from '@/lib/billing/tier-order'
@@ -12,8 +12,6 @@ import type { StoreProducts } from '@/lib/billing/use-store-products'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import type { StoreProduct } from '@/lib/services/billing'
 import { PlansNotice } from './plans-notice'
-
-const LINK_PROPS = { variant: 'ghost', size: 'compact', className: 'max-w-full px-2.5' } as const
 
 interface PurchaseFooterProps {
   productId: ProductId
@@ -60,15 +58,14 @@ export function PurchaseFooter({ productId, products, actions }: PurchaseFooterP
         {getCaption()}
       </Text>
       <View className="-mt-2 flex-row flex-wrap justify-center">
-        <Button
-          {...LINK_PROPS}
+        <TextButton
           label="Restore purchases"
           disabled={actions.isPurchasing}
           isBusy={actions.isRestoring}
           onPress={actions.restorePurchases}
         />
-        <Button {...LINK_PROPS} label="Terms" onPress={() => router.navigate('/terms')} />
-        <Button {...LINK_PROPS} label="Privacy" onPress={() => router.navigate('/privacy')} />
+        <TextButton label="Terms" onPress={() => router.navigate('/terms')} />
+        <TextButton label="Privacy" onPress={() => router.navigate('/privacy')} />
       </View>
     </View>
   )

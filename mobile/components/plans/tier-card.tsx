@@ -7,6 +7,7 @@ import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import type { RadioProps } from '@/components/ui/use-radio-group'
 import { getTrialText, PRICE_SUFFIXES, TIER_NAMES } from '@/lib/billing/plan-texts'
 import { FILTERS } from '@/lib/filters/filter-catalog'
 import type { StoreProduct } from '@/lib/services/billing'
@@ -23,8 +24,7 @@ interface TierCardProps {
   product: StoreProduct | undefined
   isLoading: boolean
   isCurrent: boolean
-  isSelected: boolean
-  onSelect(): void
+  radioProps: RadioProps
 }
 
 export function TierCard({
@@ -32,20 +32,18 @@ export function TierCard({
   product,
   isLoading,
   isCurrent,
-  isSelected,
-  onSelect,
+  radioProps,
 }: TierCardProps): ReactNode {
+  const isSelected = radioProps['aria-checked']
   const badgeText = isCurrent ? 'Your plan' : getTrialText(product)
   const quotaText = `${MONTHLY_QUOTA_BY_TIER[tier]} coaching sessions a month`
   return (
     <Pressable
-      role="radio"
-      aria-checked={isSelected}
       className={mergeClassNames(
         'gap-1.5 rounded-xl bg-card active:opacity-70',
         isSelected ? 'border-2 border-primary p-[15px]' : 'border border-border p-4'
       )}
-      onPress={onSelect}>
+      {...radioProps}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full flex-row items-center gap-2.5">
           <Icon

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { useCallback, useEffect, useState, type ReactNode } from 'react'
+import { useColorScheme } from 'react-native'
 import { ThemeScope } from '@/components/ui/theme-scope'
 import type { Runtime } from '@/lib/runtime/runtime'
 import { RuntimeContext } from '@/lib/runtime/runtime-context'
@@ -16,6 +17,7 @@ interface RuntimeLoaderProps {
 
 /** Keeps the splash screen up until stored state and fonts have loaded. */
 export function RuntimeLoader({ loadRuntime, children }: RuntimeLoaderProps): ReactNode {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const [launchState, setLaunchState] = useState<LaunchState>({ status: 'loading' })
 
   const launchApp = useCallback(() => {
@@ -36,7 +38,7 @@ export function RuntimeLoader({ loadRuntime, children }: RuntimeLoaderProps): Re
   }
 
   return (
-    <ThemeScope className="flex-1">
+    <ThemeScope scheme={systemScheme} className="flex-1">
       {launchState.status === 'failed' && <FailureView retry={retryLaunch} />}
       {launchState.status === 'ready' && (
         <RuntimeContext value={launchState.runtime}>

@@ -41,7 +41,7 @@ export function AttachmentField({ attachmentId }: { attachmentId: string | null 
         icon={ImagePlus}
         variant="outline"
         size="compact"
-        className="max-w-full self-start"
+        className="self-start"
         isBusy={status === 'copying'}
         onPress={openPicker}
       />

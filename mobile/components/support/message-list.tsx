@@ -67,7 +67,7 @@ function EditButton({ messageId, onEdit }: EditProps & { messageId: string }): R
         label="Edit message"
         variant="outline"
         size="compact"
-        className="mt-1 max-w-full self-start"
+        className="mt-1 self-start"
         onPress={requestEdit}
       />
       {isDialogOpen && (

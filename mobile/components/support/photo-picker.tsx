@@ -1,16 +1,14 @@
 import { FlashList } from '@shopify/flash-list'
 import Images from 'lucide-react-native/icons/images'
-import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { Modal, View } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LoadFailure, LoadingIndicator } from '@/components/gallery/list-states'
-import { PhotoThumbnail } from '@/components/gallery/photo-thumbnail'
-import { Button, IconButton } from '@/components/ui/button'
+import { PhotoTile } from '@/components/gallery/photo-tile'
+import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { Heading } from '@/components/ui/text'
-import { ThemeScope } from '@/components/ui/theme-scope'
+import { ModalLayer } from '@/components/ui/modal-layer'
+import { ScreenHeader } from '@/components/ui/screen-header'
 import type { Photo } from '@/lib/photos/photo'
 import { usePhotoList } from '@/lib/photos/use-photo-list'
 import { useRuntime } from '@/lib/runtime/runtime-context'
@@ -25,28 +23,15 @@ interface PhotoPickerProps {
 /** A full-screen grid of the photos in the app. It is open while it is mounted. */
 export function PhotoPicker(props: PhotoPickerProps): ReactNode {
   const insets = useSafeAreaInsets()
-  const isMotionReduced = useReducedMotion()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={TITLE}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={props.onClose}>
-      <ThemeScope className="flex-1" onAccessibilityEscape={props.onClose}>
-        <View
-          className="flex-1 bg-background"
-          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-          <View className="flex-row items-center gap-3 px-4 py-3">
-            <IconButton label="Close" icon={X} onPress={props.onClose} />
-            <Heading level={2} variant="title" className="flex-1">
-              {TITLE}
-            </Heading>
-          </View>
-          <PickerContent {...props} />
-        </View>
-      </ThemeScope>
-    </Modal>
+    <ModalLayer label={TITLE} onClose={props.onClose}>
+      <View
+        className="flex-1 bg-background"
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        <ScreenHeader title={TITLE} onClose={props.onClose} />
+        <PickerContent {...props} />
+      </View>
+    </ModalLayer>
   )
 }
 
@@ -60,9 +45,7 @@ function PickerContent({ onSelect, onClose }: PhotoPickerProps): ReactNode {
         numColumns={3}
         keyExtractor={(photo) => photo.id}
         renderItem={({ item }) => (
-          <View className="aspect-square w-full p-px">
-            <PhotoThumbnail photo={item} className="flex-1" onPress={() => onSelect(item)} />
-          </View>
+          <PhotoTile photo={item} isCropped onPress={() => onSelect(item)} />
         )}
         ListFooterComponent={status === 'failed' ? LoadFailure : null}
         onEndReached={loadNextPage}

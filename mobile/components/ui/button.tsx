@@ -18,7 +18,7 @@ const CONTENT_COLOR_BY_VARIANT = {
 } satisfies Record<string, ColorToken>
 
 const getButtonClassName = cva(
-  'flex-row items-center justify-center gap-2 rounded-full active:opacity-70',
+  'max-w-full flex-row items-center justify-center gap-2 rounded-full active:opacity-70',
   {
     variants: {
       variant: {
@@ -80,6 +80,11 @@ export function Button({
       </Text>
     </Pressable>
   )
+}
+
+/** A low-emphasis action for the row under a screen's main button. */
+export function TextButton(props: Omit<ButtonProps, 'variant' | 'size' | 'className'>): ReactNode {
+  return <Button variant="ghost" size="compact" className="px-2.5" {...props} />
 }
 
 /** `label` is the accessible name; only the icon is drawn. */

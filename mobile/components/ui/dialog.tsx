@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
-import { useThemeScheme } from '@/lib/theme/theme-context'
+import { ScrollView, View } from 'react-native'
 import { Button } from './button'
 import { Card } from './card'
+import { ModalLayer } from './modal-layer'
 import { Heading, Text } from './text'
-import { ThemeScope } from './theme-scope'
 
 interface DialogProps {
   title: string
@@ -25,29 +23,19 @@ export function Dialog({
   children,
   onClose,
 }: DialogProps): ReactNode {
-  // A modal is a separate view hierarchy, so it inherits no color variables.
-  const scheme = useThemeScheme()
-  const isMotionReduced = useReducedMotion()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}>
-      <ThemeScope scheme={scheme} className="flex-1 bg-black/60" onAccessibilityEscape={onClose}>
-        <ScrollView contentContainerClassName="grow justify-center px-4 py-16">
-          <Card className="gap-2 p-5">
-            <Heading level={2}>{title}</Heading>
-            <Text className="text-muted-foreground">{description}</Text>
-            {/* Reversed, so that the non-destructive button receives the initial focus. */}
-            <View className="mt-3 flex-col-reverse gap-2">
-              <Button label={closeLabel} variant="secondary" onPress={onClose} />
-              <View className="gap-2">{children}</View>
-            </View>
-          </Card>
-        </ScrollView>
-      </ThemeScope>
-    </Modal>
+    <ModalLayer label={title} onClose={onClose}>
+      <ScrollView contentContainerClassName="grow justify-center px-4 py-16">
+        {/* The card takes the initial focus, so that a repeated key press confirms nothing. */}
+        <Card role="document" tabIndex={-1} className="gap-2 p-5">
+          <Heading level={2}>{title}</Heading>
+          <Text className="text-muted-foreground">{description}</Text>
+          <View className="mt-3 gap-2">
+            {children}
+            <Button label={closeLabel} variant="secondary" onPress={onClose} />
+          </View>
+        </Card>
+      </ScrollView>
+    </ModalLayer>
   )
 }

@@ -52,7 +52,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      className={mergeClassNames(ROW_CLASS_NAME, 'active:opacity-70')}
+      className={mergeClassNames(ROW_CLASS_NAME, '-mx-2 rounded-lg px-2 active:opacity-70')}
       onPress={onPress}
       {...pressableProps}>
       {content}

@@ -43,7 +43,7 @@ export function Notice({
         {action && (
           <Pressable
             role="button"
-            className="-my-3 min-h-11 justify-center py-3 active:opacity-70"
+            className="-mx-2 -my-3 min-h-11 justify-center rounded-lg px-2 py-3 active:opacity-70"
             onPress={action.onPress}>
             <Text className="font-sans-semibold text-sm text-primary underline">
               {action.label}

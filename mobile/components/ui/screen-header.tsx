@@ -1,17 +1,35 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { navigateBack } from '@/lib/navigation'
+import { MaxTextScaleContext } from '@/lib/theme/text-scale'
 import { IconButton } from './button'
-import { Heading } from './text'
+import { Heading, Text } from './text'
 
-export function ScreenHeader({ title }: { title: string }): ReactNode {
+interface ScreenHeaderProps {
+  title: string
+  subtitle?: string
+  /** Makes this the header of a modal, with Close in place of Back. */
+  onClose?(): void
+}
+
+export function ScreenHeader({ title, subtitle, onClose }: ScreenHeaderProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-3 px-4 py-3">
-      <IconButton label="Back" icon={ChevronLeft} onPress={navigateBack} />
-      <Heading level={1} className="flex-1">
-        {title}
-      </Heading>
+    <View className="min-h-[68px] flex-row items-center gap-3 px-4 py-2.5">
+      {onClose ? (
+        <IconButton label="Close" icon={X} onPress={onClose} />
+      ) : (
+        <IconButton label="Back" icon={ChevronLeft} onPress={navigateBack} />
+      )}
+      <View className="flex-1">
+        <MaxTextScaleContext value={1.5}>
+          <Heading level={onClose ? 2 : 1} variant={subtitle ? 'heading' : 'title'}>
+            {title}
+          </Heading>
+          {subtitle && <Text variant="caption">{subtitle}</Text>}
+        </MaxTextScaleContext>
+      </View>
     </View>
   )
 }

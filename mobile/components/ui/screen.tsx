@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
+import { useThemeScheme } from '@/lib/theme/theme-context'
 import type { ColorScheme } from '@/lib/theme/tokens'
 import { ThemeScope } from './theme-scope'
 
@@ -13,17 +14,31 @@ interface ScreenProps {
   children: ReactNode
 }
 
-/** The root of every route: theme, status bar and safe area. */
+/** The root of every route: theme, status bar, safe area and keyboard focus. */
 export function Screen({ scheme, children }: ScreenProps): ReactNode {
+  const systemScheme = useThemeScheme()
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
+  const rootRef = useRef<View>(null)
+  const lastFocusedRef = useRef<View>(null)
+
+  // The focus enters a new screen at its top, and returns to the control that left it.
+  useEffect(() => {
+    if (!isFocused) return
+    const focusTarget = lastFocusedRef.current?.isConnected ? lastFocusedRef : rootRef
+    focusTarget.current?.focus()
+  }, [isFocused])
+
   return (
-    <ThemeScope scheme={scheme} className="flex-1">
+    <ThemeScope scheme={scheme ?? systemScheme} className="flex-1">
       {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'auto'} />}
       <View
+        ref={rootRef}
         role="main"
+        tabIndex={-1}
         className="flex-1 bg-background"
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+        onFocus={({ target }) => (lastFocusedRef.current = target as View)}>
         {children}
       </View>
     </ThemeScope>

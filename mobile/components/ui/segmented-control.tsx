@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { Icon } from './icon'
 import { Text } from './text'
+import { useRadioGroup } from './use-radio-group'
 
 interface SegmentedControlProps<Value> {
   /** The group's accessible name. */
@@ -21,6 +22,8 @@ export function SegmentedControl<Value extends string | number>({
   className,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const values = options.map((option) => option.value)
+  const getRadioProps = useRadioGroup(values, value, onChange)
   return (
     <View
       role="radiogroup"
@@ -31,14 +34,12 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Pressable
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
             aria-label={option.accessibleName}
             className={mergeClassNames(
               'min-h-11 min-w-14 grow flex-row items-center justify-center gap-1.5 rounded-full border px-3 active:opacity-70',
               isSelected ? 'border-border bg-card' : 'border-secondary bg-secondary'
             )}
-            onPress={() => onChange(option.value)}>
+            {...getRadioProps(option.value)}>
             {isSelected && <Icon icon={Check} size={15} />}
             <Text
               variant="strong"

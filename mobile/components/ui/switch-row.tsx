@@ -1,10 +1,12 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+import { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
+import { AnimatedView } from './animated-view'
 import { Icon } from './icon'
+import { getKeyHandlers } from './key-handlers'
 import { ListRow, type ListRowProps } from './list-row'
 
 const THUMB_OFFSET_PX = 20
@@ -16,12 +18,14 @@ interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'descript
 
 /** The whole row is the switch, so its title is the accessible name and part of the touch target. */
 export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const toggleSwitch = (): void => onChange(!isChecked)
   return (
     <ListRow
       role="switch"
       aria-checked={isChecked}
       accessory={<SwitchIndicator isChecked={isChecked} />}
-      onPress={() => onChange(!isChecked)}
+      onPress={toggleSwitch}
+      {...getKeyHandlers({ ' ': toggleSwitch })}
       {...rowProps}
     />
   )
@@ -38,7 +42,7 @@ function SwitchIndicator({ isChecked }: { isChecked: boolean }): ReactNode {
         'h-8 w-[52px] flex-row rounded-full border p-[3px]',
         isChecked ? 'border-primary bg-primary' : 'border-muted-foreground bg-secondary'
       )}>
-      <Animated.View style={thumbStyle}>
+      <AnimatedView style={thumbStyle}>
         <View
           className={mergeClassNames(
             'size-6 items-center justify-center rounded-full',
@@ -46,7 +50,7 @@ function SwitchIndicator({ isChecked }: { isChecked: boolean }): ReactNode {
           )}>
           {isChecked && <Icon icon={Check} size={14} strokeWidth={2.4} />}
         </View>
-      </Animated.View>
+      </AnimatedView>
     </View>
   )
 }

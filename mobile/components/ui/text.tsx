@@ -1,9 +1,13 @@
 import { cva, type VariantProps } from 'class-variance-authority'
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
+import { MaxTextScaleContext } from '@/lib/theme/text-scale'
 
-const getTextClassName = cva('text-foreground', {
+/** Headlines grow less than body text, as the system's do, so that their words stay whole. */
+const MAX_HEADLINE_SCALE = 1.5
+
+const getTextClassName = cva('min-w-0 text-foreground', {
   variants: {
     variant: {
       display: 'font-display text-3xl',
@@ -16,16 +20,24 @@ const getTextClassName = cva('text-foreground', {
       label: 'font-mono text-xs uppercase tracking-widest text-muted-foreground',
       readout: 'font-mono text-sm',
     },
+    maxScale: {
+      1.25: 'web:[--max-text-scale:1.25]',
+      1.5: 'web:[--max-text-scale:1.5]',
+      2: 'web:[--max-text-scale:2]',
+    },
   },
   defaultVariants: { variant: 'body' },
 })
 
-export type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>
+export type TextProps = NativeTextProps & Pick<VariantProps<typeof getTextClassName>, 'variant'>
 
 export function Text({ variant, className, ...textProps }: TextProps): ReactNode {
+  const isHeadline = variant === 'display' || variant === 'title' || variant === 'heading'
+  const maxScale = use(MaxTextScaleContext) ?? (isHeadline ? MAX_HEADLINE_SCALE : undefined)
   return (
     <NativeText
-      className={mergeClassNames(getTextClassName({ variant }), className)}
+      maxFontSizeMultiplier={maxScale}
+      className={mergeClassNames(getTextClassName({ variant, maxScale }), className)}
       {...textProps}
     />
   )

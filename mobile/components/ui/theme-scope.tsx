@@ -1,23 +1,20 @@
 import { vars } from 'nativewind'
 import type { ReactNode } from 'react'
-import { useColorScheme, View, type ViewProps } from 'react-native'
+import { View, type ViewProps } from 'react-native'
 import { ColorSchemeContext } from '@/lib/theme/theme-context'
 import { COLORS_BY_SCHEME, type ColorScheme } from '@/lib/theme/tokens'
 
 const VARIABLES_BY_SCHEME = { light: createVariables('light'), dark: createVariables('dark') }
 
 interface ThemeScopeProps extends Omit<ViewProps, 'style'> {
-  /** Defaults to the system's scheme. */
-  scheme?: ColorScheme
+  scheme: ColorScheme
 }
 
 /** Sets the values of the color tokens for its subtree. */
 export function ThemeScope({ scheme, ...viewProps }: ThemeScopeProps): ReactNode {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
-  const activeScheme = scheme ?? systemScheme
   return (
-    <ColorSchemeContext value={activeScheme}>
-      <View style={VARIABLES_BY_SCHEME[activeScheme]} {...viewProps} />
+    <ColorSchemeContext value={scheme}>
+      <View style={VARIABLES_BY_SCHEME[scheme]} {...viewProps} />
     </ColorSchemeContext>
   )
 }

@@ -3,13 +3,16 @@ import CircleStop from 'lucide-react-native/icons/circle-stop'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
+import { ScreenHeader } from '@/components/ui/screen-header'
+import { getFilterName } from '@/lib/filters/filter-catalog'
+import { useAnnouncement } from '@/lib/notices/use-announcement'
+import { formatPhotoDate } from '@/lib/photos/photo-text'
 import { usePhotoList } from '@/lib/photos/use-photo-list'
 import { DeleteDialog } from './delete-dialog'
 import { PageControls } from './page-controls'
 import { PhotoPage } from './photo-page'
 import { PhotoPager } from './photo-pager'
 import { ViewerActions } from './viewer-actions'
-import { ViewerHeader } from './viewer-header'
 
 interface PhotoBrowserProps {
   index: number
@@ -22,7 +25,10 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
   const photo = photos[index]
   const [playingId, setPlayingId] = useState<string | null>(null)
   const [confirmingId, setConfirmingId] = useState<string | null>(null)
+  const [confirmedId, setConfirmedId] = useState<string | null>(null)
   const isPlaying = playingId === photo.id
+  const isDeleted = confirmedId !== null && photos.every(({ id }) => id !== confirmedId)
+  useAnnouncement(isDeleted ? 'Deleted.' : null, confirmedId)
 
   function changeIndex(nextIndex: number): void {
     setPlayingId(null)
@@ -31,12 +37,16 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
 
   function confirmDeletion(): void {
     setConfirmingId(null)
+    setConfirmedId(photo.id)
     onDelete()
   }
 
   return (
     <>
-      <ViewerHeader photo={photo} />
+      <ScreenHeader
+        title={getFilterName(photo.filterId)}
+        subtitle={formatPhotoDate(photo) + (photo.state === 'draft' ? ' · Small copy' : '')}
+      />
       <View className="flex-1">
         <PhotoPager
           photos={photos}

@@ -1,15 +1,19 @@
 import { router } from 'expo-router'
 import Download from 'lucide-react-native/icons/download'
+import Lock from 'lucide-react-native/icons/lock'
 import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { Badge } from '@/components/ui/badge'
 import { Button, IconButton } from '@/components/ui/button'
+import { usePlan } from '@/lib/billing/use-plan'
 import type { Photo } from '@/lib/photos/photo'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function ViewerActions({ photo, onDelete }: { photo: Photo; onDelete(): void }): ReactNode {
-  const { photoStorage, tierStore } = useRuntime()
+  const { photoStorage } = useRuntime()
+  const isPlanRequired = usePlan().tier === 'free'
   const [isSharing, setIsSharing] = useState(false)
 
   async function sharePhoto(): Promise<void> {
@@ -19,7 +23,7 @@ export function ViewerActions({ photo, onDelete }: { photo: Photo; onDelete(): v
   }
 
   function copyToLibrary(): void {
-    if (tierStore.getState().tier === 'free') router.navigate('/plans')
+    if (isPlanRequired) router.navigate('/plans')
     else void photoStorage.copyToLibrary(photo.id)
   }
 
@@ -33,12 +37,17 @@ export function ViewerActions({ photo, onDelete }: { photo: Photo; onDelete(): v
         onPress={sharePhoto}
       />
       {photo.libraryAssetId === null && (
-        <IconButton
-          label="Save to Photos"
-          icon={Download}
-          className="size-[52px]"
-          onPress={copyToLibrary}
-        />
+        <View>
+          <IconButton
+            label={isPlanRequired ? 'Save to Photos, needs a plan' : 'Save to Photos'}
+            icon={Download}
+            className="size-[52px]"
+            onPress={copyToLibrary}
+          />
+          {isPlanRequired && (
+            <Badge icon={Lock} className="bottom-0 right-0 border border-border" />
+          )}
+        </View>
       )}
       <IconButton label="Delete" icon={Trash} className="size-[52px]" onPress={onDelete} />
     </View>
