@@ -200,6 +200,16 @@ describe('backlight', () => {
     ])
   })
 
+  it('dims a metered subject by one small step in all', () => {
+    const frame = renderFrame((x, y) => (y < 30 ? 255 : SCENE(x, y)))
+    const [cue] = evaluateFrame(frame, { subject: PERSON, cameraState: TAPPED_STATE })
+    expect(getBiasEv(cue)).toBeCloseTo(-0.3)
+    const cameraState = { ...TAPPED_STATE, exposureBiasEv: getBiasEv(cue) }
+    expect(evaluateFrame(frame, { subject: PERSON, cameraState })).toMatchObject([
+      { correction: null },
+    ])
+  })
+
   it('is not raised for a lit face whose box is mostly dark hair', () => {
     const frame = renderSubject(235, createDiscs({ low: 20, high: 200 }))
     expect(evaluateFrame(frame, { subject: PERSON })).toEqual([])

@@ -12,7 +12,7 @@ export function useBannerDock(view: BannerView | null): BannerDock {
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
   const [previousDock, setPreviousDock] = useState<BannerDock>('bottom')
   const dock = useCameraStore((layout): BannerDock => {
-    if (view?.phase === 'resolved') return previousDock
+    if (view?.phase === 'resolved' && !view.correction) return previousDock
     const span = isCountingDown
       ? getCountdownSpan(layout)
       : view && getMarkerSpan(view, metrics.height, layout)

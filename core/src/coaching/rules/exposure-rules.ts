@@ -64,7 +64,7 @@ function evaluateOverexposure(context: CueContext): Cue | null {
   const { exposureBiasEv } = context.cameraState
   // Dimming far below the metered exposure would put a backlit subject back in shadow.
   const meteringLimitEv = isSubjectMetered(context)
-    ? Math.max(0, exposureBiasEv) + MIN_EXPOSURE_STEP_EV
+    ? exposureBiasEv + MIN_EXPOSURE_STEP_EV
     : Infinity
   const cue = evaluateBiasRule(context, {
     id: 'overexposure',
@@ -81,7 +81,8 @@ function isSubjectMetered(context: CueContext): boolean {
     subject !== null &&
     cameraState.capabilities.supportsMeteringPoint &&
     isSubjectTapped(context, 'box') &&
-    getClippingExcessEv(metrics.subjectTone.maxChannel, MAX_SUBJECT_CLIPPED_FRACTION.target) <= 0
+    getClippedFraction(metrics.subjectTone.luma) <= MAX_SUBJECT_CLIPPED_FRACTION.target &&
+    getClippedFraction(metrics.subjectTone.maxChannel) <= MAX_CHANNEL_CLIPPED_FRACTION.exit
   )
 }
 

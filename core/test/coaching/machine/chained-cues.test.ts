@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest'
-import { createReply } from '../../fixtures/scene-fixtures'
+import { createReply, createSubject } from '../../fixtures/scene-fixtures'
 import {
   BRIGHT_CUE,
+  CoachHarness,
   createCue,
   DARK_CUE,
   DEFOCUS_CUE,
@@ -34,6 +35,20 @@ describe('a correction with another one due', () => {
     coach.changeCamera({ exposureBiasEv: 2 })
     coach.advanceTime(500, [BRIGHT_CUE, DEFOCUS_CUE])
     expect(coach.banner?.text).toBe('Too far. Slide back down a smidge.')
+  })
+})
+
+describe('the order of corrections in a dark picture', () => {
+  it.each([
+    ['underexposure', 1, null, [DARK_CUE, DEFOCUS_CUE]],
+    ['subject_defocus', 2, null, [DARK_CUE, DEFOCUS_CUE]],
+    ['zoom_out', 2, createSubject('dog', 1), [DARK_CUE]],
+  ])('starts with %s at %i×', (expectedCueId, zoomFactor, subject, cues) => {
+    const coach = Object.assign(new CoachHarness(), { reply: createReply({ subject }) })
+    coach.changeCamera({ zoomFactor })
+    coach.startSession()
+    coach.advanceTime(1_000, cues)
+    expect(coach.banner?.cueId).toBe(expectedCueId)
   })
 })
 

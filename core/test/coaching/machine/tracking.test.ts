@@ -118,6 +118,17 @@ describe('subject tracking', () => {
     expect(selectSubject(coach.state)?.label).toBe('dog')
   })
 
+  it.each([
+    ['person', 0.8],
+    ['object', 0.45],
+  ] as const)('doubts the doubled box of a still %s', (label, expectedHeight) => {
+    const coach = startCoach({ reply: createReply({ subject: createSubject(label, 0.45) }) })
+    receiveReply(coach, { subject: createSubject(label, 0.8) })
+    expect(selectSubject(coach.state)?.box.height).toBeCloseTo(0.45)
+    receiveReply(coach, { subject: createSubject(label, 0.8) })
+    expect(selectSubject(coach.state)?.box.height).toBeCloseTo(expectedHeight)
+  })
+
   it('remembers the size of a subject that zooming has cut off', () => {
     const coach = startCoach()
     coach.changeCamera({ zoomFactor: 3 })

@@ -1,6 +1,7 @@
 import { FULL_FRAME_RECT, getIntersectionOverUnion } from '../../../geometry/rect'
 import { compareCuePriority, type Cue, type CueId } from '../../cue'
 import { evaluateCues } from '../../rules/evaluate-cues'
+import { isZoomed } from '../../rules/zoom-targets'
 import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
 import { isVerdictCueId } from '../../tips/verdict-tips'
 import type { CoachState } from '../coach-state'
@@ -43,6 +44,9 @@ export function listActionableCues(state: CoachState): RaisedCue[] {
   const waitingCueIds = [
     ...openCues.flatMap(({ cue }) => CUE_DEFINITIONS[cue.id].deferredCueIds ?? []),
     ...listSideEffectCueIds(state),
+    ...(isFramingHiddenByBlur(state, openCues)
+      ? (CUE_DEFINITIONS.zoom_out.deferredCueIds ?? [])
+      : []),
   ]
   return openCues.filter(({ cue }) => !waitingCueIds.includes(cue.id))
 }
@@ -82,6 +86,18 @@ export function dismissCues(state: CoachState, cueIds: readonly CueId[]): CoachS
 
 export function updateGuidance(state: CoachState, changes: Partial<GuidanceState>): CoachState {
   return { ...state, guidance: { ...state.guidance, ...changes } }
+}
+
+/** Whether `zoom_out` may be due, but cannot be raised until a tap makes the subject recognisable. */
+function isFramingHiddenByBlur(
+  { scene, device }: CoachState,
+  openCues: readonly RaisedCue[]
+): boolean {
+  return (
+    scene.subjectTrack === null &&
+    isZoomed(device.cameraState, 'entry') &&
+    openCues.some(({ cue }) => cue.id === 'subject_defocus' && cue.correction !== null)
+  )
 }
 
 /** Empty once the user adjusts a control, which then explains a new cue better. */
@@ -132,12 +148,15 @@ function isControlExhausted({ guidance, device }: CoachState, cue: Cue): boolean
   return isAtLimit || guidance.ineffectiveCues.some((other) => isSameAdvice(cue, other))
 }
 
-function getRaisedAtMs({ guidance, scene, device, timeMs }: CoachState, cue: Cue): number {
+function getRaisedAtMs(state: CoachState, cue: Cue): number {
+  const { guidance, scene, device, tracking, timeMs } = state
   const previous = guidance.raisedCues.find((raised) => isSameAdvice(raised.cue, cue))
   const raisedAtMs = previous?.raisedAtMs ?? timeMs
   const { observation } = scene
-  // It depends on the zoom factor alone, so it has held since the last adjustment.
-  if (cue.id === 'zoom_excessive') return Math.min(raisedAtMs, device.adjustedAtMs)
+  // A zoom cue has no pixel noise: it has held since the framing last changed.
+  if (cue.correction?.control === 'zoom' && guidance.step.type !== 'verdict') {
+    return Math.min(raisedAtMs, Math.max(device.adjustedAtMs, tracking.pannedAtMs))
+  }
   if (guidance.step.type !== 'waiting' || observation?.tip.cueId !== cue.id) return raisedAtMs
   // The reply and the device have found it in two different frames, which replaces the hold.
   return Math.min(raisedAtMs, cue.correction ? timeMs - CUE_HOLD_MS : observation.viewpoint.timeMs)

@@ -1,5 +1,11 @@
 import { projectRect } from '../../../geometry/frame-projection'
-import { clipRectToFrame, getIntersectionOverUnion, getRectArea } from '../../../geometry/rect'
+import {
+  clipRectToFrame,
+  containsPoint,
+  getIntersectionOverUnion,
+  getRectArea,
+  getRectCenter,
+} from '../../../geometry/rect'
 import type { NormalizedRect } from '../../../geometry/types'
 import { clampNumber } from '../../../math/clamp-number'
 import type { SceneAnalysis, Subject, SubjectLabel } from '../../scene-analysis'
@@ -11,6 +17,7 @@ const MAX_MISS_COUNT = 1
 /** A frame that is too blurred to recognise says little about whether the subject has left. */
 const MAX_UNRECOGNIZED_MISS_COUNT = 4
 const MIN_MATCH_OVERLAP = 0.2
+const MAX_AREA_GROWTH = 2
 const MAX_STEADY_PAN_RAD = 0.03
 const MAX_SPECIES_VOTE = 3
 /** Indexed by the sign of the species vote, plus one. */
@@ -51,6 +58,10 @@ export function updateSubjectTrack(
     const maxMissCount =
       analysis.sceneConfidence === 0 ? MAX_UNRECOGNIZED_MISS_COUNT : MAX_MISS_COUNT
     if (track.missCount >= maxMissCount) return defaultTrack
+    return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
+  }
+
+  if (hasMergedWithSurround(track, subject, viewpoint)) {
     return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
   }
 
@@ -106,6 +117,23 @@ export function createTrack(
     speedPerS: 0,
     missCount: 0,
   }
+}
+
+/**
+ * Whether the detector has joined the subject to its support or its reflection. A person may be
+ * approaching instead, which the next reply shows. An object grows only if the phone moves.
+ */
+function hasMergedWithSurround(
+  track: SubjectTrack,
+  { label, box }: Subject,
+  viewpoint: Viewpoint
+): boolean {
+  if (!track.isExtentKnown || label !== track.subject.label) return false
+  const extent = projectTrackExtent(track, viewpoint)
+  const hasGrown = getRectArea(box) > MAX_AREA_GROWTH * getRectArea(extent)
+  if (!hasGrown || !containsPoint(box, getRectCenter(extent))) return false
+  if (label === 'person') return track.missCount < MAX_MISS_COUNT
+  return label === 'object' && viewpoint.tracking.pannedAtMs <= track.viewpoint.timeMs
 }
 
 function getSpeciesVote({ label }: Subject): number {
