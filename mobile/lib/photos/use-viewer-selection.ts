@@ -17,7 +17,7 @@ export interface ViewerSelection {
 
 /** Follows one photo by its id, so that a photo added or removed elsewhere does not replace it. */
 export function useViewerSelection(initialId: string): ViewerSelection {
-  const { photoStorage, services } = useRuntime()
+  const { photoStorage, services, speechOutput } = useRuntime()
   const navigation = useNavigation()
   const { photos, status: listStatus } = usePhotoList()
   // During a deletion the photo's neighbours follow it, and the first id that is listed is shown.
@@ -54,8 +54,8 @@ export function useViewerSelection(initialId: string): ViewerSelection {
       const photo = photos[nextIndex]
       if (!photo || nextIndex === index) return
       setCandidateIds([photo.id])
-      const { screenReader } = services
-      if (screenReader.getState().isEnabled) screenReader.announceText(formatPhotoLabel(photo))
+      if (!services.screenReader.getState().isEnabled) return
+      void speechOutput.speakText(formatPhotoLabel(photo), { isUrgent: true })
     },
     async deleteSelectedPhoto() {
       setCandidateIds(

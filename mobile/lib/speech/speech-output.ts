@@ -20,7 +20,7 @@ export interface SpeechOptions {
   signal?: AbortSignal
 }
 
-/** The only path to the speech engine. It defers to a screen reader, so two voices never overlap. */
+/** The only path to the speech engine and the screen reader, so that two voices never overlap. */
 export interface SpeechOutput {
   /** The most recent utterances, oldest first, with which recognition discards their echo. */
   store: StoreApi<{ utterances: readonly Utterance[] }>
