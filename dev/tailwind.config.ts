@@ -1,1 +1,4 @@
-export { default } from '../mobile/tailwind.config'
+import config from '../mobile/tailwind.config'
+
+// Tailwind's watcher follows an import, but not a re-export.
+export default config
