@@ -29,7 +29,6 @@ export interface Runtime extends BaseRuntime {
   speechOutput: SpeechOutput
   coachRunner: CoachRunner
   billingController: BillingController
-  tierStore: BillingController['planStore']
   filterController: FilterController
   photoStorage: PhotoStorage
   captureController: CaptureController
@@ -95,7 +94,6 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     speechOutput,
     coachRunner,
     billingController,
-    tierStore: planStore,
     filterController,
     photoStorage,
     captureController,
