@@ -1,7 +1,6 @@
 import type { MotionSample } from '@smidge/core/camera/motion'
+import { RADIANS_PER_DEGREE } from '@smidge/core/math/angles'
 import type { DeviceMotionMeasurement } from 'expo-sensors'
-
-const RADIANS_PER_DEGREE = Math.PI / 180
 
 /**
  * Returns null without gravity: Android omits each sensor until its first event. A phone with no
