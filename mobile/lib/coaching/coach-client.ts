@@ -44,11 +44,17 @@ export async function loadCoachClient(
 ): Promise<CoachClient> {
   const { accountSession, entitlementCache, queryClient } = dependencies
   const endQueue = await loadSessionEndQueue(dependencies, onRefund)
+  let currentSessionId: string | null = null
 
   return {
     async startSession(sessionId) {
+      currentSessionId = sessionId
       // An undelivered refund may be the only session that the account has left.
       await endQueue.flushEnds()
+      // The flush can outlast the session, and a late start would end any newer one on the server.
+      if (currentSessionId !== sessionId) {
+        throw new Error(`Session ${sessionId} ended before its start was sent`)
+      }
       const { entitlement } = await runMutation(queryClient, () =>
         accountSession.sendRequest({
           method: 'POST',
@@ -77,7 +83,10 @@ export async function loadCoachClient(
         })
       )
     },
-    endSession: endQueue.enqueueEnd,
+    endSession(sessionEnd) {
+      if (currentSessionId === sessionEnd.sessionId) currentSessionId = null
+      endQueue.enqueueEnd(sessionEnd)
+    },
     isQuotaExhausted() {
       const { entitlement } = entitlementCache.store.getState()
       return (

@@ -29,9 +29,7 @@ export type CoachRunnerDependencies = CoachClientDependencies &
   EffectDependencies &
   InputDependencies
 
-export async function createCoachRunner(
-  dependencies: CoachRunnerDependencies
-): Promise<CoachRunner> {
+export async function loadCoachRunner(dependencies: CoachRunnerDependencies): Promise<CoachRunner> {
   const { cameraController, openPlans } = dependencies
   const store = createStore(() => INITIAL_COACH_STATE)
   const coachClient = await loadCoachClient(dependencies, (sessionId) =>

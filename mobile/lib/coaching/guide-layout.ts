@@ -1,5 +1,6 @@
 import type { FramingGuide } from '@smidge/core/coaching/cue'
 import type { NormalizedPoint } from '@smidge/core/geometry/types'
+import { DEGREES_PER_RADIAN } from '@smidge/core/math/angles'
 import { clampNumber } from '@smidge/core/math/clamp-number'
 import { transformPoint } from '@/lib/camera/affine-transform'
 import {
@@ -36,6 +37,6 @@ export function getAimLayout(guide: AimFramingGuide, layout: PreviewLayout): Aim
   }
   const [dotX, dotY] = getPosition(guide.subjectPoint, AIM_DOT_RADIUS + EDGE_MARGIN)
   const [boxX, boxY] = getPosition(guide.targetPoint, AIM_BOX_HALF_SIZE + EDGE_MARGIN)
-  const arrowDegrees = (Math.atan2(dotY - boxY, dotX - boxX) * 180) / Math.PI
+  const arrowDegrees = Math.atan2(dotY - boxY, dotX - boxX) * DEGREES_PER_RADIAN
   return { dotX, dotY, boxX, boxY, arrowDegrees }
 }

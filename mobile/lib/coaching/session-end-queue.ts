@@ -1,7 +1,7 @@
 import { endSessionRequestSchema, endSessionResponseSchema } from '@smidge/core/api/coaching'
 import { z } from 'zod'
 import { isTransientError } from '@/lib/api/http-client'
-import { runMutation } from '@/lib/api/run-mutation'
+import { retryUntilResolved } from '@/lib/api/run-mutation'
 import { loadPersistedStore } from '@/lib/persisted-store'
 import type { BaseRuntime } from '@/lib/runtime/base-runtime'
 
@@ -55,10 +55,7 @@ export async function loadSessionEndQueue(
   }
 
   function deliverEnd(sessionEnd: SessionEnd): void {
-    void runMutation(queryClient, () => attemptDelivery(sessionEnd), {
-      networkMode: 'online',
-      retry: true,
-    })
+    void retryUntilResolved(queryClient, () => attemptDelivery(sessionEnd))
   }
 
   store.getState().sessionEnds.forEach(deliverEnd)

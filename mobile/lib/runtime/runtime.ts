@@ -6,7 +6,7 @@ import { loadBillingController, type BillingController } from '@/lib/billing/bil
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
 import { createCaptureController, type CaptureController } from '@/lib/capture/capture-controller'
 import { createStillRenderer } from '@/lib/capture/still-renderer'
-import { createCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
+import { loadCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
 import { loadFilterController, type FilterController } from '@/lib/filters/filter-controller'
 import { loadLut } from '@/lib/filters/load-lut'
 import { watchLockedCaptures } from '@/lib/lock-screen/capture-import'
@@ -42,7 +42,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const cameraController = createCameraController(baseRuntime)
   const cameraRenderer = createCameraRenderer(cameraController, services.jpegEncoder)
   const speechOutput = createSpeechOutput(baseRuntime)
-  const coachRunner = await createCoachRunner({
+  const coachRunner = await loadCoachRunner({
     ...baseRuntime,
     cameraController,
     frameReader: cameraRenderer,

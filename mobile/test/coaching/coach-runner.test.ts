@@ -87,7 +87,7 @@ describe('CoachRunner', () => {
     await app.expectSessionsLeft(2)
   })
 
-  it('spends nothing on requestTip outside a session', async () => {
+  it('uses no quota for requestTip outside a session', async () => {
     const app = await createRunnerFixture()
     app.runner.requestTip()
 

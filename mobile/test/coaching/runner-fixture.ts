@@ -9,7 +9,7 @@ import { loadEntitlementCache } from '@/lib/account/entitlement-cache'
 import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { createHttpClient } from '@/lib/api/http-client'
 import { createQueryClient } from '@/lib/api/query-client'
-import { createCoachRunner } from '@/lib/coaching/coach-runner'
+import { loadCoachRunner } from '@/lib/coaching/coach-runner'
 import { createSpeechOutput } from '@/lib/speech/speech-output'
 import { ApiClient } from '../../../dev/server/api-client'
 import { createTemporaryDatabase } from '../../../dev/server/databases'
@@ -55,7 +55,7 @@ export async function createRunnerFixture({
   const account = await loadAccount(installation, network, queryClient)
   const frameReader = createTestFrameReader(camera.getState, lightErrorEv)
   const openPlans = vi.fn()
-  const runner = await createCoachRunner({
+  const runner = await loadCoachRunner({
     ...account,
     storage: installation.storage,
     services,

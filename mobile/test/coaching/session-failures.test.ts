@@ -30,6 +30,24 @@ describe('a failed start', () => {
     }
   )
 
+  it('is not sent if the session ends while an earlier end is being delivered', async () => {
+    const app = await createRunnerFixture()
+    await app.runSession(1_000)
+    app.network.faults.end = 'reply_delayed'
+    app.runner.stopSession()
+    await app.runSession(8_000)
+    expect(app.getStatus()).toBe('idle')
+
+    delete app.network.faults.end
+    await app.runSession(0)
+    await app.network.deliverDelayedReplies()
+    await app.advanceTime(3_000)
+
+    expect(app.getStatus()).toBe('active')
+    expect(app.network.getRequests('sessions')).toHaveLength(2)
+    await app.expectSessionsLeft(1)
+  })
+
   it('counts once when a retry follows a lost reply', async () => {
     const app = await createRunnerFixture()
     app.network.faults.sessions = 'reply_lost'
@@ -220,7 +238,7 @@ describe('an interrupted session', () => {
   it.each([
     ['app', (camera, isForeground) => camera.foregroundMonitor.setState({ isForeground })],
     ['Camera screen', (camera, isEnabled) => camera.controller.setEnabled(isEnabled)],
-  ])('ends on leaving the %s, and says so on return', async (_name, setVisible) => {
+  ])('ends on leaving the %s, and shows a notice on return', async (_name, setVisible) => {
     const app = await createRunnerFixture()
     app.services.voice.speakText.mockReturnValue(new Promise(() => {}))
     await app.runSession(500)
