@@ -16,16 +16,16 @@ export interface AppStack extends AppAddresses {
 export async function startAppStack(): Promise<AppStack> {
   const database = await createTemporaryDatabase()
   try {
-    const webServer = process.env.E2E_APP_URL ? null : await serveWebBuild()
+    const appUrl = process.env.E2E_APP_URL || (await serveWebBuild())
     const apiServer = await startDevServer({
       database,
       frameAnalyzer: await createPooledFrameAnalyzer({ workerCount: 1, ...SOURCE_ANALYZER_PATHS }),
     })
     return {
-      appUrl: webServer?.url ?? String(process.env.E2E_APP_URL),
+      appUrl,
       apiUrl: apiServer.url,
       async close() {
-        await Promise.all([webServer?.close(), apiServer.close()])
+        await apiServer.close()
         await database.drop()
       },
     }

@@ -19,6 +19,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-quic',
       // Software GL gives the same pixels on every machine.
       '--use-angle=swiftshader',
+      // Otherwise the whole page is drawn on that emulated GPU too, at several times the CPU cost.
+      '--disable-gpu-compositing',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
     ],

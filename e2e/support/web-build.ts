@@ -1,37 +1,41 @@
 import express from 'express'
 import { once } from 'node:events'
-import { mkdtemp, rm } from 'node:fs/promises'
+import { mkdtempSync, rmSync } from 'node:fs'
 import type { AddressInfo } from 'node:net'
-import { tmpdir } from 'node:os'
+import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
 import { spawnExpoCli } from '../../dev/scripts/expo-cli'
 
-export interface WebServer {
-  url: string
-  close(): Promise<void>
+let appUrlPromise: Promise<string> | undefined
+
+/**
+ * Returns the URL of the dev entry point as a production web bundle. The first call exports it,
+ * and it is served on a free port until this process exits.
+ */
+export function serveWebBuild(): Promise<string> {
+  return (appUrlPromise ??= exportWebBuild().then(serveDirectory))
 }
 
-/** Exports the dev entry point as a production web bundle and serves it on a free port. */
-export async function serveWebBuild(): Promise<WebServer> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'smidge-web-'))
+async function exportWebBuild(): Promise<string> {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'smidge-web-'))
+  process.once('exit', () => rmSync(outputDirectory, { recursive: true, force: true }))
   const exportArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory]
+  // Metro leaves one core idle by default, which is half of a two-core machine.
+  const workerArguments = ['--max-workers', String(availableParallelism())]
   const [exitCode] = await once(
-    spawnExpoCli(exportArguments, ['ignore', 'ignore', 'inherit']),
+    spawnExpoCli([...exportArguments, ...workerArguments], ['ignore', 'ignore', 'inherit']),
     'exit'
   )
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`)
+  return outputDirectory
+}
 
+async function serveDirectory(root: string): Promise<string> {
   const server = express()
-    .use(express.static(outputDirectory))
-    .use((_request, response) => response.sendFile('index.html', { root: outputDirectory }))
+    .use(express.static(root))
+    .use((_request, response) => response.sendFile('index.html', { root }))
     .listen(0, '127.0.0.1')
+    .unref()
   await once(server, 'listening')
-
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    async close() {
-      server.close().closeAllConnections()
-      await rm(outputDirectory, { recursive: true })
-    },
-  }
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`
 }
