@@ -28,15 +28,14 @@ const BGR_PLANES: PlaneFormat[] = [
 ]
 
 const MIN_OBJECTNESS = 0.5
-/** As a fraction of the frame. */
-const MAX_CENTRAL_CELL_DISTANCE = 0.15
+const MIN_CONTRIBUTING_LOGIT = getLogit(0.025)
 const OBJECT_CLASS_INDICES = COCO_LABELS.flatMap((label, classIndex) =>
   FURNITURE_LABELS.includes(label) ? [] : [classIndex]
 )
 
 export interface NanoDetOutput extends DetectorOutput<CocoLabel> {
-  /** Objects of any class, COCO's or not, from the cells near the frame's centre. */
-  centralObjects: Detection[]
+  /** Objects of any class, COCO's or not. */
+  objectProposals: Detection[]
 }
 
 export async function runNanoDetDetector(
@@ -52,7 +51,7 @@ export async function runNanoDetDetector(
   )
   const maxClassLogits = new Float32Array(COCO_LABELS.length).fill(-Infinity)
   const detections: Detection<CocoLabel>[] = []
-  const centralObjects: Detection[] = []
+  const objectProposals: Detection[] = []
   for (const stridePx of STRIDES_PX) {
     const head = outputs[`head${stridePx}`]
     const gridSize = { width: width / stridePx, height: height / stridePx }
@@ -66,10 +65,10 @@ export async function runNanoDetDetector(
         detections.push({ label: COCO_LABELS[classIndex], score: applySigmoid(logit), box })
       }
     }
-    centralObjects.push(...decodeCentralObjects(head, gridSize))
+    objectProposals.push(...decodeObjectProposals(head, gridSize))
   }
   return {
-    centralObjects: mergeDetections(centralObjects, MERGE_INTERSECTION_OVER_UNION),
+    objectProposals: mergeDetections(objectProposals, MERGE_INTERSECTION_OVER_UNION),
     detections: mergeDetections(detections, MERGE_INTERSECTION_OVER_UNION),
     maxClassLogits,
     pooledFeatures: [outputs.pool16, outputs.pool32, outputs.poolNeck],
@@ -80,21 +79,22 @@ export async function runNanoDetDetector(
  * The box regression is class-agnostic. An object that COCO lacks gets an accurate box and weak
  * scores for many classes, so its objectness is the Euclidean norm of the scores.
  */
-function decodeCentralObjects(head: Float32Array, gridSize: PixelSize): Detection[] {
+function decodeObjectProposals(head: Float32Array, gridSize: PixelSize): Detection[] {
   const cellCount = gridSize.width * gridSize.height
-  const objects: Detection[] = []
-  for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
-    const { x, y } = getCellCenter(gridSize, cellIndex)
-    if (Math.hypot(x - 0.5, y - 0.5) > MAX_CENTRAL_CELL_DISTANCE) continue
-    let squaredNorm = 0
-    for (const classIndex of OBJECT_CLASS_INDICES) {
-      squaredNorm += applySigmoid(head[classIndex * cellCount + cellIndex]) ** 2
+  const squaredNorms = new Float32Array(cellCount)
+  for (const classIndex of OBJECT_CLASS_INDICES) {
+    for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
+      const logit = head[classIndex * cellCount + cellIndex]
+      if (logit > MIN_CONTRIBUTING_LOGIT) squaredNorms[cellIndex] += applySigmoid(logit) ** 2
     }
-    const score = Math.min(1, Math.sqrt(squaredNorm))
-    if (score < MIN_OBJECTNESS) continue
-    objects.push({ label: 'object', score, box: decodeBox(head, gridSize, cellIndex) })
   }
-  return objects
+  const proposals: Detection[] = []
+  for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
+    const score = Math.min(1, Math.sqrt(squaredNorms[cellIndex]))
+    if (score < MIN_OBJECTNESS) continue
+    proposals.push({ label: 'object', score, box: decodeBox(head, gridSize, cellIndex) })
+  }
+  return proposals
 }
 
 function getCellCenter({ width, height }: PixelSize, cellIndex: number): NormalizedPoint {

@@ -35,7 +35,7 @@ export async function runModelCascade(
   frame: RgbaImage
 ): Promise<CascadeResult> {
   const baseStage = await runBaseStage(models.ssd, frame)
-  const { cocoDetections, centralObjects, ...classification } = await runCocoStage(
+  const { cocoDetections, objectProposals, ...classification } = await runCocoStage(
     models.nanoDet,
     heads,
     baseStage
@@ -44,7 +44,7 @@ export async function runModelCascade(
     ...baseStage,
     ...classification,
     cocoDetections,
-    centralObjects,
+    objectProposals,
   })
   const horizon = HORIZON_SCENE_TYPES.includes(classification.sceneType)
     ? detectHorizon(baseStage.image)
@@ -66,22 +66,22 @@ async function runCocoStage(
     sceneConfidence >= MIN_DETECTOR_FREE_CONFIDENCE &&
     DETECTOR_FREE_SCENE_TYPES.includes(sceneType)
   ) {
-    return { ...ssdResult, cocoDetections: [], centralObjects: [] }
+    return { ...ssdResult, cocoDetections: [], objectProposals: [] }
   }
   if (sceneConfidence >= MIN_CLOSE_UP_CONFIDENCE && isCloseUp(sceneType, ssdDetections)) {
-    const { detections, centralObjects } = await runNanoDetDetector(
+    const { detections, objectProposals } = await runNanoDetDetector(
       nanoDetModel,
       image,
       NANODET_INPUT_AREAS_PX.closeUp
     )
-    return { ...ssdResult, cocoDetections: detections, centralObjects }
+    return { ...ssdResult, cocoDetections: detections, objectProposals }
   }
   const output = await runNanoDetDetector(nanoDetModel, image)
   const allFeatures = { ...features, ...extractCocoFeatures(output) }
   return {
     ...classifyScene([heads.ssd, heads.nanoDet], allFeatures),
     cocoDetections: output.detections,
-    centralObjects: output.centralObjects,
+    objectProposals: output.objectProposals,
   }
 }
 

@@ -23,7 +23,7 @@ export const EMPTY_SUBJECT_ANALYSIS: SubjectAnalysis = {
 
 export interface CocoEvidence {
   cocoDetections: Detection<CocoLabel>[]
-  centralObjects: Detection[]
+  objectProposals: Detection[]
 }
 
 interface SubjectEvidence extends SceneClassification, CocoEvidence {
@@ -67,17 +67,17 @@ export async function analyzeSubject(
 }
 
 function selectNonPersonSubject(evidence: SubjectEvidence): Subject | null {
-  const { sceneType, sceneConfidence, thumbnail, ssdDetections, cocoDetections, centralObjects } =
+  const { sceneType, sceneConfidence, thumbnail, ssdDetections, cocoDetections, objectProposals } =
     evidence
   switch (sceneType) {
     case 'pet':
       return createPetSubject(findPets(ssdDetections, cocoDetections))
     case 'food':
-      return createFoodSubject(cocoDetections, centralObjects)
+      return createFoodSubject(cocoDetections, objectProposals, thumbnail)
     case 'document':
       return createSubject('document', { box: locateDocument(thumbnail), score: sceneConfidence })
     case 'other':
-      return createObjectSubject(cocoDetections, centralObjects)
+      return createObjectSubject(cocoDetections, objectProposals)
     default:
       return null
   }

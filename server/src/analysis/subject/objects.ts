@@ -1,13 +1,14 @@
 import type { Subject } from '@smidge/core/coaching/scene-analysis'
 import { createCenteredRect, getIntersectionOverUnion } from '@smidge/core/geometry/rect'
+import type { Thumbnail } from '../image/thumbnail'
 import { DRINK_LABELS, FOOD_LABELS, FURNITURE_LABELS, type CocoLabel } from '../models/coco-labels'
 import type { Detection } from '../models/detection'
+import { findAimedObject, findSolePortion } from './object-proposals'
 import {
   combineSubjects,
   createSubject,
   getContainment,
   getProminence,
-  isCentered,
   sortByProminence,
   suppressNestedDetections,
 } from './prominence'
@@ -24,7 +25,8 @@ const MIN_OBJECT_DOMINANCE_RATIO = 1.5
 
 export function createFoodSubject(
   detections: readonly Detection<CocoLabel>[],
-  centralObjects: readonly Detection[]
+  objectProposals: readonly Detection[],
+  thumbnail: Thumbnail
 ): Subject | null {
   const foods = detections.filter(
     ({ label, score }) =>
@@ -40,8 +42,11 @@ export function createFoodSubject(
       (item) => getProminence(item) >= MIN_SIDE_DISH_PROMINENCE_RATIO * getProminence(items[0])
     )
     .map((item) => createSubject('food', item))
-  const aimedObject = findAimedObject(centralObjects)
-  return combineSubjects('food', members) ?? (aimedObject && createSubject('food', aimedObject))
+  const dish = combineSubjects('food', members)
+  const object = dish
+    ? findSolePortion(dish.focusBox, objectProposals, thumbnail)
+    : findAimedObject(objectProposals)
+  return object ? createSubject('food', object) : dish
 }
 
 /**
@@ -65,17 +70,12 @@ export function findObjects(detections: readonly Detection<CocoLabel>[]): Detect
 
 export function createObjectSubject(
   detections: readonly Detection<CocoLabel>[],
-  centralObjects: readonly Detection[]
+  objectProposals: readonly Detection[]
 ): Subject | null {
-  const [object] = [findDominantObject(detections), findAimedObject(centralObjects)]
+  const [object] = [findDominantObject(detections), findAimedObject(objectProposals)]
     .filter((candidate) => candidate !== null)
     .sort((first, second) => second.score - first.score)
   return object ? createSubject('object', object) : null
-}
-
-/** The most prominent rather than the most confident, which is often one part of the whole. */
-function findAimedObject(centralObjects: readonly Detection[]): Detection | null {
-  return sortByProminence(centralObjects).find(({ box }) => isCentered(box)) ?? null
 }
 
 function findDominantObject(detections: readonly Detection<CocoLabel>[]): Detection | null {

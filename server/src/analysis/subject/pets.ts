@@ -22,7 +22,8 @@ const MIN_SPECIES_SCORE = 0.25
 const MIN_SPECIES_SCORE_RATIO = 1.2
 const MIN_PET_SCORE = 0.15
 const MAX_SEPARATE_CONTAINMENT = 0.5
-const MIN_COMPANION_SCORE_RATIO = 0.6
+/** Below `SSD_WEIGHT`, so that a second animal counts even when NanoDet merges it with the first. */
+const MIN_COMPANION_SCORE_RATIO = 0.45
 
 /** Fuses both detectors: the SSD finds and names pets more reliably, and NanoDet outlines them. */
 export function findPets(
