@@ -5,6 +5,7 @@ import type { CueContext } from '../../src/coaching/rules/cue-context'
 import { evaluateExposureCues } from '../../src/coaching/rules/exposure-rules'
 import { getRectCenter } from '../../src/geometry/rect'
 import type { RgbaImage } from '../../src/geometry/types'
+import { createReply } from '../fixtures/scene-fixtures'
 import {
   createCameraState,
   createDiscs,
@@ -223,6 +224,14 @@ describe('backlight', () => {
   it('is not raised for a black dog with glints against snow', () => {
     const frame = renderSubject(240, (x, y) => ((7 * x + 13 * y) % 37 === 0 ? 160 : 28))
     expect(evaluateFrame(frame, { subject: createWholeSubject('dog') })).toEqual([])
+  })
+
+  it('is raised for a faceless silhouette whose head box lies on the sky', () => {
+    const subject = { ...PERSON, focusBox: { x: 0.3, y: 0.1, width: 0.2, height: 0.2 } }
+    const frame = renderSubject(200, () => 10)
+    expect(evaluateFrame(frame, { subject })).toEqual([])
+    const { sceneAnalysis } = createReply({ subject, faces: [] })
+    expect(evaluateFrame(frame, { subject, sceneAnalysis })).toMatchObject([{ id: 'backlight' }])
   })
 
   it('is raised against a red sky of low luma', () => {

@@ -1,5 +1,7 @@
+import { createCenteredRect, getRectCenter } from '../../geometry/rect'
+import type { NormalizedRect } from '../../geometry/types'
 import type { Correction, Cue } from '../cue'
-import { getFractionAbove, getQuantile } from '../metrics/histogram'
+import { getFractionAbove, getQuantile, measureHistogram } from '../metrics/histogram'
 import type { FrameMetrics } from '../metrics/frame-metrics'
 import type { SceneType } from '../scene-analysis'
 import type { CueContext } from './cue-context'
@@ -37,6 +39,7 @@ const SUBJECT_HIGHLIGHT_LEVELS = {
  */
 const MAX_SMALL_FACE_WIDTH = 0.15
 const FACE_MEDIAN_LEVEL = { entry: 32, exit: 38, target: 60 }
+const TORSO_HIGHLIGHT_LEVEL = { entry: 25, exit: 30, target: 45 }
 /** Level of the darkest fifth of the blocks. */
 const FOREGROUND_LEVELS = {
   unclipped: { entry: 48, exit: 52, target: 62 },
@@ -87,7 +90,24 @@ export function getBacklightDeficitEv(context: CueContext, threshold: ExposureTh
     getGainToLevelEv(maxChannel, highlights.quantile, highlights[threshold]),
     isFace && subject.focusBox.width < MAX_SMALL_FACE_WIDTH
       ? getGainToLevelEv(maxChannel, 0.5, FACE_MEDIAN_LEVEL[threshold])
+      : -Infinity,
+    isFace && context.sceneAnalysis?.faces.length === 0
+      ? getSilhouetteDeficitEv(metrics, subject.box, threshold)
       : -Infinity
+  )
+}
+
+/** A silhouette has no detectable face, and its estimated head box may be mostly sky. */
+function getSilhouetteDeficitEv(
+  { thumbnail }: FrameMetrics,
+  bodyBox: NormalizedRect,
+  threshold: ExposureThreshold
+): number {
+  const torsoBox = createCenteredRect(getRectCenter(bodyBox), bodyBox.width / 2, bodyBox.height / 2)
+  return getGainToLevelEv(
+    measureHistogram(thumbnail.maxChannel, thumbnail, torsoBox),
+    0.9,
+    TORSO_HIGHLIGHT_LEVEL[threshold]
   )
 }
 

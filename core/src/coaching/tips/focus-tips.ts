@@ -58,6 +58,7 @@ export const FOCUS_TIPS = {
           ? `Tap ${tapTarget} to make it sharp.`
           : 'Tap the circle to make the picture sharp.',
         chained: `That’s it. Now tap ${tapTarget} to make it sharp.`,
+        ineffective: 'That’s as sharp as it gets.',
         rewording: 'Still blurry. Touch the middle of the circle once.',
         screenReader: {
           instruction: `Use Fix it to make ${context.subjectLabel ? tapTarget : 'the picture'} sharp.`,

@@ -73,6 +73,8 @@ export const PHRASE_KEYS = [
   'confirmation',
   // Replaces `confirmation` when the cue ends after one adjustment with its condition present.
   'compromise',
+  // Ends a cue whose advice was followed without effect.
+  'ineffective',
   // Replaces the `capture_ready` text while this cue is dismissed but still raised.
   'caveat',
 ] as const

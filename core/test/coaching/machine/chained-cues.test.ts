@@ -38,6 +38,18 @@ describe('a correction with another one due', () => {
   })
 })
 
+describe('a tap that does not sharpen the picture', () => {
+  it('is answered without a confirmation', () => {
+    const coach = startCoach({ cues: [DEFOCUS_CUE] })
+    coach.changeCamera({ focusPoint: FRAME_CENTER })
+    coach.advanceTime(5_000)
+    expect(coach.spokenTexts.slice(1)).toEqual([
+      'That’s as sharp as it gets.',
+      'It may be a bit blurry, but ready when you are.',
+    ])
+  })
+})
+
 describe('the order of corrections in a dark picture', () => {
   it.each([
     ['underexposure', 1, null, [DARK_CUE, DEFOCUS_CUE]],

@@ -158,7 +158,7 @@ describe('a cue that is not corrected', () => {
   it('does not ask again for a tap that had no effect', () => {
     const coach = startCoach({ cues: [DEFOCUS_CUE] })
     coach.changeCamera({ focusPoint: FRAME_CENTER })
-    coach.advanceTime(2_000)
+    coach.advanceTime(4_000)
     expect(coach.banner?.text).toMatch(/may be a bit blurry/)
   })
 

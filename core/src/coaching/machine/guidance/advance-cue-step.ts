@@ -130,7 +130,10 @@ function abandonIneffectiveControl(state: CoachState, step: CueStep): CoachState
   const ineffectiveCues = [...state.guidance.ineffectiveCues, step.cue]
   const nextState = updateGuidance(state, { step, ineffectiveCues })
   if (CUE_DEFINITIONS[step.cue.id].escalationCueId) return nextState
-  return startNextStep(recordCueEnd(nextState, step))
+  const hasOtherRemedy = listActionableCues(nextState).some(({ cue }) => isSameTopic(cue, step.cue))
+  return hasPhrase(state, step.cue, 'ineffective') && !hasOtherRemedy
+    ? resolveCueStep(nextState, step, 'ineffective')
+    : startNextStep(recordCueEnd(nextState, step))
 }
 
 function preemptCue(state: CoachState, step: CueStep): CoachState | null {

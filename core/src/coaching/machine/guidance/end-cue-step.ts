@@ -46,7 +46,7 @@ export function resolveCueStep(
   phraseKey: ResolvedStep['phraseKey']
 ): CoachState {
   const endedState = recordCueEnd(state, step)
-  const chainedCue = findChainedCue(endedState, step)
+  const chainedCue = phraseKey !== 'ineffective' && findChainedCue(endedState, step)
   if (chainedCue) return startCueStep(endedState, chainedCue, step.cue)
   return updateGuidance(endedState, {
     step: { type: 'resolved', startedAtMs: state.timeMs, cue: step.cue, phraseKey },

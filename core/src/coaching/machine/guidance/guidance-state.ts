@@ -80,7 +80,7 @@ export interface ResolvedStep {
   type: 'resolved'
   startedAtMs: number
   cue: Cue
-  phraseKey: 'confirmation' | 'compromise'
+  phraseKey: 'confirmation' | 'compromise' | 'ineffective'
 }
 
 export interface VerdictStep {
