@@ -63,6 +63,7 @@ test('a second install restores the plan with its usage', async ({ app, page }) 
   await app.getButton('Restore purchases').tap()
 
   await expect(page.getByRole('status')).toHaveText('Your plan is restored.')
+  await expect(app.getButton('Buy')).toBeHidden()
   await expect(getTierOption(page, 'Premium')).toContainText('Your plan')
   await app.getButton('Back').tap()
   await expect(getUsageCard(page)).toHaveText(/^Premium · Monthly.*99 sessions left/)

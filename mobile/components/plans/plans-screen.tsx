@@ -28,7 +28,11 @@ export function PlansScreen(): ReactNode {
   const { productId: currentProductId } = usePlan()
   const products = useStoreProducts()
   const actions = usePlanActions()
-  const [selectedTier, setSelectedTier] = useState<PaidTier>('elite')
+  const [initialProductId] = useState(currentProductId)
+  // A plan that was just restored is selected, so that the confirmation is not followed by Buy.
+  const isRestored = currentProductId !== null && currentProductId !== initialProductId
+  const defaultTier = isRestored ? PLAN_BY_PRODUCT_ID[currentProductId].tier : 'elite'
+  const [selectedTier = defaultTier, setSelectedTier] = useState<PaidTier>()
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>()
   const period = selectedPeriod ?? PLAN_BY_PRODUCT_ID[currentProductId ?? TRIAL_PRODUCT_ID].period
   const selectedProductId = getProductId({ tier: selectedTier, period })
