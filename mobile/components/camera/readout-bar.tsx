@@ -16,8 +16,9 @@ export function ReadoutBar(): ReactNode {
   const { stepZoomFactor, stepExposureBias } = useRuntime().cameraController
   const zoomReadout = useCameraStore(selectZoomReadout)
   const exposureReadout = useCameraStore(selectExposureReadout)
-  const bottom = Math.max(useCameraStore(getBarInset), useBannerOverhang() ?? 0)
   const [expandedControl, setExpandedControl] = useState<ControlName | null>(null)
+  const bannerOverhang = useBannerOverhang(expandedControl !== null) ?? 0
+  const bottom = Math.max(useCameraStore(getBarInset), bannerOverhang)
 
   function toggleControl(name: ControlName): void {
     setExpandedControl(expandedControl === name ? null : name)

@@ -6,13 +6,14 @@ import { useCoachState } from '@/lib/coaching/use-coach-state'
 
 /**
  * How far a banner that is docked in the filter strip's slot extends into the viewfinder, or null
- * at any other dock. It only grows, so that a shorter tip moves no control under a finger.
+ * at any other dock. While `isLatched` it only grows, so that no control moves under a finger.
  */
-export function useBannerOverhang(): number | null {
+export function useBannerOverhang(isLatched = false): number | null {
   const dock = useBannerDock(useCoachState(selectBannerView))
   const excessPx = useBannerMetrics((metrics) => metrics.height - metrics.viewfinderInsets.bottom)
   const [previousPx, setPreviousPx] = useState<number | null>(null)
-  const overhangPx = dock === 'outer-bottom' ? Math.max(previousPx ?? 0, excessPx) : null
+  const minPx = isLatched ? (previousPx ?? 0) : 0
+  const overhangPx = dock === 'outer-bottom' ? Math.max(minPx, excessPx) : null
   if (overhangPx !== previousPx) setPreviousPx(overhangPx)
   return overhangPx
 }

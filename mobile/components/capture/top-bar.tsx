@@ -26,13 +26,14 @@ export function TopBar(): ReactNode {
   const [timerSeconds, setTimerSeconds] = useSetting('timerSeconds')
   const [aspect, setAspect] = useSetting('aspect')
   const [captureMode, setCaptureMode] = useSetting('captureMode')
+  const timerText = timerSeconds ? `${timerSeconds} s` : 'Off'
   const modeAppearance = APPEARANCE_BY_CAPTURE_MODE[captureMode]
 
   return (
     <View className="flex-row flex-wrap px-1">
       <OptionButton
-        label={timerSeconds ? `Timer, ${timerSeconds} seconds` : 'Timer, off'}
-        text={timerSeconds ? `${timerSeconds} s` : 'Off'}
+        label={`Timer, ${timerText.toLowerCase()}`}
+        text={timerText}
         icon={Timer}
         status={timerSeconds ? 'on' : 'off'}
         onPress={() => setTimerSeconds(getNextOption(TIMER_DURATIONS_SECONDS, timerSeconds))}

@@ -2,14 +2,16 @@ import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native'
+import { ScrollView, View, type LayoutRectangle } from 'react-native'
 import { AnimatedView } from '@/components/ui/animated-view'
 import { Button, IconButton } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
+import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { Text } from '@/components/ui/text'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
 import { useCoachState } from '@/lib/coaching/use-coach-state'
+import { useIsScreenReaderEnabled } from '@/lib/notices/use-is-screen-reader-enabled'
 import { useRuntime } from '@/lib/runtime/runtime-context'
 import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { useThemeColors } from '@/lib/theme/theme-context'
@@ -48,7 +50,7 @@ export function BannerCard({ view }: { view: BannerView }): ReactNode {
               numberOfLines={1}
               className={mergeClassNames('flex-1', !isActionInline && 'tracking-normal')}
               style={{ color: colors[appearance.labelColor] }}
-              onLayout={recordTextScale}>
+              onLayout={createLayoutHandler(recordTextScale)}>
               {view.label}
             </Text>
             {!isActionInline && <BannerAction view={view} />}
@@ -70,9 +72,8 @@ export function BannerCard({ view }: { view: BannerView }): ReactNode {
 }
 
 /** `fontScale` reports neither a browser's text size nor Android's non-linear scaling. */
-function recordTextScale({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-  // A screen that is hidden under another one measures 0.
-  if (layout.height > 0) useBannerMetrics.setState({ textScale: layout.height / LABEL_LINE_HEIGHT })
+function recordTextScale({ height }: LayoutRectangle): void {
+  useBannerMetrics.setState({ textScale: height / LABEL_LINE_HEIGHT })
 }
 
 function IconTile({ appearance, size }: { appearance: BannerAppearance; size: number }): ReactNode {
@@ -91,13 +92,16 @@ function IconTile({ appearance, size }: { appearance: BannerAppearance; size: nu
 
 function BannerAction({ view }: { view: BannerView }): ReactNode {
   const { coachRunner } = useRuntime()
+  const isScreenReaderEnabled = useIsScreenReaderEnabled()
   if (view.isDismissible) {
     return (
       <IconButton label="Dismiss" icon={X} variant="ghost" onPress={coachRunner.dismissBanner} />
     )
   }
-  if (!view.correction) return null
-  return (
-    <Button label="Fix it" variant="outline" size="compact" onPress={coachRunner.applyCorrection} />
-  )
+  if (!view.correction && !isScreenReaderEnabled) return null
+  // One button serves the whole session, because removing it would reset a screen reader's focus.
+  const action = view.correction
+    ? { label: 'Fix it', onPress: coachRunner.applyCorrection }
+    : { label: 'Recheck', onPress: coachRunner.requestTip }
+  return <Button variant="outline" size="compact" {...action} />
 }

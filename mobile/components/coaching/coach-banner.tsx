@@ -46,7 +46,7 @@ export function CoachBanner({ viewfinderInsets: { top, bottom } }: CoachBannerPr
           useBannerMetrics.setState({ height: nativeEvent.layout.height })
         }>
         {view && (
-          <AnimatedView key={dock} entering={FADE_IN} style={{ flexShrink: 1 }}>
+          <AnimatedView entering={FADE_IN} style={{ flexShrink: 1 }}>
             <BannerCard view={view} />
           </AnimatedView>
         )}

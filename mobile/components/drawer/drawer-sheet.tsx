@@ -69,6 +69,8 @@ export function DrawerSheet({
   return (
     <GestureDetector gesture={pan}>
       <AnimatedView style={sheetStyle}>
+        {/* Hides the filter strip behind the rounded corners. */}
+        <View className="absolute inset-0 bg-background" />
         <View
           role="region"
           aria-label="Recent photos"

@@ -1,4 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import type { ReactNode } from 'react'
 import { Button } from '@/components/ui/button'
@@ -29,7 +28,7 @@ function GalleryContent(): ReactNode {
       icon={Images}
       title="No photos yet"
       description="The photos you take with Smidge will show up here.">
-      <Button label="Open Camera" icon={Camera} onPress={returnToCamera} />
+      <Button label="Open Camera" onPress={returnToCamera} />
     </EmptyState>
   )
 }

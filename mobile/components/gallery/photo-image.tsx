@@ -9,10 +9,11 @@ interface PhotoImageProps {
   recyclingKey?: string
   /** Replaces the image if its file is missing or cannot be decoded. */
   fallback?: ReactNode
+  onError?(): void
 }
 
 /** Fills its parent, which carries the accessible name. */
-export function PhotoImage({ uri, fallback, ...imageProps }: PhotoImageProps): ReactNode {
+export function PhotoImage({ uri, fallback, onError, ...imageProps }: PhotoImageProps): ReactNode {
   const [failedUri, setFailedUri] = useState<string>()
   if (failedUri === uri) return fallback
   return (
@@ -24,7 +25,10 @@ export function PhotoImage({ uri, fallback, ...imageProps }: PhotoImageProps): R
       loading="eager"
       draggable={false}
       style={StyleSheet.absoluteFill}
-      onError={() => setFailedUri(uri)}
+      onError={() => {
+        setFailedUri(uri)
+        onError?.()
+      }}
       {...imageProps}
     />
   )

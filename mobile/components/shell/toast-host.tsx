@@ -5,6 +5,7 @@ import { useStore } from 'zustand'
 import { Notice } from '@/components/ui/notice'
 import { ThemeScope } from '@/components/ui/theme-scope'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useCaptureState } from '@/lib/capture/use-capture-state'
 import { getDockInset } from '@/lib/coaching/marker-layout'
 import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
 import { useAnnouncement } from '@/lib/notices/use-announcement'
@@ -19,6 +20,7 @@ export function ToastHost(): ReactNode {
   const { toastStore } = useRuntime()
   const toast = useStore(toastStore, (state) => state.toast)
   const isScreenReaderEnabled = useIsScreenReaderEnabled()
+  const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
   const top = useToastTop()
   useAnnouncement(toast?.text, toast)
 
@@ -29,7 +31,8 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timeoutId)
   }, [toast, toastStore, isScreenReaderEnabled])
 
-  if (!toast) return null
+  // The countdown has the same position.
+  if (!toast || isCountingDown) return null
 
   function runAction(): void {
     toastStore.dismissToast()

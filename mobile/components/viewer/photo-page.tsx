@@ -1,11 +1,13 @@
 import ImageOff from 'lucide-react-native/icons/image-off'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { PhotoImage } from '@/components/gallery/photo-image'
 import { Notice } from '@/components/ui/notice'
 import type { Photo } from '@/lib/photos/photo'
 import { formatPhotoLabel } from '@/lib/photos/photo-text'
 import { useRuntime } from '@/lib/runtime/runtime-context'
+
+const UNREADABLE_TEXT = 'This photo’s file is missing or damaged.'
 
 interface PhotoPageProps {
   photo: Photo
@@ -15,20 +17,21 @@ interface PhotoPageProps {
 
 export function PhotoPage({ photo, ...playbackProps }: PhotoPageProps): ReactNode {
   const { livePhoto } = useRuntime().services
+  const [failedUri, setFailedUri] = useState<string>()
+  const label = formatPhotoLabel(photo)
   return (
     <View
       accessible
       role="img"
-      aria-label={formatPhotoLabel(photo)}
+      aria-label={failedUri === photo.localUri ? `${label}. ${UNREADABLE_TEXT}` : label}
       className="flex-1 justify-center">
       {/* Shows while the full-size file is being decoded, and if that file is unreadable. */}
       <PhotoImage uri={photo.thumbnailUri} contentFit="contain" />
       <PhotoImage
         uri={photo.localUri}
         contentFit="contain"
-        fallback={
-          <Notice icon={ImageOff} text="This photo’s file is missing or damaged." className="m-4" />
-        }
+        onError={() => setFailedUri(photo.localUri)}
+        fallback={<Notice icon={ImageOff} text={UNREADABLE_TEXT} className="m-4" />}
       />
       {photo.movieUri && (
         <livePhoto.PlayerView
