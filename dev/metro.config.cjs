@@ -1,7 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
+const { getBaseConfig } = require('../mobile/metro-base.config')
 
-const config = getDefaultConfig(__dirname)
+const config = getBaseConfig(__dirname)
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm')
 

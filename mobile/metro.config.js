@@ -1,7 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
+const { getBaseConfig } = require('./metro-base.config')
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+module.exports = withNativeWind(getBaseConfig(__dirname), {
   input: './global.css',
   inlineRem: 16,
 })
