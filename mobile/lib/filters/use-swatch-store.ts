@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useCameraStore } from '@/lib/camera/use-camera-store'
 import { useRuntime } from '@/lib/runtime/runtime-context'
+import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
 import type { FilterId } from './filter'
 import { createSwatchStore, startSwatchLoop, type SwatchStore } from './swatch-loop'
 
@@ -15,7 +16,15 @@ export function useSwatchStore(requestedFilterIds: FilterId[]): SwatchStore {
   useEffect(() => {
     if (!isCameraRunning) return
     const { getFrameInput } = cameraRenderer
-    return startSwatchLoop({ swatchStore, jpegEncoder: services.jpegEncoder, getFrameInput })
+    let stopLoop: (() => void) | undefined
+    // The loop begins with shader builds and a readback, which would hold up the preview's fade-in.
+    const timeoutId = setTimeout(() => {
+      stopLoop = startSwatchLoop({ swatchStore, jpegEncoder: services.jpegEncoder, getFrameInput })
+    }, TRANSITION_DURATION_MS)
+    return () => {
+      clearTimeout(timeoutId)
+      stopLoop?.()
+    }
   }, [swatchStore, cameraRenderer, services, isCameraRunning])
 
   return swatchStore

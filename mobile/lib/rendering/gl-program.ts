@@ -4,11 +4,16 @@ export function createProgram(
   fragmentSource: string
 ): WebGLProgram {
   const program = gl.createProgram()
-  gl.attachShader(program, compileShader(gl, gl.VERTEX_SHADER, vertexSource))
-  gl.attachShader(program, compileShader(gl, gl.FRAGMENT_SHADER, fragmentSource))
+  const shaders = [
+    compileShader(gl, gl.VERTEX_SHADER, vertexSource),
+    compileShader(gl, gl.FRAGMENT_SHADER, fragmentSource),
+  ]
+  for (const shader of shaders) gl.attachShader(program, shader)
   gl.linkProgram(program)
+  // Each status query blocks on the GL thread, and a failed compilation also fails the link.
   if (!gl.getProgramParameter(program, gl.LINK_STATUS) && !gl.isContextLost()) {
-    throw new Error(`linkProgram failed: ${gl.getProgramInfoLog(program)}`)
+    const shaderLogs = shaders.map((shader) => gl.getShaderInfoLog(shader)).join('\n')
+    throw new Error(`linkProgram failed: ${gl.getProgramInfoLog(program)}\n${shaderLogs}`)
   }
   return program
 }
@@ -18,8 +23,5 @@ function compileShader(gl: WebGL2RenderingContext, type: GLenum, source: string)
   if (!shader) throw new Error(`createShader returned null for type ${type}`)
   gl.shaderSource(shader, source)
   gl.compileShader(shader)
-  if (!gl.getShaderParameter(shader, gl.COMPILE_STATUS) && !gl.isContextLost()) {
-    throw new Error(`compileShader failed for type ${type}: ${gl.getShaderInfoLog(shader)}`)
-  }
   return shader
 }
