@@ -1,4 +1,5 @@
 import pLimit from 'p-limit'
+import { enableWriteAheadLog } from '@/db/enable-write-ahead-log'
 import { migrateDatabase } from '@/db/migrations'
 import { isCorruptionError, type SqlDatabase } from '@/db/sql-database'
 import type { PhotoFileStore } from '@/lib/services/photo-file-store'
@@ -22,6 +23,7 @@ export function createRepositoryQueue(
   async function openRepository(): Promise<PhotoRepository> {
     await fileStore.openStore()
     database ??= await openDatabase()
+    await enableWriteAheadLog(database)
     await migrateDatabase(database)
     await recoverPhotos({ database, fileStore })
     return { database, fileStore }
