@@ -44,7 +44,8 @@ export async function measureFramingError(
   { lens, aspect, rotationDegrees }: Framing,
   imageRotationDegrees = 0
 ): Promise<number> {
-  const pipeline = sharp(image).rotate(imageRotationDegrees).raw()
+  // A blur leaves a linear gradient as it is, and averages out sensor noise and JPEG blocks.
+  const pipeline = sharp(image).rotate(imageRotationDegrees).blur(3).raw()
   const { data, info } = await pipeline.toBuffer({ resolveWithObject: true })
   const longEdge = PHOTO_SIZE.height * FIELD_OF_VIEW_BY_LENS[lens]
   const sensorSize =
