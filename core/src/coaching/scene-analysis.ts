@@ -113,3 +113,7 @@ export type BodyKeypoints = z.infer<typeof bodyKeypointsSchema>
 export type Horizon = z.infer<typeof horizonSchema>
 export type Face = z.infer<typeof faceSchema>
 export type SceneAnalysis = z.infer<typeof sceneAnalysisSchema>
+
+export function isPetLabel(label: SubjectLabel): boolean {
+  return label === 'dog' || label === 'cat' || label === 'pet'
+}

@@ -62,8 +62,10 @@ export const STYLE_TIPS = {
     'Smooth the page so every line is readable.',
     'A dark surface makes the page stand out.',
   ]),
-  style_other: defineStyleCue(() => [
-    'A plain background makes your subject stand out.',
+  style_other: defineStyleCue(({ subjectLabel }) => [
+    subjectLabel
+      ? 'A plain background makes your subject stand out.'
+      : 'Pick one thing to be the star of the picture.',
     'Try a low angle for a bolder look.',
     'Light from the side brings out texture.',
     'Look around the edges for anything distracting.',

@@ -8,7 +8,12 @@ import {
 } from '../../../geometry/rect'
 import type { NormalizedRect } from '../../../geometry/types'
 import { clampNumber } from '../../../math/clamp-number'
-import type { SceneAnalysis, Subject, SubjectLabel } from '../../scene-analysis'
+import {
+  isPetLabel,
+  type SceneAnalysis,
+  type Subject,
+  type SubjectLabel,
+} from '../../scene-analysis'
 import { estimateSubjectExtent, isTruncated } from '../../subject-extent'
 import { getPanAngleRad, reprojectRect, type Viewpoint } from './viewpoint'
 
@@ -66,7 +71,7 @@ export function updateSubjectTrack(
   }
 
   const previousLabel = track.subject.label
-  const isSamePet = PET_LABELS.includes(previousLabel) && PET_LABELS.includes(subject.label)
+  const isSamePet = isPetLabel(previousLabel) && isPetLabel(subject.label)
   if (subject.label !== previousLabel && !isSamePet) {
     return createTrack(track.origin, subject, viewpoint)
   }
@@ -137,7 +142,7 @@ function hasMergedWithSurround(
 }
 
 function getSpeciesVote({ label }: Subject): number {
-  return PET_LABELS.includes(label) ? PET_LABELS.indexOf(label) - 1 : 0
+  return isPetLabel(label) ? PET_LABELS.indexOf(label) - 1 : 0
 }
 
 function findBestOverlap(candidates: readonly Subject[], box: NormalizedRect): Subject | undefined {

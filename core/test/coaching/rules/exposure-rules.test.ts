@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest'
-import { DEFAULT_CAMERA_STATE } from '../../src/camera/camera-state'
-import type { Cue } from '../../src/coaching/cue'
-import type { CueContext } from '../../src/coaching/rules/cue-context'
-import { evaluateExposureCues } from '../../src/coaching/rules/exposure-rules'
-import { getRectCenter } from '../../src/geometry/rect'
-import type { RgbaImage } from '../../src/geometry/types'
-import { createReply } from '../fixtures/scene-fixtures'
+import { DEFAULT_CAMERA_STATE } from '../../../src/camera/camera-state'
+import type { Cue } from '../../../src/coaching/cue'
+import type { CueContext } from '../../../src/coaching/rules/cue-context'
+import { evaluateExposureCues } from '../../../src/coaching/rules/exposure-rules'
+import { getRectCenter } from '../../../src/geometry/rect'
+import type { RgbaImage } from '../../../src/geometry/types'
+import { createReply } from '../../fixtures/scene-fixtures'
 import {
   createCameraState,
   createDiscs,

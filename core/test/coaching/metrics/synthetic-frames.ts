@@ -1,13 +1,13 @@
-import { DEFAULT_CAMERA_STATE, type CameraCapabilities } from '../../src/camera/camera-state'
-import { createImageSampler } from '../../src/coaching/metrics/image-sampler'
-import { measureFrame } from '../../src/coaching/metrics/measure-frame'
-import type { CueContext } from '../../src/coaching/rules/cue-context'
-import type { Subject, SubjectLabel } from '../../src/coaching/scene-analysis'
-import { containsPoint } from '../../src/geometry/rect'
-import type { NormalizedRect, RgbaImage } from '../../src/geometry/types'
-import { clampNumber } from '../../src/math/clamp-number'
-import { decodeSrgb, encodeSrgb } from '../../src/math/srgb'
-import { createSubject } from '../fixtures/scene-fixtures'
+import { DEFAULT_CAMERA_STATE, type CameraCapabilities } from '../../../src/camera/camera-state'
+import { createImageSampler } from '../../../src/coaching/metrics/image-sampler'
+import { measureFrame } from '../../../src/coaching/metrics/measure-frame'
+import type { CueContext } from '../../../src/coaching/rules/cue-context'
+import type { Subject, SubjectLabel } from '../../../src/coaching/scene-analysis'
+import { containsPoint } from '../../../src/geometry/rect'
+import type { NormalizedRect, RgbaImage } from '../../../src/geometry/types'
+import { clampNumber } from '../../../src/math/clamp-number'
+import { decodeSrgb, encodeSrgb } from '../../../src/math/srgb'
+import { createSubject } from '../../fixtures/scene-fixtures'
 
 /** Grey level at a pixel. */
 export type Pattern = (x: number, y: number) => number

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest'
-import { DEFAULT_CAMERA_STATE } from '../../src/camera/camera-state'
-import type { CueContext } from '../../src/coaching/rules/cue-context'
-import { evaluateFocusCues } from '../../src/coaching/rules/focus-rules'
-import { getRectCenter } from '../../src/geometry/rect'
+import { DEFAULT_CAMERA_STATE } from '../../../src/camera/camera-state'
+import type { CueContext } from '../../../src/coaching/rules/cue-context'
+import { evaluateFocusCues } from '../../../src/coaching/rules/focus-rules'
+import { getRectCenter } from '../../../src/geometry/rect'
 import {
   createCameraState,
   createDiscs,
@@ -37,9 +37,21 @@ function listCueIds(pattern: Pattern, overrides: Partial<CueContext> = {}) {
 
 describe('subject_defocus', () => {
   it('asks for a tap on a soft subject in front of a sharp background', () => {
-    const correction = { control: 'focus', focusPoint: getRectCenter(DOG.box), targetBox: DOG.box }
+    const correction = { control: 'focus', targetBox: DOG.box }
     const cues = evaluatePattern(overlayPattern(SHARP, DOG.box, DEFOCUSED), { subject: DOG })
     expect(cues).toMatchObject([{ id: 'subject_defocus', correction }])
+  })
+
+  it.each([
+    ['dog', 1 / 3],
+    ['food', 1 / 2],
+  ] as const)('places the focus point of a %s at %f of its height', (label, heightFraction) => {
+    const subject = createWholeSubject(label)
+    const { x } = getRectCenter(subject.box)
+    const y = expect.closeTo(subject.box.y + subject.box.height * heightFraction)
+    expect(evaluatePattern(DEFOCUSED, { subject })[0].correction).toMatchObject({
+      focusPoint: { x, y },
+    })
   })
 
   it('is not raised for a sharp subject in front of a soft background', () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
-import type { CueId } from '../../src/coaching/cue'
-import { evaluateClippingCues } from '../../src/coaching/rules/exposure-clipping-rules'
-import { evaluateExposureCues } from '../../src/coaching/rules/exposure-rules'
+import type { CueId } from '../../../src/coaching/cue'
+import { evaluateClippingCues } from '../../../src/coaching/rules/exposure-clipping-rules'
+import { evaluateExposureCues } from '../../../src/coaching/rules/exposure-rules'
 import { createFrameContext, renderFrame } from '../metrics/synthetic-frames'
 
 /** 10,000 pixels, all of which are sampled; `pixelCount` scattered ones are at `luma`. */

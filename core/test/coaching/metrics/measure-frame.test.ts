@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 import { describe, expect, it, vi } from 'vitest'
-import { isFeaturelessFrame } from '../../src/coaching/metrics/featureless-frame'
-import { createImageSampler } from '../../src/coaching/metrics/image-sampler'
-import { measureFrame, measureFrameExposure } from '../../src/coaching/metrics/measure-frame'
+import { isFeaturelessFrame } from '../../../src/coaching/metrics/featureless-frame'
+import { createImageSampler } from '../../../src/coaching/metrics/image-sampler'
+import { measureFrame, measureFrameExposure } from '../../../src/coaching/metrics/measure-frame'
 import { createDiscs, createWholeSubject, renderFrame } from './synthetic-frames'
 
 function measurePattern(...parameters: Parameters<typeof renderFrame>) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
-import { createImageSampler } from '../../src/coaching/metrics/image-sampler'
-import { FULL_FRAME_RECT } from '../../src/geometry/rect'
-import type { NormalizedRect } from '../../src/geometry/types'
+import { createImageSampler } from '../../../src/coaching/metrics/image-sampler'
+import { FULL_FRAME_RECT } from '../../../src/geometry/rect'
+import type { NormalizedRect } from '../../../src/geometry/types'
 import { renderFrame } from './synthetic-frames'
 
 const sampler = createImageSampler(
