@@ -34,14 +34,14 @@ vi.mock('expo-image-manipulator', () => {
     return createSharedObject({ ...size, saveAsync })
   }
 
-  function manipulate() {
+  function createManipulatorContext() {
     let size = images.sourceSize
     return createSharedObject({
       resize: (nextSize) => (size = nextSize),
       renderAsync: async () => createImage(size),
     })
   }
-  return { ImageManipulator: { manipulate } }
+  return { ImageManipulator: { manipulate: createManipulatorContext } }
 })
 
 beforeEach(() => {
