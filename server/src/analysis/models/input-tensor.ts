@@ -55,7 +55,7 @@ export function createInputTensor(
   const sine = Math.sin(rotationRadians)
   const step = { x: columnStepPx * cosine, y: columnStepPx * sine }
   const pixels = new DataView(image.data.buffer, image.data.byteOffset, image.data.byteLength)
-  const rowSamples = new Int32Array(3 * width)
+  const channels = [0, 1, 2].map((channelIndex) => getOutputChannel(format, values, channelIndex))
 
   for (let row = 0; row < height; row++) {
     const offsetX = (0.5 - width / 2) * columnStepPx
@@ -64,10 +64,7 @@ export function createInputTensor(
       x: center.x * image.width - 0.5 + offsetX * cosine - offsetY * sine,
       y: center.y * image.height - 0.5 + offsetX * sine + offsetY * cosine,
     }
-    sampleLine(pixels, image.width, image.height, start, step, rowSamples)
-    format.planes.forEach((plane, planeIndex) =>
-      writePlaneRow(rowSamples, plane, values, (planeIndex * height + row) * width)
-    )
+    sampleLine(pixels, image, start, step, channels, row * width, width)
   }
   return { values, width, height }
 }
@@ -87,22 +84,49 @@ export function mapRegionPoint(region: NormalizedRect, x: number, y: number): No
   return { x: region.x + x * region.width, y: region.y + y * region.height }
 }
 
-/**
- * Fills `samples` with interleaved RGB, scaled by `WEIGHT_SCALE`. The weights are fixed-point so
- * that red and blue interpolate together in the two halves of one 32-bit word.
- */
+/** One plane of a tensor. Its value is `sample * scale - bias` for a fixed-point sample. */
+interface OutputChannel {
+  plane: Float32Array
+  scale: number
+  bias: number
+}
+
+function getOutputChannel(
+  { planes, width, height }: InputFormat,
+  values: Float32Array,
+  channelIndex: number
+): OutputChannel {
+  const planeIndex = planes.findIndex((plane) => plane.channelIndex === channelIndex)
+  const { mean, deviation } = planes[planeIndex]
+  return {
+    plane: values.subarray(planeIndex * width * height),
+    scale: 1 / (WEIGHT_SCALE * deviation),
+    bias: mean / deviation,
+  }
+}
+
+/** Weights are fixed-point, so that red and blue interpolate in the halves of one 32-bit word. */
 function sampleLine(
   pixels: DataView,
-  width: number,
-  height: number,
+  { width, height }: PixelSize,
   start: PixelVector,
-  step: PixelVector,
-  samples: Int32Array
+  { x: stepX, y: stepY }: PixelVector,
+  channels: OutputChannel[],
+  startIndex: number,
+  sampleCount: number
 ): void {
-  samples.fill(0)
+  const { plane: redPlane, scale: redScale, bias: redBias } = channels[0]
+  const { plane: greenPlane, scale: greenScale, bias: greenBias } = channels[1]
+  const { plane: bluePlane, scale: blueScale, bias: blueBias } = channels[2]
+  const endIndex = startIndex + sampleCount
   let { x, y } = start
-  for (let index = 0; index < samples.length; index += 3, x += step.x, y += step.y) {
-    if (x < -0.5 || y < -0.5 || x >= width - 0.5 || y >= height - 0.5) continue
+  for (let index = startIndex; index < endIndex; index++, x += stepX, y += stepY) {
+    if (x < -0.5 || y < -0.5 || x >= width - 0.5 || y >= height - 0.5) {
+      redPlane[index] = 0 - redBias
+      greenPlane[index] = 0 - greenBias
+      bluePlane[index] = 0 - blueBias
+      continue
+    }
     const fixedX = x < 0 ? 0 : (x * WEIGHT_SCALE) | 0
     const fixedY = y < 0 ? 0 : (y * WEIGHT_SCALE) | 0
     const left = fixedX >> WEIGHT_BITS
@@ -131,21 +155,8 @@ function sampleLine(
       (upperRight & GREEN_MASK) * upperRightWeight +
       (lowerLeft & GREEN_MASK) * lowerLeftWeight +
       (lowerRight & GREEN_MASK) * lowerRightWeight
-    samples[index] = redAndBlue & 0xffff
-    samples[index + 1] = green >> 8
-    samples[index + 2] = redAndBlue >>> 16
-  }
-}
-
-function writePlaneRow(
-  samples: Int32Array,
-  plane: PlaneFormat,
-  values: Float32Array,
-  startOffset: number
-): void {
-  const scale = 1 / (WEIGHT_SCALE * plane.deviation)
-  const bias = plane.mean / plane.deviation
-  for (let index = plane.channelIndex, offset = startOffset; index < samples.length; index += 3) {
-    values[offset++] = samples[index] * scale - bias
+    redPlane[index] = (redAndBlue & 0xffff) * redScale - redBias
+    greenPlane[index] = (green >> 8) * greenScale - greenBias
+    bluePlane[index] = (redAndBlue >>> 16) * blueScale - blueBias
   }
 }
