@@ -112,7 +112,9 @@ export default {
     ],
   },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // The app follows the color scheme at its root. With `adaptiveColors` every route also reads it,
+    // and Chromium drops a change event that such a read precedes.
+    ['expo-router', { sitemap: false, adaptiveColors: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
       'expo-build-properties',
