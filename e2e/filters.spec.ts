@@ -57,6 +57,8 @@ test('keeps the order under a finger, and is one slider for a screen reader', as
 test('steps through filters by keyboard with bounded textures and views', async ({ app, page }) => {
   await openScene(app, 'pet-dog')
   await subscribeToPlan(app, 'smidge.premium.monthly')
+  // The first swatch allocates the strip's render targets, which are not LUTs.
+  await expect(getSwatch(page, 'Original').locator('img').first()).toBeVisible()
   const getTextureGrowth = await trackTextureGrowth(page)
 
   await getSwatch(page, 'Original').focus()
