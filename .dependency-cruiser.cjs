@@ -1,9 +1,38 @@
 const TEST_PATH = '^[^/]+/test/'
 
+/** The layers of `mobile/`, highest first. A module imports only from its own layer or a later one. */
+const MOBILE_LAYER_PATHS = [
+  '^mobile/app/',
+  '^mobile/components/(?!ui/|runtime/)',
+  '^mobile/components/(ui|runtime)/',
+  '^mobile/lib/runtime/',
+  '^mobile/lib/(?!runtime/|services/)',
+  '^mobile/(lib/services|db)/',
+]
+
 /** @type {import('dependency-cruiser').IConfiguration} */
 module.exports = {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    {
+      name: 'no-directory-cycles',
+      severity: 'error',
+      scope: 'folder',
+      from: { path: '^mobile/(adapters|components|db|lib)' },
+      to: { circular: true },
+    },
+    ...MOBILE_LAYER_PATHS.slice(1).map((path, index) => ({
+      name: 'no-upward-imports',
+      severity: 'error',
+      from: { path },
+      to: { path: [...MOBILE_LAYER_PATHS.slice(0, index + 1), '^mobile/adapters/'] },
+    })),
+    {
+      name: 'features-import-no-react',
+      severity: 'error',
+      from: { path: '^mobile/lib/(?!services/)' },
+      to: { path: '^node_modules/(@types/)?react(-native)?/' },
+    },
     {
       name: 'core-imports-no-workspace',
       severity: 'error',

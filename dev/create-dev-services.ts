@@ -4,18 +4,20 @@ import { simulatedMotionSensor } from './camera/simulated-motion-sensor'
 import { addWheelZoom } from './camera/wheel-zoom'
 import { fakeBilling } from './fakes/billing/fake-billing'
 import { fakeAttachmentStore } from './fakes/fake-attachment-store'
-import { foregroundStore } from './fakes/fake-foreground-monitor'
-import { fakeHaptics } from './fakes/fake-haptics'
+import {
+  fakeHaptics,
+  fakeLockStateMonitor,
+  fakeScreenReader,
+  fakeTokenStore,
+  fetchOverFakeNetwork,
+  foregroundStore,
+  networkStore,
+} from './fakes/fake-device'
 import { fakeLivePhoto } from './fakes/fake-live-photo'
 import { fakeLockScreen } from './fakes/fake-lock-screen'
-import { fakeLockStateMonitor } from './fakes/fake-lock-state-monitor'
-import { fetchOverFakeNetwork, networkStore } from './fakes/fake-network'
 import { fakePermissionService } from './fakes/fake-permission-service'
 import { fakePhotoFileStore } from './fakes/fake-photo-file-store'
-import { fakePhotoLibrary } from './fakes/fake-photo-library'
-import { fakeScreenReader } from './fakes/fake-screen-reader'
-import { fakeShareService } from './fakes/fake-share-service'
-import { fakeTokenStore } from './fakes/fake-token-store'
+import { fakePhotoLibrary, fakeShareService } from './fakes/fake-photo-library'
 import { fakeVoice } from './fakes/fake-voice'
 import { createWorkerJpegEncoder } from './fakes/worker-jpeg-encoder'
 import { launchOptions } from './state/launch-options'

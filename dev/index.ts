@@ -1,7 +1,7 @@
 // Named imports load on first use, and a test may set these stores before the camera starts.
 import './camera/camera-simulator-store'
 import './camera/clip-recorder'
-import { registerApp } from '@/lib/register-app'
+import { registerApp } from '@/register-app'
 import { createDevServices } from './create-dev-services'
 import { prepareInstallation } from './installation'
 import { mountDevPanel } from './panel/dev-panel'

@@ -1,7 +1,7 @@
 import { promisifyRequest } from 'idb-keyval'
-import { PERMISSION_NAMES } from '@/lib/services/permission-service'
+import { PERMISSION_NAMES } from '@/lib/services/device'
+import { secretStore } from './fakes/fake-device'
 import { permissionStore } from './fakes/fake-permission-service'
-import { secretStore } from './fakes/fake-token-store'
 
 const ONBOARDING_KEY = 'smidge.onboarding'
 const REINSTALL_REQUEST_KEY = 'smidge-dev.isReinstallRequested'

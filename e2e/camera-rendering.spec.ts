@@ -1,11 +1,11 @@
 import { expect, test, type Page } from '@playwright/test'
+import type { CameraGeometry } from '@smidge/core/camera/coordinate-spaces'
 import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
 import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import { build } from 'esbuild'
 import { fileURLToPath } from 'node:url'
 import sharp, { type Sharp } from 'sharp'
-import type { CameraGeometry } from '../mobile/lib/camera/coordinate-spaces'
 import type { FrameReadRequest } from './support/renderer-harness'
 
 test.beforeEach(async ({ page }) => {

@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test'
-import { ASPECT_RATIOS } from '@smidge/core/camera/capture-options'
+import { ASPECT_RATIOS } from '@smidge/core/camera/camera-state'
 import sharp from 'sharp'
 import { subscribeToPlan } from './support/billing'
 import { getPreview } from './support/camera'

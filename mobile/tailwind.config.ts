@@ -3,7 +3,7 @@ import path from 'node:path'
 import nativewindPreset from 'nativewind/preset'
 import type { Config } from 'tailwindcss'
 import defaultTheme from 'tailwindcss/defaultTheme'
-import { CARD_RADIUS, COLORS_BY_SCHEME, FONT_FAMILIES } from './lib/theme/tokens'
+import { CARD_RADIUS, COLORS_BY_SCHEME, FONT_FAMILIES } from './components/ui/tokens'
 
 const GRID_UNIT_PX = 4
 const REM_PX = 16

@@ -1,5 +1,4 @@
-import type { Lens } from '@smidge/core/camera/camera-state'
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CaptureMode, Lens } from '@smidge/core/camera/camera-state'
 import type { CameraSession, LivePhotoRecorder } from '@/lib/services/camera'
 import { createDevStore } from '../state/dev-store'
 import { CLIP_FRAME_INTERVAL_MS, encodeClip, type ClipImage } from './clip-encoder'

@@ -1,4 +1,4 @@
-import type { StateSource } from '@/lib/services/subscription'
+import type { StateSource } from '@/lib/services/device'
 import { isImageChanging } from './optics/lens-response'
 import type { OpticsState } from './optics/optics-state'
 

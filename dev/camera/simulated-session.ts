@@ -1,5 +1,4 @@
-import type { Lens } from '@smidge/core/camera/camera-state'
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CaptureMode, Lens } from '@smidge/core/camera/camera-state'
 import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
 import { getStillLongEdgePx } from '@/adapters/camera/still-size'
 import { createValidatedSession } from '@/adapters/camera/validated-session'

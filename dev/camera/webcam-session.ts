@@ -1,5 +1,4 @@
-import type { CameraCapabilities, Lens } from '@smidge/core/camera/camera-state'
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CameraCapabilities, CaptureMode, Lens } from '@smidge/core/camera/camera-state'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
 import { getStillLongEdgePx } from '@/adapters/camera/still-size'

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import type { Camera, CameraSessionViewProps } from '@/lib/services/camera'
 
 const WHEEL_PX_PER_ZOOM_DOUBLING = 500

@@ -1,4 +1,4 @@
-import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+import type { JpegEncoder } from '@/lib/services/camera'
 import { encodeImageData, type ImageDataEncoder } from './encode-image-data'
 import { readFramebuffer } from './read-framebuffer'
 

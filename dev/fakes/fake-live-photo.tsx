@@ -1,5 +1,5 @@
 import type { CSSProperties, ReactNode } from 'react'
-import type { LivePhotoPlayerProps, LivePhotoService } from '@/lib/services/live-photo'
+import type { LivePhotoPlayerProps, LivePhotoService } from '@/lib/services/photos'
 
 const VIDEO_STYLE: CSSProperties = {
   position: 'absolute',

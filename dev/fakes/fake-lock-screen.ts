@@ -1,8 +1,8 @@
 import { AppRegistry } from 'react-native'
+import type { Unsubscribe } from '@/lib/services/device'
 import type { LockScreenService } from '@/lib/services/lock-screen'
-import type { Unsubscribe } from '@/lib/services/subscription'
 import { createDevStore } from '../state/dev-store'
-import { lockStateStore } from './fake-lock-state-monitor'
+import { lockStateStore } from './fake-device'
 import { loadSample } from './sample-photo-files'
 
 /** Every photo of the simulated locked camera shows this scene. */

@@ -1,8 +1,4 @@
-import type {
-  PermissionName,
-  PermissionService,
-  PermissionStatus,
-} from '@/lib/services/permission-service'
+import type { PermissionName, PermissionService, PermissionStatus } from '@/lib/services/device'
 import { createDevStore } from '../state/dev-store'
 
 export const permissionStore = createDevStore<Record<PermissionName, PermissionStatus>>(

@@ -1,5 +1,5 @@
 import * as indexedDb from 'idb-keyval'
-import type { PhotoFileStore } from '@/lib/services/photo-file-store'
+import type { PhotoFileStore } from '@/lib/services/photos'
 import { createDevStore } from '../state/dev-store'
 import { createSamplePhotoFiles, type FakeFile } from './sample-photo-files'
 

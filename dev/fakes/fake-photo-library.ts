@@ -1,4 +1,4 @@
-import type { PhotoLibrary } from '@/lib/services/photo-library'
+import type { PhotoLibrary, PhotoUris, ShareService } from '@/lib/services/photos'
 import { createDevStore } from '../state/dev-store'
 import { permissionStore } from './fake-permission-service'
 
@@ -61,4 +61,14 @@ async function createPreviewUri(imageUri: string): Promise<string> {
   Object.assign(canvas, { width: bitmap.width, height: bitmap.height })
   canvas.getContext('2d', { willReadFrequently: true })!.drawImage(bitmap, 0, 0)
   return canvas.toDataURL('image/jpeg', 0.7)
+}
+
+export const shareStore = createDevStore('share', { sharedItems: [] as PhotoUris[] })
+
+export const fakeShareService: ShareService = {
+  async sharePhoto(uris) {
+    // Like the share sheet, this rejects a file that does not exist.
+    await fetch(uris.imageUri)
+    shareStore.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, uris] }))
+  },
 }

@@ -4,7 +4,7 @@ import type {
   RecognitionListener,
   RecognitionSupport,
   SpeechRecognizer,
-} from '@/lib/services/speech-recognizer'
+} from '@/lib/services/voice'
 import { createDevStore } from '../state/dev-store'
 
 const START_DELAY_MS = 50

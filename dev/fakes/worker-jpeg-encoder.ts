@@ -1,5 +1,5 @@
 import { transfer, wrap } from 'comlink'
-import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+import type { JpegEncoder } from '@/lib/services/camera'
 import { createCanvasJpegEncoder } from './canvas-jpeg-encoder'
 import type { ImageDataEncoder } from './encode-image-data'
 

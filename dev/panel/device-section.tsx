@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { PERMISSION_NAMES } from '@/lib/services/permission-service'
-import { foregroundStore, runInBackground } from '../fakes/fake-foreground-monitor'
-import { networkStore } from '../fakes/fake-network'
+import { PERMISSION_NAMES } from '@/lib/services/device'
+import { foregroundStore, networkStore, runInBackground } from '../fakes/fake-device'
 import { permissionPromptStore, permissionStore } from '../fakes/fake-permission-service'
 import { PanelSection, SelectControl, ToggleControl } from './controls'
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { lockStateStore } from '../fakes/fake-lock-state-monitor'
+import { lockStateStore } from '../fakes/fake-device'
 import { photoFilesStore } from '../fakes/fake-photo-file-store'
-import { photoLibraryStore, removeLibraryAsset } from '../fakes/fake-photo-library'
-import { shareStore } from '../fakes/fake-share-service'
+import { photoLibraryStore, removeLibraryAsset, shareStore } from '../fakes/fake-photo-library'
 import { PanelSection, SelectControl, ToggleControl } from './controls'
 
 export function PhotosSection(): ReactNode {

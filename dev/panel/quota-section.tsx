@@ -1,7 +1,6 @@
 import { entitlementSchema, type Entitlement } from '@smidge/core/entitlement/entitlement'
 import { useState, type ReactNode } from 'react'
-import { runInBackground } from '../fakes/fake-foreground-monitor'
-import { secretStore } from '../fakes/fake-token-store'
+import { runInBackground, secretStore } from '../fakes/fake-device'
 import { sendDevRequest } from '../send-dev-request'
 import { launchOptions } from '../state/launch-options'
 import { PanelSection } from './controls'

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { screenReaderStore } from '../fakes/fake-screen-reader'
+import { screenReaderStore } from '../fakes/fake-device'
 import { speechStore } from '../fakes/fake-voice'
 import { PanelSection, ToggleControl } from './controls'
 

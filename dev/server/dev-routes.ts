@@ -1,9 +1,5 @@
-import { addMonths } from 'date-fns/addMonths'
-import { eq } from 'drizzle-orm'
-import { Router } from 'express'
-import { z } from 'zod'
+import { emailSchema } from '@smidge/core/api/auth'
 import { verifyReceiptRequestSchema } from '@smidge/core/api/purchases'
-import { emailSchema } from '@smidge/core/api/sign-in'
 import {
   PLAN_BY_PRODUCT_ID,
   productIdSchema,
@@ -21,6 +17,10 @@ import { updateUsageCounter } from '@smidge/server/entitlement/usage-counters'
 import { handleError } from '@smidge/server/http/handle-error'
 import { parseInput, readJsonBody } from '@smidge/server/http/request-input'
 import { createRequestLogger } from '@smidge/server/logger'
+import { addMonths } from 'date-fns/addMonths'
+import { eq } from 'drizzle-orm'
+import { Router } from 'express'
+import { z } from 'zod'
 import { encodeFakeReceipt } from './fake-receipt'
 import type { MailServer } from './mail-server'
 import type { MailboxResponse } from './received-mail'

@@ -1,5 +1,5 @@
 // Bundled into the browser build, so it must not import Node modules.
-import { SIGN_IN_CODE_LENGTH } from '@smidge/core/api/sign-in'
+import { SIGN_IN_CODE_LENGTH } from '@smidge/core/api/auth'
 
 export const DEV_SUPPORT_EMAIL = 'support@smidge.example'
 

@@ -1,5 +1,4 @@
-import type { Lens } from '@smidge/core/camera/camera-state'
-import type { AspectRatio } from '@smidge/core/camera/capture-options'
+import type { AspectRatio, Lens } from '@smidge/core/camera/camera-state'
 import type { DeviceRotationDegrees } from '@smidge/core/camera/motion'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import sharp from 'sharp'

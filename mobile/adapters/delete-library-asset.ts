@@ -1,5 +1,5 @@
 import type { Asset } from 'expo-media-library'
-import type { AssetDeletionResult } from '@/lib/services/photo-library'
+import type { AssetDeletionResult } from '@/lib/services/photos'
 
 /** expo-media-library's `AssetNotFoundException` (iOS) and `AssetPropertyNotFoundException`. */
 const MISSING_PATTERN = /(Asset|Filename) not found/

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system'
-import type { PhotoFileStore } from '@/lib/services/photo-file-store'
+import type { PhotoFileStore } from '@/lib/services/photos'
 
 /** On the same volume as the photos, so that moving a file out of it is an atomic rename. */
 const TEMPORARY_DIRECTORY = 'photos/temporary'

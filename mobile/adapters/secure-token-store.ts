@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store'
-import type { TokenStore } from '@/lib/services/token-store'
+import type { TokenStore } from '@/lib/services/device'
 
 // Device-only, so that a backup restored to another phone does not share an installation id.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system'
 import { GLView } from 'expo-gl'
 import { PixelRatio, Platform } from 'react-native'
-import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+import type { JpegEncoder } from '@/lib/services/camera'
 import { waitForGlResumption } from './gl-suspension'
 
 export const snapshotJpegEncoder: JpegEncoder = {

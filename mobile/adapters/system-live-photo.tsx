@@ -1,7 +1,7 @@
 import { LivePhotoView, type LivePhotoViewType } from 'expo-live-photo'
 import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import type { LivePhotoPlayerProps, LivePhotoService } from '@/lib/services/live-photo'
+import type { LivePhotoPlayerProps, LivePhotoService } from '@/lib/services/photos'
 
 export const systemLivePhoto: LivePhotoService = {
   PlayerView: (props) => props.isPlaying && <LivePhotoPlayback {...props} />,

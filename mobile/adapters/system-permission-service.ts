@@ -4,11 +4,7 @@ import { Camera } from 'expo-camera'
 import * as MediaLibrary from 'expo-media-library'
 import { ExpoSpeechRecognitionModule as SpeechRecognition } from 'expo-speech-recognition'
 import { Linking, Platform } from 'react-native'
-import type {
-  PermissionName,
-  PermissionService,
-  PermissionStatus,
-} from '@/lib/services/permission-service'
+import type { PermissionName, PermissionService, PermissionStatus } from '@/lib/services/device'
 
 interface PermissionResponse {
   status: PermissionStatus

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-media-library'
-import type { PhotoLibrary } from '@/lib/services/photo-library'
+import type { PhotoLibrary } from '@/lib/services/photos'
 import { livePhotoModule } from '@/modules/live-photo'
 import { deleteLibraryAsset } from './delete-library-asset'
 

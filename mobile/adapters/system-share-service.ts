@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing'
-import type { ShareService } from '@/lib/services/share-service'
+import type { ShareService } from '@/lib/services/photos'
 import { livePhotoModule } from '@/modules/live-photo'
 
 export const systemShareService: ShareService = {

@@ -3,9 +3,9 @@ import { useEffect, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { LockGuard } from '@/components/lock-screen/lock-guard'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { ToastHost } from '@/components/shell/toast-host'
-import { returnToCamera } from '@/lib/navigation'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { returnToCamera } from '@/components/ui/navigation'
 
 export { FailureView as ErrorBoundary } from '@/components/shell/failure-view'
 

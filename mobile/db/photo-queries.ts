@@ -1,5 +1,4 @@
-import type { PhotoRecord } from '@/lib/photos/photo'
-import { PHOTO_COLUMNS, photoRowSchema } from './photo-row'
+import { PHOTO_COLUMNS, photoRowSchema, type PhotoRecord } from './photo-record'
 import type { SqlDatabase, SqlValue } from './sql-database'
 
 /** Equals the condition of the partial index `photos_listed`, so that SQLite uses that index. */

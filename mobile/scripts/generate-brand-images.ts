@@ -1,7 +1,7 @@
 // Renders assets/brand/mark.svg to the PNG files that app.config.ts names.
 import path from 'node:path'
 import sharp from 'sharp'
-import { COLORS_BY_SCHEME } from '../lib/theme/tokens'
+import { COLORS_BY_SCHEME } from '@/components/ui/tokens'
 
 interface BrandImage {
   sizePx: number

@@ -12,3 +12,36 @@ export const tokenResponseSchema = z.object({ token: z.string() })
 export const keySetResponseSchema = z.object({ keys: z.array(z.looseObject({ kty: z.string() })) })
 
 export type TokenClaims = z.infer<typeof tokenClaimsSchema>
+
+export const SIGN_IN_CODE_LENGTH = 6
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10
+export const SIGN_IN_RESEND_DELAY_SECONDS = 30
+
+const MAX_EMAIL_LENGTH = 254
+// Forms show these messages beside the field.
+const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.'
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`
+
+// NFKC maps the full-width characters of East Asian keyboards to ASCII.
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .normalize('NFKC')
+  .trim()
+  .toLowerCase()
+  .pipe(
+    z
+      .email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true })
+      .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
+      .regex(/@.+\../, EMAIL_MESSAGE)
+  )
+
+export const signInCodeSchema = z
+  .string(CODE_MESSAGE)
+  .normalize('NFKC')
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE)
+
+export const sendCodeRequestSchema = z.object({ email: emailSchema })
+export const verifyCodeRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema })
+
+export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>

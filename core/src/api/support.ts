@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { emailSchema } from './sign-in'
+import { emailSchema } from './auth'
 
 const MIN_SUPPORT_BODY_LENGTH = 10
 export const MAX_SUPPORT_BODY_LENGTH = 2_000

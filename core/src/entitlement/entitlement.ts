@@ -1,3 +1,6 @@
+import { utc } from '@date-fns/utc'
+import { addMonths } from 'date-fns/addMonths'
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { z } from 'zod'
 
 const tierSchema = z.enum(['free', 'premium', 'elite'])
@@ -22,4 +25,21 @@ export const MONTHLY_QUOTA_BY_TIER: Record<Tier, number> = { free: 3, premium: 1
 
 export function getRemainingSessionCount(entitlement: Entitlement): number {
   return Math.max(0, entitlement.monthlyQuota - entitlement.usedThisPeriod)
+}
+
+/** The half-open interval [startAt, resetAt). */
+interface QuotaPeriod {
+  startAt: Date
+  resetAt: Date
+}
+
+/**
+ * Returns the monthly period that contains `time`, or the first one if `time` precedes `anchorAt`.
+ * Each boundary is computed from the anchor, so a short month does not shift the later ones.
+ */
+export function getQuotaPeriod(anchorAt: Date, time: Date): QuotaPeriod {
+  const getBoundary = (index: number): Date => new Date(addMonths(anchorAt, index, { in: utc }))
+  const monthCount = differenceInCalendarMonths(time, anchorAt, { in: utc })
+  const periodIndex = Math.max(0, getBoundary(monthCount) > time ? monthCount - 1 : monthCount)
+  return { startAt: getBoundary(periodIndex), resetAt: getBoundary(periodIndex + 1) }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { BillingPeriod, Tier } from './entitlement'
+import { MONTHLY_QUOTA_BY_TIER, type BillingPeriod, type Tier } from './entitlement'
 
 /** The subscription product ids, identical in App Store Connect and the Play Console. */
 export const PRODUCT_IDS = [
@@ -31,4 +31,16 @@ export const TRIAL_DURATION_DAYS = 7
 
 export function getProductId({ tier, period }: Plan): ProductId {
   return `smidge.${tier}.${period}`
+}
+
+export function isHigherTier(tier: Tier, otherTier: Tier): boolean {
+  return MONTHLY_QUOTA_BY_TIER[tier] > MONTHLY_QUOTA_BY_TIER[otherTier]
+}
+
+/** An upgrade starts at once. Any other plan change starts at the next renewal. */
+export function isUpgrade(currentProductId: ProductId, nextProductId: ProductId): boolean {
+  return isHigherTier(
+    PLAN_BY_PRODUCT_ID[nextProductId].tier,
+    PLAN_BY_PRODUCT_ID[currentProductId].tier
+  )
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { emailSchema, signInCodeSchema } from '../../src/api/sign-in'
+import { emailSchema, signInCodeSchema } from '../../src/api/auth'
 import { supportBodySchema } from '../../src/api/support'
 
 describe('emailSchema', () => {

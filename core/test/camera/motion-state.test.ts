@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { getDeviceRotation, getMotionState } from '../../src/camera/motion-state'
+import { getDeviceRotation, getMotionState } from '../../src/camera/motion'
 
 const FLAT_GRAVITY = { x: 0.1, y: 0, z: -0.995 }
 const rotationRateRadPerS = { x: 0.3, y: -0.4, z: 0 }

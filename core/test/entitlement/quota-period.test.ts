@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { afterEach, describe, expect, it, vi } from 'vitest'
-import { getQuotaPeriod } from '../../src/entitlement/quota-period'
+import { getQuotaPeriod } from '../../src/entitlement/entitlement'
 
 afterEach(() => vi.unstubAllEnvs())
 

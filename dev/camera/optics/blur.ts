@@ -1,4 +1,4 @@
-import { clampNumber } from '@smidge/core/math/clamp-number'
+import { clampNumber } from '@smidge/core/math'
 import type { LinearImage } from './resample'
 
 const BOX_PASS_COUNT = 2

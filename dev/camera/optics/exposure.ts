@@ -1,6 +1,6 @@
 import { getRectCenter } from '@smidge/core/geometry/rect'
 import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
-import { encodeSrgb } from '@smidge/core/math/srgb'
+import { encodeSrgb } from '@smidge/core/math'
 import type { LinearImage } from './resample'
 import { createSeededRandom } from './seeded-random'
 

@@ -1,6 +1,6 @@
 import { containsPoint, createCenteredRect, getRectCenter } from '@smidge/core/geometry/rect'
 import type { NormalizedPoint, NormalizedRect } from '@smidge/core/geometry/types'
-import { clampNumber } from '@smidge/core/math/clamp-number'
+import { clampNumber } from '@smidge/core/math'
 import type { OpticsState, SubjectLock } from './optics-state'
 import type { Scene } from './scenes'
 import { getViewTransform, mapPhotoRectToImage, type ImageSpace } from './view-transform'

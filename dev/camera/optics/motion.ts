@@ -1,5 +1,5 @@
 import type { MotionSample } from '@smidge/core/camera/motion'
-import { RADIANS_PER_DEGREE } from '@smidge/core/math/angles'
+import { RADIANS_PER_DEGREE } from '@smidge/core/math'
 import type { OpticsState, PhonePose } from './optics-state'
 import type { Scene } from './scenes'
 

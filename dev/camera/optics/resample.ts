@@ -1,6 +1,5 @@
 import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
-import { clampNumber } from '@smidge/core/math/clamp-number'
-import { decodeSrgb } from '@smidge/core/math/srgb'
+import { clampNumber, decodeSrgb } from '@smidge/core/math'
 import { mapImagePointToPhoto, type ViewTransform } from './view-transform'
 
 /** Linear light, three channels, top row first. */

@@ -1,7 +1,7 @@
 import type { Lens } from '@smidge/core/camera/camera-state'
 import { getBoundingRect } from '@smidge/core/geometry/rect'
 import type { NormalizedPoint, NormalizedRect } from '@smidge/core/geometry/types'
-import { RADIANS_PER_DEGREE } from '@smidge/core/math/angles'
+import { RADIANS_PER_DEGREE } from '@smidge/core/math'
 import { getTotalRollRad, getTremor } from './motion'
 import type { OpticsState } from './optics-state'
 import { SENSOR_ASPECT_RATIO, type Scene } from './scenes'

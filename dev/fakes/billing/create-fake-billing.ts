@@ -1,6 +1,10 @@
-import { PRODUCT_IDS, TRIAL_DURATION_DAYS, type ProductId } from '@smidge/core/entitlement/products'
+import {
+  isUpgrade,
+  PRODUCT_IDS,
+  TRIAL_DURATION_DAYS,
+  type ProductId,
+} from '@smidge/core/entitlement/products'
 import type { StoreApi } from 'zustand'
-import { isUpgrade } from '@/lib/billing/tier-order'
 import type { Billing, StoreProduct, StorePurchase } from '@/lib/services/billing'
 import type { NetworkMonitor } from '@/lib/services/device'
 import { sendDevRequest } from '../../send-dev-request'

@@ -1,6 +1,6 @@
 import { createDevStore } from '../../state/dev-store'
 import { launchOptions } from '../../state/launch-options'
-import { networkStore } from '../fake-network'
+import { networkStore } from '../fake-device'
 import { createFakeBilling } from './create-fake-billing'
 import { NEW_STORE_ACCOUNT } from './store-account'
 import { showManagementSheet, showPurchaseSheet } from './store-sheets'

@@ -1,5 +1,5 @@
 import { getRectCenter } from '@smidge/core/geometry/rect'
-import { decodeSrgb, encodeSrgb } from '@smidge/core/math/srgb'
+import { decodeSrgb, encodeSrgb } from '@smidge/core/math'
 import { describe, expect, it } from 'vitest'
 import { applyFocusPoint, FOCUS_SETTLE_MS, getGroundTruth } from '../../camera/optics/lens-response'
 import type { OpticsState } from '../../camera/optics/optics-state'

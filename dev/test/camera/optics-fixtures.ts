@@ -1,5 +1,5 @@
 import type { RgbaImage } from '@smidge/core/geometry/types'
-import { decodeSrgb } from '@smidge/core/math/srgb'
+import { decodeSrgb } from '@smidge/core/math'
 import { createOpticsRenderer } from '../../camera/optics/optics-renderer'
 import { NEUTRAL_OPTICS_STATE, type OpticsState } from '../../camera/optics/optics-state'
 import type { Scene } from '../../camera/optics/scenes'

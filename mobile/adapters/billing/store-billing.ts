@@ -1,4 +1,4 @@
-import { productIdSchema, type ProductId } from '@smidge/core/entitlement/products'
+import { isUpgrade, productIdSchema, type ProductId } from '@smidge/core/entitlement/products'
 import Constants from 'expo-constants'
 import {
   deepLinkToSubscriptions,
@@ -14,7 +14,6 @@ import {
   type PurchaseAndroid,
 } from 'expo-iap'
 import { Platform } from 'react-native'
-import { isUpgrade } from '@/lib/billing/tier-order'
 import type { Billing, PurchaseResult, StorePurchase } from '@/lib/services/billing'
 import { runPurchaseFlow } from './purchase-flow'
 import { fetchOffers } from './store-offers'

@@ -1,5 +1,5 @@
 import type { CameraCapabilities } from '@smidge/core/camera/camera-state'
-import { clampNumber } from '@smidge/core/math/clamp-number'
+import { clampNumber } from '@smidge/core/math'
 import type { AndroidCameraInfo, NativeCameraInfo } from '@/modules/camera-controls/types'
 
 /** A change this large is a command, such as a 0.3 EV voice step, and not one event of a drag. */

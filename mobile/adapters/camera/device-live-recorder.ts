@@ -1,6 +1,6 @@
-import { captureModeSchema } from '@smidge/core/camera/capture-options'
+import { captureModeSchema } from '@smidge/core/camera/camera-state'
 import { File, Paths } from 'expo-file-system'
-import { loadLut } from '@/lib/filters/load-lut'
+import { loadLut } from '@/lib/filter-catalog/catalog'
 import type { LivePair, LivePairRequest, LivePhotoRecorder } from '@/lib/services/camera'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 import type { LivePhotoModule, NativeLivePhoto } from '@/modules/live-photo/types'

@@ -1,4 +1,4 @@
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CaptureMode } from '@smidge/core/camera/camera-state'
 import type { CameraCapturedPicture, CameraView } from 'expo-camera'
 import { File } from 'expo-file-system'
 import { ImageManipulator, type ImageResult } from 'expo-image-manipulator'

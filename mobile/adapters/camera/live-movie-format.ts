@@ -1,15 +1,15 @@
 import {
+  getFrameSize,
+  getFrameToSensorTransform,
+  type CameraGeometry,
+} from '@smidge/core/camera/coordinate-spaces'
+import {
   composeTransforms,
   createCenteredScale,
   createRectTransform,
   invertTransform,
-} from '@/lib/camera/affine-transform'
-import {
-  getFrameSize,
-  getFrameToSensorTransform,
-  type CameraGeometry,
-} from '@/lib/camera/coordinate-spaces'
-import type { Lut } from '@/lib/filters/lut'
+} from '@smidge/core/geometry/affine-transform'
+import type { Lut } from '@/lib/filter-catalog/filter'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 import type { MovieExportRequest } from '@/modules/live-photo/types'
 import { getSensorToBufferTransform } from './sensor-orientation'

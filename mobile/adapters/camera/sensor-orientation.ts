@@ -1,9 +1,9 @@
-import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import {
   getCounterclockwiseRotation,
   transformPoint,
   type AffineTransform,
-} from '@/lib/camera/affine-transform'
+} from '@smidge/core/geometry/affine-transform'
+import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 
 /** AVFoundation's unrotated image is landscape with the home edge on the right, for both lenses. */

@@ -1,4 +1,4 @@
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CaptureMode } from '@smidge/core/camera/camera-state'
 
 /** Android reads a snapshot into the Java heap at 4 bytes per pixel, which 48 MP would exhaust. */
 const MAX_QUALITY_LONG_EDGE_PX = 5120

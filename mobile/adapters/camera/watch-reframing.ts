@@ -1,5 +1,4 @@
-import type { MotionSensor } from '@/lib/services/device'
-import type { Unsubscribe } from '@/lib/services/subscription'
+import type { MotionSensor, Unsubscribe } from '@/lib/services/device'
 
 /** About 10°, or a fifth of the frame's width at 1× zoom. */
 const MIN_PAN_RAD = 0.17

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native'
 import { createStore } from 'zustand'
-import type { LockStateMonitor } from '@/lib/services/lock-state-monitor'
+import type { LockStateMonitor } from '@/lib/services/device'
 import { lockScreenModule } from '@/modules/lock-screen'
 
 export function createLockStateMonitor(): LockStateMonitor {

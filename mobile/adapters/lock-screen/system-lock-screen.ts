@@ -2,8 +2,8 @@ import { Directory, File } from 'expo-file-system'
 import { ImageManipulator, type ImageRef } from 'expo-image-manipulator'
 import { Platform } from 'react-native'
 import { THUMBNAIL_LONG_EDGE_PX } from '@/lib/photos/photo'
+import type { Unsubscribe } from '@/lib/services/device'
 import type { LockScreenService } from '@/lib/services/lock-screen'
-import type { Unsubscribe } from '@/lib/services/subscription'
 import { lockScreenModule } from '@/modules/lock-screen'
 
 const PHOTO_JPEG_QUALITY = 0.95

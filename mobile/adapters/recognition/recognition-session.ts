@@ -10,7 +10,7 @@ import type {
   RecognitionEndReason,
   RecognitionListener,
   SpeechRecognizer,
-} from '@/lib/services/speech-recognizer'
+} from '@/lib/services/voice'
 import { recognitionSupportModule } from '@/modules/recognition-support'
 
 const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {

@@ -1,6 +1,6 @@
 import { ExpoSpeechRecognitionModule as SpeechRecognition } from 'expo-speech-recognition'
 import { Platform } from 'react-native'
-import type { RecognitionSupport, SpeechRecognizer } from '@/lib/services/speech-recognizer'
+import type { RecognitionSupport, SpeechRecognizer } from '@/lib/services/voice'
 import { recognitionSupportModule } from '@/modules/recognition-support'
 import { createSessionStarter } from './recognition-session'
 

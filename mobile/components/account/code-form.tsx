@@ -2,18 +2,18 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
   signInCodeSchema,
-} from '@smidge/core/api/sign-in'
+} from '@smidge/core/api/auth'
 import MailCheck from 'lucide-react-native/icons/mail-check'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
+import { navigateBack } from '@/components/ui/navigation'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
-import { useFieldMutation } from '@/lib/account/use-field-mutation'
-import { navigateBack } from '@/lib/navigation'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { FormIntro } from './form-intro'
 import { ResendControl } from './resend-control'
+import { useFieldMutation } from './use-field-mutation'
 
 interface CodeFormProps {
   email: string

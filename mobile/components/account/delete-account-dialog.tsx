@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { usePlan } from '@/components/runtime/account-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { ErrorText } from '@/components/ui/error-text'
 import { Notice } from '@/components/ui/notice'
-import { getAccountErrorText } from '@/lib/account/error-texts'
+import { getAccountErrorText } from '@/lib/account/sign-in-code'
 import { hasErrorCode } from '@/lib/api/http-client'
-import { usePlan } from '@/lib/billing/use-plan'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactNode {
   const { accountSession, billingController, supportController, toastStore } = useRuntime()

@@ -1,14 +1,14 @@
-import { emailSchema } from '@smidge/core/api/sign-in'
+import { emailSchema } from '@smidge/core/api/auth'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { TextField } from '@/components/ui/text-field'
-import { sendSignInCode } from '@/lib/account/send-sign-in-code'
-import { useFieldMutation } from '@/lib/account/use-field-mutation'
+import { sendSignInCode } from '@/lib/account/sign-in-code'
 import { hasErrorCode } from '@/lib/api/http-client'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { FormIntro } from './form-intro'
+import { useFieldMutation } from './use-field-mutation'
 
 interface EmailFormProps {
   initialEmail: string

@@ -1,12 +1,11 @@
+import { SIGN_IN_RESEND_DELAY_SECONDS } from '@smidge/core/api/auth'
 import { useMutation } from '@tanstack/react-query'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { ErrorText } from '@/components/ui/error-text'
 import { Text } from '@/components/ui/text'
-import { getAccountErrorText } from '@/lib/account/error-texts'
-import { sendSignInCode } from '@/lib/account/send-sign-in-code'
-import { useResendDelay } from '@/lib/account/use-resend-delay'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { getAccountErrorText, sendSignInCode } from '@/lib/account/sign-in-code'
 
 interface ResendControlProps {
   email: string
@@ -47,4 +46,20 @@ function ResendButton(buttonProps: { isBusy: boolean; onPress(): void }): ReactN
       You can send a new code in {remainingSeconds}&nbsp;s.
     </Text>
   )
+}
+
+/** Returns the seconds until another code may be requested, counted from the mount. */
+export function useResendDelay(): number {
+  const [remainingSeconds, setRemainingSeconds] = useState(SIGN_IN_RESEND_DELAY_SECONDS)
+
+  useEffect(() => {
+    // Timers stop while the user is in their mail app, so ticks cannot be counted.
+    const deadlineMs = Date.now() + SIGN_IN_RESEND_DELAY_SECONDS * 1000
+    const intervalId = setInterval(() => {
+      setRemainingSeconds(Math.max(0, Math.ceil((deadlineMs - Date.now()) / 1000)))
+    }, 500)
+    return () => clearInterval(intervalId)
+  }, [])
+
+  return remainingSeconds
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Screen, ScreenBody } from '@/components/ui/screen'
 import { ScreenHeader } from '@/components/ui/screen-header'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { CodeForm } from './code-form'
 import { EmailForm } from './email-form'
 

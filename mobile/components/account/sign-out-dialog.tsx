@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { ErrorText } from '@/components/ui/error-text'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function SignOutDialog({ onClose }: { onClose(): void }): ReactNode {
   const { accountSession, toastStore } = useRuntime()

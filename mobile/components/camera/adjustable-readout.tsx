@@ -6,9 +6,9 @@ import { Pressable, View } from 'react-native'
 import { IconButton } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { getStepHandlers } from '@/components/ui/key-handlers'
-import type { StepDirection } from '@/lib/camera/control-steps'
+import { mergeClassNames } from '@/components/ui/theme'
+import type { StepDirection } from '@/lib/camera/control-limits'
 import type { Readout } from '@/lib/camera/readouts'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 
 interface AdjustableReadoutProps {
   label: string

@@ -1,10 +1,10 @@
 import CameraOff from 'lucide-react-native/icons/camera-off'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useAnnouncement } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { useAnnouncement } from '@/lib/notices/use-announcement'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 const TITLE = 'Camera stopped'
 const DESCRIPTION = 'Another app may be using it. Close that app, then try again.'

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import type { ViewfinderInsets } from '@/components/coaching/banner-dock'
 import { createLayoutHandler } from '@/components/ui/layout-handler'
-import type { ViewfinderInsets } from '@/lib/coaching/banner-dock'
-import { MaxTextScaleContext } from '@/lib/theme/text-scale'
+import { MaxTextScaleContext } from '@/components/ui/theme'
 
 /** Below this height, text at twice its size would cover most of the preview. */
 const MIN_REGULAR_HEIGHT_PX = 700

@@ -3,10 +3,10 @@ import Camera from 'lucide-react-native/icons/camera'
 import CameraOff from 'lucide-react-native/icons/camera-off'
 import { useCallback, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button, TextButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { openGallery } from '@/lib/photos/photo-navigation'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { openGallery } from '@/components/ui/navigation'
 
 const CONTENT_BY_STATUS = {
   undetermined: {

@@ -2,10 +2,10 @@ import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useLayoutEffect, useRef, type ReactNode } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { selectIsSessionRequested } from '@/lib/camera/camera-store'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
 import type { RenderSurface } from '@/lib/rendering/camera-renderer'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 /** The GL view outlives camera sessions, so a photo can finish rendering after the camera stops. */
 export function CameraSurface(): ReactNode {

@@ -1,14 +1,13 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { LiveRecordingChip } from '@/components/capture/live-recording-chip'
 import { SceneChip } from '@/components/coaching/scene-chip'
 import { SessionChip } from '@/components/coaching/session-chip'
+import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
 import { OverlayView } from '@/components/ui/overlay-view'
+import { getBarInset } from '@/components/ui/viewfinder-layout'
 import { VoiceCaption } from '@/components/voice/voice-caption'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { getBarInset } from '@/lib/camera/viewfinder-layout'
-import { useCaptureState } from '@/lib/capture/use-capture-state'
 
 /** With large text the bar widens to the screen, and then the scene chip takes a second line. */
 export function ChipBar(): ReactNode {

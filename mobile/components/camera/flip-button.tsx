@@ -1,8 +1,8 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera'
 import type { ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function FlipButton(): ReactNode {
   const { flipLens } = useRuntime().cameraController

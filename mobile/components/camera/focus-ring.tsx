@@ -1,3 +1,5 @@
+import { getFrameToPreviewTransform } from '@smidge/core/camera/coordinate-spaces'
+import { transformPoint } from '@smidge/core/geometry/affine-transform'
 import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -8,12 +10,10 @@ import {
   withDelay,
   withTiming,
 } from 'react-native-reanimated'
-import { AnimatedView } from '@/components/ui/animated-view'
-import { transformPoint } from '@/lib/camera/affine-transform'
+import { useCameraStore } from '@/components/runtime/store-hooks'
+import { AnimatedView } from '@/components/ui/animation'
+import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 import { selectFocusPoint, type CameraStoreState } from '@/lib/camera/camera-store'
-import { getFrameToPreviewTransform } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
 
 const TIMING = { duration: TRANSITION_DURATION_MS }
 const INITIAL_SCALE = 1.4

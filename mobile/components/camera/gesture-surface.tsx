@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { getKeyHandlers } from '@/components/ui/key-handlers'
 import type { CameraController } from '@/lib/camera/camera-controller'
-import { applyDrag, applyPinch, applyTap } from '@/lib/camera/gesture-commands'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { applyDrag, applyPinch, applyTap } from './gesture-commands'
 
 /** A finger that moves further than this is dragging, not tapping. */
 const TOUCH_SLOP_PX = 10

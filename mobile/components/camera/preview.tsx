@@ -1,12 +1,12 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated'
-import { AnimatedView } from '@/components/ui/animated-view'
+import { useCameraStore } from '@/components/runtime/store-hooks'
+import { AnimatedView } from '@/components/ui/animation'
 import { Text } from '@/components/ui/text'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
+import { useThemeColors } from '@/components/ui/theme'
+import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 import { CameraSurface } from './camera-surface'
 
 const TIMING = { duration: TRANSITION_DURATION_MS }

@@ -1,13 +1,13 @@
 import Sun from 'lucide-react-native/icons/sun'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import { useState, type ReactNode } from 'react'
+import { useBannerOverhang } from '@/components/coaching/use-banner-dock'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { OverlayView } from '@/components/ui/overlay-view'
+import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/components/ui/viewfinder-layout'
 import { selectExposureReadout, selectZoomReadout } from '@/lib/camera/readouts'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { AdjustableReadout } from './adjustable-readout'
-import { useBannerOverhang } from './use-banner-overhang'
 
 type ControlName = 'zoom' | 'exposure'
 

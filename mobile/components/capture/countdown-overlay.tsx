@@ -1,13 +1,15 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
+import { useCameraStore, useCaptureState, useSetting } from '@/components/runtime/store-hooks'
 import { Text } from '@/components/ui/text'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { getBarInset, getPreviewTop, VIEWFINDER_BAR_HEIGHT } from '@/lib/camera/viewfinder-layout'
-import { useCaptureState } from '@/lib/capture/use-capture-state'
-import { useSetting } from '@/lib/settings/use-setting'
-import { useThemeColors } from '@/lib/theme/theme-context'
+import { useThemeColors } from '@/components/ui/theme'
+import {
+  getBarInset,
+  getPreviewTop,
+  VIEWFINDER_BAR_HEIGHT,
+} from '@/components/ui/viewfinder-layout'
 
 const DIAMETER = 128
 const MARGIN = 10

@@ -2,8 +2,7 @@ import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed'
 import CircleOff from 'lucide-react-native/icons/circle-off'
 import Disc2 from 'lucide-react-native/icons/disc-2'
 import type { ReactNode } from 'react'
-import { useCaptureState } from '@/lib/capture/use-capture-state'
-import { useSetting } from '@/lib/settings/use-setting'
+import { useCaptureState, useSetting } from '@/components/runtime/store-hooks'
 import { OptionButton } from './option-button'
 
 const APPEARANCE_BY_STATUS = {

@@ -1,9 +1,8 @@
 import Disc2 from 'lucide-react-native/icons/disc-2'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
 import { Chip } from '@/components/ui/chip'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useCaptureState } from '@/lib/capture/use-capture-state'
 
 /** The movie runs on after the shutter, so this asks the user not to lower the phone yet. */
 export function LiveRecordingChip(): ReactNode {

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { Pressable } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import type { ColorToken } from '@/lib/theme/tokens'
+import { mergeClassNames, useThemeColors } from '@/components/ui/theme'
+import type { ColorToken } from '@/components/ui/tokens'
 
 /** Below this width the longest values fit one row only in the smaller type. */
 const MIN_REGULAR_WIDTH = 375

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
-import { AnimatedView } from '@/components/ui/animated-view'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
+import { AnimatedView } from '@/components/ui/animation'
+import { mergeClassNames } from '@/components/ui/theme'
 import { selectIsSessionRequested } from '@/lib/camera/camera-store'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useCaptureState } from '@/lib/capture/use-capture-state'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 
 const TIMING = { duration: 150 }
 const PRESSED_SCALE = 0.86

@@ -7,8 +7,8 @@ import {
   withDelay,
   withTiming,
 } from 'react-native-reanimated'
-import { AnimatedView } from '@/components/ui/animated-view'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { AnimatedView } from '@/components/ui/animation'
 
 const PEAK_OPACITY = 0.7
 const PEAK_DURATION_MS = 50

@@ -2,7 +2,7 @@ import {
   ASPECT_RATIOS,
   captureModeSchema,
   TIMER_DURATIONS_SECONDS,
-} from '@smidge/core/camera/capture-options'
+} from '@smidge/core/camera/camera-state'
 import { router } from 'expo-router'
 import Gem from 'lucide-react-native/icons/gem'
 import Ratio from 'lucide-react-native/icons/ratio'
@@ -11,8 +11,8 @@ import Timer from 'lucide-react-native/icons/timer'
 import Zap from 'lucide-react-native/icons/zap'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useSetting } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
-import { useSetting } from '@/lib/settings/use-setting'
 import { LivePhotoButton } from './live-photo-button'
 import { OptionButton } from './option-button'
 

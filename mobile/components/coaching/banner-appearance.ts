@@ -31,7 +31,7 @@ import Vibrate from 'lucide-react-native/icons/vibrate'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import ZoomOut from 'lucide-react-native/icons/zoom-out'
-import type { ColorToken } from '@/lib/theme/tokens'
+import type { ColorToken } from '@/components/ui/tokens'
 
 export interface BannerAppearance {
   icon: LucideIcon

@@ -1,16 +1,13 @@
 import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { AnimatedView } from '@/components/ui/animated-view'
+import { useCameraStore, useCoachState } from '@/components/runtime/store-hooks'
+import { AnimatedView, FADE_IN } from '@/components/ui/animation'
 import { OverlayView } from '@/components/ui/overlay-view'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import type { ViewfinderInsets } from '@/lib/coaching/banner-dock'
-import { getDockInset } from '@/lib/coaching/marker-layout'
-import { useBannerDock } from '@/lib/coaching/use-banner-dock'
-import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
-import { useCoachState } from '@/lib/coaching/use-coach-state'
 import { BannerCard } from './banner-card'
-import { FADE_IN } from './transitions'
+import type { ViewfinderInsets } from './banner-dock'
+import { getDockInset } from './markers/marker-layout'
+import { useBannerDock, useBannerMetrics } from './use-banner-dock'
 
 interface CoachBannerProps {
   /** The distances from the parent's top and bottom edges to the viewfinder's. */

@@ -3,13 +3,12 @@ import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Square from 'lucide-react-native/icons/square'
 import { useRef, type ReactNode } from 'react'
 import { Pressable } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore, useCoachState } from '@/components/runtime/store-hooks'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { mergeClassNames } from '@/components/ui/theme'
 import { selectIsSessionRequested } from '@/lib/camera/camera-store'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useCoachState } from '@/lib/coaching/use-coach-state'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 
 /** The second press of a double tap would end a session just paid for, or pay for another. */
 const DOUBLE_TAP_INTERVAL_MS = 500

@@ -1,8 +1,7 @@
 import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useCoachState } from '@/lib/coaching/use-coach-state'
-import { useIsExposureChanging } from '@/lib/coaching/use-is-exposure-changing'
+import { useCoachState } from '@/components/runtime/store-hooks'
 import { AimGuide } from './markers/aim-guide'
 import { BrightnessTrack } from './markers/brightness-track'
 import { DistanceGuide } from './markers/distance-guide'
@@ -10,6 +9,7 @@ import { LevelLine } from './markers/level-line'
 import { PinchGuide } from './markers/pinch-guide'
 import { ReadyOutline } from './markers/ready-outline'
 import { TargetRing } from './markers/target-ring'
+import { useIsExposureChanging } from './use-is-exposure-changing'
 
 /** Draws the active cue's gesture over the preview. The banner carries the same advice as text. */
 export function CueOverlay(): ReactNode {

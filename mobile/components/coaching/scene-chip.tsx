@@ -9,8 +9,8 @@ import Shapes from 'lucide-react-native/icons/shapes'
 import User from 'lucide-react-native/icons/user'
 import Utensils from 'lucide-react-native/icons/utensils'
 import type { ReactNode } from 'react'
+import { useCoachState } from '@/components/runtime/store-hooks'
 import { Chip } from '@/components/ui/chip'
-import { useCoachState } from '@/lib/coaching/use-coach-state'
 
 const CHIP_BY_SCENE_TYPE: Record<SceneType, { text: string; icon: LucideIcon }> = {
   person: { text: 'Person', icon: User },

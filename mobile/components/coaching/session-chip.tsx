@@ -2,9 +2,9 @@ import { selectRemainingSeconds } from '@smidge/core/coaching/machine/selectors'
 import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import type { ReactNode } from 'react'
+import { useEntitlement } from '@/components/runtime/account-hooks'
+import { useCoachState } from '@/components/runtime/store-hooks'
 import { Chip } from '@/components/ui/chip'
-import { useEntitlement } from '@/lib/account/use-entitlement'
-import { useCoachState } from '@/lib/coaching/use-coach-state'
 
 /** Hidden on an installation that has never been online, whose quota is unknown. */
 export function SessionChip(): ReactNode {

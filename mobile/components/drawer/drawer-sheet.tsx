@@ -3,10 +3,10 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { AnimatedView } from '@/components/ui/animated-view'
-import { useAnnouncement } from '@/lib/notices/use-announcement'
-import { getSwipeDirection } from '@/lib/photos/photo-gestures'
-import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
+import { getSwipeDirection } from '@/components/gallery/photo-gestures'
+import { useAnnouncement } from '@/components/runtime/device-hooks'
+import { AnimatedView } from '@/components/ui/animation'
+import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 
 const VISIBLE_DURATION_MS = 5_000
 /** How far the sheet follows an upward drag. It extends that far below its clipping parent. */

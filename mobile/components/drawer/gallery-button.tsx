@@ -2,10 +2,10 @@ import Images from 'lucide-react-native/icons/images'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactNode } from 'react'
 import { PhotoThumbnail } from '@/components/gallery/photo-thumbnail'
+import { useIsLocked } from '@/components/runtime/device-hooks'
+import { usePhotoList } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
-import { useIsLocked } from '@/lib/lock-screen/use-is-locked'
-import { openGallery } from '@/lib/photos/photo-navigation'
-import { usePhotoList } from '@/lib/photos/use-photo-list'
+import { openGallery } from '@/components/ui/navigation'
 
 /** Shows the newest visible photo. */
 export function GalleryButton(): ReactNode {

@@ -2,10 +2,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { PhotoThumbnail } from '@/components/gallery/photo-thumbnail'
+import { usePhotoList } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
+import { openGallery, openViewer } from '@/components/ui/navigation'
 import { OverlayView } from '@/components/ui/overlay-view'
-import { openGallery, openViewer } from '@/lib/photos/photo-navigation'
-import { usePhotoList } from '@/lib/photos/use-photo-list'
 import { DrawerSheet, MAX_LIFT_PX } from './drawer-sheet'
 
 const MAX_THUMBNAIL_SIZE_PX = 72

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { Pressable } from 'react-native'
 import { useStore } from 'zustand'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { getStepHandlers } from '@/components/ui/key-handlers'
 import { formatItemLabel } from '@/lib/filters/strip-items'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 /** One adjustable control for a screen reader, in place of 143 stops on the way to the shutter. */
 export function FilterAdjuster(): ReactNode {

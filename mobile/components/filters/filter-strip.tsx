@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
-import { useBannerOverhang } from '@/components/camera/use-banner-overhang'
+import { useBannerOverhang } from '@/components/coaching/use-banner-dock'
+import { useIsScreenReaderEnabled } from '@/components/runtime/device-hooks'
 import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { Text } from '@/components/ui/text'
-import { MAX_FILTER_NAME_LENGTH } from '@/lib/filters/filter'
-import { createStripLayout } from '@/lib/filters/strip-layout'
-import { useIsScreenReaderEnabled } from '@/lib/notices/use-is-screen-reader-enabled'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
+import { mergeClassNames } from '@/components/ui/theme'
+import { MAX_FILTER_NAME_LENGTH } from '@/lib/filter-catalog/filter'
 import { FilterAdjuster } from './filter-adjuster'
+import { createStripLayout } from './strip-layout'
 import { SwatchList } from './swatch-list'
 
 export function FilterStrip(): ReactNode {

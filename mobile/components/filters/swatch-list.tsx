@@ -2,19 +2,14 @@ import { router } from 'expo-router'
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { FlatList, View } from 'react-native'
 import { useStore } from 'zustand'
-import { createInteractionTracker } from '@/lib/filters/interaction-tracker'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import type { StripItem } from '@/lib/filters/strip-items'
-import {
-  getItemOffset,
-  listNearbyItems,
-  STRIP_PADDING,
-  type StripLayout,
-} from '@/lib/filters/strip-layout'
-import { useStripFocus } from '@/lib/filters/use-strip-focus'
-import { useStripScroll } from '@/lib/filters/use-strip-scroll'
-import { useSwatchStore } from '@/lib/filters/use-swatch-store'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { createInteractionTracker } from './interaction-tracker'
+import { getItemOffset, listNearbyItems, STRIP_PADDING, type StripLayout } from './strip-layout'
 import { Swatch } from './swatch'
+import { useStripFocus } from './use-strip-focus'
+import { useStripScroll } from './use-strip-scroll'
+import { useSwatchStore } from './use-swatch-store'
 
 const CONTENT_STYLE = { paddingHorizontal: STRIP_PADDING }
 

@@ -5,8 +5,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Badge } from '@/components/ui/badge'
+import { mergeClassNames } from '@/components/ui/theme'
 import type { StripItem } from '@/lib/filters/strip-items'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 
 interface SwatchTileProps {
   item: StripItem

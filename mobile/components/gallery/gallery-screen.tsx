@@ -1,11 +1,11 @@
 import Images from 'lucide-react-native/icons/images'
 import type { ReactNode } from 'react'
+import { usePhotoList } from '@/components/runtime/store-hooks'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
+import { returnToCamera } from '@/components/ui/navigation'
 import { Screen } from '@/components/ui/screen'
 import { ScreenHeader } from '@/components/ui/screen-header'
-import { returnToCamera } from '@/lib/navigation'
-import { usePhotoList } from '@/lib/photos/use-photo-list'
 import { LoadFailure, LoadingIndicator } from './list-states'
 import { PhotoGrid } from './photo-grid'
 

@@ -2,12 +2,12 @@ import { router } from 'expo-router'
 import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
 import { createStore, useStore } from 'zustand'
+import { usePlan } from '@/components/runtime/account-hooks'
+import { usePermissionStatus } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useSetting } from '@/components/runtime/store-hooks'
 import { Notice } from '@/components/ui/notice'
-import { usePlan } from '@/lib/billing/use-plan'
-import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
 import { LIBRARY_DENIED_TEXT } from '@/lib/photos/photo-text'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import { useSetting } from '@/lib/settings/use-setting'
 
 /** A dismissal lasts until the next launch. */
 const dismissalStore = createStore(() => ({ isUpgradeDismissed: false, isDenialDismissed: false }))

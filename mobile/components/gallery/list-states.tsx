@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { ReactNode } from 'react'
 import { ActivityIndicator } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import { useThemeColors } from '@/lib/theme/theme-context'
+import { useThemeColors } from '@/components/ui/theme'
 
 export function LoadingIndicator(): ReactNode {
   const color = useThemeColors().primary

@@ -2,9 +2,9 @@ import ImageOff from 'lucide-react-native/icons/image-off'
 import type { ReactNode } from 'react'
 import { Pressable, type PressableProps, type View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
+import { mergeClassNames } from '@/components/ui/theme'
 import type { Photo } from '@/lib/photos/photo'
 import { formatPhotoLabel } from '@/lib/photos/photo-text'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { PhotoImage } from './photo-image'
 
 interface PhotoThumbnailProps extends PressableProps {

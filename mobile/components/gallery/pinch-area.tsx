@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { AnimatedView } from '@/components/ui/animated-view'
-import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
+import { AnimatedView } from '@/components/ui/animation'
+import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 
 interface PinchAreaProps {
   children: ReactNode

@@ -9,7 +9,13 @@ import { Icon } from '@/components/ui/icon'
 import { Screen, ScreenBody } from '@/components/ui/screen'
 import { ScreenHeader } from '@/components/ui/screen-header'
 import { Heading, Text } from '@/components/ui/text'
-import type { LegalDocument } from '@/lib/legal/legal-document'
+
+export interface LegalDocument {
+  title: string
+  headline: string
+  summaryPoints: string[]
+  sections: { heading: string; paragraphs: string[] }[]
+}
 
 export function LegalScreen({
   title,

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
-import { getUnlockReason } from '@/lib/lock-screen/route-access'
-import { useIsLocked } from '@/lib/lock-screen/use-is-locked'
-import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
+import { useIsLocked, usePermissionStatus } from '@/components/runtime/device-hooks'
+import { getUnlockReason } from './route-access'
 import { UnlockScreen } from './unlock-screen'
 
 interface LockGuardProps {

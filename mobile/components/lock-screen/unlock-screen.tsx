@@ -1,12 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import type { ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
+import { returnToCamera } from '@/components/ui/navigation'
 import { Screen } from '@/components/ui/screen'
-import type { UnlockReason } from '@/lib/lock-screen/route-access'
-import { returnToCamera } from '@/lib/navigation'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import type { UnlockReason } from './route-access'
 
 const TEXT_BY_REASON: Record<UnlockReason, { title: string; description: string }> = {
   cameraPermission: {

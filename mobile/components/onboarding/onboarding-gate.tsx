@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { useIsLocked } from '@/lib/lock-screen/use-is-locked'
-import { useRuntime } from '@/lib/runtime/runtime-context'
+import { useIsLocked } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { OnboardingScreen } from './onboarding-screen'
 
 /** Shows onboarding in place of its children until it is complete. */

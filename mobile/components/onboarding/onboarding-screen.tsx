@@ -1,14 +1,14 @@
 import { useEffect, useRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
+import { useAnnouncement } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
-import { useAnnouncement } from '@/lib/notices/use-announcement'
-import { TEXTS_BY_STEP } from '@/lib/onboarding/step-texts'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import type { PermissionName } from '@/lib/services/permission-service'
+import type { PermissionName } from '@/lib/services/device'
 import { StepActions } from './step-actions'
 import { StepExplanation } from './step-explanation'
 import { StepIllustration } from './step-illustration'
+import { TEXTS_BY_STEP } from './step-texts'
 
 export function OnboardingScreen({ step }: { step: PermissionName }): ReactNode {
   const { steps } = useRuntime().onboardingController

@@ -2,12 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleOff from 'lucide-react-native/icons/circle-off'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { usePermissionStatus } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import type { PermissionName } from '@/lib/services/permission-service'
+import type { PermissionName } from '@/lib/services/device'
 
 const APPEARANCE_BY_STATUS = {
   granted: { icon: CircleCheck, color: 'success', text: 'Already allowed' },

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Heading, Text } from '@/components/ui/text'
-import { TEXTS_BY_STEP } from '@/lib/onboarding/step-texts'
-import type { PermissionName } from '@/lib/services/permission-service'
+import type { PermissionName } from '@/lib/services/device'
+import { TEXTS_BY_STEP } from './step-texts'
 
 export function StepExplanation({ step }: { step: PermissionName }): ReactNode {
   const { label, title, reason, privacyNote } = TEXTS_BY_STEP[step]

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg from 'react-native-svg'
-import type { PermissionName } from '@/lib/services/permission-service'
+import type { PermissionName } from '@/lib/services/device'
 import { CameraScene } from './illustrations/camera-scene'
 import { LibraryScene } from './illustrations/library-scene'
 import { MicrophoneScene } from './illustrations/microphone-scene'

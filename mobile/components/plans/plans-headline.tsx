@@ -2,10 +2,9 @@ import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
 import { isFuture } from 'date-fns/isFuture'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useEntitlement, usePlan } from '@/components/runtime/account-hooks'
 import { Heading, Text } from '@/components/ui/text'
-import { useEntitlement } from '@/lib/account/use-entitlement'
 import { formatDay } from '@/lib/billing/plan-texts'
-import { usePlan } from '@/lib/billing/use-plan'
 
 export function PlansHeadline(): ReactNode {
   const entitlement = useEntitlement()

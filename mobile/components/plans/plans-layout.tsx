@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/button'
+import { navigateBack } from '@/components/ui/navigation'
 import { Screen, ScreenBody } from '@/components/ui/screen'
-import { navigateBack } from '@/lib/navigation'
 
 const MAX_PINNED_HEIGHT_FRACTION = 0.45
 

@@ -7,16 +7,16 @@ import {
 } from '@smidge/core/entitlement/products'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { usePlan } from '@/components/runtime/account-hooks'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { useRadioGroup } from '@/components/ui/use-radio-group'
 import { PERIOD_NAMES } from '@/lib/billing/plan-texts'
-import { usePlan } from '@/lib/billing/use-plan'
-import { usePlanActions } from '@/lib/billing/use-plan-actions'
-import { useStoreProducts } from '@/lib/billing/use-store-products'
 import { PlansHeadline } from './plans-headline'
 import { PlansLayout } from './plans-layout'
 import { PurchaseFooter } from './purchase-footer'
 import { TierCard } from './tier-card'
+import { usePlanActions } from './use-plan-actions'
+import { useStoreProducts } from './use-store-products'
 
 const PAID_TIERS: PaidTier[] = ['premium', 'elite']
 const PERIOD_OPTIONS = billingPeriodSchema.options.map((value) => ({

@@ -1,17 +1,16 @@
-import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+import { isUpgrade, PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { usePlan } from '@/components/runtime/account-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button, TextButton } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { getPriceText, getTrialText, TIER_NAMES } from '@/lib/billing/plan-texts'
-import { isUpgrade } from '@/lib/billing/tier-order'
-import { usePlan } from '@/lib/billing/use-plan'
-import type { PlanActions } from '@/lib/billing/use-plan-actions'
-import type { StoreProducts } from '@/lib/billing/use-store-products'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import type { StoreProduct } from '@/lib/services/billing'
 import { PlansNotice } from './plans-notice'
+import type { PlanActions } from './use-plan-actions'
+import type { StoreProducts } from './use-store-products'
 
 interface PurchaseFooterProps {
   productId: ProductId

@@ -7,11 +7,11 @@ import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { mergeClassNames } from '@/components/ui/theme'
 import type { RadioProps } from '@/components/ui/use-radio-group'
 import { getTrialText, PRICE_SUFFIXES, TIER_NAMES } from '@/lib/billing/plan-texts'
-import { FILTERS } from '@/lib/filters/filter-catalog'
+import { FILTERS } from '@/lib/filter-catalog/catalog'
 import type { StoreProduct } from '@/lib/services/billing'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 
 const FEATURES_BY_TIER: Record<PaidTier, string[]> = {
   premium: [`All ${FILTERS.length} filters, save to Photos`, 'Priority e-mail support'],

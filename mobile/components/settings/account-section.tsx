@@ -6,10 +6,10 @@ import Mail from 'lucide-react-native/icons/mail'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState, type ReactNode } from 'react'
 import { SignOutDialog } from '@/components/account/sign-out-dialog'
+import { useAccountEmail } from '@/components/runtime/account-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
-import { useAccountEmail } from '@/lib/account/use-account-email'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function AccountSection(): ReactNode {
   const { billingController } = useRuntime()

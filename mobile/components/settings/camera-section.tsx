@@ -1,10 +1,10 @@
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CaptureMode } from '@smidge/core/camera/camera-state'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useSetting } from '@/components/runtime/store-hooks'
 import { ListSection } from '@/components/ui/list-section'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
-import { useSetting } from '@/lib/settings/use-setting'
 
 const CAPTURE_MODE_OPTIONS = [
   { value: 'quality', text: 'Quality' },

@@ -7,13 +7,13 @@ import Images from 'lucide-react-native/icons/images'
 import Mic from 'lucide-react-native/icons/mic'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { usePermissionStatus } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Icon } from '@/components/ui/icon'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Text } from '@/components/ui/text'
-import { usePermissionStatus } from '@/lib/permissions/use-permission-status'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import { PERMISSION_NAMES, type PermissionName } from '@/lib/services/permission-service'
+import { PERMISSION_NAMES, type PermissionName } from '@/lib/services/device'
 
 const ROW_PROPS_BY_PERMISSION = {
   camera: { icon: Camera, title: 'Camera' },

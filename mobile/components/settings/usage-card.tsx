@@ -6,15 +6,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
+import { useEntitlement, usePlan } from '@/components/runtime/account-hooks'
+import { useIsOnline } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { useEntitlement } from '@/lib/account/use-entitlement'
-import { useIsOnline } from '@/lib/api/use-is-online'
 import { formatDay, PERIOD_NAMES, QUOTA_PENDING_TEXT, TIER_NAMES } from '@/lib/billing/plan-texts'
-import { usePlan } from '@/lib/billing/use-plan'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function UsageCard(): ReactNode {
   const { entitlementCache } = useRuntime()

@@ -1,13 +1,13 @@
 import Gauge from 'lucide-react-native/icons/gauge'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import type { ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useSetting } from '@/components/runtime/store-hooks'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Stepper } from '@/components/ui/stepper'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@/lib/settings/settings'
-import { useSetting } from '@/lib/settings/use-setting'
 
 const SPEECH_RATE_STEP = 0.1
 

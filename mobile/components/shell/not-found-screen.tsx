@@ -2,8 +2,8 @@ import Link2Off from 'lucide-react-native/icons/link-2-off'
 import type { ReactNode } from 'react'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
+import { returnToCamera } from '@/components/ui/navigation'
 import { Screen } from '@/components/ui/screen'
-import { returnToCamera } from '@/lib/navigation'
 
 export function NotFoundScreen(): ReactNode {
   return (

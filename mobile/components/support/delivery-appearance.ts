@@ -4,8 +4,8 @@ import Clock from 'lucide-react-native/icons/clock'
 import MailCheck from 'lucide-react-native/icons/mail-check'
 import Send from 'lucide-react-native/icons/send'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import type { DeliveryStatus } from '@/lib/support/use-delivery-status'
-import type { ColorToken } from '@/lib/theme/tokens'
+import type { ColorToken } from '@/components/ui/tokens'
+import type { DeliveryStatus } from './support-hooks'
 
 interface DeliveryAppearance {
   icon: LucideIcon

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
+import { useAnnouncement } from '@/components/runtime/device-hooks'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { navigateBack } from '@/lib/navigation'
-import { useAnnouncement } from '@/lib/notices/use-announcement'
+import { navigateBack } from '@/components/ui/navigation'
 import type { SupportMessage } from '@/lib/support/support-state'
-import { useDeliveryStatus } from '@/lib/support/use-delivery-status'
 import { APPEARANCE_BY_DELIVERY_STATUS } from './delivery-appearance'
+import { useDeliveryStatus } from './support-hooks'
 
 interface DeliveryViewProps {
   message: SupportMessage

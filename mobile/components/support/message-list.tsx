@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { Icon } from '@/components/ui/icon'
 import { ListSection } from '@/components/ui/list-section'
 import { Text } from '@/components/ui/text'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { hasDraftContent, type SupportMessage } from '@/lib/support/support-state'
-import { useDeliveryStatus } from '@/lib/support/use-delivery-status'
 import { APPEARANCE_BY_DELIVERY_STATUS } from './delivery-appearance'
+import { useDeliveryStatus } from './support-hooks'
 
 const dateFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' })
 

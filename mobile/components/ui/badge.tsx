@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
-import type { ColorToken } from '@/lib/theme/tokens'
 import { Icon } from './icon'
+import { mergeClassNames } from './theme'
+import type { ColorToken } from './tokens'
 
 interface BadgeProps {
   icon: LucideIcon

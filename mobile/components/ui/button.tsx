@@ -2,11 +2,10 @@ import { cva } from 'class-variance-authority'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import type { ColorToken } from '@/lib/theme/tokens'
 import { Icon } from './icon'
 import { Text } from './text'
+import { mergeClassNames, useThemeColors } from './theme'
+import type { ColorToken } from './tokens'
 
 const CONTENT_COLOR_BY_VARIANT = {
   primary: 'primary-foreground',

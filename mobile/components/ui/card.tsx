@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
+import { mergeClassNames } from './theme'
 
 export function Card({ className, ...viewProps }: ViewProps): ReactNode {
   return (

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { Icon } from './icon'
 import { Text } from './text'
+import { mergeClassNames } from './theme'
 
 interface ChipProps extends Omit<ViewProps, 'children'> {
   text: string

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useAnnouncement } from '@/lib/notices/use-announcement'
+import { useAnnouncement } from '@/components/runtime/device-hooks'
 import { Icon } from './icon'
 import { Text } from './text'
 

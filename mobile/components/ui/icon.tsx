@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import type { ColorToken } from '@/lib/theme/tokens'
+import { useThemeColors } from './theme'
+import type { ColorToken } from './tokens'
 
 interface IconProps {
   icon: LucideIcon

@@ -1,6 +1,6 @@
 import type { KeyboardEvent } from 'react'
 import type { ViewProps } from 'react-native'
-import type { StepDirection } from '@/lib/camera/control-steps'
+import type { StepDirection } from '@/lib/camera/control-limits'
 
 /** React Native's default typings do not declare `onKeyDown`, so these props must be spread. */
 export interface KeyHandlers {

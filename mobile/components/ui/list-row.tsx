@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { Pressable, View, type PressableProps } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { Icon } from './icon'
 import { Text } from './text'
+import { mergeClassNames } from './theme'
 
 const ROW_CLASS_NAME = 'min-h-[58px] flex-row items-center gap-3 py-2'
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Modal } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
-import { useThemeScheme } from '@/lib/theme/theme-context'
+import { useThemeScheme } from './theme'
 import { ThemeScope } from './theme-scope'
 
 interface ModalLayerProps {

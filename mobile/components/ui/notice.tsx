@@ -6,11 +6,11 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import type { Toast } from '@/lib/notices/toast-store'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { IconButton } from './button'
 import { Card } from './card'
 import { Icon } from './icon'
 import { Text } from './text'
+import { mergeClassNames } from './theme'
 
 const APPEARANCE_BY_TONE = {
   info: { icon: Info, color: 'foreground' },

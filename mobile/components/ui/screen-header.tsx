@@ -2,10 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { navigateBack } from '@/lib/navigation'
-import { MaxTextScaleContext } from '@/lib/theme/text-scale'
 import { IconButton } from './button'
+import { navigateBack } from './navigation'
 import { Heading, Text } from './text'
+import { MaxTextScaleContext } from './theme'
 
 interface ScreenHeaderProps {
   title: string

@@ -3,10 +3,9 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useRef, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
-import { useThemeScheme } from '@/lib/theme/theme-context'
-import type { ColorScheme } from '@/lib/theme/tokens'
+import { mergeClassNames, useThemeScheme } from './theme'
 import { ThemeScope } from './theme-scope'
+import type { ColorScheme } from './tokens'
 
 interface ScreenProps {
   /** Defaults to the system's scheme. */

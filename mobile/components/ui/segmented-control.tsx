@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
 import { Icon } from './icon'
 import { Text } from './text'
+import { mergeClassNames } from './theme'
 import { useRadioGroup } from './use-radio-group'
 
 interface SegmentedControlProps<Value> {

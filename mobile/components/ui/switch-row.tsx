@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
-import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
-import { AnimatedView } from './animated-view'
+import { AnimatedView } from './animation'
 import { Icon } from './icon'
 import { getKeyHandlers } from './key-handlers'
 import { ListRow, type ListRowProps } from './list-row'
+import { mergeClassNames } from './theme'
+import { TRANSITION_DURATION_MS } from './tokens'
 
 const THUMB_OFFSET_PX = 20
 

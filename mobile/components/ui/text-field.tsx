@@ -1,9 +1,8 @@
 import { useId, useState, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
-import { useThemeColors } from '@/lib/theme/theme-context'
 import { ErrorText } from './error-text'
 import { Text } from './text'
+import { mergeClassNames, useThemeColors } from './theme'
 
 interface TextFieldProps extends TextInputProps {
   label: string

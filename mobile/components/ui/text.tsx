@@ -1,8 +1,7 @@
 import { cva, type VariantProps } from 'class-variance-authority'
 import { use, type ReactNode } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { mergeClassNames } from '@/lib/theme/merge-class-names'
-import { MaxTextScaleContext } from '@/lib/theme/text-scale'
+import { MaxTextScaleContext, mergeClassNames } from './theme'
 
 /** Headlines grow less than body text, as the system's do, so that their words stay whole. */
 const MAX_HEADLINE_SCALE = 1.5

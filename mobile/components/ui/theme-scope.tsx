@@ -1,8 +1,8 @@
 import { vars } from 'nativewind'
 import type { ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { ColorSchemeContext } from '@/lib/theme/theme-context'
-import { COLORS_BY_SCHEME, type ColorScheme } from '@/lib/theme/tokens'
+import { ColorSchemeContext } from './theme'
+import { COLORS_BY_SCHEME, type ColorScheme } from './tokens'
 
 const VARIABLES_BY_SCHEME = { light: createVariables('light'), dark: createVariables('dark') }
 

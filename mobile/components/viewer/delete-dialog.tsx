@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { getMirroredAssetId } from '@/lib/photos/delete-photo'
 import type { Photo } from '@/lib/photos/photo'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 interface DeleteDialogProps {
   photo: Photo

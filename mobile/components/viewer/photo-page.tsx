@@ -2,10 +2,10 @@ import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { PhotoImage } from '@/components/gallery/photo-image'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Notice } from '@/components/ui/notice'
 import type { Photo } from '@/lib/photos/photo'
 import { formatPhotoLabel } from '@/lib/photos/photo-text'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 const UNREADABLE_TEXT = 'This photo’s file is missing or damaged.'
 

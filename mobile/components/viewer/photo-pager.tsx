@@ -10,10 +10,10 @@ import {
   type SharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { AnimatedView } from '@/components/ui/animated-view'
+import { getSwipeDirection } from '@/components/gallery/photo-gestures'
+import { AnimatedView } from '@/components/ui/animation'
+import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 import type { Photo } from '@/lib/photos/photo'
-import { getSwipeDirection } from '@/lib/photos/photo-gestures'
-import { TRANSITION_DURATION_MS } from '@/lib/theme/tokens'
 
 /** A page and the gap after it, in percent of the pager's width. */
 const PAGE_PITCH_PERCENT = 104

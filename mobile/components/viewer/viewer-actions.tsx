@@ -5,11 +5,11 @@ import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { usePlan } from '@/components/runtime/account-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Badge } from '@/components/ui/badge'
 import { Button, IconButton } from '@/components/ui/button'
-import { usePlan } from '@/lib/billing/use-plan'
 import type { Photo } from '@/lib/photos/photo'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 
 export function ViewerActions({ photo, onDelete }: { photo: Photo; onDelete(): void }): ReactNode {
   const { photoStorage } = useRuntime()

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react'
 import { LoadFailure, LoadingIndicator } from '@/components/gallery/list-states'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
+import { returnToCamera } from '@/components/ui/navigation'
 import { Screen } from '@/components/ui/screen'
 import { ScreenHeader } from '@/components/ui/screen-header'
-import { returnToCamera } from '@/lib/navigation'
-import { useViewerSelection } from '@/lib/photos/use-viewer-selection'
 import { PhotoBrowser } from './photo-browser'
+import { useViewerSelection } from './use-viewer-selection'
 
 export function ViewerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()

@@ -1,14 +1,13 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import Check from 'lucide-react-native/icons/check'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Mic from 'lucide-react-native/icons/mic'
 import { useRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
+import { useCameraStore, useVoiceState } from '@/components/runtime/store-hooks'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useVoiceState } from '@/lib/voice/use-voice-state'
 import { formatCommand } from './command-appearance'
 
 /** Of the preview's width. It keeps the transcript clear of the brightness track. */

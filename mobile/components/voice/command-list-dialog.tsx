@@ -1,10 +1,10 @@
 import { VOICE_COMMANDS } from '@smidge/core/voice/command-phrases'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Dialog } from '@/components/ui/dialog'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { useRuntime } from '@/lib/runtime/runtime-context'
 import { COMMAND_APPEARANCES, formatCommand } from './command-appearance'
 
 export function CommandListDialog(): ReactNode {

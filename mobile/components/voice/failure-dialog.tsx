@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
-import { useRuntime } from '@/lib/runtime/runtime-context'
-import type { FatalEndReason } from '@/lib/services/speech-recognizer'
+import type { FatalEndReason } from '@/lib/services/voice'
 
 const TEXTS_BY_REASON: Record<FatalEndReason, { title: string; description: string }> = {
   download_required: {

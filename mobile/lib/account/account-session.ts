@@ -1,12 +1,15 @@
-import { tokenClaimsSchema, tokenResponseSchema, type TokenClaims } from '@smidge/core/api/auth'
-import type { VerifyCodeRequest } from '@smidge/core/api/sign-in'
+import {
+  tokenClaimsSchema,
+  tokenResponseSchema,
+  type TokenClaims,
+  type VerifyCodeRequest,
+} from '@smidge/core/api/auth'
 import { decodeJwt } from 'jose'
 import pLimit from 'p-limit'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
 import { hasErrorCode, type ApiClient, type ApiRequest } from '@/lib/api/http-client'
-import type { Unsubscribe } from '@/lib/services/subscription'
-import type { TokenStore } from '@/lib/services/token-store'
+import type { TokenStore, Unsubscribe } from '@/lib/services/device'
 import type { TokenVerifier } from './token-verifier'
 
 export interface AccountState {

@@ -2,7 +2,7 @@ import { entitlementSchema, type Entitlement } from '@smidge/core/entitlement/en
 import { noop, QueryObserver, type QueryClient } from '@tanstack/react-query'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
-import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 import type { AccountSession } from './account-session'
 
 const QUERY_KEY = ['entitlement']

@@ -9,7 +9,7 @@ import {
 import { createLocalJWKSet, decodeJwt, errors, jwtVerify } from 'jose'
 import { z } from 'zod'
 import type { ApiClient } from '@/lib/api/http-client'
-import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 
 const cachedKeySetSchema = z.object({ keys: keySetResponseSchema.shape.keys.catch([]) })
 

@@ -1,8 +1,9 @@
-import type { BaseRuntime } from '@/lib/runtime/base-runtime'
+import type { AccountSession } from './account-session'
+import type { ToastStore } from '@/lib/notices/toast-store'
 
 /** Tells a signed-in user that the server rejected their token. */
 export function watchSignInExpiry(
-  { accountSession, toastStore }: Pick<BaseRuntime, 'accountSession' | 'toastStore'>,
+  { accountSession, toastStore }: { accountSession: AccountSession; toastStore: ToastStore },
   openSignIn: () => void
 ): void {
   function showExpiryToast(expiredEmail: string | null): void {

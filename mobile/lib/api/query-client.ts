@@ -1,6 +1,6 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import type { ForegroundMonitor, NetworkMonitor } from '@/lib/services/device'
-import { isTransientError } from './http-client'
+import { ApiError, isTransientError } from './http-client'
 
 const MAX_RETRY_COUNT = 3
 
@@ -29,4 +29,14 @@ export function createQueryClient(
   // the foreground, and its retries would stay paused.
   queryClient.mount()
   return queryClient
+}
+
+const MIN_RETRY_DELAY_MS = 1_000
+/** Keeps an endless retry within the tightest hourly limit: 60 receipts from an account. */
+const MAX_RETRY_DELAY_MS = 75_000
+
+/** The server's `Retry-After` if it sent one, and otherwise an exponential backoff. */
+export function getRetryDelayMs(failureCount: number, error: unknown): number {
+  if (error instanceof ApiError && error.retryAfterSeconds) return error.retryAfterSeconds * 1_000
+  return Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS)
 }

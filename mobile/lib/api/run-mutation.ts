@@ -1,5 +1,5 @@
 import { MutationObserver, type MutationOptions, type QueryClient } from '@tanstack/react-query'
-import { getRetryDelayMs } from './retry-delay'
+import { getRetryDelayMs } from './query-client'
 
 /**
  * Runs one mutation outside React. By default it is attempted once and immediately: React Query

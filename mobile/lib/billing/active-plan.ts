@@ -1,7 +1,6 @@
 import type { Entitlement } from '@smidge/core/entitlement/entitlement'
-import { getProductId, type ProductId } from '@smidge/core/entitlement/products'
+import { getProductId, isUpgrade, type ProductId } from '@smidge/core/entitlement/products'
 import type { PurchaseRecord } from './purchase-record'
-import { isUpgrade } from './tier-order'
 
 /** Combines the last answers of the server and the store. Null is the free tier. */
 export function getActiveProductId(

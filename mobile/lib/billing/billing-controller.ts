@@ -1,7 +1,8 @@
 import type { ProductId } from '@smidge/core/entitlement/products'
 import { createStore, type StoreApi } from 'zustand'
-import type { BaseRuntime } from '@/lib/runtime/base-runtime'
+import type { ToastStore } from '@/lib/notices/toast-store'
 import type { PurchaseResult, RestoreResult } from '@/lib/services/billing'
+import type { KeyValueStorage } from '@/lib/storage/persisted-store'
 import { createPlanStore, type PlanStore } from './plan-store'
 import { getActivationText } from './plan-texts'
 import { loadPurchaseRecordStore } from './purchase-record'
@@ -26,7 +27,7 @@ export interface BillingController {
 }
 
 export async function loadBillingController(
-  dependencies: PurchaseSyncDependencies & Pick<BaseRuntime, 'storage' | 'toastStore'>
+  dependencies: PurchaseSyncDependencies & { storage: KeyValueStorage; toastStore: ToastStore }
 ): Promise<BillingController> {
   const { services, storage, entitlementCache, toastStore } = dependencies
   const recordStore = await loadPurchaseRecordStore(storage)

@@ -1,11 +1,10 @@
 import type { Tier } from '@smidge/core/entitlement/entitlement'
-import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+import { isHigherTier, PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
 import { createStore, type StoreApi } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import type { EntitlementCache } from '@/lib/account/entitlement-cache'
 import { getActiveProductId } from './active-plan'
 import type { PurchaseRecordStore } from './purchase-record'
-import { isHigherTier } from './tier-order'
 
 export interface PlanState {
   /** Unlocks the on-device features: filters and saving to the library. */

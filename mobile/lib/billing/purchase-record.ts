@@ -1,7 +1,7 @@
 import { productIdSchema } from '@smidge/core/entitlement/products'
 import { z } from 'zod'
 import type { StoreApi } from 'zustand'
-import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 
 const purchaseRecordSchema = z.object({
   productId: productIdSchema,

@@ -1,9 +1,10 @@
 import { entitlementSchema } from '@smidge/core/entitlement/entitlement'
-import { noop, QueryObserver } from '@tanstack/react-query'
+import { noop, QueryObserver, type QueryClient } from '@tanstack/react-query'
 import { millisecondsInHour } from 'date-fns/constants'
+import type { AccountSession } from '@/lib/account/account-session'
+import type { EntitlementCache } from '@/lib/account/entitlement-cache'
 import { hasErrorCode } from '@/lib/api/http-client'
-import { getRetryDelayMs } from '@/lib/api/retry-delay'
-import type { BaseRuntime } from '@/lib/runtime/base-runtime'
+import { getRetryDelayMs } from '@/lib/api/query-client'
 import type { Billing, StorePurchase } from '@/lib/services/billing'
 import type { PurchaseRecord, PurchaseRecordStore } from './purchase-record'
 
@@ -18,10 +19,10 @@ export interface PurchaseSync {
   refreshPurchase(): Promise<void>
 }
 
-export interface PurchaseSyncDependencies extends Pick<
-  BaseRuntime,
-  'accountSession' | 'entitlementCache' | 'queryClient'
-> {
+export interface PurchaseSyncDependencies {
+  accountSession: AccountSession
+  entitlementCache: EntitlementCache
+  queryClient: QueryClient
   services: { billing: Billing }
 }
 

@@ -1,18 +1,24 @@
+import { getFrameToSensorTransform } from '@smidge/core/camera/coordinate-spaces'
+import { transformPoint } from '@smidge/core/geometry/affine-transform'
 import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
 import { createStore, type StoreApi } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import type { ToastStore } from '@/lib/notices/toast-store'
 import type { SettingsStore } from '@/lib/settings/settings'
-import { transformPoint } from './affine-transform'
 import {
   createCameraLifecycle,
   type CameraLifecycle,
   type LifecycleServices,
 } from './camera-lifecycle'
 import type { CameraStoreState } from './camera-store'
-import { clampPoint, constrainControls, getInitialLensState } from './control-limits'
-import { EXPOSURE_STEP_EV, getNextZoomStop, type StepDirection } from './control-steps'
-import { getFrameToSensorTransform } from './coordinate-spaces'
+import {
+  clampPoint,
+  constrainControls,
+  EXPOSURE_STEP_EV,
+  getInitialLensState,
+  getNextZoomStop,
+  type StepDirection,
+} from './control-limits'
 import { syncSessionControls } from './session-sync'
 
 /** Assumed until the first frame arrives. Only its ratio matters. */

@@ -1,8 +1,8 @@
-import { getDeviceRotation } from '@smidge/core/camera/motion-state'
+import { getDeviceRotation } from '@smidge/core/camera/motion'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { CameraSession } from '@/lib/services/camera'
+import type { Unsubscribe } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
-import type { Unsubscribe } from '@/lib/services/subscription'
 import { selectIsSessionRequested, type CameraStoreState } from './camera-store'
 import { limitCapabilities } from './control-limits'
 

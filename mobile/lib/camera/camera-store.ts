@@ -1,12 +1,16 @@
 import type { CameraCapabilities, CameraState } from '@smidge/core/camera/camera-state'
-import type { NormalizedPoint } from '@smidge/core/geometry/types'
-import type { CameraSession } from '@/lib/services/camera'
-import { createCenteredScale, invertTransform, transformPoint } from './affine-transform'
 import {
   getFrameToSensorTransform,
   type CameraGeometry,
   type PreviewLayout,
-} from './coordinate-spaces'
+} from '@smidge/core/camera/coordinate-spaces'
+import {
+  createCenteredScale,
+  invertTransform,
+  transformPoint,
+} from '@smidge/core/geometry/affine-transform'
+import type { NormalizedPoint } from '@smidge/core/geometry/types'
+import type { CameraSession } from '@/lib/services/camera'
 
 /** `starting` lasts until the session's first frame. */
 export type CameraStatus = 'stopped' | 'starting' | 'running' | 'failed'

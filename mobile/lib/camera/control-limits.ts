@@ -5,7 +5,7 @@ import {
 } from '@smidge/core/camera/camera-state'
 import { containsPoint, expandRect, FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import type { NormalizedPoint } from '@smidge/core/geometry/types'
-import { clampNumber } from '@smidge/core/math/clamp-number'
+import { clampNumber } from '@smidge/core/math'
 import { selectFocusPoint, type CameraStoreState } from './camera-store'
 
 /** The front lens opens zoomed in, which reduces wide-angle distortion of a face at arm's length. */
@@ -69,4 +69,22 @@ export function clampPoint({ x, y }: NormalizedPoint): NormalizedPoint {
 
 function clampZoomFactor(zoomFactor: number, capabilities: CameraCapabilities): number {
   return clampNumber(zoomFactor, capabilities.minZoomFactor, capabilities.maxZoomFactor)
+}
+
+export type StepDirection = 1 | -1
+
+export const EXPOSURE_STEP_EV = 0.3
+export const EXPOSURE_DRAG_PX_PER_EV = 100
+
+const ZOOM_STOPS = [0.5, 0.7, 1, 1.2, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10]
+
+/** The next stop past the displayed `zoomFactor`, so that every step changes the readout. */
+export function getNextZoomStop(zoomFactor: number, direction: StepDirection): number {
+  const stops = ZOOM_STOPS.filter((stop) => (stop - roundToTenth(zoomFactor)) * direction > 0)
+  return stops.at(direction === 1 ? 0 : -1) ?? zoomFactor
+}
+
+/** The readouts' precision. Never returns -0. */
+export function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10 + 0
 }

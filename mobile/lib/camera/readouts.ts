@@ -1,5 +1,5 @@
 import type { CameraStoreState } from './camera-store'
-import { roundToTenth } from './control-steps'
+import { roundToTenth } from './control-limits'
 
 /** Rounded to the displayed precision, so that a gesture renders only when the text changes. */
 export interface Readout {

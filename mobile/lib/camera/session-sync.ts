@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand'
 import type { CameraSession } from '@/lib/services/camera'
-import type { Unsubscribe } from '@/lib/services/subscription'
+import type { Unsubscribe } from '@/lib/services/device'
 import { selectSensorFocusPoint, type CameraStoreState } from './camera-store'
 import { clampPoint } from './control-limits'
 

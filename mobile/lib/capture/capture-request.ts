@@ -1,5 +1,5 @@
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
-import type { PhotoMetadata } from '@/lib/photos/photo'
+import type { CaptureMode } from '@smidge/core/camera/camera-state'
+import type { PhotoMetadata } from '@/db/photo-record'
 import type { FrameInput } from '@/lib/rendering/frame-rendering'
 import type { CameraSession } from '@/lib/services/camera'
 

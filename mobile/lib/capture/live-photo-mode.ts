@@ -1,4 +1,4 @@
-import { captureModeSchema, type CaptureMode } from '@smidge/core/camera/capture-options'
+import { captureModeSchema, type CaptureMode } from '@smidge/core/camera/camera-state'
 import type { CameraController } from '@/lib/camera/camera-controller'
 import type { ToastStore } from '@/lib/notices/toast-store'
 import type { LivePhotoRecorder } from '@/lib/services/camera'

@@ -1,10 +1,11 @@
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CaptureMode } from '@smidge/core/camera/camera-state'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
-import { DRAFT_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX, type PhotoFiles } from '@/lib/photos/photo'
+import { DRAFT_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX } from '@/lib/photos/photo'
 import { encodeFrameAsJpeg } from '@/lib/rendering/frame-rendering'
 import type { LutLoader } from '@/lib/rendering/lut-texture-cache'
 import { createTextureRenderer, type TextureRenderer } from '@/lib/rendering/texture-renderer'
 import type { CameraStill } from '@/lib/services/camera'
+import type { PhotoFiles } from '@/lib/services/photos'
 import type { Services } from '@/lib/services/services'
 import type { CaptureRequest } from './capture-request'
 

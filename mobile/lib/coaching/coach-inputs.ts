@@ -1,4 +1,5 @@
-import { getMotionState } from '@smidge/core/camera/motion-state'
+import { getFrameCrop } from '@smidge/core/camera/coordinate-spaces'
+import { getMotionState } from '@smidge/core/camera/motion'
 import { MEASUREMENT_INTERVAL_MS } from '@smidge/core/coaching/limits'
 import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
 import type { CoachState } from '@smidge/core/coaching/machine/coach-state'
@@ -11,10 +12,9 @@ import { measureFrame, measureFrameExposure } from '@smidge/core/coaching/metric
 import type { StoreApi } from 'zustand'
 import type { CameraController } from '@/lib/camera/camera-controller'
 import { selectCameraState, selectIsSessionRequested } from '@/lib/camera/camera-store'
-import { getFrameCrop } from '@/lib/camera/coordinate-spaces'
 import type { FrameReader } from '@/lib/rendering/frame-reader'
+import type { StateSource, Unsubscribe } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
-import type { StateSource, Unsubscribe } from '@/lib/services/subscription'
 import type { SettingsStore } from '@/lib/settings/settings'
 
 /** A readback stalls the GPU, and the exposure checks outside a session need only two a second. */

@@ -1,9 +1,11 @@
 import { endSessionRequestSchema, endSessionResponseSchema } from '@smidge/core/api/coaching'
+import type { QueryClient } from '@tanstack/react-query'
 import { z } from 'zod'
+import type { AccountSession } from '@/lib/account/account-session'
+import type { EntitlementCache } from '@/lib/account/entitlement-cache'
 import { isTransientError } from '@/lib/api/http-client'
 import { retryUntilResolved } from '@/lib/api/run-mutation'
-import { loadPersistedStore } from '@/lib/persisted-store'
-import type { BaseRuntime } from '@/lib/runtime/base-runtime'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 
 const sessionEndSchema = endSessionRequestSchema.extend({ sessionId: z.uuid() })
 const queueSchema = z.object({ sessionEnds: z.array(sessionEndSchema).catch([]) })
@@ -18,10 +20,12 @@ export interface SessionEndQueue {
   isEmpty(): boolean
 }
 
-export type SessionEndQueueDependencies = Pick<
-  BaseRuntime,
-  'accountSession' | 'entitlementCache' | 'queryClient' | 'storage'
->
+export type SessionEndQueueDependencies = {
+  accountSession: AccountSession
+  entitlementCache: EntitlementCache
+  queryClient: QueryClient
+  storage: KeyValueStorage
+}
 
 export async function loadSessionEndQueue(
   { accountSession, entitlementCache, queryClient, storage }: SessionEndQueueDependencies,

@@ -4,9 +4,9 @@ import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
 import type { PlanStore } from '@/lib/billing/plan-store'
 import type { CoachRunner } from '@/lib/coaching/coach-runner'
-import { loadPersistedStore, type KeyValueStorage } from '@/lib/persisted-store'
+import type { FilterId } from '@/lib/filter-catalog/filter'
 import type { CameraRenderer } from '@/lib/rendering/camera-renderer'
-import type { FilterId } from './filter'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 import { listStripItems, type StripItem } from './strip-items'
 
 const choiceSchema = z.object({ filterId: z.string().nullable().catch(null) })

@@ -1,4 +1,4 @@
-import { IDENTITY_TRANSFORM } from '@/lib/camera/affine-transform'
+import { IDENTITY_TRANSFORM } from '@smidge/core/geometry/affine-transform'
 import { drawFrame, type FrameInput } from '@/lib/rendering/frame-rendering'
 import { createOffscreenTarget, readTargetPixels } from '@/lib/rendering/render-target'
 

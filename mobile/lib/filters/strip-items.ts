@@ -1,7 +1,7 @@
 import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { Tier } from '@smidge/core/entitlement/entitlement'
-import type { Filter, FilterId } from './filter'
-import { FILTERS, getFilterName } from './filter-catalog'
+import { FILTERS, getFilterName } from '@/lib/filter-catalog/catalog'
+import type { Filter, FilterId } from '@/lib/filter-catalog/filter'
 
 export interface StripItem {
   filterId: FilterId

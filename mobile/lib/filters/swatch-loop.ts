@@ -1,8 +1,8 @@
 import { fromByteArray } from 'base64-js'
 import { createStore, type StoreApi } from 'zustand'
+import type { FilterId } from '@/lib/filter-catalog/filter'
 import { encodeFrameAsJpeg, type FrameInput } from '@/lib/rendering/frame-rendering'
-import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
-import type { FilterId } from './filter'
+import type { JpegEncoder } from '@/lib/services/camera'
 import { captureSceneSnapshot, hasSceneChanged, type SceneSnapshot } from './scene-snapshot'
 
 export const SCENE_CHECK_INTERVAL_MS = 2000

@@ -1,4 +1,4 @@
-import type { PhotoMetadata } from '@/lib/photos/photo'
+import type { PhotoMetadata } from '@/db/photo-record'
 
 // Written by `createFileName` in targets/locked-camera/CaptureFile.swift.
 const FILE_NAME_PATTERN = /^(\d+)_(back|front)_(\d+)x(\d+)_([1-8])_([\dA-F-]{36})\.jpg$/i

@@ -1,9 +1,9 @@
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
-import { loadPersistedStore } from '@/lib/persisted-store'
-import type { BaseRuntime } from '@/lib/runtime/base-runtime'
-import { PERMISSION_NAMES, type PermissionName } from '@/lib/services/permission-service'
+import type { Permissions } from '@/lib/permissions/permissions'
+import { PERMISSION_NAMES, type PermissionName } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 
 const completionSchema = z.object({ isComplete: z.boolean().catch(false) })
 
@@ -24,7 +24,9 @@ export interface OnboardingController {
   skipStep(): void
 }
 
-interface OnboardingDependencies extends Pick<BaseRuntime, 'permissions' | 'storage'> {
+interface OnboardingDependencies {
+  permissions: Permissions
+  storage: KeyValueStorage
   services: Pick<Services, 'permissionService'>
 }
 

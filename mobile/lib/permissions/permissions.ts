@@ -1,9 +1,5 @@
 import { createStore, type StoreApi } from 'zustand'
-import {
-  PERMISSION_NAMES,
-  type PermissionName,
-  type PermissionStatus,
-} from '@/lib/services/permission-service'
+import { PERMISSION_NAMES, type PermissionName, type PermissionStatus } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>

@@ -1,14 +1,16 @@
 import type { SqlDatabase } from '@/db/sql-database'
 import type { PlanStore } from '@/lib/billing/plan-store'
-import type { BaseRuntime } from '@/lib/runtime/base-runtime'
+import type { SettingsStore } from '@/lib/settings/settings'
+import type { ToastStore } from '@/lib/notices/toast-store'
+import type { Permissions } from '@/lib/permissions/permissions'
 import type { Services } from '@/lib/services/services'
 import type { PhotoList, PhotoListServices } from './photo-list'
 import type { RunWithRepository } from './repository-queue'
 
-export interface PhotoDependencies extends Pick<
-  BaseRuntime,
-  'settingsStore' | 'toastStore' | 'permissions'
-> {
+export interface PhotoDependencies {
+  settingsStore: SettingsStore
+  toastStore: ToastStore
+  permissions: Permissions
   services: PhotoListServices &
     Pick<Services, 'photoLibrary' | 'shareService' | 'permissionService'>
   planStore: PlanStore

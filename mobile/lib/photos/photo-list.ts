@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand'
 import { countListedPhotos, selectPhoto, selectPhotoPage } from '@/db/photo-queries'
+import type { PhotoRecord } from '@/db/photo-record'
 import type { Services } from '@/lib/services/services'
-import type { Photo, PhotoRecord } from './photo'
+import type { Photo } from './photo'
 import { resolvePhotoUris } from './photo-paths'
 import type { RunWithRepository } from './repository-queue'
 

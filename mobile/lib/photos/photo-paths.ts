@@ -1,5 +1,6 @@
-import type { PhotoFileStore } from '@/lib/services/photo-file-store'
-import type { Photo, PhotoRecord } from './photo'
+import type { PhotoRecord } from '@/db/photo-record'
+import type { PhotoFileStore } from '@/lib/services/photos'
+import type { Photo } from './photo'
 
 export const DRAFT_DIRECTORY = 'photos/drafts'
 export const ORIGINAL_DIRECTORY = 'photos/originals'

@@ -6,7 +6,7 @@ import {
   upsertPhoto,
   type RecoveredPhoto,
 } from '@/db/photo-queries'
-import type { StoredFile } from '@/lib/services/photo-file-store'
+import type { StoredFile } from '@/lib/services/photos'
 import { DRAFT_DIRECTORY, getPhotoPaths, isValidPhotoId, ORIGINAL_DIRECTORY } from './photo-paths'
 import { erasePhoto, isDiskFull, readImageSize, type PhotoRepository } from './photo-writes'
 

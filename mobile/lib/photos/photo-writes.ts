@@ -1,9 +1,9 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { imageDimensionsFromData } from 'image-dimensions'
 import { markPhotoDeleted, upsertPhoto } from '@/db/photo-queries'
+import type { PhotoMetadata, PhotoRecord } from '@/db/photo-record'
 import type { SqlDatabase } from '@/db/sql-database'
-import type { PhotoFileStore } from '@/lib/services/photo-file-store'
-import type { PhotoFiles, PhotoMetadata, PhotoRecord } from './photo'
+import type { PhotoFiles, PhotoFileStore } from '@/lib/services/photos'
 import { getPhotoPaths } from './photo-paths'
 
 /** The photo files and their index. */

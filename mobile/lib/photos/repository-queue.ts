@@ -1,8 +1,7 @@
 import pLimit from 'p-limit'
-import { enableWriteAheadLog } from '@/db/enable-write-ahead-log'
 import { migrateDatabase } from '@/db/migrations'
-import { isCorruptionError, type SqlDatabase } from '@/db/sql-database'
-import type { PhotoFileStore } from '@/lib/services/photo-file-store'
+import { enableWriteAheadLog, isCorruptionError, type SqlDatabase } from '@/db/sql-database'
+import type { PhotoFileStore } from '@/lib/services/photos'
 import { recoverPhotos } from './photo-recovery'
 import type { PhotoRepository } from './photo-writes'
 

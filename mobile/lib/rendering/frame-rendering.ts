@@ -2,9 +2,9 @@ import {
   getFrameSize,
   getFrameToSensorTransform,
   type CameraGeometry,
-} from '@/lib/camera/coordinate-spaces'
-import type { FilterId } from '@/lib/filters/filter'
-import type { JpegEncoder } from '@/lib/services/jpeg-encoder'
+} from '@smidge/core/camera/coordinate-spaces'
+import type { FilterId } from '@/lib/filter-catalog/filter'
+import type { JpegEncoder } from '@/lib/services/camera'
 import { createOffscreenTarget, type RenderTarget, type SourceTexture } from './render-target'
 import type { TextureRenderer } from './texture-renderer'
 

@@ -1,4 +1,4 @@
-import type { Lut } from '@/lib/filters/lut'
+import type { Lut } from '@/lib/filter-catalog/filter'
 
 /** Holds the selected filter and one screen of swatches. */
 export const MAX_LUT_TEXTURE_COUNT = 16

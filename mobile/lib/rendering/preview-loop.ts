@@ -1,11 +1,11 @@
-import { shallow } from 'zustand/shallow'
-import { composeTransforms } from '@/lib/camera/affine-transform'
-import type { CameraController } from '@/lib/camera/camera-controller'
 import {
   getPreviewToSensorTransform,
   getViewfinderToPreviewTransform,
-} from '@/lib/camera/coordinate-spaces'
-import type { FilterId } from '@/lib/filters/filter'
+} from '@smidge/core/camera/coordinate-spaces'
+import { composeTransforms } from '@smidge/core/geometry/affine-transform'
+import { shallow } from 'zustand/shallow'
+import type { CameraController } from '@/lib/camera/camera-controller'
+import type { FilterId } from '@/lib/filter-catalog/filter'
 import type { CameraTexture } from '@/lib/services/camera'
 import type { FrameInput } from './frame-rendering'
 import type { TextureRenderer } from './texture-renderer'

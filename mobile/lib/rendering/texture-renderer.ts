@@ -1,12 +1,12 @@
-import type { ExpoWebGLRenderingContext } from 'expo-gl'
 import {
   composeTransforms,
   createCenteredScale,
   createRectTransform,
   invertTransform,
   type AffineTransform,
-} from '@/lib/camera/affine-transform'
-import type { FilterId } from '@/lib/filters/filter'
+} from '@smidge/core/geometry/affine-transform'
+import type { ExpoWebGLRenderingContext } from 'expo-gl'
+import type { FilterId } from '@/lib/filter-catalog/filter'
 import { createProgram } from './gl-program'
 import { createLutTextureCache, type LutLoader } from './lut-texture-cache'
 import type { RenderTarget, SourceTexture } from './render-target'

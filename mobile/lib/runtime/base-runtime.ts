@@ -7,11 +7,9 @@ import { createHttpClient, type ApiClient } from '@/lib/api/http-client'
 import { createQueryClient } from '@/lib/api/query-client'
 import { createToastStore, type ToastStore } from '@/lib/notices/toast-store'
 import { loadPermissions, type Permissions } from '@/lib/permissions/permissions'
-import type { KeyValueStorage } from '@/lib/persisted-store'
 import type { Services } from '@/lib/services/services'
-import { loadSettingsStore } from '@/lib/settings/load-settings-store'
-import type { SettingsStore } from '@/lib/settings/settings'
-import { preloadStorage } from './preload-storage'
+import { loadSettingsStore, type SettingsStore } from '@/lib/settings/settings'
+import { preloadStorage, type KeyValueStorage } from '@/lib/storage/persisted-store'
 
 /** The objects that every feature may depend on. */
 export interface BaseRuntime {

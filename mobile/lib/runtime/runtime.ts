@@ -7,8 +7,8 @@ import { createCameraController, type CameraController } from '@/lib/camera/came
 import { createCaptureController, type CaptureController } from '@/lib/capture/capture-controller'
 import { createStillRenderer } from '@/lib/capture/still-renderer'
 import { loadCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
+import { loadLut } from '@/lib/filter-catalog/catalog'
 import { loadFilterController, type FilterController } from '@/lib/filters/filter-controller'
-import { loadLut } from '@/lib/filters/load-lut'
 import { watchLockedCaptures } from '@/lib/lock-screen/capture-import'
 import {
   loadOnboardingController,

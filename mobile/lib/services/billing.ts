@@ -1,6 +1,6 @@
 import type { VerifyReceiptRequest } from '@smidge/core/api/purchases'
 import type { ProductId } from '@smidge/core/entitlement/products'
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './device'
 
 export interface StoreProduct {
   productId: ProductId

@@ -1,10 +1,8 @@
-import type { CameraCapabilities, Lens } from '@smidge/core/camera/camera-state'
-import type { CaptureMode } from '@smidge/core/camera/capture-options'
+import type { CameraCapabilities, CaptureMode, Lens } from '@smidge/core/camera/camera-state'
+import type { CameraGeometry } from '@smidge/core/camera/coordinate-spaces'
 import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
 import type { ExpoWebGLRenderingContext, GLView } from 'expo-gl'
 import type { ComponentType } from 'react'
-import type { CameraGeometry } from '@/lib/camera/coordinate-spaces'
-import type { FilterId } from '@/lib/filters/filter'
 
 /**
  * Supplies frames as a GL texture. Its coordinates are in sensor space: the whole camera image
@@ -53,7 +51,7 @@ export interface LivePairRequest {
   /** The still, rendered with `geometry` and `filterId`. */
   jpegBytes: Uint8Array
   geometry: CameraGeometry
-  filterId: FilterId
+  filterId: string | null
 }
 
 export interface LivePair {
@@ -93,4 +91,21 @@ export interface CameraTexture extends SensorTexture {
   updateFrame(): boolean
   /** Whether the platform has paused GL, so that a readback would block the JavaScript thread. */
   isSuspended?(): boolean
+}
+
+export interface FramebufferEncodeRequest {
+  gl: ExpoWebGLRenderingContext
+  /** Row 0, the first row that `readPixels` returns, holds the top of the image. */
+  framebuffer: WebGLFramebuffer
+  size: PixelSize
+  /** In (0, 1]. */
+  quality: number
+}
+
+export interface JpegEncoder {
+  /**
+   * The caller leaves the framebuffer's content unchanged until the promise settles. On iOS the
+   * image loses up to 2 px at its right and bottom edges, to a multiple of the screen's scale.
+   */
+  encodeFramebuffer(request: FramebufferEncodeRequest): Promise<Uint8Array<ArrayBuffer>>
 }

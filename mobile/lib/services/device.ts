@@ -1,5 +1,12 @@
 import type { MotionSample } from '@smidge/core/camera/motion'
-import type { StateSource, Unsubscribe } from './subscription'
+
+export type Unsubscribe = () => void
+
+/** A device state that can be read synchronously and observed. A zustand store satisfies it. */
+export interface StateSource<State> {
+  getState(): State
+  subscribe(listener: (state: State) => void): Unsubscribe
+}
 
 export type ForegroundMonitor = StateSource<{ isForeground: boolean }>
 export type NetworkMonitor = StateSource<{ isOnline: boolean }>
@@ -17,4 +24,32 @@ export interface Haptics {
 
 export interface ScreenReader extends StateSource<{ isEnabled: boolean }> {
   announceText(text: string): void
+}
+
+export interface LockStateMonitor extends StateSource<{ isLocked: boolean }> {
+  /** Shows the system's unlock prompt, and resolves to whether the phone is then unlocked. */
+  requestUnlock(): Promise<boolean>
+}
+
+export const PERMISSION_NAMES = ['camera', 'microphone', 'speech', 'photoLibrary'] as const
+
+export type PermissionName = (typeof PERMISSION_NAMES)[number]
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied'
+
+export interface PermissionService {
+  /** False where the microphone permission also covers speech recognition. */
+  hasSpeechPrompt: boolean
+  getStatus(name: PermissionName): Promise<PermissionStatus>
+  /** Shows the system prompt if the system still allows one. */
+  requestPermission(name: PermissionName): Promise<PermissionStatus>
+  openSystemSettings(): Promise<void>
+}
+
+export type SecretName = 'token' | 'installationId'
+
+/** Storage for credentials, encrypted by the operating system. */
+export interface TokenStore {
+  readSecret(name: SecretName): Promise<string | null>
+  writeSecret(name: SecretName, value: string): Promise<void>
+  deleteSecret(name: SecretName): Promise<void>
 }

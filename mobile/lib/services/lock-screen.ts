@@ -1,5 +1,5 @@
-import type { PhotoFiles } from '@/lib/photos/photo'
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './device'
+import type { PhotoFiles } from './photos'
 
 /**
  * The system's camera shortcuts, and the photos of the iOS locked camera extension. Each launch of

@@ -1,22 +1,18 @@
 import type { AttachmentStore } from './attachment-store'
 import type { Billing } from './billing'
-import type { Camera } from './camera'
+import type { Camera, JpegEncoder } from './camera'
 import type {
   ForegroundMonitor,
   Haptics,
+  LockStateMonitor,
   MotionSensor,
   NetworkMonitor,
+  PermissionService,
   ScreenReader,
+  TokenStore,
 } from './device'
-import type { JpegEncoder } from './jpeg-encoder'
-import type { LivePhotoService } from './live-photo'
 import type { LockScreenService } from './lock-screen'
-import type { LockStateMonitor } from './lock-state-monitor'
-import type { PermissionService } from './permission-service'
-import type { PhotoFileStore } from './photo-file-store'
-import type { PhotoLibrary } from './photo-library'
-import type { ShareService } from './share-service'
-import type { TokenStore } from './token-store'
+import type { LivePhotoService, PhotoFileStore, PhotoLibrary, ShareService } from './photos'
 import type { Voice } from './voice'
 
 /** Everything that the app needs from its host. An entry point passes it to `registerApp`. */

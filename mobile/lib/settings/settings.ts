@@ -2,9 +2,11 @@ import {
   aspectRatioSchema,
   captureModeSchema,
   TIMER_DURATIONS_SECONDS,
-} from '@smidge/core/camera/capture-options'
+} from '@smidge/core/camera/camera-state'
 import { z } from 'zod'
 import type { StoreApi } from 'zustand'
+import type { ToastStore } from '@/lib/notices/toast-store'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 
 export const GRID_COLUMN_COUNTS = [1, 3, 5] as const
 export const MIN_SPEECH_RATE = 0.5
@@ -24,3 +26,16 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>
 export type SettingsStore = StoreApi<Settings>
+
+export function loadSettingsStore(
+  storage: KeyValueStorage,
+  toastStore: ToastStore
+): Promise<SettingsStore> {
+  return loadPersistedStore(storage, 'settings', settingsSchema, async (writeResult) => {
+    if (await writeResult) return
+    toastStore.showToast({
+      tone: 'error',
+      text: 'That setting wasn’t saved for next time. Check that your phone has free storage.',
+    })
+  })
+}

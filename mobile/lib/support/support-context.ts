@@ -1,7 +1,9 @@
+import type { QueryClient } from '@tanstack/react-query'
 import { createStore, type StoreApi } from 'zustand'
-import { loadPersistedStore } from '@/lib/persisted-store'
-import type { BaseRuntime } from '@/lib/runtime/base-runtime'
+import type { AccountSession } from '@/lib/account/account-session'
+import type { ToastStore } from '@/lib/notices/toast-store'
 import type { Services } from '@/lib/services/services'
+import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 import { supportStateSchema, type SupportState } from './support-state'
 
 export type RetryReason = 'server_unreachable' | 'rate_limited'
@@ -16,10 +18,11 @@ export interface SupportActivity {
   isScreenOpen: boolean
 }
 
-export interface SupportDependencies extends Pick<
-  BaseRuntime,
-  'accountSession' | 'queryClient' | 'storage' | 'toastStore'
-> {
+export interface SupportDependencies {
+  accountSession: AccountSession
+  queryClient: QueryClient
+  storage: KeyValueStorage
+  toastStore: ToastStore
   services: Pick<Services, 'attachmentStore'>
   openSupport(): void
 }

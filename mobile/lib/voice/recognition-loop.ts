@@ -3,7 +3,7 @@ import type {
   RecognitionEndReason,
   RecognitionListener,
   SpeechRecognizer,
-} from '@/lib/services/speech-recognizer'
+} from '@/lib/services/voice'
 
 const MIN_RESTART_DELAY_MS = 100
 const MAX_RESTART_DELAY_MS = 5_000

@@ -1,7 +1,7 @@
 import type { VoiceCommand } from '@smidge/core/voice/command-phrases'
 import { PAUSE_DURATION_MS } from '@smidge/core/voice/matcher-state'
 import { createStore, type StoreApi } from 'zustand'
-import type { FatalEndReason } from '@/lib/services/speech-recognizer'
+import type { FatalEndReason } from '@/lib/services/voice'
 import { createCommandDetector } from './command-detector'
 import { createCommandHandlers, type CommandDependencies } from './command-handlers'
 import { startRecognitionLoop } from './recognition-loop'

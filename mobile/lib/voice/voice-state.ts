@@ -1,5 +1,5 @@
 import type { VoiceCommand } from '@smidge/core/voice/command-phrases'
-import type { FatalEndReason } from '@/lib/services/speech-recognizer'
+import type { FatalEndReason } from '@/lib/services/voice'
 
 /** `starting` covers every moment at which listening is requested but the microphone is closed. */
 export type ListeningStatus = 'off' | 'starting' | 'listening'

@@ -1,6 +1,5 @@
-import { clampNumber } from '@smidge/core/math/clamp-number'
-import { decodeSrgb, encodeSrgb } from '@smidge/core/math/srgb'
-import type { Lut } from '@/lib/filters/lut'
+import { clampNumber, decodeSrgb, encodeSrgb } from '@smidge/core/math'
+import type { Lut } from '@/lib/filter-catalog/filter'
 import { adjustHues } from './hue-adjustments'
 import type { Recipe } from './recipe'
 import { mapChannels, mixChannels, type RgbColor } from './rgb-color'

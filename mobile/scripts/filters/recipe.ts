@@ -1,8 +1,8 @@
-import type { Filter } from '@/lib/filters/filter'
+import type { Filter } from '@/lib/filter-catalog/filter'
 import type { HueAdjustmentName } from './hue-adjustments'
+import type { RgbColor } from './rgb-color'
 import type { SplitToning } from './split-toning'
 import type { ToneCurve } from './tone-curve'
-import type { RgbColor } from './rgb-color'
 
 /** One look. An omitted parameter changes nothing. */
 export interface Recipe extends Pick<Filter, 'name' | 'sceneTags'> {

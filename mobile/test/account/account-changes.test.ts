@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest'
-import { getAccountErrorText } from '@/lib/account/error-texts'
+import { getAccountErrorText } from '@/lib/account/sign-in-code'
 import {
   createEmail,
   failRequest,

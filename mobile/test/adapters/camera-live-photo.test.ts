@@ -1,9 +1,12 @@
-import { ASPECT_RATIOS } from '@smidge/core/camera/capture-options'
+import { ASPECT_RATIOS } from '@smidge/core/camera/camera-state'
+import {
+  getFrameToSensorTransform,
+  type CameraGeometry,
+} from '@smidge/core/camera/coordinate-spaces'
+import { transformPoint } from '@smidge/core/geometry/affine-transform'
 import { beforeEach, expect, it, vi } from 'vitest'
 import { openDeviceLiveRecorder } from '@/adapters/camera/device-live-recorder'
 import { getMovieFraming } from '@/adapters/camera/live-movie-format'
-import { transformPoint } from '@/lib/camera/affine-transform'
-import { getFrameToSensorTransform, type CameraGeometry } from '@/lib/camera/coordinate-spaces'
 import type { MovieExportRequest, NativeLivePhoto } from '@/modules/live-photo/types'
 import { IOS_CAMERA } from './camera-fixtures'
 
@@ -26,7 +29,7 @@ vi.mock('expo-file-system', () => ({
     }
   },
 }))
-vi.mock('@/lib/filters/load-lut', () => ({
+vi.mock('@/lib/filter-catalog/catalog', () => ({
   loadLut: () => ({ size: 2, rgbBytes: new Uint8Array(24).fill(255, 3, 4) }),
 }))
 

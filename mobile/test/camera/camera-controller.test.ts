@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
+import { applyDrag, applyPinch, applyTap } from '@/components/camera/gesture-commands'
 import { selectCameraState } from '@/lib/camera/camera-store'
-import { applyDrag, applyPinch, applyTap } from '@/lib/camera/gesture-commands'
 import { selectExposureReadout, selectZoomReadout } from '@/lib/camera/readouts'
 import { flushPromises } from '../support/flush-promises'
 import { createCameraFixture } from './camera-fixture'

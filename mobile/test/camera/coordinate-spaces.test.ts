@@ -1,8 +1,4 @@
-import { ASPECT_RATIOS } from '@smidge/core/camera/capture-options'
-import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
-import fc from 'fast-check'
-import { describe, expect, it } from 'vitest'
-import { invertTransform, transformPoint, transformRect } from '@/lib/camera/affine-transform'
+import { ASPECT_RATIOS } from '@smidge/core/camera/camera-state'
 import {
   getFrameCrop,
   getFrameSize,
@@ -11,7 +7,15 @@ import {
   getPreviewSize,
   getPreviewToSensorTransform,
   type CameraGeometry,
-} from '@/lib/camera/coordinate-spaces'
+} from '@smidge/core/camera/coordinate-spaces'
+import {
+  invertTransform,
+  transformPoint,
+  transformRect,
+} from '@smidge/core/geometry/affine-transform'
+import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
+import fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
 import { matchPoint } from './point-matcher'
 
 const PORTRAIT_GEOMETRY: CameraGeometry = {

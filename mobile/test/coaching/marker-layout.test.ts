@@ -1,11 +1,19 @@
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import { createCenteredRect } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { getMarkerSpan, selectBannerDock } from '@/lib/coaching/banner-dock'
-import { getAimLayout } from '@/lib/coaching/guide-layout'
-import { getBannerTop, getChipBarInset, getRingLayout } from '@/lib/coaching/marker-layout'
-import { getTrackLayout, getTrackOffset, TRACK_WIDTH } from '@/lib/coaching/track-layout'
+import { getMarkerSpan, selectBannerDock } from '@/components/coaching/banner-dock'
+import { getAimLayout } from '@/components/coaching/markers/guide-layout'
+import {
+  getBannerTop,
+  getChipBarInset,
+  getRingLayout,
+} from '@/components/coaching/markers/marker-layout'
+import {
+  getTrackLayout,
+  getTrackOffset,
+  TRACK_WIDTH,
+} from '@/components/coaching/markers/track-layout'
 
 const LAYOUT = { aspect: '3:4', rotationDegrees: 0, viewfinderSize: { width: 390, height: 520 } }
 const BANNER_HEIGHT = 80

@@ -1,6 +1,6 @@
 import { SCENE_TYPES } from '@smidge/core/coaching/scene-analysis'
 import { describe, expect, it } from 'vitest'
-import { FILTERS, findFilter, getFilterName } from '@/lib/filters/filter-catalog'
+import { FILTERS, findFilter, getFilterName } from '@/lib/filter-catalog/catalog'
 import { listStripItems } from '@/lib/filters/strip-items'
 
 describe('FILTERS', () => {

@@ -3,11 +3,11 @@ import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { Tier } from '@smidge/core/entitlement/entitlement'
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { createStore } from 'zustand'
-import { loadFilterController } from '@/lib/filters/filter-controller'
 import {
   createInteractionTracker,
   INTERACTION_END_DELAY_MS,
-} from '@/lib/filters/interaction-tracker'
+} from '@/components/filters/interaction-tracker'
+import { loadFilterController } from '@/lib/filters/filter-controller'
 import { createMemoryStorage } from '../support/memory-storage'
 
 afterEach(() => vi.useRealTimers())

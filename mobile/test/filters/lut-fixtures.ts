@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import type { Lut, LutAsset } from '@/lib/filters/lut'
+import type { Lut, LutAsset } from '@/lib/filter-catalog/filter'
 
 export const LUT_DIRECTORY = path.join(__dirname, '../../assets/filters/luts')
 

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest'
-import { FILTERS } from '@/lib/filters/filter-catalog'
+import { FILTERS } from '@/lib/filter-catalog/catalog'
 import { createLutTextureCache, MAX_LUT_TEXTURE_COUNT } from '@/lib/rendering/lut-texture-cache'
 import { createFakeGl } from './fake-gl'
 

@@ -7,7 +7,7 @@ import {
   getRevealOffset,
   listNearbyItems,
   STRIP_PADDING,
-} from '@/lib/filters/strip-layout'
+} from '@/components/filters/strip-layout'
 
 const INDEXES = Array.from({ length: 143 }, (_, index) => index)
 const layoutArbitrary = fc.record({

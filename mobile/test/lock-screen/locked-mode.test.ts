@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { getUnlockReason } from '@/lib/lock-screen/route-access'
+import { getUnlockReason } from '@/components/lock-screen/route-access'
 
 const ROUTE_NAMES = Object.keys(import.meta.glob('../../app/**/*.tsx'))
   .map((filePath) => filePath.slice('../../app/'.length, -'.tsx'.length))

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { beforeAll, expect, it } from 'vitest'
-import { FONT_FAMILIES } from '@/lib/theme/tokens'
+import { FONT_FAMILIES } from '@/components/ui/tokens'
 
 let stylesheet
 

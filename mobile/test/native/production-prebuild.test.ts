@@ -1,7 +1,7 @@
 import { XcodeProject } from '@bacons/xcode'
 import { existsSync } from 'node:fs'
 import { afterAll, beforeAll, describe, expect, it } from 'vitest'
-import { COLORS_BY_SCHEME } from '@/lib/theme/tokens'
+import { COLORS_BY_SCHEME } from '@/components/ui/tokens'
 import { MODULE_NAMES, readModuleConfig } from './source-parser'
 import { createTemporaryProject } from './temporary-project'
 

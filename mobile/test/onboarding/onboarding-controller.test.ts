@@ -2,7 +2,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { loadOnboardingController } from '@/lib/onboarding/onboarding-controller'
 import { loadPermissions } from '@/lib/permissions/permissions'
-import { PERMISSION_NAMES } from '@/lib/services/permission-service'
+import { PERMISSION_NAMES } from '@/lib/services/device'
 import { createMemoryStorage } from '../support/memory-storage'
 
 async function launchApp({

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { getPinchedColumnCount, getSwipeDirection } from '@/lib/photos/photo-gestures'
+import { getPinchedColumnCount, getSwipeDirection } from '@/components/gallery/photo-gestures'
 
 it.each([
   [3, 2, 1],

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest'
 import { createToastStore } from '@/lib/notices/toast-store'
-import { loadSettingsStore } from '@/lib/settings/load-settings-store'
+import { loadSettingsStore } from '@/lib/settings/settings'
 import { createMemoryStorage } from '../support/memory-storage'
 
 const loadSettings = (storage) => loadSettingsStore(storage, createToastStore())

@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '@/lib/persisted-store'
-import type { TokenStore } from '@/lib/services/token-store'
+import type { TokenStore } from '@/lib/services/device'
+import type { KeyValueStorage } from '@/lib/storage/persisted-store'
 
 export function createMemoryStorage(initialItems: Record<string, string> = {}): KeyValueStorage {
   const items = new Map(Object.entries(initialItems))

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { getCaptionOffset } from '@/lib/voice/caption-layout'
+import { getCaptionOffset } from '@/components/voice/caption-layout'
 import { createCameraFixture } from '../camera/camera-fixture'
 
 // The viewfinder is 400 high, so the space between its bars is y = 52 to 348.

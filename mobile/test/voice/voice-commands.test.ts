@@ -2,7 +2,7 @@ import { listSpokenTexts } from '@smidge/core/coaching/tips/list-spoken-texts'
 import { COMMAND_PHRASES } from '@smidge/core/voice/command-phrases'
 import { PAUSE_DURATION_MS } from '@smidge/core/voice/matcher-state'
 import { describe, expect, it, vi } from 'vitest'
-import { FILTERS } from '@/lib/filters/filter-catalog'
+import { FILTERS } from '@/lib/filter-catalog/catalog'
 import { recognitionStore } from '../../../dev/fakes/fake-recognizer'
 import { createListeningFixture, SPEECH_DURATION_MS } from './voice-fixture'
 

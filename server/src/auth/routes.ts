@@ -1,11 +1,13 @@
+import {
+  anonymousAuthRequestSchema,
+  sendCodeRequestSchema,
+  verifyCodeRequestSchema,
+} from '@smidge/core/api/auth'
 import { Router } from 'express'
-import { anonymousAuthRequestSchema } from '@smidge/core/api/auth'
-import { sendCodeRequestSchema, verifyCodeRequestSchema } from '@smidge/core/api/sign-in'
 import { runTransaction } from '../db/database'
 import type { Dependencies } from '../dependencies'
 import { lockQuota } from '../entitlement/quota'
-import { getClientKey } from '../http/client-address'
-import { readJsonBody } from '../http/request-input'
+import { getClientKey, readJsonBody } from '../http/request-input'
 import { deleteAccount, ensureAnonymousAccount, isInstallationKnown } from './accounts'
 import { authenticateRequest } from './authenticate-request'
 import { signInWithCode } from './sign-in'

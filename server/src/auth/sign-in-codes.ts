@@ -1,8 +1,11 @@
-import { randomInt } from 'node:crypto'
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  type VerifyCodeRequest,
+} from '@smidge/core/api/auth'
 import { addMinutes } from 'date-fns/addMinutes'
 import { and, eq, gt, lt, sql } from 'drizzle-orm'
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@smidge/core/api/sign-in'
-import type { VerifyCodeRequest } from '@smidge/core/api/sign-in'
+import { randomInt } from 'node:crypto'
 import type { Transaction } from '../db/database'
 import { signInCodes } from '../db/schema'
 import type { Dependencies } from '../dependencies'

@@ -1,5 +1,5 @@
+import type { VerifyCodeRequest } from '@smidge/core/api/auth'
 import { eq } from 'drizzle-orm'
-import type { VerifyCodeRequest } from '@smidge/core/api/sign-in'
 import { runTransaction, type Transaction } from '../db/database'
 import { accounts, type Account } from '../db/schema'
 import type { Dependencies } from '../dependencies'

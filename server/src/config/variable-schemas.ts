@@ -1,7 +1,7 @@
+import { emailSchema } from '@smidge/core/api/auth'
 import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { z } from 'zod'
-import { emailSchema } from '@smidge/core/api/sign-in'
 import { RATE_LIMIT_NAMES } from '../http/rate-limiter'
 import { createParsedTextSchema, jsonTextSchema } from '../text-schemas'
 

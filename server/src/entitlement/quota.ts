@@ -1,14 +1,25 @@
-import { and, eq, type SQL } from 'drizzle-orm'
-import { MONTHLY_QUOTA_BY_TIER, type Entitlement } from '@smidge/core/entitlement/entitlement'
+import {
+  getQuotaPeriod,
+  MONTHLY_QUOTA_BY_TIER,
+  type Entitlement,
+} from '@smidge/core/entitlement/entitlement'
 import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
-import { getQuotaPeriod } from '@smidge/core/entitlement/quota-period'
+import { and, eq, type SQL } from 'drizzle-orm'
 import { getInstallationCounter, lockAccount } from '../auth/accounts'
 import type { Principal } from '../auth/token-service'
-import { getSessionExpiry, settleSession } from '../coaching/session-settlement'
-import type { SettlementContext } from '../coaching/session-settlement'
+import {
+  getSessionExpiry,
+  settleSession,
+  type SettlementContext,
+} from '../coaching/session-settlement'
 import { runTransaction, type Database, type Transaction } from '../db/database'
-import { coachingSessions } from '../db/schema'
-import type { Account, CoachingSession, Purchase, UsageCounter } from '../db/schema'
+import {
+  coachingSessions,
+  type Account,
+  type CoachingSession,
+  type Purchase,
+  type UsageCounter,
+} from '../db/schema'
 import { findActivePurchase, getTier } from './active-purchase'
 import { lockUsageCounters } from './usage-counters'
 

@@ -1,5 +1,5 @@
+import { getQuotaPeriod } from '@smidge/core/entitlement/entitlement'
 import { eq, inArray } from 'drizzle-orm'
-import { getQuotaPeriod } from '@smidge/core/entitlement/quota-period'
 import type { Transaction } from '../db/database'
 import { usageCounters, type UsageCounter } from '../db/schema'
 

@@ -1,7 +1,7 @@
+import { SIGN_IN_RESEND_DELAY_SECONDS } from '@smidge/core/api/auth'
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants'
 import { getTableName } from 'drizzle-orm'
 import { RateLimiterPostgres } from 'rate-limiter-flexible'
-import { SIGN_IN_RESEND_DELAY_SECONDS } from '@smidge/core/api/sign-in'
 import type { KeyedHash } from '../auth/keyed-hash'
 import type { Database } from '../db/database'
 import { rateLimits } from '../db/schema'

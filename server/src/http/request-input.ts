@@ -1,5 +1,6 @@
-import { promisify } from 'node:util'
 import express, { type Request, type RequestHandler, type Response } from 'express'
+import ipaddr from 'ipaddr.js'
+import { promisify } from 'node:util'
 import type { z } from 'zod'
 import { ApiError, createBodySizeError } from './api-error'
 
@@ -50,4 +51,11 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
     ({ path, message }) => `${path.join('.') || 'request'}: ${message}`
   )
   throw new ApiError('request_invalid', descriptions.join('; '))
+}
+
+/** Returns the client's IPv4 address or IPv6 /64 prefix: one subscriber controls a whole prefix. */
+export function getClientKey({ ip = '' }: Pick<Request, 'ip'>): string {
+  if (!ipaddr.isValid(ip)) return 'unknown'
+  const address = ipaddr.process(ip)
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString()
 }

@@ -1,7 +1,7 @@
 import type { EndReason, FrameResponse } from '../../api/coaching'
 import type { CameraState } from '../../camera/camera-state'
+import type { FrameCrop } from '../../camera/frame-projection'
 import type { MotionState } from '../../camera/motion'
-import type { FrameCrop } from '../../geometry/frame-projection'
 import type { FrameMetrics } from '../metrics/frame-metrics'
 
 /** `timeMs` is read from any monotonic clock. */

@@ -1,6 +1,6 @@
 import { DEFAULT_CAMERA_STATE, type CameraState } from '../../camera/camera-state'
+import { FULL_FRAME_CROP, type FrameCrop } from '../../camera/frame-projection'
 import type { MotionState, Vector3 } from '../../camera/motion'
-import { FULL_FRAME_CROP, type FrameCrop } from '../../geometry/frame-projection'
 import type { CoachTip, CueId } from '../cue'
 import type { FrameMetrics } from '../metrics/frame-metrics'
 import type { SceneAnalysis } from '../scene-analysis'

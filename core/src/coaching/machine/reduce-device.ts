@@ -1,6 +1,6 @@
 import type { CameraState } from '../../camera/camera-state'
+import type { FrameCrop } from '../../camera/frame-projection'
 import type { MotionState } from '../../camera/motion'
-import type { FrameCrop } from '../../geometry/frame-projection'
 import type { CoachEvent } from './coach-event'
 import { INITIAL_COACH_STATE, type CoachState, type DeviceState } from './coach-state'
 import { createGuidanceState } from './guidance/guidance-state'

@@ -1,4 +1,4 @@
-import { getFrameScale } from '../../geometry/frame-projection'
+import { getFrameScale } from '../../camera/frame-projection'
 import type { Cue, CueId } from '../cue'
 import { SESSION_DURATION_MS } from '../limits'
 import type { CueContext } from '../rules/cue-context'

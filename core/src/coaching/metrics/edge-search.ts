@@ -1,4 +1,4 @@
-import type { PixelBounds } from './pixel-bounds'
+import type { PixelBounds } from './patch'
 import type { Thumbnail } from './thumbnail'
 
 /** One pixel step. */

@@ -1,5 +1,5 @@
 import type { NormalizedRect, PixelSize } from '../../geometry/types'
-import { getPixelBounds } from './pixel-bounds'
+import { getPixelBounds } from './patch'
 
 const LEVEL_COUNT = 256
 

@@ -1,5 +1,5 @@
 import type { NormalizedRect, PixelSize, RgbaImage } from '../../geometry/types'
-import { clampNumber } from '../../math/clamp-number'
+import { clampNumber } from '../../math'
 import type { FrameSampler } from './frame-sampler'
 
 /** A `FrameSampler` over pixels in memory. It selects the same texels as `GL_NEAREST`. */

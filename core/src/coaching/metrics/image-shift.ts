@@ -1,5 +1,5 @@
 import type { NormalizedPoint, NormalizedRect } from '../../geometry/types'
-import { clampNumber } from '../../math/clamp-number'
+import { clampNumber } from '../../math'
 import type { Thumbnail } from './thumbnail'
 
 /** As a fraction of the frame. */

@@ -1,6 +1,6 @@
 import { createCenteredRect, FULL_FRAME_RECT, getRectCenter } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
-import { clampNumber } from '../../math/clamp-number'
+import { clampNumber } from '../../math'
 import type { Subject } from '../scene-analysis'
 import type { FrameMetrics, ToneMetrics } from './frame-metrics'
 import type { FrameSampler } from './frame-sampler'

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../geometry/types'
-import { clampNumber } from '../../math/clamp-number'
+import { clampNumber } from '../../math'
 import { getLuma } from './luma'
 
 const SAMPLES_PER_AXIS = 24

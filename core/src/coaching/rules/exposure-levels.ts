@@ -1,6 +1,5 @@
 import type { CameraState } from '../../camera/camera-state'
-import { clampNumber } from '../../math/clamp-number'
-import { decodeSrgb } from '../../math/srgb'
+import { clampNumber, decodeSrgb } from '../../math'
 import type { Correction } from '../cue'
 import type { FrameMetrics } from '../metrics/frame-metrics'
 import { getFractionAbove, getQuantile, type Histogram } from '../metrics/histogram'

@@ -5,7 +5,7 @@ import {
   getRectCenter,
 } from '../../geometry/rect'
 import type { FrameEdge, NormalizedRect } from '../../geometry/types'
-import { clampNumber } from '../../math/clamp-number'
+import { clampNumber } from '../../math'
 import { estimateSubjectExtent } from '../subject-extent'
 import { findKeypoint, getHeadBox, listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'

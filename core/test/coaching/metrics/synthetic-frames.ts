@@ -5,8 +5,7 @@ import type { CueContext } from '../../../src/coaching/rules/cue-context'
 import type { Subject, SubjectLabel } from '../../../src/coaching/scene-analysis'
 import { containsPoint } from '../../../src/geometry/rect'
 import type { NormalizedRect, RgbaImage } from '../../../src/geometry/types'
-import { clampNumber } from '../../../src/math/clamp-number'
-import { decodeSrgb, encodeSrgb } from '../../../src/math/srgb'
+import { clampNumber, decodeSrgb, encodeSrgb } from '../../../src/math'
 import { createSubject } from '../../fixtures/scene-fixtures'
 
 /** Grey level at a pixel. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { getMotionState } from '../../../src/camera/motion-state'
+import { getMotionState } from '../../../src/camera/motion'
 import { evaluateFramingCues } from '../../../src/coaching/rules/framing-rules'
 import { evaluateLevelCues } from '../../../src/coaching/rules/level-rule'
 import { evaluatePoseCues } from '../../../src/coaching/rules/pose-rules'

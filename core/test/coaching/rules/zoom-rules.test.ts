@@ -1,10 +1,10 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { DEFAULT_CAMERA_STATE } from '../../../src/camera/camera-state'
+import { projectRect } from '../../../src/camera/frame-projection'
 import type { CueContext } from '../../../src/coaching/rules/cue-context'
 import { evaluateZoomCues } from '../../../src/coaching/rules/zoom-rules'
 import { subjectLabelSchema, type Subject } from '../../../src/coaching/scene-analysis'
-import { projectRect } from '../../../src/geometry/frame-projection'
 import { clipRectToFrame, getFrameMargins } from '../../../src/geometry/rect'
 import { createSubject } from '../../fixtures/scene-fixtures'
 

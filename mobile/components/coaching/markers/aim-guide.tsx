@@ -1,14 +1,14 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import Svg, { Circle, G } from 'react-native-svg'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
+import { useCameraStore } from '@/components/runtime/store-hooks'
+import { useThemeColors } from '@/components/ui/theme'
 import {
   AIM_BOX_HALF_SIZE,
   AIM_DOT_RADIUS,
   getAimLayout,
   type AimFramingGuide,
-} from '@/lib/coaching/guide-layout'
-import { useThemeColors } from '@/lib/theme/theme-context'
+} from './guide-layout'
 import { MarkerLayer } from './marker-layer'
 import { createArrowPath, createCornerPath, OutlinedPath } from './outlined-path'
 

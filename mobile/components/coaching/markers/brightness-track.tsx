@@ -2,12 +2,12 @@ import Sun from 'lucide-react-native/icons/sun'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { Icon } from '@/components/ui/icon'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { getTrackLayout, getTrackOffset, TRACK_WIDTH } from '@/lib/coaching/track-layout'
-import { useBannerMetrics } from '@/lib/coaching/use-banner-metrics'
-import { useThemeColors } from '@/lib/theme/theme-context'
+import { useThemeColors } from '@/components/ui/theme'
+import { useBannerMetrics } from '../use-banner-dock'
 import { MarkerLayer } from './marker-layer'
+import { getTrackLayout, getTrackOffset, TRACK_WIDTH } from './track-layout'
 
 const THUMB_RADIUS = 11
 const TARGET_RADIUS = 13

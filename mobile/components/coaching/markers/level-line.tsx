@@ -1,8 +1,8 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { G } from 'react-native-svg'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { CenteredCanvas } from './centered-canvas'
+import { useCameraStore } from '@/components/runtime/store-hooks'
+import { CenteredCanvas } from './marker-layer'
 import { createArrowPath, OutlinedPath } from './outlined-path'
 
 /** As a fraction of the preview's short edge. */

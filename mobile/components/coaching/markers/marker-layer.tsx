@@ -1,7 +1,9 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { AnimatedView } from '@/components/ui/animated-view'
-import { FADE_IN } from '../transitions'
+import Svg from 'react-native-svg'
+import { useCameraStore } from '@/components/runtime/store-hooks'
+import { AnimatedView, FADE_IN } from '@/components/ui/animation'
 
 /** Fills the preview and fades its marker in. */
 export function MarkerLayer({ children }: { children: ReactNode }): ReactNode {
@@ -9,5 +11,20 @@ export function MarkerLayer({ children }: { children: ReactNode }): ReactNode {
     <AnimatedView entering={FADE_IN} style={StyleSheet.absoluteFill}>
       {children}
     </AnimatedView>
+  )
+}
+
+/** A marker's drawing surface in layout points, with its origin at the preview's centre. */
+export function CenteredCanvas({ children }: { children: ReactNode }): ReactNode {
+  const { width, height } = useCameraStore(getPreviewSize)
+  return (
+    <MarkerLayer>
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+        {children}
+      </Svg>
+    </MarkerLayer>
   )
 }

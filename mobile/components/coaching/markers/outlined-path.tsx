@@ -1,8 +1,8 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ReactNode } from 'react'
 import { G, Path } from 'react-native-svg'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import type { ColorToken } from '@/lib/theme/tokens'
+import { useThemeColors } from '@/components/ui/theme'
+import type { ColorToken } from '@/components/ui/tokens'
 
 interface OutlinedPathProps {
   pathData: string

@@ -1,10 +1,10 @@
+import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ReactNode } from 'react'
 import { Circle, G, Path } from 'react-native-svg'
-import { getPreviewSize } from '@/lib/camera/coordinate-spaces'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import { CenteredCanvas } from './centered-canvas'
+import { useCameraStore } from '@/components/runtime/store-hooks'
+import { useThemeColors } from '@/components/ui/theme'
+import { CenteredCanvas } from './marker-layer'
 import { createArrowPath, createCornerPath, OutlinedPath } from './outlined-path'
 
 const CORNER_LENGTH = 22

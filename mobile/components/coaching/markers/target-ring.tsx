@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg from 'react-native-svg'
-import { useCameraStore } from '@/lib/camera/use-camera-store'
-import { getRingLayout, type FocusCorrection } from '@/lib/coaching/marker-layout'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { MarkerLayer } from './marker-layer'
+import { getRingLayout, type FocusCorrection } from './marker-layout'
 import { createCirclePath, OutlinedPath } from './outlined-path'
 
 const STROKE_MARGIN = 3

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Circle, Path } from 'react-native-svg'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import { SCENE_COLORS } from './scene-colors'
+import { useThemeColors } from '@/components/ui/theme'
+import { SCENE_COLORS } from './scene-parts'
 
 /** Mountains, with the sun on an intersection of the rule-of-thirds grid. */
 export function CameraScene(): ReactNode {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import { Hills } from './hills'
-import { SCENE_COLORS } from './scene-colors'
+import { useThemeColors } from '@/components/ui/theme'
+import { Hills, SCENE_COLORS } from './scene-parts'
 
 const { amber, beige, black, brown, darkGreen, lightGreen, white } = SCENE_COLORS
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { Circle, G, Path, Rect } from 'react-native-svg'
-import { useThemeColors } from '@/lib/theme/theme-context'
-import { Hills } from './hills'
-import { SCENE_COLORS } from './scene-colors'
+import { useThemeColors } from '@/components/ui/theme'
+import { Hills, SCENE_COLORS } from './scene-parts'
 
 /** A microphone in front of the sun, between the bars of a waveform. */
 export function MicrophoneScene(): ReactNode {

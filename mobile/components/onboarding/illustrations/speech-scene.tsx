@@ -1,9 +1,8 @@
 import { COMMAND_PHRASES } from '@smidge/core/voice/command-phrases'
 import type { ReactNode } from 'react'
 import { Circle, Path, Rect, Text } from 'react-native-svg'
-import { FONT_FAMILIES } from '@/lib/theme/tokens'
-import { Hills } from './hills'
-import { SCENE_COLORS } from './scene-colors'
+import { FONT_FAMILIES } from '@/components/ui/tokens'
+import { Hills, SCENE_COLORS } from './scene-parts'
 
 /** A person saying a command. */
 export function SpeechScene(): ReactNode {

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '@smidge/core/geometry/types'
-import { decodeSrgb, encodeSrgb } from '@smidge/core/math/srgb'
+import { decodeSrgb, encodeSrgb } from '@smidge/core/math'
 
 const MAX_GAIN_EV = 5
 const MIN_GAIN_EV = 0.05

@@ -1,6 +1,6 @@
 import type { CameraState } from '../../../camera/camera-state'
 import { containsPoint, expandRect } from '../../../geometry/rect'
-import { clampNumber } from '../../../math/clamp-number'
+import { clampNumber } from '../../../math'
 import type { Correction, Cue } from '../../cue'
 import type { CoachState } from '../coach-state'
 import { ADJUSTMENT_SETTLE_MS, TAP_EFFECT_TIMEOUT_MS } from '../timing'

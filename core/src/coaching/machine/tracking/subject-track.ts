@@ -1,4 +1,4 @@
-import { projectRect } from '../../../geometry/frame-projection'
+import { projectRect } from '../../../camera/frame-projection'
 import {
   clipRectToFrame,
   containsPoint,
@@ -7,7 +7,7 @@ import {
   getRectCenter,
 } from '../../../geometry/rect'
 import type { NormalizedRect } from '../../../geometry/types'
-import { clampNumber } from '../../../math/clamp-number'
+import { clampNumber } from '../../../math'
 import {
   isPetLabel,
   type SceneAnalysis,

@@ -1,5 +1,5 @@
+import { projectPoint, projectRect, type FrameScale } from '../../../camera/frame-projection'
 import type { Vector3 } from '../../../camera/motion'
-import { projectPoint, projectRect, type FrameScale } from '../../../geometry/frame-projection'
 import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
 
 /** About a quarter of the field of view at 1×. */

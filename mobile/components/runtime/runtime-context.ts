@@ -1,0 +1,19 @@
+import { createContext, useContext, type Context } from 'react'
+import type { Runtime } from '@/lib/runtime/runtime'
+
+export const [RuntimeContext, useRuntime] = createRequiredContext<Runtime>('RuntimeContext')
+
+/** Creates a context without a default value, and the hook that reads it. */
+export function createRequiredContext<Value>(
+  contextName: string
+): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null)
+
+  function useRequiredContext(): Value {
+    const value = useContext(context)
+    if (value === null) throw new Error(`${contextName} has no provider above this component`)
+    return value
+  }
+
+  return [context, useRequiredContext]
+}

@@ -1,0 +1,20 @@
+import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
+import { getDockInset, type BannerDock } from '@/components/coaching/markers/marker-layout'
+import { getBarInset } from '@/components/ui/viewfinder-layout'
+
+/**
+ * How far below `slot` the caption must be to clear the banner; null if the banner leaves no room.
+ * `slot.y` is measured from the top of the chip bar.
+ */
+export function getCaptionOffset(
+  slot: { y: number; height: number },
+  banner: { dock: BannerDock; height: number },
+  layout: PreviewLayout
+): number | null {
+  const dockInset = getDockInset(layout)
+  const slotTop = getBarInset(layout) + slot.y
+  const isBannerAbove = banner.dock === 'top'
+  const top = isBannerAbove ? Math.max(slotTop, dockInset + banner.height) : slotTop
+  const maxBottom = layout.viewfinderSize.height - dockInset - (isBannerAbove ? 0 : banner.height)
+  return top + slot.height <= maxBottom ? top - slotTop : null
+}
