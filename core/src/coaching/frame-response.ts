@@ -32,7 +32,7 @@ export function createFrameResponse(
     subjectSpeedPerS: 0,
     cameraState,
     motion: null,
-    raisedCueIds: [],
+    latchedCueIds: [],
   }
   const cues = evaluateCues(context)
   if (cues.every(({ id }) => CUE_DEFINITIONS[id].isUnverifiable)) {

@@ -18,7 +18,7 @@ export function reduceAdvisory(state: CoachState, event: CoachEvent): CoachState
   const cues = evaluateClippingCues({
     metrics: event.metrics,
     cameraState: device.cameraState,
-    raisedCueIds: advisory.measuredCueId ? [advisory.measuredCueId] : [],
+    latchedCueIds: advisory.measuredCueId ? [advisory.measuredCueId] : [],
   })
   const measuredCueId =
     cues.map(({ id }) => id).find((id) => id === 'overexposure' || id === 'underexposure') ?? null

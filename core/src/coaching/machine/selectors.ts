@@ -70,7 +70,7 @@ export function selectCueContext(state: CoachState): CueContext | null {
     subjectSpeedPerS: track?.speedPerS ?? 0,
     cameraState,
     motion,
-    raisedCueIds: listLatchedCueIds(state.guidance),
+    latchedCueIds: listLatchedCueIds(state.guidance),
   }
 }
 

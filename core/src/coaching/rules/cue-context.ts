@@ -25,5 +25,5 @@ export interface CueContext {
   /** Null on the server and on a phone without a gyroscope. */
   motion: MotionState | null
   /** Cues that were shown and have stayed raised. A rule applies its exit threshold to these. */
-  raisedCueIds: readonly CueId[]
+  latchedCueIds: readonly CueId[]
 }

@@ -58,7 +58,7 @@ const MAX_CENTRAL_SHADOW_LEVEL = 48
 const CLOSE_UP_SCENE_TYPES: readonly (SceneType | null)[] = ['document', 'pet']
 
 export function evaluateBacklight(context: CueContext): Cue | null {
-  const threshold = selectThreshold(context.raisedCueIds, 'backlight')
+  const threshold = selectThreshold(context.latchedCueIds, 'backlight')
   if (!hasLightSource(context, threshold)) return null
   if (getBacklightDeficitEv(context, threshold) <= 0) return null
   if (!context.subject && threshold === 'entry' && isOrdinaryContrast(context)) return null

@@ -10,7 +10,7 @@ import {
 } from './exposure-levels'
 import { selectThreshold } from './hysteresis'
 
-export type ExposureContext = Pick<CueContext, 'metrics' | 'cameraState' | 'raisedCueIds'>
+export type ExposureContext = Pick<CueContext, 'metrics' | 'cameraState' | 'latchedCueIds'>
 
 interface BiasRule {
   id: 'overexposure' | 'underexposure'
@@ -42,10 +42,10 @@ export function evaluateClippingCues(context: ExposureContext): Cue[] {
 
 /** When no bias satisfies both ends of the histogram, the correction is one small step. */
 export function evaluateBiasRule(
-  { cameraState, raisedCueIds }: ExposureContext,
+  { cameraState, latchedCueIds }: ExposureContext,
   { id, escalationCueId = id, getErrorEv, maxChangeEv }: BiasRule
 ): Cue | null {
-  if (getErrorEv(selectThreshold(raisedCueIds, id, escalationCueId)) <= 0) return null
+  if (getErrorEv(selectThreshold(latchedCueIds, id, escalationCueId)) <= 0) return null
   const stepEv = Math.max(MIN_EXPOSURE_STEP_EV, Math.min(getErrorEv('target'), maxChangeEv))
   const correction = createExposureCorrection(cameraState, id === 'overexposure' ? -stepEv : stepEv)
   return { id: correction ? id : escalationCueId, errorMagnitude: getErrorEv('exit'), correction }

@@ -51,10 +51,10 @@ export function evaluateExposureCues(context: CueContext): Cue[] {
   ].filter((cue) => cue !== null)
 }
 
-function evaluateLensOcclusion({ metrics, raisedCueIds }: CueContext): Cue | null {
+function evaluateLensOcclusion({ metrics, latchedCueIds }: CueContext): Cue | null {
   const getDeficitEv = (level: number): number =>
     getGainToLevelEv(metrics.frameTone.luma, 0.99, level)
-  const threshold = selectThreshold(raisedCueIds, 'lens_occlusion')
+  const threshold = selectThreshold(latchedCueIds, 'lens_occlusion')
   if (!isFeaturelessFrame(metrics) || getDeficitEv(OCCLUSION_LEVEL[threshold]) <= 0) return null
   const errorMagnitude = getDeficitEv(OCCLUSION_LEVEL.exit)
   return { id: 'lens_occlusion', errorMagnitude, correction: null }
@@ -119,9 +119,9 @@ function evaluateUnderexposure(context: CueContext): Cue | null {
   })
 }
 
-function evaluateNoise({ metrics, cameraState, raisedCueIds }: CueContext): Cue | null {
+function evaluateNoise({ metrics, cameraState, latchedCueIds }: CueContext): Cue | null {
   const canBrighten = createExposureCorrection(cameraState, MIN_EXPOSURE_STEP_EV) !== null
-  const maxNoiseSigma = MAX_NOISE_SIGMA[selectThreshold(raisedCueIds, 'low_light')]
+  const maxNoiseSigma = MAX_NOISE_SIGMA[selectThreshold(latchedCueIds, 'low_light')]
   if (canBrighten || metrics.noiseSigma <= maxNoiseSigma) return null
   // Shot noise halves with every 2 EV of additional light.
   const errorMagnitude = 2 * Math.log2(metrics.noiseSigma / MAX_NOISE_SIGMA.exit)

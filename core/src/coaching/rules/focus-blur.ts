@@ -28,13 +28,13 @@ const MIN_ANISOTROPY = { unknown: 1.55, motion: 1.4, defocus: 1.85 }
 
 /** Null when the picture is sharp enough. A sharp subject excuses a blurred background. */
 export function detectBlur(context: CueContext): Blur | null {
-  const { metrics, cameraState, raisedCueIds } = context
+  const { metrics, cameraState, latchedCueIds } = context
   const frame = metrics.frameSharpness ?? metrics.subjectSharpness
   if (!frame) return null
   const subject = selectSubjectSharpness(context, frame)
 
-  const motionThreshold = selectThreshold(raisedCueIds, 'camera_shake', 'subject_motion')
-  const defocusThreshold = selectThreshold(raisedCueIds, 'subject_defocus', 'min_focus_distance')
+  const motionThreshold = selectThreshold(latchedCueIds, 'camera_shake', 'subject_motion')
+  const defocusThreshold = selectThreshold(latchedCueIds, 'subject_defocus', 'min_focus_distance')
   const raisedCause =
     defocusThreshold === 'exit' ? 'defocus' : motionThreshold === 'exit' ? 'motion' : 'unknown'
   // Digital zoom widens the edges of a focused picture, and refocusing cannot narrow them.

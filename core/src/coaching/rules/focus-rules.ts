@@ -35,7 +35,7 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
 }
 
 function evaluateCameraShake(context: CueContext, blur: Blur | null): Cue | null {
-  const { motion, cameraState, raisedCueIds } = context
+  const { motion, cameraState, latchedCueIds } = context
   if (!motion) {
     if (!blur?.isDirectional || blur.isConfinedToSubject) return null
     return { id: 'camera_shake', errorMagnitude: blur.excessWidthPx, correction: null }
@@ -43,16 +43,16 @@ function evaluateCameraShake(context: CueContext, blur: Blur | null): Cue | null
   const maxSpeeds = MAX_ANGULAR_SPEED_RAD_PER_S[blur?.isDirectional ? 'streaked' : 'unstreaked']
   const magnification = Math.min(cameraState.zoomFactor, MAX_SHAKE_MAGNIFICATION)
   const speedRadPerS = motion.angularSpeedRadPerS * magnification
-  if (speedRadPerS <= maxSpeeds[selectThreshold(raisedCueIds, 'camera_shake')]) return null
+  if (speedRadPerS <= maxSpeeds[selectThreshold(latchedCueIds, 'camera_shake')]) return null
   const excessRadPerS = speedRadPerS - MAX_ANGULAR_SPEED_RAD_PER_S.streaked.exit
   const errorMagnitude = STREAK_PX_PER_RAD_PER_S * excessRadPerS
   return { id: 'camera_shake', errorMagnitude, correction: null }
 }
 
 function evaluateSubjectMotion(context: CueContext, blur: Blur | null): Cue | null {
-  const { subject, subjectSpeedPerS, raisedCueIds } = context
+  const { subject, subjectSpeedPerS, latchedCueIds } = context
   if (!subject || !ANIMATE_LABELS.includes(subject.label)) return null
-  const maxSpeedPerS = MAX_SUBJECT_SPEED_PER_S[selectThreshold(raisedCueIds, 'subject_motion')]
+  const maxSpeedPerS = MAX_SUBJECT_SPEED_PER_S[selectThreshold(latchedCueIds, 'subject_motion')]
   const streakPx = blur?.isDirectional && !blur.isOmnidirectional ? blur.excessWidthPx : 0
   if (subjectSpeedPerS <= maxSpeedPerS && streakPx === 0) return null
   const predictedStreakPx =
@@ -73,10 +73,10 @@ function createDefocusCues(context: CueContext, { excessWidthPx: errorMagnitude 
   return isClose && isSubjectTapped(context) ? [defocusCue, distanceCue] : [defocusCue]
 }
 
-function isCloseUp({ subject, sceneType, cameraState, raisedCueIds }: CueContext): boolean {
+function isCloseUp({ subject, sceneType, cameraState, latchedCueIds }: CueContext): boolean {
   // An object that is too close often fills the frame and is not recognised.
   if (!subject) return sceneType !== 'landscape' && sceneType !== 'night'
-  const minSize = MIN_CLOSE_SUBJECT_SIZE[selectThreshold(raisedCueIds, 'min_focus_distance')]
+  const minSize = MIN_CLOSE_SUBJECT_SIZE[selectThreshold(latchedCueIds, 'min_focus_distance')]
   const { width, height } = subject.focusBox
   return Math.max(width, height) / cameraState.zoomFactor >= minSize
 }

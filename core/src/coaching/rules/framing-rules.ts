@@ -41,18 +41,18 @@ function createAimCues(context: CueContext, { box, x, y }: SubjectPlacement): Cu
   const isHorizontalMinor =
     verticalCue !== null &&
     Math.abs(y.shift) > MINOR_SHIFT_RATIO * Math.abs(x.shift) &&
-    !context.raisedCueIds.some((id) => id === horizontalCue?.id)
+    !context.latchedCueIds.some((id) => id === horizontalCue?.id)
   return [isHorizontalMinor ? null : horizontalCue, verticalCue].flatMap((cue) =>
     cue ? [{ ...cue, guide }] : []
   )
 }
 
 function createAimCue(
-  { raisedCueIds }: CueContext,
+  { latchedCueIds }: CueContext,
   id: CueId,
   { shift, isFaulty, isCutOff }: AxisPlacement
 ): Cue | null {
-  const threshold = selectThreshold(raisedCueIds, id)
+  const threshold = selectThreshold(latchedCueIds, id)
   const errorMagnitude = Math.abs(shift)
   if (errorMagnitude < MIN_SHIFT[threshold] || (threshold === 'entry' && !isFaulty)) return null
   return { id, errorMagnitude, correction: null, isSubjectCutOff: isCutOff }

@@ -18,7 +18,7 @@ export function evaluateLevelCues(context: CueContext): Cue[] {
   const id = rollDegrees > 0 ? 'rotate_left' : 'rotate_right'
   const errorMagnitude = Math.abs(rollDegrees)
   const isRaised =
-    selectThreshold(context.raisedCueIds, id) === 'exit'
+    selectThreshold(context.latchedCueIds, id) === 'exit'
       ? errorMagnitude > EXIT_ROLL_DEGREES
       : errorMagnitude > getFramingTarget(context.sceneType).maxRollDegrees &&
         errorMagnitude < MAX_ACCIDENTAL_ROLL_DEGREES

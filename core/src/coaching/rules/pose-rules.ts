@@ -93,7 +93,7 @@ function evaluateCameraHeight(context: CueContext): Cue[] {
   return checkLimit(context, 'pose_eye_level', -motion.pitchDegrees, MAX_PET_DEPRESSION_DEGREES)
 }
 
-function checkLimit({ raisedCueIds }: CueContext, id: CueId, value: number, limit: Limit): Cue[] {
-  const isExceeded = value > limit[selectThreshold(raisedCueIds, id)]
+function checkLimit({ latchedCueIds }: CueContext, id: CueId, value: number, limit: Limit): Cue[] {
+  const isExceeded = value > limit[selectThreshold(latchedCueIds, id)]
   return isExceeded ? [{ id, errorMagnitude: value - limit.exit, correction: null }] : []
 }

@@ -35,9 +35,9 @@ export function evaluateZoomCues(context: CueContext): Cue[] {
 }
 
 function evaluateZoomOut(context: CueContext): Cue | null {
-  const { subject, subjectExtent, cameraState, raisedCueIds } = context
+  const { subject, subjectExtent, cameraState, latchedCueIds } = context
   if (!subject || !subjectExtent) return null
-  const threshold = selectThreshold(raisedCueIds, 'zoom_out')
+  const threshold = selectThreshold(latchedCueIds, 'zoom_out')
   if (!isZoomed(cameraState, threshold)) return null
   // The front lens is zoomed to avoid distortion, so a change of aim is preferred where it helps.
   const isAimPreferred = threshold === 'entry' && cameraState.lens === 'front'
@@ -53,10 +53,10 @@ function evaluateZoomOut(context: CueContext): Cue | null {
 }
 
 function evaluateZoomIn(context: CueContext): Cue | null {
-  const { subject, subjectExtent, cameraState, raisedCueIds } = context
+  const { subject, subjectExtent, cameraState, latchedCueIds } = context
   if (!subject || !subjectExtent) return null
   if (isWideView(context.sceneType)) return null
-  const threshold = selectThreshold(raisedCueIds, 'zoom_in')
+  const threshold = selectThreshold(latchedCueIds, 'zoom_in')
   const { minSize, targetSize } = ZOOM_TARGETS[subject.label]
   const wholeCompanionBoxes = listCompanionBoxes(context).filter((box) => !isTruncated(box))
   const extent = getBoundingRect([subjectExtent, ...wholeCompanionBoxes])
@@ -75,8 +75,8 @@ function evaluateZoomIn(context: CueContext): Cue | null {
   return { id: 'zoom_in', errorMagnitude: Math.log2(targetSize / size), correction: null }
 }
 
-function evaluateExcessiveZoom({ cameraState, raisedCueIds }: CueContext): Cue | null {
-  const threshold = selectThreshold(raisedCueIds, 'zoom_excessive')
+function evaluateExcessiveZoom({ cameraState, latchedCueIds }: CueContext): Cue | null {
+  const threshold = selectThreshold(latchedCueIds, 'zoom_excessive')
   const digitalZoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
   if (digitalZoomRatio <= DIGITAL_ZOOM_RATIO[threshold]) return null
   return createZoomCue('zoom_excessive', getMaxClearZoomFactor(cameraState), cameraState)

@@ -79,7 +79,7 @@ export function createFrameContext(
     subjectSpeedPerS: 0,
     cameraState: DEFAULT_CAMERA_STATE,
     motion: null,
-    raisedCueIds: [],
+    latchedCueIds: [],
     ...overrides,
   }
 }

@@ -5,14 +5,14 @@ import { evaluateExposureCues } from '../../../src/coaching/rules/exposure-rules
 import { createFrameContext, renderFrame } from '../metrics/synthetic-frames'
 
 /** 10,000 pixels, all of which are sampled; `pixelCount` scattered ones are at `luma`. */
-function createContext(pixelCount: number, luma: number, raisedCueIds: CueId[] = []) {
+function createContext(pixelCount: number, luma: number, latchedCueIds: CueId[] = []) {
   const frame = renderFrame(
     (x, y) => (((100 * y + x) * 3_571) % 10_000 < pixelCount ? luma : 210),
     {
       size: { width: 100, height: 100 },
     }
   )
-  return createFrameContext(frame, { raisedCueIds })
+  return createFrameContext(frame, { latchedCueIds })
 }
 
 describe.each([evaluateClippingCues, evaluateExposureCues])(

@@ -45,7 +45,7 @@ describe('overexposure and underexposure', () => {
     const cues = evaluateFrame(renderFrame(SHADED_SCENE, { gainEv }))
     expect(cues).toMatchObject([{ id: cueId }])
     const correctedFrame = renderFrame(SHADED_SCENE, { gainEv: gainEv + getBiasEv(cues[0]) })
-    expect(evaluateFrame(correctedFrame, { raisedCueIds: [cueId] })).toEqual([])
+    expect(evaluateFrame(correctedFrame, { latchedCueIds: [cueId] })).toEqual([])
   })
 
   it.each([
@@ -54,7 +54,7 @@ describe('overexposure and underexposure', () => {
   ] as const)('lowers the errorMagnitude of %s at each step', (cueId, gainsEv) => {
     const errors = gainsEv.map(
       (gainEv) =>
-        evaluateFrame(renderFrame(SHADED_SCENE, { gainEv }), { raisedCueIds: [cueId] })[0]
+        evaluateFrame(renderFrame(SHADED_SCENE, { gainEv }), { latchedCueIds: [cueId] })[0]
           .errorMagnitude
     )
     errors.forEach((error, index) => expect(error).toBeGreaterThan(errors[index + 1] ?? 0))

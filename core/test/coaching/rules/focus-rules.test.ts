@@ -95,7 +95,7 @@ describe('subject_defocus', () => {
   it('keeps its state between the exit and entry thresholds', () => {
     const pattern = createDefocusedDiscs(2.25)
     expect(listCueIds(pattern)).toEqual([])
-    expect(listCueIds(pattern, { raisedCueIds: ['subject_defocus'] })).toEqual(['subject_defocus'])
+    expect(listCueIds(pattern, { latchedCueIds: ['subject_defocus'] })).toEqual(['subject_defocus'])
   })
 
   it.each([
@@ -103,9 +103,9 @@ describe('subject_defocus', () => {
     ['after a tap', { cameraState: { ...DEFAULT_CAMERA_STATE, focusPoint: { x: 0.5, y: 0.5 } } }],
   ])('clears %s for fur that is sharp in one direction', (_, overrides) => {
     const fur = createDiscs({ widthX: 1.5, widthY: 2.35 })
-    const raisedCueIds = ['subject_defocus'] as const
-    expect(listCueIds(fur, { raisedCueIds })).toEqual(raisedCueIds)
-    expect(listCueIds(fur, { raisedCueIds, ...overrides })).toEqual([])
+    const latchedCueIds = ['subject_defocus'] as const
+    expect(listCueIds(fur, { latchedCueIds })).toEqual(latchedCueIds)
+    expect(listCueIds(fur, { latchedCueIds, ...overrides })).toEqual([])
   })
 
   it('tolerates the softness of digital zoom but not of optical zoom', () => {
@@ -168,7 +168,7 @@ describe('camera_shake', () => {
   it('keeps its state between the exit and entry thresholds', () => {
     const motion = createMotion(0.3)
     expect(listCueIds(SHARP, { motion })).toEqual([])
-    expect(listCueIds(SHARP, { motion, raisedCueIds: ['camera_shake'] })).toEqual(['camera_shake'])
+    expect(listCueIds(SHARP, { motion, latchedCueIds: ['camera_shake'] })).toEqual(['camera_shake'])
   })
 
   it('is not raised for a directional texture while the phone is steady', () => {

@@ -22,7 +22,7 @@ function createContext(subject: Subject, zoomFactor: number, overrides: Partial<
     },
     subjectExtent,
     cameraState: { ...DEFAULT_CAMERA_STATE, zoomFactor },
-    raisedCueIds: [],
+    latchedCueIds: [],
     ...overrides,
   } as CueContext
 }
@@ -68,7 +68,7 @@ describe('evaluateZoomCues', () => {
   it('keeps zoom_in raised between its entry and exit sizes', () => {
     const context = createContext(createSubject('dog', 0.45), 1)
     expect(listCueIds(context)).toEqual([])
-    expect(listCueIds({ ...context, raisedCueIds: ['zoom_in'] })).toEqual(['zoom_in'])
+    expect(listCueIds({ ...context, latchedCueIds: ['zoom_in'] })).toEqual(['zoom_in'])
   })
 
   it('predicts a zoom factor that clears the cue and cuts nothing off', () => {
@@ -86,7 +86,7 @@ describe('evaluateZoomCues', () => {
     const property = fc.property(subjectArbitrary, createRange(100, 500), (subject, zoomFactor) => {
       for (const { id, correction } of evaluateZoomCues(createContext(subject, zoomFactor))) {
         if (correction?.control !== 'zoom') continue
-        const corrected = createContext(subject, correction.zoomFactor, { raisedCueIds: [id] })
+        const corrected = createContext(subject, correction.zoomFactor, { latchedCueIds: [id] })
         expect(correction.zoomFactor).toBeGreaterThanOrEqual(1)
         const pinchCueIds = evaluateZoomCues(corrected).flatMap((cue) =>
           cue.correction ? [cue.id] : []
