@@ -2,17 +2,16 @@ import { createCenteredRect, FULL_FRAME_RECT, getRectCenter } from '../../geomet
 import type { NormalizedRect } from '../../geometry/types'
 import { clampNumber } from '../../math'
 import type { Subject } from '../scene-analysis'
-import type { FrameMetrics, ToneMetrics } from './frame-metrics'
+import type { FrameMetrics } from './frame-metrics'
 import type { FrameSampler } from './frame-sampler'
-import { measureHistogram } from './histogram'
 import { measureNoiseSigma } from './noise'
 import { readPatch, type Patch } from './patch'
 import { measureSharpness } from './sharpness'
-import { averageBlocks, readThumbnail, type Thumbnail } from './thumbnail'
+import { readThumbnail } from './thumbnail'
+import { measureTones } from './tones'
 
 /** The sides and corners of a box are mostly background, so only its centre is measured. */
 const PATCH_SCALE = 0.75
-const SUBJECT_TONE_SCALE = 0.55
 const MIN_PATCH_EDGE_PX = 72
 const MAX_SUBJECT_PATCH_EDGE_PX = 224
 
@@ -24,7 +23,7 @@ export function measureFrame(sampler: FrameSampler, subject: Subject | null): Fr
     subject && readCentralPatch(sampler, subject.focusBox, MAX_SUBJECT_PATCH_EDGE_PX)
   const noiseSigma = measureNoiseSigma(framePatch)
   return {
-    ...measureTones(thumbnail, subject?.focusBox ?? FULL_FRAME_RECT),
+    ...measureTones(thumbnail, subject),
     frameSharpness: measureSharpness(thumbnail, framePatch, noiseSigma),
     subjectSharpness: subjectPatch && measureSharpness(thumbnail, subjectPatch, noiseSigma),
     noiseSigma,
@@ -36,34 +35,11 @@ export function measureFrame(sampler: FrameSampler, subject: Subject | null): Fr
 export function measureFrameExposure(sampler: FrameSampler): FrameMetrics {
   const thumbnail = readThumbnail(sampler)
   return {
-    ...measureTones(thumbnail, FULL_FRAME_RECT),
+    ...measureTones(thumbnail, null),
     frameSharpness: null,
     subjectSharpness: null,
     noiseSigma: 0,
     thumbnail,
-  }
-}
-
-function measureTones(
-  thumbnail: Thumbnail,
-  subjectBox: NormalizedRect
-): Pick<FrameMetrics, 'frameTone' | 'blockTone' | 'subjectTone'> {
-  const subjectRegion = createCenteredRect(
-    getRectCenter(subjectBox),
-    SUBJECT_TONE_SCALE * subjectBox.width,
-    SUBJECT_TONE_SCALE * subjectBox.height
-  )
-  return {
-    frameTone: measureTone(thumbnail, FULL_FRAME_RECT),
-    blockTone: measureTone(averageBlocks(thumbnail), FULL_FRAME_RECT),
-    subjectTone: measureTone(thumbnail, subjectRegion),
-  }
-}
-
-function measureTone(thumbnail: Thumbnail, region: NormalizedRect): ToneMetrics {
-  return {
-    luma: measureHistogram(thumbnail.luma, thumbnail, region),
-    maxChannel: measureHistogram(thumbnail.maxChannel, thumbnail, region),
   }
 }
 
