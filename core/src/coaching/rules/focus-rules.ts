@@ -21,6 +21,17 @@ const ANIMATE_LABELS: readonly SubjectLabel[] = ['person', 'group', 'dog', 'cat'
 /** The longer side of the focus box, as a fraction of the frame's at 1× zoom. */
 const MIN_CLOSE_SUBJECT_SIZE = { entry: 0.5, exit: 0.4 }
 
+/** `unmeasured` supports neither an instruction nor praise. */
+export type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
+
+/** Of the subject's `focusBox`, or of the frame when there is no subject. */
+export function getFocusStatus(context: CueContext): FocusStatus {
+  const { metrics, subject } = context
+  if (isFeaturelessFrame(metrics)) return 'unmeasured'
+  if (detectBlur(context)) return 'blurred'
+  return subject && !metrics.subjectSharpness ? 'unmeasured' : 'sharp'
+}
+
 /** Attributes a blur to one cause: the phone, the subject's movement, or the focus. */
 export function evaluateFocusCues(context: CueContext): Cue[] {
   if (isFeaturelessFrame(context.metrics)) return []
