@@ -1,19 +1,21 @@
-import type { PixelSize } from '@smidge/core/geometry/types'
+import type { NormalizedRect, PixelSize } from '@smidge/core/geometry/types'
 import { createDevStore } from '../state/dev-store'
 import {
   DEFAULT_LENS_CONTROLS,
   NEUTRAL_OPTICS_STATE,
   type OpticsState,
 } from './optics/optics-state'
-import {
-  createUnlabelledScene,
-  SAMPLE_SCENES,
-  type SampleSceneId,
-  type Scene,
-} from './optics/scenes'
+import { createPhotoScene, SAMPLE_SCENES, type SampleSceneId, type Scene } from './optics/scenes'
 
-export type PhotoSource =
-  { kind: 'sample'; sceneId: SampleSceneId } | { kind: 'file'; uri: string; photoSize: PixelSize }
+export interface FileSource {
+  kind: 'file'
+  uri: string
+  photoSize: PixelSize
+  /** The region that `backlightEv` shades and `backFocusSigmaPx` blurs. */
+  subjectBox?: NormalizedRect
+}
+
+export type PhotoSource = { kind: 'sample'; sceneId: SampleSceneId } | FileSource
 
 export interface CameraSimulatorState extends OpticsState {
   source: PhotoSource | { kind: 'webcam' }
@@ -31,7 +33,12 @@ export const cameraSimulatorStore = createDevStore<CameraSimulatorState>('camera
 })
 
 // An earlier tap would otherwise correct a new scene or fault before it is seen.
-const FOCUS_RESETTING_KEYS = ['source', 'defocusSigmaPx', 'backlightEv'] as const
+const FOCUS_RESETTING_KEYS = [
+  'source',
+  'defocusSigmaPx',
+  'backFocusSigmaPx',
+  'backlightEv',
+] as const
 cameraSimulatorStore.subscribe((state, previousState) => {
   if (FOCUS_RESETTING_KEYS.some((key) => state[key] !== previousState[key])) {
     cameraSimulatorStore.setState({ subjectLock: DEFAULT_LENS_CONTROLS.subjectLock })
@@ -41,7 +48,7 @@ cameraSimulatorStore.subscribe((state, previousState) => {
 export function getScene(source: PhotoSource): Scene {
   return source.kind === 'sample'
     ? SAMPLE_SCENES[source.sceneId]
-    : createUnlabelledScene(source.photoSize)
+    : { ...createPhotoScene(source.photoSize, source.subjectBox), hasSpotMetering: true }
 }
 
 /** Rejects if the browser cannot decode `file`. Decoding applies the EXIF orientation. */

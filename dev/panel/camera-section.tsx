@@ -10,6 +10,7 @@ const CONDITION_SLIDERS = [
   { field: 'lowLightEv', label: 'Low light (EV)', min: 0, max: 8, step: 0.5 },
   { field: 'backlightEv', label: 'Backlight (EV)', min: 0, max: 4, step: 0.1 },
   { field: 'defocusSigmaPx', label: 'Defocus (px)', min: 0, max: 6, step: 0.1 },
+  { field: 'backFocusSigmaPx', label: 'Subject defocus (px)', min: 0, max: 6, step: 0.1 },
   { field: 'minFocusDistanceFactor', label: 'Nearest focus', min: 0.3, max: 2, step: 0.05 },
 ] as const
 

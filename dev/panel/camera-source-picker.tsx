@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 import { cameraSimulatorStore, selectPhotoFile } from '../camera/camera-simulator-store'
 import { SAMPLE_SCENE_IDS, SAMPLE_SCENES } from '../camera/optics/scenes'
 import { getSamplePhotoUri } from '../camera/sample-photo-assets'
+import { SubjectBoxEditor } from './subject-box-editor'
 
 const SELECTED_STYLE: CSSProperties = { boxShadow: '0 0 0 2px var(--panel-primary)' }
 
@@ -60,6 +61,7 @@ export function CameraSourcePicker(): ReactNode {
           onChange={(event) => openFile(event.target)}
         />
       </label>
+      {source.kind === 'file' && <SubjectBoxEditor source={source} />}
       {fileError && <p role="alert">{fileError}</p>}
     </>
   )

@@ -1,5 +1,4 @@
-import { getRectCenter } from '@smidge/core/geometry/rect'
-import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
+import type { RgbaImage } from '@smidge/core/geometry/types'
 import { encodeSrgb } from '@smidge/core/math'
 import type { LinearImage } from './resample'
 import { createSeededRandom } from './seeded-random'
@@ -16,10 +15,6 @@ const NOISE_PIXEL_COUNT = 1 << 15
 /** Demosaicing correlates the channels, so most of the noise variance is common to all three. */
 const LUMA_NOISE_FRACTION = 0.8
 const UNIT_NOISE = createUnitNoise()
-
-/** The subject's shadow fades out between these values of x⁴ + y⁴, which is 1 at the box's sides. */
-const SHADOW_INNER_BOUND = 0.7
-const SHADOW_OUTER_BOUND = 2
 
 export interface SensorExposure {
   gain: number
@@ -47,28 +42,6 @@ export function exposeImage(image: LinearImage, exposure: SensorExposure): RgbaI
     }
   }
   return { width, height, data: new Uint8Array(pixels.buffer) }
-}
-
-/** Multiplies the light inside a feathered, rounded `box` by `gain`. */
-export function shadeRegion(image: LinearImage, box: NormalizedRect, gain: number): void {
-  const { width, height, data } = image
-  const center = getRectCenter(box)
-  const columnTerms = Float32Array.from(
-    { length: width },
-    (_, column) => ((2 * ((column + 0.5) / width - center.x)) / box.width) ** 4
-  )
-  for (let row = 0, offset = 0; row < height; row++) {
-    const rowTerm = ((2 * ((row + 0.5) / height - center.y)) / box.height) ** 4
-    for (let column = 0; column < width; column++, offset += 3) {
-      const depth = SHADOW_OUTER_BOUND - rowTerm - columnTerms[column]
-      if (depth <= 0) continue
-      const weight = Math.min(1, depth / (SHADOW_OUTER_BOUND - SHADOW_INNER_BOUND))
-      const pixelGain = 1 + (gain - 1) * weight * weight * (3 - 2 * weight)
-      data[offset] *= pixelGain
-      data[offset + 1] *= pixelGain
-      data[offset + 2] *= pixelGain
-    }
-  }
 }
 
 function encodeLevel(tone: number, noiseOffset: number, noiseSigma: number): number {

@@ -3,12 +3,17 @@ import type { NormalizedPoint, NormalizedRect } from '@smidge/core/geometry/type
 import { clampNumber } from '@smidge/core/math'
 import type { OpticsState, SubjectLock } from './optics-state'
 import type { Scene } from './scenes'
-import { getViewTransform, mapPhotoRectToImage, type ImageSpace } from './view-transform'
+import {
+  getViewTransform,
+  mapImagePointToPhoto,
+  mapPhotoRectToImage,
+  type ImageSpace,
+} from './view-transform'
 
 export const FOCUS_SETTLE_MS = 300
 
 /** Edge of the square that a tap focuses and meters on, as a fraction of the image. */
-const FOCUS_REGION_SIZE = 0.1
+export const FOCUS_REGION_SIZE = 0.1
 const CLOSE_FOCUS_SIGMA_PX = 8
 const BASE_NOISE_SIGMA = 0.6
 /** Fractions of `backlightEv`: how much brighter the surround is, and how much a tap recovers. */
@@ -20,7 +25,9 @@ export interface GroundTruth {
   /** Exposure relative to the source photo, on the subject and around it. */
   subjectExposureEv: number
   surroundExposureEv: number
+  /** On the subject and around it. */
   blurSigmaPx: number
+  surroundBlurSigmaPx: number
   /** Standard deviation in 8-bit levels. */
   noiseSigma: number
   /** In frame space, and beyond [0, 1] where the frame cuts them off. */
@@ -35,7 +42,9 @@ export function getGroundTruth(scene: Scene, state: OpticsState, timeMs: number)
   const exposureEv = state.lightErrorEv + compensationEv
 
   // The front lens has fixed focus, so it has no autofocus that could miss.
-  const defocusSigmaPx = state.lens === 'back' ? state.defocusSigmaPx * (1 - lockWeight) : 0
+  const focusErrorWeight = state.lens === 'back' ? 1 - lockWeight : 0
+  const defocusSigmaPx = state.defocusSigmaPx * focusErrorWeight
+  const backFocusSigmaPx = scene.subjectBox ? state.backFocusSigmaPx * focusErrorWeight : 0
   const closeSigmaPx =
     CLOSE_FOCUS_SIGMA_PX * Math.max(0, 1 - state.distanceFactor / state.minFocusDistanceFactor)
 
@@ -43,7 +52,8 @@ export function getGroundTruth(scene: Scene, state: OpticsState, timeMs: number)
   return {
     subjectExposureEv: exposureEv - backlightEv,
     surroundExposureEv: exposureEv + backlightEv * BACKLIGHT_SURROUND_FRACTION,
-    blurSigmaPx: Math.hypot(defocusSigmaPx, closeSigmaPx) * state.zoomFactor,
+    blurSigmaPx: Math.hypot(defocusSigmaPx, closeSigmaPx, backFocusSigmaPx) * state.zoomFactor,
+    surroundBlurSigmaPx: Math.hypot(defocusSigmaPx, closeSigmaPx) * state.zoomFactor,
     // Shot noise grows with the square root of the sensor gain.
     noiseSigma: BASE_NOISE_SIGMA * 2 ** (Math.max(0, state.lowLightEv + compensationEv) / 2),
     subjectBox: scene.subjectBox && mapPhotoRectToImage(view, scene.subjectBox),
@@ -68,6 +78,7 @@ export function applyFocusPoint(
       startWeight: getLockWeight(state.subjectLock, timeMs),
       targetWeight: isOnSubject ? 1 : 0,
       startTimeMs: timeMs,
+      photoPoint: point ? mapImagePointToPhoto(view, point) : state.subjectLock.photoPoint,
     },
   }
 }
@@ -78,7 +89,7 @@ export function isImageChanging(state: OpticsState, timeMs: number): boolean {
   return shakeRadPerS > 0 || getLockWeight(subjectLock, timeMs) !== subjectLock.targetWeight
 }
 
-function getLockWeight(lock: SubjectLock, timeMs: number): number {
+export function getLockWeight(lock: SubjectLock, timeMs: number): number {
   const remainingFraction = clampNumber(1 - (timeMs - lock.startTimeMs) / FOCUS_SETTLE_MS, 0, 1)
   return lock.targetWeight + (lock.startWeight - lock.targetWeight) * remainingFraction
 }

@@ -1,11 +1,13 @@
 import { FRAME_LONG_EDGE_PX } from '@smidge/core/coaching/limits'
-import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
+import type { PixelSize, RgbaImage } from '@smidge/core/geometry/types'
 import { applyDefocusBlur, applyMotionBlur } from './blur'
-import { exposeImage, shadeRegion } from './exposure'
-import { getGroundTruth, type GroundTruth } from './lens-response'
+import { exposeImage } from './exposure'
+import { getGroundTruth, getLockWeight, type GroundTruth } from './lens-response'
 import type { OpticsState } from './optics-state'
 import { createMipLevels, resampleView } from './resample'
 import type { Scene } from './scenes'
+import { measureSpotChangeEv } from './spot-metering'
+import { applySubjectLayer, type SubjectLayer } from './subject-layer'
 import {
   getImageExtent,
   getViewTransform,
@@ -26,6 +28,7 @@ export interface OutputFormat {
 }
 
 export interface OpticsRenderer {
+  scene: Scene
   /** Deterministic: `timeMs` also seeds the noise. The default format is that of coaching frames. */
   renderImage(state: OpticsState, timeMs: number, format?: OutputFormat): RgbaImage
 }
@@ -34,7 +37,7 @@ export interface OpticsRenderer {
 interface Projection {
   size: PixelSize
   view: ViewTransform
-  shadow: { box: NormalizedRect; gain: number } | null
+  subjectLayer: SubjectLayer | null
   blurSigmaPx: number
   streakPx: { x: number; y: number }
 }
@@ -46,29 +49,41 @@ export function createOpticsRenderer(scene: Scene, photo: RgbaImage): OpticsRend
   let data = new Float32Array()
   let scratch = new Float32Array()
 
-  function projectScene({ size, view, shadow, blurSigmaPx, streakPx }: Projection): void {
+  function projectScene({ size, view, subjectLayer, blurSigmaPx, streakPx }: Projection): void {
     if (data.length !== 3 * size.width * size.height) {
       data = new Float32Array(3 * size.width * size.height)
       scratch = new Float32Array(data.length)
     }
     const image = { width: size.width, height: size.height, data }
     resampleView(mipLevels, view, scene.subjectBox, image)
-    if (shadow) shadeRegion(image, shadow.box, shadow.gain)
+    if (subjectLayer) applySubjectLayer(image, subjectLayer, scratch)
     applyDefocusBlur(image, blurSigmaPx, scratch)
     applyMotionBlur(image, streakPx, scratch)
   }
 
+  function getMeteringEv(
+    { subjectLock }: OpticsState,
+    timeMs: number,
+    view: ViewTransform
+  ): number {
+    if (!scene.hasSpotMetering || !subjectLock.photoPoint) return 0
+    const changeEv = measureSpotChangeEv(mipLevels, view, subjectLock.photoPoint)
+    return getLockWeight(subjectLock, timeMs) * changeEv
+  }
+
   return {
+    scene,
     renderImage(state, timeMs, format = { space: 'frame', longEdgePx: FRAME_LONG_EDGE_PX }) {
       const truth = getGroundTruth(scene, state, timeMs)
       const projection = getProjection(scene, state, timeMs, truth, format)
       const key = JSON.stringify(projection)
       if (key !== cachedKey) projectScene(projection)
       cachedKey = key
+      const exposureEv = truth.surroundExposureEv + getMeteringEv(state, timeMs, projection.view)
       return exposeImage(
         { width: projection.size.width, height: projection.size.height, data },
         {
-          gain: 2 ** (state.isLensCovered ? COVERED_LENS_EV : truth.surroundExposureEv),
+          gain: 2 ** (state.isLensCovered ? COVERED_LENS_EV : exposureEv),
           // Smaller pixels are noisier, so that the noise is the same after downscaling.
           noiseSigma: (truth.noiseSigma * format.longEdgePx) / FRAME_LONG_EDGE_PX,
           noiseSeed: timeMs,
@@ -91,15 +106,21 @@ function getProjection(
   const nextView = getViewTransform(scene, state, timeMs + 1, space)
   const centerAfterOneMs = mapPhotoPointToImage(view, nextView.center)
   const shadowGain = Math.fround(2 ** (truth.subjectExposureEv - truth.surroundExposureEv))
-  const frameSigmaPx = state.isLensCovered ? COVERED_LENS_SIGMA_PX : truth.blurSigmaPx
+  const frameSigmaPx = state.isLensCovered ? COVERED_LENS_SIGMA_PX : truth.surroundBlurSigmaPx
+  const subjectSigmaPx = Math.sqrt(truth.blurSigmaPx ** 2 - truth.surroundBlurSigmaPx ** 2)
+  const pixelScale = longEdgePx / FRAME_LONG_EDGE_PX
   return {
     size,
     view,
-    shadow:
-      scene.subjectBox && shadowGain < 1
-        ? { box: mapPhotoRectToImage(view, scene.subjectBox), gain: shadowGain }
+    subjectLayer:
+      scene.subjectBox && (shadowGain < 1 || subjectSigmaPx > 0)
+        ? {
+            box: mapPhotoRectToImage(view, scene.subjectBox),
+            gain: shadowGain,
+            blurSigmaPx: subjectSigmaPx * pixelScale,
+          }
         : null,
-    blurSigmaPx: (frameSigmaPx * longEdgePx) / FRAME_LONG_EDGE_PX,
+    blurSigmaPx: frameSigmaPx * pixelScale,
     streakPx: {
       x: (centerAfterOneMs.x - 0.5) * size.width * SHUTTER_TIME_MS,
       y: (centerAfterOneMs.y - 0.5) * size.height * SHUTTER_TIME_MS,

@@ -4,6 +4,7 @@ import {
   type Lens,
 } from '@smidge/core/camera/camera-state'
 import type { DeviceRotationDegrees } from '@smidge/core/camera/motion'
+import type { NormalizedPoint } from '@smidge/core/geometry/types'
 
 /** Faults of the light and the lens. At their neutral values the photo is reproduced as it is. */
 export interface SceneConditions {
@@ -15,6 +16,8 @@ export interface SceneConditions {
   backlightEv: number
   /** Blur until the subject is tapped, as a standard deviation on a 512 px frame at 1× zoom. */
   defocusSigmaPx: number
+  /** As `defocusSigmaPx`, but only inside `subjectBox`: the lens is focused on the background. */
+  backFocusSigmaPx: number
   /** The lens cannot focus while `distanceFactor` is below this value. */
   minFocusDistanceFactor: number
   isLensCovered: boolean
@@ -42,6 +45,8 @@ export interface SubjectLock {
   startWeight: number
   targetWeight: number
   startTimeMs: number
+  /** The last tapped point, in fractions of the photo. */
+  photoPoint?: NormalizedPoint
 }
 
 /** What the app sets through a camera session. */
@@ -66,6 +71,7 @@ export const NEUTRAL_ENVIRONMENT: SceneConditions & PhonePose = {
   lowLightEv: 0,
   backlightEv: 0,
   defocusSigmaPx: 0,
+  backFocusSigmaPx: 0,
   minFocusDistanceFactor: 0.5,
   isLensCovered: false,
   offsetRight: 0,

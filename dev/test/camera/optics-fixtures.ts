@@ -26,13 +26,13 @@ export function createState(overrides: Partial<OpticsState> = {}): OpticsState {
   return { ...NEUTRAL_OPTICS_STATE, ...overrides }
 }
 
-export function createTestRenderer(getLevel: (x: number, y: number) => number) {
+export function createTestRenderer(getLevel: (x: number, y: number) => number, scene = TEST_SCENE) {
   const data = new Uint8Array(4 * PHOTO_EDGE_PX ** 2)
   for (let index = 0; index < PHOTO_EDGE_PX ** 2; index++) {
     const level = getLevel(index % PHOTO_EDGE_PX, Math.floor(index / PHOTO_EDGE_PX))
     data.fill(level, 4 * index, 4 * index + 3)
   }
-  return createOpticsRenderer(TEST_SCENE, { ...TEST_SCENE.photoSize, data })
+  return createOpticsRenderer(scene, { ...scene.photoSize, data })
 }
 
 /** Centroid (image fractions) and variance (px²) of the linear light above the noise floor. */
