@@ -20,7 +20,8 @@ export interface FrameEvaluation {
 export function createFrameResponse(
   sampler: FrameSampler,
   sceneAnalysis: SceneAnalysis,
-  cameraState: CameraState
+  cameraState: CameraState,
+  latchedCueIds: CueContext['latchedCueIds'] = []
 ): FrameEvaluation {
   const { sceneType, subject } = sceneAnalysis
   const context: CueContext = {
@@ -32,7 +33,7 @@ export function createFrameResponse(
     subjectSpeedPerS: 0,
     cameraState,
     motion: null,
-    latchedCueIds: [],
+    latchedCueIds,
   }
   const cues = evaluateCues(context)
   if (cues.every(({ id }) => CUE_DEFINITIONS[id].isUnverifiable)) {
