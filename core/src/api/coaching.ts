@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { coachTipSchema } from '../coaching/cue'
+import { END_REASONS } from '../coaching/limits'
 import { sceneAnalysisSchema, sceneTypeSchema } from '../coaching/scene-analysis'
 import { entitlementSchema } from '../entitlement/entitlement'
 
@@ -7,7 +8,7 @@ import { entitlementSchema } from '../entitlement/entitlement'
 export const CAMERA_STATE_QUERY_PARAMETER = 'camera'
 
 const sessionStateSchema = z.enum(['active', 'ended', 'failed'])
-const endReasonSchema = z.enum(['stopped', 'captured', 'expired', 'backgrounded', 'failed'])
+const endReasonSchema = z.enum(END_REASONS)
 
 export const startSessionRequestSchema = z.object({ id: z.uuid().optional() })
 export const startSessionResponseSchema = z.object({

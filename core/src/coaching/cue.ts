@@ -1,45 +1,39 @@
 import { z } from 'zod'
 import type { NormalizedPoint, NormalizedRect } from '../geometry/types'
+import { CUE_FAMILIES, FAMILY_POLICIES, type CuePolicy, type FamilyPolicy } from './cues/cue-policy'
+import { EXPOSURE_CUES, EXPOSURE_DETAILS } from './cues/exposure-cues'
+import { FOCUS_CUES, FOCUS_DETAILS } from './cues/focus-cues'
+import { FRAMING_CUES, FRAMING_DETAILS } from './cues/framing-cues'
+import { IDEA_CUES, IDEA_DETAILS } from './cues/idea-cues'
+
+const CUE_TABLE = { ...EXPOSURE_CUES, ...FOCUS_CUES, ...FRAMING_CUES, ...IDEA_CUES }
+
+export const CUE_DETAIL_VALUES = {
+  ...EXPOSURE_DETAILS,
+  ...FOCUS_DETAILS,
+  ...FRAMING_DETAILS,
+  ...IDEA_DETAILS,
+}
+
+export type CueId = keyof typeof CUE_TABLE
+export type FaultCueId = CueIdOfRole<'fault'>
+export type VerdictCueId = CueIdOfRole<'verdict'>
+
+type CueRole<Id extends CueId> = (typeof FAMILY_POLICIES)[(typeof CUE_TABLE)[Id]['family']]['role']
+type CueIdOfRole<Role> = { [Id in CueId]: CueRole<Id> extends Role ? Id : never }[CueId]
+
+/** Each cue's own policy, merged with its family's. */
+export const CUE_POLICIES = Object.fromEntries(
+  Object.entries<CuePolicy<CueId>>(CUE_TABLE).map(([id, policy]) => [
+    id,
+    { ...FAMILY_POLICIES[policy.family], ...policy },
+  ])
+) as Record<CueId, CuePolicy<CueId> & FamilyPolicy>
 
 /** In priority order, highest first. */
-export const CUE_IDS = [
-  'lens_occlusion',
-  'backlight',
-  'overexposure',
-  'underexposure',
-  'low_light',
-  'camera_shake',
-  'subject_motion',
-  'subject_defocus',
-  'min_focus_distance',
-  'zoom_out',
-  'zoom_in',
-  'zoom_excessive',
-  'rotate_left',
-  'rotate_right',
-  'move_left',
-  'move_right',
-  'move_back',
-  'tilt_up',
-  'tilt_down',
-  'pose_turn_left',
-  'pose_turn_right',
-  'pose_chin_up',
-  'pose_chin_down',
-  'pose_look_at_camera',
-  'pose_turn_shoulders',
-  'pose_close_gaps',
-  'pose_eye_level',
-  'style_person',
-  'style_landscape',
-  'style_pet',
-  'style_food',
-  'style_night',
-  'style_document',
-  'style_other',
-  'no_subject',
-  'capture_ready',
-] as const
+export const CUE_IDS = CUE_FAMILIES.flatMap((family) =>
+  (Object.keys(CUE_TABLE) as CueId[]).filter((id) => CUE_TABLE[id].family === family)
+)
 
 export const MAX_TIP_LENGTH = 120
 
@@ -51,7 +45,6 @@ export const coachTipSchema = z.object({
   cueId: cueIdSchema,
 })
 
-export type CueId = z.infer<typeof cueIdSchema>
 export type TipKind = z.infer<typeof tipKindSchema>
 export type CoachTip = z.infer<typeof coachTipSchema>
 
@@ -68,15 +61,48 @@ export type FramingGuide =
   | { type: 'level'; rollDegrees: number }
   | { type: 'distance' }
 
+/** Facts that a rule passes to the wording. The machine reads none of them. */
+export type CueDetails = {
+  -readonly [Name in keyof typeof CUE_DETAIL_VALUES]?: (typeof CUE_DETAIL_VALUES)[Name][number]
+}
+
 /** A detected fault and its correction. */
-export interface Cue {
+export interface Cue extends CueDetails {
   id: CueId
   /** Distance from the target in the cue's own unit. It falls to 0 as the user corrects the fault. */
   errorMagnitude: number
   /** Null when no camera control can clear the fault. */
   correction: Correction | null
   guide?: FramingGuide
-  isSubjectCutOff?: boolean
+}
+
+/** The stages of a cue on screen. The machine selects one, and `tips/` has a phrase for each. */
+export const CUE_PHASES = [
+  'instruction',
+  // Confirms the previous correction and gives this instruction in one text.
+  'chained',
+  // The instruction was ignored.
+  'rewording',
+  // Progress while the target is still far.
+  'continuing',
+  'improving',
+  // Alternates with `improving`, because a repeated text is not spoken.
+  'finishing',
+  // Overcorrecting the opposite cue raised this one.
+  'overshot',
+  // The control moves away from the target.
+  'wrongDirection',
+  'confirmation',
+  // The cue ends after one adjustment with its condition present.
+  'compromise',
+  // The instruction was followed without effect.
+  'ineffective',
+] as const
+
+export type CuePhase = (typeof CUE_PHASES)[number]
+
+export function isFaultCue(cue: Cue): cue is Cue & { id: FaultCueId } {
+  return CUE_POLICIES[cue.id].role === 'fault'
 }
 
 /** Sort comparator: negative when `first` has the higher priority. */

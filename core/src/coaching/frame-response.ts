@@ -1,13 +1,12 @@
 import type { FrameResponse } from '../api/coaching'
 import type { CameraState } from '../camera/camera-state'
-import type { Cue } from './cue'
+import { CUE_POLICIES, type Cue } from './cue'
 import type { FrameSampler } from './metrics/frame-sampler'
 import { measureFrame } from './metrics/measure-frame'
 import type { CueContext } from './rules/cue-context'
 import { evaluateCues, getVerdictCueId } from './rules/evaluate-cues'
 import type { SceneAnalysis } from './scene-analysis'
 import { estimateSubjectExtent } from './subject-extent'
-import { CUE_DEFINITIONS } from './tips/cue-definitions'
 import { formatTip } from './tips/format-tip'
 
 export interface FrameEvaluation {
@@ -36,7 +35,7 @@ export function createFrameResponse(
     latchedCueIds,
   }
   const cues = evaluateCues(context)
-  if (cues.every(({ id }) => CUE_DEFINITIONS[id].isUnverifiable)) {
+  if (cues.every(({ id }) => CUE_POLICIES[id].role === 'remark')) {
     cues.push({ id: getVerdictCueId(context), errorMagnitude: 0, correction: null })
   }
   const tip = formatTip(cues[0].id, {

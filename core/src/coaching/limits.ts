@@ -8,3 +8,6 @@ export const MAX_FRAME_BYTES = 256 * 1024
 export const MAX_FRAME_EDGE_PX = 1_024
 /** The server believes that no tip arrived only while it has sent at most this many. */
 export const MAX_UNDELIVERED_TIP_COUNT = 2
+
+export const END_REASONS = ['stopped', 'captured', 'expired', 'backgrounded', 'failed'] as const
+export type EndReason = (typeof END_REASONS)[number]

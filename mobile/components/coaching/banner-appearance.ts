@@ -1,6 +1,5 @@
-import type { CueId } from '@smidge/core/coaching/cue'
+import { CUE_POLICIES, type CueId } from '@smidge/core/coaching/cue'
 import type { BannerPhase, BannerView } from '@smidge/core/coaching/machine/banner-view'
-import { CUE_DEFINITIONS } from '@smidge/core/coaching/tips/cue-definitions'
 import type { NoticeId } from '@smidge/core/coaching/tips/status-texts'
 import type { LucideIcon } from 'lucide-react-native'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
@@ -60,6 +59,8 @@ const ICON_BY_CUE_ID: Partial<Record<CueId, LucideIcon>> = {
   overexposure: SunDim,
   underexposure: Sun,
   low_light: Lightbulb,
+  bright_background: SunDim,
+  dark_background: Sun,
   camera_shake: Vibrate,
   subject_motion: Hourglass,
   subject_defocus: Focus,
@@ -96,10 +97,10 @@ export function getBannerAppearance(
 }
 
 function getCueIcon(cueId: CueId): LucideIcon | undefined {
-  const { kind, isUnverifiable } = CUE_DEFINITIONS[cueId]
-  if (isUnverifiable) return Sparkles
+  const { family } = CUE_POLICIES[cueId]
+  if (family === 'style') return Sparkles
   // A pose cue has no arrow, because the subject's left is not the photographer's.
-  return ICON_BY_CUE_ID[cueId] ?? (kind === 'pose' ? ScanFace : undefined)
+  return ICON_BY_CUE_ID[cueId] ?? (family === 'pose' ? ScanFace : undefined)
 }
 
 function getFilledColors(color: ColorToken): BannerColors {

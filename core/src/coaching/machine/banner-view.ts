@@ -1,9 +1,7 @@
-import type { Correction, Cue, CueId, FramingGuide } from '../cue'
-import { CUE_DEFINITIONS } from '../tips/cue-definitions'
+import { type Correction, type Cue, type CueId, type CuePhase, type FramingGuide } from '../cue'
 import { ADVISORY_WORDINGS } from '../tips/exposure-tips'
-import { formatTip, selectPhrase } from '../tips/format-tip'
+import { formatRemainingFaults, formatTip, getCueLabel, selectPhrase } from '../tips/format-tip'
 import { NOTICE_TEXTS, WAITING_TEXT, WEAK_CONNECTION_TEXT } from '../tips/status-texts'
-import type { PhraseKey } from '../tips/types'
 import type { CoachState } from './coach-state'
 import type { CueStep, VerdictStep } from './guidance/guidance-state'
 import { selectIsConnectionWeak, selectTipContext } from './selectors'
@@ -95,15 +93,13 @@ function getConfirmationHeader(
   { confirmedCue, phraseKey, startedAtMs }: CueStep
 ): Pick<BannerView, 'label' | 'phase'> | null {
   const isShown = phraseKey === 'chained' && timeMs - startedAtMs < CONFIRMATION_DISPLAY_MS
-  return confirmedCue && isShown
-    ? { label: CUE_DEFINITIONS[confirmedCue.id].topic, phase: 'resolved' }
-    : null
+  return confirmedCue && isShown ? { label: getCueLabel(confirmedCue.id), phase: 'resolved' } : null
 }
 
 function getVerdictView(state: CoachState, step: VerdictStep): BannerView {
   const { cueId, caveatCue, serverText } = step
   const text = caveatCue
-    ? formatCue(state, caveatCue, 'caveat')
+    ? formatRemainingFaults([{ cueId: caveatCue.id, context: selectTipContext(state, caveatCue) }])
     : (serverText ?? formatTip(cueId, selectTipContext(state, null)).text)
   const view = createCueView(cueId, cueId === 'capture_ready' ? 'ready' : 'active', text)
   const raised = state.guidance.raisedCues.find(({ cue }) => cue.id === caveatCue?.id)
@@ -111,10 +107,19 @@ function getVerdictView(state: CoachState, step: VerdictStep): BannerView {
 }
 
 function createCueView(cueId: CueId, phase: BannerPhase, text: string): BannerView {
-  return { ...WAITING_VIEW, label: CUE_DEFINITIONS[cueId].topic, text, cueId, phase }
+  return {
+    ...WAITING_VIEW,
+    label: phase === 'ready' ? 'Ready' : getCueLabel(cueId),
+    text,
+    cueId,
+    phase,
+  }
 }
 
-export function formatCue(state: CoachState, cue: Cue, phraseKey: PhraseKey): string {
+export function formatCue(state: CoachState, cue: Cue, phraseKey: CuePhase): string {
   const { isScreenReaderEnabled } = state.device.preferences
-  return formatTip(cue.id, selectTipContext(state, cue), { phraseKey, isScreenReaderEnabled }).text
+  return formatTip(cue.id, selectTipContext(state, cue), {
+    phase: phraseKey,
+    isScreenReaderEnabled,
+  }).text
 }

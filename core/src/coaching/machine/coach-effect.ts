@@ -1,4 +1,4 @@
-import type { EndReason } from '../../api/coaching'
+import type { EndReason } from '../limits'
 
 /** Work for the caller of `reduceCoachState`, to be run in order. */
 export type CoachEffect =

@@ -1,8 +1,10 @@
-import type { EndReason, FrameResponse } from '../../api/coaching'
 import type { CameraState } from '../../camera/camera-state'
 import type { FrameCrop } from '../../camera/frame-projection'
 import type { MotionState } from '../../camera/motion'
+import type { CoachTip } from '../cue'
+import type { EndReason } from '../limits'
 import type { FrameMetrics } from '../metrics/frame-metrics'
+import type { SceneAnalysis } from '../scene-analysis'
 
 /** `timeMs` is read from any monotonic clock. */
 export type CoachEvent = CoachInput & { timeMs: number }
@@ -19,7 +21,7 @@ export type CoachInput =
   /** Any event advances the timers; this one stands in when no frame could be measured. */
   | { type: 'clock_ticked' }
   | { type: 'frame_measured'; metrics: FrameMetrics }
-  | { type: 'frame_succeeded'; requestId: number; response: FrameResponse }
+  | { type: 'frame_succeeded'; requestId: number; response: FrameReply }
   | { type: 'frame_failed'; requestId: number; reason: FrameFailureReason }
   /** A new `focusPoint` under an unchanged zoom and crop is a tap, which selects the subject. */
   | { type: 'camera_changed'; cameraState: CameraState; frameCrop: FrameCrop }
@@ -33,6 +35,11 @@ export type StartFailureReason = 'unreachable' | 'quota_exhausted' | 'rejected'
 
 /** `session_closed` is a 401, 404 or 409, after which no frame of this session can succeed. */
 export type FrameFailureReason = 'transient' | 'session_closed'
+
+export interface FrameReply {
+  tip: CoachTip
+  sceneAnalysis: SceneAnalysis
+}
 
 export interface CoachPreferences {
   isVoiceEnabled: boolean

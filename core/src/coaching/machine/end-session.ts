@@ -1,4 +1,4 @@
-import type { EndReason } from '../../api/coaching'
+import type { EndReason } from '../limits'
 import type { NoticeId } from '../tips/status-texts'
 import type { CoachEffect } from './coach-effect'
 import type { ActiveSession, CoachState, CoachTransition, StartingSession } from './coach-state'

@@ -1,6 +1,5 @@
-import type { FrameResponse } from '../../api/coaching'
 import { FRAME_TIMEOUT_MS, MAX_UNDELIVERED_TIP_COUNT, MIN_FRAME_INTERVAL_MS } from '../limits'
-import type { CoachEvent } from './coach-event'
+import type { CoachEvent, FrameReply } from './coach-event'
 import type { ActiveSession, CoachState, CoachTransition } from './coach-state'
 import { endSession, failSessionBeforeTip } from './end-session'
 import { applyFrameResponse } from './reduce-scene'
@@ -35,7 +34,7 @@ export function reduceFrameRequests(state: CoachState, event: CoachEvent): Coach
 function applySuccess(
   state: CoachState,
   session: ActiveSession,
-  response: FrameResponse,
+  response: FrameReply,
   viewpoint: Viewpoint
 ): CoachTransition {
   const connectedSession = { ...session, consecutiveFailureCount: 0 }

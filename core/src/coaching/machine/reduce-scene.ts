@@ -1,6 +1,5 @@
-import type { FrameResponse } from '../../api/coaching'
 import type { NormalizedPoint } from '../../geometry/types'
-import type { CoachEvent } from './coach-event'
+import type { CoachEvent, FrameReply } from './coach-event'
 import { INITIAL_COACH_STATE, type CoachState, type SceneState } from './coach-state'
 import { selectSceneAnalysis, selectViewpoint } from './selectors'
 import { filterSceneType } from './tracking/scene-type-filter'
@@ -38,7 +37,7 @@ export function reduceScene(state: CoachState, event: CoachEvent): CoachState {
 
 export function applyFrameResponse(
   scene: SceneState,
-  { sceneAnalysis: analysis, tip }: FrameResponse,
+  { sceneAnalysis: analysis, tip }: FrameReply,
   viewpoint: Viewpoint
 ): SceneState {
   const typeFilter = filterSceneType(scene.observation && scene.typeFilter, analysis)

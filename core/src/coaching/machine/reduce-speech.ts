@@ -1,7 +1,6 @@
 import { estimateSpeechDurationMs, getSpeechTimeoutMs } from '../../voice/speech-duration'
-import { CUE_DEFINITIONS } from '../tips/cue-definitions'
+import { CUE_POLICIES, type CuePhase } from '../cue'
 import { WEAK_CONNECTION_TEXT, type NoticeId } from '../tips/status-texts'
-import type { PhraseKey } from '../tips/types'
 import { selectBannerView } from './banner-view'
 import type { CoachEffect } from './coach-effect'
 import type { CoachEvent, CoachPreferences } from './coach-event'
@@ -88,9 +87,9 @@ function getPendingConfirmation(state: CoachState): SpeechState['pendingConfirma
       : state.speech.pendingConfirmation
   if (!confirmation || state.timeMs >= confirmation.expiresAtMs) return null
 
-  const { topic } = CUE_DEFINITIONS[confirmation.cueId]
+  const { family } = CUE_POLICIES[confirmation.cueId]
   const isContradicted = listActionableCues(state).some(
-    ({ cue }) => CUE_DEFINITIONS[cue.id].topic === topic
+    ({ cue }) => CUE_POLICIES[cue.id].family === family
   )
   return isContradicted || confirmation.text === state.speech.lastText ? null : confirmation
 }
@@ -128,12 +127,12 @@ function isBannerSpeakable(state: CoachState): boolean {
 }
 
 function isUserAdjusting(state: CoachState, step: CueStep): boolean {
-  const { errorScale, isUnverifiable } = CUE_DEFINITIONS[step.cue.id]
-  if (!errorScale) return !isUnverifiable && !isAdjustmentSettled(state)
+  const { errorScale, role } = CUE_POLICIES[step.cue.id]
+  if (!errorScale) return role !== 'remark' && !isAdjustmentSettled(state)
   const { progressAtMs, startedAtMs } = step
   return progressAtMs > startedAtMs && state.timeMs - progressAtMs < MOVEMENT_SETTLE_MS
 }
 
-function isUrgent(phraseKey: PhraseKey): boolean {
+function isUrgent(phraseKey: CuePhase): boolean {
   return phraseKey === 'chained' || phraseKey === 'overshot' || phraseKey === 'wrongDirection'
 }

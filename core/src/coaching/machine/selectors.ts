@@ -3,10 +3,9 @@ import type { Cue, CueId } from '../cue'
 import { SESSION_DURATION_MS } from '../limits'
 import type { CueContext } from '../rules/cue-context'
 import type { SceneAnalysis, SceneType, Subject } from '../scene-analysis'
-import { CUE_DEFINITIONS } from '../tips/cue-definitions'
 import type { TipContext } from '../tips/types'
 import type { CoachState } from './coach-state'
-import { findShownCueId } from './guidance/exclusion-groups'
+import { findShownCueId, getExclusionGroup } from './guidance/exclusion-groups'
 import type { GuidanceState } from './guidance/guidance-state'
 import { projectSceneAnalysis } from './tracking/project-analysis'
 import { projectTrackExtent, projectTrackSubject } from './tracking/subject-track'
@@ -76,11 +75,11 @@ export function selectCueContext(state: CoachState): CueContext | null {
 
 export function selectTipContext(state: CoachState, cue: Cue | null): TipContext {
   return {
+    ...cue,
     subjectLabel: state.scene.subjectTrack?.subject.label ?? null,
     sceneType: selectSceneType(state),
     lens: state.device.cameraState.lens,
     control: cue?.correction?.control ?? null,
-    isSubjectCutOff: cue?.isSubjectCutOff,
   }
 }
 
@@ -91,7 +90,7 @@ function listLatchedCueIds(guidance: GuidanceState): CueId[] {
     (id) =>
       (step.type === 'cue' && step.cue.id === id) ||
       dismissedCueIds.includes(id) ||
-      findShownCueId(guidance, CUE_DEFINITIONS[id].exclusionGroup) !== undefined ||
+      findShownCueId(guidance, getExclusionGroup(id)) !== undefined ||
       ineffectiveCues.some((cue) => cue.id === id)
   )
 }

@@ -1,13 +1,15 @@
-import { compareCuePriority, type Cue } from '../cue'
+import { compareCuePriority, type Cue, type VerdictCueId } from '../cue'
+import type { RuleInput } from '../cues/cue-policy'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
-import type { VerdictCueId } from '../tips/verdict-tips'
+import { listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
 import { evaluateExposureCues } from './exposure-rules'
 import { evaluateFocusCues } from './focus-rules'
 import { evaluateFramingCues } from './framing-rules'
-import { evaluateLevelCues } from './level-rule'
+import { evaluateLevelCues, measureRollDegrees } from './level-rule'
 import { evaluatePoseCues } from './pose-rules'
 import { evaluateStyleCues } from './style-rule'
+import { measureSubjectPlacement } from './subject-placement'
 import { evaluateZoomCues } from './zoom-rules'
 
 const CONTROL_RULES = [evaluateExposureCues, evaluateFocusCues, evaluateZoomCues]
@@ -23,4 +25,17 @@ export function evaluateCues(context: CueContext): Cue[] {
 /** What to say when there is no fault to coach. */
 export function getVerdictCueId({ subject, metrics }: CueContext): VerdictCueId {
   return !subject && isFeaturelessFrame(metrics) ? 'no_subject' : 'capture_ready'
+}
+
+export function hasRuleInput(context: CueContext, input: RuleInput): boolean {
+  switch (input) {
+    case 'roll':
+      return measureRollDegrees(context) !== null
+    case 'placement':
+      return measureSubjectPlacement(context) !== null
+    case 'head_angles':
+      return listSubjectFaces(context).some(({ headAngles }) => headAngles !== null)
+    case 'group':
+      return context.subject?.label === 'group'
+  }
 }

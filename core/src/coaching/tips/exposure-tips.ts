@@ -1,29 +1,19 @@
-import type { CueWording, TipContext, TipTable } from './types'
+import type { CueWording, FaultWording, TipContext, TipTable } from './types'
 import { getSubjectNames } from './subject-names'
 
-const EXPOSURE_CUE = { kind: 'exposure', topic: 'Brightness', isMeasuredOnDevice: true } as const
-
 export const EXPOSURE_TIPS = {
-  backlight: {
-    ...EXPOSURE_CUE,
-    oppositeCueId: 'overexposure',
-    escalationCueId: 'backlight',
-    getWording: getBacklightWording,
-  },
-  overexposure: {
-    ...EXPOSURE_CUE,
-    oppositeCueId: 'underexposure',
-    escalationCueId: 'overexposure',
-    getWording: getOverexposureWording,
-  },
-  underexposure: {
-    ...EXPOSURE_CUE,
-    oppositeCueId: 'overexposure',
-    escalationCueId: 'low_light',
-    isSingleStep: ({ sceneType }) => sceneType === 'night',
-    getWording: getUnderexposureWording,
-  },
-  low_light: { ...EXPOSURE_CUE, getWording: getLowLightWording },
+  backlight: getBacklightWording,
+  overexposure: getOverexposureWording,
+  underexposure: getUnderexposureWording,
+  low_light: getLowLightWording,
+  bright_background: () => ({
+    instruction: 'The background is bright. Slide down if you want more of it.',
+    screenReader: { instruction: 'The background is bright. Turn Brightness down to see more.' },
+  }),
+  dark_background: () => ({
+    instruction: 'The background is dark. Slide up if you want more of it.',
+    screenReader: { instruction: 'The background is dark. Turn Brightness up to see more.' },
+  }),
 } satisfies TipTable
 
 /** Shown outside a session, where the scene is unknown and there is no Fix it button. */
@@ -40,8 +30,6 @@ export const ADVISORY_WORDINGS = {
 
 export type AdvisoryCueId = keyof typeof ADVISORY_WORDINGS
 
-const DARK_CAVEAT = 'Still a bit dark, but ready when you are.'
-
 const BRIGHTEN_WORDING = {
   instruction: 'Too dark. Slide up to brighten.',
   chained: 'That’s it. Now slide up to brighten.',
@@ -50,7 +38,7 @@ const BRIGHTEN_WORDING = {
   overshot: 'Too far. Slide back up a smidge.',
   wrongDirection: 'Other way. Slide up.',
   compromise: 'That’s a good balance.',
-  caveat: DARK_CAVEAT,
+  faultName: 'dark',
   screenReader: {
     instruction: 'Too dark. Turn the Brightness control up.',
     chained: 'That’s it. Now turn the Brightness control up.',
@@ -58,14 +46,14 @@ const BRIGHTEN_WORDING = {
     overshot: 'Too far. Turn Brightness back up a smidge.',
     wrongDirection: 'Other way. Turn Brightness up.',
   },
-} satisfies CueWording
+} satisfies FaultWording
 
-function getBacklightWording(context: TipContext): CueWording {
+function getBacklightWording(context: TipContext): FaultWording {
   const { whole, tapTarget } = getSubjectNames(context)
   const diagnosis = `The light is behind ${whole}.`
   const outcomes = {
     confirmation: 'That’s it. Nicely lit.',
-    caveat: 'Still a bit shadowy, but ready when you are.',
+    faultName: 'in shadow',
   }
   if (context.control === 'focus') {
     return {
@@ -99,13 +87,13 @@ function getBacklightWording(context: TipContext): CueWording {
   }
 }
 
-function getOverexposureWording({ control }: TipContext): CueWording {
-  const caveat = 'Still bright in places, but ready when you are.'
+function getOverexposureWording({ control }: TipContext): FaultWording {
+  const faultName = 'too bright'
   if (control !== 'exposure') {
     return {
       instruction: 'Too bright here. Turn away from the light.',
       rewording: 'Try a spot with a little more shade.',
-      caveat,
+      faultName,
     }
   }
   return {
@@ -116,7 +104,7 @@ function getOverexposureWording({ control }: TipContext): CueWording {
     overshot: 'Too far. Slide back down a smidge.',
     wrongDirection: 'Other way. Slide down.',
     compromise: BRIGHTEN_WORDING.compromise,
-    caveat,
+    faultName,
     screenReader: {
       instruction: 'Too bright. Turn the Brightness control down.',
       chained: 'That’s it. Now turn the Brightness control down.',
@@ -127,7 +115,7 @@ function getOverexposureWording({ control }: TipContext): CueWording {
   }
 }
 
-function getUnderexposureWording(context: TipContext): CueWording {
+function getUnderexposureWording(context: TipContext): FaultWording {
   if (context.control !== 'exposure') return getLowLightWording(context)
   if (context.sceneType !== 'night') return BRIGHTEN_WORDING
   return {
@@ -141,7 +129,7 @@ function getUnderexposureWording(context: TipContext): CueWording {
   }
 }
 
-function getLowLightWording({ sceneType }: TipContext): CueWording {
+function getLowLightWording({ sceneType }: TipContext): FaultWording {
   const isOutdoors = sceneType === 'night' || sceneType === 'landscape'
   return {
     instruction: isOutdoors
@@ -149,6 +137,6 @@ function getLowLightWording({ sceneType }: TipContext): CueWording {
       : 'Turn on a light, or move near a window.',
     rewording: 'It needs more light. Try a brighter spot.',
     confirmation: 'That’s it. Better light.',
-    caveat: DARK_CAVEAT,
+    faultName: 'dark',
   }
 }

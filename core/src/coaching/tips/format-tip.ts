@@ -1,31 +1,87 @@
-import type { CoachTip, CueId } from '../cue'
-import { CUE_DEFINITIONS } from './cue-definitions'
-import type { CuePhrases, CueWording, PhraseKey, TipContext } from './types'
+import {
+  CUE_POLICIES,
+  type CoachTip,
+  type CueId,
+  type CuePhase,
+  type FaultCueId,
+  type TipKind,
+} from '../cue'
+import type { CueFamily } from '../cues/cue-policy'
+import { COMPOSITION_TIPS } from './composition-tips'
+import { EXPOSURE_TIPS } from './exposure-tips'
+import { FOCUS_TIPS } from './focus-tips'
+import { POSE_TIPS } from './pose-tips'
+import { STYLE_TIPS } from './style-tips'
+import type { CuePhrases, CueWording, TipContext, TipTable } from './types'
+import { VERDICT_TIPS } from './verdict-tips'
+import { ZOOM_TIPS } from './zoom-tips'
 
-const DEFAULT_CONFIRMATION = 'That’s it.'
+export const CUE_WORDINGS: Required<TipTable> = {
+  ...EXPOSURE_TIPS,
+  ...FOCUS_TIPS,
+  ...ZOOM_TIPS,
+  ...COMPOSITION_TIPS,
+  ...POSE_TIPS,
+  ...STYLE_TIPS,
+  ...VERDICT_TIPS,
+}
+
+/** `label` heads the banner, and `kind` classifies the tip in the HTTP API. */
+const FAMILY_HEADINGS: Record<CueFamily, { label: string; kind: TipKind }> = {
+  lens: { label: 'Lens', kind: 'control' },
+  brightness: { label: 'Brightness', kind: 'exposure' },
+  steadiness: { label: 'Steady', kind: 'control' },
+  focus: { label: 'Focus', kind: 'control' },
+  zoom: { label: 'Zoom', kind: 'control' },
+  level: { label: 'Level', kind: 'composition' },
+  framing: { label: 'Framing', kind: 'composition' },
+  pose: { label: 'Pose', kind: 'pose' },
+  angle: { label: 'Angle', kind: 'pose' },
+  background: { label: 'Background', kind: 'exposure' },
+  style: { label: 'Idea', kind: 'composition' },
+  verdict: { label: 'Coach', kind: 'composition' },
+}
 
 export interface TipOptions {
-  phraseKey?: PhraseKey
+  phase?: CuePhase
   isScreenReaderEnabled?: boolean
 }
 
 export function formatTip(cueId: CueId, context: TipContext, options: TipOptions = {}): CoachTip {
-  const { kind, getWording } = CUE_DEFINITIONS[cueId]
-  return { kind, cueId, text: selectPhrase(getWording(context), options) }
+  const { kind } = FAMILY_HEADINGS[CUE_POLICIES[cueId].family]
+  return { kind, cueId, text: selectPhrase(CUE_WORDINGS[cueId](context), options) }
 }
 
-/** A phrase that `wording` lacks falls back to its instruction. */
+export function getCueLabel(cueId: CueId): string {
+  return FAMILY_HEADINGS[CUE_POLICIES[cueId].family].label
+}
+
+/** Names each distinct fault, as in "Still dark and blurry. Shoot if you need to." */
+export function formatRemainingFaults(
+  faults: readonly { cueId: FaultCueId; context: TipContext }[]
+): string {
+  const names = [
+    ...new Set(faults.map(({ cueId, context }) => CUE_WORDINGS[cueId](context).faultName)),
+  ]
+  // Hermes has no Intl.ListFormat.
+  const nameList = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
+  return `Still ${nameList}. Shoot if you need to.`
+}
+
 export function selectPhrase(
   { screenReader, ...standardPhrases }: CueWording,
-  { phraseKey = 'instruction', isScreenReaderEnabled = false }: TipOptions
+  { phase = 'instruction', isScreenReaderEnabled = false }: TipOptions
 ): string {
+  const ownPhrases = { ...standardPhrases, ...(isScreenReaderEnabled && screenReader) }
   const phrases: CuePhrases = {
+    chained: `That’s it. ${ownPhrases.instruction}`,
     continuing: 'Keep going.',
+    improving: 'A smidge more.',
     finishing: 'Almost there. A smidge more.',
-    confirmation: DEFAULT_CONFIRMATION,
-    compromise: DEFAULT_CONFIRMATION,
-    ...standardPhrases,
-    ...(isScreenReaderEnabled ? screenReader : undefined),
+    confirmation: 'That’s it.',
+    compromise: 'That’s it.',
+    ineffective: 'That didn’t change it.',
+    ...ownPhrases,
   }
-  return phrases[phraseKey] ?? phrases.instruction
+  return phrases[phase] ?? phrases.instruction
 }

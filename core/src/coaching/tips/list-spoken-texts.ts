@@ -1,12 +1,11 @@
 import { lensSchema } from '../../camera/camera-state'
-import { CUE_IDS, type Correction } from '../cue'
+import { CUE_DETAIL_VALUES, CUE_IDS, CUE_PHASES, type Correction } from '../cue'
 import { SCENE_TYPES, subjectLabelSchema } from '../scene-analysis'
-import { CUE_DEFINITIONS } from './cue-definitions'
 import { ADVISORY_WORDINGS } from './exposure-tips'
-import { selectPhrase } from './format-tip'
+import { CUE_WORDINGS, selectPhrase } from './format-tip'
 import { NOTICE_TEXTS, WAITING_TEXT, WEAK_CONNECTION_TEXT } from './status-texts'
 import { STYLE_VARIANT_COUNT } from './style-tips'
-import { PHRASE_KEYS, type CueWording, type TipContext } from './types'
+import type { CueWording, TipContext } from './types'
 
 // A record, so that a new control fails to compile until it is listed.
 const CONTROLS: { [Control in Correction['control']]: Control } = {
@@ -30,8 +29,8 @@ export function listTipTexts(isScreenReaderEnabled: boolean): string[] {
     )
   )
   for (const wording of listDistinctWordings()) {
-    for (const phraseKey of PHRASE_KEYS) {
-      texts.add(selectPhrase(wording, { phraseKey, isScreenReaderEnabled }))
+    for (const phase of CUE_PHASES) {
+      texts.add(selectPhrase(wording, { phase, isScreenReaderEnabled }))
     }
   }
   return [...texts]
@@ -39,7 +38,7 @@ export function listTipTexts(isScreenReaderEnabled: boolean): string[] {
 
 function listDistinctWordings(): CueWording[] {
   const wordings = listTipContexts().flatMap((context) =>
-    CUE_IDS.map((cueId) => CUE_DEFINITIONS[cueId].getWording(context))
+    CUE_IDS.map((cueId) => CUE_WORDINGS[cueId](context))
   )
   return [...new Map(wordings.map((wording) => [JSON.stringify(wording), wording])).values()]
 }
@@ -47,8 +46,11 @@ function listDistinctWordings(): CueWording[] {
 function listTipContexts(): TipContext[] {
   // No cue reads more than one of these fields, so they need not be combined.
   const cueDetails = [
-    ...Object.values(CONTROLS).map((control) => ({ control })),
-    { control: null, isSubjectCutOff: true },
+    ...[null, ...Object.values(CONTROLS)].flatMap((control) =>
+      Object.entries(CUE_DETAIL_VALUES).flatMap(([name, values]) =>
+        values.map((value) => ({ control, [name]: value }))
+      )
+    ),
     ...Array.from({ length: STYLE_VARIANT_COUNT }, (_, variantIndex) => ({
       control: null,
       variantIndex,

@@ -1,5 +1,5 @@
 import { isSelfie } from './subject-names'
-import type { CueDefinition, TipContext, TipTable } from './types'
+import type { CueWording, TipContext, TipTable } from './types'
 
 export const STYLE_VARIANT_COUNT: StyleVariants['length'] = 4
 
@@ -72,15 +72,10 @@ export const STYLE_TIPS = {
   ]),
 } satisfies TipTable
 
-function defineStyleCue(listVariants: (context: TipContext) => StyleVariants): CueDefinition {
-  return {
-    kind: 'composition',
-    topic: 'Idea',
-    exclusionGroup: 'style',
-    isMeasuredOnDevice: false,
-    isUnverifiable: true,
-    getWording: (context) => ({
-      instruction: listVariants(context)[(context.variantIndex ?? 0) % STYLE_VARIANT_COUNT],
-    }),
-  }
+function defineStyleCue(
+  listVariants: (context: TipContext) => StyleVariants
+): (context: TipContext) => CueWording {
+  return (context) => ({
+    instruction: listVariants(context)[(context.variantIndex ?? 0) % STYLE_VARIANT_COUNT],
+  })
 }

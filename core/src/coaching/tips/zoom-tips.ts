@@ -1,11 +1,6 @@
 import type { CueWording, TipTable } from './types'
 import { getSubjectNames } from './subject-names'
 
-const ZOOM_CUE = { kind: 'control', topic: 'Zoom', isMeasuredOnDevice: true } as const
-
-/** Zooming out replaces most of the picture, so brightness set first would be set twice. */
-const BRIGHTNESS_CUE_IDS = ['backlight', 'overexposure', 'underexposure', 'low_light'] as const
-
 const WIDEN_PHRASES = {
   rewording: 'Put two fingers on the picture and slide them together.',
   improving: 'A smidge wider.',
@@ -19,76 +14,62 @@ const WIDEN_PHRASES = {
 } satisfies Partial<CueWording>
 
 export const ZOOM_TIPS = {
-  zoom_out: {
-    ...ZOOM_CUE,
-    oppositeCueId: 'zoom_in',
-    deferredCueIds: [...BRIGHTNESS_CUE_IDS, 'min_focus_distance'],
-    getWording: (context) => {
-      const { whole } = getSubjectNames(context)
-      const purpose =
-        context.subjectLabel === 'person' ? `to fit ${whole} in the picture` : `so ${whole} fits`
-      return {
-        ...WIDEN_PHRASES,
-        instruction: `Pinch in ${purpose}.`,
-        chained: `That’s it. Now pinch in ${purpose}.`,
-        // The part outside the frame is an estimate until the next reply, so this claims no fit.
-        confirmation: 'That’s better.',
-        caveat: 'It’s a tight fit, but ready when you are.',
-        screenReader: {
-          ...WIDEN_PHRASES.screenReader,
-          instruction: `Turn the Zoom control down ${purpose}.`,
-          chained: `That’s it. Now turn Zoom down ${purpose}.`,
-        },
-      }
-    },
-  },
-  zoom_in: {
-    ...ZOOM_CUE,
-    oppositeCueId: 'zoom_out',
-    getWording: (context) => {
-      const { whole } = getSubjectNames(context)
-      const outcomes = {
-        confirmation: 'That’s it. A good size.',
-        caveat: 'A little far away, but ready when you are.',
-      }
-      if (context.control !== 'zoom') {
-        return {
-          ...outcomes,
-          instruction: `Aim at ${whole} and move closer.`,
-          rewording: 'Still far away. Try a few steps closer.',
-        }
-      }
-      return {
-        ...outcomes,
-        instruction: `Spread two fingers to bring ${whole} closer.`,
-        chained: `That’s it. Now spread two fingers to bring ${whole} closer.`,
-        rewording: 'Put two fingers on the picture and slide them apart.',
-        improving: 'A smidge closer.',
-        overshot: 'Too far. Spread your fingers a smidge.',
-        wrongDirection: 'Other way. Spread your fingers apart.',
-        screenReader: {
-          instruction: `Turn the Zoom control up to bring ${whole} closer.`,
-          chained: `That’s it. Now turn Zoom up to bring ${whole} closer.`,
-          rewording: 'Use the Fix it button to get closer.',
-          overshot: 'Too far. Turn Zoom back up a smidge.',
-          wrongDirection: 'Other way. Turn Zoom up.',
-        },
-      }
-    },
-  },
-  zoom_excessive: {
-    ...ZOOM_CUE,
-    oppositeCueId: 'zoom_in',
-    deferredCueIds: [...BRIGHTNESS_CUE_IDS, 'subject_defocus', 'min_focus_distance'],
-    getWording: () => ({
+  zoom_out: (context) => {
+    const { whole } = getSubjectNames(context)
+    const purpose =
+      context.subjectLabel === 'person' ? `to fit ${whole} in the picture` : `so ${whole} fits`
+    return {
       ...WIDEN_PHRASES,
-      instruction: 'Zoom out and walk closer for a clearer picture.',
-      confirmation: 'That’s it. Much clearer.',
-      caveat: 'It may look grainy, but ready when you are.',
+      instruction: `Pinch in ${purpose}.`,
+      chained: `That’s it. Now pinch in ${purpose}.`,
+      // The part outside the frame is an estimate until the next reply, so this claims no fit.
+      confirmation: 'That’s better.',
+      faultName: 'cut off',
       screenReader: {
         ...WIDEN_PHRASES.screenReader,
-        instruction: 'Turn the Zoom control down for a clearer picture.',
+        instruction: `Turn the Zoom control down ${purpose}.`,
+        chained: `That’s it. Now turn Zoom down ${purpose}.`,
       },
-    }),
+    }
   },
+  zoom_in: (context) => {
+    const { whole } = getSubjectNames(context)
+    const outcomes = {
+      confirmation: 'That’s it. A good size.',
+      faultName: 'far away',
+    }
+    if (context.control !== 'zoom') {
+      return {
+        ...outcomes,
+        instruction: `Aim at ${whole} and move closer.`,
+        rewording: 'Still far away. Try a few steps closer.',
+      }
+    }
+    return {
+      ...outcomes,
+      instruction: `Spread two fingers to bring ${whole} closer.`,
+      chained: `That’s it. Now spread two fingers to bring ${whole} closer.`,
+      rewording: 'Put two fingers on the picture and slide them apart.',
+      improving: 'A smidge closer.',
+      overshot: 'Too far. Spread your fingers a smidge.',
+      wrongDirection: 'Other way. Spread your fingers apart.',
+      screenReader: {
+        instruction: `Turn the Zoom control up to bring ${whole} closer.`,
+        chained: `That’s it. Now turn Zoom up to bring ${whole} closer.`,
+        rewording: 'Use the Fix it button to get closer.',
+        overshot: 'Too far. Turn Zoom back up a smidge.',
+        wrongDirection: 'Other way. Turn Zoom up.',
+      },
+    }
+  },
+  zoom_excessive: () => ({
+    ...WIDEN_PHRASES,
+    instruction: 'Zoom out and walk closer for a clearer picture.',
+    confirmation: 'That’s it. Much clearer.',
+    faultName: 'grainy',
+    screenReader: {
+      ...WIDEN_PHRASES.screenReader,
+      instruction: 'Turn the Zoom control down for a clearer picture.',
+    },
+  }),
 } satisfies TipTable

@@ -45,7 +45,7 @@ describe('a tap that does not sharpen the picture', () => {
     coach.advanceTime(5_000)
     expect(coach.spokenTexts.slice(1)).toEqual([
       'That’s as sharp as it gets.',
-      'It may be a bit blurry, but ready when you are.',
+      'Still blurry. Shoot if you need to.',
     ])
   })
 })
@@ -69,7 +69,7 @@ describe('overexposure that no control can correct', () => {
     const coach = startCoach({ cues: [createCue('overexposure')] }, 4_000)
     expect(coach.spokenTexts).toEqual([
       'Too bright here. Turn away from the light.',
-      'Still bright in places, but ready when you are.',
+      'Still too bright. Shoot if you need to.',
     ])
   })
 })

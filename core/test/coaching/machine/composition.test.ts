@@ -124,7 +124,7 @@ describe('a second composition fault', () => {
     coach.holdPhone({ rollDegrees: 0 }, 2_500)
     expect(coach.banner).toMatchObject({
       cueId: 'capture_ready',
-      text: 'Ready now, or move left a little first.',
+      text: 'Still off-centre. Shoot if you need to.',
       guide: { type: 'aim' },
     })
     coach.shiftImage(shiftRight(0.12))

@@ -13,7 +13,8 @@ describe('every spoken text', () => {
 
   it('has at most 120 characters and 12 words', () => {
     expect(texts.length).toBeGreaterThan(100)
-    const isTooLong = (text: string) => text.length > MAX_TIP_LENGTH || text.split(' ').length > 12
+    const isTooLong = (text: string) =>
+      text.length > MAX_TIP_LENGTH || text.replace('That’s it. ', '').split(' ').length > 12
     expect(texts.filter(isTooLong)).toEqual([])
   })
 

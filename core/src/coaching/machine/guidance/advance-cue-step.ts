@@ -1,5 +1,4 @@
-import { compareCuePriority, type Cue } from '../../cue'
-import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import { CUE_POLICIES, compareCuePriority, type Cue } from '../../cue'
 import type { CoachState } from '../coach-state'
 import { ADVICE_DISPLAY_MS, INACTIVITY_TIMEOUT_MS, PREEMPTION_DELAY_MS } from '../timing'
 import {
@@ -23,21 +22,21 @@ import {
   listActionableCues,
   updateGuidance,
 } from './raised-cues'
-import { hasPhrase, startCueStep, startNextStep } from './start-step'
+import { hasProgress, startCueStep, startNextStep } from './start-step'
 
 /** Without a control change, the error must fall to this fraction to count as progress. */
 const PROGRESS_ERROR_RATIO = 0.6
 
 /** The lifecycle of the cue on screen. The first transition that applies ends its step. */
 export function advanceCueStep(previousState: CoachState, previousStep: CueStep): CoachState {
-  if (CUE_DEFINITIONS[previousStep.cue.id].isUnverifiable) {
+  if (CUE_POLICIES[previousStep.cue.id].role === 'remark') {
     return advanceAdviceStep(previousState, previousStep)
   }
   const { raisedCues } = previousState.guidance
   const raised = raisedCues.find(({ cue }) => isSameAdvice(cue, previousStep.cue))
   if (!raised) return advanceClearedCueStep(previousState, previousStep)
 
-  const { oppositeCueId } = CUE_DEFINITIONS[raised.cue.id]
+  const { oppositeCueId } = CUE_POLICIES[raised.cue.id]
   const opposite = raisedCues.find(
     (other) =>
       other.cue.id === oppositeCueId &&
@@ -46,7 +45,7 @@ export function advanceCueStep(previousState: CoachState, previousStep: CueStep)
   )
   const state = opposite ? suppressOpposite(previousState, raised.cue, opposite.cue) : previousState
   const hasConflict =
-    opposite !== undefined && CUE_DEFINITIONS[opposite.cue.id].oppositeCueId === raised.cue.id
+    opposite !== undefined && CUE_POLICIES[opposite.cue.id].oppositeCueId === raised.cue.id
   const step = trackProgress(state, { ...previousStep, hasConflict }, raised.cue)
   return (
     completeSingleStep(state, step) ??
@@ -87,15 +86,14 @@ function trackProgress(state: CoachState, previousStep: CueStep, latestCue: Cue)
   const isTargetFrozen = !isSettled && latestCue.correction?.control === 'exposure'
   const cue = isTargetFrozen ? { ...latestCue, correction: previousStep.cue.correction } : latestCue
   const step = { ...previousStep, cue, clearedAtMs: null }
-  const { errorScale } = CUE_DEFINITIONS[cue.id]
+  const { errorScale } = CUE_POLICIES[cue.id]
   if (errorScale) return trackErrorProgress(state, step, errorScale)
 
   const travelStops = getTravelStops(state, step)
   const gestureStops = travelStops - step.settledTravelStops
   if (Math.abs(gestureStops) < MIN_TRAVEL_STOPS) {
     const isCloser = cue.errorMagnitude < PROGRESS_ERROR_RATIO * step.initialCue.errorMagnitude
-    const isImproving =
-      isCloser && step.progressAtMs === step.startedAtMs && hasPhrase(state, cue, 'improving')
+    const isImproving = isCloser && step.progressAtMs === step.startedAtMs && hasProgress(cue)
     if (!isImproving || !isSettled) return step
     return { ...step, phraseKey: 'improving', progressCount: 1, progressAtMs: state.timeMs }
   }
@@ -129,9 +127,9 @@ function abandonIneffectiveControl(state: CoachState, step: CueStep): CoachState
   if (!isControlIneffective(state, step)) return null
   const ineffectiveCues = [...state.guidance.ineffectiveCues, step.cue]
   const nextState = updateGuidance(state, { step, ineffectiveCues })
-  if (CUE_DEFINITIONS[step.cue.id].escalationCueId) return nextState
+  if (CUE_POLICIES[step.cue.id].escalationCueId) return nextState
   const hasOtherRemedy = listActionableCues(nextState).some(({ cue }) => isSameTopic(cue, step.cue))
-  return hasPhrase(state, step.cue, 'ineffective') && !hasOtherRemedy
+  return step.cue.correction?.control === 'focus' && !hasOtherRemedy
     ? resolveCueStep(nextState, step, 'ineffective')
     : startNextStep(recordCueEnd(nextState, step))
 }
@@ -156,7 +154,7 @@ function preemptCue(state: CoachState, step: CueStep): CoachState | null {
 
 /** The user may be unable to change the light, so that advice does not hold up other cues. */
 function isYielding(state: CoachState, step: CueStep): boolean {
-  const isLightingAdvice = !step.cue.correction && CUE_DEFINITIONS[step.cue.id].kind === 'exposure'
+  const isLightingAdvice = !step.cue.correction && CUE_POLICIES[step.cue.id].family === 'brightness'
   // A clipped window or sky does not hold up the verdict either.
   if (isLightingAdvice && step.cue.id === 'overexposure') return true
   return (
@@ -166,7 +164,8 @@ function isYielding(state: CoachState, step: CueStep): boolean {
 }
 
 function applyInactivityTimeout(state: CoachState, step: CueStep): CoachState | null {
-  const { isBlocking, inactivityTimeoutMs = INACTIVITY_TIMEOUT_MS } = CUE_DEFINITIONS[step.cue.id]
+  const { isBlocking, role } = CUE_POLICIES[step.cue.id]
+  const inactivityTimeoutMs = role === 'suggestion' ? 5_000 : INACTIVITY_TIMEOUT_MS
   if (isYielding(state, step))
     return isAdviceDelivered(state, step) ? dismissCueStep(state, step) : null
   const inactiveMs = state.timeMs - Math.max(step.progressAtMs, step.rewordedAtMs ?? -Infinity)

@@ -1,5 +1,5 @@
-import { compareCuePriority, type Cue } from '../../cue'
-import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import { CUE_POLICIES, compareCuePriority, type Cue } from '../../cue'
+import { hasRuleInput } from '../../rules/evaluate-cues'
 import type { CoachState } from '../coach-state'
 import { selectCueContext } from '../selectors'
 import { CLEAR_HOLD_MS, STEP_TIMEOUT_MS } from '../timing'
@@ -9,6 +9,7 @@ import {
   hasUsedControl,
   MIN_TRAVEL_STOPS,
 } from './control-progress'
+import { getExclusionGroup } from './exclusion-groups'
 import type { CueStep, ResolvedStep } from './guidance-state'
 import {
   dismissCues,
@@ -17,7 +18,7 @@ import {
   listActionableCues,
   updateGuidance,
 } from './raised-cues'
-import { hasPhrase, startCueStep, startNextStep } from './start-step'
+import { startCueStep, startNextStep } from './start-step'
 
 /** A cue that comes and goes by itself this often, as hand tremor does, is dismissed. */
 const MAX_RECURRENCE_COUNT = 4
@@ -60,11 +61,11 @@ export function dismissCueStep(state: CoachState, step: CueStep): CoachState {
 /** Updates the history that later steps depend on. The caller replaces `step`. */
 export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
   const cueId = step.cue.id
-  const { exclusionGroup, isBlocking } = CUE_DEFINITIONS[cueId]
+  const { isBlocking } = CUE_POLICIES[cueId]
   const { recurrenceCounts } = state.guidance
   const isFollowed = hasUsedControl(state, step)
   const recurrenceCount = (recurrenceCounts[cueId] ?? 0) + (isFollowed || isBlocking ? 0 : 1)
-  const maxCount = exclusionGroup ? MAX_GROUPED_RECURRENCE_COUNT : MAX_RECURRENCE_COUNT
+  const maxCount = getExclusionGroup(cueId) ? MAX_GROUPED_RECURRENCE_COUNT : MAX_RECURRENCE_COUNT
   const recurringCueIds = recurrenceCount >= maxCount ? [cueId] : []
   // "Too far" would blame the user for a change that their control did not cause.
   const canFollowUp = isFollowed || step.cue.correction === null
@@ -79,29 +80,29 @@ export function recordCueEnd(state: CoachState, step: CueStep): CoachState {
 /** A correction that is already due follows in the confirmation's own text, without a pause. */
 function findChainedCue(state: CoachState, step: CueStep): Cue | null {
   const next = listActionableCues(state).at(0)
-  if (!next || !isCueHeld(state, next) || !hasPhrase(state, next.cue, 'chained')) return null
+  if (!next || !isCueHeld(state, next) || !next.cue.correction) return null
   return isSameTopic(next.cue, step.cue) ? null : next.cue
 }
 
 /** Whether `cue` may be why the fault of `step` is not measured, as shake hides missed focus. */
 function canHideFault(state: CoachState, cue: Cue, step: CueStep): boolean {
-  const { topic, kind, isBlocking } = CUE_DEFINITIONS[cue.id]
-  const clearedDefinition = CUE_DEFINITIONS[step.cue.id]
-  if (topic === clearedDefinition.topic) return true
-  if (clearedDefinition.isMeasurable) return isBlocking ?? false
+  const { family, isBlocking } = CUE_POLICIES[cue.id]
+  const clearedDefinition = CUE_POLICIES[step.cue.id]
+  if (family === clearedDefinition.family) return true
+  if (clearedDefinition.requiredInput) return isBlocking ?? false
   const isAdjusted = getTravelStops(state, step) >= MIN_TRAVEL_STOPS
   if (isAdjusted || compareCuePriority(cue, step.cue) > 0) return false
-  return step.tappedAtMs === null || kind === clearedDefinition.kind
+  return step.tappedAtMs === null || family !== 'brightness'
 }
 
 /** Whether the cue more likely cleared because the detector lost or resized the subject. */
 function isDetectorArtifact(state: CoachState, step: CueStep): boolean {
-  const { isMeasurable } = CUE_DEFINITIONS[step.cue.id]
+  const { requiredInput } = CUE_POLICIES[step.cue.id]
   const context = selectCueContext(state)
-  if (isMeasurable && context) return !isMeasurable(context)
+  if (requiredInput && context) return !hasRuleInput(context, requiredInput)
   const isSubjectLost = step.hadSubject && !state.scene.subjectTrack
   if (step.cue.correction?.control === 'zoom') {
     return isSubjectLost ? !hasReachedTarget(state, step) : !hasUsedControl(state, step)
   }
-  return isSubjectLost && !hasUsedControl(state, step) && !CUE_DEFINITIONS[step.cue.id].isBlocking
+  return isSubjectLost && !hasUsedControl(state, step) && !CUE_POLICIES[step.cue.id].isBlocking
 }

@@ -1,4 +1,4 @@
-import type { ErrorScale } from '../../tips/types'
+import type { ErrorScale } from '../../cues/cue-policy'
 import type { CoachState } from '../coach-state'
 import type { CueStep } from './guidance-state'
 

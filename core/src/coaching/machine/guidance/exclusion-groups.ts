@@ -1,5 +1,4 @@
-import type { CueId } from '../../cue'
-import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import { CUE_POLICIES, type CueId } from '../../cue'
 import type { CoachState } from '../coach-state'
 import type { GuidanceState } from './guidance-state'
 
@@ -10,9 +9,15 @@ export function isCueExcluded({ guidance, device }: CoachState, cueId: CueId): b
   if (SIZE_CUE_IDS.includes(cueId))
     return guidance.lockedZoomFactor === device.cameraState.zoomFactor
   if (cueId === 'move_back' && guidance.shownCueIds.includes('zoom_in')) return true
-  const { exclusionGroup, oppositeCueId } = CUE_DEFINITIONS[cueId]
-  const shownCueId = findShownCueId(guidance, exclusionGroup)
+  const { oppositeCueId } = CUE_POLICIES[cueId]
+  const shownCueId = findShownCueId(guidance, getExclusionGroup(cueId))
   return shownCueId !== undefined && shownCueId !== cueId && shownCueId !== oppositeCueId
+}
+
+export function getExclusionGroup(cueId: CueId): string | undefined {
+  const { family, role, isFollowedByMovement } = CUE_POLICIES[cueId]
+  if (role === 'fault') return isFollowedByMovement ? 'composition' : undefined
+  return role === 'suggestion' ? role : family
 }
 
 export function findShownCueId(
@@ -20,7 +25,7 @@ export function findShownCueId(
   exclusionGroup: string | undefined
 ): CueId | undefined {
   if (!exclusionGroup) return undefined
-  return shownCueIds.find((id) => CUE_DEFINITIONS[id].exclusionGroup === exclusionGroup)
+  return shownCueIds.find((id) => getExclusionGroup(id) === exclusionGroup)
 }
 
 /** The guidance fields that change when the step of `cueId` starts. */
@@ -30,7 +35,7 @@ export function recordShownCue(
 ): Pick<GuidanceState, 'shownCueIds' | 'lockedZoomFactor'> {
   const isSizeCoached =
     cueId === 'move_back' || guidance.shownCueIds.some((id) => SIZE_CUE_IDS.includes(id))
-  const isLocking = isSizeCoached && CUE_DEFINITIONS[cueId].exclusionGroup === 'composition'
+  const isLocking = isSizeCoached && getExclusionGroup(cueId) === 'composition'
   return {
     shownCueIds: [...new Set([...guidance.shownCueIds, cueId])],
     lockedZoomFactor: isLocking ? device.cameraState.zoomFactor : guidance.lockedZoomFactor,

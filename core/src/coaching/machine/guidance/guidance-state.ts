@@ -1,8 +1,6 @@
 import type { CameraState } from '../../../camera/camera-state'
-import type { Cue, CueId } from '../../cue'
+import type { Cue, CueId, CuePhase, FaultCueId, VerdictCueId } from '../../cue'
 import type { SceneType } from '../../scene-analysis'
-import type { PhraseKey } from '../../tips/types'
-import type { VerdictCueId } from '../../tips/verdict-tips'
 
 export interface GuidanceState {
   step: GuidanceStep
@@ -46,7 +44,7 @@ export interface CueStep {
   type: 'cue'
   startedAtMs: number
   cue: Cue
-  phraseKey: Exclude<PhraseKey, ResolvedStep['phraseKey'] | 'caveat'>
+  phraseKey: Exclude<CuePhase, ResolvedStep['phraseKey']>
   /** A fixed first text: the server's, a style tip, or a confirmation, which must not repeat. */
   instructionText: string | null
   /** The cue that this step's first text confirms. */
@@ -88,7 +86,7 @@ export interface VerdictStep {
   startedAtMs: number
   cueId: VerdictCueId
   /** A fault that was dismissed and is still present. */
-  caveatCue: Cue | null
+  caveatCue: (Cue & { id: FaultCueId }) | null
   serverText: string | null
   /** The last time at which the measurements gave this verdict. */
   verifiedAtMs: number

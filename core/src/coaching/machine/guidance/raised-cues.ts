@@ -1,11 +1,9 @@
 import { FULL_FRAME_RECT, getIntersectionOverUnion } from '../../../geometry/rect'
-import { compareCuePriority, type Cue, type CueId } from '../../cue'
+import { CUE_POLICIES, compareCuePriority, type Cue, type CueId } from '../../cue'
 import { evaluateCues } from '../../rules/evaluate-cues'
 import { isZoomed } from '../../rules/zoom-targets'
-import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
-import { isVerdictCueId } from '../../tips/verdict-tips'
 import type { CoachState } from '../coach-state'
-import { selectCueContext, selectSceneType, selectTipContext, selectViewpoint } from '../selectors'
+import { selectCueContext, selectSceneType, selectViewpoint } from '../selectors'
 import { CUE_HOLD_MS, TAP_SETTLE_MS } from '../timing'
 import { reprojectRect } from '../tracking/viewpoint'
 import { AT_TARGET_STOPS, getTargetOffsetStops } from './control-progress'
@@ -40,13 +38,11 @@ export function updateRaisedCues(state: CoachState): CoachState {
 
 /** The raised faults that may be shown, by priority. */
 export function listActionableCues(state: CoachState): RaisedCue[] {
-  const openCues = listOpenCues(state).filter(({ cue }) => !CUE_DEFINITIONS[cue.id].isUnverifiable)
+  const openCues = listOpenCues(state).filter(({ cue }) => CUE_POLICIES[cue.id].role !== 'remark')
   const waitingCueIds = [
-    ...openCues.flatMap(({ cue }) => CUE_DEFINITIONS[cue.id].deferredCueIds ?? []),
+    ...openCues.flatMap(({ cue }) => CUE_POLICIES[cue.id].deferredCueIds ?? []),
     ...listSideEffectCueIds(state),
-    ...(isFramingHiddenByBlur(state, openCues)
-      ? (CUE_DEFINITIONS.zoom_out.deferredCueIds ?? [])
-      : []),
+    ...(isFramingHiddenByBlur(state, openCues) ? (CUE_POLICIES.zoom_out.deferredCueIds ?? []) : []),
   ]
   return openCues.filter(({ cue }) => !waitingCueIds.includes(cue.id))
 }
@@ -63,7 +59,7 @@ export function isCueHeld({ timeMs, device }: CoachState, { cue, raisedAtMs }: R
 }
 
 export function isSingleStepCue(state: CoachState, cue: Cue): boolean {
-  return CUE_DEFINITIONS[cue.id].isSingleStep?.(selectTipContext(state, cue)) ?? false
+  return cue.id === 'underexposure' && selectSceneType(state) === 'night'
 }
 
 export function isSingleStepTaken(state: CoachState, cue: Cue): boolean {
@@ -76,7 +72,7 @@ export function isSameAdvice(first: Cue, second: Cue): boolean {
 }
 
 export function isSameTopic(first: Cue, second: Cue): boolean {
-  return CUE_DEFINITIONS[first.id].topic === CUE_DEFINITIONS[second.id].topic
+  return CUE_POLICIES[first.id].family === CUE_POLICIES[second.id].family
 }
 
 export function dismissCues(state: CoachState, cueIds: readonly CueId[]): CoachState {
@@ -103,7 +99,9 @@ function isFramingHiddenByBlur(
 /** Empty once the user adjusts a control, which then explains a new cue better. */
 function listSideEffectCueIds({ guidance: { step }, device }: CoachState): readonly CueId[] {
   if (!('cue' in step) || device.adjustedAtMs > step.startedAtMs) return []
-  return CUE_DEFINITIONS[step.cue.id].sideEffectCueIds ?? []
+  return CUE_POLICIES[step.cue.id].isFollowedByMovement
+    ? ['camera_shake', 'subject_motion', 'zoom_in', 'zoom_out']
+    : []
 }
 
 function listOpenCues(state: CoachState): RaisedCue[] {
@@ -122,8 +120,8 @@ function collectCues(state: CoachState): Cue[] {
   const context = selectCueContext(state)
   const cues = context ? evaluateCues(context) : []
   const id = state.scene.observation?.tip.cueId
-  if (!id || isVerdictCueId(id) || cues.some((cue) => cue.id === id)) return cues
-  if (context && CUE_DEFINITIONS[id].isMeasuredOnDevice) return cues
+  if (!id || CUE_POLICIES[id].role === 'verdict' || cues.some((cue) => cue.id === id)) return cues
+  if (context && CUE_POLICIES[id].isMeasuredOnDevice) return cues
   return isReplyCurrent(state) ? [...cues, { id, errorMagnitude: 1, correction: null }] : cues
 }
 
@@ -137,7 +135,7 @@ function isReplyCurrent(state: CoachState): boolean {
 }
 
 function escalateCue(state: CoachState, cue: Cue): Cue {
-  const { escalationCueId } = CUE_DEFINITIONS[cue.id]
+  const { escalationCueId } = CUE_POLICIES[cue.id]
   if (!escalationCueId || (cue.correction && !isControlExhausted(state, cue))) return cue
   return { ...cue, id: escalationCueId, correction: null }
 }

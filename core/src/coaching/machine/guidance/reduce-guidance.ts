@@ -1,4 +1,4 @@
-import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
+import { CUE_POLICIES } from '../../cue'
 import type { CoachEffect } from '../coach-effect'
 import { isTickEvent, type CoachEvent } from '../coach-event'
 import type { CoachState, CoachTransition } from '../coach-state'
@@ -96,8 +96,8 @@ function isNextStepKnown(state: CoachState, step: GuidanceStep): boolean {
   const first = listActionableCues(state).at(0)
   const isSceneKnown = hasFreshReply(state, step) || selectIsConnectionWeak(state)
   if (!first) return isSceneKnown && state.timeMs - state.guidance.actionableAtMs >= CUE_HOLD_MS
-  const { isMeasuredOnDevice, topic } = CUE_DEFINITIONS[first.cue.id]
-  const isFollowUp = step.type === 'resolved' && CUE_DEFINITIONS[step.cue.id].topic === topic
+  const { isMeasuredOnDevice, family } = CUE_POLICIES[first.cue.id]
+  const isFollowUp = step.type === 'resolved' && CUE_POLICIES[step.cue.id].family === family
   return isCueHeld(state, first) && (isMeasuredOnDevice || isFollowUp || isSceneKnown)
 }
 

@@ -1,15 +1,8 @@
-import type { Cue, CueId } from '../../cue'
+import { CUE_POLICIES, isFaultCue, type Cue, type CueId } from '../../cue'
 import { getVerdictCueId } from '../../rules/evaluate-cues'
-import { CUE_DEFINITIONS } from '../../tips/cue-definitions'
-import type { PhraseKey } from '../../tips/types'
 import { formatCue } from '../banner-view'
 import type { CoachState } from '../coach-state'
-import {
-  selectCueContext,
-  selectIsConnectionWeak,
-  selectSceneType,
-  selectTipContext,
-} from '../selectors'
+import { selectCueContext, selectIsConnectionWeak, selectSceneType } from '../selectors'
 import { FOLLOW_UP_WINDOW_MS } from '../timing'
 import { recordAdviceText, selectAdviceText } from './advice-text'
 import { isFarFromTarget } from './control-progress'
@@ -49,18 +42,15 @@ export function startCueStep(
 ): CoachState {
   const { timeMs } = state
   const previous = getFollowedUpStep(state, cue)
-  const isReversal = previous !== null && CUE_DEFINITIONS[previous.cue.id].oppositeCueId === cue.id
+  const isReversal = previous !== null && CUE_POLICIES[previous.cue.id].oppositeCueId === cue.id
   const reversalCount = (previous?.reversalCount ?? 0) + (isReversal ? 1 : 0)
   if (reversalCount > MAX_REVERSAL_COUNT) return startNextStep(dismissCues(state, [cue.id]))
 
   const isOvershoot = isReversal && previous.cue.correction?.control === cue.correction?.control
-  const phraseKey =
-    isOvershoot && hasPhrase(state, cue, 'overshot')
-      ? 'overshot'
-      : selectOpeningPhraseKey(state, cue, previous?.cue)
+  const phraseKey = isOvershoot ? 'overshot' : selectOpeningPhraseKey(state, cue, previous?.cue)
   const isEscalation = previous !== null && previous.cue.correction !== null && !cue.correction
   const serverText = getServerText(state, cue.id)
-  const { isUnverifiable } = CUE_DEFINITIONS[cue.id]
+  const isUnverifiable = CUE_POLICIES[cue.id].family === 'style'
   const adviceText = isUnverifiable ? selectAdviceText(state, cue, serverText) : null
   const step: CueStep = {
     type: 'cue',
@@ -87,7 +77,7 @@ export function startCueStep(
   // The advice does not return to a control that it has given up on.
   const ineffectiveCues = [
     ...state.guidance.ineffectiveCues,
-    ...(isEscalation && CUE_DEFINITIONS[previous.cue.id].escalationCueId ? [previous.cue] : []),
+    ...(isEscalation && CUE_POLICIES[previous.cue.id].escalationCueId ? [previous.cue] : []),
   ]
   const nextState = updateGuidance(state, {
     step,
@@ -111,8 +101,8 @@ export function createVerdictStep(state: CoachState): VerdictStep {
   }
 }
 
-export function hasPhrase(state: CoachState, cue: Cue, phraseKey: PhraseKey): boolean {
-  return phraseKey in CUE_DEFINITIONS[cue.id].getWording(selectTipContext(state, cue))
+export function hasProgress({ id, correction }: Cue): boolean {
+  return correction ? correction.control !== 'focus' : CUE_POLICIES[id].errorScale !== undefined
 }
 
 /** A cue that returns just after its confirmation resumes, instead of starting over. */
@@ -122,7 +112,7 @@ function selectOpeningPhraseKey(
   previousCue?: Cue
 ): CueStep['phraseKey'] {
   const isResumed = previousCue && isSameAdvice(previousCue, cue)
-  if (!isResumed || !hasPhrase(state, cue, 'improving')) return 'instruction'
+  if (!isResumed || !hasProgress(cue)) return 'instruction'
   return isFarFromTarget(state, cue) ? 'continuing' : 'improving'
 }
 
@@ -133,18 +123,17 @@ function getFollowedUpStep(
 ): GuidanceState['previousStep'] {
   const { previousStep } = guidance
   if (!previousStep || timeMs - previousStep.endedAtMs >= FOLLOW_UP_WINDOW_MS) return null
-  const isSameTopic = CUE_DEFINITIONS[previousStep.cue.id].topic === CUE_DEFINITIONS[cue.id].topic
+  const isSameTopic = CUE_POLICIES[previousStep.cue.id].family === CUE_POLICIES[cue.id].family
   return isSameTopic ? previousStep : null
 }
 
-function findCaveatCue(state: CoachState): Cue | null {
-  const hasCaveat = (cue: Cue): boolean =>
-    !isSingleStepTaken(state, cue) && hasPhrase(state, cue, 'caveat')
-  return state.guidance.raisedCues.map(({ cue }) => cue).find(hasCaveat) ?? null
+function findCaveatCue(state: CoachState): VerdictStep['caveatCue'] {
+  const faults = state.guidance.raisedCues.map(({ cue }) => cue).filter(isFaultCue)
+  return faults.find((cue) => !isSingleStepTaken(state, cue)) ?? null
 }
 
 function getServerText({ scene, device }: CoachState, cueId: CueId): string | null {
   const tip = scene.observation?.tip
-  const isDecidedOnDevice = device.metrics && CUE_DEFINITIONS[cueId].isMeasuredOnDevice
+  const isDecidedOnDevice = device.metrics && CUE_POLICIES[cueId].isMeasuredOnDevice
   return tip?.cueId === cueId && !isDecidedOnDevice ? tip.text : null
 }
