@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { createStore } from 'zustand'
+import { createToastStore } from '@/lib/notices/toast-store'
 import { settingsSchema } from '@/lib/settings/settings'
-import { createSpeechOutput } from '@/lib/speech/speech-output'
+import { createSpeechOutput, watchToasts } from '@/lib/speech/speech-output'
 
 const UTTERANCE_DURATION_MS = 1_000
 
@@ -111,5 +112,91 @@ describe('SpeechOutput', () => {
 
     resumeSecond()
     expect(calls).toEqual(['first', '[stop]', 'second'])
+  })
+})
+
+describe('setTips', () => {
+  it('skips a tip that is replaced during the previous utterance', async () => {
+    const { setTips, calls } = createSpeechFixture()
+    for (const text of ['first', 'obsolete', 'third']) setTips([text])
+    await vi.runAllTimersAsync()
+
+    expect(calls).toEqual(['first', 'third'])
+  })
+
+  it('speaks each listed tip once, in order, after other text', async () => {
+    const { setTips, speakText, calls } = createSpeechFixture()
+    setTips(['confirmation', 'verdict'])
+    void speakText('notice')
+    await vi.runAllTimersAsync()
+    setTips(['confirmation', 'verdict'])
+
+    expect(calls).toEqual(['confirmation', 'notice', 'verdict'])
+  })
+
+  it('repeats a tip only after a different one', async () => {
+    const { setTips, calls } = createSpeechFixture()
+    for (const texts of [['first'], [], ['first'], ['second'], ['first']]) {
+      setTips(texts)
+      await vi.runAllTimersAsync()
+    }
+
+    expect(calls).toEqual(['first', 'second', 'first'])
+  })
+
+  it('speaks the listed tip once voiceEnabled is turned on', () => {
+    const { setTips, calls, settingsStore } = createSpeechFixture({ voiceEnabled: false })
+    setTips(['tip'])
+    expect(calls).toEqual([])
+    settingsStore.setState({ voiceEnabled: true })
+    setTips(['tip'])
+    expect(calls).toEqual(['tip'])
+  })
+
+  it('stops a tip, but no other text, on resetTips', () => {
+    const { setTips, resetTips, speakText, calls } = createSpeechFixture()
+    setTips(['tip', 'next tip'])
+    resetTips()
+    void speakText('3')
+    resetTips()
+
+    expect(calls).toEqual(['tip', '[stop]', '3'])
+  })
+})
+
+describe('speakOutcome', () => {
+  it('speaks a toast only until every caller has left hands-free mode', async () => {
+    const { calls, ...speechOutput } = createSpeechFixture()
+    const toastStore = createToastStore()
+    watchToasts(toastStore, speechOutput)
+    toastStore.showToast({ text: 'before' })
+    const exitFunctions = [speechOutput.enterHandsFreeMode(), speechOutput.enterHandsFreeMode()]
+    for (const text of ['during', 'after']) {
+      exitFunctions.pop()()
+      toastStore.showToast({ text })
+    }
+    await vi.runAllTimersAsync()
+
+    expect(calls).toEqual(['during'])
+  })
+
+  it('replaces a waiting outcome only with one of the same topic', async () => {
+    const { speakOutcome, speakText, enterHandsFreeMode, calls } = createSpeechFixture()
+    enterHandsFreeMode()
+    void speakText('1')
+    speakOutcome('not saved')
+    speakOutcome('Amber', 'filter')
+    speakOutcome('Birch', 'filter')
+    await vi.runAllTimersAsync()
+
+    expect(calls).toEqual(['1', 'not saved', 'Birch'])
+  })
+
+  it('announces to a screen reader outside hands-free mode', () => {
+    const { speakOutcome, screenReader } = createSpeechFixture()
+    screenReader.setState({ isEnabled: true })
+    speakOutcome('not saved')
+
+    expect(screenReader.announceText).toHaveBeenCalledExactlyOnceWith('not saved')
   })
 })
