@@ -47,7 +47,7 @@ export function CoachButton(): ReactNode {
       <Text
         allowFontScaling={false}
         className="font-sans-semibold text-[13px] leading-[16px] text-primary-foreground">
-        Coach
+        {isIdle ? 'Coach' : 'End'}
       </Text>
     </Pressable>
   )
