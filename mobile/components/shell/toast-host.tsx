@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { getDockInset } from '@/components/coaching/markers/marker-layout'
 import { useBannerMetrics } from '@/components/coaching/use-banner-dock'
-import { useAnnouncement, useIsScreenReaderEnabled } from '@/components/runtime/device-hooks'
+import { useIsScreenReaderEnabled } from '@/components/runtime/device-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
 import { Notice } from '@/components/ui/notice'
@@ -20,7 +20,6 @@ export function ToastHost(): ReactNode {
   const isScreenReaderEnabled = useIsScreenReaderEnabled()
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
   const top = useToastTop()
-  useAnnouncement(toast?.text, toast)
 
   useEffect(() => {
     // An error must not be missed, and a screen reader takes many swipes to reach an action.

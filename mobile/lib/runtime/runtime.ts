@@ -17,7 +17,7 @@ import {
 import { createPhotoStorage, type PhotoStorage } from '@/lib/photos/photo-storage'
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
-import { createSpeechOutput, type SpeechOutput } from '@/lib/speech/speech-output'
+import { createSpeechOutput, watchToasts, type SpeechOutput } from '@/lib/speech/speech-output'
 import { loadSupportController, type SupportController } from '@/lib/support/support-controller'
 import { createVoiceController, type VoiceController } from '@/lib/voice/voice-controller'
 import { loadBaseRuntime, type BaseRuntime } from './base-runtime'
@@ -42,6 +42,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const cameraController = createCameraController(baseRuntime)
   const cameraRenderer = createCameraRenderer(cameraController, services.jpegEncoder)
   const speechOutput = createSpeechOutput(baseRuntime)
+  watchToasts(baseRuntime.toastStore, speechOutput)
   const coachRunner = await loadCoachRunner({
     ...baseRuntime,
     cameraController,
