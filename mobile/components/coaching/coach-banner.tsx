@@ -7,7 +7,7 @@ import { OverlayView } from '@/components/ui/overlay-view'
 import { BannerCard } from './banner-card'
 import type { ViewfinderInsets } from './banner-dock'
 import { getDockInset } from './markers/marker-layout'
-import { useBannerDock, useBannerMetrics } from './use-banner-dock'
+import { useBannerDocking, useBannerMetrics } from './use-banner-dock'
 
 interface CoachBannerProps {
   /** The distances from the parent's top and bottom edges to the viewfinder's. */
@@ -18,9 +18,10 @@ interface CoachBannerProps {
 export function CoachBanner({ viewfinderInsets: { top, bottom } }: CoachBannerProps): ReactNode {
   const view = useCoachState(selectBannerView)
   const dockInset = useCameraStore(getDockInset)
-  const dock = useBannerDock(view)
+  const dock = useBannerMetrics((metrics) => metrics.dock)
   const isInViewfinder = dock === 'top' || dock === 'bottom'
 
+  useBannerDocking(view)
   useEffect(() => {
     useBannerMetrics.setState({ viewfinderInsets: { top, bottom } })
   }, [top, bottom])

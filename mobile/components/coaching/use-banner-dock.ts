@@ -1,7 +1,7 @@
-import { selectBannerView, type BannerView } from '@smidge/core/coaching/machine/banner-view'
-import { useState } from 'react'
+import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
+import { useLayoutEffect, useState } from 'react'
 import { create } from 'zustand'
-import { useCameraStore, useCaptureState, useCoachState } from '@/components/runtime/store-hooks'
+import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
 import {
   getCountdownSpan,
   getMarkerSpan,
@@ -11,6 +11,7 @@ import {
 import type { BannerDock } from './markers/marker-layout'
 
 interface BannerMetrics {
+  dock: BannerDock
   /** In layout points; 0 without a banner. */
   height: number
   /** The rendered text size as a multiple of the default. */
@@ -18,27 +19,29 @@ interface BannerMetrics {
   viewfinderInsets: ViewfinderInsets
 }
 
-/** Written by the banner's layout callbacks, and read by the markers that must stay clear of it. */
+/** Written only by the banner, and read by the views that must stay clear of it. */
 export const useBannerMetrics = create<BannerMetrics>(() => ({
+  dock: 'bottom',
   height: 0,
   textScale: 1,
   viewfinderInsets: { top: 0, bottom: 0 },
 }))
 
-/** Moves the banner off the marker or the countdown. A confirmation stays where its cue was. */
-export function useBannerDock(view: BannerView | null): BannerDock {
+/**
+ * Keeps `dock` off the marker or the countdown, and at its cue's dock during a confirmation.
+ * Only `CoachBanner` calls it.
+ */
+export function useBannerDocking(view: BannerView | null): void {
   const metrics = useBannerMetrics()
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
-  const [previousDock, setPreviousDock] = useState<BannerDock>('bottom')
   const dock = useCameraStore((layout): BannerDock => {
-    if (view?.phase === 'resolved' && !view.correction) return previousDock
+    if (view?.phase === 'resolved' && !view.correction) return metrics.dock
     const span = isCountingDown
       ? getCountdownSpan(layout)
       : view && getMarkerSpan(view, metrics.height, layout)
-    return span ? selectBannerDock(previousDock, span, metrics, layout) : 'bottom'
+    return span ? selectBannerDock(metrics.dock, span, metrics, layout) : 'bottom'
   })
-  if (dock !== previousDock) setPreviousDock(dock)
-  return dock
+  useLayoutEffect(() => useBannerMetrics.setState({ dock }), [dock])
 }
 
 /**
@@ -46,7 +49,7 @@ export function useBannerDock(view: BannerView | null): BannerDock {
  * at any other dock. While `isLatched` it only grows, so that no control moves under a finger.
  */
 export function useBannerOverhang(isLatched = false): number | null {
-  const dock = useBannerDock(useCoachState(selectBannerView))
+  const dock = useBannerMetrics((metrics) => metrics.dock)
   const excessPx = useBannerMetrics((metrics) => metrics.height - metrics.viewfinderInsets.bottom)
   const [previousPx, setPreviousPx] = useState<number | null>(null)
   const minPx = isLatched ? (previousPx ?? 0) : 0

@@ -1,9 +1,8 @@
 import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
-import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
 import { selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
 import { useState, type ReactNode } from 'react'
 import { Pressable } from 'react-native'
-import { useBannerDock, useBannerMetrics } from '@/components/coaching/use-banner-dock'
+import { useBannerMetrics } from '@/components/coaching/use-banner-dock'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore, useCoachState, useVoiceState } from '@/components/runtime/store-hooks'
 import { OverlayView } from '@/components/ui/overlay-view'
@@ -26,7 +25,7 @@ export function VoiceCaption(): ReactNode {
   const [y, setY] = useState(0)
   const [height, setHeight] = useState(MIN_HEIGHT)
   const banner = {
-    dock: useBannerDock(useCoachState(selectBannerView)),
+    dock: useBannerMetrics((metrics) => metrics.dock),
     height: useBannerMetrics((metrics) => metrics.height),
   }
   const minWidth = useCameraStore(getPreviewSize).width
