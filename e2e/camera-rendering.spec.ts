@@ -6,7 +6,10 @@ import type { RgbaImage } from '@smidge/core/geometry/types'
 import { build } from 'esbuild'
 import { fileURLToPath } from 'node:url'
 import sharp, { type Sharp } from 'sharp'
+import filters from '../mobile/assets/filters/filters.json' with { type: 'json' }
 import type { FrameReadRequest } from './support/renderer-harness'
+
+const GRAY_LEVEL = 128
 
 test.beforeEach(async ({ page }) => {
   const entryPath = fileURLToPath(new URL('./support/renderer-harness.ts', import.meta.url))
@@ -79,10 +82,6 @@ test('encodes the upright frame as a JPEG', async ({ page }) => {
 test('applies a LUT to a photo and not to the coaching frame', async ({ page }) => {
   // An affine mapping, which trilinear interpolation reproduces between the nodes.
   const mapColor = ([red, green, blue]: number[]) => [255 - green, blue, red]
-  const nodeColors = Array.from({ length: 16 ** 3 }, (_, nodeIndex) =>
-    mapColor([0, 4, 8].map((bitOffset) => 17 * ((nodeIndex >> bitOffset) % 16)))
-  )
-  const lutAsset = { size: 16, rgbBase64: Buffer.from(nodeColors.flat()).toString('base64') }
   const sensorImage = createImage(48, 64, getHashedLevel)
   const expected = createImage(48, 64, (x, y, channel) => {
     return mapColor([0, 1, 2].map((inputChannel) => getHashedLevel(x, y, inputChannel)))[channel]
@@ -92,11 +91,64 @@ test('applies a LUT to a photo and not to the coaching frame', async ({ page }) 
     sensorImage,
     sensorImage,
     {},
-    { lutAsset }
+    // Ledger has no grain and no vignette.
+    { filterId: 'ledger', lutAsset: createLutAsset(mapColor) }
   )
   expect(getMaxError(photoData, expected)).toBeLessThanOrEqual(1)
   expect(maxError).toBe(0)
 })
+
+test('draws the grain of a reduced photo at a small size, and none for the coach', async ({
+  page,
+}) => {
+  const photo = await renderGrayPhoto(page, 'newsprint', 1800)
+  for (const width of [900, 300]) {
+    const { data, height } = await renderGrayPhoto(page, 'newsprint', width)
+    const expected = await runPipeline(createPipeline(photo).resize(width, height))
+    const deviation = Math.sqrt(getGrainCovariance(data, data))
+    const expectedDeviation = Math.sqrt(getGrainCovariance(expected.data, expected.data))
+    const correlation = getGrainCovariance(data, expected.data) / (deviation * expectedDeviation)
+    console.log(width, deviation, expectedDeviation, correlation)
+    expect(deviation).toBeGreaterThan(5)
+    expect(Math.abs(deviation / expectedDeviation - 1)).toBeLessThan(0.15)
+    expect(correlation).toBeGreaterThan(0.5)
+  }
+})
+
+test('darkens all four corners by the vignette, and not the center', async ({ page }) => {
+  const photo = await renderGrayPhoto(page, 'cobalt', 600)
+  const getLevel = (x: number, y: number) => photo.data[4 * (y * photo.width + x)]
+  const { vignette } = filters.find((filter) => filter.id === 'cobalt')!
+  for (const level of [getLevel(0, 0), getLevel(599, 0), getLevel(0, 799), getLevel(599, 799)]) {
+    expect(level / GRAY_LEVEL).toBeCloseTo(1 - vignette, 1)
+  }
+  expect(getLevel(300, 400) / GRAY_LEVEL).toBeCloseTo(1, 1)
+})
+
+/** Uses an identity LUT, and asserts that both coaching frames stay uniformly gray. */
+async function renderGrayPhoto(page: Page, filterId: string, width: number): Promise<RgbaImage> {
+  const image = createImage(48, 64, () => GRAY_LEVEL)
+  const photoSize = { width, height: (width * 4) / 3 }
+  const overrides = { filterId, photoSize, lutAsset: createLutAsset((color) => color) }
+  const { photoData, maxError, jpegImage } = await compareFrame(page, image, image, {}, overrides)
+  expect([maxError, getMaxError(jpegImage.data, image)]).toEqual([0, 0])
+  return { ...photoSize, data: photoData }
+}
+
+function getGrainCovariance(first: RgbaImage['data'], second: RgbaImage['data']): number {
+  let sum = 0
+  for (let offset = 0; offset < first.length; offset += 4) {
+    sum += (first[offset] - GRAY_LEVEL) * (second[offset] - GRAY_LEVEL)
+  }
+  return sum / (first.length / 4)
+}
+
+function createLutAsset(mapColor: (color: number[]) => number[]) {
+  const nodeColors = Array.from({ length: 16 ** 3 }, (_, nodeIndex) =>
+    mapColor([0, 4, 8].map((bitOffset) => 17 * ((nodeIndex >> bitOffset) % 16)))
+  )
+  return { size: 16, rgbBase64: Buffer.from(nodeColors.flat()).toString('base64') }
+}
 
 async function compareFrame(
   page: Page,
@@ -138,7 +190,7 @@ function createImage(width: number, height: number, getLevel: typeof getHashedLe
   return { width, height, data }
 }
 
-/** Neighbouring pixels differ widely, so any shift or interpolation shows. */
+/** Neighboring pixels differ widely, so any shift or interpolation shows. */
 function getHashedLevel(x: number, y: number, channel: number): number {
   return (x * 97 + y * 57 + x * y * 13 + channel * 83) % 256
 }

@@ -1,5 +1,6 @@
 // Runs in the browser: camera-rendering.spec.ts bundles it into a blank page.
 import type { NormalizedRect, PixelSize } from '@smidge/core/geometry/types'
+import { fromByteArray } from 'base64-js'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
 import { canvasJpegEncoder } from '../../dev/fakes/canvas-jpeg-encoder'
 import type { CameraGeometry } from '@smidge/core/camera/coordinate-spaces'
@@ -18,6 +19,10 @@ export interface FrameReadRequest {
   geometry: CameraGeometry
   region: NormalizedRect
   outputSize: PixelSize
+  /** Defaults to `outputSize`. */
+  photoSize?: PixelSize
+  filterId?: string
+  /** Replaces the LUT of `filterId`, whose grain and vignette still apply. */
   lutAsset?: LutAsset
 }
 
@@ -40,6 +45,8 @@ globalThis.readFrame = async ({
   geometry,
   region,
   outputSize,
+  photoSize = outputSize,
+  filterId,
   lutAsset,
   ...flips
 }) => {
@@ -58,15 +65,13 @@ globalThis.readFrame = async ({
   const textureRenderer = createTextureRenderer(gl, () => decodeLut(lutAsset!))
   const input = { textureRenderer, geometry, source: { texture, size, ...flips } }
   const frameReader = createFrameReader(() => input, canvasJpegEncoder)
-  const photoTarget = createOffscreenTarget(gl, outputSize)
-  drawFrame(input, photoTarget, lutAsset && 'test-filter')
+  const photoTarget = createOffscreenTarget(gl, photoSize)
+  drawFrame(input, photoTarget, filterId)
   return {
-    photoPixels: encodeBase64(readTargetPixels(gl, photoTarget)),
-    pixels: encodeBase64(frameReader.sampleFrame()!.readRegion(region, outputSize).data),
-    jpeg: encodeBase64(await frameReader.encodeFrame()),
+    photoPixels: fromByteArray(readTargetPixels(gl, photoTarget)),
+    pixels: fromByteArray(
+      Uint8Array.from(frameReader.sampleFrame()!.readRegion(region, outputSize).data)
+    ),
+    jpeg: fromByteArray(await frameReader.encodeFrame()),
   }
-}
-
-function encodeBase64(bytes: ArrayLike<number>): string {
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))
 }

@@ -5,19 +5,45 @@ import { z } from 'zod'
 /** A swatch is wide enough for this many letters. */
 export const MAX_FILTER_NAME_LENGTH = 9
 
+/** In strip order. */
+export const FILTER_FAMILIES = [
+  'portrait',
+  'consumer',
+  'slide',
+  'cinema',
+  'instant',
+  'faded',
+  'night',
+  'monochrome',
+] as const
+
+export type FilterFamily = (typeof FILTER_FAMILIES)[number]
+
+const lightTraitSchema = z.enum(['dark', 'bright', 'lowContrast', 'highContrast'])
+const colorTraitSchema = z.enum(['neutral', 'colorful', 'red', 'warm', 'green', 'blue'])
+
+export type PictureTrait = z.infer<typeof lightTraitSchema | typeof colorTraitSchema>
+
 export const filterSchema = z.object({
   id: z.string(),
   name: z.string().max(MAX_FILTER_NAME_LENGTH),
+  family: z.enum(FILTER_FAMILIES),
   /** The first tag is the scene that the filter suits best. */
   sceneTags: z.array(sceneTypeSchema).nonempty(),
+  /** The light and the color of the pictures that the filter is suggested for. */
+  pictureTraits: z.tuple([lightTraitSchema, colorTraitSchema]),
   tier: z.enum(['free', 'premium']),
   /** Relative to `assets/filters/luts`. */
   lutAsset: z.string(),
+  /** From none to the strongest and coarsest. */
+  grain: z.number().min(0).max(1),
+  /** The fraction by which the sRGB levels fall in the frame's corners. */
+  vignette: z.number().min(0).max(1),
 })
 
 export type Filter = z.infer<typeof filterSchema>
 
-/** Null is Original, which applies no LUT and is not in the catalogue. */
+/** Null is Original, which applies no LUT and is not in the catalog. */
 export type FilterId = string | null
 
 /** A 3D lookup table from sRGB to sRGB: `size`³ RGB nodes, with red varying fastest. */

@@ -35,7 +35,7 @@ export function drawFrame(
     target,
     filterId,
     transform: getFrameToSensorTransform(geometry),
-    // A centred crop can start on half a texel, where interpolation would blur every pixel.
+    // A centered crop can start on half a texel, where interpolation would blur every pixel.
     sampling: getFrameSize(geometry).width === target.size.width ? 'nearest' : 'area',
   })
 }

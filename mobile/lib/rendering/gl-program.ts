@@ -1,3 +1,5 @@
+import type { AffineTransform } from '@smidge/core/geometry/affine-transform'
+
 export function createProgram(
   gl: WebGL2RenderingContext,
   vertexSource: string,
@@ -16,6 +18,15 @@ export function createProgram(
     throw new Error(`linkProgram failed: ${gl.getProgramInfoLog(program)}\n${shaderLogs}`)
   }
   return program
+}
+
+/** Sets a `mat3` uniform of the current program. */
+export function setTransformUniform(
+  gl: WebGL2RenderingContext,
+  location: WebGLUniformLocation | null,
+  { a, b, c, d, e, f }: AffineTransform
+): void {
+  gl.uniformMatrix3fv(location, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
 }
 
 function compileShader(gl: WebGL2RenderingContext, type: GLenum, source: string): WebGLShader {

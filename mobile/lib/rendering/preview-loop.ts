@@ -1,5 +1,6 @@
 import {
   getPreviewToSensorTransform,
+  getViewfinderToFrameTransform,
   getViewfinderToPreviewTransform,
 } from '@smidge/core/camera/coordinate-spaces'
 import { composeTransforms } from '@smidge/core/geometry/affine-transform'
@@ -77,6 +78,7 @@ export function startPreviewLoop({
       transform,
       sampling: 'bilinear',
       filterId,
+      frameTransform: getViewfinderToFrameTransform(state),
     })
     gl.endFrameEXP()
   }

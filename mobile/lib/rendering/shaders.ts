@@ -14,8 +14,60 @@ void main() {
 }
 `
 
+/** Grain and vignette depend on the position in the frame only, so every size shows the same. */
+const FILTER_SOURCE = `
+uniform highp sampler3D lut;
+// Maps a target pixel to the frame's unit square.
+uniform mat3 pixelToFrame;
+// Maps a target pixel to a triangular lattice with one grain at each integer position.
+uniform mat3 pixelToGrain;
+uniform float grainAmplitude;
+uniform float vignette;
+
+// Levels 0 and 1 map to the centers of the first and last texels.
+vec3 applyLut(vec3 color) {
+  vec3 nodeCounts = vec3(textureSize(lut, 0));
+  return textureLod(lut, (color * (nodeCounts - 1.0) + 0.5) / nodeCounts, 0.0).rgb;
+}
+
+float getVignetteFactor(vec2 framePosition) {
+  vec2 offset = framePosition - 0.5;
+  float squaredRadius = 2.0 * dot(offset, offset);
+  return 1.0 - vignette * squaredRadius * (0.3 + 0.7 * squaredRadius);
+}
+
+// Returns values in [-1, 1]. 32-bit integers are exact on every GPU, unlike a hash made of sin().
+vec3 hashIndexes(uvec3 indexes) {
+  uvec3 hashes = indexes * 0x2c1b3c6du;
+  hashes = (hashes ^ (hashes >> 15u)) * 0x297a2d39u;
+  hashes = (hashes ^ (hashes >> 13u)) * 0x2c1b3c6du;
+  return vec3(ivec3(hashes >> 16u)) * (2.0 / 65535.0) - 1.0;
+}
+
+// Blends the three nearest grains. Normalized weights keep the variance equal at every position.
+float sampleGrain(vec2 position) {
+  ivec2 cell = ivec2(floor(position));
+  vec2 offset = position - vec2(cell);
+  float upper = max(offset.x, offset.y);
+  float lower = min(offset.x, offset.y);
+  const int ROW_STRIDE = 8191;
+  ivec3 indexSteps = ivec3(0, offset.x > offset.y ? 1 : ROW_STRIDE, ROW_STRIDE + 1);
+  vec3 grains = hashIndexes(uvec3(cell.x + cell.y * ROW_STRIDE + indexSteps));
+  return dot(grains, normalize(vec3(1.0 - upper, upper - lower, lower)));
+}
+
+vec3 applyFilter(vec3 sourceColor) {
+  vec3 pixel = vec3(gl_FragCoord.xy, 1.0);
+  // The vignette precedes the LUT, so the corners keep the filter's black level and shadow tint.
+  vec3 color = applyLut(sourceColor * getVignetteFactor((pixelToFrame * pixel).xy));
+  float luma = dot(color, vec3(0.2126, 0.7152, 0.0722));
+  float midtoneWeight = 4.0 * luma * (1.0 - luma);
+  return color + grainAmplitude * midtoneWeight * sampleGrain((pixelToGrain * pixel).xy);
+}
+`
+
 /** The options are compiled in, because branching on uniforms doubles a software draw's time. */
-export function createFragmentShaderSource(sampling: SamplingMode, hasLut: boolean): string {
+export function createFragmentShaderSource(sampling: SamplingMode, hasFilter: boolean): string {
   return `#version 300 es
 precision highp float;
 precision highp int;
@@ -23,7 +75,6 @@ precision highp int;
 uniform highp sampler2D source;
 // Maps a target pixel to texture coordinates. Only the shader knows a phone camera's texel counts.
 uniform mat3 pixelToTexture;
-uniform highp sampler3D lut;
 
 out vec4 outputColor;
 
@@ -62,16 +113,11 @@ vec3 sampleArea(vec2 uv) {
   return averageFootprint(uv * texelCounts, max(footprint, 1.0));
 }
 
-// Levels 0 and 1 map to the centres of the first and last texels.
-vec3 applyLut(vec3 color) {
-  vec3 nodeCounts = vec3(textureSize(lut, 0));
-  return textureLod(lut, (color * (nodeCounts - 1.0) + 0.5) / nodeCounts, 0.0).rgb;
-}
-
+${hasFilter ? FILTER_SOURCE : ''}
 void main() {
   vec2 uv = (pixelToTexture * vec3(gl_FragCoord.xy, 1.0)).xy;
   vec3 color = ${FUNCTION_NAME_BY_SAMPLING_MODE[sampling]}(uv);
-  outputColor = vec4(${hasLut ? 'applyLut(color)' : 'color'}, 1.0);
+  outputColor = vec4(${hasFilter ? 'applyFilter(color)' : 'color'}, 1.0);
 }
 `
 }

@@ -2,12 +2,15 @@ import {
   composeTransforms,
   createCenteredScale,
   createRectTransform,
+  IDENTITY_TRANSFORM,
   invertTransform,
   type AffineTransform,
 } from '@smidge/core/geometry/affine-transform'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
+import { getFilter } from '@/lib/filter-catalog/catalog'
 import type { FilterId } from '@/lib/filter-catalog/filter'
-import { createProgram } from './gl-program'
+import { createFilterUniformSetter, type FilterUniformSetter } from './filter-uniforms'
+import { createProgram, setTransformUniform } from './gl-program'
 import { createLutTextureCache, type LutLoader } from './lut-texture-cache'
 import type { RenderTarget, SourceTexture } from './render-target'
 import { createFragmentShaderSource, VERTEX_SHADER_SOURCE, type SamplingMode } from './shaders'
@@ -23,6 +26,8 @@ export interface DrawRequest {
   /** `area` averages every texel under a target pixel, so it does not alias at any reduction. */
   sampling: SamplingMode
   filterId?: FilterId
+  /** Maps the target's unit square to the frame's, for grain and vignette. Defaults to identity. */
+  frameTransform?: AffineTransform
 }
 
 /** Its GL objects live as long as the context. */
@@ -34,6 +39,7 @@ export interface TextureRenderer {
 interface ProgramVariant {
   program: WebGLProgram
   transformLocation: WebGLUniformLocation | null
+  setFilterUniforms?: FilterUniformSetter
 }
 
 export function createTextureRenderer(
@@ -44,15 +50,27 @@ export function createTextureRenderer(
   const variantsByKey: Partial<Record<string, ProgramVariant>> = {}
   const { bindLutTexture } = createLutTextureCache(gl, loadLut)
 
-  function getProgramVariant(sampling: SamplingMode, hasLut: boolean): ProgramVariant {
-    return (variantsByKey[`${sampling}:${hasLut}`] ??= createProgramVariant(gl, sampling, hasLut))
+  function getProgramVariant(sampling: SamplingMode, hasFilter: boolean): ProgramVariant {
+    return (variantsByKey[`${sampling}:${hasFilter}`] ??= createProgramVariant(
+      gl,
+      sampling,
+      hasFilter
+    ))
   }
 
   // The camera's own texture upload shares the context, so a draw assumes no earlier binding.
   function drawTexture(request: DrawRequest): void {
-    const { source, target, sampling, filterId } = request
-    const { program, transformLocation } = getProgramVariant(sampling, Boolean(filterId))
-    const { a, b, c, d, e, f } = getPixelToTextureTransform(request)
+    const { source, target, sampling, filterId, frameTransform = IDENTITY_TRANSFORM } = request
+    const { program, transformLocation, setFilterUniforms } = getProgramVariant(
+      sampling,
+      Boolean(filterId)
+    )
+    const pixelToTarget = getPixelToTargetTransform(target)
+    const pixelToTexture = composeTransforms(
+      pixelToTarget,
+      request.transform,
+      createCenteredScale(source.isFlippedX ? -1 : 1, source.isFlippedY ? -1 : 1)
+    )
 
     gl.bindFramebuffer(gl.FRAMEBUFFER, target.framebuffer)
     gl.viewport(0, 0, target.size.width, target.size.height)
@@ -61,9 +79,10 @@ export function createTextureRenderer(
     if (filterId) {
       gl.activeTexture(gl.TEXTURE0 + LUT_TEXTURE_UNIT)
       bindLutTexture(filterId)
+      setFilterUniforms?.(getFilter(filterId), composeTransforms(pixelToTarget, frameTransform))
     }
     bindSourceTexture(gl, source.texture)
-    gl.uniformMatrix3fv(transformLocation, false, Float32Array.of(a, b, 0, c, d, 0, e, f, 1))
+    setTransformUniform(gl, transformLocation, pixelToTexture)
     gl.drawArrays(gl.TRIANGLES, 0, 3)
   }
 
@@ -74,22 +93,22 @@ export function createTextureRenderer(
 function createProgramVariant(
   gl: WebGL2RenderingContext,
   sampling: SamplingMode,
-  hasLut: boolean
+  hasFilter: boolean
 ): ProgramVariant {
-  const fragmentSource = createFragmentShaderSource(sampling, hasLut)
+  const fragmentSource = createFragmentShaderSource(sampling, hasFilter)
   const program = createProgram(gl, VERTEX_SHADER_SOURCE, fragmentSource)
   gl.useProgram(program)
-  if (hasLut) gl.uniform1i(gl.getUniformLocation(program, 'lut'), LUT_TEXTURE_UNIT)
-  return { program, transformLocation: gl.getUniformLocation(program, 'pixelToTexture') }
+  const variant = { program, transformLocation: gl.getUniformLocation(program, 'pixelToTexture') }
+  if (!hasFilter) return variant
+  gl.uniform1i(gl.getUniformLocation(program, 'lut'), LUT_TEXTURE_UNIT)
+  return { ...variant, setFilterUniforms: createFilterUniformSetter(gl, program) }
 }
 
-function getPixelToTextureTransform({ source, target, transform }: DrawRequest): AffineTransform {
+function getPixelToTargetTransform(target: RenderTarget): AffineTransform {
   return composeTransforms(
     invertTransform(createRectTransform({ x: 0, y: 0, ...target.size })),
     // The drawing buffer is displayed with row 0 at the bottom.
-    createCenteredScale(1, target.framebuffer ? 1 : -1),
-    transform,
-    createCenteredScale(source.isFlippedX ? -1 : 1, source.isFlippedY ? -1 : 1)
+    createCenteredScale(1, target.framebuffer ? 1 : -1)
   )
 }
 

@@ -3,8 +3,7 @@ import type { Lut } from '@/lib/filter-catalog/filter'
 import { adjustHues } from './hue-adjustments'
 import type { Recipe } from './recipe'
 import { mapChannels, mixChannels, type RgbColor } from './rgb-color'
-import { applySplitToning } from './split-toning'
-import { applyToneCurve } from './tone-curve'
+import { applyToneCurve, applyToning } from './tone-stages'
 
 /** 255 is a multiple of 15, so every node lies on a whole 8-bit level. */
 const LUT_SIZE = 16
@@ -24,9 +23,9 @@ export function bakeLut(recipe: Recipe): Lut {
 
 export function applyRecipe(inputColor: RgbColor, recipe: Recipe): RgbColor {
   let color = applyLinearStages(inputColor, recipe)
-  color = clampColor(adjustHues(color, recipe.hueAdjustments, recipe.saturation))
+  color = clampColor(adjustHues(color, recipe))
   color = mapChannels(color, (level) => applyToneCurve(level, recipe.curve))
-  return clampColor(applySplitToning(color, recipe.toning))
+  return clampColor(applyToning(color, recipe.toning))
 }
 
 function applyLinearStages(color: RgbColor, { balance = {}, monochromeMix }: Recipe): RgbColor {
@@ -37,7 +36,7 @@ function applyLinearStages(color: RgbColor, { balance = {}, monochromeMix }: Rec
   return mapChannels(linearColor, (channelLevel, index) => {
     const level = monochromeMix ? mixChannels(linearColor, monochromeMix) : channelLevel
     const gain = 2 ** (exposureEv + channelGainsEv[index])
-    // The gain falls to 1 at white, so no highlight clips or takes a cast.
+    // The gain falls to 1 at white, so no highlight clips or is tinted.
     return encodeSrgb((gain * level) / (1 + (gain - 1) * level))
   })
 }

@@ -1,10 +1,15 @@
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { format, resolveConfig } from 'prettier'
-import type { Filter, LutAsset } from '@/lib/filter-catalog/filter'
+import {
+  FILTER_FAMILIES,
+  type Filter,
+  type FilterFamily,
+  type LutAsset,
+} from '@/lib/filter-catalog/filter'
 import { bakeLut } from './bake-lut'
 import type { Recipe } from './recipe'
-import { FREE_FILTER_NAMES, RECIPES } from './recipes'
+import { FREE_FILTER_NAMES, RECIPES_BY_FAMILY } from './recipes'
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/filters')
 const LUT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'luts')
@@ -13,28 +18,28 @@ void generateFilters()
 
 async function generateFilters(): Promise<void> {
   await mkdir(LUT_DIRECTORY, { recursive: true })
-  for (const recipe of RECIPES) {
-    const { size, rgbBytes } = bakeLut(recipe)
-    const asset: LutAsset = { size, rgbBase64: Buffer.from(rgbBytes).toString('base64') }
-    await writeJson(path.join(LUT_DIRECTORY, createFilter(recipe).lutAsset), asset)
+  const filters: Filter[] = []
+  for (const family of FILTER_FAMILIES) {
+    for (const recipe of RECIPES_BY_FAMILY[family]) {
+      const filter = createFilter(recipe, family)
+      const { size, rgbBytes } = bakeLut(recipe)
+      const asset: LutAsset = { size, rgbBase64: Buffer.from(rgbBytes).toString('base64') }
+      await writeJson(path.join(LUT_DIRECTORY, filter.lutAsset), asset)
+      filters.push(filter)
+    }
   }
 
-  const filters = RECIPES.map(createFilter).sort(
-    (first, second) => getSortIndex(first) - getSortIndex(second)
-  )
   await writeJson(path.join(OUTPUT_DIRECTORY, 'filters.json'), filters)
   await removeUnusedLuts(filters)
   console.log(`Wrote ${filters.length} filters to ${OUTPUT_DIRECTORY}`)
 }
 
-function createFilter({ name, sceneTags }: Recipe): Filter {
+function createFilter(recipe: Recipe, family: FilterFamily): Filter {
+  const { name, sceneTags, pictureTraits, grain, vignette } = recipe
   const id = name.toLowerCase()
   const tier = FREE_FILTER_NAMES.includes(name) ? 'free' : 'premium'
-  return { id, name, sceneTags, tier, lutAsset: `${id}.json` }
-}
-
-function getSortIndex({ name, tier }: Filter): number {
-  return tier === 'free' ? FREE_FILTER_NAMES.indexOf(name) : FREE_FILTER_NAMES.length
+  const lutAsset = `${id}.json`
+  return { id, name, family, sceneTags, pictureTraits, tier, lutAsset, grain, vignette }
 }
 
 /** The app bundles every file in the directory. */

@@ -10,8 +10,10 @@ const HUE_BANDS = {
   magenta: { centerDegrees: 330, radiusDegrees: 60 },
 }
 
-/** Near grey a hue is mostly noise, so `lightnessFactor` fades in over this chroma range. */
+/** Near gray a hue is mostly noise, so `lightnessFactor` fades in over this chroma range. */
 const FADE_IN_CHROMA = 0.1
+/** `density` fades in over this chroma range, so that it hardly darkens skin. */
+const DENSITY_CHROMA = 0.16
 
 interface HueAdjustment {
   band: keyof typeof HUE_BANDS
@@ -35,24 +37,31 @@ const HUE_ADJUSTMENTS = {
   tealBlues: { band: 'blue', shiftDegrees: -24, chromaFactor: 0.9 },
   deepBlues: { band: 'blue', chromaFactor: 1.18, lightnessFactor: 0.9 },
   paleBlues: { band: 'blue', shiftDegrees: -8, chromaFactor: 0.75, lightnessFactor: 1.07 },
-  violetBlues: { band: 'blue', shiftDegrees: 14 },
+  violetBlues: { band: 'blue', shiftDegrees: 10 },
   mutedBlues: { band: 'blue', chromaFactor: 0.5 },
   vividMagentas: { band: 'magenta', chromaFactor: 1.3 },
 } satisfies Record<string, HueAdjustment>
 
 export type HueAdjustmentName = keyof typeof HUE_ADJUSTMENTS
 
+export interface ColorResponse {
+  /** Chroma factor. */
+  saturation?: number
+  /** The fraction of lightness that a saturated color loses, as it does in subtractive dyes. */
+  density?: number
+  hueAdjustments?: HueAdjustmentName[]
+}
+
 export function adjustHues(
   color: RgbColor,
-  adjustmentNames: HueAdjustmentName[] = [],
-  saturation = 1
+  { saturation = 1, density = 0, hueAdjustments = [] }: ColorResponse
 ): RgbColor {
   const inputColor = convertToCulori(color)
   const { l, c, h = 0 } = oklch(inputColor)
   const chromaWeight = Math.tanh(c / FADE_IN_CHROMA)
   let [lightness, totalChromaFactor, hueDegrees] = [l, saturation, h]
 
-  for (const name of adjustmentNames) {
+  for (const name of hueAdjustments) {
     const adjustment: HueAdjustment = HUE_ADJUSTMENTS[name]
     const { band, shiftDegrees = 0, chromaFactor = 1, lightnessFactor = 1 } = adjustment
     const weight = getBandWeight(h, band)
@@ -63,7 +72,14 @@ export function adjustHues(
 
   // A boost tapers off towards the gamut's edge, where it would clip detail.
   if (totalChromaFactor > 1) totalChromaFactor **= 1 - hsv(inputColor).s ** 1.5
-  return convertFromCulori({ mode: 'oklch', l: lightness, c: c * totalChromaFactor, h: hueDegrees })
+  // Scaling lightness and chroma together keeps a color inside the gamut.
+  const densityFactor = 1 - density * Math.tanh((c / DENSITY_CHROMA) ** 2)
+  return convertFromCulori({
+    mode: 'oklch',
+    l: lightness * densityFactor,
+    c: c * totalChromaFactor * densityFactor,
+    h: hueDegrees,
+  })
 }
 
 function getBandWeight(hueDegrees: number, band: HueAdjustment['band']): number {

@@ -1,3 +1,4 @@
+import type { FilterFamily } from '@/lib/filter-catalog/filter'
 import { CINEMA_RECIPES } from './families/cinema'
 import { CONSUMER_RECIPES } from './families/consumer'
 import { FADED_RECIPES } from './families/faded'
@@ -8,37 +9,36 @@ import { PORTRAIT_RECIPES } from './families/portrait'
 import { SLIDE_RECIPES } from './families/slide'
 import type { Recipe } from './recipe'
 
-export const RECIPES: Recipe[] = [
-  ...PORTRAIT_RECIPES,
-  ...CONSUMER_RECIPES,
-  ...SLIDE_RECIPES,
-  ...CINEMA_RECIPES,
-  ...INSTANT_RECIPES,
-  ...FADED_RECIPES,
-  ...NIGHT_RECIPES,
-  ...MONOCHROME_RECIPES,
-]
+export const RECIPES_BY_FAMILY: Record<FilterFamily, Recipe[]> = {
+  portrait: PORTRAIT_RECIPES,
+  consumer: CONSUMER_RECIPES,
+  slide: SLIDE_RECIPES,
+  cinema: CINEMA_RECIPES,
+  instant: INSTANT_RECIPES,
+  faded: FADED_RECIPES,
+  night: NIGHT_RECIPES,
+  monochrome: MONOCHROME_RECIPES,
+}
 
-/** In strip order, with neighbours from different families. */
 export const FREE_FILTER_NAMES = [
-  'Meadow',
-  'Graphite',
   'Linen',
-  'Matinee',
   'Biscuit',
-  'Alpine',
-  'Postcard',
-  'Driftwood',
-  'Paprika',
-  'Lantern',
-  'Sepia',
-  'Petal',
-  'Lagoon',
-  'Western',
-  'Sherbet',
-  'Picnic',
-  'Denim',
   'Apricot',
+  'Petal',
+  'Picnic',
+  'Paprika',
+  'Meadow',
+  'Alpine',
+  'Lagoon',
+  'Matinee',
+  'Western',
+  'Postcard',
+  'Sherbet',
+  'Driftwood',
+  'Denim',
+  'Lantern',
   'Neon',
+  'Graphite',
   'Ledger',
+  'Sepia',
 ]

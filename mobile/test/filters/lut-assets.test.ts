@@ -1,14 +1,15 @@
 import { differenceCiede2000, lab65, lch65 } from 'culori'
 import { readdirSync } from 'node:fs'
+import sharp from 'sharp'
 import { describe, expect, it } from 'vitest'
 import { FILTERS } from '@/lib/filter-catalog/catalog'
 import { decodeLut } from '@/lib/filter-catalog/filter'
 import { applyRecipe } from '@/scripts/filters/bake-lut'
-import { RECIPES } from '@/scripts/filters/recipes'
+import { RECIPES_BY_FAMILY } from '@/scripts/filters/recipes'
 import { convertToCulori, type RgbColor } from '@/scripts/filters/rgb-color'
-import { LUT_DIRECTORY, readLutAsset, sampleLut } from './lut-fixtures'
+import { LUT_DIRECTORY, readLutAsset, SAMPLE_PHOTO_PATHS, sampleLut } from './lut-fixtures'
 
-/** The sRGB values of the classic 24-patch colour chart. */
+/** The sRGB values of the classic 24-patch color chart. */
 const CHART_COLORS = parseColors(`
   735244 c29682 627a9d 576c43 8580b1 67bdaa d67e2c 505ba6 c15a63 5e3c6c 9dbc40 e0a32e
   383d96 469449 af363c e7c71f bb5695 0885a1 f3f3f2 c8c8c8 a0a0a0 7a7a79 555555 343434`)
@@ -29,8 +30,9 @@ describe('LUT assets', () => {
   })
 
   it('equals each current recipe at the nodes nearest to the chart patches', () => {
-    for (const { name, lut, sceneTags } of filters) {
-      const recipe = RECIPES.find((candidate) => candidate.name === name)!
+    for (const filter of filters) {
+      const { name, lut, family } = filter
+      const recipe = RECIPES_BY_FAMILY[family].find((candidate) => candidate.name === name)!
       const nodeStep = 255 / (lut.size - 1)
       const nodes = CHART_COLORS.map((levels) =>
         levels.map((level) => nodeStep * Math.round(level / nodeStep))
@@ -40,32 +42,34 @@ describe('LUT assets', () => {
       )
       const colors = nodes.map((levels) => sampleLut(lut, levels))
       expect(colors, name).toEqual(expectedColors)
-      expect(sceneTags, name).toEqual(recipe.sceneTags)
+      const { sceneTags, pictureTraits, grain, vignette } = recipe
+      expect(filter).toMatchObject({ sceneTags, pictureTraits, grain, vignette })
     }
   })
 
-  it('keeps a mean CIEDE2000 of 2 between any two filters, and from Original', () => {
-    const charts = [
-      { name: 'Original', patches: CHART_COLORS.map(createColor) },
+  it('keeps a mean CIEDE2000 of 3 between any two filters, and from Original', async () => {
+    const inputColors = await readSamplePhotoColors()
+    const outputs = [
+      { name: 'Original', colors: inputColors.map(createColor) },
       ...filters.map(({ name, lut }) => ({
         name,
-        patches: CHART_COLORS.map((levels) => createColor(sampleLut(lut, levels))),
+        colors: inputColors.map((levels) => createColor(sampleLut(lut, levels))),
       })),
     ]
-    const closePairs = charts.flatMap((first, index) =>
-      charts.slice(index + 1).flatMap((second) => {
-        const differenceSum = first.patches.reduce(
-          (sum, patch, patchIndex) => sum + getColorDifference(patch, second.patches[patchIndex]),
+    const closePairs = outputs.flatMap((first, index) =>
+      outputs.slice(index + 1).flatMap((second) => {
+        const differenceSum = first.colors.reduce(
+          (sum, color, colorIndex) => sum + getColorDifference(color, second.colors[colorIndex]),
           0
         )
-        const meanDifference = differenceSum / CHART_COLORS.length
-        return meanDifference < 2 ? `${first.name}, ${second.name}: ${meanDifference}` : []
+        const meanDifference = differenceSum / inputColors.length
+        return meanDifference >= 3 ? [] : `${first.name}, ${second.name}: ${meanDifference}`
       })
     )
     expect(closePairs).toEqual([])
-  })
+  }, 30_000)
 
-  it('maps a grey ramp with no reversal, no step over 3 levels and no plateau over 6', () => {
+  it('maps a gray ramp with no reversal, no step over 3 levels and no plateau over 6', () => {
     for (const { name, lut } of filters) {
       const ramp = Array.from({ length: 256 }, (_, level) => sampleLut(lut, [level, level, level]))
       const steps = ramp
@@ -92,6 +96,16 @@ describe('LUT assets', () => {
     }
   })
 })
+
+/** An 8×8 grid of single pixels from each photo. Averaged pixels would be less saturated. */
+async function readSamplePhotoColors() {
+  const buffers = await Promise.all(
+    SAMPLE_PHOTO_PATHS.map((photoPath) =>
+      sharp(photoPath).resize(8, 8, { fit: 'fill', kernel: 'nearest' }).raw().toBuffer()
+    )
+  )
+  return parseColors(Buffer.concat(buffers).toString('hex'))
+}
 
 function parseColors(hexList: string) {
   return hexList.match(/\w{6}/g)!.map((hex) => [...Buffer.from(hex, 'hex')])

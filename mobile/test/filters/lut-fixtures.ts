@@ -1,8 +1,12 @@
-import { readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import type { Lut, LutAsset } from '@/lib/filter-catalog/filter'
 
 export const LUT_DIRECTORY = path.join(__dirname, '../../assets/filters/luts')
+const SAMPLE_PHOTO_DIRECTORY = path.join(__dirname, '../../../dev/sample-photos')
+export const SAMPLE_PHOTO_PATHS = readdirSync(SAMPLE_PHOTO_DIRECTORY)
+  .filter((fileName) => fileName.endsWith('.jpg'))
+  .map((fileName) => path.join(SAMPLE_PHOTO_DIRECTORY, fileName))
 
 export function readLutAsset(fileName: string): LutAsset {
   return JSON.parse(readFileSync(path.join(LUT_DIRECTORY, fileName), 'utf8'))
