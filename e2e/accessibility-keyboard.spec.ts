@@ -23,6 +23,7 @@ test('a keyboard and a screen reader can coach, capture and delete', async ({ ap
     'Camera preview',
     'Zoom',
     'Brightness',
+    'Filter family',
     'Filters',
     'Gallery',
     'Flip camera, facing away',

@@ -1,4 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
+import filters from '../../mobile/assets/filters/filters.json' with { type: 'json' }
+import { FILTER_FAMILIES, filterSchema } from '../../mobile/lib/filter-catalog/filter'
 
 export function getFilterStrip(page: Page): Locator {
   return page.getByRole('radiogroup', { name: 'Filters' })
@@ -27,4 +29,15 @@ export function scrollStripToIndex(page: Page, index: number): Promise<void> {
     const itemWidth = strip.querySelector('[role=radio]')!.clientWidth
     strip.firstElementChild!.scrollLeft = itemIndex * itemWidth
   }, index)
+}
+
+export function getFamilyTab(page: Page, familyName: string): Locator {
+  return page.getByRole('tab', { name: familyName })
+}
+
+/** Opens the family of the filter named `filterName`, and taps its swatch. */
+export async function selectFilter(page: Page, filterName: string): Promise<void> {
+  const { family } = filterSchema.parse(filters.find((filter) => filter.name === filterName))
+  await page.getByRole('tab').nth(FILTER_FAMILIES.indexOf(family)).tap()
+  await getSwatch(page, filterName).tap()
 }

@@ -6,13 +6,15 @@ import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { Text } from '@/components/ui/text'
 import { mergeClassNames } from '@/components/ui/theme'
 import { MAX_FILTER_NAME_LENGTH } from '@/lib/filter-catalog/filter'
-import { FilterAdjuster } from './filter-adjuster'
+import { FamilyTabs } from './family-tabs'
+import { FilterAdjusters } from './filter-adjusters'
 import { createStripLayout } from './strip-layout'
 import { SwatchList } from './swatch-list'
 
 export function FilterStrip(): ReactNode {
   const isScreenReaderEnabled = useIsScreenReaderEnabled()
   const isCovered = useBannerOverhang() !== null
+  const isInteractive = !isScreenReaderEnabled && !isCovered
   const [viewportWidth, handleViewportLayout] = useMeasuredWidth()
   const [nameWidth, handleNameLayout] = useMeasuredWidth()
   const layout = useMemo(
@@ -23,11 +25,11 @@ export function FilterStrip(): ReactNode {
   return (
     <View
       className={mergeClassNames(
-        'min-h-[84px] justify-center',
+        'min-h-[108px] justify-center',
         isCovered && 'pointer-events-none opacity-0'
       )}
       onLayout={handleViewportLayout}>
-      {/* Measures the longest name at the user's text size; virtualisation needs one item width. */}
+      {/* Measures the longest name at the user's text size; virtualization needs one item width. */}
       <Text
         aria-hidden
         variant="strong"
@@ -36,9 +38,12 @@ export function FilterStrip(): ReactNode {
         {'n'.repeat(MAX_FILTER_NAME_LENGTH)}
       </Text>
       {viewportWidth > 0 && nameWidth > 0 && (
-        <SwatchList layout={layout} isInteractive={!isScreenReaderEnabled && !isCovered} />
+        <>
+          <FamilyTabs viewportWidth={viewportWidth} isInteractive={isInteractive} />
+          <SwatchList layout={layout} isInteractive={isInteractive} />
+        </>
       )}
-      {isScreenReaderEnabled && <FilterAdjuster />}
+      {isScreenReaderEnabled && <FilterAdjusters />}
     </View>
   )
 }

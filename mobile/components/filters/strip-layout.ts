@@ -5,7 +5,7 @@ const MIN_ITEM_WIDTH = 64
 const NAME_GAP = 2
 const LAST_ITEM_FRACTION = { minimum: 0.35, maximum: 0.7 }
 const OVERSCAN_ITEM_COUNT = 2
-/** How much of the neighbour stays visible beside a revealed item, to show that there are more. */
+/** How much of the neighbor stays visible beside a revealed item, to show that there are more. */
 const NEIGHBOR_FRACTION = 0.6
 
 /** In layout points. */
@@ -32,13 +32,16 @@ export function getFirstVisibleIndex({ itemWidth }: StripLayout, scrollOffset: n
   return Math.max(0, Math.round((scrollOffset - STRIP_PADDING) / itemWidth))
 }
 
-/** The scroll offset nearest to `scrollOffset` at which the item at `index` is fully visible. */
+/**
+ * The scroll offset nearest to `scrollOffset` at which the item at `index` is fully visible, to the
+ * right of the sticky swatch.
+ */
 export function getRevealOffset(layout: StripLayout, index: number, scrollOffset: number): number {
   const { itemWidth, viewportWidth } = layout
-  const margin = Math.min(NEIGHBOR_FRACTION * itemWidth, (viewportWidth - itemWidth) / 2)
+  const margin = Math.min(NEIGHBOR_FRACTION * itemWidth, viewportWidth / 2 - itemWidth)
   const itemOffset = getItemOffset(layout, index)
   const minOffset = itemOffset + itemWidth + margin - viewportWidth
-  return Math.max(0, clampNumber(scrollOffset, minOffset, itemOffset - margin))
+  return Math.max(0, clampNumber(scrollOffset, minOffset, itemOffset - itemWidth - margin))
 }
 
 /** The visible items and then those just outside the viewport. */

@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { FlatList, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -6,7 +6,7 @@ import { useRuntime } from '@/components/runtime/runtime-context'
 import type { StripItem } from '@/lib/filters/strip-items'
 import { createInteractionTracker } from './interaction-tracker'
 import { getItemOffset, listNearbyItems, STRIP_PADDING, type StripLayout } from './strip-layout'
-import { Swatch } from './swatch'
+import { StickySwatch, Swatch } from './swatch'
 import { useStripFocus } from './use-strip-focus'
 import { useStripScroll } from './use-strip-scroll'
 import { useSwatchStore } from './use-swatch-store'
@@ -15,7 +15,7 @@ const CONTENT_STYLE = { paddingHorizontal: STRIP_PADDING }
 
 interface SwatchListProps {
   layout: StripLayout
-  /** False while `FilterAdjuster` covers the list. */
+  /** False while `FilterAdjusters` or the banner covers the list. */
   isInteractive: boolean
 }
 
@@ -24,7 +24,10 @@ export function SwatchList({ layout, isInteractive }: SwatchListProps): ReactNod
   const { filterController, services } = useRuntime()
   const filterState = useStore(filterController.store)
   const { stripItems, selectedFilterId } = filterState
-  const { listRef, firstVisibleIndex, setScrollOffset } = useStripScroll(layout, filterState)
+  const { listRef, firstVisibleIndex, stickyItem, setScrollOffset } = useStripScroll(
+    layout,
+    filterState
+  )
   const { requestedIndex, stepFocus, clearRequest } = useStripFocus(filterController)
 
   const [tracker] = useState(() => createInteractionTracker(filterController.setOrderFrozen))
@@ -42,12 +45,17 @@ export function SwatchList({ layout, isInteractive }: SwatchListProps): ReactNod
 
   const handlePress = useCallback(
     ({ filterId, isLocked }: StripItem) => {
-      if (isLocked) return router.navigate('/plans')
+      if (isLocked) {
+        filterController.setPendingFilter(filterId)
+        return router.navigate('/plans')
+      }
       filterController.selectFilter(filterId)
       services.haptics.playPattern('selection')
     },
     [filterController, services]
   )
+  // Returning from Plans without a purchase cancels the pending filter.
+  useFocusEffect(useCallback(() => filterController.setPendingFilter(null), [filterController]))
 
   return (
     <View
@@ -95,6 +103,15 @@ export function SwatchList({ layout, isInteractive }: SwatchListProps): ReactNod
           />
         )}
       />
+      {stickyItem && (
+        <StickySwatch
+          item={stickyItem}
+          width={layout.itemWidth}
+          swatchStore={swatchStore}
+          isSelected={stickyItem.filterId === selectedFilterId}
+          onPress={handlePress}
+        />
+      )}
     </View>
   )
 }

@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react'
+import { Platform } from 'react-native'
 import type { FilterController } from '@/lib/filters/filter-controller'
 
 interface StripFocus {
@@ -32,4 +33,9 @@ export function useStripFocus({ store, selectFilter }: FilterController): StripF
   }, [])
 
   return { requestedIndex, stepFocus, clearRequest }
+}
+
+/** On Android, -1 would also remove the click action that switch and voice access use. */
+export function getTabIndex(isTabStop: boolean): 0 | -1 {
+  return isTabStop || Platform.OS === 'android' ? 0 : -1
 }

@@ -5,13 +5,16 @@ import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 import type { FilterId } from '@/lib/filter-catalog/filter'
 import { createSwatchStore, startSwatchLoop, type SwatchStore } from '@/lib/filters/swatch-loop'
 
-/** Keeps an image of the current scene for each of `requestedFilterIds` while the camera runs. */
-export function useSwatchStore(requestedFilterIds: FilterId[]): SwatchStore {
+/** Keeps an image of the current scene for Original and `filterIds` while the camera runs. */
+export function useSwatchStore(filterIds: FilterId[]): SwatchStore {
   const { cameraRenderer, services } = useRuntime()
   const isCameraRunning = useCameraStore((state) => state.status === 'running')
   const [swatchStore] = useState(createSwatchStore)
 
-  useEffect(() => swatchStore.setState({ requestedFilterIds }), [swatchStore, requestedFilterIds])
+  useEffect(
+    () => swatchStore.setState({ requestedFilterIds: [null, ...filterIds] }),
+    [swatchStore, filterIds]
+  )
 
   useEffect(() => {
     if (!isCameraRunning) return

@@ -1,30 +1,54 @@
-import { selectSceneType } from '@smidge/core/coaching/machine/selectors'
+import { selectSceneType, selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
+import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
 import type { PlanStore } from '@/lib/billing/plan-store'
 import type { CoachRunner } from '@/lib/coaching/coach-runner'
-import type { FilterId } from '@/lib/filter-catalog/filter'
+import { findFilter } from '@/lib/filter-catalog/catalog'
+import { FILTER_FAMILIES, type FilterFamily, type FilterId } from '@/lib/filter-catalog/filter'
 import type { CameraRenderer } from '@/lib/rendering/camera-renderer'
 import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
-import { listStripItems, type StripItem } from './strip-items'
+import {
+  measureTraitScores,
+  suggestFilter,
+  TRAIT_SAMPLE_SIZE,
+  type SuggestionInput,
+} from './filter-suggestion'
+import {
+  listStripItems,
+  listUsableFilterIds,
+  type StripContext,
+  type StripItem,
+} from './strip-items'
 
-const choiceSchema = z.object({ filterId: z.string().nullable().catch(null) })
+/** How often a session measures the picture while the scene type stays the same. */
+export const SUGGESTION_INTERVAL_MS = 3000
+
+const selectionSchema = z.object({ filterId: z.string().nullable().catch(null) })
 
 export interface FilterState {
-  /** Always usable on the current tier. */
+  /** Always one of `usableFilterIds`. */
   selectedFilterId: FilterId
+  /** The family whose filters `stripItems` lists. */
+  openFamily: FilterFamily
   stripItems: StripItem[]
+  /** Of all families, in the order of `selectNextFilter`. */
+  usableFilterIds: FilterId[]
 }
 
 export interface FilterController {
   store: StoreApi<FilterState>
+  /** Leaves the selection unchanged. */
+  setOpenFamily(family: FilterFamily): void
   /** Ignores a locked or unknown `filterId`. */
   selectFilter(filterId: FilterId): void
-  /** Skips locked filters and wraps at the end of the strip. Returns the new selection. */
+  /** Skips locked filters, continues in the next family and wraps. Returns the new selection. */
   selectNextFilter(): FilterId
   selectPreviousFilter(): FilterId
-  /** While the order is frozen, a scene change is deferred. */
+  /** Selects the locked `filterId` as soon as a plan unlocks it. Null cancels that. */
+  setPendingFilter(filterId: FilterId): void
+  /** While the order is frozen, a new suggestion is deferred. */
   setOrderFrozen(isFrozen: boolean): void
 }
 
@@ -32,7 +56,7 @@ interface FilterControllerDependencies {
   storage: KeyValueStorage
   planStore: PlanStore
   coachRunner: Pick<CoachRunner, 'store'>
-  cameraRenderer: Pick<CameraRenderer, 'setPreviewFilter'>
+  cameraRenderer: Pick<CameraRenderer, 'setPreviewFilter' | 'sampleFrame'>
 }
 
 export async function loadFilterController({
@@ -41,60 +65,115 @@ export async function loadFilterController({
   coachRunner,
   cameraRenderer,
 }: FilterControllerDependencies): Promise<FilterController> {
-  // A locked choice stays stored, so a tier that is briefly free during a restore loses nothing.
-  const choiceStore = await loadPersistedStore(storage, 'filter', choiceSchema)
-  let sceneType = selectSceneType(coachRunner.store.getState())
+  // A locked selection stays stored, so a tier that is briefly free during a restore loses nothing.
+  const selectionStore = await loadPersistedStore(storage, 'filter', selectionSchema)
+  let context: StripContext = { tier: planStore.getState().tier }
+  let suggestionInput: SuggestionInput | undefined
+  let measuredAtMs = -Infinity
+  let pendingFilterId: FilterId = null
   let isOrderFrozen = false
+  let openFamily = findFilter(selectionStore.getState().filterId)?.family ?? FILTER_FAMILIES[0]
+  // The family that follows Original. A step leaves it unchanged, so the opposite step undoes it.
+  let firstFamily = openFamily
   const store = createStore(computeState)
 
   function computeState(): FilterState {
-    const stripItems = listStripItems(planStore.getState().tier, sceneType)
-    const { filterId } = choiceStore.getState()
-    const isUsable = listUsableFilterIds(stripItems).includes(filterId)
-    return { selectedFilterId: isUsable ? filterId : null, stripItems }
+    const usableFilterIds = listUsableFilterIds(context, firstFamily)
+    const { filterId } = selectionStore.getState()
+    return {
+      selectedFilterId: usableFilterIds.includes(filterId) ? filterId : null,
+      openFamily,
+      stripItems: listStripItems(context, openFamily),
+      usableFilterIds,
+    }
   }
 
   function updateState(): void {
     store.setState((state) => replaceEqualDeep(state, computeState()))
   }
 
-  function updateSceneType(): void {
-    const nextSceneType = selectSceneType(coachRunner.store.getState())
-    if (isOrderFrozen || nextSceneType === sceneType) return
-    sceneType = nextSceneType
+  /** Undefined for Original and the suggestion, which the strip of every family lists. */
+  function findStripFamily(filterId: FilterId): FilterFamily | undefined {
+    return filterId === context.suggestedFilterId ? undefined : findFilter(filterId)?.family
+  }
+
+  function setOpenFamily(family: FilterFamily): void {
+    openFamily = firstFamily = family
     updateState()
   }
 
+  function selectFilter(filterId: FilterId): void {
+    if (!store.getState().usableFilterIds.includes(filterId)) return
+    pendingFilterId = null
+    selectionStore.setState({ filterId })
+    setOpenFamily(findStripFamily(filterId) ?? openFamily)
+  }
+
   function stepSelection(direction: 1 | -1): FilterId {
-    const { stripItems, selectedFilterId } = store.getState()
-    const filterIds = listUsableFilterIds(stripItems)
-    const index = filterIds.indexOf(selectedFilterId) + direction
-    const filterId = filterIds[(index + filterIds.length) % filterIds.length]
-    choiceStore.setState({ filterId })
+    const { usableFilterIds, selectedFilterId } = store.getState()
+    const index = usableFilterIds.indexOf(selectedFilterId) + direction
+    const filterId = usableFilterIds[(index + usableFilterIds.length) % usableFilterIds.length]
+    selectionStore.setState({ filterId })
+    openFamily = findStripFamily(filterId) ?? firstFamily
+    updateState()
     return filterId
+  }
+
+  function updateContext(): void {
+    const { tier } = planStore.getState()
+    const { selectedFilterId } = store.getState()
+    const previousFilterId = context.suggestedFilterId
+    const suggestedFilter =
+      suggestionInput && suggestFilter(suggestionInput, tier, previousFilterId)
+    context = {
+      tier,
+      sceneType: suggestionInput?.sceneType,
+      suggestedFilterId: suggestedFilter?.id,
+    }
+    // A selected suggestion that is replaced stays visible, in its own family.
+    if (selectedFilterId === previousFilterId) {
+      openFamily = findStripFamily(selectedFilterId) ?? openFamily
+    }
+    updateState()
+    if (pendingFilterId) selectFilter(pendingFilterId)
+  }
+
+  function updateSuggestion(): void {
+    const coachState = coachRunner.store.getState()
+    const sceneType = selectSceneType(coachState) ?? undefined
+    const hasIntervalElapsed =
+      selectSessionStatus(coachState) === 'active' &&
+      coachState.timeMs - measuredAtMs >= SUGGESTION_INTERVAL_MS
+    if (isOrderFrozen || (sceneType === context.sceneType && !hasIntervalElapsed)) return
+
+    if (sceneType) {
+      const image = cameraRenderer.sampleFrame()?.readRegion(FULL_FRAME_RECT, TRAIT_SAMPLE_SIZE)
+      if (!image) return
+      suggestionInput = { sceneType, traitScores: measureTraitScores(image) }
+    } else {
+      suggestionInput = undefined
+    }
+    measuredAtMs = coachState.timeMs
+    updateContext()
   }
 
   cameraRenderer.setPreviewFilter(store.getState().selectedFilterId)
   store.subscribe((state) => cameraRenderer.setPreviewFilter(state.selectedFilterId))
-  choiceStore.subscribe(updateState)
-  planStore.subscribe(updateState)
-  coachRunner.store.subscribe(updateSceneType)
+  planStore.subscribe(updateContext)
+  coachRunner.store.subscribe(updateSuggestion)
 
   return {
     store,
-    selectFilter(filterId) {
-      const isUsable = listUsableFilterIds(store.getState().stripItems).includes(filterId)
-      if (isUsable) choiceStore.setState({ filterId })
-    },
+    setOpenFamily,
+    selectFilter,
     selectNextFilter: () => stepSelection(1),
     selectPreviousFilter: () => stepSelection(-1),
+    setPendingFilter(filterId) {
+      pendingFilterId = filterId
+    },
     setOrderFrozen(isFrozen) {
       isOrderFrozen = isFrozen
-      updateSceneType()
+      updateSuggestion()
     },
   }
-}
-
-function listUsableFilterIds(stripItems: StripItem[]): FilterId[] {
-  return stripItems.filter((item) => !item.isLocked).map((item) => item.filterId)
 }

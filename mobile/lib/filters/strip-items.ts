@@ -1,7 +1,12 @@
 import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { Tier } from '@smidge/core/entitlement/entitlement'
-import { FILTERS, getFilterName } from '@/lib/filter-catalog/catalog'
-import type { Filter, FilterId } from '@/lib/filter-catalog/filter'
+import { FILTERS, getFilterName, isFilterLocked } from '@/lib/filter-catalog/catalog'
+import {
+  FILTER_FAMILIES,
+  type Filter,
+  type FilterFamily,
+  type FilterId,
+} from '@/lib/filter-catalog/filter'
 
 export interface StripItem {
   filterId: FilterId
@@ -9,29 +14,27 @@ export interface StripItem {
   isSuggested: boolean
 }
 
-const ORIGINAL_ITEM: StripItem = { filterId: null, isLocked: false, isSuggested: false }
+export interface StripContext {
+  tier: Tier
+  sceneType?: SceneType
+  suggestedFilterId?: string
+}
 
-/**
- * The suggestion, Original, the usable filters and then the locked ones. In each of the last two
- * groups, filters tagged with `sceneType` come first.
- */
-export function listStripItems(tier: Tier, sceneType: SceneType | null): StripItem[] {
-  const suggestedFilter = FILTERS.find(
-    (filter) => filter.sceneTags[0] === sceneType && !isFilterLocked(filter, tier)
-  )
-  const createItem = (filter: Filter): StripItem => ({
-    filterId: filter.id,
-    isLocked: isFilterLocked(filter, tier),
-    isSuggested: filter === suggestedFilter,
-  })
-  const getRank = (filter: Filter): number =>
-    (isFilterLocked(filter, tier) ? 2 : 0) +
-    (sceneType && filter.sceneTags.includes(sceneType) ? 0 : 1)
+/** The suggestion, Original and then the filters of `family`. */
+export function listStripItems(context: StripContext, family: FilterFamily): StripItem[] {
+  return [...listLeadingItems(context), ...listFamilyItems(context, family)]
+}
 
-  const otherItems = FILTERS.filter((filter) => filter !== suggestedFilter)
-    .sort((first, second) => getRank(first) - getRank(second))
-    .map(createItem)
-  return [...(suggestedFilter ? [createItem(suggestedFilter)] : []), ORIGINAL_ITEM, ...otherItems]
+/** The usable items of the strip of `firstFamily`, followed by those of each further family. */
+export function listUsableFilterIds(context: StripContext, firstFamily: FilterFamily): FilterId[] {
+  const index = FILTER_FAMILIES.indexOf(firstFamily)
+  const families = [...FILTER_FAMILIES.slice(index), ...FILTER_FAMILIES.slice(0, index)]
+  return [
+    ...listLeadingItems(context),
+    ...families.flatMap((family) => listFamilyItems(context, family)),
+  ]
+    .filter((item) => !item.isLocked)
+    .map((item) => item.filterId)
 }
 
 /** The name with the states that the swatch shows as icons. */
@@ -41,6 +44,29 @@ export function formatItemLabel({ filterId, isLocked, isSuggested }: StripItem):
   return isSuggested ? `${name}, suggested` : name
 }
 
-function isFilterLocked(filter: Filter, tier: Tier): boolean {
-  return filter.tier === 'premium' && tier === 'free'
+function listLeadingItems({ suggestedFilterId }: StripContext): StripItem[] {
+  const filterIds = suggestedFilterId ? [suggestedFilterId, null] : [null]
+  return filterIds.map((filterId) => ({
+    filterId,
+    isLocked: false,
+    isSuggested: filterId !== null,
+  }))
+}
+
+/** Usable filters precede locked ones. In each group, those tagged with `sceneType` come first. */
+function listFamilyItems(
+  { tier, sceneType, suggestedFilterId }: StripContext,
+  family: FilterFamily
+): StripItem[] {
+  const getRank = (filter: Filter): number =>
+    (isFilterLocked(filter, tier) ? 2 : 0) +
+    (sceneType && filter.sceneTags.includes(sceneType) ? 0 : 1)
+
+  return FILTERS.filter((filter) => filter.family === family && filter.id !== suggestedFilterId)
+    .sort((first, second) => getRank(first) - getRank(second))
+    .map((filter) => ({
+      filterId: filter.id,
+      isLocked: isFilterLocked(filter, tier),
+      isSuggested: false,
+    }))
 }

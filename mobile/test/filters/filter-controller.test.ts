@@ -1,5 +1,3 @@
-import { INITIAL_COACH_STATE, type CoachState } from '@smidge/core/coaching/machine/coach-state'
-import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { Tier } from '@smidge/core/entitlement/entitlement'
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { createStore } from 'zustand'
@@ -7,8 +5,13 @@ import {
   createInteractionTracker,
   INTERACTION_END_DELAY_MS,
 } from '@/components/filters/interaction-tracker'
-import { loadFilterController } from '@/lib/filters/filter-controller'
+import { loadFilterController, SUGGESTION_INTERVAL_MS } from '@/lib/filters/filter-controller'
 import { createMemoryStorage } from '../support/memory-storage'
+
+vi.mock('@smidge/core/coaching/machine/selectors', () => ({
+  selectSceneType: (state) => state.sceneType,
+  selectSessionStatus: (state) => state.status,
+}))
 
 afterEach(() => vi.useRealTimers())
 
@@ -21,6 +24,7 @@ describe('FilterController', () => {
 
     const restartedFixture = await createFixture('free', storage)
     expect(restartedFixture.getSelection()).toBe('graphite')
+    expect(restartedFixture.listStripIds()).toContain('graphite')
     expect(restartedFixture.setPreviewFilter).toHaveBeenLastCalledWith('graphite')
   })
 
@@ -37,15 +41,54 @@ describe('FilterController', () => {
     expect(getSelection()).toBe('linen')
   })
 
-  it('steps through the usable filters in strip order and wraps at both ends', async () => {
-    const { controller, setSceneType } = await createFixture()
-    setSceneType('pet')
-    const filterIds = controller.store.getState().stripItems.map((item) => item.filterId)
+  it('steps right through the open family, then through the others, and wraps', async () => {
+    const { controller, setCoachState, listStripIds } = await createFixture()
+    setCoachState({ sceneType: 'night' })
+    controller.setOpenFamily('faded')
+    expect(listStripIds().slice(0, 4)).toEqual(['lantern', null, 'driftwood', 'denim'])
 
-    const visitedIds = Array.from({ length: 21 }, controller.selectNextFilter)
-    expect(visitedIds).toEqual([...filterIds.slice(2, 21), 'biscuit', null])
-    expect(controller.selectPreviousFilter()).toBe('biscuit')
-    expect(controller.selectPreviousFilter()).toBe(filterIds[20])
+    const visitedIds = Array.from({ length: 21 }, () => {
+      const filterId = controller.selectNextFilter()
+      expect(listStripIds()).toContain(filterId)
+      return filterId
+    })
+    expect(visitedIds.slice(0, 4)).toEqual(['driftwood', 'denim', 'neon', 'graphite'])
+    expect(visitedIds.slice(-2)).toEqual(['lantern', null])
+    expect(new Set(visitedIds).size).toBe(21)
+    expect(Array.from({ length: 20 }, controller.selectPreviousFilter)).toEqual(
+      visitedIds.slice(0, 20).reverse()
+    )
+  })
+
+  it('keeps the selection when another family opens, and steps from the selection', async () => {
+    const { controller, getSelection } = await createFixture()
+    controller.selectFilter('meadow')
+    controller.setOpenFamily('night')
+    expect(getSelection()).toBe('meadow')
+    expect(controller.selectNextFilter()).toBe('alpine')
+    expect(controller.store.getState().openFamily).toBe('slide')
+  })
+
+  it('selects the pending filter once, when a plan unlocks it', async () => {
+    const { controller, planStore, getSelection } = await createFixture()
+    controller.selectFilter('linen')
+    controller.setPendingFilter('harbor')
+    planStore.setState({ tier: 'free' })
+    expect(getSelection()).toBe('linen')
+    planStore.setState({ tier: 'premium' })
+    expect(getSelection()).toBe('harbor')
+
+    const nextFilterId = controller.selectNextFilter()
+    planStore.setState({ tier: 'elite' })
+    expect(getSelection()).toBe(nextFilterId)
+  })
+
+  it('selects nothing at a later purchase after the pending filter is canceled', async () => {
+    const { controller, planStore, getSelection } = await createFixture()
+    controller.setPendingFilter('harbor')
+    controller.setPendingFilter(null)
+    planStore.setState({ tier: 'premium' })
+    expect(getSelection()).toBeNull()
   })
 
   it('falls back to Original while the selected filter is locked', async () => {
@@ -62,19 +105,34 @@ describe('FilterController', () => {
   })
 
   it('suggests a filter without selecting it', async () => {
-    const { setSceneType, getSelection, getFirstFilterId } = await createFixture()
-    setSceneType('pet')
-    expect(getFirstFilterId()).toBe('biscuit')
+    const { setCoachState, getSelection, getFirstFilterId } = await createFixture()
+    setCoachState({ sceneType: 'night' })
+    expect(getFirstFilterId()).toBe('lantern')
     expect(getSelection()).toBeNull()
   })
 
+  it('measures the picture again after SUGGESTION_INTERVAL_MS, in a session only', async () => {
+    const { controller, camera, setCoachState, getFirstFilterId, listStripIds } =
+      await createFixture()
+    setCoachState({ sceneType: 'night' })
+    controller.selectFilter('lantern')
+    camera.color = [10, 40, 90]
+    setCoachState({ timeMs: SUGGESTION_INTERVAL_MS - 1 })
+    setCoachState({ timeMs: SUGGESTION_INTERVAL_MS, status: 'idle' })
+    expect(getFirstFilterId()).toBe('lantern')
+
+    setCoachState({ status: 'active' })
+    expect(listStripIds().slice(0, 3)).toEqual(['neon', null, 'lantern'])
+    expect(controller.store.getState().selectedFilterId).toBe('lantern')
+  })
+
   it('defers a new order until a touch, its drag and its fling have ended', async () => {
-    const { controller, setSceneType, getFirstFilterId } = await createFixture()
+    const { controller, setCoachState, getFirstFilterId } = await createFixture()
     vi.useFakeTimers()
     const tracker = createInteractionTracker(controller.setOrderFrozen)
 
     tracker.startContact('touch')
-    setSceneType('pet')
+    setCoachState({ sceneType: 'night' })
     tracker.startContact('drag')
     tracker.endContact('touch')
     vi.advanceTimersByTime(10 * INTERACTION_END_DELAY_MS)
@@ -85,19 +143,23 @@ describe('FilterController', () => {
     expect(getFirstFilterId()).toBeNull()
 
     vi.advanceTimersByTime(1)
-    expect(getFirstFilterId()).toBe('biscuit')
+    expect(getFirstFilterId()).toBe('lantern')
   })
 })
 
 async function createFixture(tier: Tier = 'free', storage = createMemoryStorage()) {
   const planStore = createStore(() => ({ tier }))
-  const coachStore = createStore(() => INITIAL_COACH_STATE)
+  const coachStore = createStore(() => ({ sceneType: null, status: 'active', timeMs: 0 }))
+  const camera = { color: [90, 50, 10] }
+  const sampleFrame = () => ({
+    readRegion: () => ({ width: 1, height: 1, data: Uint8Array.of(...camera.color, 255) }),
+  })
   const setPreviewFilter = vi.fn()
   const controller = await loadFilterController({
     storage,
     planStore,
     coachRunner: { store: coachStore },
-    cameraRenderer: { setPreviewFilter },
+    cameraRenderer: { setPreviewFilter, sampleFrame },
   })
   return {
     controller,
@@ -106,7 +168,8 @@ async function createFixture(tier: Tier = 'free', storage = createMemoryStorage(
     setPreviewFilter,
     getSelection: () => controller.store.getState().selectedFilterId,
     getFirstFilterId: () => controller.store.getState().stripItems[0].filterId,
-    setSceneType: (sceneType: SceneType) =>
-      coachStore.setState({ scene: { typeFilter: { sceneType } } } as CoachState),
+    listStripIds: () => controller.store.getState().stripItems.map((item) => item.filterId),
+    camera,
+    setCoachState: coachStore.setState,
   }
 }

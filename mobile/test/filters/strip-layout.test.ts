@@ -11,7 +11,7 @@ import {
 
 const INDEXES = Array.from({ length: 143 }, (_, index) => index)
 const layoutArbitrary = fc.record({
-  itemWidth: fc.integer({ min: 64, max: 220 }),
+  itemWidth: fc.integer({ min: 64, max: 160 }),
   viewportWidth: fc.integer({ min: 320, max: 480 }),
 })
 
@@ -26,12 +26,12 @@ describe('strip layout', () => {
     }
   })
 
-  it('reveals the whole item from any scroll offset, and then scrolls no further', () => {
+  it('reveals the whole item beside the sticky swatch, and then scrolls no further', () => {
     fc.assert(
       fc.property(layoutArbitrary, fc.nat(142), fc.nat(9000), (layout, index, scrollOffset) => {
         const revealOffset = getRevealOffset(layout, index, scrollOffset)
         const itemLeft = getItemOffset(layout, index) - revealOffset
-        expect(itemLeft).toBeGreaterThanOrEqual(0)
+        expect(itemLeft).toBeGreaterThanOrEqual(index > 0 ? layout.itemWidth : 0)
         expect(itemLeft + layout.itemWidth).toBeLessThanOrEqual(layout.viewportWidth)
         expect(getRevealOffset(layout, index, revealOffset)).toBe(revealOffset)
       })
