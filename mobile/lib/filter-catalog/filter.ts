@@ -46,6 +46,9 @@ export type Filter = z.infer<typeof filterSchema>
 /** Null is Original, which applies no LUT and is not in the catalog. */
 export type FilterId = string | null
 
+/** 255 is a multiple of 15, so every node lies on a whole 8-bit level. */
+export const LUT_SIZE = 16
+
 /** A 3D lookup table from sRGB to sRGB: `size`³ RGB nodes, with red varying fastest. */
 export interface Lut {
   size: number

@@ -1,3 +1,5 @@
+import { LUT_SIZE } from '@/lib/filter-catalog/filter'
+
 const FUNCTION_NAME_BY_SAMPLING_MODE = {
   nearest: 'sampleNearest',
   bilinear: 'sampleBilinear',
@@ -9,7 +11,22 @@ export type SamplingMode = keyof typeof FUNCTION_NAME_BY_SAMPLING_MODE
 export const VERTEX_SHADER_SOURCE = `#version 300 es
 layout(location = 0) in vec2 position;
 
+uniform vec2 targetSize;
+uniform mat3 pixelToTexture;
+// Maps a target pixel to the frame's unit square.
+uniform mat3 pixelToFrame;
+// Maps a target pixel to a triangular lattice with one grain at each integer position.
+uniform mat3 pixelToGrain;
+
+out vec2 interpolatedUv;
+out vec2 centerOffset;
+out vec2 grainPosition;
+
 void main() {
+  vec3 pixel = vec3((position + 1.0) / 2.0 * targetSize, 1.0);
+  interpolatedUv = (pixelToTexture * pixel).xy;
+  centerOffset = (pixelToFrame * pixel).xy - 0.5;
+  grainPosition = (pixelToGrain * pixel).xy;
   gl_Position = vec4(position, 0.0, 1.0);
 }
 `
@@ -17,22 +34,19 @@ void main() {
 /** Grain and vignette depend on the position in the frame only, so every size shows the same. */
 const FILTER_SOURCE = `
 uniform highp sampler3D lut;
-// Maps a target pixel to the frame's unit square.
-uniform mat3 pixelToFrame;
-// Maps a target pixel to a triangular lattice with one grain at each integer position.
-uniform mat3 pixelToGrain;
 uniform float grainAmplitude;
 uniform float vignette;
 
+in vec2 centerOffset;
+in vec2 grainPosition;
+
 // Levels 0 and 1 map to the centers of the first and last texels.
 vec3 applyLut(vec3 color) {
-  vec3 nodeCounts = vec3(textureSize(lut, 0));
-  return textureLod(lut, (color * (nodeCounts - 1.0) + 0.5) / nodeCounts, 0.0).rgb;
+  return textureLod(lut, color * ${1 - 1 / LUT_SIZE} + ${0.5 / LUT_SIZE}, 0.0).rgb;
 }
 
-float getVignetteFactor(vec2 framePosition) {
-  vec2 offset = framePosition - 0.5;
-  float squaredRadius = 2.0 * dot(offset, offset);
+float getVignetteFactor() {
+  float squaredRadius = 2.0 * dot(centerOffset, centerOffset);
   return 1.0 - vignette * squaredRadius * (0.3 + 0.7 * squaredRadius);
 }
 
@@ -57,12 +71,11 @@ float sampleGrain(vec2 position) {
 }
 
 vec3 applyFilter(vec3 sourceColor) {
-  vec3 pixel = vec3(gl_FragCoord.xy, 1.0);
   // The vignette precedes the LUT, so the corners keep the filter's black level and shadow tint.
-  vec3 color = applyLut(sourceColor * getVignetteFactor((pixelToFrame * pixel).xy));
+  vec3 color = applyLut(sourceColor * getVignetteFactor());
   float luma = dot(color, vec3(0.2126, 0.7152, 0.0722));
   float midtoneWeight = 4.0 * luma * (1.0 - luma);
-  return color + grainAmplitude * midtoneWeight * sampleGrain((pixelToGrain * pixel).xy);
+  return color + grainAmplitude * midtoneWeight * sampleGrain(grainPosition);
 }
 `
 
@@ -76,6 +89,7 @@ uniform highp sampler2D source;
 // Maps a target pixel to texture coordinates. Only the shader knows a phone camera's texel counts.
 uniform mat3 pixelToTexture;
 
+in vec2 interpolatedUv;
 out vec4 outputColor;
 
 // Resolves a position on a texel boundary the same way on every GPU.
@@ -99,24 +113,28 @@ vec3 averageFootprint(vec2 center, vec2 footprint) {
   return sum / (footprint.x * footprint.y);
 }
 
-vec3 sampleNearest(vec2 uv) {
-  return fetchTexel(uv * vec2(textureSize(source, 0)) + TIE_BIAS);
+// Texel selection needs more accuracy than GPUs guarantee for interpolatedUv.
+vec2 getExactUv() {
+  return (pixelToTexture * vec3(gl_FragCoord.xy, 1.0)).xy;
 }
 
-vec3 sampleBilinear(vec2 uv) {
-  return textureLod(source, uv, 0.0).rgb;
+vec3 sampleNearest() {
+  return fetchTexel(getExactUv() * vec2(textureSize(source, 0)) + TIE_BIAS);
 }
 
-vec3 sampleArea(vec2 uv) {
+vec3 sampleBilinear() {
+  return textureLod(source, interpolatedUv, 0.0).rgb;
+}
+
+vec3 sampleArea() {
   vec2 texelCounts = vec2(textureSize(source, 0));
   vec2 footprint = abs(pixelToTexture[0].xy + pixelToTexture[1].xy) * texelCounts;
-  return averageFootprint(uv * texelCounts, max(footprint, 1.0));
+  return averageFootprint(getExactUv() * texelCounts, max(footprint, 1.0));
 }
 
 ${hasFilter ? FILTER_SOURCE : ''}
 void main() {
-  vec2 uv = (pixelToTexture * vec3(gl_FragCoord.xy, 1.0)).xy;
-  vec3 color = ${FUNCTION_NAME_BY_SAMPLING_MODE[sampling]}(uv);
+  vec3 color = ${FUNCTION_NAME_BY_SAMPLING_MODE[sampling]}();
   outputColor = vec4(${hasFilter ? 'applyFilter(color)' : 'color'}, 1.0);
 }
 `

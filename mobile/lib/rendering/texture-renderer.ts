@@ -39,6 +39,7 @@ export interface TextureRenderer {
 interface ProgramVariant {
   program: WebGLProgram
   transformLocation: WebGLUniformLocation | null
+  sizeLocation: WebGLUniformLocation | null
   setFilterUniforms?: FilterUniformSetter
 }
 
@@ -61,7 +62,7 @@ export function createTextureRenderer(
   // The camera's own texture upload shares the context, so a draw assumes no earlier binding.
   function drawTexture(request: DrawRequest): void {
     const { source, target, sampling, filterId, frameTransform = IDENTITY_TRANSFORM } = request
-    const { program, transformLocation, setFilterUniforms } = getProgramVariant(
+    const { program, transformLocation, sizeLocation, setFilterUniforms } = getProgramVariant(
       sampling,
       Boolean(filterId)
     )
@@ -83,6 +84,8 @@ export function createTextureRenderer(
     }
     bindSourceTexture(gl, source.texture)
     setTransformUniform(gl, transformLocation, pixelToTexture)
+    // A variant that reads no varying has a null sizeLocation, which expo-gl treats as location 0.
+    if (sizeLocation) gl.uniform2f(sizeLocation, target.size.width, target.size.height)
     gl.drawArrays(gl.TRIANGLES, 0, 3)
   }
 
@@ -98,7 +101,11 @@ function createProgramVariant(
   const fragmentSource = createFragmentShaderSource(sampling, hasFilter)
   const program = createProgram(gl, VERTEX_SHADER_SOURCE, fragmentSource)
   gl.useProgram(program)
-  const variant = { program, transformLocation: gl.getUniformLocation(program, 'pixelToTexture') }
+  const variant = {
+    program,
+    transformLocation: gl.getUniformLocation(program, 'pixelToTexture'),
+    sizeLocation: gl.getUniformLocation(program, 'targetSize'),
+  }
   if (!hasFilter) return variant
   gl.uniform1i(gl.getUniformLocation(program, 'lut'), LUT_TEXTURE_UNIT)
   return { ...variant, setFilterUniforms: createFilterUniformSetter(gl, program) }

@@ -1,12 +1,9 @@
 import { clampNumber, decodeSrgb, encodeSrgb } from '@smidge/core/math'
-import type { Lut } from '@/lib/filter-catalog/filter'
+import { LUT_SIZE, type Lut } from '@/lib/filter-catalog/filter'
 import { adjustHues } from './hue-adjustments'
 import type { Recipe } from './recipe'
 import { mapChannels, mixChannels, type RgbColor } from './rgb-color'
 import { applyToneCurve, applyToning } from './tone-stages'
-
-/** 255 is a multiple of 15, so every node lies on a whole 8-bit level. */
-const LUT_SIZE = 16
 
 export function bakeLut(recipe: Recipe): Lut {
   const rgbBytes = new Uint8Array(3 * LUT_SIZE ** 3)

@@ -136,7 +136,7 @@ export const FADED_RECIPES = createRecipes(DEFAULTS, [
     name: 'Overcast',
     sceneTags: ['landscape', 'pet'],
     pictureTraits: ['bright', 'blue'],
-    balance: { exposureEv: -0.34, warmthEv: -0.05 },
+    balance: { exposureEv: -0.3, warmthEv: -0.05 },
     saturation: 0.92,
     hueAdjustments: ['mutedGreens', 'deepBlues'],
     curve: { contrast: 0.26, blackLevel: 0.12, whiteLevel: 0.91 },
