@@ -108,7 +108,6 @@ test('draws the grain of a reduced photo at a small size, and none for the coach
     const deviation = Math.sqrt(getGrainCovariance(data, data))
     const expectedDeviation = Math.sqrt(getGrainCovariance(expected.data, expected.data))
     const correlation = getGrainCovariance(data, expected.data) / (deviation * expectedDeviation)
-    console.log(width, deviation, expectedDeviation, correlation)
     expect(deviation).toBeGreaterThan(5)
     expect(Math.abs(deviation / expectedDeviation - 1)).toBeLessThan(0.15)
     expect(correlation).toBeGreaterThan(0.5)

@@ -1,6 +1,5 @@
 import type { Locator, Page } from '@playwright/test'
 import filters from '../../mobile/assets/filters/filters.json' with { type: 'json' }
-import { FILTER_FAMILIES, filterSchema } from '../../mobile/lib/filter-catalog/filter'
 
 export function getFilterStrip(page: Page): Locator {
   return page.getByRole('radiogroup', { name: 'Filters' })
@@ -37,7 +36,8 @@ export function getFamilyTab(page: Page, familyName: string): Locator {
 
 /** Opens the family of the filter named `filterName`, and taps its swatch. */
 export async function selectFilter(page: Page, filterName: string): Promise<void> {
-  const { family } = filterSchema.parse(filters.find((filter) => filter.name === filterName))
-  await page.getByRole('tab').nth(FILTER_FAMILIES.indexOf(family)).tap()
+  const { family } = filters.find((filter) => filter.name === filterName)!
+  const families = [...new Set(filters.map((filter) => filter.family))]
+  await page.getByRole('tab').nth(families.indexOf(family)).tap()
   await getSwatch(page, filterName).tap()
 }

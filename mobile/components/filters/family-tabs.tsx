@@ -23,13 +23,18 @@ export const FAMILY_NAMES: Record<FilterFamily, string> = {
   monochrome: 'Mono',
 }
 
+const PADDING_PER_NAME_WIDTH = 0.065
+
 interface FamilyTabsProps {
   viewportWidth: number
+  /** The width of the longest filter name, which scales with the user's text size. */
+  nameWidth: number
   isInteractive: boolean
 }
 
 export const FamilyTabs = memo(function FamilyTabs({
   viewportWidth,
+  nameWidth,
   isInteractive,
 }: FamilyTabsProps): ReactNode {
   const { store, setOpenFamily } = useRuntime().filterController
@@ -65,7 +70,8 @@ export const FamilyTabs = memo(function FamilyTabs({
           <Pressable
             key={family}
             tabIndex={getTabIndex(isInteractive && family === openFamily)}
-            className="min-h-11 min-w-11 grow items-center justify-center rounded-lg px-1 active:opacity-70"
+            className="min-h-11 min-w-11 grow items-center justify-center rounded-lg active:opacity-70"
+            style={{ paddingHorizontal: Math.round(PADDING_PER_NAME_WIDTH * nameWidth) }}
             {...getRadioProps(family)}
             role="tab"
             aria-checked={undefined}

@@ -39,7 +39,11 @@ export function FilterStrip(): ReactNode {
       </Text>
       {viewportWidth > 0 && nameWidth > 0 && (
         <>
-          <FamilyTabs viewportWidth={viewportWidth} isInteractive={isInteractive} />
+          <FamilyTabs
+            viewportWidth={viewportWidth}
+            nameWidth={nameWidth}
+            isInteractive={isInteractive}
+          />
           <SwatchList layout={layout} isInteractive={isInteractive} />
         </>
       )}

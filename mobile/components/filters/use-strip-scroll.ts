@@ -18,10 +18,10 @@ interface StripScroll {
   setScrollOffset(scrollOffset: number): void
 }
 
-/** Reveals a new suggestion, and otherwise the selection, or the start of a family without it. */
+/** Reveals the selection, or the first item for a new scene or a family without the selection. */
 export function useStripScroll(
   layout: StripLayout,
-  { stripItems, selectedFilterId, openFamily }: FilterState
+  { stripItems, selectedFilterId, openFamily, sceneType }: FilterState
 ): StripScroll {
   const listRef = useRef<FlatList<StripItem>>(null)
   const scrollOffsetRef = useRef(0)
@@ -30,19 +30,18 @@ export function useStripScroll(
   const originalIndex = stripItems.findIndex((item) => item.filterId === null)
   const isMotionReduced = useReducedMotion()
   const selectedIndex = stripItems.findIndex((item) => item.filterId === selectedFilterId)
-  const suggestedFilterId = stripItems.find((item) => item.isSuggested)?.filterId
-  const revealedSuggestionRef = useRef(suggestedFilterId)
+  const revealedSceneTypeRef = useRef(sceneType)
 
   useEffect(() => {
-    const isNewSuggestion = suggestedFilterId && suggestedFilterId !== revealedSuggestionRef.current
-    revealedSuggestionRef.current = suggestedFilterId
-    const index = isNewSuggestion ? 0 : Math.max(0, selectedIndex)
+    const isNewScene = sceneType && sceneType !== revealedSceneTypeRef.current
+    revealedSceneTypeRef.current = sceneType
+    const index = isNewScene ? 0 : Math.max(0, selectedIndex)
     const offset = getRevealOffset(layout, index, scrollOffsetRef.current)
     const distance = Math.abs(offset - scrollOffsetRef.current)
     // A long animation would mount and render every swatch on the way.
     const animated = !isMotionReduced && distance < layout.viewportWidth
     if (distance > 0) listRef.current?.scrollToOffset({ offset, animated })
-  }, [layout, openFamily, selectedIndex, suggestedFilterId, isMotionReduced])
+  }, [layout, openFamily, selectedIndex, sceneType, isMotionReduced])
 
   return {
     listRef,

@@ -1,4 +1,5 @@
 import { selectSceneType, selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
+import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { z } from 'zod'
@@ -22,7 +23,7 @@ import {
   type StripItem,
 } from './strip-items'
 
-/** How often a session measures the picture while the scene type stays the same. */
+/** How often a session measures the picture of one scene type, until the suggestion is selected. */
 export const SUGGESTION_INTERVAL_MS = 3000
 
 const selectionSchema = z.object({ filterId: z.string().nullable().catch(null) })
@@ -30,6 +31,8 @@ const selectionSchema = z.object({ filterId: z.string().nullable().catch(null) }
 export interface FilterState {
   /** Always one of `usableFilterIds`. */
   selectedFilterId: FilterId
+  /** The scene that the suggestion and the order are for. */
+  sceneType?: SceneType
   /** The family whose filters `stripItems` lists. */
   openFamily: FilterFamily
   stripItems: StripItem[]
@@ -82,6 +85,7 @@ export async function loadFilterController({
     const { filterId } = selectionStore.getState()
     return {
       selectedFilterId: usableFilterIds.includes(filterId) ? filterId : null,
+      sceneType: context.sceneType,
       openFamily,
       stripItems: listStripItems(context, openFamily),
       usableFilterIds,
@@ -141,10 +145,11 @@ export async function loadFilterController({
   function updateSuggestion(): void {
     const coachState = coachRunner.store.getState()
     const sceneType = selectSceneType(coachState) ?? undefined
-    const hasIntervalElapsed =
+    const isMeasurementDue =
+      store.getState().selectedFilterId !== context.suggestedFilterId &&
       selectSessionStatus(coachState) === 'active' &&
       coachState.timeMs - measuredAtMs >= SUGGESTION_INTERVAL_MS
-    if (isOrderFrozen || (sceneType === context.sceneType && !hasIntervalElapsed)) return
+    if (isOrderFrozen || (sceneType === context.sceneType && !isMeasurementDue)) return
 
     if (sceneType) {
       const image = cameraRenderer.sampleFrame()?.readRegion(FULL_FRAME_RECT, TRAIT_SAMPLE_SIZE)

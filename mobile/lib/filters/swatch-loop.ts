@@ -6,7 +6,7 @@ import type { JpegEncoder } from '@/lib/services/camera'
 import { captureSceneSnapshot, hasSceneChanged, type SceneSnapshot } from './scene-snapshot'
 
 export const SCENE_CHECK_INTERVAL_MS = 2000
-/** One display frame, in which the preview and the coach have the GL context to themselves. */
+/** One display frame between swatches, so that they do not delay the preview or the coach. */
 const SWATCH_DELAY_MS = 16
 const SWATCH_JPEG_QUALITY = 0.8
 

@@ -112,17 +112,27 @@ describe('FilterController', () => {
   })
 
   it('measures the picture again after SUGGESTION_INTERVAL_MS, in a session only', async () => {
-    const { controller, camera, setCoachState, getFirstFilterId, listStripIds } =
-      await createFixture()
+    const { camera, setCoachState, getFirstFilterId } = await createFixture()
     setCoachState({ sceneType: 'night' })
-    controller.selectFilter('lantern')
     camera.color = [10, 40, 90]
     setCoachState({ timeMs: SUGGESTION_INTERVAL_MS - 1 })
     setCoachState({ timeMs: SUGGESTION_INTERVAL_MS, status: 'idle' })
     expect(getFirstFilterId()).toBe('lantern')
 
     setCoachState({ status: 'active' })
-    expect(listStripIds().slice(0, 3)).toEqual(['neon', null, 'lantern'])
+    expect(getFirstFilterId()).toBe('neon')
+  })
+
+  it('keeps a selected suggestion until sceneType changes, and then opens its family', async () => {
+    const { controller, camera, setCoachState, listStripIds } = await createFixture()
+    setCoachState({ sceneType: 'night' })
+    controller.selectFilter('lantern')
+    camera.color = [10, 40, 90]
+    setCoachState({ timeMs: SUGGESTION_INTERVAL_MS })
+    expect(listStripIds()[0]).toBe('lantern')
+
+    setCoachState({ sceneType: 'landscape' })
+    expect(listStripIds().slice(0, 3)).toEqual(['lagoon', null, 'lantern'])
     expect(controller.store.getState().selectedFilterId).toBe('lantern')
   })
 

@@ -83,7 +83,7 @@ export const PORTRAIT_RECIPES = createRecipes(DEFAULTS, [
   {
     name: 'Veil',
     sceneTags: ['person'],
-    pictureTraits: ['dark', 'neutral'],
+    pictureTraits: ['highContrast', 'neutral'],
     balance: { exposureEv: 0.44, warmthEv: 0.08, tintEv: 0.02 },
     saturation: 0.88,
     hueAdjustments: ['mutedGreens'],
