@@ -1,5 +1,5 @@
 import { applyActivation, type NeuralNetwork } from '@smidge/core/neural-network'
-import { createRandomBytes, getRandomNumber } from './scene-head/random-bytes'
+import { createRandomBytes, getRandomNumber } from './training/random-bytes'
 
 const BATCH_SIZE = 64
 const INITIAL_LEARNING_RATE = 0.01

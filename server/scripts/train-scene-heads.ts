@@ -1,21 +1,22 @@
-import { writeFile } from 'node:fs/promises'
-import path from 'node:path'
-import { loadVisionModels, releaseVisionModels } from '../src/analysis/models/vision-models'
-import { SCENE_HEADS_FILE_NAME } from '../src/analysis/scene/scene-head'
-import { SOURCE_ANALYZER_PATHS } from '../src/analysis/source-paths'
-import { exitWithError, resolveDirectoryArgument } from './command-line'
-import { selectSceneHeads } from './scene-head/select-scene-heads'
-import { createTrainingSamples } from './scene-head/training-samples'
+import { CLASSIFIER_FILE_NAMES } from '../src/analysis/models/trained-classifiers'
+import { selectClassifier } from './training/cross-validation'
+import { createSceneSamples } from './training/scene-samples'
+import { trainClassifiers } from './training/train-classifiers'
 
-const datasetDirectory = resolveDirectoryArgument(
-  process.argv[2],
-  'npx tsx server/scripts/train-scene-heads.ts <dataset_directory>'
-)
-const { modelDirectory } = SOURCE_ANALYZER_PATHS
-const models = await loadVisionModels(modelDirectory)
-const samples = await createTrainingSamples(models, datasetDirectory).catch(exitWithError)
-await releaseVisionModels(models)
+const SHARED_GROUP_SCALES = { ssdCategories: 5, color: 2 }
+const SSD_GROUP_SCALES = { ssdShallow: 1, ssdMiddle: 1, ssdDeep: 1, ssdClasses: 2 }
+const COCO_GROUP_SCALES = {
+  cocoShallow: 1,
+  cocoDeep: 1,
+  cocoNeck: 1,
+  cocoClasses: 2,
+  cocoCategories: 6,
+}
 
-const outputPath = path.join(modelDirectory, SCENE_HEADS_FILE_NAME)
-await writeFile(outputPath, JSON.stringify(selectSceneHeads(samples)))
-console.log(`Wrote ${outputPath}`)
+await trainClassifiers(CLASSIFIER_FILE_NAMES.scene, async (models, datasetDirectory) => {
+  const samples = await createSceneSamples(models, datasetDirectory)
+  return {
+    ssd: selectClassifier(samples, { ...SHARED_GROUP_SCALES, ...SSD_GROUP_SCALES }),
+    nanoDet: selectClassifier(samples, { ...SHARED_GROUP_SCALES, ...COCO_GROUP_SCALES }),
+  }
+})

@@ -12,13 +12,17 @@ export const SCENE_TYPES = [
 ] as const
 export const sceneTypeSchema = z.enum(SCENE_TYPES)
 
-/** `pet` is a cat or dog whose species is uncertain; `group` is two or more people. */
+/**
+ * `group` is two or more people. `pet` is a companion animal that is not certainly a dog or a cat,
+ * `animal` is any other animal, and `object` is anything else, or a subject of uncertain kind.
+ */
 export const subjectLabelSchema = z.enum([
   'person',
   'group',
   'dog',
   'cat',
   'pet',
+  'animal',
   'food',
   'document',
   'object',
@@ -28,9 +32,11 @@ export const subjectSchema = z.object({
   label: subjectLabelSchema,
   /** Everything that belongs in the photo: all members of a group, or all pets. */
   box: normalizedRectSchema,
-  /** The part that must be sharp and that the user is asked to tap: a face, or one animal. */
+  /** What must be sharp: the main member's face, else its head, else its whole box. */
   focusBox: normalizedRectSchema,
   confidence: z.number(),
+  /** The people, animals or dishes in `box`. Absent means 1. */
+  memberCount: z.number().optional(),
 })
 
 /** All angles are 0 for an upright head that faces the camera. Directions are the frame's. */
@@ -80,7 +86,7 @@ export const bodyKeypointsSchema = z.record(z.enum(KEYPOINT_NAMES), keypointSche
 export const horizonSchema = z.object({
   /** Measured in pixel space. Positive when the line is rotated clockwise: its right end is lower. */
   angleDegrees: z.number(),
-  /** Where the line crosses the frame's vertical centre line, as a fraction from the top. */
+  /** Where the line crosses the frame's vertical center line, as a fraction from the top. */
   centerY: z.number(),
   /** The fraction of the frame's width that supports the line. */
   confidence: z.number(),
@@ -89,9 +95,11 @@ export const horizonSchema = z.object({
 /** Model output for one frame. Boxes are in frame space. */
 export const sceneAnalysisSchema = z.object({
   sceneType: sceneTypeSchema,
-  /** 0, with the scene type `other`, when the frame is too degraded to recognise. */
+  /** 0, with the scene type `other`, when the frame is too degraded to recognize. */
   sceneConfidence: z.number(),
-  /** Null when the scene has no distinct subject or the frame is too degraded to recognise one. */
+  /** The probability that the backdrop is a landscape or night view, whoever is in front of it. */
+  sceneryScore: z.number().optional(),
+  /** Null when the scene has no distinct subject or the frame is too degraded to recognize one. */
   subject: subjectSchema.nullable(),
   /** Individual detections, from which a tap on the preview selects another subject. */
   candidateSubjects: z.array(subjectSchema),
@@ -116,4 +124,8 @@ export type SceneAnalysis = z.infer<typeof sceneAnalysisSchema>
 
 export function isPetLabel(label: SubjectLabel): boolean {
   return label === 'dog' || label === 'cat' || label === 'pet'
+}
+
+export function isAnimalLabel(label: SubjectLabel): boolean {
+  return label === 'animal' || isPetLabel(label)
 }

@@ -1,7 +1,11 @@
 import { workerData } from 'node:worker_threads'
-import { InvalidFrameError, type FrameAnalysisRequest } from './frame-analyzer'
+import {
+  InvalidFrameError,
+  type AnalysisWorkerData,
+  type AnalysisWorkerResult,
+  type FrameAnalysisRequest,
+} from './frame-analyzer'
 import { createFramePipeline } from './frame-pipeline'
-import type { AnalysisWorkerData, AnalysisWorkerResult } from './worker-protocol'
 
 const { modelDirectory }: AnalysisWorkerData = workerData
 const pipelinePromise = createFramePipeline(modelDirectory)

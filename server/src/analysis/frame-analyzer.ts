@@ -13,7 +13,7 @@ export interface FrameAnalyzer {
   close(): Promise<void>
 }
 
-export type InvalidFrameCode = 'frame_not_jpeg' | 'frame_corrupt' | 'frame_dimensions_invalid'
+type InvalidFrameCode = 'frame_not_jpeg' | 'frame_corrupt' | 'frame_dimensions_invalid'
 
 /** The frame was rejected before any model ran. */
 export class InvalidFrameError extends Error {
@@ -27,3 +27,11 @@ export class InvalidFrameError extends Error {
 
 /** The worker queue is full. */
 export class AnalyzerOverloadedError extends Error {}
+
+export interface AnalysisWorkerData {
+  modelDirectory: string
+}
+
+/** An `InvalidFrameError` is sent as data, because structured cloning drops its class and code. */
+export type AnalysisWorkerResult =
+  { response: FrameResponse } | { invalidFrame: { code: InvalidFrameCode; message: string } }

@@ -5,11 +5,10 @@ import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
 import type { SceneAnalysis } from '@smidge/core/coaching/scene-analysis'
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import sharp from 'sharp'
+import { analyzeScene } from './analyze-scene'
 import type { FrameAnalysisRequest, FrameAnalyzer } from './frame-analyzer'
 import { decodeFrame } from './image/decode-frame'
 import { loadVisionModels, releaseVisionModels } from './models/vision-models'
-import { analyzeScene } from './scene/analyze-scene'
-import { loadSceneHeads } from './scene/scene-head'
 
 export interface FrameResult {
   response: FrameResponse
@@ -27,7 +26,6 @@ export async function createFramePipeline(modelDirectory: string): Promise<Frame
   // Each frame is small and is decoded once: libvips's threads and operation cache only add cost.
   sharp.concurrency(1)
   sharp.cache(false)
-  const heads = await loadSceneHeads(modelDirectory)
   const models = await loadVisionModels(modelDirectory)
 
   async function processFrame({
@@ -35,13 +33,13 @@ export async function createFramePipeline(modelDirectory: string): Promise<Frame
     cameraState,
   }: FrameAnalysisRequest): Promise<FrameResult> {
     const image = await decodeFrame(jpegBytes)
-    const sceneAnalysis = await analyzeScene(models, heads, image)
+    const sceneAnalysis = await analyzeScene(models, image)
     return createFrameResponse(createImageSampler(image), sceneAnalysis, cameraState)
   }
 
   return {
     processFrame,
-    analyzeScene: (image) => analyzeScene(models, heads, image),
+    analyzeScene: (image) => analyzeScene(models, image),
     analyzeFrame: async (request) => (await processFrame(request)).response,
     close: () => releaseVisionModels(models),
   }

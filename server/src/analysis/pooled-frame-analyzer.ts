@@ -4,12 +4,13 @@ import { Piscina } from 'piscina'
 import {
   AnalyzerOverloadedError,
   InvalidFrameError,
+  type AnalysisWorkerData,
+  type AnalysisWorkerResult,
   type FrameAnalysisRequest,
   type FrameAnalyzer,
 } from './frame-analyzer'
 import { encodeFrame } from './image/photo-frame'
-import { importOnnxRuntime } from './models/onnx-runtime'
-import type { AnalysisWorkerData, AnalysisWorkerResult } from './worker-protocol'
+import { importOnnxRuntime } from './models/onnx-model'
 
 /** About a second of work. A frame that waited longer would describe a view that has changed. */
 export const MAX_PENDING_FRAMES_PER_WORKER = 16

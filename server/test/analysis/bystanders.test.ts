@@ -13,15 +13,15 @@ function createPeople(centersX: number[], height = 0.25) {
 }
 
 describe('removeBystanders', () => {
-  it('keeps only the centred person when the other stands apart', () => {
+  it('keeps only the centered person when the other stands apart', () => {
     const people = createPeople([0.2, 0.5])
     expect(removeBystanders(people, FRAME_SIZE)).toEqual([people[1]])
   })
 
   it.each([
     ['a pair side by side', createPeople([0.32, 0.5])],
-    ['a centred row with gaps', createPeople([0.2, 0.5, 0.8])],
-    ['a pair of whom neither is centred', createPeople([0.1, 0.4])],
+    ['a centered row with gaps', createPeople([0.2, 0.5, 0.8])],
+    ['a pair of whom neither is centered', createPeople([0.1, 0.4])],
     ['two busts', createPeople([0.1, 0.5], 0.7)],
   ])('keeps %s', (_, people) => {
     expect(removeBystanders(people, FRAME_SIZE)).toEqual(people)

@@ -1,6 +1,5 @@
 import { getIntersectionOverUnion } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
-import { createThumbnail } from '../../src/analysis/image/thumbnail'
 import { detectHorizon } from '../../src/analysis/scene/horizon'
 import { locateDocument } from '../../src/analysis/subject/document'
 import { createGreyImage } from './sample-frames'
@@ -34,8 +33,6 @@ describe('locateDocument', () => {
     const isOnPage = (x: number, y: number) => x >= 96 && x < 288 && y >= 128 && y < 448
     const image = createGreyImage((x, y) => (isOnPage(x, y) && y % 13 > 2 ? 235 : 80))
     const expectedBox = { x: 0.25, y: 0.25, width: 0.5, height: 0.625 }
-    expect(
-      getIntersectionOverUnion(locateDocument(createThumbnail(image)), expectedBox)
-    ).toBeGreaterThan(0.9)
+    expect(getIntersectionOverUnion(locateDocument(image), expectedBox)).toBeGreaterThan(0.9)
   })
 })

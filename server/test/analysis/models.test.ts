@@ -15,12 +15,12 @@ import { getSamplePath } from './sample-frames'
 
 // Decoded from the same weights by an independent implementation.
 const REFERENCE = {
-  table: { label: 'table', score: 0.687, box: { x: 0.009, y: 0.798, width: 0.983, height: 0.199 } },
-  person: {
-    label: 'person',
-    score: 0.714,
-    box: { x: 0.239, y: 0.279, width: 0.359, height: 0.591 },
-  },
+  proposals: [
+    { label: 'person', score: 0.741, box: { x: 0.474, y: 0.35, width: 0.428, height: 0.575 } },
+    { label: 'person', score: 0.628, box: { x: 0.2, y: 0.307, width: 0.35, height: 0.614 } },
+    { label: 'skateboard', score: 0.431, box: { x: 0.467, y: 0.85, width: 0.384, height: 0.122 } },
+  ],
+  personBox: { x: 0.239, y: 0.279, width: 0.359, height: 0.591 },
   face: { label: 'face', score: 0.902, box: { x: 0.353, y: 0.338, width: 0.095, height: 0.142 } },
   keypoints: [
     ['nose', 0.41, 0.414],
@@ -50,22 +50,26 @@ async function measureHeadAngles(image: RgbaImage, meshModel = models.faceMesh) 
 }
 
 describe('model decoders', () => {
-  it('match the reference SSD detection', async () => {
-    expectSimilarDetection(
-      (await runSsdDetector(models.ssd, portrait)).detections[0],
-      REFERENCE.table
+  it('match the reference SSD scores in concurrent runs', async () => {
+    const images = await Promise.all(
+      ['pet-dog', 'person-full-body'].map(getSamplePath).map(loadPhoto)
+    )
+    const outputs = await Promise.all(images.map((image) => runSsdDetector(models.ssd, image)))
+    const [dogScores, personScores] = outputs.map(({ features }) => features.ssdCategories)
+    expect(dogScores).toEqual(
+      [0.265, 0.07, 0.494, 0.244].map((score) => expect.closeTo(score, 1.4))
+    )
+    expect(personScores).toEqual(
+      [0.486, 0.236, 0.268, 0.072].map((score) => expect.closeTo(score, 1.4))
     )
   })
 
-  it('match the reference NanoDet detection', async () => {
-    const { detections } = await runNanoDetDetector(models.nanoDet, portrait)
-    expectSimilarDetection(detections[0], REFERENCE.person)
-  })
-
-  it('do not share an input buffer between concurrent runs', async () => {
-    const images = [portrait, await loadPhoto(getSamplePath('pet-dog'))]
-    const outputs = await Promise.all(images.map((image) => runSsdDetector(models.ssd, image)))
-    expect(outputs.map(({ detections }) => detections[0].label)).toEqual(['table', 'dog'])
+  it('match the reference NanoDet proposals', async () => {
+    const image = await loadPhoto(getSamplePath('person-full-body'))
+    const { objectProposals } = await runNanoDetDetector(models.nanoDet, image)
+    REFERENCE.proposals.forEach((expected, index) =>
+      expectSimilarDetection(objectProposals[index], expected)
+    )
   })
 
   it('match the reference face', async () => {
@@ -77,7 +81,7 @@ describe('model decoders', () => {
     const keypoints = await estimateBodyKeypoints(
       models.poseEstimator,
       portrait,
-      REFERENCE.person.box
+      REFERENCE.personBox
     )
     expect(Math.hypot(keypoints[name].x - x, keypoints[name].y - y)).toBeLessThan(0.03)
     expect(keypoints[name].confidence).toBeGreaterThan(0.5)

@@ -28,6 +28,7 @@ export const ZOOM_TARGETS: Record<SubjectLabel, ZoomTarget> = {
   dog: PET_TARGET,
   cat: PET_TARGET,
   pet: PET_TARGET,
+  animal: PET_TARGET,
   food: { minSize: 0.42, targetSize: 0.68, protectedEdges: ALL_EDGES },
   document: { minSize: 0.48, targetSize: 0.76, protectedEdges: ALL_EDGES },
   object: { minSize: 0.35, targetSize: 0.6, protectedEdges: ALL_EDGES },

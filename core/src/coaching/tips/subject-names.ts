@@ -14,6 +14,7 @@ const NAMES_BY_LABEL: Record<SubjectLabel, SubjectNames> = {
   dog: { whole: 'your dog', tapTarget: 'your dog' },
   cat: { whole: 'your cat', tapTarget: 'your cat' },
   pet: { whole: 'your pet', tapTarget: 'your pet' },
+  animal: { whole: 'your subject', tapTarget: 'your subject' },
   food: { whole: 'the food', tapTarget: 'the food' },
   document: { whole: 'the page', tapTarget: 'the page' },
   object: { whole: 'your subject', tapTarget: 'your subject' },

@@ -1,4 +1,10 @@
-import { clipRectToFrame, getIntersectionOverUnion } from '@smidge/core/geometry/rect'
+import {
+  clipRectToFrame,
+  getIntersectionOverUnion,
+  getRectArea,
+  getRectCenter,
+  intersectRects,
+} from '@smidge/core/geometry/rect'
 import type { NormalizedRect } from '@smidge/core/geometry/types'
 
 export interface Detection<Label extends string = string> {
@@ -7,39 +13,57 @@ export interface Detection<Label extends string = string> {
   box: NormalizedRect
 }
 
-export interface DetectorOutput<Label extends string = string> {
-  /** Highest score first. */
-  detections: Detection<Label>[]
-  /** The highest logit of each class over all anchors. */
-  maxClassLogits: Float32Array
-  /** Globally averaged backbone activations, one array per layer. */
-  pooledFeatures: Float32Array[]
+/** Rises with `score` and the size of `box`, and falls with its distance from the frame's center. */
+export function getProminence({ score, box }: Detection): number {
+  const { x, y } = getRectCenter(box)
+  return score * Math.sqrt(getRectArea(box)) * (1 - Math.hypot(x - 0.5, y - 0.5))
+}
+
+export function sortByProminence<Item extends Detection>(detections: readonly Item[]): Item[] {
+  return detections.toSorted((first, second) => getProminence(second) - getProminence(first))
+}
+
+/** The intersection as a fraction of the smaller box: 1 when one box contains the other. */
+export function getContainment(first: NormalizedRect, second: NormalizedRect): number {
+  return (
+    getRectArea(intersectRects(first, second)) / Math.min(getRectArea(first), getRectArea(second))
+  )
+}
+
+/** Drops each detection whose containment with a higher-scoring one exceeds `maxContainment`. */
+export function suppressNestedDetections<Item extends Detection>(
+  detections: readonly Item[],
+  maxContainment: number
+): Item[] {
+  return clusterDetections(detections, getContainment, maxContainment).map(([top]) => top)
 }
 
 /**
- * Weighted non-maximum suppression. Each cluster of same-label detections keeps its top score and
- * takes the score-weighted mean box, which moves less between frames than the top anchor's box.
+ * Weighted non-maximum suppression, regardless of label. Each cluster keeps its top label and score
+ * and takes the score-weighted mean box, which moves less between frames than the top anchor's box.
  */
 export function mergeDetections<Item extends Detection>(
   detections: readonly Item[],
   minIntersectionOverUnion: number
 ): Item[] {
+  return clusterDetections(detections, getIntersectionOverUnion, minIntersectionOverUnion)
+    .map((cluster) => ({ ...cluster[0], box: clipRectToFrame(averageBoxes(cluster)) }))
+    .filter(({ box }) => getRectArea(box) > 0)
+}
+
+/** Clusters, and the detections in each, are in descending order of score. */
+function clusterDetections<Item extends Detection>(
+  detections: readonly Item[],
+  getOverlap: (first: NormalizedRect, second: NormalizedRect) => number,
+  minOverlap: number
+): Item[][] {
   const clusters: Item[][] = []
   for (const detection of detections.toSorted((first, second) => second.score - first.score)) {
-    const cluster = clusters.find(
-      ([top]) =>
-        top.label === detection.label &&
-        getIntersectionOverUnion(top.box, detection.box) >= minIntersectionOverUnion
-    )
+    const cluster = clusters.find(([top]) => getOverlap(top.box, detection.box) >= minOverlap)
     if (cluster) cluster.push(detection)
     else clusters.push([detection])
   }
   return clusters
-    .map((cluster) => ({
-      ...cluster[0],
-      box: clipRectToFrame(averageBoxes(cluster)),
-    }))
-    .filter(({ box }) => box.width > 0 && box.height > 0)
 }
 
 function averageBoxes(detections: readonly Detection[]): NormalizedRect {

@@ -1,5 +1,6 @@
 import type { HeadAngles } from '@smidge/core/coaching/scene-analysis'
 import type { NormalizedPoint, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
+import { DEGREES_PER_RADIAN } from '@smidge/core/math'
 import type { FaceDetection } from './face-detector'
 import {
   createRgbPlanes,
@@ -18,7 +19,6 @@ const REGION_SCALE = 1.5
 const LANDMARK_INDICES = { rightEyeCorner: 33, leftEyeCorner: 263, forehead: 10, chin: 152 }
 /** The nose tip's distance from the axis through the ears, as a fraction of that axis's length. */
 const NOSE_DEPTH_RATIO = 0.8
-const DEGREES_PER_RADIAN = 180 / Math.PI
 
 /** Fits the face mesh. Where it does not fit, as on a profile, the detector's keypoints decide. */
 export async function estimateHeadAngles(
@@ -81,7 +81,7 @@ function subtractLandmarks(mesh: Float32Array, endIndex: number, startIndex: num
   return [0, 1, 2].map((axis) => mesh[3 * endIndex + axis] - mesh[3 * startIndex + axis])
 }
 
-/** The angle by which a vector leaves the image plane, positive towards the camera. */
+/** The angle by which a vector leaves the image plane, positive toward the camera. */
 function getElevationDegrees([x, y, z]: number[]): number {
   return DEGREES_PER_RADIAN * Math.atan2(-z, Math.hypot(x, y))
 }

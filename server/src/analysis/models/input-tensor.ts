@@ -37,7 +37,7 @@ export function createRgbPlanes(mean: number, deviation: number): PlaneFormat[] 
 }
 
 /**
- * Resamples `region`, rotated clockwise about its centre by `rotationRadians`, bilinearly into a
+ * Resamples `region`, rotated clockwise about its center by `rotationRadians`, bilinearly into a
  * model's input. Samples outside the image are black.
  */
 export function createInputTensor(
@@ -69,7 +69,7 @@ export function createInputTensor(
   return { values, width, height }
 }
 
-/** The region centred on `box` that is square in pixels, `scale` times the box's long edge. */
+/** The region centered on `box` that is square in pixels, `scale` times the box's long edge. */
 export function getSquareRegion(
   box: NormalizedRect,
   imageSize: PixelSize,

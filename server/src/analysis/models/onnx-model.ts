@@ -1,6 +1,6 @@
 import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
+import type * as OnnxRuntime from 'onnxruntime-node'
 import { createInputTensor, type InputFormat, type InputTensor } from './input-tensor'
-import { importOnnxRuntime } from './onnx-runtime'
 
 type ModelOutputs = Record<string, Float32Array>
 
@@ -46,4 +46,13 @@ export async function loadOnnxModel(filePath: string): Promise<OnnxModel> {
     },
     release: () => session.release(),
   }
+}
+
+/**
+ * onnxruntime-node sends telemetry unless `ORT_DISABLE_TELEMETRY` is set before its library loads.
+ * A worker thread has only a copy of `process.env`, so the main thread must call this first.
+ */
+export function importOnnxRuntime(): Promise<typeof OnnxRuntime> {
+  process.env.ORT_DISABLE_TELEMETRY = '1'
+  return import('onnxruntime-node')
 }

@@ -45,7 +45,7 @@ function displaceCell(
   ]
 }
 
-/** Dividing by the distance from the expected position keeps a neighbour's joints out. */
+/** Dividing by the distance from the expected position keeps a neighbor's joints out. */
 function findWeightedPeak(scores: Float32Array, [row, column]: GridPosition): number {
   let peakIndex = 0
   let peakValue = -Infinity

@@ -7,6 +7,7 @@ import { runNanoDetDetector } from './nanodet-detector'
 import { loadOnnxModel, type OnnxModel } from './onnx-model'
 import { estimateBodyKeypoints } from './pose-estimator'
 import { runSsdDetector } from './ssd-detector'
+import { loadTrainedClassifiers, type TrainedClassifiers } from './trained-classifiers'
 
 export const MODEL_FILE_NAMES = {
   ssd: 'ssd-open-images.onnx',
@@ -16,21 +17,25 @@ export const MODEL_FILE_NAMES = {
   poseEstimator: 'movenet-lightning.onnx',
 }
 
-export type VisionModels = Record<keyof typeof MODEL_FILE_NAMES, OnnxModel>
+type ModelName = keyof typeof MODEL_FILE_NAMES
+
+export type VisionModels = Record<ModelName, OnnxModel> & TrainedClassifiers
 
 export async function loadVisionModels(modelDirectory: string): Promise<VisionModels> {
+  const classifiers = await loadTrainedClassifiers(modelDirectory)
   // In sequence: after a failure no load may still be running when the thread is terminated.
   const entries: [string, OnnxModel][] = []
   for (const [name, fileName] of Object.entries(MODEL_FILE_NAMES)) {
     entries.push([name, await loadOnnxModel(path.join(modelDirectory, fileName))])
   }
-  const models = Object.fromEntries(entries) as VisionModels
+  const models = { ...classifiers, ...Object.fromEntries(entries) } as VisionModels
   await warmUpModels(models)
   return models
 }
 
 export async function releaseVisionModels(models: VisionModels): Promise<void> {
-  await Promise.all(Object.values(models).map((model) => model.release()))
+  const modelNames = Object.keys(MODEL_FILE_NAMES) as ModelName[]
+  await Promise.all(modelNames.map((name) => models[name].release()))
 }
 
 /** A session allocates its buffers on the first run, which would otherwise delay the first tip. */

@@ -1,53 +1,68 @@
-import type { Thumbnail } from '../image/thumbnail'
+import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
+import { getLuma } from '@smidge/core/coaching/metrics/luma'
+import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
+import type { RgbaImage } from '@smidge/core/geometry/types'
 
+const GRID_SIZE = 96
 const BAND_COUNT = 3
-const LUMA_PERCENTILES = [0.05, 0.25, 0.5, 0.75, 0.95]
-const POINT_LIGHT_RADIUS_PX = 2
+const BAND_LENGTH = GRID_SIZE ** 2 / BAND_COUNT
+const LUMA_QUANTILES = [0.05, 0.25, 0.5, 0.75, 0.95]
+/** In 8-bit levels. It keeps noise in dark pixels from counting as color. */
+const BRIGHTNESS_OFFSET = 13
+const EXTREMUM_RADIUS = 2
 
 /**
- * Tone, colour and edge statistics of the top, middle and bottom of a brightness-normalised frame.
+ * Tone, color and edge statistics of the top, middle and bottom of a brightness-normalized frame.
  * Detectors are trained to ignore lighting, which is what separates night from day.
  */
-export function measureColorStatistics(thumbnail: Thumbnail): number[] {
-  const bandLength = thumbnail.luma.length / BAND_COUNT
+export function measureColorStatistics(image: RgbaImage): number[] {
+  const size = { width: GRID_SIZE, height: GRID_SIZE }
+  const { data } = createImageSampler(image).readRegion(FULL_FRAME_RECT, size)
+  const luma = new Uint8Array(GRID_SIZE ** 2)
+  for (let index = 0; index < luma.length; index++) {
+    luma[index] = getLuma(data[4 * index], data[4 * index + 1], data[4 * index + 2])
+  }
   const bandStatistics = Array.from({ length: BAND_COUNT }, (_, bandIndex) =>
-    measureBand(thumbnail, bandIndex * bandLength, (bandIndex + 1) * bandLength)
+    measureBand(data, luma, bandIndex * BAND_LENGTH)
   )
-  return [...bandStatistics.flat(), ...measureLocalExtrema(thumbnail)]
+  return [...bandStatistics.flat(), ...measureLocalExtrema(luma)]
 }
 
-function measureBand(thumbnail: Thumbnail, startIndex: number, endIndex: number): number[] {
-  const { red, green, blue, luma, width } = thumbnail
+function measureBand(data: RgbaImage['data'], luma: Uint8Array, startIndex: number): number[] {
+  const sampleCount = BAND_LENGTH - GRID_SIZE
   let [saturation, warmth, greenness, horizontalGradient, verticalGradient] = [0, 0, 0, 0, 0]
-  for (let index = startIndex; index < endIndex - width; index++) {
-    const brightness = Math.max(red[index], green[index], blue[index]) + 0.05
-    saturation += 1 - (Math.min(red[index], green[index], blue[index]) + 0.05) / brightness
-    warmth += (red[index] - blue[index]) / brightness
-    greenness += (green[index] - (red[index] + blue[index]) / 2) / brightness
-    horizontalGradient += Math.abs(luma[index + 1] - luma[index])
-    verticalGradient += Math.abs(luma[index + width] - luma[index])
+  for (let index = startIndex; index < startIndex + sampleCount; index++) {
+    const red = data[4 * index]
+    const green = data[4 * index + 1]
+    const blue = data[4 * index + 2]
+    const brightness = Math.max(red, green, blue) + BRIGHTNESS_OFFSET
+    saturation += 1 - (Math.min(red, green, blue) + BRIGHTNESS_OFFSET) / brightness
+    warmth += (red - blue) / brightness
+    greenness += (green - (red + blue) / 2) / brightness
+    horizontalGradient += Math.abs(luma[index + 1] - luma[index]) / 255
+    verticalGradient += Math.abs(luma[index + GRID_SIZE] - luma[index]) / 255
   }
-  const sortedLuma = luma.slice(startIndex, endIndex).sort()
+  const sortedLuma = luma.slice(startIndex, startIndex + BAND_LENGTH).sort()
+  const sums = [saturation, warmth, greenness, horizontalGradient, verticalGradient]
   return [
-    ...LUMA_PERCENTILES.map((fraction) =>
-      Math.sqrt(sortedLuma[Math.floor(fraction * sortedLuma.length)])
+    ...LUMA_QUANTILES.map((quantile) =>
+      Math.sqrt(sortedLuma[Math.floor(quantile * BAND_LENGTH)] / 255)
     ),
-    ...[saturation, warmth, greenness, horizontalGradient, verticalGradient].map(
-      (sum) => sum / (sortedLuma.length - width)
-    ),
+    ...sums.map((sum) => sum / sampleCount),
   ]
 }
 
 /** The density of small bright spots (lamps, stars) and of small dark marks on white (print). */
-function measureLocalExtrema({ luma, width }: Thumbnail): number[] {
-  const rowOffset = POINT_LIGHT_RADIUS_PX * width
+function measureLocalExtrema(luma: Uint8Array): number[] {
+  const rowOffset = EXTREMUM_RADIUS * GRID_SIZE
   let [lightCount, markCount] = [0, 0]
   for (let index = rowOffset; index < luma.length - rowOffset; index++) {
-    const [above, below] = [luma[index - rowOffset], luma[index + rowOffset]]
-    const left = luma[index - POINT_LIGHT_RADIUS_PX]
-    const right = luma[index + POINT_LIGHT_RADIUS_PX]
-    if (luma[index] > 0.15 + 1.5 * Math.max(above, below, left, right)) lightCount++
-    if (Math.min(above, below) > Math.max(0.6, luma[index] + 0.1)) markCount++
+    const above = luma[index - rowOffset]
+    const below = luma[index + rowOffset]
+    const left = luma[index - EXTREMUM_RADIUS]
+    const right = luma[index + EXTREMUM_RADIUS]
+    if (luma[index] > 38 + 1.5 * Math.max(above, below, left, right)) lightCount++
+    if (Math.min(above, below) > Math.max(153, luma[index] + 25)) markCount++
   }
   return [lightCount, markCount].map((count) => Math.sqrt(count / luma.length))
 }

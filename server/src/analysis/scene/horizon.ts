@@ -1,9 +1,12 @@
 import type { Horizon } from '@smidge/core/coaching/scene-analysis'
+import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
-import { createThumbnail, type Thumbnail } from '../image/thumbnail'
+import { RADIANS_PER_DEGREE } from '@smidge/core/math'
+import { createInputTensor, createRgbPlanes } from '../models/input-tensor'
 
 const COLUMN_COUNT = 64
 const ROW_COUNT = 256
+const GRID_FORMAT = { width: COLUMN_COUNT, height: ROW_COUNT, planes: createRgbPlanes(0, 255) }
 const STEP_WINDOW_ROWS = 3
 const MIN_STEP_CONTRAST = 0.025
 /** Few enough that texture, which has edges everywhere, cannot support a line by chance. */
@@ -12,9 +15,8 @@ const MAX_ANGLE_DEGREES = 15
 const ANGLE_STEP_DEGREES = 0.25
 const INLIER_TOLERANCE_ROWS = 1
 const MIN_CONFIDENCE = 0.55
-const RADIANS_PER_DEGREE = Math.PI / 180
 
-/** `x` is in columns from the frame's centre, and `y` in rows from its top. */
+/** `x` is in columns from the frame's center, and `y` in rows from its top. */
 interface EdgePoint {
   x: number
   y: number
@@ -27,9 +29,9 @@ interface Line {
 
 /** Finds a straight, nearly level boundary across most of the frame. Ridges give null. */
 export function detectHorizon(image: RgbaImage): Horizon | null {
-  const thumbnail = createThumbnail(image, { width: COLUMN_COUNT, height: ROW_COUNT })
+  const { values } = createInputTensor(image, GRID_FORMAT, FULL_FRAME_RECT)
   const points = Array.from({ length: COLUMN_COUNT }, (_, column) =>
-    findColumnEdges(thumbnail, column)
+    findColumnEdges(values, column)
   ).flat()
   const cellAspect = image.width / COLUMN_COUNT / (image.height / ROW_COUNT)
   const inliers = findCollinearPoints(points, cellAspect)
@@ -43,15 +45,15 @@ export function detectHorizon(image: RgbaImage): Horizon | null {
   }
 }
 
-function findColumnEdges({ red, green, blue }: Thumbnail, column: number): EdgePoint[] {
+function findColumnEdges(planes: Float32Array, column: number): EdgePoint[] {
   const contrasts = new Float32Array(ROW_COUNT)
-  for (const plane of [red, green, blue]) {
+  for (let planeIndex = 0; planeIndex < 3; planeIndex++) {
     for (let row = 4 * STEP_WINDOW_ROWS; row < ROW_COUNT - 4 * STEP_WINDOW_ROWS; row++) {
-      const index = row * COLUMN_COUNT + column
+      const index = (planeIndex * ROW_COUNT + row) * COLUMN_COUNT + column
       let difference = 0
       for (let distance = 0; distance < STEP_WINDOW_ROWS; distance++) {
         difference +=
-          plane[index + distance * COLUMN_COUNT] - plane[index - (distance + 1) * COLUMN_COUNT]
+          planes[index + distance * COLUMN_COUNT] - planes[index - (distance + 1) * COLUMN_COUNT]
       }
       contrasts[row] += Math.abs(difference) / (3 * STEP_WINDOW_ROWS)
     }

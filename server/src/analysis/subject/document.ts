@@ -1,12 +1,14 @@
-import type { NormalizedRect } from '@smidge/core/geometry/types'
-import type { Thumbnail } from '../image/thumbnail'
+import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
+import { readThumbnail } from '@smidge/core/coaching/metrics/thumbnail'
+import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
 
 const THRESHOLD_ITERATION_COUNT = 8
 /** Of the bright pixels, the fraction on each side that may lie outside the page, such as glare. */
 const OUTLIER_FRACTION = 0.01
 
 /** Paper is brighter than what it lies on, so the page is the extent of the bright pixels. */
-export function locateDocument({ luma, width, height }: Thumbnail): NormalizedRect {
+export function locateDocument(image: RgbaImage): NormalizedRect {
+  const { luma, width, height } = readThumbnail(createImageSampler(image))
   const threshold = findIntermeansThreshold(luma)
   const columnCounts = new Uint32Array(width)
   const rowCounts = new Uint32Array(height)
@@ -26,7 +28,7 @@ export function locateDocument({ luma, width, height }: Thumbnail): NormalizedRe
 }
 
 /** Ridler and Calvard's method: the midpoint between the means of the two classes it separates. */
-function findIntermeansThreshold(luma: Float32Array): number {
+function findIntermeansThreshold(luma: Uint8Array): number {
   const total = luma.reduce((sum, value) => sum + value, 0)
   let threshold = total / luma.length
   for (let iteration = 0; iteration < THRESHOLD_ITERATION_COUNT; iteration++) {

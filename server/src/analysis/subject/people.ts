@@ -2,7 +2,6 @@ import {
   MIN_KEYPOINT_CONFIDENCE,
   type BodyKeypoints,
   type Face,
-  type SceneAnalysis,
   type Subject,
 } from '@smidge/core/coaching/scene-analysis'
 import {
@@ -15,14 +14,19 @@ import {
   getRectCenter,
   intersectRects,
 } from '@smidge/core/geometry/rect'
-import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
-import type { Detection } from '../models/detection'
-import { detectFaces, type FaceDetection } from '../models/face-detector'
+import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
+import { sortByProminence, suppressNestedDetections, type Detection } from '../models/detection'
+import {
+  detectFaces,
+  detectFacesInMosaic,
+  MOSAIC_TILE_COUNT,
+  type FaceDetection,
+} from '../models/face-detector'
 import { estimateHeadAngles } from '../models/head-angles'
 import { estimateBodyKeypoints } from '../models/pose-estimator'
 import type { VisionModels } from '../models/vision-models'
 import { removeBystanders } from './bystanders'
-import { combineSubjects, sortByProminence, suppressNestedDetections } from './prominence'
+import { combineSubjects, createSubject, type SubjectAnalysis } from './subject-analysis'
 
 const MIN_BODY_SCORE = 0.3
 const MAX_SEPARATE_CONTAINMENT = 0.85
@@ -32,15 +36,12 @@ const MIN_BODILESS_FACE_SCORE = 0.65
 const MIN_MEMBER_SIZE_RATIO = 0.55
 const MIN_MESH_FACE_HEIGHT_PX = 24
 const MAX_MESH_COUNT = 3
+/** A head's edge over the body box's short edge. It is similar for a bust and a full figure. */
+const HEAD_EDGE_RATIO = 0.38
 
 interface Person extends Detection {
   face: FaceDetection | null
 }
-
-type PeopleAnalysis = Pick<
-  SceneAnalysis,
-  'subject' | 'candidateSubjects' | 'faces' | 'bodyKeypoints'
->
 
 export function findBodies(detections: readonly Detection[]): Detection[] {
   const bodies = detections.filter(
@@ -53,12 +54,8 @@ export async function analyzePeople(
   models: VisionModels,
   image: RgbaImage,
   bodies: readonly Detection[]
-): Promise<PeopleAnalysis> {
-  // Searching only around the bodies gives a distant face more of the detector's input pixels.
-  const searchBox =
-    bodies.length > 0 ? getBoundingRect(bodies.map(({ box }) => box)) : FULL_FRAME_RECT
-  const faceDetections = await detectFaces(models.faceDetector, image, searchBox)
-  const people = sortByProminence(assignFaces(bodies, faceDetections))
+): Promise<SubjectAnalysis> {
+  const people = sortByProminence(await findPeople(models, image, bodies))
   const members = removeBystanders(
     people.filter((person, index) => index === 0 || isGroupMember(person, people[0])),
     image
@@ -79,20 +76,49 @@ export async function analyzePeople(
   return {
     subject: combineSubjects(
       members.length > 1 ? 'group' : 'person',
-      members.map((person) => createPersonSubject(person, bodyKeypoints))
+      members.map((person) => createPersonSubject(person, image, bodyKeypoints))
     ),
-    candidateSubjects: people.map((person) => createPersonSubject(person, null)),
+    candidateSubjects: people.map((person) =>
+      createPersonSubject(person, image, person === members[0] ? bodyKeypoints : null)
+    ),
     faces,
     bodyKeypoints,
   }
 }
 
 export function createPersonSubject(
-  { box, score, face }: Detection & Partial<Person>,
-  keypoints: BodyKeypoints | null
+  person: Detection & Partial<Person>,
+  frameSize: PixelSize,
+  keypoints: BodyKeypoints | null = null
 ): Subject {
-  const focusBox = face?.box ?? estimateHeadBox(box, keypoints)
-  return { label: 'person', box, focusBox, confidence: score }
+  const focusBox = person.face?.box ?? estimateHeadBox(person.box, frameSize, keypoints)
+  return createSubject('person', person, focusBox)
+}
+
+async function findPeople(
+  { faceDetector }: VisionModels,
+  image: RgbaImage,
+  bodies: readonly Detection[]
+): Promise<Person[]> {
+  // Searching only around the bodies gives a distant face more of the detector's input pixels.
+  const searchBox =
+    bodies.length > 0 ? getBoundingRect(bodies.map(({ box }) => box)) : FULL_FRAME_RECT
+  const faces = await detectFaces(faceDetector, image, searchBox)
+  const people = assignFaces(bodies, faces)
+  const headRegions = sortByProminence(people.filter(({ face }) => !face))
+    .slice(0, MOSAIC_TILE_COUNT)
+    .map(({ box }) => getHeadRegion(box, image))
+  if (headRegions.length === 0) return people
+  const newFaces = (await detectFacesInMosaic(faceDetector, image, headRegions)).filter(
+    ({ box }) => !faces.some((face) => containsPoint(face.box, getRectCenter(box)))
+  )
+  return assignFaces(bodies, [...faces, ...newFaces])
+}
+
+function getHeadRegion(bodyBox: NormalizedRect, { width, height }: PixelSize): NormalizedRect {
+  const edgePx = Math.max(bodyBox.width * width, (bodyBox.height * height) / 2)
+  const center = { x: getRectCenter(bodyBox).x, y: bodyBox.y + (0.35 * edgePx) / height }
+  return createCenteredRect(center, edgePx / width, edgePx / height)
 }
 
 /** A face confirms the body whose head is nearest. A clear face without a body is a person too. */
@@ -131,13 +157,19 @@ function estimateBustBox({ x, y, width, height }: NormalizedRect): NormalizedRec
   return clipRectToFrame(box)
 }
 
-/** For a face that is turned away or too small to detect: around the nose, or the top of the body. */
-function estimateHeadBox(bodyBox: NormalizedRect, keypoints: BodyKeypoints | null): NormalizedRect {
-  const height = bodyBox.height / 3
-  const nose = keypoints?.nose
+/** For a face that is turned away or too small: on the head's keypoints, else atop the body. */
+function estimateHeadBox(
+  bodyBox: NormalizedRect,
+  { width, height }: PixelSize,
+  keypoints: BodyKeypoints | null
+): NormalizedRect {
+  const edgePx = HEAD_EDGE_RATIO * Math.min(bodyBox.width * width, bodyBox.height * height)
+  const headPoints = (keypoints ? [keypoints.nose, keypoints.leftEar, keypoints.rightEar] : [])
+    .filter((point) => point.confidence >= MIN_KEYPOINT_CONFIDENCE && containsPoint(bodyBox, point))
+    .map((point) => createCenteredRect(point, 0, 0))
   const center =
-    nose && nose.confidence >= MIN_KEYPOINT_CONFIDENCE && containsPoint(bodyBox, nose)
-      ? nose
-      : { x: getRectCenter(bodyBox).x, y: bodyBox.y + height / 2 }
-  return intersectRects(createCenteredRect(center, bodyBox.width / 2, height), bodyBox)
+    headPoints.length > 0
+      ? getRectCenter(getBoundingRect(headPoints))
+      : { x: getRectCenter(bodyBox).x, y: bodyBox.y + edgePx / height / 2 }
+  return intersectRects(createCenteredRect(center, edgePx / width, edgePx / height), bodyBox)
 }

@@ -1,4 +1,4 @@
-import { applySoftmax } from '../../src/analysis/models/activation'
+import { applySoftmax } from '../../src/analysis/models/linear-classifier'
 import { createRandomBytes } from './random-bytes'
 
 /** Multinomial logistic regression with an L2 penalty, by SGD. Returns each class's weights. */

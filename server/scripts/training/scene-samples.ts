@@ -2,21 +2,19 @@ import path from 'node:path'
 import { sceneTypeSchema } from '@smidge/core/coaching/scene-analysis'
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import { loadPhoto } from '../../src/analysis/image/photo-frame'
-import { runNanoDetDetector } from '../../src/analysis/models/nanodet-detector'
 import type { VisionModels } from '../../src/analysis/models/vision-models'
-import { runBaseStage } from '../../src/analysis/scene/base-stage'
-import { extractCocoFeatures, type SceneFeatures } from '../../src/analysis/scene/scene-features'
-import { readManifest, type ManifestEntry } from '../dataset-manifest'
-import { AUGMENTATIONS, augmentPhoto } from './augment-photo'
+import { extractFrameFeatures } from '../../src/analysis/scene/frame-features'
+import type { SceneClass } from '../../src/analysis/models/trained-classifiers'
+import { getFoldIndex, readManifest, type ManifestEntry } from '../dataset-manifest'
+import { AUGMENTATIONS, augmentPhoto, DEGRADATIONS } from './augment-photo'
 import { compositePhoto, COMPOSITES } from './composite-photo'
-import { getFoldIndex } from './cross-validation'
-import type { TrainingSample } from './fit-scene-head'
+import type { TrainingSample } from './fit-classifier'
 import { getRandomNumber } from './random-bytes'
 
 const COPIES_PER_COMPOSITE = 2
 const PROGRESS_INTERVAL = 50
 
-export async function createTrainingSamples(
+export async function createSceneSamples(
   models: VisionModels,
   datasetDirectory: string
 ): Promise<TrainingSample[]> {
@@ -26,15 +24,20 @@ export async function createTrainingSamples(
     if (entryIndex % PROGRESS_INTERVAL === 0) {
       console.log(`Extracting features: ${entryIndex}/${entries.length} photos`)
     }
-    const sample = { sceneType: sceneTypeSchema.parse(entry.label), foldIndex: getFoldIndex(entry) }
+    const addSample = async (label: SceneClass, frame: RgbaImage): Promise<void> => {
+      const { sceneFeatures } = await extractFrameFeatures(models, frame)
+      samples.push({ label, foldIndex: getFoldIndex(entry), features: sceneFeatures })
+    }
+    const sceneType = sceneTypeSchema.parse(entry.label)
     const photo = await loadPhoto(path.join(datasetDirectory, entry.file))
     for (const [index, augmentation] of AUGMENTATIONS.entries()) {
-      const frame = await augmentPhoto(photo, augmentation, `${entry.file}:${index}`)
-      samples.push({ ...sample, features: await extractFeatures(models, frame) })
+      await addSample(sceneType, await augmentPhoto(photo, augmentation, `${entry.file}:${index}`))
     }
     for (const frame of await createComposites(datasetDirectory, entry, entries)) {
-      samples.push({ ...sample, features: await extractFeatures(models, frame) })
+      await addSample(sceneType, frame)
     }
+    const degradation = DEGRADATIONS[entryIndex % DEGRADATIONS.length]
+    await addSample('unrecognizable', await augmentPhoto(photo, degradation, entry.file))
   }
   return samples
 }
@@ -62,9 +65,4 @@ async function createComposites(
     }
   }
   return frames
-}
-
-async function extractFeatures(models: VisionModels, frame: RgbaImage): Promise<SceneFeatures> {
-  const { image, features } = await runBaseStage(models.ssd, frame)
-  return { ...features, ...extractCocoFeatures(await runNanoDetDetector(models.nanoDet, image)) }
 }

@@ -1,6 +1,8 @@
-import { SCENE_TYPES, type SceneType } from '@smidge/core/coaching/scene-analysis'
-import type { SceneFeatures } from '../../src/analysis/scene/scene-features'
-import type { SceneHead } from '../../src/analysis/scene/scene-head'
+import type {
+  ClassWeights,
+  FeatureGroups,
+  LinearClassifier,
+} from '../../src/analysis/models/linear-classifier'
 import { fitLogisticRegression } from './logistic-regression'
 
 /** As a fraction of the group's mean deviation. It keeps rarely active channels from dominating. */
@@ -10,8 +12,8 @@ const BIAS_FEATURE_VALUE = 5
 const WEIGHT_SIGNIFICANT_DIGITS = 4
 
 export interface TrainingSample {
-  features: SceneFeatures
-  sceneType: SceneType
+  features: FeatureGroups
+  label: string
   foldIndex: number
 }
 
@@ -29,11 +31,12 @@ interface GroupScaler {
   scales: Float64Array
 }
 
-export function fitSceneHead(
+export function fitClassifier(
   samples: readonly TrainingSample[],
   { penalty, groupScales }: Hyperparameters,
   epochCount: number
-): SceneHead {
+): LinearClassifier<string> {
+  const labels = [...new Set(samples.map(({ label }) => label))].sort()
   let featureCount = 1
   const scalers = Object.entries(groupScales).map(([name, groupScale]): GroupScaler => {
     const scaler = { name, offset: featureCount, ...fitScaler(samples, name, groupScale) }
@@ -42,13 +45,10 @@ export function fitSceneHead(
   })
   const classWeights = fitLogisticRegression(
     samples.map(({ features }) => createRow(features, scalers, featureCount)),
-    samples.map(({ sceneType }) => SCENE_TYPES.indexOf(sceneType)),
-    { classCount: SCENE_TYPES.length, penalty, epochCount }
+    samples.map(({ label }) => labels.indexOf(label)),
+    { classCount: labels.length, penalty, epochCount }
   )
-  const entries = SCENE_TYPES.map((sceneType, index) => [
-    sceneType,
-    foldScalers(classWeights[index], scalers),
-  ])
+  const entries = labels.map((label, index) => [label, foldScalers(classWeights[index], scalers)])
   return Object.fromEntries(entries)
 }
 
@@ -74,7 +74,7 @@ function fitScaler(
 }
 
 function createRow(
-  features: SceneFeatures,
+  features: FeatureGroups,
   scalers: readonly GroupScaler[],
   featureCount: number
 ): Float32Array {
@@ -89,11 +89,8 @@ function createRow(
   return row
 }
 
-/** Rewrites weights on standardised features as weights on raw ones. */
-function foldScalers(
-  scaledWeights: Float32Array,
-  scalers: readonly GroupScaler[]
-): SceneHead[SceneType] {
+/** Rewrites weights on standardized features as weights on raw ones. */
+function foldScalers(scaledWeights: Float32Array, scalers: readonly GroupScaler[]): ClassWeights {
   let bias = scaledWeights[0] * BIAS_FEATURE_VALUE
   const weights: Record<string, number[]> = {}
   for (const { name, offset, means, scales } of scalers) {

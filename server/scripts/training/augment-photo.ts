@@ -29,7 +29,20 @@ export const AUGMENTATIONS: readonly Augmentation[] = [
   { aspect: 1, cropScale: [0.85, 1], gainEv: [0.5, 1.8], saturation: [0.6, 1] },
   { isMirrored: true, cropScale: [0.8, 1], gainEv: [-3, -1], noiseAmplitude: [5, 14] },
   { aspect: 3 / 4, cropScale: [0.8, 1], saturation: [0.8, 1.2] },
-  { isMirrored: true, aspect: 1, blurSigmaPx: [1.5, 4], gainEv: [-1, 1] },
+  { isMirrored: true, aspect: 1, blurSigmaPx: [1.5, 6], gainEv: [-1, 1] },
+]
+
+/** Each leaves nothing to recognize: extreme defocus, a plain surface and a covered lens. */
+export const DEGRADATIONS: readonly Augmentation[] = [
+  { aspect: 3 / 4, blurSigmaPx: [11, 18], gainEv: [-2, 0], noiseAmplitude: [0, 4] },
+  { cropScale: [0.5, 1], blurSigmaPx: [16, 35], gainEv: [-2, 1] },
+  {
+    cropScale: [0.01, 0.02],
+    saturation: [0.1, 0.6],
+    blurSigmaPx: [20, 30],
+    noiseAmplitude: [0, 5],
+  },
+  { cropScale: [0.02, 0.1], blurSigmaPx: [20, 30], gainEv: [-9, -4], noiseAmplitude: [0, 10] },
 ]
 
 /** Returns the augmented photo as the server would decode it from the app's JPEG. */
@@ -57,7 +70,7 @@ export async function augmentPhoto(
   return decodeFrame(await encodeFrame(image))
 }
 
-/** Crops stay near the centre, where the subject that the label names usually is. */
+/** Crops stay near the center, where the subject that the label names usually is. */
 function selectCrop(photo: RgbaImage, augmentation: Augmentation, seed: string): Region {
   const { aspect = photo.width / photo.height, cropScale = [1, 1] } = augmentation
   const scale = getRandomNumber(`${seed}:scale`, ...cropScale)

@@ -1,0 +1,40 @@
+import {
+  isPetLabel,
+  type SceneAnalysis,
+  type SceneType,
+  type Subject,
+} from '@smidge/core/coaching/scene-analysis'
+import type { RgbaImage } from '@smidge/core/geometry/types'
+import { getClassProbabilities, getTopLabel } from './models/linear-classifier'
+import type { VisionModels } from './models/vision-models'
+import { extractFrameFeatures } from './scene/frame-features'
+import { detectHorizon } from './scene/horizon'
+import { analyzeSubject } from './subject/analyze-subject'
+import { EMPTY_SUBJECT_ANALYSIS, isView } from './subject/subject-analysis'
+
+export async function analyzeScene(models: VisionModels, frame: RgbaImage): Promise<SceneAnalysis> {
+  const features = await extractFrameFeatures(models, frame)
+  const heads = Object.values(models.sceneHeads)
+  const sceneProbabilities = getClassProbabilities(heads, features.sceneFeatures)
+  const topClass = getTopLabel(sceneProbabilities)
+  if (topClass === 'unrecognizable') {
+    return { ...EMPTY_SUBJECT_ANALYSIS, sceneType: 'other', sceneConfidence: 0, horizon: null }
+  }
+  const evidence = { ...features, sceneType: topClass, sceneProbabilities }
+  const subjectAnalysis = await analyzeSubject(models, evidence)
+  const sceneType = reviseSceneType(topClass, subjectAnalysis.subject)
+  const { landscape, night, food, document, other } = sceneProbabilities
+  return {
+    sceneType,
+    sceneConfidence: sceneProbabilities[topClass],
+    sceneryScore: (landscape + night) / (landscape + night + food + document + other),
+    ...subjectAnalysis,
+    horizon: isView(sceneType) ? detectHorizon(features.image) : null,
+  }
+}
+
+/** An animal's label also uses a crop of it, so it outranks the whole frame's `sceneType`. */
+function reviseSceneType(sceneType: SceneType, subject: Subject | null): SceneType {
+  if (subject && isPetLabel(subject.label)) return 'pet'
+  return subject?.label === 'animal' && !isView(sceneType) ? 'other' : sceneType
+}
