@@ -49,6 +49,21 @@ describe('estimateImageShift', () => {
     })
   })
 
+  it.each([
+    ['rows', 12],
+    ['rows', 40],
+    ['columns', 40],
+  ])('returns 0 for bands of light that roll across %s with a period of %i', (lines, period) => {
+    const addBands = (phaseRad: number) => ({
+      ...previous,
+      luma: previous.luma.map((level, index) => {
+        const line = lines === 'rows' ? Math.floor(index / WIDTH) : index % WIDTH
+        return (100 + level / 4) * (1 + 0.3 * Math.sin(phaseRad + (2 * Math.PI * line) / period))
+      }),
+    })
+    expect(estimateImageShift(addBands(0), addBands(2), FULL_FRAME_RECT)).toEqual({ x: 0, y: 0 })
+  })
+
   it.each([{ seed: 2 }, { gain: 0 }])('returns null for the unrelated picture %o', (change) => {
     expect(estimateImageShift(previous, createThumbnail(change), FULL_FRAME_RECT)).toBeNull()
   })

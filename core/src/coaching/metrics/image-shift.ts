@@ -8,12 +8,16 @@ const MIN_OVERLAP_FRACTION = 0.6
 /** The search runs outwards from 0 and ends at a peak this high, so stripes cannot alias. */
 const DECISIVE_CORRELATION = 0.95
 const MIN_CORRELATION = 0.7
+/** Local contrasts of two unrelated pictures correlate far less than their levels do. */
+const MIN_CONTRAST_CORRELATION = 0.5
 /** In samples. Smaller shifts are interpolation error, which would accumulate. */
 const MIN_SHIFT = 0.1
 const PROFILE_STRIDE = 2
 const VERIFICATION_STRIDE = 6
 /** Blocks are compared, because a shift of half a sample changes every sample of a fine texture. */
 const BLOCK_SIZE = 4
+/** A true shift aligns the frames at least this much better than its reverse does. */
+const MAX_MISMATCH_RATIO = 0.85
 
 type Axis = 'x' | 'y'
 /** Sample indices; the end is exclusive. */
@@ -52,13 +56,14 @@ export function estimateImageShift(
   }
 
   const initialMatch = matchAxis('x', 0)
-  const y = matchAxis(
-    'y',
-    initialMatch.correlation < MIN_CORRELATION ? 0 : initialMatch.shift
-  ).shift
-  const x = (Math.abs(y) < PROFILE_STRIDE ? initialMatch : matchAxis('x', y)).shift
-  const correlation = correlateRegions(previous, current, bounds, Math.round(x), Math.round(y))
-  return correlation >= MIN_CORRELATION ? { x: x / width, y: y / height } : null
+  const initialX = initialMatch.correlation < MIN_CORRELATION ? 0 : initialMatch.shift
+  const y = matchAxis('y', initialX).shift
+  let shift = { x: (Math.abs(y) < PROFILE_STRIDE ? initialMatch : matchAxis('x', y)).shift, y }
+  // The bands that flickering light leaves in a rolling shutter move the sums of a still picture.
+  if (!isContentShifted(previous, current, bounds, shift, 'y')) shift = { x: initialX, y: 0 }
+  if (!isContentShifted(previous, current, bounds, shift, 'x')) shift.x = 0
+  const isMatch = isSameContent(previous, current, bounds, Math.round(shift.x), Math.round(shift.y))
+  return isMatch ? { x: shift.x / width, y: shift.y / height } : null
 }
 
 function getSpan(start: number, size: number, length: number): Span {
@@ -78,9 +83,13 @@ function readGradientProfile(thumbnail: Thumbnail, axis: Axis, [start, end]: Spa
   const sums = new Int32Array(length)
   for (let index = 0; index < length; index++) {
     const endOffset = index * stride + end * crossStride
-    const step = PROFILE_STRIDE * crossStride
+    const sampleStride = PROFILE_STRIDE * crossStride
     let sum = 0
-    for (let offset = index * stride + start * crossStride; offset < endOffset; offset += step) {
+    for (
+      let offset = index * stride + start * crossStride;
+      offset < endOffset;
+      offset += sampleStride
+    ) {
       sum += luma[offset]
     }
     sums[index] = sum
@@ -99,7 +108,7 @@ function matchProfiles(previous: Int32Array, current: Int32Array, span: Span): M
     }
   }
 
-  // The vertex of the parabola through the peak and its neighbours.
+  // The vertex of the parabola through the peak and its neighbors.
   const [before, after] = [correlateAt(best.shift - 1), correlateAt(best.shift + 1)]
   const curvature = before - 2 * best.correlation + after
   const fraction = curvature < 0 ? clampNumber((before - after) / (2 * curvature), -0.5, 0.5) : 0
@@ -128,33 +137,105 @@ function correlateProfiles(
   return productSum === 0 ? 0 : productSum / Math.sqrt(previousEnergy * currentEnergy)
 }
 
-/** Pearson's coefficient, which a change of brightness does not affect; 0 for a uniform region. */
-function correlateRegions(
+/** Compares `shift` with its reverse along `axis`. Both fit a still picture equally well. */
+function isContentShifted(
+  previous: Thumbnail,
+  { width, height, luma }: Thumbnail,
+  bounds: Bounds,
+  shift: Record<Axis, number>,
+  axis: Axis
+): boolean {
+  if (shift[axis] === 0) return false
+  const rounded = { x: Math.round(shift.x), y: Math.round(shift.y) }
+  rounded[axis] ||= Math.sign(shift[axis])
+  const shiftOffset = rounded.y * width + rounded.x
+  const axisOffset = axis === 'x' ? rounded.x : rounded.y * width
+  const down = BLOCK_SIZE * width
+  const readContrast = (plane: Uint8Array, index: number): number =>
+    getDiagonalContrast(plane, index, BLOCK_SIZE, down)
+  let [mismatch, reverseMismatch] = [0, 0]
+  for (const index of listBlockIndices(width, height, bounds, rounded.x, rounded.y).flat()) {
+    const shiftedIndex = index + shiftOffset
+    mismatch += Math.abs(readContrast(previous.luma, index) - readContrast(luma, shiftedIndex))
+    reverseMismatch += Math.abs(
+      readContrast(previous.luma, index + axisOffset) -
+        readContrast(luma, shiftedIndex - axisOffset)
+    )
+  }
+  return mismatch < MAX_MISMATCH_RATIO * reverseMismatch
+}
+
+function isSameContent(
   previous: Thumbnail,
   { width, height, luma }: Thumbnail,
   bounds: Bounds,
   shiftX: number,
   shiftY: number
+): boolean {
+  const rows = listBlockIndices(width, height, bounds, shiftX, shiftY)
+  const indices = rows.flat()
+  const previousSums = indices.map((index) => sumBlock(previous.luma, index, width))
+  const currentSums = indices.map((index) => sumBlock(luma, index + shiftY * width + shiftX, width))
+  if (correlateValues(previousSums, currentSums) >= MIN_CORRELATION) return true
+  // Bands of light can outweigh the contrast of the picture itself.
+  const columnCount = rows.at(0)?.length ?? 0
+  const listContrasts = (sums: number[]): number[] =>
+    sums
+      .slice(columnCount)
+      .map((_, index) =>
+        (index + 1) % columnCount === 0 ? 0 : getDiagonalContrast(sums, index, 1, columnCount)
+      )
+  return (
+    correlateValues(listContrasts(previousSums), listContrasts(currentSums)) >=
+    MIN_CONTRAST_CORRELATION
+  )
+}
+
+/** By row, the first sample of each block of `bounds` that stays in the frame after the shift. */
+function listBlockIndices(
+  width: number,
+  height: number,
+  bounds: Bounds,
+  shiftX: number,
+  shiftY: number
+): number[][] {
+  const listStarts = ([start, end]: Span): number[] =>
+    Array.from(
+      { length: Math.ceil((end - BLOCK_SIZE - start) / VERIFICATION_STRIDE) },
+      (_, index) => start + index * VERIFICATION_STRIDE
+    )
+  const columns = listStarts(getOverlap(bounds.x, shiftX, width))
+  const rows = listStarts(getOverlap(bounds.y, shiftY, height))
+  return rows.map((row) => columns.map((column) => row * width + column))
+}
+
+/** Contrast between the two diagonals of a square. No gain of a whole row or column affects it. */
+function getDiagonalContrast(
+  values: ArrayLike<number>,
+  index: number,
+  rightOffset: number,
+  downOffset: number
 ): number {
-  const [left, right] = getOverlap(bounds.x, shiftX, width)
-  const [top, bottom] = getOverlap(bounds.y, shiftY, height)
-  let [count, previousSum, currentSum] = [0, 0, 0]
-  let [productSum, previousEnergy, currentEnergy] = [0, 0, 0]
-  for (let row = top; row + BLOCK_SIZE <= bottom; row += VERIFICATION_STRIDE) {
-    for (let column = left; column + BLOCK_SIZE <= right; column += VERIFICATION_STRIDE, count++) {
-      const previousValue = sumBlock(previous.luma, row * width + column, width)
-      const currentValue = sumBlock(luma, (row + shiftY) * width + column + shiftX, width)
-      previousSum += previousValue
-      currentSum += currentValue
-      productSum += previousValue * currentValue
-      previousEnergy += previousValue * previousValue
-      currentEnergy += currentValue * currentValue
-    }
+  const falling = values[index] * values[index + rightOffset + downOffset]
+  const rising = values[index + rightOffset] * values[index + downOffset]
+  return (falling - rising) / (falling + rising + 1)
+}
+
+/** Pearson's coefficient, which a change of brightness does not affect; 0 for uniform values. */
+function correlateValues(first: readonly number[], second: readonly number[]): number {
+  const count = first.length
+  let [firstSum, secondSum, productSum, firstEnergy, secondEnergy] = [0, 0, 0, 0, 0]
+  for (let index = 0; index < count; index++) {
+    firstSum += first[index]
+    secondSum += second[index]
+    productSum += first[index] * second[index]
+    firstEnergy += first[index] * first[index]
+    secondEnergy += second[index] * second[index]
   }
-  const covariance = count * productSum - previousSum * currentSum
+  const covariance = count * productSum - firstSum * secondSum
   const varianceProduct =
-    (count * previousEnergy - previousSum ** 2) * (count * currentEnergy - currentSum ** 2)
-  return varianceProduct === 0 ? 0 : covariance / Math.sqrt(varianceProduct)
+    (count * firstEnergy - firstSum ** 2) * (count * secondEnergy - secondSum ** 2)
+  return varianceProduct <= 0 ? 0 : covariance / Math.sqrt(varianceProduct)
 }
 
 function sumBlock(luma: Uint8Array, startOffset: number, width: number): number {
