@@ -1,7 +1,12 @@
 import { z } from 'zod'
-import { coachTipSchema } from '../coaching/cue'
+import { coachTipSchema, cueIdSchema } from '../coaching/cue'
 import { END_REASONS } from '../coaching/limits'
-import { sceneAnalysisSchema, sceneTypeSchema } from '../coaching/scene-analysis'
+import {
+  sceneAnalysisSchema,
+  sceneTypeSchema,
+  subjectLabelSchema,
+  subjectSchema,
+} from '../coaching/scene-analysis'
 import { entitlementSchema } from '../entitlement/entitlement'
 
 /** The frame route's optional query parameter, whose value is a `CameraState` as JSON. */
@@ -22,6 +27,26 @@ export const frameResponseSchema = z.object({
   sceneType: sceneTypeSchema,
   sceneAnalysis: sceneAnalysisSchema,
 })
+
+const receivedSubjectSchema = subjectSchema.extend({ label: z.string() }).transform((subject) => {
+  const { data: label } = subjectLabelSchema.safeParse(subject.label)
+  return { ...subject, label: label ?? 'object', isLabelUnknown: !label }
+})
+
+/** `frameResponseSchema` as the app reads it. A newer server can send values that the app lacks. */
+export const frameReplySchema = z
+  .object({
+    tip: z.object({ text: z.string().min(1), cueId: cueIdSchema.nullable().catch(null) }),
+    sceneAnalysis: sceneAnalysisSchema.extend({
+      sceneType: sceneTypeSchema.catch('other'),
+      subject: receivedSubjectSchema.nullable(),
+      candidateSubjects: z.array(receivedSubjectSchema),
+    }),
+  })
+  .transform((reply) => ({
+    ...reply,
+    hasUnknownLabel: reply.sceneAnalysis.subject?.isLabelUnknown,
+  }))
 
 export const endSessionRequestSchema = z.object({
   endReason: endReasonSchema.optional(),

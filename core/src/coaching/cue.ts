@@ -16,11 +16,9 @@ export const CUE_DETAIL_VALUES = {
 }
 
 export type CueId = keyof typeof CUE_TABLE
-export type FaultCueId = CueIdOfRole<'fault'>
-export type VerdictCueId = CueIdOfRole<'verdict'>
+export type FaultCueId = { [Id in CueId]: CueRole<Id> extends 'fault' ? Id : never }[CueId]
 
 type CueRole<Id extends CueId> = (typeof FAMILY_POLICIES)[(typeof CUE_TABLE)[Id]['family']]['role']
-type CueIdOfRole<Role> = { [Id in CueId]: CueRole<Id> extends Role ? Id : never }[CueId]
 
 /** Each cue's own policy, merged with its family's. */
 export const CUE_POLICIES = Object.fromEntries(
@@ -93,16 +91,25 @@ export const CUE_PHASES = [
   // The control moves away from the target.
   'wrongDirection',
   'confirmation',
-  // The cue ends after one adjustment with its condition present.
-  'compromise',
   // The instruction was followed without effect.
   'ineffective',
 ] as const
 
 export type CuePhase = (typeof CUE_PHASES)[number]
 
-export function isFaultCue(cue: Cue): cue is Cue & { id: FaultCueId } {
+export type FaultCue = Cue & { id: FaultCueId }
+
+export function isFaultCue(cue: Cue): cue is FaultCue {
   return CUE_POLICIES[cue.id].role === 'fault'
+}
+
+/** One cue id gives different advice for each control, as `backlight` does. */
+export function isSameAdvice(first: Cue, second: Cue): boolean {
+  return first.id === second.id && first.correction?.control === second.correction?.control
+}
+
+export function isSameFamily(first: Cue, second: Cue): boolean {
+  return CUE_POLICIES[first.id].family === CUE_POLICIES[second.id].family
 }
 
 /** Sort comparator: negative when `first` has the higher priority. */

@@ -4,10 +4,10 @@ import { CUE_POLICIES, type Cue } from './cue'
 import type { FrameSampler } from './metrics/frame-sampler'
 import { measureFrame } from './metrics/measure-frame'
 import type { CueContext } from './rules/cue-context'
-import { evaluateCues, getVerdictCueId } from './rules/evaluate-cues'
+import { evaluateCues, evaluateVerdictCue } from './rules/evaluate-cues'
 import type { SceneAnalysis } from './scene-analysis'
 import { estimateSubjectExtent } from './subject-extent'
-import { formatTip } from './tips/format-tip'
+import { createTipContext, formatTip } from './tips/format-tip'
 
 export interface FrameEvaluation {
   response: FrameResponse
@@ -36,14 +36,16 @@ export function createFrameResponse(
   }
   const cues = evaluateCues(context)
   if (cues.every(({ id }) => CUE_POLICIES[id].role === 'remark')) {
-    cues.push({ id: getVerdictCueId(context), errorMagnitude: 0, correction: null })
+    cues.push(evaluateVerdictCue(context))
   }
-  const tip = formatTip(cues[0].id, {
+  const scene = {
     subjectLabel: subject?.label ?? null,
+    memberCount: subject?.memberCount,
     sceneType,
     lens: cameraState.lens,
-    control: cues[0].correction?.control ?? null,
-    isSubjectCutOff: cues[0].isSubjectCutOff,
+  }
+  const tip = formatTip(cues[0].id, {
+    ...createTipContext(cues[0], scene),
     // A checksum differs between any two camera frames, yet keeps this function pure.
     variantIndex: context.metrics.thumbnail.luma.reduce((sum, level) => sum + level, 0),
   })

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { listSpokenTexts } from '../../src/coaching/tips/list-spoken-texts'
+import { listSpokenTexts } from '../fixtures/spoken-texts'
 import { COMMAND_PHRASES, VOICE_COMMANDS } from '../../src/voice/command-phrases'
 import { createMatcherHarness } from './matcher-harness'
 

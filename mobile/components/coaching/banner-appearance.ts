@@ -7,6 +7,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Check from 'lucide-react-native/icons/check'
+import CircleDashed from 'lucide-react-native/icons/circle-dashed'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Focus from 'lucide-react-native/icons/focus'
@@ -49,7 +50,8 @@ const APPEARANCE_BY_PHASE: Record<BannerPhase, BannerColors & { icon?: LucideIco
   overshot: { ...getFilledColors('foreground'), icon: Undo },
   resolved: { ...getTonalColors('success'), icon: ThumbsUp },
   ready: { ...getFilledColors('success'), icon: Check },
-  advisory: getTonalColors('primary'),
+  unresolved: { ...getTonalColors('muted-foreground'), icon: CircleDashed },
+  warning: getTonalColors('primary'),
   notice: { ...getTonalColors('muted-foreground'), icon: Info },
 }
 
@@ -59,8 +61,6 @@ const ICON_BY_CUE_ID: Partial<Record<CueId, LucideIcon>> = {
   overexposure: SunDim,
   underexposure: Sun,
   low_light: Lightbulb,
-  bright_background: SunDim,
-  dark_background: Sun,
   camera_shake: Vibrate,
   subject_motion: Hourglass,
   subject_defocus: Focus,
@@ -83,6 +83,7 @@ const ICON_BY_CUE_ID: Partial<Record<CueId, LucideIcon>> = {
 const ICON_BY_NOTICE_ID: Partial<Record<NoticeId, LucideIcon>> = {
   offline: WifiOff,
   failed_before_tip: WifiOff,
+  refunded: WifiOff,
   expired: Hourglass,
 }
 

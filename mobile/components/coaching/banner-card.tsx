@@ -1,4 +1,6 @@
 import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
+import type { LucideIcon } from 'lucide-react-native'
+import SunDim from 'lucide-react-native/icons/sun-dim'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
@@ -56,14 +58,8 @@ export function BannerCard({ view }: { view: BannerView }): ReactNode {
         </View>
         {isActionInline && <BannerAction view={view} />}
       </View>
-      {view.warningText && (
-        <View className="flex-row items-center gap-2 border-t border-border px-3 py-2">
-          <Icon icon={WifiOff} color="muted-foreground" size={14} />
-          <Text variant="caption" className="flex-1 text-xs">
-            {view.warningText}
-          </Text>
-        </View>
-      )}
+      {view.noteText && <BannerFootnote icon={SunDim} text={view.noteText} />}
+      {view.warningText && <BannerFootnote icon={WifiOff} text={view.warningText} />}
     </ScrollView>
   )
 }
@@ -84,6 +80,17 @@ function IconTile({ appearance, size }: { appearance: BannerAppearance; size: nu
         <Icon icon={icon} color={iconColor} size={6 + size * 0.38} strokeWidth={2} />
       </View>
     </AnimatedView>
+  )
+}
+
+function BannerFootnote({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 border-t border-border px-3 py-2">
+      <Icon icon={icon} color="muted-foreground" size={14} />
+      <Text variant="caption" className="flex-1 text-xs">
+        {text}
+      </Text>
+    </View>
   )
 }
 

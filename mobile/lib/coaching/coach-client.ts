@@ -1,12 +1,12 @@
 import {
   CAMERA_STATE_QUERY_PARAMETER,
-  frameResponseSchema,
+  frameReplySchema,
   startSessionResponseSchema,
-  type FrameResponse,
 } from '@smidge/core/api/coaching'
 import type { CameraState } from '@smidge/core/camera/camera-state'
 import type {
   FrameFailureReason,
+  FrameReply,
   StartFailureReason,
 } from '@smidge/core/coaching/machine/coach-event'
 import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
@@ -32,7 +32,7 @@ export interface FrameRequest {
 /** The coaching routes. It keeps the cached entitlement current. */
 export interface CoachClient {
   startSession(sessionId: string): Promise<void>
-  sendFrame(request: FrameRequest): Promise<FrameResponse>
+  sendFrame(request: FrameRequest): Promise<FrameReply>
   endSession(sessionEnd: SessionEnd): void
   /** False whenever the cached count may be too low, in which case the server decides. */
   isQuotaExhausted(): boolean
@@ -78,7 +78,7 @@ export async function loadCoachClient(
           path: `/coach/sessions/${sessionId}/frame?${query}`,
           headers: { 'Content-Type': 'image/jpeg' },
           body: jpegBytes,
-          responseSchema: frameResponseSchema,
+          responseSchema: frameReplySchema,
           signal,
         })
       )

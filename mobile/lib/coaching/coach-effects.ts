@@ -1,5 +1,6 @@
-import type { CoachEffect } from '@smidge/core/coaching/machine/coach-effect'
-import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
+import type { Correction } from '@smidge/core/coaching/cue'
+import type { CoachEffect, CoachInput } from '@smidge/core/coaching/machine/coach-event'
+import { QUOTA_EXHAUSTED_TEXT, SPOKEN_NOTICE_TEXTS } from '@smidge/core/coaching/tips/status-texts'
 import type { CameraController } from '@/lib/camera/camera-controller'
 import { selectCameraState } from '@/lib/camera/camera-store'
 import type { FrameReader } from '@/lib/rendering/frame-reader'
@@ -21,9 +22,9 @@ export function createEffectExecutor(
   coachClient: CoachClient,
   dispatchInput: (input: CoachInput) => void
 ): (effect: CoachEffect) => void {
-  // The state machine has at most one frame request and one utterance at a time.
+  // The state machine has at most one frame request at a time.
   let frameAbortController: AbortController | undefined
-  let speechAbortController: AbortController | undefined
+  let noticeAbortController = new AbortController()
 
   async function startSession(sessionId: string): Promise<CoachInput> {
     try {
@@ -47,10 +48,10 @@ export function createEffectExecutor(
     }
   }
 
-  async function speakText(text: string, utteranceId: number): Promise<CoachInput> {
-    speechAbortController = new AbortController()
-    await speechOutput.speakText(text, { signal: speechAbortController.signal })
-    return { type: 'speech_finished', utteranceId }
+  function stopSpeech(): void {
+    speechOutput.resetTips()
+    noticeAbortController.abort()
+    noticeAbortController = new AbortController()
   }
 
   return (effect) => {
@@ -65,18 +66,32 @@ export function createEffectExecutor(
         return void sendFrame(effect.sessionId, effect.requestId).then(dispatchInput)
       case 'abort_frame':
         return frameAbortController?.abort()
-      case 'speak_text':
-        return void speakText(effect.text, effect.utteranceId).then(dispatchInput)
-      case 'announce_text':
-        return void speechOutput.speakText(effect.text)
+      case 'apply_correction':
+        return setCameraControl(cameraController, effect.correction)
+      case 'speak_notice': {
+        const options = { topic: effect.noticeId, signal: noticeAbortController.signal }
+        return void speechOutput.speakText(SPOKEN_NOTICE_TEXTS[effect.noticeId], options)
+      }
       case 'stop_speech':
-        return speechAbortController?.abort()
+        return stopSpeech()
       case 'play_haptic':
         return services.haptics.playPattern(effect.pattern)
       case 'open_plans':
+        void speechOutput.speakText(QUOTA_EXHAUSTED_TEXT, { topic: effect.type })
         return openPlans()
       default:
         return effect satisfies never
     }
+  }
+}
+
+function setCameraControl(cameraController: CameraController, correction: Correction): void {
+  switch (correction.control) {
+    case 'focus':
+      return cameraController.focusAtPoint(correction.focusPoint)
+    case 'exposure':
+      return cameraController.setExposureBias(correction.exposureBiasEv)
+    case 'zoom':
+      return cameraController.setZoomFactor(correction.zoomFactor)
   }
 }

@@ -11,18 +11,22 @@ import {
 import { measureFrame, measureFrameExposure } from '@smidge/core/coaching/metrics/measure-frame'
 import type { StoreApi } from 'zustand'
 import type { CameraController } from '@/lib/camera/camera-controller'
-import { selectCameraState, selectIsSessionRequested } from '@/lib/camera/camera-store'
+import {
+  selectCameraState,
+  selectFocusPoint,
+  selectIsSessionRequested,
+} from '@/lib/camera/camera-store'
 import type { FrameReader } from '@/lib/rendering/frame-reader'
 import type { StateSource, Unsubscribe } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
-import type { SettingsStore } from '@/lib/settings/settings'
+import type { SpeechOutput } from '@/lib/speech/speech-output'
 
 /** A readback stalls the GPU, and the exposure checks outside a session need only two a second. */
 const IDLE_TICKS_PER_MEASUREMENT = 4
 
 export interface InputDependencies {
   services: Pick<Services, 'motionSensor' | 'networkMonitor' | 'screenReader'>
-  settingsStore: SettingsStore
+  speechOutput: SpeechOutput
   cameraController: CameraController
   frameReader: FrameReader
 }
@@ -33,18 +37,15 @@ export function connectCoachInputs(
   coachStore: StoreApi<CoachState>,
   dispatchInput: (input: CoachInput) => void
 ): void {
-  const { services, settingsStore, cameraController } = dependencies
+  const { services, speechOutput, cameraController } = dependencies
   let stopSampling: Unsubscribe | null = null
 
-  function reportPreferences(): void {
-    const { voiceEnabled, speechRate } = settingsStore.getState()
-    const isScreenReaderEnabled = services.screenReader.getState().isEnabled
-    const preferences = { isVoiceEnabled: voiceEnabled, isScreenReaderEnabled, speechRate }
-    dispatchInput({ type: 'preferences_changed', preferences })
-  }
-
-  observeState(settingsStore, reportPreferences)
-  observeState(services.screenReader, reportPreferences)
+  observeState(services.screenReader, ({ isEnabled }) =>
+    dispatchInput({ type: 'screen_reader_changed', isEnabled })
+  )
+  observeState(speechOutput.store, ({ utterances }) =>
+    dispatchInput({ type: 'speech_changed', isSpeaking: utterances.at(-1)?.endedAtMs === null })
+  )
   observeState(services.networkMonitor, ({ isOnline }) =>
     dispatchInput({ type: 'network_changed', isOnline })
   )
@@ -59,6 +60,11 @@ export function connectCoachInputs(
     stopSampling = null
     const endReason = camera.status === 'failed' ? 'failed' : 'backgrounded'
     dispatchInput({ type: 'end_requested', endReason })
+  })
+  // Each tap creates a new `focusTarget`, also on the same point.
+  cameraController.store.subscribe((camera, previousCamera) => {
+    const point = camera.focusTarget !== previousCamera.focusTarget && selectFocusPoint(camera)
+    if (point) dispatchInput({ type: 'preview_tapped', point })
   })
 }
 

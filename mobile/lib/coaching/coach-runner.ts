@@ -1,11 +1,9 @@
-import type { Correction } from '@smidge/core/coaching/cue'
-import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
+import { selectSpokenTips } from '@smidge/core/coaching/machine/banner-view'
 import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
 import { INITIAL_COACH_STATE, type CoachState } from '@smidge/core/coaching/machine/coach-state'
 import { reduceCoachState } from '@smidge/core/coaching/machine/reduce-coach-state'
 import { selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
 import { createStore, type StoreApi } from 'zustand'
-import type { CameraController } from '@/lib/camera/camera-controller'
 import { selectIsSessionRequested } from '@/lib/camera/camera-store'
 import { loadCoachClient, type CoachClientDependencies } from './coach-client'
 import { createEffectExecutor, type EffectDependencies } from './coach-effects'
@@ -30,7 +28,7 @@ export type CoachRunnerDependencies = CoachClientDependencies &
   InputDependencies
 
 export async function loadCoachRunner(dependencies: CoachRunnerDependencies): Promise<CoachRunner> {
-  const { cameraController, openPlans } = dependencies
+  const { cameraController, speechOutput } = dependencies
   const store = createStore(() => INITIAL_COACH_STATE)
   const coachClient = await loadCoachClient(dependencies, (sessionId) =>
     dispatchInput({ type: 'session_refunded', sessionId })
@@ -42,6 +40,8 @@ export async function loadCoachRunner(dependencies: CoachRunnerDependencies): Pr
     const { state, effects } = reduceCoachState(store.getState(), event)
     store.setState(state, true)
     effects.forEach(executeEffect)
+    // An effect can dispatch another input, which makes `state` outdated.
+    speechOutput.setTips(selectSpokenTips(store.getState()))
   }
 
   connectCoachInputs(dependencies, store, dispatchInput)
@@ -51,27 +51,13 @@ export async function loadCoachRunner(dependencies: CoachRunnerDependencies): Pr
     startSession() {
       const isIdle = selectSessionStatus(store.getState()) === 'idle'
       if (!isIdle || !selectIsSessionRequested(cameraController.store.getState())) return
-      if (coachClient.isQuotaExhausted()) openPlans()
+      if (coachClient.isQuotaExhausted()) executeEffect({ type: 'open_plans' })
       else dispatchInput({ type: 'start_requested', sessionId: crypto.randomUUID() })
     },
     stopSession: () => dispatchInput({ type: 'end_requested', endReason: 'stopped' }),
     requestTip: () => dispatchInput({ type: 'tip_requested' }),
     notifyCapture: () => dispatchInput({ type: 'end_requested', endReason: 'captured' }),
-    applyCorrection() {
-      const correction = selectBannerView(store.getState())?.correction
-      if (correction) setCameraControl(cameraController, correction)
-    },
+    applyCorrection: () => dispatchInput({ type: 'fix_requested' }),
     dismissBanner: () => dispatchInput({ type: 'banner_dismissed' }),
-  }
-}
-
-function setCameraControl(cameraController: CameraController, correction: Correction): void {
-  switch (correction.control) {
-    case 'focus':
-      return cameraController.focusAtPoint(correction.focusPoint)
-    case 'exposure':
-      return cameraController.setExposureBias(correction.exposureBiasEv)
-    case 'zoom':
-      return cameraController.setZoomFactor(correction.zoomFactor)
   }
 }

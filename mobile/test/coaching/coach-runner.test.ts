@@ -1,6 +1,7 @@
 import { CAMERA_STATE_QUERY_PARAMETER } from '@smidge/core/api/coaching'
-import { describe, expect, it } from 'vitest'
-import { createRunnerFixture } from './runner-fixture'
+import { describe, expect, it, onTestFinished } from 'vitest'
+import { createCannedResponse } from '../../../dev/server/scripted-frame-analyzer'
+import { createRunnerFixture, frameAnalyzer } from './runner-fixture'
 
 describe('CoachRunner', () => {
   it('counts two consecutive starts once, then shows and speaks the first tip', async () => {
@@ -15,7 +16,7 @@ describe('CoachRunner', () => {
   })
 
   it('sends a frame every 1.5 s with the current camera state', async () => {
-    const app = await createRunnerFixture()
+    const app = await createRunnerFixture({ lightErrorEv: 0 })
     await app.runSession(1_000)
     app.camera.controller.setZoomFactor(1.2)
     await app.advanceTime(2_000)
@@ -87,6 +88,34 @@ describe('CoachRunner', () => {
     await app.expectSessionsLeft(2)
   })
 
+  it.each([
+    ['cue id', 'wipe_lens', 'dog'],
+    ['subject label', 'capture_ready', 'horse'],
+  ])('shows the server’s text for an unknown %s', async (_name, cueId, label) => {
+    const response = createCannedResponse({ kind: 'control', cueId, text: 'From a newer server.' })
+    const subject = { ...response.sceneAnalysis.subject, label }
+    Object.assign(response.sceneAnalysis, { subject, candidateSubjects: [subject] })
+    frameAnalyzer.setScript([response])
+    onTestFinished(() => frameAnalyzer.setScript())
+    const app = await createRunnerFixture({ lightErrorEv: 0 })
+    await app.runSession(4_000)
+
+    expect([app.getStatus(), app.getBanner().text]).toEqual(['active', 'From a newer server.'])
+    expect(app.getSpokenTexts().at(-1)).toBe('From a newer server.')
+  })
+
+  it('reports each tap, also on the same point, and no zoom as a tap', async () => {
+    const app = await createRunnerFixture()
+    const getTapAgeMs = () => performance.now() - app.runner.store.getState().device.tappedAtMs
+    app.camera.controller.focusAtPoint({ x: 0.4, y: 0.4 })
+    await app.advanceTime(125)
+    app.camera.controller.setZoomFactor(2)
+    expect(getTapAgeMs()).toBe(125)
+    app.camera.controller.setZoomFactor(1)
+    app.camera.controller.focusAtPoint({ x: 0.4, y: 0.4 })
+    expect(getTapAgeMs()).toBe(0)
+  })
+
   it('uses no quota for requestTip outside a session', async () => {
     const app = await createRunnerFixture()
     app.runner.requestTip()
@@ -114,6 +143,9 @@ describe('CoachRunner', () => {
     await app.runSession(0)
 
     expect(app.openPlans).toHaveBeenCalledTimes(2)
+    expect(app.getSpokenTexts()).toEqual(
+      Array(2).fill('You have no coaching sessions left this month.')
+    )
     expect(app.network.getRequests('sessions')).toHaveLength(1)
     expect(app.getStatus()).toBe('idle')
   })

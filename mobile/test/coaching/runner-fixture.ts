@@ -59,7 +59,6 @@ export async function createRunnerFixture({
     ...account,
     storage: installation.storage,
     services,
-    settingsStore,
     queryClient,
     cameraController: camera.controller,
     frameReader,

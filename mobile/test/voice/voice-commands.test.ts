@@ -1,4 +1,4 @@
-import { listSpokenTexts } from '@smidge/core/coaching/tips/list-spoken-texts'
+import { listSpokenTexts } from '../../../core/test/fixtures/spoken-texts'
 import { COMMAND_PHRASES } from '@smidge/core/voice/command-phrases'
 import { PAUSE_DURATION_MS } from '@smidge/core/voice/matcher-state'
 import { describe, expect, it, vi } from 'vitest'

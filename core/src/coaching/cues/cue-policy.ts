@@ -28,7 +28,7 @@ export interface ErrorScale {
   maxNearError: number
 }
 
-export type RuleInput = 'roll' | 'placement' | 'head_angles' | 'group'
+export type RuleInput = 'sharpness' | 'roll' | 'placement' | 'head_angles' | 'group'
 
 /** In priority order, highest first. */
 export const CUE_FAMILIES = [
@@ -60,16 +60,24 @@ export interface FamilyPolicy {
   isBlocking?: boolean
   /** Following the cue moves the phone or the subject, which raises other cues for a moment. */
   isFollowedByMovement?: boolean
+  /** A reply that only moves the subject's box can change the cue, without any user action. */
+  isRelativeToSubject?: boolean
+  requiredInput?: RuleInput
 }
 
 export const FAMILY_POLICIES = {
   lens: { role: 'fault', isMeasuredOnDevice: true, isBlocking: true },
-  brightness: { role: 'fault', isMeasuredOnDevice: true },
+  brightness: { role: 'fault', isMeasuredOnDevice: true, isRelativeToSubject: true },
   steadiness: { role: 'fault', isMeasuredOnDevice: true },
-  focus: { role: 'fault', isMeasuredOnDevice: true },
-  zoom: { role: 'fault', isMeasuredOnDevice: true },
+  focus: { role: 'fault', isMeasuredOnDevice: true, requiredInput: 'sharpness' },
+  zoom: { role: 'fault', isMeasuredOnDevice: true, isRelativeToSubject: true },
   level: { role: 'fault', isMeasuredOnDevice: true, isFollowedByMovement: true },
-  framing: { role: 'fault', isMeasuredOnDevice: false, isFollowedByMovement: true },
+  framing: {
+    role: 'fault',
+    isMeasuredOnDevice: false,
+    isRelativeToSubject: true,
+    isFollowedByMovement: true,
+  },
   pose: { role: 'suggestion', isMeasuredOnDevice: false, isFollowedByMovement: true },
   angle: { role: 'suggestion', isMeasuredOnDevice: true, isFollowedByMovement: true },
   background: { role: 'remark', isMeasuredOnDevice: true },

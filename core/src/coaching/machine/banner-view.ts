@@ -1,15 +1,51 @@
-import { type Correction, type Cue, type CueId, type CuePhase, type FramingGuide } from '../cue'
+import {
+  isFaultCue,
+  isSameFamily,
+  type Correction,
+  type Cue,
+  type CueId,
+  type CuePhase,
+  type FramingGuide,
+} from '../cue'
 import { ADVISORY_WORDINGS } from '../tips/exposure-tips'
-import { formatRemainingFaults, formatTip, getCueLabel, selectPhrase } from '../tips/format-tip'
-import { NOTICE_TEXTS, WAITING_TEXT, WEAK_CONNECTION_TEXT } from '../tips/status-texts'
+import {
+  createTipContext,
+  formatRemainingFaults,
+  formatTip,
+  getCueLabel,
+  selectPhrase,
+} from '../tips/format-tip'
+import {
+  NOTICE_TEXTS,
+  STATUS_LABELS,
+  UNMEASURED_TEXTS,
+  WAITING_TEXT,
+  WEAK_CONNECTION_TEXT,
+} from '../tips/status-texts'
+import type { TipScene } from '../tips/types'
 import type { CoachState } from './coach-state'
-import type { CueStep, VerdictStep } from './guidance/guidance-state'
-import { selectIsConnectionWeak, selectTipContext } from './selectors'
-import { CONFIRMATION_DISPLAY_MS } from './timing'
+import { isAdjusting } from './guidance/cue-progress'
+import type { CueStage, Verdict } from './guidance/guidance-state'
+import { CONFIRMATION_DISPLAY_MS, FOLLOW_UP_WINDOW_MS } from './guidance/timing'
+import { isRepeatedVerdict } from './guidance/verdict-stage'
+import { selectIsConnectionWeak, selectSceneType } from './selectors'
 
-/** `advisory` is an exposure check outside a session; `notice` reports a failure or an end. */
+/** Time without progress after which a movement of the phone or the subject is over. */
+const MOVEMENT_END_DELAY_MS = 350
+
 export type BannerPhase =
-  'waiting' | 'active' | 'improving' | 'overshot' | 'resolved' | 'ready' | 'advisory' | 'notice'
+  | 'waiting'
+  | 'active'
+  | 'improving'
+  | 'overshot'
+  | 'resolved'
+  /** The green check: focus, brightness and framing are all measured and right. */
+  | 'ready'
+  /** A fault or a doubt remains, and the coach has no instruction for it. */
+  | 'unresolved'
+  /** An exposure check outside a session. */
+  | 'warning'
+  | 'notice'
 
 export interface BannerView {
   label: string
@@ -18,24 +54,26 @@ export interface BannerView {
   phase: BannerPhase
   /** The preview draws it, and Fix it applies it. */
   correction: Correction | null
-  /** The preview draws it. It stays beside a verdict whose caveat is about composition. */
   guide: FramingGuide | null
   isDismissible: boolean
+  /** An optional change, shown below a verdict. */
+  noteText: string | null
   warningText: string | null
 }
 
 const WAITING_VIEW: BannerView = {
-  label: 'Coach',
+  label: STATUS_LABELS.default,
   text: WAITING_TEXT,
   cueId: null,
   phase: 'waiting',
   correction: null,
   guide: null,
   isDismissible: false,
+  noteText: null,
   warningText: null,
 }
 
-const PHASE_BY_PHRASE_KEY: Record<CueStep['phraseKey'], BannerPhase> = {
+const BANNER_PHASES: Record<CuePhase, BannerPhase> = {
   instruction: 'active',
   chained: 'active',
   rewording: 'active',
@@ -44,82 +82,141 @@ const PHASE_BY_PHRASE_KEY: Record<CueStep['phraseKey'], BannerPhase> = {
   continuing: 'improving',
   finishing: 'improving',
   overshot: 'overshot',
+  confirmation: 'resolved',
+  ineffective: 'unresolved',
 }
 
 /** Returns a new object on each call, or null when there is no banner. */
 export function selectBannerView(state: CoachState): BannerView | null {
   if (state.session.status === 'idle') return getIdleView(state)
   const warningText = selectIsConnectionWeak(state) ? WEAK_CONNECTION_TEXT : null
-  return { ...getStepView(state), warningText }
+  return { ...getStageView(state), warningText }
 }
 
-function getIdleView({ notice, advisory, device }: CoachState): BannerView | null {
+/** The texts that are worth hearing now, in order. The caller speaks each once when it can. */
+export function selectSpokenTips(state: CoachState): string[] {
+  const view = selectBannerView(state)
+  const { isScreenReaderEnabled } = state.device
+  if (!view || state.session.status !== 'active') {
+    return view?.phase === 'warning' && isScreenReaderEnabled ? [view.text] : []
+  }
+  return [
+    isScreenReaderEnabled ? view.warningText : null,
+    getRecentOutcomeText(state),
+    ...(isStageSpoken(state) ? [view.text, view.noteText] : []),
+  ].filter((text) => text !== null)
+}
+
+function getIdleView({ notice, idleExposureWarning, device }: CoachState): BannerView | null {
   if (notice) {
     return { ...WAITING_VIEW, text: NOTICE_TEXTS[notice.id], phase: 'notice', isDismissible: true }
   }
-  const { cueId, dismissedCueId } = advisory
+  const { cueId, dismissedCueId } = idleExposureWarning
   if (cueId === null || cueId === dismissedCueId) return null
-  const text = selectPhrase(ADVISORY_WORDINGS[cueId], device.preferences)
-  return { ...createCueView(cueId, 'advisory', text), isDismissible: true }
+  const text = selectPhrase(ADVISORY_WORDINGS[cueId], device)
+  return { ...createCueView(cueId, 'warning', text), isDismissible: true }
 }
 
-function getStepView(state: CoachState): BannerView {
-  const { step } = state.guidance
-  switch (step.type) {
+function getStageView(state: CoachState): BannerView {
+  const { stage } = state.guidance
+  switch (stage.type) {
     case 'waiting':
       return WAITING_VIEW
-    case 'cue': {
-      const { cue, phraseKey } = step
-      const fixedText =
-        phraseKey === 'instruction' || phraseKey === 'chained' ? step.instructionText : null
-      const text = fixedText ?? formatCue(state, cue, phraseKey)
-      const view = createCueView(cue.id, PHASE_BY_PHRASE_KEY[phraseKey], text)
-      return {
-        ...view,
-        ...getConfirmationHeader(state, step),
-        correction: cue.correction,
-        guide: cue.guide ?? null,
-      }
+    case 'cue':
+      return getCueView(state, stage)
+    case 'outcome': {
+      const { cue, phase } = stage
+      return createCueView(cue.id, BANNER_PHASES[phase], formatCue(state, cue, phase))
     }
-    case 'resolved':
-      return createCueView(step.cue.id, 'resolved', formatCue(state, step.cue, step.phraseKey))
-    case 'verdict':
-      return getVerdictView(state, step)
+    case 'verdict': {
+      const noteText = stage.note && formatCue(state, stage.note.cue)
+      return { ...getVerdictView(state, stage.verdict), noteText }
+    }
   }
 }
 
-function getConfirmationHeader(
-  { timeMs }: CoachState,
-  { confirmedCue, phraseKey, startedAtMs }: CueStep
-): Pick<BannerView, 'label' | 'phase'> | null {
-  const isShown = phraseKey === 'chained' && timeMs - startedAtMs < CONFIRMATION_DISPLAY_MS
-  return confirmedCue && isShown ? { label: getCueLabel(confirmedCue.id), phase: 'resolved' } : null
+function getCueView(state: CoachState, stage: CueStage): BannerView {
+  const { cue, phase, initial, confirmedCue, startedAtMs } = stage
+  // The initial cue is worded, because a detail that changed would repeat the instruction aloud.
+  const text =
+    (phase === 'instruction' && initial.serverText) || formatCue(state, initial.cue, phase)
+  const isConfirming = phase === 'chained' && state.timeMs - startedAtMs < CONFIRMATION_DISPLAY_MS
+  return {
+    ...createCueView(cue.id, BANNER_PHASES[phase], text),
+    ...(isConfirming && confirmedCue && { label: getCueLabel(confirmedCue.id), phase: 'resolved' }),
+    correction: cue.correction,
+    guide: cue.guide ?? null,
+  }
 }
 
-function getVerdictView(state: CoachState, step: VerdictStep): BannerView {
-  const { cueId, caveatCue, serverText } = step
-  const text = caveatCue
-    ? formatRemainingFaults([{ cueId: caveatCue.id, context: selectTipContext(state, caveatCue) }])
-    : (serverText ?? formatTip(cueId, selectTipContext(state, null)).text)
-  const view = createCueView(cueId, cueId === 'capture_ready' ? 'ready' : 'active', text)
-  const raised = state.guidance.raisedCues.find(({ cue }) => cue.id === caveatCue?.id)
-  return { ...view, guide: raised?.cue.guide ?? null }
+function getVerdictView(state: CoachState, verdict: Verdict): BannerView {
+  const unresolvedView = {
+    ...WAITING_VIEW,
+    label: STATUS_LABELS.unresolved,
+    phase: 'unresolved',
+  } as const
+  switch (verdict.type) {
+    case 'ready':
+    case 'no_subject': {
+      const text = verdict.serverText ?? formatCue(state, verdict.cue)
+      const view = createCueView(verdict.cue.id, 'active', text)
+      return verdict.type === 'ready'
+        ? { ...view, label: STATUS_LABELS.ready, phase: 'ready' }
+        : view
+    }
+    case 'faulty':
+      return { ...unresolvedView, text: formatRemainingFaults(verdict.faults, getTipScene(state)) }
+    case 'unmeasured':
+      return { ...unresolvedView, text: UNMEASURED_TEXTS[verdict.aspect] }
+    case 'unknown_cue':
+      return { ...WAITING_VIEW, phase: 'active', text: verdict.text }
+  }
 }
 
 function createCueView(cueId: CueId, phase: BannerPhase, text: string): BannerView {
-  return {
-    ...WAITING_VIEW,
-    label: phase === 'ready' ? 'Ready' : getCueLabel(cueId),
-    text,
-    cueId,
-    phase,
+  return { ...WAITING_VIEW, label: getCueLabel(cueId), text, cueId, phase }
+}
+
+/** A quick user corrects a fault while its instruction is audible, and must still hear the result. */
+function getRecentOutcomeText(state: CoachState): string | null {
+  const { lastOutcome: outcome, raisedCues } = state.guidance
+  if (!outcome || state.timeMs - outcome.startedAtMs >= FOLLOW_UP_WINDOW_MS) return null
+  const isContradicted =
+    outcome.phase === 'confirmation' &&
+    raisedCues.some(({ cue }) => isSameFamily(cue, outcome.cue) && isFaultCue(cue))
+  return isContradicted ? null : formatCue(state, outcome.cue, outcome.phase)
+}
+
+function isStageSpoken({ guidance, device, timeMs }: CoachState): boolean {
+  const { stage } = guidance
+  switch (stage.type) {
+    case 'waiting':
+      return stage.isRequested === true
+    case 'cue': {
+      // "A smidge more", started during a gesture, would still be audible past the target.
+      const isMoving =
+        isAdjusting({ ...device, timeMs }) || timeMs - stage.progress.atMs < MOVEMENT_END_DELAY_MS
+      return stage.clearedAtMs === null && !(BANNER_PHASES[stage.phase] === 'improving' && isMoving)
+    }
+    case 'outcome':
+      return false
+    case 'verdict':
+      return stage.contradictedAtMs === null && !isRepeatedVerdict(stage)
   }
 }
 
-export function formatCue(state: CoachState, cue: Cue, phraseKey: CuePhase): string {
-  const { isScreenReaderEnabled } = state.device.preferences
-  return formatTip(cue.id, selectTipContext(state, cue), {
-    phase: phraseKey,
-    isScreenReaderEnabled,
-  }).text
+function formatCue(state: CoachState, cue: Cue, phase?: CuePhase): string {
+  const { isScreenReaderEnabled } = state.device
+  const context = createTipContext(cue, getTipScene(state))
+  return formatTip(cue.id, context, { phase, isScreenReaderEnabled }).text
+}
+
+function getTipScene(state: CoachState): TipScene {
+  const subject = state.scene.subjectTrack?.subject
+  return {
+    subjectLabel: subject?.label ?? null,
+    memberCount: subject?.memberCount,
+    sceneType: selectSceneType(state),
+    lens: state.device.cameraState.lens,
+  }
 }

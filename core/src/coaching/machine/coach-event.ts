@@ -1,10 +1,12 @@
 import type { CameraState } from '../../camera/camera-state'
 import type { FrameCrop } from '../../camera/frame-projection'
 import type { MotionState } from '../../camera/motion'
-import type { CoachTip } from '../cue'
+import type { NormalizedPoint } from '../../geometry/types'
+import type { Correction, CueId } from '../cue'
 import type { EndReason } from '../limits'
 import type { FrameMetrics } from '../metrics/frame-metrics'
 import type { SceneAnalysis } from '../scene-analysis'
+import type { NoticeId } from '../tips/status-texts'
 
 /** `timeMs` is read from any monotonic clock. */
 export type CoachEvent = CoachInput & { timeMs: number }
@@ -17,18 +19,33 @@ export type CoachInput =
   /** The server's reply to `end_session` said that the session does not count. */
   | { type: 'session_refunded'; sessionId: string }
   | { type: 'tip_requested' }
+  | { type: 'fix_requested' }
   | { type: 'banner_dismissed' }
-  /** Any event advances the timers; this one stands in when no frame could be measured. */
+  /** Any event advances the clock; this one replaces `frame_measured` when there is no frame. */
   | { type: 'clock_ticked' }
   | { type: 'frame_measured'; metrics: FrameMetrics }
   | { type: 'frame_succeeded'; requestId: number; response: FrameReply }
   | { type: 'frame_failed'; requestId: number; reason: FrameFailureReason }
-  /** A new `focusPoint` under an unchanged zoom and crop is a tap, which selects the subject. */
   | { type: 'camera_changed'; cameraState: CameraState; frameCrop: FrameCrop }
+  /** `point` is in frame space. */
+  | { type: 'preview_tapped'; point: NormalizedPoint }
   | { type: 'motion_changed'; motion: MotionState }
   | { type: 'network_changed'; isOnline: boolean }
-  | { type: 'preferences_changed'; preferences: CoachPreferences }
-  | { type: 'speech_finished'; utteranceId: number }
+  | { type: 'screen_reader_changed'; isEnabled: boolean }
+  | { type: 'speech_changed'; isSpeaking: boolean }
+
+/** Work for the caller of `reduceCoachState`, to be run in order. */
+export type CoachEffect =
+  | { type: 'start_session'; sessionId: string }
+  | { type: 'end_session'; sessionId: string; endReason: EndReason; receivedTipCount: number }
+  | { type: 'send_frame'; sessionId: string; requestId: number }
+  | { type: 'abort_frame'; requestId: number }
+  | { type: 'apply_correction'; correction: Correction }
+  /** Tips are not effects: `selectSpokenTips` lists the ones that are still worth hearing. */
+  | { type: 'speak_notice'; noticeId: NoticeId }
+  | { type: 'stop_speech' }
+  | { type: 'play_haptic'; pattern: 'selection' | 'impact' | 'success' }
+  | { type: 'open_plans' }
 
 /** `unreachable` (no reply, or a 5xx) is retried; `quota_exhausted` is a 402. */
 export type StartFailureReason = 'unreachable' | 'quota_exhausted' | 'rejected'
@@ -37,14 +54,11 @@ export type StartFailureReason = 'unreachable' | 'quota_exhausted' | 'rejected'
 export type FrameFailureReason = 'transient' | 'session_closed'
 
 export interface FrameReply {
-  tip: CoachTip
+  /** `cueId` is null for a cue that only a newer server knows. */
+  tip: { cueId: CueId | null; text: string }
   sceneAnalysis: SceneAnalysis
-}
-
-export interface CoachPreferences {
-  isVoiceEnabled: boolean
-  isScreenReaderEnabled: boolean
-  speechRate: number
+  /** The subject's label is unknown to this app, so only `tip.text` can name it. */
+  hasUnknownLabel?: boolean
 }
 
 /** Whether `event` is the one that arrives every `MEASUREMENT_INTERVAL_MS`. */

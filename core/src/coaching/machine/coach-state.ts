@@ -1,13 +1,10 @@
 import { DEFAULT_CAMERA_STATE, type CameraState } from '../../camera/camera-state'
 import { FULL_FRAME_CROP, type FrameCrop } from '../../camera/frame-projection'
 import type { MotionState, Vector3 } from '../../camera/motion'
-import type { CoachTip, CueId } from '../cue'
+import type { Cue } from '../cue'
 import type { FrameMetrics } from '../metrics/frame-metrics'
-import type { SceneAnalysis } from '../scene-analysis'
-import type { AdvisoryCueId } from '../tips/exposure-tips'
 import type { NoticeId } from '../tips/status-texts'
-import type { CoachEffect } from './coach-effect'
-import type { CoachPreferences } from './coach-event'
+import type { CoachEffect, FrameReply } from './coach-event'
 import { createGuidanceState, type GuidanceState } from './guidance/guidance-state'
 import type { SceneTypeFilter } from './tracking/scene-type-filter'
 import type { SubjectTrack } from './tracking/subject-track'
@@ -27,10 +24,11 @@ export interface CoachState {
   lastRequestId: number
   scene: SceneState
   guidance: GuidanceState
-  /** The distinct style tips of every session since launch, the most recent last. */
-  adviceHistory: readonly string[]
-  speech: SpeechState
-  advisory: AdvisoryState
+  /** The last correction that Fix it applied, and how many it has applied for one press. */
+  autoCorrection: { cue: Cue; appliedAtMs: number; count: number } | null
+  /** The style tips and `ready` verdicts of every session since launch, oldest first. */
+  tipHistory: readonly { cue: Cue; serverText: string | null }[]
+  idleExposureWarning: ExposureWarning
   notice: Notice | null
 }
 
@@ -47,10 +45,11 @@ export interface DeviceState {
   /** Integral of the rotation rate. Only differences over a few seconds are meaningful. */
   orientationRad: Vector3
   isOnline: boolean
-  preferences: CoachPreferences
+  isScreenReaderEnabled: boolean
+  isSpeaking: boolean
 }
 
-export type Session = IdleSession | StartingSession | ActiveSession
+type Session = IdleSession | StartingSession | ActiveSession
 
 export interface IdleSession {
   status: 'idle'
@@ -81,35 +80,41 @@ export interface ActiveSession {
 }
 
 export interface SceneState {
+  /** Where this subject and scene were first seen. Dismissals from before it do not apply. */
+  start: Viewpoint
   typeFilter: SceneTypeFilter | null
   /** The latest reply that still describes what the camera points at. */
-  observation: { analysis: SceneAnalysis; tip: CoachTip; viewpoint: Viewpoint } | null
+  observation: { reply: FrameReply; viewpoint: Viewpoint } | null
   subjectTrack: SubjectTrack | null
 }
 
-export type SpeechChannel = 'voice' | 'screen_reader'
+type WarningCueId = 'overexposure' | 'underexposure'
 
-export interface SpeechState {
-  utterance: { id: number; channel: SpeechChannel; deadlineMs: number } | null
-  lastUtteranceId: number
-  lastText: string | null
-  hasAnnouncedWarning: boolean
-  /** A confirmation that is waiting for the current utterance to finish. */
-  pendingConfirmation: { cueId: CueId; text: string; expiresAtMs: number } | null
-}
-
-export interface AdvisoryState {
-  measuredCueId: AdvisoryCueId | null
+interface ExposureWarning {
+  measuredCueId: WarningCueId | null
   measuredSinceMs: number
-  cueId: AdvisoryCueId | null
-  dismissedCueId: AdvisoryCueId | null
+  cueId: WarningCueId | null
+  dismissedCueId: WarningCueId | null
 }
 
-export interface Notice {
+interface Notice {
   id: NoticeId
-  shownAtMs: number
   /** Counted in measurement intervals, so that a notice does not expire in the background. */
   elapsedTickCount: number
+}
+
+const INITIAL_VIEWPOINT: Viewpoint = {
+  timeMs: -Infinity,
+  generation: 0,
+  orientationRad: { x: 0, y: 0, z: 0 },
+  scale: { x: 1, y: 1 },
+  tracking: {
+    offset: { x: 0, y: 0 },
+    pannedAtMs: -Infinity,
+    subjectMovedAtMs: -Infinity,
+    lostAtMs: -Infinity,
+    replacedAtMs: -Infinity,
+  },
 }
 
 export const INITIAL_COACH_STATE: CoachState = {
@@ -123,23 +128,27 @@ export const INITIAL_COACH_STATE: CoachState = {
     metrics: null,
     motion: null,
     motionAtMs: -Infinity,
-    orientationRad: { x: 0, y: 0, z: 0 },
+    orientationRad: INITIAL_VIEWPOINT.orientationRad,
     isOnline: true,
-    preferences: { isVoiceEnabled: true, isScreenReaderEnabled: false, speechRate: 1 },
+    isScreenReaderEnabled: false,
+    isSpeaking: false,
   },
-  tracking: { offset: { x: 0, y: 0 }, pannedAtMs: -Infinity, lostAtMs: -Infinity },
+  tracking: INITIAL_VIEWPOINT.tracking,
   session: { status: 'idle', lastSession: null, abandonedSessionId: null },
   lastRequestId: 0,
-  scene: { typeFilter: null, observation: null, subjectTrack: null },
+  scene: createSceneState(INITIAL_VIEWPOINT),
   guidance: createGuidanceState(-Infinity),
-  adviceHistory: [],
-  speech: {
-    utterance: null,
-    lastUtteranceId: 0,
-    lastText: null,
-    hasAnnouncedWarning: false,
-    pendingConfirmation: null,
+  autoCorrection: null,
+  tipHistory: [],
+  idleExposureWarning: {
+    measuredCueId: null,
+    measuredSinceMs: -Infinity,
+    cueId: null,
+    dismissedCueId: null,
   },
-  advisory: { measuredCueId: null, measuredSinceMs: -Infinity, cueId: null, dismissedCueId: null },
   notice: null,
+}
+
+export function createSceneState(start: Viewpoint): SceneState {
+  return { start, typeFilter: null, observation: null, subjectTrack: null }
 }

@@ -1,14 +1,11 @@
-import type { CoachEffect } from './coach-effect'
-import type { CoachEvent } from './coach-event'
+import type { CoachEffect, CoachEvent } from './coach-event'
 import type { CoachState, CoachTransition } from './coach-state'
-import { reduceGuidance } from './guidance/reduce-guidance'
-import { reduceAdvisory } from './reduce-advisory'
 import { reduceDevice } from './reduce-device'
 import { reduceFrameRequests } from './reduce-frame-requests'
-import { reduceNotice } from './reduce-notice'
+import { reduceAutoCorrection, reduceGuidance } from './reduce-guidance'
+import { reduceExposureWarning, reduceNotice } from './reduce-idle-banner'
 import { reduceScene } from './reduce-scene'
 import { reduceSession } from './reduce-session'
-import { reduceSpeech } from './reduce-speech'
 import { reduceTracking } from './reduce-tracking'
 
 type Reducer = (state: CoachState, event: CoachEvent) => CoachState | CoachTransition
@@ -18,12 +15,12 @@ const REDUCERS: readonly Reducer[] = [
   reduceTracking,
   reduceDevice,
   reduceScene,
-  reduceAdvisory,
+  reduceExposureWarning,
   reduceNotice,
   reduceSession,
-  reduceFrameRequests,
   reduceGuidance,
-  reduceSpeech,
+  reduceFrameRequests,
+  reduceAutoCorrection,
 ]
 
 /** The whole coach as a pure function. It has no timers: every event advances its clock. */

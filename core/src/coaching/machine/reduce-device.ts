@@ -2,23 +2,33 @@ import type { CameraState } from '../../camera/camera-state'
 import type { FrameCrop } from '../../camera/frame-projection'
 import type { MotionState } from '../../camera/motion'
 import type { CoachEvent } from './coach-event'
-import { INITIAL_COACH_STATE, type CoachState, type DeviceState } from './coach-state'
+import {
+  createSceneState,
+  INITIAL_COACH_STATE,
+  type CoachState,
+  type DeviceState,
+} from './coach-state'
 import { createGuidanceState } from './guidance/guidance-state'
+import { selectViewpoint } from './selectors'
 
 /** Tremor passes through zero speed twice per cycle, so the speed is low-pass filtered. */
 const ANGULAR_SPEED_TIME_CONSTANT_MS = 150
 /** A longer gap between samples means that the sensor was paused. */
 const MAX_MOTION_INTERVAL_MS = 250
 
-/** Records the camera, the sensors, the network and the preferences. */
+/** Records the camera, the sensors, the network and speech. */
 export function reduceDevice(state: CoachState, event: CoachEvent): CoachState {
   switch (event.type) {
     case 'frame_measured':
       return updateDevice(state, { metrics: event.metrics })
     case 'network_changed':
       return updateDevice(state, { isOnline: event.isOnline })
-    case 'preferences_changed':
-      return updateDevice(state, { preferences: event.preferences })
+    case 'screen_reader_changed':
+      return updateDevice(state, { isScreenReaderEnabled: event.isEnabled })
+    case 'speech_changed':
+      return updateDevice(state, { isSpeaking: event.isSpeaking })
+    case 'preview_tapped':
+      return updateDevice(state, { tappedAtMs: state.timeMs })
     case 'motion_changed':
       return applyMotion(state, event.motion)
     case 'camera_changed':
@@ -39,29 +49,21 @@ function applyCameraChange(
     const viewGeneration = device.viewGeneration + 1
     return {
       ...updateDevice(state, { cameraState, frameCrop, viewGeneration, metrics: null }),
-      scene: INITIAL_COACH_STATE.scene,
-      advisory: INITIAL_COACH_STATE.advisory,
+      scene: createSceneState(selectViewpoint(state)),
+      idleExposureWarning: INITIAL_COACH_STATE.idleExposureWarning,
       guidance: createGuidanceState(timeMs),
     }
   }
 
   const isRotated = frameCrop.rotationDegrees !== device.frameCrop.rotationDegrees
-  const isCropped =
-    frameCrop.widthFraction !== device.frameCrop.widthFraction ||
-    frameCrop.heightFraction !== device.frameCrop.heightFraction
-  const isZoomed = cameraState.zoomFactor !== previous.zoomFactor
-  const isAdjusted = isZoomed || cameraState.exposureBiasEv !== previous.exposureBiasEv
-  const { focusPoint } = cameraState
-  const isFocusMoved =
-    focusPoint !== null &&
-    (focusPoint.x !== previous.focusPoint?.x || focusPoint.y !== previous.focusPoint.y)
-  const isTapped = isFocusMoved && !isZoomed && !isCropped && !isRotated
+  const isAdjusted =
+    cameraState.zoomFactor !== previous.zoomFactor ||
+    cameraState.exposureBiasEv !== previous.exposureBiasEv
   return updateDevice(state, {
     cameraState,
     frameCrop,
     viewGeneration: device.viewGeneration + (isRotated ? 1 : 0),
     adjustedAtMs: isAdjusted ? timeMs : device.adjustedAtMs,
-    tappedAtMs: isTapped ? timeMs : device.tappedAtMs,
   })
 }
 

@@ -1,10 +1,16 @@
 import { FRAME_TIMEOUT_MS, MAX_UNDELIVERED_TIP_COUNT, MIN_FRAME_INTERVAL_MS } from '../limits'
 import type { CoachEvent, FrameReply } from './coach-event'
 import type { ActiveSession, CoachState, CoachTransition } from './coach-state'
-import { endSession, failSessionBeforeTip } from './end-session'
-import { applyFrameResponse } from './reduce-scene'
+import { isAdjusting } from './guidance/cue-progress'
+import { applyReply } from './reduce-scene'
+import { endSession } from './reduce-session'
 import { selectViewpoint } from './selectors'
 import { isSameView, type Viewpoint } from './tracking/viewpoint'
+
+/** Longest time for which a frame that is due waits for the user to finish a correction. */
+const MAX_FRAME_DELAY_MS = 2_000
+/** Time after an instruction or progress in which the user is expected to act. */
+const RESPONSE_WINDOW_MS = 2_500
 
 /** Keeps at most one frame in flight, and sends the next as soon as the interval allows. */
 export function reduceFrameRequests(state: CoachState, event: CoachEvent): CoachTransition {
@@ -14,19 +20,19 @@ export function reduceFrameRequests(state: CoachState, event: CoachEvent): Coach
   const request = session.frameRequest
   if (!request) return sendFrameIfDue(state, session)
 
-  const settledSession = { ...session, frameRequest: null }
+  const releasedSession = { ...session, frameRequest: null }
   if (state.timeMs - session.frameSentAtMs >= FRAME_TIMEOUT_MS) {
-    const transition = applyFailure(state, settledSession)
+    const transition = applyFailure(state, releasedSession)
     transition.effects.unshift({ type: 'abort_frame', requestId: request.id })
     return transition
   }
   if (event.type === 'frame_succeeded' && event.requestId === request.id) {
-    return applySuccess(state, settledSession, event.response, request.viewpoint)
+    return applySuccess(state, releasedSession, event.response, request.viewpoint)
   }
   if (event.type === 'frame_failed' && event.requestId === request.id) {
     return event.reason === 'session_closed'
-      ? endSession(state, settledSession, 'failed', 'interrupted')
-      : applyFailure(state, settledSession)
+      ? endSession(state, releasedSession, 'failed', 'interrupted')
+      : applyFailure(state, releasedSession)
   }
   return { state, effects: [] }
 }
@@ -40,7 +46,7 @@ function applySuccess(
   const connectedSession = { ...session, consecutiveFailureCount: 0 }
   if (!isSameView(viewpoint, selectViewpoint(state))) return sendFrameIfDue(state, connectedSession)
   return sendFrameIfDue(
-    { ...state, scene: applyFrameResponse(state.scene, response, viewpoint) },
+    { ...state, scene: applyReply(state.scene, response, viewpoint) },
     { ...connectedSession, receivedTipCount: session.receivedTipCount + 1 }
   )
 }
@@ -49,19 +55,24 @@ function applySuccess(
 function applyFailure(state: CoachState, session: ActiveSession): CoachTransition {
   const consecutiveFailureCount = session.consecutiveFailureCount + 1
   if (session.receivedTipCount === 0 && session.sentFrameCount >= MAX_UNDELIVERED_TIP_COUNT) {
-    return failSessionBeforeTip(state, session)
+    return endSession(state, session, 'failed', 'failed_before_tip')
   }
   return sendFrameIfDue(state, { ...session, consecutiveFailureCount })
 }
 
-/** Another blurred frame would find no subject either, and would delay the first sharp one. */
-function getFrameIntervalMs({ guidance: { step }, scene }: CoachState): number {
-  const isAwaitingFocus =
-    step.type === 'cue' &&
-    step.cue.id === 'subject_defocus' &&
-    step.clearedAtMs === null &&
-    scene.observation?.analysis.sceneConfidence === 0
-  return MIN_FRAME_INTERVAL_MS * (isAwaitingFocus ? 2 : 1)
+/**
+ * A frame sent just before a correction ends would delay the frame that shows its result by up
+ * to `MIN_FRAME_INTERVAL_MS`.
+ */
+function getFrameIntervalMs({ guidance: { stage }, scene, device, timeMs }: CoachState): number {
+  const isCorrectionExpected =
+    stage.type === 'cue'
+      ? stage.cue.correction !== null &&
+        stage.clearedAtMs === null &&
+        timeMs - stage.progress.atMs < RESPONSE_WINDOW_MS
+      : isAdjusting({ ...device, timeMs })
+  const hasSceneReply = (scene.observation?.viewpoint.timeMs ?? -Infinity) >= scene.start.timeMs
+  return MIN_FRAME_INTERVAL_MS + (hasSceneReply && isCorrectionExpected ? MAX_FRAME_DELAY_MS : 0)
 }
 
 function sendFrameIfDue(state: CoachState, session: ActiveSession): CoachTransition {

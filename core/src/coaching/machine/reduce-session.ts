@@ -1,6 +1,8 @@
-import { SESSION_DURATION_MS } from '../limits'
-import type { CoachEvent, StartFailureReason } from './coach-event'
+import { SESSION_DURATION_MS, type EndReason } from '../limits'
+import type { NoticeId } from '../tips/status-texts'
+import type { CoachEffect, CoachEvent, StartFailureReason } from './coach-event'
 import {
+  createSceneState,
   INITIAL_COACH_STATE,
   type ActiveSession,
   type CoachState,
@@ -8,10 +10,9 @@ import {
   type IdleSession,
   type StartingSession,
 } from './coach-state'
-import { createEndEffect, endSession, failSessionBeforeTip } from './end-session'
 import { createGuidanceState } from './guidance/guidance-state'
-import { showNotice } from './reduce-notice'
-import { cancelSpeech } from './reduce-speech'
+import { showNotice } from './reduce-idle-banner'
+import { selectViewpoint } from './selectors'
 
 const START_TIMEOUT_MS = 2_500
 const START_RETRY_DELAY_MS = 250
@@ -28,6 +29,34 @@ export function reduceSession(state: CoachState, event: CoachEvent): CoachTransi
   }
 }
 
+/** `failed` with no received tip asks the server for a refund. */
+export function endSession(
+  state: CoachState,
+  session: StartingSession | ActiveSession,
+  endReason: EndReason,
+  noticeId: NoticeId | null
+): CoachTransition {
+  const isActive = session.status === 'active'
+  const effects: CoachEffect[] = [{ type: 'stop_speech' }]
+  if (isActive && session.frameRequest) {
+    effects.push({ type: 'abort_frame', requestId: session.frameRequest.id })
+  }
+  const receivedTipCount = isActive ? session.receivedTipCount : 0
+  effects.push({ type: 'end_session', sessionId: session.id, endReason, receivedTipCount })
+  const idleState: CoachState = {
+    ...state,
+    session: {
+      status: 'idle',
+      lastSession: { id: session.id, endViewpoint: selectViewpoint(state) },
+      abandonedSessionId: isActive ? null : session.id,
+    },
+    scene: { ...state.scene, observation: null, subjectTrack: null },
+  }
+  if (!noticeId) return { state: idleState, effects }
+  const notice = showNotice(idleState, noticeId)
+  return { state: notice.state, effects: [...effects, ...notice.effects] }
+}
+
 function reduceIdleSession(
   state: CoachState,
   session: IdleSession,
@@ -37,16 +66,22 @@ function reduceIdleSession(
   if (event.type === 'start_succeeded' && event.sessionId === session.abandonedSessionId) {
     return {
       state: { ...state, session: INITIAL_COACH_STATE.session },
-      effects: [createEndEffect(event.sessionId, 'failed', 0)],
+      effects: [
+        {
+          type: 'end_session',
+          sessionId: event.sessionId,
+          endReason: 'failed',
+          receivedTipCount: 0,
+        },
+      ],
     }
   }
   if (event.type !== 'start_requested') return { state, effects: [] }
-  if (!state.device.isOnline) return { state: showNotice(state, 'offline'), effects: [] }
+  if (!state.device.isOnline) return showNotice(state, 'offline')
 
-  const { state: silentState, effects } = cancelSpeech(state)
   return {
     state: {
-      ...silentState,
+      ...state,
       session: {
         status: 'starting',
         id: event.sessionId,
@@ -54,11 +89,11 @@ function reduceIdleSession(
         attemptCount: 1,
         retryAtMs: state.timeMs + START_TIMEOUT_MS,
       },
-      scene: INITIAL_COACH_STATE.scene,
+      scene: createSceneState(selectViewpoint(state)),
       guidance: createGuidanceState(state.timeMs),
       notice: null,
     },
-    effects: [...effects, { type: 'start_session', sessionId: event.sessionId }],
+    effects: [{ type: 'stop_speech' }, { type: 'start_session', sessionId: event.sessionId }],
   }
 }
 
@@ -95,7 +130,7 @@ function applyStartFailure(
 ): CoachTransition {
   const idleState = { ...state, session: INITIAL_COACH_STATE.session }
   if (reason === 'quota_exhausted') return { state: idleState, effects: [{ type: 'open_plans' }] }
-  if (reason === 'rejected') return { state: showNotice(idleState, 'start_rejected'), effects: [] }
+  if (reason === 'rejected') return showNotice(idleState, 'start_rejected')
   const retryAtMs = Math.min(session.retryAtMs, state.timeMs + START_RETRY_DELAY_MS)
   return { state: { ...state, session: { ...session, retryAtMs } }, effects: [] }
 }
@@ -112,10 +147,10 @@ function reduceActiveSession(
     return endSession(state, session, 'failed', null)
   }
   const hasNoTip = session.receivedTipCount === 0
-  // A user who gives up on a failing session is refunded as if it had run until it failed.
+  // Stopping after a failed frame is refunded like a session that ran until it failed.
   const isAbandoned = event.type === 'end_requested' && session.consecutiveFailureCount > 0
   if (hasNoTip && (isAbandoned || !state.device.isOnline)) {
-    return failSessionBeforeTip(state, session)
+    return endSession(state, session, 'failed', 'failed_before_tip')
   }
   if (event.type !== 'end_requested') return { state, effects: [] }
   const { endReason } = event

@@ -1,5 +1,6 @@
 import { expandRect, FULL_FRAME_RECT } from '../../geometry/rect'
 import type { NormalizedPoint, NormalizedRect } from '../../geometry/types'
+import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import { estimateImageShift } from '../metrics/image-shift'
 import type { CoachEvent } from './coach-event'
 import type { CoachState } from './coach-state'
@@ -34,13 +35,18 @@ export function reduceTracking(state: CoachState, event: CoachEvent): CoachState
   const isSubjectStill = subjectShift !== null && !isPan(subjectShift)
   const frameShift = isSubjectStill ? subjectShift : measureShift(FULL_FRAME_RECT)
   const shift = subjectShift ?? frameShift
-  if (!shift) return lostState
+  if (!shift) {
+    // Two featureless frames share only noise, so their mismatch is no evidence of a new picture.
+    if (isFeaturelessFrame(event.metrics)) return lostState
+    return { ...state, tracking: { ...lostState.tracking, replacedAtMs: timeMs } }
+  }
   return {
     ...state,
     tracking: {
       ...tracking,
       offset: { x: tracking.offset.x + shift.x, y: tracking.offset.y + shift.y },
       pannedAtMs: frameShift && isPan(frameShift) ? timeMs : tracking.pannedAtMs,
+      subjectMovedAtMs: subject && !isSubjectStill ? timeMs : tracking.subjectMovedAtMs,
     },
   }
 }

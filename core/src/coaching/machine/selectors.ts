@@ -1,12 +1,9 @@
 import { getFrameScale } from '../../camera/frame-projection'
-import type { Cue, CueId } from '../cue'
 import { SESSION_DURATION_MS } from '../limits'
 import type { CueContext } from '../rules/cue-context'
 import type { SceneAnalysis, SceneType, Subject } from '../scene-analysis'
-import type { TipContext } from '../tips/types'
 import type { CoachState } from './coach-state'
-import { findShownCueId, getExclusionGroup } from './guidance/exclusion-groups'
-import type { GuidanceState } from './guidance/guidance-state'
+import { listLatchedCueIds } from './guidance/raised-cues'
 import { projectSceneAnalysis } from './tracking/project-analysis'
 import { projectTrackExtent, projectTrackSubject } from './tracking/subject-track'
 import type { Viewpoint } from './tracking/viewpoint'
@@ -40,8 +37,8 @@ export function selectSubject(state: CoachState): Subject | null {
 
 export function selectSceneAnalysis(state: CoachState): SceneAnalysis | null {
   if (!state.scene.observation) return null
-  const { analysis, viewpoint } = state.scene.observation
-  return projectSceneAnalysis(analysis, viewpoint, selectViewpoint(state))
+  const { reply, viewpoint } = state.scene.observation
+  return projectSceneAnalysis(reply.sceneAnalysis, viewpoint, selectViewpoint(state))
 }
 
 export function selectViewpoint({ device, tracking, timeMs }: CoachState): Viewpoint {
@@ -59,38 +56,17 @@ export function selectCueContext(state: CoachState): CueContext | null {
   const { metrics, cameraState, motion } = state.device
   if (!metrics) return null
   const track = state.scene.subjectTrack
-  const hasExtent = track !== null && track.origin !== 'tapped_region'
   return {
     metrics,
     sceneType: selectSceneType(state),
     sceneAnalysis: selectSceneAnalysis(state),
     subject: selectSubject(state),
-    subjectExtent: hasExtent ? projectTrackExtent(track, selectViewpoint(state)) : null,
+    subjectExtent: track && projectTrackExtent(track, selectViewpoint(state)),
     subjectSpeedPerS: track?.speedPerS ?? 0,
     cameraState,
     motion,
     latchedCueIds: listLatchedCueIds(state.guidance),
+    tipHistory: state.tipHistory.map(({ cue }) => cue),
+    isTipRequested: state.guidance.isTipRequested,
   }
-}
-
-export function selectTipContext(state: CoachState, cue: Cue | null): TipContext {
-  return {
-    ...cue,
-    subjectLabel: state.scene.subjectTrack?.subject.label ?? null,
-    sceneType: selectSceneType(state),
-    lens: state.device.cameraState.lens,
-    control: cue?.correction?.control ?? null,
-  }
-}
-
-/** Exit thresholds apply once a cue has been shown, so that one noisy frame cannot latch it. */
-function listLatchedCueIds(guidance: GuidanceState): CueId[] {
-  const { step, ruleCueIds, dismissedCueIds, ineffectiveCues } = guidance
-  return ruleCueIds.filter(
-    (id) =>
-      (step.type === 'cue' && step.cue.id === id) ||
-      dismissedCueIds.includes(id) ||
-      findShownCueId(guidance, getExclusionGroup(id)) !== undefined ||
-      ineffectiveCues.some((cue) => cue.id === id)
-  )
 }

@@ -1,7 +1,7 @@
 import type { CameraState } from '../../camera/camera-state'
 import type { MotionState } from '../../camera/motion'
 import type { NormalizedRect } from '../../geometry/types'
-import type { CueId } from '../cue'
+import type { Cue, CueId } from '../cue'
 import type { FrameMetrics } from '../metrics/frame-metrics'
 import type { SceneAnalysis, SceneType, Subject } from '../scene-analysis'
 
@@ -26,4 +26,8 @@ export interface CueContext {
   motion: MotionState | null
   /** Cues that were shown and have stayed raised. A rule applies its exit threshold to these. */
   latchedCueIds: readonly CueId[]
+  /** The style and verdict cues shown since launch, oldest first. Absent on the server. */
+  tipHistory?: readonly Cue[]
+  /** Whether the user has asked for a tip in this session. Absent on the server. */
+  isTipRequested?: boolean
 }

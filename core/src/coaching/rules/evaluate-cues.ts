@@ -1,10 +1,10 @@
-import { compareCuePriority, type Cue, type VerdictCueId } from '../cue'
+import { compareCuePriority, type Cue } from '../cue'
 import type { RuleInput } from '../cues/cue-policy'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import { listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
 import { evaluateExposureCues } from './exposure-rules'
-import { evaluateFocusCues } from './focus-rules'
+import { evaluateFocusCues, getFocusStatus } from './focus-rules'
 import { evaluateFramingCues } from './framing-rules'
 import { evaluateLevelCues, measureRollDegrees } from './level-rule'
 import { evaluatePoseCues } from './pose-rules'
@@ -17,18 +17,20 @@ const CONTENT_RULES = [evaluateLevelCues, evaluateFramingCues, evaluatePoseCues,
 
 /** Returns every fault, highest priority first, and then the scene's style cue. */
 export function evaluateCues(context: CueContext): Cue[] {
-  const isBlank = getVerdictCueId(context) === 'no_subject'
-  const rules = isBlank ? CONTROL_RULES : [...CONTROL_RULES, ...CONTENT_RULES]
+  const rules = isBlankFrame(context) ? CONTROL_RULES : [...CONTROL_RULES, ...CONTENT_RULES]
   return rules.flatMap((evaluateRule) => evaluateRule(context)).sort(compareCuePriority)
 }
 
 /** What to say when there is no fault to coach. */
-export function getVerdictCueId({ subject, metrics }: CueContext): VerdictCueId {
-  return !subject && isFeaturelessFrame(metrics) ? 'no_subject' : 'capture_ready'
+export function evaluateVerdictCue(context: CueContext): Cue {
+  const id = isBlankFrame(context) ? 'no_subject' : 'capture_ready'
+  return { id, errorMagnitude: 0, correction: null }
 }
 
 export function hasRuleInput(context: CueContext, input: RuleInput): boolean {
   switch (input) {
+    case 'sharpness':
+      return getFocusStatus(context) === 'sharp'
     case 'roll':
       return measureRollDegrees(context) !== null
     case 'placement':
@@ -38,4 +40,8 @@ export function hasRuleInput(context: CueContext, input: RuleInput): boolean {
     case 'group':
       return context.subject?.label === 'group'
   }
+}
+
+function isBlankFrame({ subject, metrics }: CueContext): boolean {
+  return !subject && isFeaturelessFrame(metrics)
 }

@@ -37,7 +37,6 @@ const BRIGHTEN_WORDING = {
   improving: 'A smidge more.',
   overshot: 'Too far. Slide back up a smidge.',
   wrongDirection: 'Other way. Slide up.',
-  compromise: 'That’s a good balance.',
   faultName: 'dark',
   screenReader: {
     instruction: 'Too dark. Turn the Brightness control up.',
@@ -103,7 +102,6 @@ function getOverexposureWording({ control }: TipContext): FaultWording {
     improving: BRIGHTEN_WORDING.improving,
     overshot: 'Too far. Slide back down a smidge.',
     wrongDirection: 'Other way. Slide down.',
-    compromise: BRIGHTEN_WORDING.compromise,
     faultName,
     screenReader: {
       instruction: 'Too bright. Turn the Brightness control down.',
@@ -121,7 +119,6 @@ function getUnderexposureWording(context: TipContext): FaultWording {
   return {
     ...BRIGHTEN_WORDING,
     instruction: 'It’s dark out. Slide up just a smidge.',
-    compromise: 'That’s enough for night.',
     screenReader: {
       ...BRIGHTEN_WORDING.screenReader,
       instruction: 'It’s dark out. Turn Brightness up one step.',

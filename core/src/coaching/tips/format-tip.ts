@@ -1,9 +1,10 @@
 import {
   CUE_POLICIES,
   type CoachTip,
+  type Cue,
   type CueId,
   type CuePhase,
-  type FaultCueId,
+  type FaultCue,
   type TipKind,
 } from '../cue'
 import type { CueFamily } from '../cues/cue-policy'
@@ -11,8 +12,9 @@ import { COMPOSITION_TIPS } from './composition-tips'
 import { EXPOSURE_TIPS } from './exposure-tips'
 import { FOCUS_TIPS } from './focus-tips'
 import { POSE_TIPS } from './pose-tips'
+import { STATUS_LABELS, UNRESOLVED_SUFFIX } from './status-texts'
 import { STYLE_TIPS } from './style-tips'
-import type { CuePhrases, CueWording, TipContext, TipTable } from './types'
+import type { CuePhrases, CueWording, TipContext, TipScene, TipTable } from './types'
 import { VERDICT_TIPS } from './verdict-tips'
 import { ZOOM_TIPS } from './zoom-tips'
 
@@ -39,7 +41,7 @@ const FAMILY_HEADINGS: Record<CueFamily, { label: string; kind: TipKind }> = {
   angle: { label: 'Angle', kind: 'pose' },
   background: { label: 'Background', kind: 'exposure' },
   style: { label: 'Idea', kind: 'composition' },
-  verdict: { label: 'Coach', kind: 'composition' },
+  verdict: { label: STATUS_LABELS.default, kind: 'composition' },
 }
 
 export interface TipOptions {
@@ -52,20 +54,21 @@ export function formatTip(cueId: CueId, context: TipContext, options: TipOptions
   return { kind, cueId, text: selectPhrase(CUE_WORDINGS[cueId](context), options) }
 }
 
+export function createTipContext(cue: Cue, scene: TipScene): TipContext {
+  return { ...cue, ...scene, control: cue.correction?.control ?? null }
+}
+
 export function getCueLabel(cueId: CueId): string {
   return FAMILY_HEADINGS[CUE_POLICIES[cueId].family].label
 }
 
 /** Names each distinct fault, as in "Still dark and blurry. Shoot if you need to." */
-export function formatRemainingFaults(
-  faults: readonly { cueId: FaultCueId; context: TipContext }[]
-): string {
-  const names = [
-    ...new Set(faults.map(({ cueId, context }) => CUE_WORDINGS[cueId](context).faultName)),
-  ]
+export function formatRemainingFaults(faults: readonly FaultCue[], scene: TipScene): string {
+  const wordings = faults.map((cue) => CUE_WORDINGS[cue.id](createTipContext(cue, scene)))
+  const names = [...new Set(wordings.map(({ faultName }) => faultName))]
   // Hermes has no Intl.ListFormat.
   const nameList = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
-  return `Still ${nameList}. Shoot if you need to.`
+  return `Still ${nameList}. ${UNRESOLVED_SUFFIX}`
 }
 
 export function selectPhrase(
@@ -79,7 +82,6 @@ export function selectPhrase(
     improving: 'A smidge more.',
     finishing: 'Almost there. A smidge more.',
     confirmation: 'That’s it.',
-    compromise: 'That’s it.',
     ineffective: 'That didn’t change it.',
     ...ownPhrases,
   }

@@ -7,10 +7,15 @@ export type TipTable = {
   [Id in CueId]?: (context: TipContext) => Id extends FaultCueId ? FaultWording : CueWording
 }
 
-export interface TipContext extends CueDetails {
+export interface TipScene {
   subjectLabel: SubjectLabel | null
+  /** People or pets in the subject; absent means 1. */
+  memberCount?: number
   sceneType: SceneType | null
   lens: Lens
+}
+
+export interface TipContext extends TipScene, CueDetails {
   /** The control named by the cue's correction. */
   control: Correction['control'] | null
   /** Any non-negative integer. It selects one of a style cue's texts. */

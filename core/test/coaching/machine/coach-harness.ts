@@ -1,88 +1,74 @@
-import { vi } from 'vitest'
-import type { FrameResponse } from '../../../src/api/coaching'
-import type { CameraState } from '../../../src/camera/camera-state'
-import type { Cue, CueId } from '../../../src/coaching/cue'
+import { loadRenderer } from '../../../../bench/simulated-user/trial-photos'
+import { applyFocusPoint, getGroundTruth } from '../../../../dev/camera/optics/lens-response'
+import { getMotionSample } from '../../../../dev/camera/optics/motion'
+import {
+  LENS_CAPABILITIES,
+  NEUTRAL_OPTICS_STATE,
+  type OpticsState,
+} from '../../../../dev/camera/optics/optics-state'
+import { FULL_FRAME_CROP } from '../../../src/camera/frame-projection'
+import { getMotionState } from '../../../src/camera/motion'
 import { MEASUREMENT_INTERVAL_MS } from '../../../src/coaching/limits'
-import { selectBannerView } from '../../../src/coaching/machine/banner-view'
-import type { CoachEffect } from '../../../src/coaching/machine/coach-effect'
-import type { CoachInput, CoachPreferences } from '../../../src/coaching/machine/coach-event'
+import { selectBannerView, selectSpokenTips } from '../../../src/coaching/machine/banner-view'
+import type { CoachEffect, CoachInput, FrameReply } from '../../../src/coaching/machine/coach-event'
 import { INITIAL_COACH_STATE } from '../../../src/coaching/machine/coach-state'
 import { reduceCoachState } from '../../../src/coaching/machine/reduce-coach-state'
-import type { FrameMetrics } from '../../../src/coaching/metrics/frame-metrics'
+import { selectSubject } from '../../../src/coaching/machine/selectors'
+import { createImageSampler } from '../../../src/coaching/metrics/image-sampler'
+import { measureFrame } from '../../../src/coaching/metrics/measure-frame'
+import type { SceneAnalysis } from '../../../src/coaching/scene-analysis'
+import { clipRectToFrame } from '../../../src/geometry/rect'
 import type { NormalizedPoint } from '../../../src/geometry/types'
-import { createReply, createSubject } from '../../fixtures/scene-fixtures'
+import { createSceneAnalysis } from '../../fixtures/scene-fixtures'
 
-// The pixel rules have their own tests. Here a measurement carries the cues that they would raise.
-interface ScriptedMetrics {
-  cues: Cue[]
-  isFeatureless: boolean
-  hasStyleCue: boolean
-  thumbnail: { width: number; shift: NormalizedPoint | null }
-}
-vi.mock('../../../src/coaching/rules/exposure-rules', () => ({
-  evaluateExposureCues: ({ metrics }: { metrics: ScriptedMetrics }) => metrics.cues,
-}))
-vi.mock('../../../src/coaching/rules/exposure-clipping-rules', () => ({
-  evaluateClippingCues: ({ metrics }: { metrics: ScriptedMetrics }) => metrics.cues,
-}))
-vi.mock('../../../src/coaching/rules/focus-rules', () => ({ evaluateFocusCues: () => [] }))
-vi.mock('../../../src/coaching/metrics/featureless-frame', () => ({
-  isFeaturelessFrame: (metrics: ScriptedMetrics) => metrics.isFeatureless,
-}))
-vi.mock('../../../src/coaching/metrics/image-shift', () => ({
-  estimateImageShift: (_previous: unknown, current: ScriptedMetrics['thumbnail']) => current.shift,
-}))
-vi.mock(import('../../../src/coaching/rules/style-rule'), async (importOriginal) => {
-  const { evaluateStyleCues } = await importOriginal()
-  return {
-    evaluateStyleCues: (context) => (context.metrics.hasStyleCue ? evaluateStyleCues(context) : []),
-  }
-})
-
-const NO_SHIFT = { x: 0, y: 0 }
+const PHOTOS = {
+  dog: { renderer: await loadRenderer('pet-dog'), sceneType: 'pet' },
+  person: { renderer: await loadRenderer('person-portrait'), sceneType: 'person' },
+} as const
+const metricsCache = new Map()
 
 export const SESSION_ID = 'session-1'
-export const FRAME_CENTER = { x: 0.5, y: 0.5 }
+export const UNRECOGNIZED_SCENE = { sceneType: 'other', sceneConfidence: 0, subject: null } as const
+export const DARK = { lightErrorEv: -1.8 }
+export const BLURRED = { defocusSigmaPx: 2.5 }
+export const DISTANT = { distanceFactor: 2.3 }
 
-export function createCue(id: CueId, correction: Cue['correction'] = null): Cue {
-  return { id, errorMagnitude: 1, correction }
-}
-
-export function createExposureCue(id: CueId, exposureBiasEv: number): Cue {
-  return createCue(id, { control: 'exposure', exposureBiasEv })
-}
-
-export function createTapCue(id: CueId): Cue {
-  const targetBox = createSubject('dog').focusBox
-  return createCue(id, { control: 'focus', focusPoint: FRAME_CENTER, targetBox })
-}
-
-export const DARK_CUE = createExposureCue('underexposure', 1.2)
-export const BRIGHT_CUE = createExposureCue('overexposure', -1)
-export const DEFOCUS_CUE = createTapCue('subject_defocus')
-
-/** Drives the machine on a virtual clock, as the app's runner, a server and a speech engine would. */
+/**
+ * Drives the machine on a virtual clock. The real metrics and rules measure a sample photo through
+ * the simulated optics, and each reply reports the subject's true box.
+ */
 export class CoachHarness {
   state = INITIAL_COACH_STATE
   timeMs = 0
   effects: (CoachEffect & { timeMs: number })[] = []
-  bannerTexts: string[] = []
-  speechEndsMs: Record<number, number> = {}
-  cues: Cue[] = []
-  isFeatureless = false
-  hasStyleCue = false
-  imageShift: NormalizedPoint | null = NO_SHIFT
-  reply: FrameResponse | 'failure' | 'timeout' = createReply()
+  /** Each distinct banner of a session, except the waiting one. */
+  banners = []
+  photo: keyof typeof PHOTOS = 'dog'
+  optics = NEUTRAL_OPTICS_STATE
+  frameCrop = FULL_FRAME_CROP
+  network: 'working' | 'failure' | 'timeout' = 'working'
   replyDelayMs = MEASUREMENT_INTERVAL_MS
-  speechDurationMs = 500
+  analysisOverrides: Partial<SceneAnalysis> = {}
+  /** The device measures `camera_shake` itself, so the default tip has no effect. */
+  replyFields: Partial<FrameReply> = { tip: { cueId: 'camera_shake', text: 'From the server.' } }
+  headAngles = { yawDegrees: 0, pitchDegrees: 0, rollDegrees: 0 }
+  panRateRadPerS = 0
+  private focusPoint: NormalizedPoint | null = null
   private scheduledInputs: { dueAtMs: number; input: CoachInput }[] = []
 
   get banner() {
     return selectBannerView(this.state)
   }
 
-  get spokenTexts() {
-    return this.listEffects('speak_text').map(({ text }) => text)
+  get spokenTips() {
+    return selectSpokenTips(this.state)
+  }
+
+  /** `cueId:phase` of each banner, without the style tips, which depend on the photo. */
+  get history() {
+    return this.banners
+      .filter(({ cueId }) => !cueId?.startsWith('style_'))
+      .map(({ cueId, phase }) => (phase === 'ready' || !cueId ? phase : `${cueId}:${phase}`))
   }
 
   listEffects<Type extends CoachEffect['type']>(type: Type) {
@@ -95,8 +81,9 @@ export class CoachHarness {
     const { state, effects } = reduceCoachState(this.state, { ...input, timeMs: this.timeMs })
     this.state = state
     effects.forEach((effect) => this.runEffect(effect))
-    const text = this.banner?.text
-    if (text && text !== this.bannerTexts.at(-1)) this.bannerTexts.push(text)
+    const { banner } = this
+    const isNew = banner?.phase !== 'waiting' && banner?.text !== this.banners.at(-1)?.text
+    if (state.session.status === 'active' && isNew) this.banners.push(banner)
   }
 
   startSession(sessionId = SESSION_ID) {
@@ -104,79 +91,94 @@ export class CoachHarness {
     this.dispatchEvent({ type: 'start_succeeded', sessionId })
   }
 
-  advanceTime(durationMs: number, cues = this.cues) {
-    this.cues = cues
+  advanceTime(durationMs: number) {
     for (const endMs = this.timeMs + durationMs; this.timeMs < endMs;) {
       this.timeMs = Math.min(endMs, this.timeMs + MEASUREMENT_INTERVAL_MS)
       const dueInputs = this.scheduledInputs.filter(({ dueAtMs }) => dueAtMs <= this.timeMs)
       this.scheduledInputs = this.scheduledInputs.filter((entry) => !dueInputs.includes(entry))
       dueInputs.forEach(({ input }) => this.dispatchEvent(input))
-      const { isFeatureless, hasStyleCue } = this
-      const thumbnail = { width: 96, shift: this.imageShift }
-      const metrics = { cues, isFeatureless, hasStyleCue, thumbnail } as unknown as FrameMetrics
-      this.dispatchEvent({ type: 'frame_measured', metrics })
+      const sample = getMotionSample({ elevationDegrees: 0 }, this.optics, this.timeMs)
+      sample.rotationRateRadPerS.y += this.panRateRadPerS
+      this.dispatchEvent({ type: 'motion_changed', motion: getMotionState(sample, 0) })
+      this.dispatchEvent({ type: 'frame_measured', metrics: this.measureFrame() })
     }
   }
 
-  changeCamera(changes: Partial<CameraState>, frameCrop = this.state.device.frameCrop) {
-    const cameraState = { ...this.state.device.cameraState, ...changes }
+  /** Changes the light, the phone's pose or a camera control, and then runs for `durationMs`. */
+  changeOptics(changes: Partial<OpticsState>, durationMs = 0) {
+    this.optics = { ...this.optics, ...changes }
+    const { lens, zoomFactor, exposureBiasEv } = this.optics
+    const { focusPoint, frameCrop } = this
+    const capabilities = LENS_CAPABILITIES[lens]
+    const cameraState = { lens, zoomFactor, exposureBiasEv, focusPoint, capabilities }
     this.dispatchEvent({ type: 'camera_changed', cameraState, frameCrop })
-  }
-
-  changePreferences(changes: Partial<CoachPreferences>) {
-    const preferences = { ...this.state.device.preferences, ...changes }
-    this.dispatchEvent({ type: 'preferences_changed', preferences })
-  }
-
-  /** Measures one frame for each shift. Null is a frame that does not match the previous one. */
-  shiftImage(...shifts: (NormalizedPoint | null)[]) {
-    for (const shift of shifts) {
-      this.imageShift = shift
-      this.advanceTime(MEASUREMENT_INTERVAL_MS)
-    }
-    this.imageShift = NO_SHIFT
-  }
-
-  holdPhone(angles: { rollDegrees?: number; pitchDegrees?: number }, durationMs: number) {
-    const steady = { angularSpeedRadPerS: 0, rotationRateRadPerS: { x: 0, y: 0, z: 0 } }
-    const motion = { ...steady, rollDegrees: 0, pitchDegrees: 0, ...angles }
-    this.dispatchEvent({ type: 'motion_changed', motion })
     this.advanceTime(durationMs)
   }
 
-  /** Reports each rate about the vertical axis for one measurement interval. */
-  rotatePhone(ratesRadPerS: number[], imageShift: NormalizedPoint | null = null) {
-    for (const y of ratesRadPerS) {
-      const rotationRateRadPerS = { x: 0, y, z: 0 }
-      const level = { rollDegrees: 0, pitchDegrees: 0 }
-      const motion = { ...level, angularSpeedRadPerS: Math.abs(y), rotationRateRadPerS }
-      this.dispatchEvent({ type: 'motion_changed', motion })
-      this.shiftImage(imageShift)
+  tapPreview(point: NormalizedPoint, durationMs = 0) {
+    this.focusPoint = point
+    const { scene } = PHOTOS[this.photo].renderer
+    this.changeOptics(applyFocusPoint(scene, this.optics, point, this.timeMs))
+    this.dispatchEvent({ type: 'preview_tapped', point })
+    this.advanceTime(durationMs)
+  }
+
+  /** Moves the control to its marker, as a precise gesture does. */
+  followMarker(durationMs: number, { control, ...setting } = this.banner.correction) {
+    if (control === 'focus') this.tapPreview(setting.focusPoint, durationMs)
+    else this.changeOptics(setting, durationMs)
+  }
+
+  private getGroundTruth() {
+    return getGroundTruth(PHOTOS[this.photo].renderer.scene, this.optics, this.timeMs)
+  }
+
+  private measureFrame() {
+    const subject = selectSubject(this.state)
+    const settings = { ...this.optics, subjectLock: null }
+    const key = JSON.stringify([this.photo, settings, this.getGroundTruth(), subject])
+    if (!metricsCache.has(key)) {
+      const image = PHOTOS[this.photo].renderer.renderImage(this.optics, this.timeMs)
+      metricsCache.set(key, measureFrame(createImageSampler(image), subject))
     }
+    return metricsCache.get(key)
+  }
+
+  private createReply() {
+    const truth = this.getGroundTruth()
+    const box = clipRectToFrame(truth.subjectBox)
+    const focusBox = this.photo === 'person' ? clipRectToFrame(truth.focusBox) : box
+    const subject = { label: this.photo, box, focusBox, confidence: 0.9 }
+    const face = { box: subject.focusBox, confidence: 0.9, headAngles: this.headAngles }
+    const sceneAnalysis = createSceneAnalysis({
+      sceneType: PHOTOS[this.photo].sceneType,
+      subject,
+      faces: this.photo === 'person' ? [face] : [],
+      ...(this.optics.isLensCovered ? UNRECOGNIZED_SCENE : this.analysisOverrides),
+    })
+    return { ...this.replyFields, sceneAnalysis }
   }
 
   private runEffect(effect: CoachEffect) {
     this.effects.push({ ...effect, timeMs: this.timeMs })
-    if (effect.type === 'speak_text') {
-      const input = { type: 'speech_finished', utteranceId: effect.utteranceId } as const
-      const dueAtMs = this.timeMs + this.speechDurationMs
-      this.speechEndsMs[effect.utteranceId] = dueAtMs
-      this.scheduledInputs.push({ dueAtMs, input })
-    }
-    if (effect.type === 'send_frame' && this.reply !== 'timeout') {
-      const { requestId } = effect
-      const input: CoachInput =
-        this.reply === 'failure'
-          ? { type: 'frame_failed', requestId, reason: 'transient' }
-          : { type: 'frame_succeeded', requestId, response: this.reply }
-      this.scheduledInputs.push({ dueAtMs: this.timeMs + this.replyDelayMs, input })
-    }
+    if (effect.type === 'apply_correction') this.followMarker(0, effect.correction)
+    if (effect.type !== 'send_frame' || this.network === 'timeout') return
+    const { requestId } = effect
+    const input: CoachInput =
+      this.network === 'failure'
+        ? { type: 'frame_failed', requestId, reason: 'transient' }
+        : { type: 'frame_succeeded', requestId, response: this.createReply() }
+    this.scheduledInputs.push({ dueAtMs: this.timeMs + this.replyDelayMs, input })
   }
 }
 
 /** Returns a harness whose session has run for `durationMs`. */
-export function startCoach(overrides: Partial<CoachHarness> = {}, durationMs = 1_000) {
+export function startCoach(
+  optics: Partial<OpticsState> = {},
+  { durationMs = 1_000, ...overrides }: Partial<CoachHarness> & { durationMs?: number } = {}
+) {
   const coach = Object.assign(new CoachHarness(), overrides)
+  coach.changeOptics(optics)
   coach.startSession()
   coach.advanceTime(durationMs)
   return coach

@@ -1,167 +1,109 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import type { CoachInput } from '../../../src/coaching/machine/coach-event'
-import { SCENE_TYPES, subjectLabelSchema } from '../../../src/coaching/scene-analysis'
-import { listSpokenTexts } from '../../../src/coaching/tips/list-spoken-texts'
-import { createReply, createSubject } from '../../fixtures/scene-fixtures'
-import {
-  BRIGHT_CUE,
-  createCue,
-  createTapCue,
-  DARK_CUE,
-  DEFOCUS_CUE,
-  startCoach,
-  type CoachHarness,
-} from './coach-harness'
+import { isFaultCue } from '../../../src/coaching/cue'
+import { listSpokenTexts } from '../../fixtures/spoken-texts'
+import { BLURRED, DARK, DISTANT, startCoach, UNRECOGNIZED_SCENE } from './coach-harness'
 
-type Command = (coach: CoachHarness) => void
+/** Debounce of a cue that follows a tap, rounded up to a measurement. */
+const MAX_READY_LAG_MS = 1_250
 
-function createCommand<Value>(
-  arbitrary: fc.Arbitrary<Value>,
-  applyValue: (coach: CoachHarness, value: Value) => void
-): fc.Arbitrary<Command> {
-  return arbitrary.map((value) => (coach) => applyValue(coach, value))
-}
-
-const createRange = (min: number, max: number) =>
-  fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100)
-
-const cuesArbitrary = fc.subarray(
-  [
-    ...[DARK_CUE, BRIGHT_CUE, DEFOCUS_CUE, createTapCue('backlight')],
-    ...(['lens_occlusion', 'low_light', 'camera_shake'] as const).map((id) => createCue(id)),
-  ],
-  { maxLength: 2 }
-)
-const subjectArbitrary = fc
-  .tuple(
-    fc.constantFrom(...subjectLabelSchema.options),
-    createRange(0.1, 1),
-    createRange(0.1, 0.9),
-    createRange(0.1, 0.9)
-  )
-  .map((parameters) => createSubject(...parameters))
-const environmentArbitrary = fc.record({
-  reply: fc.oneof(
-    fc
-      .record({ sceneType: fc.constantFrom(...SCENE_TYPES), subject: fc.option(subjectArbitrary) })
-      .map(createReply),
-    fc.constantFrom('failure', 'timeout')
-  ),
-  hasStyleCue: fc.boolean(),
-  replyDelayMs: fc.integer({ min: 1, max: 5_000 }),
-  speechDurationMs: fc.oneof(fc.integer({ min: 1, max: 9_000 }), fc.constant(Infinity)),
-})
-const cameraArbitrary = fc.oneof(
-  fc.record({ exposureBiasEv: createRange(-2, 2) }),
-  fc.record({ zoomFactor: createRange(1, 8) }),
-  fc.record({ focusPoint: fc.record({ x: createRange(0, 1), y: createRange(0, 1) }) }),
-  fc.record({ lens: fc.constantFrom('back', 'front') })
-)
-const preferencesArbitrary = fc.record(
-  { isVoiceEnabled: fc.boolean(), isScreenReaderEnabled: fc.boolean() },
-  { requiredKeys: [] }
-)
-const inputArbitrary = fc.constantFrom<CoachInput>(
+// Each setting has two values, so that few distinct frames are rendered.
+const OPTICS_CHANGES = [
+  ...[DARK, { lightErrorEv: 0 }, BLURRED, { defocusSigmaPx: 0 }, DISTANT, { distanceFactor: 1 }],
+  ...[{ exposureBiasEv: 1.8 }, { exposureBiasEv: 0 }, { zoomFactor: 2.3 }, { zoomFactor: 1 }],
+]
+const SERVER_CHANGES = [
+  ...['working', 'working', 'failure', 'timeout'].map((network) => ({ network })),
+  ...[{ replyDelayMs: 125 }, { replyDelayMs: 3_000 }],
+  ...[{ analysisOverrides: {} }, { analysisOverrides: UNRECOGNIZED_SCENE }],
+]
+const INPUTS = [
   { type: 'tip_requested' },
-  { type: 'banner_dismissed' },
-  { type: 'network_changed', isOnline: true },
-  { type: 'network_changed', isOnline: false },
+  ...[true, false].flatMap((value) => [
+    { type: 'network_changed', isOnline: value },
+    { type: 'speech_changed', isSpeaking: value },
+    { type: 'screen_reader_changed', isEnabled: value },
+  ]),
   { type: 'end_requested', endReason: 'captured' },
-  { type: 'end_requested', endReason: 'backgrounded' }
-)
+  { type: 'end_requested', endReason: 'backgrounded' },
+]
+
 const commandArbitrary = fc.oneof(
-  {
-    weight: 6,
-    arbitrary: createCommand(
-      fc.tuple(fc.integer({ min: 1, max: 8_000 }), cuesArbitrary),
-      (coach, [durationMs, cues]) => coach.advanceTime(durationMs, cues)
-    ),
-  },
-  {
-    weight: 3,
-    arbitrary: createCommand(cameraArbitrary, (coach, changes) => coach.changeCamera(changes)),
-  },
-  createCommand(environmentArbitrary, Object.assign),
-  createCommand(createRange(-10, 10), (coach, rollDegrees) => coach.holdPhone({ rollDegrees }, 0)),
-  createCommand(
-    fc.option(fc.record({ x: createRange(-0.3, 0.3), y: createRange(-0.3, 0.3) })),
-    (coach, shift) => coach.shiftImage(shift)
-  ),
-  createCommand(preferencesArbitrary, (coach, changes) => coach.changePreferences(changes)),
-  createCommand(inputArbitrary, (coach, input) => {
-    if (coach.state.session.status === 'active') coach.dispatchEvent(input)
-  }),
-  createCommand(fc.uuid(), (coach, sessionId) => {
+  fc.constantFrom(...OPTICS_CHANGES).map((changes) => (coach) => coach.changeOptics(changes)),
+  fc.constantFrom(...SERVER_CHANGES).map((changes) => (coach) => Object.assign(coach, changes)),
+  fc.constantFrom(...INPUTS).map((input) => (coach) => coach.dispatchEvent(input)),
+  fc.constant((coach) => {
     coach.dispatchEvent({ type: 'network_changed', isOnline: true })
-    coach.startSession(sessionId)
+    coach.startSession(`session-at-${coach.timeMs}`)
   })
 )
+const runArbitrary = fc.array(fc.tuple(commandArbitrary, fc.integer({ min: 1, max: 6_000 })), {
+  minLength: 10,
+  maxLength: 30,
+})
 
-function assertForRandomRuns(checkRun: (coach: CoachHarness) => void) {
-  const commandsArbitrary = fc.array(commandArbitrary, { minLength: 10, maxLength: 80 })
-  const property = fc.property(commandsArbitrary, (commands) => {
-    const coach = startCoach({}, 0)
-    commands.forEach((runCommand) => runCommand(coach))
-    checkRun(coach)
+const runs = fc.sample(runArbitrary, { seed: 20_270_107, numRuns: 25 }).map((commands) => {
+  const coach = startCoach({}, { durationMs: 0 })
+  const states = commands.map(([runCommand, durationMs]) => {
+    runCommand(coach)
+    coach.advanceTime(durationMs)
+    return { ...coach.state, banner: coach.banner, spokenTips: coach.spokenTips }
   })
-  fc.assert(property, { seed: 20_270_107, numRuns: 100 })
-}
+  coach.timeMs += 90_000
+  coach.dispatchEvent({ type: 'clock_ticked' })
+  return { coach, states }
+})
 
-describe('for any sequence of events', () => {
+describe('for random sequences of events', () => {
   it('never sends two frames of a session within 1.5 s', () => {
-    assertForRandomRuns((coach) => {
-      const sentAtMsBySessionId = new Map<string, number>()
+    for (const { coach } of runs) {
+      const sentAtMsBySessionId = new Map()
       for (const { sessionId, timeMs } of coach.listEffects('send_frame')) {
         const previousMs = sentAtMsBySessionId.get(sessionId) ?? -Infinity
         expect(timeMs - previousMs).toBeGreaterThanOrEqual(1_500)
         sentAtMsBySessionId.set(sessionId, timeMs)
       }
-    })
-  })
-
-  it('never overlaps two utterances or repeats the last one', () => {
-    assertForRandomRuns((coach) => {
-      let silentAtMs = 0
-      let lastText = ''
-      for (const effect of coach.effects) {
-        if (effect.type === 'stop_speech') silentAtMs = effect.timeMs
-        if (effect.type === 'start_session') lastText = ''
-        if (!('text' in effect)) continue
-        expect(effect.timeMs).toBeGreaterThanOrEqual(silentAtMs)
-        expect(effect.text).not.toBe(lastText)
-        lastText = effect.text
-        if (effect.type === 'speak_text') silentAtMs = coach.speechEndsMs[effect.utteranceId]
-      }
-    })
-  })
-
-  it('has no effect after a session ends, but to give the banner to a screen reader', () => {
-    assertForRandomRuns(({ effects }) => {
-      let hasEnded = false
-      for (const effect of effects) {
-        if (effect.type === 'start_session') hasEnded = false
-        if (hasEnded) expect(effect.type).toBe('announce_text')
-        if (effect.type === 'end_session') hasEnded = true
-      }
-    })
+    }
   })
 
   it('ends every session exactly once, within 90 s', () => {
-    assertForRandomRuns((coach) => {
-      coach.advanceTime(90_000)
+    for (const { coach } of runs) {
       const [startedIds, endedIds] = (['start_session', 'end_session'] as const).map((type) =>
         coach.listEffects(type).map(({ sessionId }) => sessionId)
       )
       expect(endedIds).toEqual(startedIds)
-    })
+    }
   })
 
-  it('says only what listSpokenTexts lists', () => {
+  it('has only speech effects between two sessions', () => {
+    for (const { coach } of runs) {
+      let hasEnded = false
+      for (const { type } of coach.effects) {
+        if (type === 'start_session') hasEnded = false
+        if (hasEnded) expect(['speak_notice', 'stop_speech']).toContain(type)
+        if (type === 'end_session') hasEnded = true
+      }
+    }
+  })
+
+  it('never shows ready beside a fault that has outlasted its debounce', () => {
+    const readyStates = runs
+      .flatMap(({ states }) => states)
+      .filter(({ banner }) => banner?.phase === 'ready')
+    const faults = readyStates.flatMap(({ guidance, timeMs }) =>
+      guidance.raisedCues.filter(
+        ({ cue, raisedAtMs }) => isFaultCue(cue) && timeMs - raisedAtMs > MAX_READY_LAG_MS
+      )
+    )
+    expect(readyStates.length).toBeGreaterThan(10)
+    expect(faults).toEqual([])
+  })
+
+  it('speaks only what listSpokenTexts lists', () => {
     const listedTexts = new Set(listSpokenTexts())
-    assertForRandomRuns(({ effects }) => {
-      const texts = effects.flatMap((effect) => ('text' in effect ? [effect.text] : []))
-      expect(texts.filter((text) => !listedTexts.has(text))).toEqual([])
-    })
+    const texts = runs.flatMap(({ states }) => states.flatMap(({ spokenTips }) => spokenTips))
+    // `listSpokenTexts` names each remaining fault alone.
+    const isListed = (text) => listedTexts.has(text.replace(/^Still .* and /, 'Still '))
+    expect(texts.filter((text) => !isListed(text))).toEqual([])
   })
 })

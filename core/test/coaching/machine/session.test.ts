@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { createReply } from '../../fixtures/scene-fixtures'
-import { CoachHarness, DARK_CUE, SESSION_ID, startCoach } from './coach-harness'
+import { BLURRED, CoachHarness, DARK, SESSION_ID, startCoach } from './coach-harness'
 
 const START_REQUEST = { type: 'start_requested', sessionId: SESSION_ID } as const
 const REFUND_REQUEST = { sessionId: SESSION_ID, endReason: 'failed', receivedTipCount: 0 }
@@ -52,7 +51,11 @@ describe('session start', () => {
     const coach = requestStart()
     coach.dispatchEvent({ type: 'start_failed', sessionId: SESSION_ID, reason: 'quota_exhausted' })
     coach.advanceTime(5_000)
-    expect(coach.effects.map(({ type }) => type)).toEqual(['start_session', 'open_plans'])
+    expect(coach.effects.map(({ type }) => type)).toEqual([
+      'stop_speech',
+      'start_session',
+      'open_plans',
+    ])
   })
 
   it('ends a cancelled start again when its reply arrives late', () => {
@@ -65,30 +68,42 @@ describe('session start', () => {
 })
 
 describe('frame requests', () => {
+  function rotatePhone(coach: CoachHarness, ratesRadPerS: number[]) {
+    for (const panRateRadPerS of ratesRadPerS)
+      Object.assign(coach, { panRateRadPerS }).advanceTime(125)
+  }
   const listSendTimes = (coach: CoachHarness) =>
     coach.listEffects('send_frame').map(({ timeMs }) => timeMs)
 
   it('sends the first frame at once and then one every 1.5 s', () => {
-    expect(listSendTimes(startCoach({}, 4_000))).toEqual([0, 1_500, 3_000])
+    expect(listSendTimes(startCoach({}, { durationMs: 4_000 }))).toEqual([0, 1_500, 3_000])
+  })
+
+  it('delays a frame until the expected correction is made', () => {
+    const coach = startCoach(BLURRED, { durationMs: 1_750 })
+    coach.changeOptics({ defocusSigmaPx: 0 }, 500)
+    expect(listSendTimes(coach)).toEqual([0, 1_875])
   })
 
   it('keeps one request in flight', () => {
-    expect(listSendTimes(startCoach({ replyDelayMs: 2_500 }, 5_000))).toEqual([0, 2_500, 5_000])
+    expect(listSendTimes(startCoach({}, { replyDelayMs: 2_500, durationMs: 5_000 }))).toEqual([
+      0, 2_500, 5_000,
+    ])
   })
 
   it('aborts a frame at 4 s, sends the next and ignores the late reply', () => {
-    const coach = startCoach({ replyDelayMs: 4_500 }, 5_000)
+    const coach = startCoach({}, { replyDelayMs: 4_500, durationMs: 5_000 })
     expect(coach.listEffects('abort_frame')).toMatchObject([{ requestId: 1, timeMs: 4_000 }])
     expect(listSendTimes(coach)).toEqual([0, 4_000])
     expect(coach.state.session).toMatchObject({ receivedTipCount: 0 })
   })
 
   it.each([
-    ['a flip', (coach: CoachHarness) => coach.changeCamera({ lens: 'front' }), 0],
-    ['a pan', (coach: CoachHarness) => coach.rotatePhone([1, 1, 1, 0]), 0],
-    ['shake', (coach: CoachHarness) => coach.rotatePhone([0, 1, -1, 1, -1]), 1],
+    ['a flip', (coach: CoachHarness) => coach.changeOptics({ lens: 'front' }), 0],
+    ['a pan', (coach: CoachHarness) => rotatePhone(coach, [2, 2, 2, 0]), 0],
+    ['shake', (coach: CoachHarness) => rotatePhone(coach, [0, 1, -1, 1, -1, 0]), 1],
   ])('decides whether a reply is stale after %s', (_name, movePhone, receivedTipCount) => {
-    const coach = startCoach({ replyDelayMs: 1_000 }, 125)
+    const coach = startCoach({}, { replyDelayMs: 1_000, durationMs: 125 })
     movePhone(coach)
     coach.advanceTime(1_000)
     expect(coach.state.session).toMatchObject({ receivedTipCount })
@@ -96,30 +111,30 @@ describe('frame requests', () => {
 
   it('warns after two failures, keeps coaching on the device and recovers', () => {
     const coach = startCoach()
-    coach.reply = 'failure'
+    coach.network = 'failure'
     coach.advanceTime(1_000)
     expect(coach.banner?.warningText).toBeNull()
-    coach.advanceTime(1_500, [DARK_CUE])
+    coach.changeOptics(DARK, 3_500)
     expect(coach.banner?.warningText).toMatch(/Weak connection/)
     expect(coach.banner?.cueId).toBe('underexposure')
-    coach.advanceTime(10_000, [])
+    coach.changeOptics({ lightErrorEv: 0 }, 10_000)
     expect(coach.banner?.phase).toBe('ready')
-    coach.reply = createReply()
+    coach.network = 'working'
     coach.advanceTime(2_000)
     expect(coach.banner?.warningText).toBeNull()
   })
 })
 
 describe('session end', () => {
-  it.each(['failure', 'timeout'] as const)('requests a refund on repeated frame %s', (reply) => {
-    const coach = startCoach({ reply }, 12_000)
+  it.each(['failure', 'timeout'] as const)('requests a refund on repeated frame %s', (network) => {
+    const coach = startCoach({}, { network, durationMs: 12_000 })
     expect(coach.listEffects('end_session')).toMatchObject([REFUND_REQUEST])
     expect(coach.listEffects('send_frame')).toHaveLength(2)
-    expect(coach.bannerTexts.at(-1)).toBe('Coaching needs a connection.')
+    expect(coach.listEffects('speak_notice')).toMatchObject([{ noticeId: 'failed_before_tip' }])
   })
 
   it('mentions a refund only once the server has granted it for that session', () => {
-    const coach = startCoach({ reply: 'failure' }, 3_000)
+    const coach = startCoach({}, { network: 'failure', durationMs: 3_000 })
     coach.dispatchEvent({ type: 'session_refunded', sessionId: 'earlier-session' })
     expect(coach.banner?.text).not.toMatch(/won’t count/)
     coach.dispatchEvent({ type: 'session_refunded', sessionId: SESSION_ID })
@@ -130,7 +145,7 @@ describe('session end', () => {
     { type: 'network_changed', isOnline: false },
     { type: 'end_requested', endReason: 'stopped' },
   ] as const)('requests a refund on $type after a failure and before a tip', (input) => {
-    const coach = startCoach({ reply: 'failure' })
+    const coach = startCoach({}, { network: 'failure' })
     coach.dispatchEvent(input)
     expect(coach.listEffects('end_session')).toMatchObject([REFUND_REQUEST])
   })
@@ -144,18 +159,19 @@ describe('session end', () => {
   })
 
   it('reports the received tips when the server has closed the session', () => {
-    const coach = startCoach({}, 1_500)
+    const coach = startCoach({}, { durationMs: 1_500 })
     coach.dispatchEvent({ type: 'frame_failed', requestId: 2, reason: 'session_closed' })
     expect(coach.listEffects('end_session')).toMatchObject([{ receivedTipCount: 1 }])
     expect(coach.banner?.phase).toBe('notice')
   })
 
   it('expires at 90 s', () => {
-    const coach = startCoach({}, 91_000)
+    const coach = startCoach({}, { durationMs: 91_000 })
     expect(coach.listEffects('end_session')).toMatchObject([
       { endReason: 'expired', receivedTipCount: 60, timeMs: 90_000 },
     ])
     expect(coach.banner?.text).toMatch(/Time’s up/)
+    expect(coach.effects.at(-1)).toMatchObject({ type: 'speak_notice', noticeId: 'expired' })
   })
 
   it.each([
@@ -163,7 +179,7 @@ describe('session end', () => {
     ['captured', undefined],
     ['backgrounded', 'notice'],
   ] as const)('stops speech and the frame in flight when %s', (endReason, expectedPhase) => {
-    const coach = startCoach({ speechDurationMs: 3_000 }, 1_500)
+    const coach = startCoach({}, { durationMs: 1_500 })
     coach.effects = []
     coach.dispatchEvent({ type: 'end_requested', endReason })
     coach.advanceTime(5_000)
@@ -177,30 +193,32 @@ describe('session end', () => {
 })
 
 describe('outside a session', () => {
-  it('shows an exposure check as text, with no effect', () => {
+  it('shows an exposure check as text, which only a screen reader speaks', () => {
     const coach = new CoachHarness()
-    coach.advanceTime(250, [DARK_CUE])
+    coach.changeOptics({ lightErrorEv: -5 }, 250)
     expect(coach.banner).toBeNull()
     coach.advanceTime(250)
-    expect(coach.banner).toMatchObject({ phase: 'advisory', cueId: 'underexposure' })
-    expect(coach.effects).toEqual([])
+    expect(coach.banner).toMatchObject({ phase: 'warning', cueId: 'underexposure' })
+    expect([...coach.effects, ...coach.spokenTips]).toEqual([])
+    coach.dispatchEvent({ type: 'screen_reader_changed', isEnabled: true })
+    expect(coach.spokenTips).toEqual([expect.stringContaining('Brightness control')])
   })
 
   it('keeps a dismissed check hidden until its condition has been absent for 10 s', () => {
     const coach = new CoachHarness()
-    coach.advanceTime(500, [DARK_CUE])
+    coach.changeOptics({ lightErrorEv: -5 }, 500)
     coach.dispatchEvent({ type: 'banner_dismissed' })
-    coach.advanceTime(2_000, [])
-    coach.advanceTime(20_000, [DARK_CUE])
+    coach.changeOptics({ lightErrorEv: 0 }, 2_000)
+    coach.changeOptics({ lightErrorEv: -5 }, 20_000)
     expect(coach.banner).toBeNull()
-    coach.advanceTime(11_000, [])
-    coach.advanceTime(500, [DARK_CUE])
-    expect(coach.banner?.phase).toBe('advisory')
+    coach.changeOptics({ lightErrorEv: 0 }, 11_000)
+    coach.changeOptics({ lightErrorEv: -5 }, 500)
+    expect(coach.banner?.phase).toBe('warning')
   })
 
   it('answers a tip request with how to start, and starts nothing', () => {
     const coach = new CoachHarness()
     coach.dispatchEvent({ type: 'tip_requested' })
-    expect(coach.effects).toMatchObject([{ text: 'Use the Coach button to get tips.' }])
+    expect(coach.effects).toMatchObject([{ type: 'speak_notice', noticeId: 'no_session' }])
   })
 })

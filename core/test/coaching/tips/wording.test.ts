@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { MAX_TIP_LENGTH } from '../../../src/coaching/cue'
 import { formatTip } from '../../../src/coaching/tips/format-tip'
-import { listSpokenTexts, listTipTexts } from '../../../src/coaching/tips/list-spoken-texts'
+import { listSpokenTexts, listTipTexts } from '../../fixtures/spoken-texts'
 import { COMMAND_PHRASES } from '../../../src/voice/command-phrases'
 
 const JARGON_PATTERN =

@@ -1,110 +1,133 @@
 import type { CameraState } from '../../../camera/camera-state'
-import type { Cue, CueId, CuePhase, FaultCueId, VerdictCueId } from '../../cue'
+import type { Cue, CueId, CuePhase, FaultCue } from '../../cue'
+import type { CueContext } from '../../rules/cue-context'
 import type { SceneType } from '../../scene-analysis'
 
+/** Everything that guidance reads at one measurement. */
+export interface GuidanceInput {
+  timeMs: number
+  /** Null while no frame can be measured, in which case `reply` alone raises cues. */
+  context: CueContext | null
+  cameraState: CameraState
+  /** Time of the last change of zoom or exposure bias. */
+  adjustedAtMs: number
+  tappedAtMs: number
+  /** The last time at which the whole picture moved or was replaced. */
+  movedAtMs: number
+  sceneStartedAtMs: number
+  /** Null until a reply has recognized the scene. */
+  sceneType: SceneType | null
+  /** Whether a reply has shown the whole subject, so that its size is not an estimate. */
+  isExtentKnown: boolean
+  /** The latest reply to a frame of this scene. */
+  reply: SceneReply | null
+  isConnectionWeak: boolean
+  isSpeaking: boolean
+}
+
+export interface SceneReply {
+  /** Null for a cue that only a newer server knows. */
+  cueId: CueId | null
+  /** Null where the device's own wording takes precedence. */
+  text: string | null
+  sentAtMs: number
+  /** Whether its tip is new, and its frame's framing, scene type and subject still apply. */
+  isCurrent: boolean
+}
+
 export interface GuidanceState {
-  step: GuidanceStep
-  /** What the rules returned last, before escalation. */
-  ruleCueIds: readonly CueId[]
-  /** After escalation, by priority, dismissed cues included. */
+  stage: WaitingStage | CueStage | OutcomeStage | VerdictStage
+  /** By priority, suppressed cues included. */
   raisedCues: readonly RaisedCue[]
-  /** The last time at which a cue that could be shown was raised. */
-  actionableAtMs: number
-  /** In the order of their first steps. A new scene after a verdict clears the list. */
-  shownCueIds: readonly CueId[]
-  /** The scene type at the last `capture_ready`. */
-  readySceneType: SceneType | null
-  /** Zoom is not coached again at this factor, so that a composition step cannot reopen it. */
-  lockedZoomFactor: number | null
-  dismissedCueIds: readonly CueId[]
-  /** Single-step cues whose step was taken. They return if the scene type changes. */
-  steppedCueIds: readonly CueId[]
-  /** Raised cues whose control was used without effect. */
-  ineffectiveCues: readonly Cue[]
-  /** How often each cue ended without its control being used. */
-  recurrenceCounts: Partial<Record<CueId, number>>
-  previousStep: { cue: Cue; endedAtMs: number; reversalCount: number } | null
+  /** Every cue that has left the screen, oldest first. Suppression is derived from it. */
+  cueRecords: readonly CueRecord[]
+  /** Outlasts its stage, so that it can be spoken after the instruction that it answers. */
+  lastOutcome: OutcomeStage | null
+  /** The last time at which a cue was about to be shown. */
+  pendingAtMs: number
+  /** A reply is fresh if its frame was sent at or after this time. */
+  changedAtMs: number
+  readyAtMs: number
+  isTipRequested: boolean
 }
 
 export interface RaisedCue {
+  /** After escalation. */
   cue: Cue
   raisedAtMs: number
+  /** The rule's own cue id, from the time that the cue is shown. */
+  latchedCueId: CueId | null
 }
 
-export type GuidanceStep = WaitingStep | CueStep | ResolvedStep | VerdictStep
+export interface CueRecord {
+  cue: Cue
+  result: 'cleared' | 'dismissed' | 'ineffective' | 'interrupted'
+  /** Whether the user moved a control in the advised direction, or the phone. */
+  wasFollowed: boolean
+  sceneType: SceneType | null
+  startedAtMs: number
+  endedAtMs: number
+}
 
-export interface WaitingStep {
+interface WaitingStage {
   type: 'waiting'
   startedAtMs: number
-  /** Whether the user asked for a tip, which is acknowledged aloud. */
-  isRequested: boolean
+  /** The stage answers `tip_requested`, which is acknowledged aloud. */
+  isRequested?: boolean
 }
 
-export interface CueStep {
+export interface CueStage {
   type: 'cue'
   startedAtMs: number
   cue: Cue
-  phraseKey: Exclude<CuePhase, ResolvedStep['phraseKey']>
-  /** A fixed first text: the server's, a style tip, or a confirmation, which must not repeat. */
-  instructionText: string | null
-  /** The cue that this step's first text confirms. */
+  phase: Exclude<CuePhase, OutcomeStage['phase']>
+  initial: { cue: Cue; cameraState: CameraState; serverText: string | null }
+  /** The cue that the `chained` phase confirms. */
   confirmedCue: Cue | null
-  initialCue: Cue
-  initialCameraState: CameraState
-  hadSubject: boolean
-  /** Whether this step replaced one whose control could not help. */
-  isEscalation: boolean
-  /** Whether the opposite cue is raised too, so that no setting clears both. */
-  hasConflict: boolean
-  /** Changes of direction that led to this step without a pause. */
-  reversalCount: number
-  /** Travel of the control in the advised direction when the last gesture ended. */
-  settledTravelStops: number
-  /** The cue's `errorMagnitude` when progress was last reported. */
-  acknowledgedErrorMagnitude: number
-  /** Time of the frame whose reply `cue` is based on. */
-  observedAtMs: number | null
-  /** How often progress has been acknowledged. */
-  progressCount: number
-  progressAtMs: number
+  /** The last change of `phase`. `position` rises as the user follows the cue. */
+  progress: { atMs: number; position: number; replySentAtMs: number | null }
   /** Time of the first tap on the cue's target. */
   tappedAtMs: number | null
-  rewordedAtMs: number | null
   /** Since when the cue has not been raised. */
   clearedAtMs: number | null
 }
 
-export interface ResolvedStep {
-  type: 'resolved'
+export interface OutcomeStage {
+  type: 'outcome'
   startedAtMs: number
   cue: Cue
-  phraseKey: 'confirmation' | 'compromise' | 'ineffective'
+  phase: 'confirmation' | 'ineffective'
 }
 
-export interface VerdictStep {
+export interface VerdictStage {
   type: 'verdict'
   startedAtMs: number
-  cueId: VerdictCueId
-  /** A fault that was dismissed and is still present. */
-  caveatCue: (Cue & { id: FaultCueId }) | null
-  serverText: string | null
-  /** The last time at which the measurements gave this verdict. */
-  verifiedAtMs: number
+  sceneStartedAtMs: number
+  verdict: Verdict
+  /** The keys of the verdicts since the last other stage. One that returns is not spoken again. */
+  previousKeys: readonly string[]
+  /** Since when the measurements have given another verdict. */
+  contradictedAtMs: number | null
+  /** A background cue, which is shown below the verdict so that it does not delay it. */
+  note: { cue: Cue; startedAtMs: number } | null
 }
 
-export function createGuidanceState(timeMs: number, isRequested = false): GuidanceState {
+export type Verdict =
+  | { type: 'ready' | 'no_subject'; cue: Cue; serverText: string | null }
+  | { type: 'faulty'; faults: readonly FaultCue[] }
+  | { type: 'unmeasured'; aspect: 'focus' | 'framing' }
+  /** The device cannot tell whether a newer server's cue is a fault. */
+  | { type: 'unknown_cue'; text: string }
+
+export function createGuidanceState(timeMs: number, isTipRequested = false): GuidanceState {
   return {
-    step: { type: 'waiting', startedAtMs: timeMs, isRequested },
-    ruleCueIds: [],
+    stage: { type: 'waiting', startedAtMs: timeMs, isRequested: isTipRequested },
     raisedCues: [],
-    actionableAtMs: timeMs,
-    shownCueIds: [],
-    readySceneType: null,
-    lockedZoomFactor: null,
-    dismissedCueIds: [],
-    steppedCueIds: [],
-    ineffectiveCues: [],
-    recurrenceCounts: {},
-    previousStep: null,
+    cueRecords: [],
+    lastOutcome: null,
+    pendingAtMs: timeMs,
+    changedAtMs: timeMs,
+    readyAtMs: -Infinity,
+    isTipRequested,
   }
 }

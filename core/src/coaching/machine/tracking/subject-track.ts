@@ -2,43 +2,32 @@ import { projectRect } from '../../../camera/frame-projection'
 import {
   clipRectToFrame,
   containsPoint,
+  expandRect,
   getIntersectionOverUnion,
   getRectArea,
-  getRectCenter,
 } from '../../../geometry/rect'
-import type { NormalizedRect } from '../../../geometry/types'
-import { clampNumber } from '../../../math'
-import {
-  isPetLabel,
-  type SceneAnalysis,
-  type Subject,
-  type SubjectLabel,
-} from '../../scene-analysis'
+import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
+import { isPetLabel, type SceneAnalysis, type Subject } from '../../scene-analysis'
 import { estimateSubjectExtent, isTruncated } from '../../subject-extent'
 import { getPanAngleRad, reprojectRect, type Viewpoint } from './viewpoint'
 
 /** The detector misses a subject in single frames, so a track survives this many replies. */
 const MAX_MISS_COUNT = 1
-/** A frame that is too blurred to recognise says little about whether the subject has left. */
-const MAX_UNRECOGNIZED_MISS_COUNT = 4
+/** The limit while the frame is unrecognizable, or the subject's region has not changed. */
+const MAX_DOUBTFUL_MISS_COUNT = 4
+const TAP_TOLERANCE = 0.04
 const MIN_MATCH_OVERLAP = 0.2
-const MAX_AREA_GROWTH = 2
 const MAX_STEADY_PAN_RAD = 0.03
-const MAX_SPECIES_VOTE = 3
-/** Indexed by the sign of the species vote, plus one. */
-const PET_LABELS: readonly SubjectLabel[] = ['cat', 'pet', 'dog']
 
 /** Boxes are in the frame space of `viewpoint`. */
 export interface SubjectTrack {
-  /** `tapped_region` is a tap where nothing was detected, so its size is not the subject's. */
-  origin: 'detected' | 'tapped_candidate' | 'tapped_region'
+  /** Whether the user chose this subject instead of the one that the replies name. */
+  isTapped: boolean
   subject: Subject
   extent: NormalizedRect
   /** Whether `extent` comes from a frame that showed the whole subject. */
   isExtentKnown: boolean
   viewpoint: Viewpoint
-  /** Replies that said dog, less those that said cat. */
-  speciesVote: number
   speedPerS: number
   missCount: number
 }
@@ -48,45 +37,35 @@ export function updateSubjectTrack(
   track: SubjectTrack | null,
   analysis: SceneAnalysis,
   viewpoint: Viewpoint,
-  isSceneTypeDisputed: boolean
+  isSceneTypeChangePending: boolean
 ): SubjectTrack | null {
-  const defaultTrack = analysis.subject && createTrack('detected', analysis.subject, viewpoint)
+  const defaultTrack = analysis.subject && createTrack(false, analysis.subject, viewpoint)
   if (!track) return defaultTrack
-  if (track.origin === 'tapped_region') return track
 
   const previousExtent = projectTrackExtent(track, viewpoint)
   const match = findBestOverlap(analysis.candidateSubjects, clipRectToFrame(previousExtent))
   // With a dog and its owner both in view, the subject changes no sooner than the scene type.
-  const isRetained = isSceneTypeDisputed && match?.label === track.subject.label
-  const subject = track.origin === 'detected' && !isRetained ? analysis.subject : match
+  const isRetained = isSceneTypeChangePending && match?.label === track.subject.label
+  const subject = track.isTapped || isRetained ? match : analysis.subject
   if (!subject) {
+    const isRegionUnchanged = viewpoint.tracking.subjectMovedAtMs <= track.viewpoint.timeMs
     const maxMissCount =
-      analysis.sceneConfidence === 0 ? MAX_UNRECOGNIZED_MISS_COUNT : MAX_MISS_COUNT
+      analysis.sceneConfidence === 0 || isRegionUnchanged ? MAX_DOUBTFUL_MISS_COUNT : MAX_MISS_COUNT
     if (track.missCount >= maxMissCount) return defaultTrack
-    return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
-  }
-
-  if (hasMergedWithSurround(track, subject, viewpoint)) {
     return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
   }
 
   const previousLabel = track.subject.label
   const isSamePet = isPetLabel(previousLabel) && isPetLabel(subject.label)
   if (subject.label !== previousLabel && !isSamePet) {
-    return createTrack(track.origin, subject, viewpoint)
+    return createTrack(track.isTapped, subject, viewpoint)
   }
-  // A changed name would make the same tip be spoken again, so replies vote on the species.
-  const speciesVote = clampNumber(
-    track.speciesVote + getSpeciesVote(subject),
-    -MAX_SPECIES_VOTE,
-    MAX_SPECIES_VOTE
-  )
-  const label = isSamePet ? PET_LABELS[Math.sign(speciesVote) + 1] : subject.label
+  // Replies that disagree on the species leave it uncertain, and a changing name repeats the tip.
+  const label = subject.label === previousLabel ? previousLabel : 'pet'
   return {
-    ...createTrack(track.origin, { ...subject, label }, viewpoint),
+    ...createTrack(track.isTapped, { ...subject, label }, viewpoint),
     extent: estimateSubjectExtent(subject.box, track.isExtentKnown ? previousExtent : null),
     isExtentKnown: track.isExtentKnown || !isTruncated(subject.box),
-    speciesVote,
     speedPerS: estimateSpeed(track, subject.box, viewpoint),
   }
 }
@@ -105,44 +84,32 @@ export function projectTrackExtent(track: SubjectTrack, viewpoint: Viewpoint): N
   return reprojectRect(track.extent, track.viewpoint, viewpoint)
 }
 
-export function createTrack(
-  origin: SubjectTrack['origin'],
-  subject: Subject,
+/** Returns null when `point` is on the current subject or on no detection. */
+export function selectTappedTrack(
+  track: SubjectTrack | null,
+  projectedAnalysis: SceneAnalysis | null,
+  point: NormalizedPoint,
   viewpoint: Viewpoint
-): SubjectTrack {
+): SubjectTrack | null {
+  const isHit = (box: NormalizedRect): boolean =>
+    containsPoint(expandRect(box, TAP_TOLERANCE), point)
+  const candidate = projectedAnalysis?.candidateSubjects
+    .filter(({ box }) => isHit(box))
+    .sort((first, second) => getRectArea(first.box) - getRectArea(second.box))
+    .at(0)
+  if (!candidate) return null
+  const current = track && projectTrackSubject(track, viewpoint)
+  if (current && isHit(current.box)) {
+    const memberLabel = current.label === 'group' ? 'person' : current.label
+    if (candidate.label === memberLabel || isHit(current.focusBox)) return null
+  }
+  return createTrack(true, candidate, viewpoint)
+}
+
+function createTrack(isTapped: boolean, subject: Subject, viewpoint: Viewpoint): SubjectTrack {
   const extent = estimateSubjectExtent(subject.box)
   const isExtentKnown = !isTruncated(subject.box)
-  return {
-    origin,
-    subject,
-    extent,
-    isExtentKnown,
-    viewpoint,
-    speciesVote: getSpeciesVote(subject),
-    speedPerS: 0,
-    missCount: 0,
-  }
-}
-
-/**
- * Whether the detector has joined the subject to its support or its reflection. A person may be
- * approaching instead, which the next reply shows. An object grows only if the phone moves.
- */
-function hasMergedWithSurround(
-  track: SubjectTrack,
-  { label, box }: Subject,
-  viewpoint: Viewpoint
-): boolean {
-  if (!track.isExtentKnown || label !== track.subject.label) return false
-  const extent = projectTrackExtent(track, viewpoint)
-  const hasGrown = getRectArea(box) > MAX_AREA_GROWTH * getRectArea(extent)
-  if (!hasGrown || !containsPoint(box, getRectCenter(extent))) return false
-  if (label === 'person') return track.missCount < MAX_MISS_COUNT
-  return label === 'object' && viewpoint.tracking.pannedAtMs <= track.viewpoint.timeMs
-}
-
-function getSpeciesVote({ label }: Subject): number {
-  return isPetLabel(label) ? PET_LABELS.indexOf(label) - 1 : 0
+  return { isTapped, subject, extent, isExtentKnown, viewpoint, speedPerS: 0, missCount: 0 }
 }
 
 function findBestOverlap(candidates: readonly Subject[], box: NormalizedRect): Subject | undefined {

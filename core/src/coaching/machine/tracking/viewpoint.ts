@@ -5,6 +5,8 @@ import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
 /** About a quarter of the field of view at 1×. */
 const MAX_UNTRACKED_PAN_RAD = 0.26
 const MAX_TRACKED_PAN_RAD = 0.7
+/** Most of the field of view at 1×. */
+const MAX_SCENE_PAN_RAD = 0.8
 
 /** The movement of the picture, measured between consecutive frames. */
 export interface ImageTracking {
@@ -12,8 +14,12 @@ export interface ImageTracking {
   offset: NormalizedPoint
   /** The last time at which the whole picture moved. */
   pannedAtMs: number
-  /** The last time at which a frame did not match the one before it. */
+  /** The last time at which the subject's region moved or changed. */
+  subjectMovedAtMs: number
+  /** The last time at which no shift could be measured, so that `offset` may be incomplete. */
   lostAtMs: number
+  /** The last time at which a frame with features did not match the one before it. */
+  replacedAtMs: number
 }
 
 /** How the camera was aimed and zoomed at `timeMs`. */
@@ -31,6 +37,17 @@ export function isSameView(first: Viewpoint, second: Viewpoint): boolean {
   const isTracked = second.tracking.lostAtMs <= first.timeMs
   const maxPanRad = isTracked ? MAX_TRACKED_PAN_RAD : MAX_UNTRACKED_PAN_RAD
   return first.generation === second.generation && getPanAngleRad(first, second) < maxPanRad
+}
+
+/** Whether the frames of the two viewpoints have almost nothing in common. */
+export function hasPannedAway(first: Viewpoint, second: Viewpoint): boolean {
+  // Rotation about z turns the phone on its side without changing what it points at.
+  const getDistance = (start: NormalizedPoint, end: NormalizedPoint): number =>
+    Math.hypot(end.x - start.x, end.y - start.y)
+  return (
+    getDistance(first.orientationRad, second.orientationRad) >= MAX_SCENE_PAN_RAD ||
+    getDistance(first.tracking.offset, second.tracking.offset) * second.scale.x >= 1
+  )
 }
 
 /** Applies the zoom, crop and movement between two viewpoints. The result is not clipped. */

@@ -1,0 +1,200 @@
+import { describe, expect, it } from 'vitest'
+import { MAX_RECURRENCE_COUNT } from '../../../src/coaching/machine/guidance/suppression'
+import { BLURRED, DARK, DISTANT, startCoach, UNRECOGNIZED_SCENE } from './coach-harness'
+
+const TOO_CLOSE = { distanceFactor: 0.7, minFocusDistanceFactor: 1 }
+
+describe('a followed cue', () => {
+  it('chains the next correction, reports progress and ends with the verdict', () => {
+    const coach = startCoach({ ...DARK, ...BLURRED })
+    expect(coach.spokenTips).toEqual(['Tap your dog to make it sharp.'])
+    coach.followMarker(500)
+    const text = 'That’s it. Now slide up to brighten.'
+    expect(coach.banner).toMatchObject({ text, label: 'Focus', phase: 'resolved' })
+    coach.advanceTime(625)
+    expect(coach.banner).toMatchObject({ text, label: 'Brightness', phase: 'active' })
+    coach.changeOptics({ exposureBiasEv: 0.3 }, 1_000)
+    coach.changeOptics({ exposureBiasEv: 1.8 }, 8_000)
+
+    expect(coach.history).toEqual([
+      'subject_defocus:active',
+      'underexposure:resolved',
+      'underexposure:improving',
+      'underexposure:resolved',
+      'ready',
+    ])
+    const patterns = coach.listEffects('play_haptic').map(({ pattern }) => pattern)
+    expect(patterns).toEqual(['selection', 'selection', 'success'])
+  })
+
+  it('lists a progress phrase for speech only after the gesture has ended', () => {
+    const coach = startCoach(DISTANT)
+    coach.changeOptics({ zoomFactor: coach.banner.correction.zoomFactor / 1.6 }, 125)
+    expect([coach.banner.phase, coach.spokenTips]).toEqual(['improving', []])
+    coach.advanceTime(375)
+    expect(coach.spokenTips).toEqual([coach.banner.text])
+  })
+
+  it('corrects a drag in the wrong direction', () => {
+    const coach = startCoach(DARK)
+    coach.changeOptics({ exposureBiasEv: -0.5 }, 500)
+    expect(coach.spokenTips).toEqual(['Other way. Slide up.'])
+    coach.changeOptics({ exposureBiasEv: 0 }, 500)
+    expect(coach.banner.phase).toBe('improving')
+  })
+
+  it('reports an overshoot and withdraws the confirmation from speech', () => {
+    const coach = startCoach(DISTANT)
+    coach.followMarker(250)
+    expect(coach.spokenTips).toEqual([expect.stringContaining('That’s it')])
+    coach.changeOptics({ zoomFactor: 3.9 }, 500)
+    expect(coach.banner).toMatchObject({ phase: 'overshot', cueId: 'zoom_out' })
+    expect(coach.spokenTips).toEqual([coach.banner.text])
+  })
+
+  it('confirms a zoom from the tracked subject, without another reply', () => {
+    const coach = startCoach(DISTANT)
+    coach.network = 'timeout'
+    coach.followMarker(250)
+    expect(coach.history).toEqual(['zoom_in:active', 'zoom_in:resolved'])
+  })
+
+  it('confirms more light without a touch', () => {
+    const coach = startCoach({ lightErrorEv: -4.3, exposureBiasEv: 2 })
+    coach.changeOptics({ lightErrorEv: -2 }, 250)
+    expect(coach.history).toEqual(['low_light:active', 'low_light:resolved'])
+  })
+})
+
+describe('a cue that changes without user input', () => {
+  it.each([
+    [DARK, [{ lightErrorEv: -1.2 }, { lightErrorEv: 0 }], 'underexposure'],
+    [BLURRED, [{ defocusSigmaPx: 0 }], 'subject_defocus'],
+    [DISTANT, [{ distanceFactor: 2.15 }, { distanceFactor: 1 }], 'zoom_in'],
+  ])('gets no progress phrase and no confirmation from %o', (optics, changes, cueId) => {
+    const coach = startCoach(optics)
+    for (const change of changes) coach.changeOptics(change, 3_000)
+    coach.advanceTime(4_000)
+    expect(coach.history).toEqual([`${cueId}:active`, 'ready'])
+  })
+
+  it('is not confirmed when a covered lens hides it', () => {
+    const coach = startCoach(BLURRED)
+    coach.followMarker(0)
+    coach.changeOptics({ isLensCovered: true }, 1_500)
+    expect(coach.history).toEqual(['subject_defocus:active', 'lens_occlusion:active'])
+  })
+
+  it('stays through one clear measurement', () => {
+    const coach = startCoach(BLURRED)
+    coach.changeOptics({ defocusSigmaPx: 0 }, 125)
+    coach.changeOptics(BLURRED, 125)
+    expect(coach.banner.cueId).toBe('subject_defocus')
+  })
+
+  it('is not shown when raised for less than CUE_DEBOUNCE_MS', () => {
+    const coach = startCoach({}, { durationMs: 5_000 })
+    for (let cycleIndex = 0; cycleIndex < 20; cycleIndex++) {
+      coach.changeOptics(BLURRED, 250)
+      coach.changeOptics({ defocusSigmaPx: 0 }, 125)
+    }
+    expect(coach.history).toEqual(['ready'])
+  })
+})
+
+describe('a control that cannot clear its cue', () => {
+  it('escalates to low_light at maxExposureBiasEv', () => {
+    const coach = startCoach({ lightErrorEv: -4.3 })
+    coach.changeOptics({ exposureBiasEv: 2 }, 4_000)
+    expect(coach.history).toEqual(['underexposure:active', 'low_light:active'])
+  })
+
+  it('answers an ineffective tap on a distant subject without asking again', () => {
+    const coach = startCoach({ distanceFactor: 2, zoomFactor: 2, minFocusDistanceFactor: 2.4 })
+    coach.followMarker(5_000)
+    expect(coach.banners.slice(1)).toMatchObject([
+      { phase: 'unresolved', text: 'That’s as sharp as it gets.' },
+      { phase: 'unresolved', text: 'Still blurry. Shoot if you need to.' },
+    ])
+    expect(coach.listEffects('play_haptic')).toEqual([])
+  })
+
+  it('follows an ineffective tap on a near subject with min_focus_distance, never zoom_in', () => {
+    const coach = startCoach(TOO_CLOSE)
+    coach.followMarker(1_500)
+    expect(coach.history).toEqual(['subject_defocus:active', 'min_focus_distance:active'])
+    coach.changeOptics(DISTANT, 30_000)
+    expect(coach.history.join()).not.toContain('zoom_in')
+  })
+})
+
+describe('the order of cues', () => {
+  it.each([
+    ['subject_defocus', {}, {}],
+    ['zoom_in', { ...DISTANT, defocusSigmaPx: 0 }, {}],
+    ['zoom_out', { zoomFactor: 2, defocusSigmaPx: 0 }, {}],
+    ['zoom_excessive', { zoomFactor: 6, defocusSigmaPx: 0.5 }, UNRECOGNIZED_SCENE],
+  ])('starts a dark picture with %s', (expectedCueId, optics, analysisOverrides) => {
+    const coach = startCoach({ ...DARK, ...BLURRED, ...optics }, { analysisOverrides })
+    expect(coach.banner.cueId).toBe(expectedCueId)
+  })
+
+  it('replaces a cue with one of higher priority', () => {
+    const coach = startCoach(DISTANT)
+    coach.changeOptics(BLURRED, 500)
+    expect(coach.banner.cueId).toBe('subject_defocus')
+  })
+
+  it('shows a cue from the device within 1 s when the reply is slow', () => {
+    const coach = startCoach(DARK, { replyDelayMs: 3_000, durationMs: 875 })
+    expect(coach.banner.cueId).toBe('underexposure')
+  })
+
+  it('dismisses two opposite cues at MAX_RECURRENCE_COUNT', () => {
+    const coach = startCoach(DISTANT)
+    let gestureCount = 0
+    for (; coach.banner.correction?.control === 'zoom' && gestureCount < 10; gestureCount++) {
+      coach.changeOptics({ zoomFactor: coach.banner.cueId === 'zoom_in' ? 3.9 : 1 }, 1_500)
+    }
+    expect(gestureCount).toBe(MAX_RECURRENCE_COUNT)
+  })
+
+  it('coaches a fault again each time that it returns after ready', () => {
+    const coach = startCoach()
+    for (let cycleIndex = 0; cycleIndex <= MAX_RECURRENCE_COUNT; cycleIndex++) {
+      coach.changeOptics({ exposureBiasEv: -1.8 }, 1_000)
+      expect(coach.banner.cueId).toBe('underexposure')
+      coach.changeOptics({ exposureBiasEv: 0 }, 7_000)
+    }
+  })
+})
+
+describe('Fix it', () => {
+  function pressFixButton() {
+    const coach = startCoach(DISTANT)
+    coach.dispatchEvent({ type: 'fix_requested' })
+    // The prediction falls short, as it does for a subject whose size was misjudged.
+    coach.changeOptics({ zoomFactor: 1.1 }, 250)
+    return coach
+  }
+
+  it('applies the next correction of the same family too', () => {
+    const coach = pressFixButton()
+    coach.advanceTime(1_000)
+    expect(coach.listEffects('apply_correction')).toHaveLength(2)
+    expect(coach.history.at(-1)).toBe('zoom_in:resolved')
+  })
+
+  it('stops once the user touches a control', () => {
+    const coach = pressFixButton()
+    coach.changeOptics({ zoomFactor: 1 }, 3_000)
+    expect(coach.listEffects('apply_correction')).toHaveLength(1)
+  })
+
+  it('leaves the correction of another family to the user', () => {
+    const coach = startCoach({ ...BLURRED, ...DISTANT })
+    coach.dispatchEvent({ type: 'fix_requested' })
+    coach.advanceTime(3_000)
+    expect([coach.banner.cueId, coach.optics.zoomFactor]).toEqual(['zoom_in', 1])
+  })
+})
