@@ -19,7 +19,7 @@ import { fakePermissionService } from './fakes/fake-permission-service'
 import { fakePhotoFileStore } from './fakes/fake-photo-file-store'
 import { fakePhotoLibrary, fakeShareService } from './fakes/fake-photo-library'
 import { fakeVoice } from './fakes/fake-voice'
-import { createWorkerJpegEncoder } from './fakes/worker-jpeg-encoder'
+import { createWorkerJpegEncoder, workerImageProcessor } from './fakes/worker-image-services'
 import { launchOptions } from './state/launch-options'
 
 export function createDevServices(): Services {
@@ -31,6 +31,7 @@ export function createDevServices(): Services {
     fetch: fetchOverFakeNetwork,
     foregroundMonitor: foregroundStore,
     haptics: fakeHaptics,
+    imageProcessor: workerImageProcessor,
     jpegEncoder: createWorkerJpegEncoder(),
     livePhoto: fakeLivePhoto,
     lockScreen: fakeLockScreen,

@@ -55,9 +55,10 @@ export function createClipRecorder(
         throw new Error(`Live Photo capture is not enabled for captureMode "${captureMode}"`)
       }
       const stillTimeMs = performance.now()
-      const still = await captureStill(captureMode)
-      await new Promise((resolve) => setTimeout(resolve, CLIP_MARGIN_MS))
-      const clipFrames = recentFrames
+      const [still, clipFrames] = await Promise.all([
+        captureStill(captureMode),
+        new Promise((resolve) => setTimeout(resolve, CLIP_MARGIN_MS)).then(() => recentFrames),
+      ])
       return {
         ...still,
         async renderLivePair(request) {

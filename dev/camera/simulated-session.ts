@@ -1,6 +1,5 @@
 import type { CaptureMode, Lens } from '@smidge/core/camera/camera-state'
 import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
-import { getStillLongEdgePx } from '@/adapters/camera/still-size'
 import { createValidatedSession } from '@/adapters/camera/validated-session'
 import type { CameraSession, CameraSessionViewProps, CameraStill } from '@/lib/services/camera'
 import { cameraSimulatorStore, getScene } from './camera-simulator-store'
@@ -8,6 +7,7 @@ import { CLIP_LONG_EDGE_PX, createClipRecorder, type ClipFrame } from './clip-re
 import { applyFocusPoint } from './optics/lens-response'
 import { DEFAULT_LENS_CONTROLS, LENS_CAPABILITIES } from './optics/optics-state'
 import { startPreviewFeed } from './preview-feed'
+import { encodeStill, STILL_SCALE_BY_MODE } from './still-encoder'
 import { createWorkerRenderer } from './worker-renderer'
 
 /** Twice a coaching frame, so that the GL downscale averages whole pixels. */
@@ -83,22 +83,10 @@ function createSession(lens: Lens, signal: AbortSignal, getFrame: () => ImageDat
   }
 }
 
-/** The optics are deterministic, so the state and the time are the whole exposure. */
 async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
   const state = cameraSimulatorStore.getState()
-  const timeMs = performance.now()
-  let isReleased = false
-  return {
-    async openTexture(gl) {
-      if (isReleased) throw new Error('openTexture was called on a released still')
-      const longEdgePx = getStillLongEdgePx(gl, captureMode, state.sensorLongEdgePx)
-      const image = await renderStill(state, timeMs, longEdgePx)
-      return createSensorTexture(gl, image, image)
-    },
-    release() {
-      isReleased = true
-    },
-  }
+  const longEdgePx = Math.round(state.sensorLongEdgePx * STILL_SCALE_BY_MODE[captureMode])
+  return encodeStill(await renderStill(state, performance.now(), longEdgePx), state.exposureBiasEv)
 }
 
 function sampleClipFrame(): ClipFrame {

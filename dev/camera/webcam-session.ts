@@ -1,9 +1,9 @@
 import type { CameraCapabilities, CaptureMode, Lens } from '@smidge/core/camera/camera-state'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
-import { getStillLongEdgePx } from '@/adapters/camera/still-size'
 import type { CameraSession, CameraStill } from '@/lib/services/camera'
 import { CLIP_LONG_EDGE_PX, createClipRecorder, type ClipFrame } from './clip-recorder'
+import { encodeStill, STILL_SCALE_BY_MODE } from './still-encoder'
 
 const WEBCAM_CAPABILITIES: CameraCapabilities = {
   minZoomFactor: 1,
@@ -29,17 +29,10 @@ export function createWebcamSession(
   const previewCanvas = drawZoomed(video, createCanvas(videoSize, 1), 1)
   let currentZoomFactor = 1
 
-  async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
-    const canvas = createCanvas(videoSize, 1)
-    const bitmap = drawZoomed(video, canvas, currentZoomFactor).transferToImageBitmap()
-    return {
-      async openTexture(gl) {
-        const scale = getStillLongEdgePx(gl, captureMode, videoLongEdgePx) / videoLongEdgePx
-        const image = drawZoomed(bitmap, createCanvas(bitmap, scale), 1)
-        return createSensorTexture(gl, image, image)
-      },
-      release: () => bitmap.close(),
-    }
+  function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
+    const canvas = createCanvas(videoSize, STILL_SCALE_BY_MODE[captureMode])
+    const context = drawZoomed(video, canvas, currentZoomFactor).getContext('2d')!
+    return encodeStill(context.getImageData(0, 0, canvas.width, canvas.height), 0)
   }
 
   function sampleClipFrame(): ClipFrame {

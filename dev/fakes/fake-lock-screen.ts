@@ -1,22 +1,28 @@
 import { AppRegistry } from 'react-native'
 import type { Unsubscribe } from '@/lib/services/device'
 import type { LockScreenService } from '@/lib/services/lock-screen'
+import { getSamplePhotoUri } from '../camera/sample-photo-assets'
 import { createDevStore } from '../state/dev-store'
 import { lockStateStore } from './fake-device'
-import { loadSample } from './sample-photo-files'
 
 /** Every photo of the simulated locked camera shows this scene. */
 const SCENE_ID = 'landscape-lake'
 
 interface LockScreenState {
   fileNamesBySessionUri: Record<string, string[]>
+  areFilesCorrupt: boolean
   cameraRequestCount: number
   secureLaunchCount: number
 }
 
 const lockScreenStore = createDevStore<LockScreenState>(
   'lockScreen',
-  { fileNamesBySessionUri: {}, cameraRequestCount: 0, secureLaunchCount: 0 },
+  {
+    fileNamesBySessionUri: {},
+    areFilesCorrupt: false,
+    cameraRequestCount: 0,
+    secureLaunchCount: 0,
+  },
   { isPersisted: true }
 )
 
@@ -27,12 +33,9 @@ export const fakeLockScreen: LockScreenService = {
   listFileNames: async (sessionUri) => [
     ...lockScreenStore.getState().fileNamesBySessionUri[sessionUri],
   ],
-  async loadPhotoFiles() {
-    const { original, thumbnail } = await loadSample(SCENE_ID)
-    return {
-      jpegBytes: new Uint8Array(await original.arrayBuffer()),
-      thumbnailJpegBytes: new Uint8Array(await thumbnail.arrayBuffer()),
-    }
+  async readFile() {
+    const jpegBytes = new Uint8Array(await (await fetch(getSamplePhotoUri(SCENE_ID))).arrayBuffer())
+    return lockScreenStore.getState().areFilesCorrupt ? jpegBytes.fill(0) : jpegBytes
   },
   async invalidateSession(sessionUri) {
     const { [sessionUri]: _fileNames, ...fileNamesBySessionUri } =

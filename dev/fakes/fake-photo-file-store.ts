@@ -1,5 +1,5 @@
 import * as indexedDb from 'idb-keyval'
-import type { PhotoFileStore } from '@/lib/services/photos'
+import { TEMPORARY_DIRECTORY, type PhotoFileStore } from '@/lib/services/photos'
 import { createDevStore } from '../state/dev-store'
 import { createSamplePhotoFiles, type FakeFile } from './sample-photo-files'
 
@@ -20,6 +20,9 @@ export const fakePhotoFileStore: PhotoFileStore = {
     const sampleFiles = await createSamplePhotoFiles(photoFilesStore.getState().samplePhotoCount)
     const storedFiles = await indexedDb.entries<string, FakeFile>(fileTable)
     for (const [path, file] of [...sampleFiles, ...storedFiles]) fileByPath.set(path, file)
+    for (const { name } of await fakePhotoFileStore.listFiles(TEMPORARY_DIRECTORY)) {
+      await fakePhotoFileStore.deleteFile(`${TEMPORARY_DIRECTORY}/${name}`)
+    }
   },
   getFileUri(path) {
     const file = fileByPath.get(path)
@@ -28,14 +31,15 @@ export const fakePhotoFileStore: PhotoFileStore = {
     else URL.revokeObjectURL(uri)
     return uri
   },
-  async writeFile(path, bytes) {
-    if (photoFilesStore.getState().isDiskFull) throw new Error(`ENOSPC: cannot write ${path}`)
-    const blob = new Blob([bytes.slice()], { type: path.endsWith('.jpg') ? 'image/jpeg' : '' })
-    const file = { blob, modifiedAtMs: Date.now() }
-    await indexedDb.set(path, file, fileTable)
-    fileByPath.set(path, file)
-    revokeFileUri(path)
-  },
+  writeFile: (path, bytes) =>
+    writeBlob(
+      path,
+      new Blob([bytes as Uint8Array<ArrayBuffer>], {
+        type: path.endsWith('.jpg') ? 'image/jpeg' : '',
+      })
+    ),
+  // A browser has no rename, so unlike a phone's move this is a write and needs free space.
+  moveFile: async (sourceUri, path) => writeBlob(path, await (await fetch(sourceUri)).blob()),
   async readFile(path) {
     const file = fileByPath.get(path)
     if (!file) throw new Error(`ENOENT: cannot read ${path}`)
@@ -54,6 +58,20 @@ export const fakePhotoFileStore: PhotoFileStore = {
       .map(([path, { modifiedAtMs }]) => ({ name: path.slice(prefix.length), modifiedAtMs }))
   },
   getAvailableBytes: () => (photoFilesStore.getState().isDiskFull ? 0 : Infinity),
+}
+
+/** A blob URL has no name, which a phone's file URI ends in. */
+export function getFileName(uri: string): string | undefined {
+  const [path] = [...uriByPath].find(([, fileUri]) => fileUri === uri) ?? []
+  return path?.split('/').at(-1)
+}
+
+async function writeBlob(path: string, blob: Blob): Promise<void> {
+  if (photoFilesStore.getState().isDiskFull) throw new Error(`ENOSPC: cannot write ${path}`)
+  const file = { blob, modifiedAtMs: Date.now() }
+  await indexedDb.set(path, file, fileTable)
+  fileByPath.set(path, file)
+  revokeFileUri(path)
 }
 
 function revokeFileUri(path: string): void {

@@ -1,11 +1,14 @@
+import { formatPhotoCount } from '@/lib/photos/photo-text'
 import type { PhotoLibrary, PhotoUris, ShareService } from '@/lib/services/photos'
 import { createDevStore } from '../state/dev-store'
 import { permissionStore } from './fake-permission-service'
+import { getFileName } from './fake-photo-file-store'
 
 const PREVIEW_HEIGHT_PX = 48
 
-export interface FakeLibraryAsset {
+interface FakeLibraryAsset {
   id: string
+  fileName?: string
   isLive: boolean
   /** A small data URL, which outlives the app's own copy. */
   previewUri: string
@@ -15,8 +18,8 @@ export const photoLibraryStore = createDevStore(
   'photoLibrary',
   {
     assets: [] as FakeLibraryAsset[],
-    /** The answer to the system's confirmation. `ask` shows the browser's dialog. */
-    deleteAnswer: 'accept' as 'accept' | 'refuse' | 'ask',
+    /** The confirmation's answer. `ask` shows a dialog; `ignore` accepts and deletes nothing. */
+    deleteAnswer: 'accept' as 'accept' | 'refuse' | 'ask' | 'ignore',
   },
   { isPersisted: true }
 )
@@ -25,21 +28,32 @@ export const fakePhotoLibrary: PhotoLibrary = {
   async addAsset({ imageUri, movieUri }) {
     assertPermission()
     const previewUri = await createPreviewUri(imageUri)
-    const asset = { id: `ph://${crypto.randomUUID()}`, isLive: movieUri !== null, previewUri }
+    const asset = {
+      id: `ph://${crypto.randomUUID()}`,
+      fileName: getFileName(imageUri),
+      isLive: movieUri !== null,
+      previewUri,
+    }
     photoLibraryStore.setState(({ assets }) => ({ assets: [...assets, asset] }))
     return asset.id
   },
-  async deleteAsset(assetId) {
+  async hasAsset(assetId) {
     assertPermission()
-    const { assets, deleteAnswer } = photoLibraryStore.getState()
-    if (!assets.some((asset) => asset.id === assetId)) return 'missing'
+    return photoLibraryStore.getState().assets.some((asset) => asset.id === assetId)
+  },
+  async findAsset({ fileName }) {
+    assertPermission()
+    const { assets } = photoLibraryStore.getState()
+    return assets.find((asset) => asset.fileName === fileName)?.id ?? null
+  },
+  async deleteAssets(assetIds) {
+    assertPermission()
+    const { deleteAnswer } = photoLibraryStore.getState()
+    const question = `Allow “Smidge” to delete ${formatPhotoCount(assetIds.length)}?`
     const isConfirmed =
-      deleteAnswer === 'ask'
-        ? window.confirm('Allow “Smidge” to delete this photo?')
-        : deleteAnswer === 'accept'
-    if (!isConfirmed) return 'refused'
-    removeLibraryAsset(assetId)
-    return 'deleted'
+      deleteAnswer === 'ask' ? window.confirm(question) : deleteAnswer !== 'refuse'
+    if (isConfirmed && deleteAnswer !== 'ignore') assetIds.forEach(removeLibraryAsset)
+    return isConfirmed ? 'accepted' : 'refused'
   },
 }
 

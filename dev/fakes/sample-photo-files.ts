@@ -1,5 +1,5 @@
-import { THUMBNAIL_LONG_EDGE_PX } from '@/lib/photos/photo'
-import { getPhotoPaths } from '@/lib/photos/photo-paths'
+import { getPhotoPaths } from '@/lib/photos/photo'
+import { THUMBNAIL_LONG_EDGE_PX } from '@/lib/stills/still-renderer'
 import { SAMPLE_SCENE_IDS, type SampleSceneId } from '../camera/optics/scenes'
 import { getSamplePhotoUri } from '../camera/sample-photo-assets'
 import { decodeImage } from '../decode-image'
@@ -26,9 +26,7 @@ export async function createSamplePhotoFiles(photoCount: number): Promise<Map<st
   return fileByPath
 }
 
-export async function loadSample(
-  sceneId: SampleSceneId
-): Promise<{ original: Blob; thumbnail: Blob }> {
+async function loadSample(sceneId: SampleSceneId): Promise<{ original: Blob; thumbnail: Blob }> {
   const original = await (await fetch(getSamplePhotoUri(sceneId))).blob()
   const { canvas } = await decodeImage(original, THUMBNAIL_LONG_EDGE_PX)
   return { original, thumbnail: await canvas.convertToBlob({ type: 'image/jpeg' }) }

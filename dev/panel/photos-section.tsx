@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 import { lockStateStore } from '../fakes/fake-device'
 import { photoFilesStore } from '../fakes/fake-photo-file-store'
 import { photoLibraryStore, removeLibraryAsset, shareStore } from '../fakes/fake-photo-library'
+import { imageProcessorStore } from '../fakes/worker-image-services'
 import { PanelSection, SelectControl, ToggleControl } from './controls'
 
 export function PhotosSection(): ReactNode {
@@ -26,9 +27,14 @@ export function PhotosSection(): ReactNode {
         value={useStore(photoFilesStore).isDiskFull}
         onChange={(isDiskFull) => photoFilesStore.setState({ isDiskFull })}
       />
+      <ToggleControl
+        label="Saved photos can be filtered"
+        value={useStore(imageProcessorStore).hasHeadlessGl}
+        onChange={(hasHeadlessGl) => imageProcessorStore.setState({ hasHeadlessGl })}
+      />
       <SelectControl
         label="Answer to library deletions"
-        options={['accept', 'refuse', 'ask']}
+        options={['accept', 'refuse', 'ask', 'ignore']}
         value={deleteAnswer}
         onChange={(value) => photoLibraryStore.setState({ deleteAnswer: value })}
       />

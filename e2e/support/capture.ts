@@ -11,7 +11,7 @@ export function getCountdown(page: Page): Locator {
   return page.getByRole('timer')
 }
 
-/** Taps Shutter and waits until the full-size file is stored. */
+/** Taps Shutter and waits until the save has ended. */
 export async function takePhoto(app: AppDriver): Promise<void> {
   const photoCount = await countSavedPhotos(app)
   await getShutter(app).tap()
@@ -22,6 +22,9 @@ export async function waitForSavedPhotos(app: AppDriver, photoCount: number): Pr
   await expect
     .poll(() => countSavedPhotos(app), { intervals: [50], timeout: 30_000 })
     .toBe(photoCount)
+  await expect
+    .poll(async () => (await listPhotoFiles(app)).join(), { intervals: [50] })
+    .not.toContain('/pending/')
 }
 
 async function countSavedPhotos(app: AppDriver): Promise<number> {

@@ -8,6 +8,7 @@ import { documentFileStore } from './document-file-store'
 import { createForegroundMonitor } from './foreground-monitor'
 import { createLockStateMonitor } from './lock-screen/lock-state-monitor'
 import { systemLockScreen } from './lock-screen/system-lock-screen'
+import { nativeImageProcessor } from './native-image-processor'
 import { createNetworkMonitor } from './network-monitor'
 import { createScreenReader } from './screen-reader'
 import { secureTokenStore } from './secure-token-store'
@@ -35,6 +36,7 @@ export function createServices(): Services {
     fetch,
     foregroundMonitor,
     haptics: systemHaptics,
+    imageProcessor: nativeImageProcessor,
     jpegEncoder: snapshotJpegEncoder,
     livePhoto: systemLivePhoto,
     lockScreen: systemLockScreen,

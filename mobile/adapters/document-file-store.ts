@@ -1,8 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system'
-import type { PhotoFileStore } from '@/lib/services/photos'
-
-/** On the same volume as the photos, so that moving a file out of it is an atomic rename. */
-const TEMPORARY_DIRECTORY = 'photos/temporary'
+import { TEMPORARY_DIRECTORY, type PhotoFileStore } from '@/lib/services/photos'
 
 export const documentFileStore: PhotoFileStore = {
   async openStore() {
@@ -12,19 +9,18 @@ export const documentFileStore: PhotoFileStore = {
   getFileUri: (path) => getFile(path).uri,
   async writeFile(path, bytes) {
     const temporaryPath = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}`
-    const [temporaryFile, file] = [getFile(temporaryPath), getFile(path)]
-    for (const { parentDirectory } of [temporaryFile, file]) {
-      parentDirectory.create({ intermediates: true, idempotent: true })
-    }
+    const temporaryFile = createParentDirectory(temporaryPath)
     try {
       // `write` is not atomic on either platform.
       temporaryFile.write(bytes)
-      await temporaryFile.move(file, { overwrite: true })
+      await temporaryFile.move(createParentDirectory(path), { overwrite: true })
     } finally {
       // By path, because `move` points `temporaryFile` at the destination.
       await deleteFile(temporaryPath)
     }
   },
+  // Synchronous, so that the rename completes in the task in which the camera delivers.
+  moveFile: async (sourceUri, path) => new File(sourceUri).moveSync(createParentDirectory(path)),
   readFile: (path) => getFile(path).bytes(),
   hasFile: async (path) => getFile(path).exists,
   deleteFile,
@@ -39,6 +35,13 @@ export const documentFileStore: PhotoFileStore = {
 
 function getFile(path: string): File {
   return new File(Paths.document, path)
+}
+
+/** Returns the file at `path`. */
+function createParentDirectory(path: string): File {
+  const file = getFile(path)
+  file.parentDirectory.create({ intermediates: true, idempotent: true })
+  return file
 }
 
 async function deleteFile(path: string): Promise<void> {

@@ -1,14 +1,25 @@
 import { File } from 'expo-file-system'
-import { GLView } from 'expo-gl'
+import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl'
 import { PixelRatio, Platform } from 'react-native'
 import type { JpegEncoder } from '@/lib/services/camera'
 import { waitForGlResumption } from './gl-suspension'
 
+const headlessContexts = new WeakSet<ExpoWebGLRenderingContext>()
+
+/** `snapshotJpegEncoder` submits the commands of such a context without blocking. */
+export async function createHeadlessContext(): Promise<ExpoWebGLRenderingContext> {
+  const gl = await GLView.createContextAsync()
+  headlessContexts.add(gl)
+  return gl
+}
+
 export const snapshotJpegEncoder: JpegEncoder = {
   async encodeFramebuffer({ gl, framebuffer, size, quality }) {
     await waitForGlResumption()
-    // The snapshot sees only the commands that have been handed to the GL thread.
-    gl.flushEXP()
+    // The snapshot sees only the commands that have been handed to the GL thread. `flushEXP` blocks
+    // until they have run, but `endFrameEXP` would present a view's buffer without a drawn frame.
+    if (headlessContexts.has(gl)) gl.endFrameEXP()
+    else gl.flushEXP()
     const { localUri } = await GLView.takeSnapshotAsync(gl, {
       framebuffer,
       rect: { x: 0, y: 0, width: trimLength(size.width), height: trimLength(size.height) },

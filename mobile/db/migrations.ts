@@ -19,6 +19,9 @@ const MIGRATIONS: readonly string[] = [
   CREATE INDEX photos_listed ON photos (created_at_ms, sequence, state)
     WHERE state NOT IN ('deleting', 'deleted');
   CREATE INDEX photos_deleting ON photos (state) WHERE state = 'deleting'`,
+  `ALTER TABLE photos ADD COLUMN utc_offset_minutes INTEGER;
+  ALTER TABLE photos ADD COLUMN is_copy_pending INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX photos_copy_pending ON photos (created_at_ms) WHERE is_copy_pending = 1`,
 ]
 
 /** Applies each pending migration in its own transaction, and rejects with the first failure. */

@@ -4,7 +4,7 @@ import { loadLut } from '@/lib/filter-catalog/catalog'
 import type { LivePair, LivePairRequest, LivePhotoRecorder } from '@/lib/services/camera'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 import type { LivePhotoModule, NativeLivePhoto } from '@/modules/live-photo/types'
-import { createFileStill } from './device-still'
+import { deleteExistingFile } from './device-still'
 import { encodeColorCube, getMovieFraming } from './live-movie-format'
 import { getStillRotationDegrees } from './sensor-orientation'
 
@@ -19,18 +19,13 @@ export async function openDeviceLiveRecorder(
     // Support depends on the session's preset, and both modes use the photo preset.
     captureModes: captureModeSchema.options,
     setEnabled: (isEnabled) => nativeModule.setCaptureEnabled(viewTag, isEnabled),
-    async captureStill(captureMode) {
+    async captureStill() {
       const livePhoto = await nativeModule.capturePair(viewTag)
-      const { photoUri: uri, width, height, exifOrientation } = livePhoto
-      const rotationDegrees = getStillRotationDegrees(info, exifOrientation)
-      const still = await createFileStill({ uri, width, height }, rotationDegrees, captureMode)
       return {
-        openTexture: still.openTexture,
+        uri: livePhoto.photoUri,
+        rotationDegrees: getStillRotationDegrees(info, livePhoto.exifOrientation),
         renderLivePair: (request) => renderLivePair(nativeModule, info, livePhoto, request),
-        release() {
-          still.release()
-          deleteExistingFile(new File(livePhoto.movieUri))
-        },
+        release: () => [livePhoto.photoUri, livePhoto.movieUri].forEach(deleteExistingFile),
       }
     },
   }
@@ -64,10 +59,6 @@ async function renderLivePair(
       movieBytes: await outputFile.bytes(),
     }
   } finally {
-    deleteExistingFile(outputFile)
+    deleteExistingFile(outputFile.uri)
   }
-}
-
-function deleteExistingFile(file: File): void {
-  if (file.exists) file.delete()
 }

@@ -1,10 +1,11 @@
 import ImageOff from 'lucide-react-native/icons/image-off'
 import type { ReactNode } from 'react'
-import { Pressable, type PressableProps, type View } from 'react-native'
+import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native'
 import { Icon } from '@/components/ui/icon'
-import { mergeClassNames } from '@/components/ui/theme'
+import { mergeClassNames, useThemeColors } from '@/components/ui/theme'
 import type { Photo } from '@/lib/photos/photo'
 import { formatPhotoLabel } from '@/lib/photos/photo-text'
+import { useIsSaving } from './photo-hooks'
 import { PhotoImage } from './photo-image'
 
 interface PhotoThumbnailProps extends PressableProps {
@@ -20,11 +21,13 @@ export function PhotoThumbnail({
   children,
   ...pressableProps
 }: PhotoThumbnailProps): ReactNode {
+  const isSaving = useIsSaving(photo) || pressableProps['aria-busy']
   const missingIcon = <Icon icon={ImageOff} color="muted-foreground" />
   return (
     <Pressable
       role="button"
       aria-label={formatPhotoLabel(photo)}
+      aria-busy={isSaving}
       className={mergeClassNames(
         'items-center justify-center overflow-hidden bg-secondary active:opacity-70',
         className
@@ -36,7 +39,23 @@ export function PhotoThumbnail({
         contentFit="cover"
         fallback={<PhotoImage uri={photo.localUri} contentFit="cover" fallback={missingIcon} />}
       />
+      {isSaving && <SpinnerBadge className="right-1 top-1" />}
       {children}
     </Pressable>
+  )
+}
+
+/** Marks a control whose work is pending. The control must also set `aria-busy`. */
+export function SpinnerBadge({ className }: { className: string }): ReactNode {
+  const color = useThemeColors().primary
+  return (
+    <View
+      aria-hidden
+      className={mergeClassNames(
+        'pointer-events-none absolute size-5 items-center justify-center rounded-full bg-card',
+        className
+      )}>
+      <ActivityIndicator color={color} style={{ transform: [{ scale: 0.7 }] }} />
+    </View>
   )
 }

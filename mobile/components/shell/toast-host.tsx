@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { getDockInset } from '@/components/coaching/markers/marker-layout'
 import { useBannerMetrics } from '@/components/coaching/use-banner-dock'
+import { CopyProgress } from '@/components/gallery/library-notice'
 import { useIsScreenReaderEnabled } from '@/components/runtime/device-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
@@ -23,13 +24,14 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     // An error must not be missed, and a screen reader takes many swipes to reach an action.
-    if (!toast || toast.tone === 'error' || (toast.action && isScreenReaderEnabled)) return
+    if (!toast || toast.isPersistent || toast.tone === 'error') return
+    if (toast.action && isScreenReaderEnabled) return
     const timeoutId = setTimeout(toastStore.dismissToast, TOAST_DURATION_MS)
     return () => clearTimeout(timeoutId)
   }, [toast, toastStore, isScreenReaderEnabled])
 
-  // The countdown has the same position.
-  if (!toast || isCountingDown) return null
+  // People who pose for the self-timer are looking at the preview.
+  if (isCountingDown) return null
 
   function runAction(): void {
     toastStore.dismissToast()
@@ -37,14 +39,20 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View role="alert" className="absolute inset-x-2" style={{ top }}>
-      <ThemeScope scheme="dark">
+    <View className="absolute inset-x-2" style={{ top }}>
+      <ThemeScope scheme="dark" className="gap-2">
         <MaxTextScaleContext value={1.5}>
-          <Notice
-            {...toast}
-            action={toast.action && { label: toast.action.label, onPress: runAction }}
-            onDismiss={toastStore.dismissToast}
-          />
+          {toast && (
+            <View role="alert">
+              <Notice
+                text={toast.text}
+                tone={toast.tone}
+                action={toast.action && { label: toast.action.label, onPress: runAction }}
+                onDismiss={toastStore.dismissToast}
+              />
+            </View>
+          )}
+          <CopyProgress />
         </MaxTextScaleContext>
       </ThemeScope>
     </View>

@@ -2,13 +2,14 @@ import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { DeleteDialog } from '@/components/gallery/delete-dialog'
+import { useIsSaving } from '@/components/gallery/photo-hooks'
 import { useAnnouncement } from '@/components/runtime/device-hooks'
 import { usePhotoList } from '@/components/runtime/store-hooks'
 import { Button } from '@/components/ui/button'
 import { ScreenHeader } from '@/components/ui/screen-header'
 import { getFilterName } from '@/lib/filter-catalog/catalog'
 import { formatPhotoDate } from '@/lib/photos/photo-text'
-import { DeleteDialog } from './delete-dialog'
 import { PageControls } from './page-controls'
 import { PhotoPage } from './photo-page'
 import { PhotoPager } from './photo-pager'
@@ -26,6 +27,7 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
   const [playingId, setPlayingId] = useState<string | null>(null)
   const [confirmingId, setConfirmingId] = useState<string | null>(null)
   const [confirmedId, setConfirmedId] = useState<string | null>(null)
+  const draftSuffix = useIsSaving(photo) ? ' · Saving…' : ' · Small copy'
   const isPlaying = playingId === photo.id
   const isDeleted = confirmedId !== null && photos.every(({ id }) => id !== confirmedId)
   useAnnouncement(isDeleted ? 'Deleted.' : null, confirmedId)
@@ -45,7 +47,7 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
     <>
       <ScreenHeader
         title={getFilterName(photo.filterId)}
-        subtitle={formatPhotoDate(photo) + (photo.state === 'draft' ? ' · Small copy' : '')}
+        subtitle={formatPhotoDate(photo) + (photo.state === 'draft' ? draftSuffix : '')}
       />
       <View className="flex-1">
         <PhotoPager
@@ -77,7 +79,7 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
       <ViewerActions photo={photo} onDelete={() => setConfirmingId(photo.id)} />
       {confirmingId === photo.id && (
         <DeleteDialog
-          photo={photo}
+          photos={[photo]}
           onConfirm={confirmDeletion}
           onClose={() => setConfirmingId(null)}
         />

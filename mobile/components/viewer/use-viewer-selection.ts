@@ -20,7 +20,7 @@ export function useViewerSelection(initialId: string): ViewerSelection {
   const { photoStorage, services, speechOutput } = useRuntime()
   const navigation = useNavigation()
   const { photos, status: listStatus } = usePhotoList()
-  // During a deletion the photo's neighbours follow it, and the first id that is listed is shown.
+  // During a deletion the photo's neighbors follow it, and the first id that is listed is shown.
   const [candidateIds, setCandidateIds] = useState([initialId])
   const [searchedId, setSearchedId] = useState<string>()
   const [isDeleting, setIsDeleting] = useState(false)
@@ -37,7 +37,7 @@ export function useViewerSelection(initialId: string): ViewerSelection {
   }, [photoStorage, selectedId, index, photos.length])
 
   function closeViewer(): void {
-    // The user may have left while the deletion was waiting for the photo's save.
+    // The user may have left while the deletion was waiting for the system's confirmation.
     if (navigation.isFocused()) navigateBack()
   }
 
@@ -63,7 +63,7 @@ export function useViewerSelection(initialId: string): ViewerSelection {
       )
       setIsDeleting(true)
       const { id } = photos[index]
-      const isDeleted = await photoStorage.deletePhoto(id)
+      const isDeleted = await photoStorage.deletePhotos([id])
       if (isDeleted && photoStorage.store.getState().totalCount === 0) return closeViewer()
       if (isDeleted) setCandidateIds((ids) => ids.filter((candidateId) => candidateId !== id))
       setIsDeleting(false)

@@ -1,30 +1,31 @@
-import { router } from 'expo-router'
+import Check from 'lucide-react-native/icons/check'
 import Download from 'lucide-react-native/icons/download'
 import Lock from 'lucide-react-native/icons/lock'
 import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { usePlan } from '@/components/runtime/account-hooks'
+import {
+  useLibrarySaving,
+  useLibraryStatuses,
+  usePhotoActivity,
+} from '@/components/gallery/photo-hooks'
+import { SpinnerBadge } from '@/components/gallery/photo-thumbnail'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { Badge } from '@/components/ui/badge'
 import { Button, IconButton } from '@/components/ui/button'
 import type { Photo } from '@/lib/photos/photo'
 
+const BADGE_CLASS_NAME = 'bottom-0 right-0 border border-border'
+
 export function ViewerActions({ photo, onDelete }: { photo: Photo; onDelete(): void }): ReactNode {
   const { photoStorage } = useRuntime()
-  const isPlanRequired = usePlan().tier === 'free'
   const [isSharing, setIsSharing] = useState(false)
 
   async function sharePhoto(): Promise<void> {
     setIsSharing(true)
     await photoStorage.sharePhoto(photo.id)
     setIsSharing(false)
-  }
-
-  function copyToLibrary(): void {
-    if (isPlanRequired) router.navigate('/plans')
-    else void photoStorage.copyToLibrary(photo.id)
   }
 
   return (
@@ -36,20 +37,41 @@ export function ViewerActions({ photo, onDelete }: { photo: Photo; onDelete(): v
         className="flex-1 px-3"
         onPress={sharePhoto}
       />
-      {photo.libraryAssetId === null && (
-        <View>
-          <IconButton
-            label={isPlanRequired ? 'Save to Photos, needs a plan' : 'Save to Photos'}
-            icon={Download}
-            className="size-[52px]"
-            onPress={copyToLibrary}
-          />
-          {isPlanRequired && (
-            <Badge icon={Lock} className="bottom-0 right-0 border border-border" />
-          )}
-        </View>
-      )}
+      <SaveButton photo={photo} />
       <IconButton label="Delete" icon={Trash} className="size-[52px]" onPress={onDelete} />
+    </View>
+  )
+}
+
+/** It stays after the save, because Share would otherwise grow under the second tap of a double tap. */
+function SaveButton({ photo }: { photo: Photo }): ReactNode {
+  const { toastStore } = useRuntime()
+  const { isPlanRequired, accessibleName, saveToLibrary } = useLibrarySaving()
+  const status = useLibraryStatuses([photo])?.[0]
+  const isCopying = usePhotoActivity(({ copyProgress }) => !!copyProgress?.ids.includes(photo.id))
+  const isPresent = status === 'present'
+
+  function handlePress(): void {
+    if (isPresent) toastStore.showToast({ tone: 'success', text: 'Saved to Photos.' })
+    else if (!isCopying) saveToLibrary([photo])
+  }
+
+  function renderBadge(): ReactNode {
+    if (isPresent) return <Badge icon={Check} color="success" className={BADGE_CLASS_NAME} />
+    if (isCopying) return <SpinnerBadge className={BADGE_CLASS_NAME} />
+    return isPlanRequired && status && <Badge icon={Lock} className={BADGE_CLASS_NAME} />
+  }
+
+  return (
+    <View>
+      <IconButton
+        label={isPresent ? 'Saved to Photos' : accessibleName}
+        aria-busy={isCopying && !isPresent}
+        icon={Download}
+        className="size-[52px]"
+        onPress={handlePress}
+      />
+      {renderBadge()}
     </View>
   )
 }

@@ -4,11 +4,18 @@ import type { CameraController } from '@/lib/camera/camera-controller'
 import { selectIsSessionRequested, type CameraStoreState } from '@/lib/camera/camera-store'
 import type { CoachRunner } from '@/lib/coaching/coach-runner'
 import type { FilterController } from '@/lib/filters/filter-controller'
+import type { PhotoStorage } from '@/lib/photos/photo-storage'
+import { CAPTURE_FAILURE_TOAST_TAG } from '@/lib/photos/save-outcome'
 import type { CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import type { SettingsStore } from '@/lib/settings/settings'
-import { createCaptureProcessor, type CaptureProcessorDependencies } from './capture-processor'
-import type { CaptureRequest } from './capture-request'
+import type { SpeechOutput } from '@/lib/speech/speech-output'
+import { getUtcOffsetMinutes } from '@/lib/stills/exif'
+import {
+  processCapture,
+  type CaptureProcessorDependencies,
+  type CaptureRequest,
+} from './capture-processor'
 import { startCountdown, type CountdownSpeech } from './countdown'
 import { syncLivePhotoMode, type LivePhotoStatus } from './live-photo-mode'
 
@@ -20,8 +27,6 @@ export interface CaptureState {
   remainingSeconds: number | null
   /** Exposures started since launch. */
   captureCount: number
-  /** Captures whose full-size photo is not stored yet. */
-  pendingCaptureCount: number
   livePhotoStatus: LivePhotoStatus
 }
 
@@ -34,13 +39,14 @@ export interface CaptureController {
 }
 
 export interface CaptureControllerDependencies extends CaptureProcessorDependencies {
-  services: Pick<Services, 'haptics'>
+  services: Pick<Services, 'haptics' | 'photoFileStore'>
   settingsStore: SettingsStore
   cameraController: Pick<CameraController, 'store' | 'retainSession'>
   cameraRenderer: Pick<CameraRenderer, 'getFrameInput'>
   coachRunner: Pick<CoachRunner, 'store' | 'notifyCapture'>
   filterController: Pick<FilterController, 'store'>
-  speechOutput: CountdownSpeech
+  photoStorage: Pick<PhotoStorage, 'savePhoto' | 'waitForLibraryCopies'>
+  speechOutput: CountdownSpeech & Pick<SpeechOutput, 'enterHandsFreeMode'>
 }
 
 export function createCaptureController(
@@ -50,33 +56,41 @@ export function createCaptureController(
   const store = createStore<CaptureState>(() => ({
     remainingSeconds: null,
     captureCount: 0,
-    pendingCaptureCount: 0,
     livePhotoStatus: 'off',
   }))
-  const processCapture = createCaptureProcessor(dependencies)
   let stopCountdown: (() => void) | null = null
-  let isCaptureDeferred = false
+  let pendingCaptureCount = 0
+  /** A capture that waits for the camera to start, as during a flip. */
+  let deferredCapture: { isTimed: boolean } | null = null
 
-  function capturePhoto(): void {
-    // During a flip there is no frame yet, so the capture waits for the first one.
-    isCaptureDeferred = cameraController.store.getState().status === 'starting'
-    if (isCaptureDeferred) return
+  /** After a countdown the user is away from the phone, so every toast of that photo is spoken. */
+  function requestCapture({ isTimed }: { isTimed: boolean }): void {
+    deferredCapture = cameraController.store.getState().status === 'starting' ? { isTimed } : null
+    if (deferredCapture) return
+    if (!isTimed) return void capturePhoto()
+    const exitHandsFreeMode = dependencies.speechOutput.enterHandsFreeMode()
+    void capturePhoto().then(dependencies.photoStorage.waitForLibraryCopies).then(exitHandsFreeMode)
+  }
 
-    const { captureCount, pendingCaptureCount, livePhotoStatus } = store.getState()
+  async function capturePhoto(): Promise<void> {
+    const tag = CAPTURE_FAILURE_TOAST_TAG
     if (pendingCaptureCount >= MAX_PENDING_CAPTURE_COUNT) {
-      return toastStore.showToast({ text: 'Still saving your last photos. Try again in a moment.' })
+      const text = 'Still saving your last photos. Try again in a moment.'
+      return toastStore.showToast({ tag, text })
     }
-    const request = createCaptureRequest(dependencies, livePhotoStatus === 'on')
+    const request = createCaptureRequest(dependencies, store.getState().livePhotoStatus === 'on')
     if (!request) {
-      return toastStore.showToast({ tone: 'error', text: 'No photo was taken. Please try again.' })
+      const text = 'No photo was taken. Please try again.'
+      return toastStore.showToast({ tag, tone: 'error', text })
     }
 
     services.haptics.playPattern('impact')
-    store.setState({ captureCount: captureCount + 1, pendingCaptureCount: pendingCaptureCount + 1 })
-    void processCapture(request).finally(() =>
-      store.setState((state) => ({ pendingCaptureCount: state.pendingCaptureCount - 1 }))
-    )
+    store.setState(({ captureCount }) => ({ captureCount: captureCount + 1 }))
+    pendingCaptureCount++
+    const processing = processCapture(dependencies, request)
     coachRunner.notifyCapture()
+    await processing
+    pendingCaptureCount--
   }
 
   function cancelCountdown(): boolean {
@@ -90,10 +104,10 @@ export function createCaptureController(
   syncLivePhotoMode(dependencies, (livePhotoStatus) => store.setState({ livePhotoStatus }))
   cameraController.store.subscribe((cameraState) => {
     if (!selectIsShutterEnabled(cameraState)) {
-      isCaptureDeferred = false
+      deferredCapture = null
       cancelCountdown()
     }
-    if (isCaptureDeferred) capturePhoto()
+    if (deferredCapture) requestCapture(deferredCapture)
   })
   settingsStore.subscribe((settings, previousSettings) => {
     if (settings.timerSeconds !== previousSettings.timerSeconds) cancelCountdown()
@@ -105,7 +119,7 @@ export function createCaptureController(
     pressShutter() {
       if (cancelCountdown() || !selectIsShutterEnabled(cameraController.store.getState())) return
       const { timerSeconds } = settingsStore.getState()
-      if (timerSeconds === 0) return capturePhoto()
+      if (timerSeconds === 0) return requestCapture({ isTimed: false })
       stopCountdown = startCountdown({
         durationSeconds: timerSeconds,
         speechOutput: dependencies.speechOutput,
@@ -114,7 +128,7 @@ export function createCaptureController(
           store.setState({ remainingSeconds })
         },
         onComplete() {
-          capturePhoto()
+          requestCapture({ isTimed: true })
           cancelCountdown()
         },
       })
@@ -126,7 +140,7 @@ function selectIsShutterEnabled(state: CameraStoreState): boolean {
   return state.isEnabled && selectIsSessionRequested(state)
 }
 
-/** Null while the camera delivers no frames. */
+/** Null while the camera has no session. */
 function createCaptureRequest(
   {
     settingsStore,
@@ -137,17 +151,19 @@ function createCaptureRequest(
   }: CaptureControllerDependencies,
   isLive: boolean
 ): CaptureRequest | null {
-  const { session, aspect, lens } = cameraController.store.getState()
-  const previewInput = cameraRenderer.getFrameInput()
-  if (!session || !previewInput) return null
+  const { session, aspect, lens, rotationDegrees } = cameraController.store.getState()
+  if (!session) return null
+  const createdAt = new Date()
   return {
     session,
-    previewInput,
+    previewInput: cameraRenderer.getFrameInput(),
+    rotationDegrees,
     isLive,
     captureMode: settingsStore.getState().captureMode,
     metadata: {
       id: crypto.randomUUID(),
-      createdAt: new Date(),
+      createdAt,
+      utcOffsetMinutes: getUtcOffsetMinutes({ createdAt, utcOffsetMinutes: null }),
       filterId: filterController.store.getState().selectedFilterId,
       sceneType: selectSceneType(coachRunner.store.getState()),
       aspect,

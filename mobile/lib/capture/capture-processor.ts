@@ -1,82 +1,79 @@
-import pLimit from 'p-limit'
+import type { CaptureMode } from '@smidge/core/camera/camera-state'
+import type { DeviceRotationDegrees } from '@smidge/core/camera/motion'
+import type { PhotoMetadata } from '@/db/photo-record'
 import type { CameraController } from '@/lib/camera/camera-controller'
 import type { ToastStore } from '@/lib/notices/toast-store'
 import type { PhotoStorage } from '@/lib/photos/photo-storage'
-import type { CameraStill } from '@/lib/services/camera'
-import type { PhotoFiles } from '@/lib/services/photos'
+import { CAPTURE_FAILURE_TOAST_TAG, describeCapture } from '@/lib/photos/save-outcome'
+import type { FrameInput } from '@/lib/rendering/frame-rendering'
+import type { CameraSession, CameraStill } from '@/lib/services/camera'
+import type { Services } from '@/lib/services/services'
 import type { SpeechOutput } from '@/lib/speech/speech-output'
-import type { CaptureRequest } from './capture-request'
-import { addSessionTimeout } from './session-timeout'
-import type { StillRenderer } from './still-renderer'
+import type { StillRenderer } from '@/lib/stills/still-renderer'
 
-/** Resolves when the photo is stored or its failure has been shown. */
-export type CaptureProcessor = (request: CaptureRequest) => Promise<void>
+/** The camera's state at the exposure. No later change affects the photo. */
+export interface CaptureRequest {
+  metadata: PhotoMetadata
+  captureMode: CaptureMode
+  rotationDegrees: DeviceRotationDegrees
+  isLive: boolean
+  session: CameraSession
+  /**
+   * Null if the camera has no GL texture, in which case the photo has no draft. The texture holds
+   * the exposure's frame only until the next `await`.
+   */
+  previewInput: FrameInput | null
+}
 
 export interface CaptureProcessorDependencies {
-  cameraController: Pick<CameraController, 'store' | 'retainSession'>
+  services: Pick<Services, 'photoFileStore'>
+  cameraController: Pick<CameraController, 'retainSession'>
   photoStorage: Pick<PhotoStorage, 'savePhoto'>
   speechOutput: Pick<SpeechOutput, 'suspendSpeech'>
-  stillRenderer: StillRenderer
-  toastStore: Pick<ToastStore, 'showToast'>
+  stillRenderer: Pick<StillRenderer, 'renderDraft'>
+  toastStore: ToastStore
 }
 
 /**
  * Stores the preview frame as a draft while the camera takes the exposure, so the drawer shows a
- * durable photo at once. The full-size still replaces the draft when it has been rendered.
+ * durable photo at once. Resolves when the photo is stored or its failure has been shown.
  */
-export function createCaptureProcessor({
-  cameraController,
-  photoStorage,
-  speechOutput,
-  stillRenderer,
-  toastStore,
-}: CaptureProcessorDependencies): CaptureProcessor {
-  // Drafts encode concurrently, but enter the drawer in the order of the presses.
-  const enqueueDraft = pLimit(1)
-  // Only one full-size image is in memory at a time.
-  const enqueueStill = pLimit(1)
+export async function processCapture(
+  dependencies: CaptureProcessorDependencies,
+  request: CaptureRequest
+): Promise<void> {
+  const { services, cameraController, photoStorage, toastStore } = dependencies
+  const { metadata, captureMode, rotationDegrees, isLive } = request
+  const exposure = takeExposure(dependencies, request)
+  void cameraController.retainSession(exposure)
+  toastStore.dismissToastByTag(CAPTURE_FAILURE_TOAST_TAG)
 
-  function takeExposure({ session, captureMode, isLive }: CaptureRequest): Promise<CameraStill> {
-    if (!isLive || !session.livePhotoRecorder) return session.captureStill(captureMode)
-    const resumeSpeech = speechOutput.suspendSpeech()
-    return session.livePhotoRecorder.captureStill(captureMode).finally(resumeSpeech)
-  }
+  const outcome = await photoStorage.savePhoto({
+    manifest: { metadata, capture: { captureMode, rotationDegrees, isLive } },
+    draft: renderDraft(dependencies, request),
+    exposure,
+  })
+  const toast = describeCapture(outcome, services.photoFileStore)
+  if (toast) toastStore.showToast(toast)
+}
 
-  async function renderDraft(request: CaptureRequest): Promise<Uint8Array | undefined> {
-    try {
-      return await addSessionTimeout(cameraController.store, stillRenderer.renderDraft(request))
-    } catch (error) {
-      console.error(`Encoding the draft of photo ${request.metadata.id} failed`, error)
-      return undefined
-    }
-  }
+function takeExposure(
+  { speechOutput }: CaptureProcessorDependencies,
+  { session, captureMode, isLive }: CaptureRequest
+): Promise<CameraStill> {
+  if (!isLive || !session.livePhotoRecorder) return session.captureStill(captureMode)
+  const resumeSpeech = speechOutput.suspendSpeech()
+  return session.livePhotoRecorder.captureStill(captureMode).finally(resumeSpeech)
+}
 
-  async function renderFiles(request: CaptureRequest, still: CameraStill): Promise<PhotoFiles> {
-    const files = await stillRenderer.renderStill(request, still)
-    const { id, filterId } = request.metadata
-    const { geometry } = request.previewInput
-    try {
-      const pair = await still.renderLivePair?.({ jpegBytes: files.jpegBytes, geometry, filterId })
-      return { ...files, ...pair }
-    } catch (error) {
-      console.error(`Rendering the movie of photo ${id} failed`, error)
-      toastStore.showToast({ text: 'That photo is a still, because its motion wasn’t recorded.' })
-      return files
-    }
-  }
-
-  return async (request) => {
-    const exposure = takeExposure(request)
-    void cameraController.retainSession(exposure)
-
-    const draft = renderDraft(request)
-    await photoStorage.savePhoto({
-      metadata: request.metadata,
-      draftJpegBytes: await enqueueDraft(() => draft),
-      loadFiles: () => enqueueStill(async () => renderFiles(request, await exposure)),
-    })
-
-    const [result] = await Promise.allSettled([exposure])
-    if (result.status === 'fulfilled') result.value.release()
+async function renderDraft(
+  { stillRenderer }: CaptureProcessorDependencies,
+  { previewInput, metadata }: CaptureRequest
+): Promise<Uint8Array | null> {
+  try {
+    return previewInput && (await stillRenderer.renderDraft(previewInput, metadata.filterId))
+  } catch (error) {
+    console.error(`Encoding the draft of photo ${metadata.id} failed`, error)
+    return null
   }
 }

@@ -2,13 +2,18 @@ import pLimit from 'p-limit'
 import type { ToastStore } from '@/lib/notices/toast-store'
 import type { PhotoStorage } from '@/lib/photos/photo-storage'
 import { formatPhotoCount } from '@/lib/photos/photo-text'
+import { describeWorstOutcome, isPhotoSaved, type SaveOutcome } from '@/lib/photos/save-outcome'
 import type { LockScreenService } from '@/lib/services/lock-screen'
 import type { Services } from '@/lib/services/services'
+import { getExifUtcOffsetMinutes, getUtcOffsetMinutes, readExif } from '@/lib/stills/exif'
 import { parseCaptureFileName } from './capture-file-name'
 
 interface ImportDependencies {
-  services: Pick<Services, 'foregroundMonitor' | 'lockStateMonitor' | 'lockScreen'>
-  photoStorage: Pick<PhotoStorage, 'savePhoto'>
+  services: Pick<
+    Services,
+    'foregroundMonitor' | 'lockStateMonitor' | 'lockScreen' | 'photoFileStore'
+  >
+  photoStorage: Pick<PhotoStorage, 'importPhoto'>
   toastStore: ToastStore
 }
 
@@ -19,10 +24,12 @@ interface ImportDependencies {
 export function watchLockedCaptures(dependencies: ImportDependencies): void {
   const { foregroundMonitor, lockStateMonitor, lockScreen } = dependencies.services
   const runExclusive = pLimit(1)
+  // A failed file is retried at each return to the app, but reported once per launch.
+  const failedFileNames = new Set<string>()
 
   function scheduleImport(): void {
     if (!foregroundMonitor.getState().isForeground || lockStateMonitor.getState().isLocked) return
-    runExclusive(importSessions, dependencies).catch(reportFailure)
+    runExclusive(importSessions, dependencies, failedFileNames).catch(reportFailure)
   }
 
   scheduleImport()
@@ -31,36 +38,48 @@ export function watchLockedCaptures(dependencies: ImportDependencies): void {
   lockStateMonitor.subscribe(scheduleImport)
 }
 
-async function importSessions({
-  services: { lockScreen },
-  photoStorage,
-  toastStore,
-}: ImportDependencies): Promise<void> {
-  let importedCount = 0
+async function importSessions(
+  dependencies: ImportDependencies,
+  failedFileNames: Set<string>
+): Promise<void> {
+  const { services, toastStore } = dependencies
+  const outcomes: SaveOutcome[] = []
 
   async function importFile(sessionUri: string, fileName: string): Promise<boolean> {
-    const metadata = parseCaptureFileName(fileName)
-    if (!metadata) return true
-    let isNew = false
-    const isStored = await photoStorage.savePhoto({
-      metadata,
-      loadFiles() {
-        isNew = true
-        return lockScreen.loadPhotoFiles(sessionUri, fileName)
-      },
-    })
-    if (isStored && isNew) importedCount++
-    return isStored
+    const outcome = await importCapture(dependencies, sessionUri, fileName)
+    if (outcome !== 'failed' || !failedFileNames.has(fileName)) outcomes.push(outcome)
+    if (outcome === 'failed') failedFileNames.add(fileName)
+    return outcome !== 'failed'
   }
 
-  for (const sessionUri of await lockScreen.listSessionUris()) {
-    await importSession(lockScreen, sessionUri, importFile).catch(reportFailure)
+  for (const sessionUri of await services.lockScreen.listSessionUris()) {
+    await importSession(services.lockScreen, sessionUri, importFile).catch(reportFailure)
   }
-  // A toast that is showing may report a failed save, which matters more.
-  if (importedCount > 0 && toastStore.getState().toast?.tone !== 'error') {
-    const text = `Added ${formatPhotoCount(importedCount)} from your Lock Screen.`
-    toastStore.showToast({ tone: 'success', text })
+  const importedCount = outcomes.filter(isPhotoSaved).length
+  const faultToast = describeWorstOutcome(outcomes, formatSubject, services.photoFileStore)
+  if (faultToast) toastStore.showToast(faultToast)
+  else if (importedCount > 0) {
+    toastStore.showToast({ tone: 'success', text: `Added ${formatSubject(importedCount)}.` })
   }
+}
+
+function formatSubject(photoCount: number): string {
+  return `${formatPhotoCount(photoCount)} from your Lock Screen`
+}
+
+async function importCapture(
+  { services, photoStorage }: ImportDependencies,
+  sessionUri: string,
+  fileName: string
+): Promise<SaveOutcome> {
+  const metadata = parseCaptureFileName(fileName)
+  if (!metadata) return 'skipped'
+  const jpegBytes = await services.lockScreen.readFile(sessionUri, fileName).catch(reportFailure)
+  if (!jpegBytes) return 'failed'
+  // The phone can have changed its time zone since the capture.
+  const utcOffsetMinutes =
+    getExifUtcOffsetMinutes(readExif(jpegBytes)) ?? getUtcOffsetMinutes(metadata)
+  return photoStorage.importPhoto({ ...metadata, utcOffsetMinutes }, jpegBytes)
 }
 
 async function importSession(

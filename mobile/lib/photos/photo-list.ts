@@ -2,8 +2,7 @@ import { createStore, type StoreApi } from 'zustand'
 import { countListedPhotos, selectPhoto, selectPhotoPage } from '@/db/photo-queries'
 import type { PhotoRecord } from '@/db/photo-record'
 import type { Services } from '@/lib/services/services'
-import type { Photo } from './photo'
-import { resolvePhotoUris } from './photo-paths'
+import { isListed, resolvePhotoUris, type Photo } from './photo'
 import type { RunWithRepository } from './repository-queue'
 
 const MIN_PAGE_SIZE = 120
@@ -25,13 +24,16 @@ export interface PhotoListState {
 export interface PhotoList {
   store: StoreApi<PhotoListState>
   findPhoto(id: string): Photo | undefined
+  /** Returns those of `ids` that are in the loaded pages, newest first. */
+  filterVisibleIds(ids: string[]): string[]
   /** Loads the next page, if there is one. Also retries after a failure. */
   loadNextPage(): Promise<void>
+  loadAllPages(): Promise<void>
   /** Loads pages until they include `id`, unless no visible photo has that id. */
   loadPagesThrough(id: string): Promise<void>
-  insertPhoto(record: PhotoRecord): void
+  insertPhoto(record: PhotoRecord, options: { isNewCapture: boolean }): void
   updatePhoto(record: PhotoRecord): void
-  removePhoto(id: string): void
+  removePhotos(ids: string[]): void
 }
 
 export type PhotoListServices = Pick<
@@ -85,6 +87,14 @@ export function createPhotoList(
     return store.getState().photos.find((photo) => photo.id === id)
   }
 
+  async function loadPagesUntil(isDone: () => boolean): Promise<void> {
+    let loadedCount = -1
+    while (!isDone() && store.getState().photos.length > loadedCount) {
+      loadedCount = store.getState().photos.length
+      await loadNextPage()
+    }
+  }
+
   resetList()
   lockStateMonitor.subscribe(({ isLocked }) => {
     if (isLocked !== (visibility.lockedAtMs !== null)) resetList()
@@ -97,19 +107,19 @@ export function createPhotoList(
   return {
     store,
     findPhoto,
+    filterVisibleIds(ids) {
+      const idSet = new Set(ids)
+      return store.getState().photos.flatMap(({ id }) => (idSet.has(id) ? id : []))
+    },
     loadNextPage,
+    loadAllPages: () => loadPagesUntil(() => !hasNextPage()),
     async loadPagesThrough(id) {
       const record = await runWithRepository(({ database }) => selectPhoto(database, id)).catch(
         reportFailure
       )
-      if (!record || record.state === 'deleting' || record.state === 'deleted') return
-      let loadedCount = -1
-      while (!findPhoto(id) && store.getState().photos.length > loadedCount) {
-        loadedCount = store.getState().photos.length
-        await loadNextPage()
-      }
+      if (record && isListed(record)) await loadPagesUntil(() => findPhoto(id) !== undefined)
     },
-    insertPhoto(record) {
+    insertPhoto(record, { isNewCapture }) {
       const { lockedAtMs } = visibility
       if (lockedAtMs !== null && record.createdAt.getTime() < lockedAtMs) return
       const { photos, totalCount, lastCapturedId } = store.getState()
@@ -120,7 +130,7 @@ export function createPhotoList(
       store.setState({
         photos: isInLaterPage ? photos : [...newerPhotos, photo, ...olderPhotos],
         totalCount: totalCount + 1,
-        lastCapturedId: record.state === 'draft' ? record.id : lastCapturedId,
+        lastCapturedId: isNewCapture ? record.id : lastCapturedId,
       })
       if (store.getState().status === 'failed') void loadNextPage()
     },
@@ -130,12 +140,14 @@ export function createPhotoList(
         photos: photos.map((photo) => (photo.id === record.id ? updatedPhoto : photo)),
       }))
     },
-    removePhoto(id) {
-      if (visibility.lockedAtMs !== null && !findPhoto(id)) return
-      store.setState(({ photos, totalCount }) => ({
-        photos: photos.filter((photo) => photo.id !== id),
-        totalCount: Math.max(0, totalCount - 1),
-      }))
+    removePhotos(ids) {
+      const idSet = new Set(ids)
+      const { photos: previousPhotos, totalCount } = store.getState()
+      const photos = previousPhotos.filter(({ id }) => !idSet.has(id))
+      // The list can have been reset since `ids` were visible.
+      const isLocked = visibility.lockedAtMs !== null
+      const remainingCount = isLocked ? photos.length : Math.max(0, totalCount - ids.length)
+      store.setState({ photos, totalCount: remainingCount })
     },
   }
 }

@@ -1,40 +1,44 @@
 import {
   hasPhotoRecords,
   insertRecoveredPhotos,
-  selectDeletingPhotos,
+  selectDeletingPhotoIds,
   selectPhoto,
   upsertPhoto,
   type RecoveredPhoto,
 } from '@/db/photo-queries'
 import type { StoredFile } from '@/lib/services/photos'
-import { DRAFT_DIRECTORY, getPhotoPaths, isValidPhotoId, ORIGINAL_DIRECTORY } from './photo-paths'
-import { erasePhoto, isDiskFull, readImageSize, type PhotoRepository } from './photo-writes'
+import { readImageSize } from '@/lib/stills/still-edit'
+import { listPendingSaves } from './pending-saves'
+import { DRAFT_DIRECTORY, getPhotoPaths, isValidPhotoId, ORIGINAL_DIRECTORY } from './photo'
+import { erasePhotos, reportWriteFailure, type PhotoRepository } from './photo-writes'
 
 /**
- * Completes the saves and deletions that the last launch left unfinished. It lists the originals
- * only to rebuild a lost index, so its cost does not grow with the number of photo files.
+ * Makes the index agree with the files after a kill. It lists the originals only to rebuild a lost
+ * index, so its cost does not grow with the number of photo files.
  */
 export async function recoverPhotos(repository: PhotoRepository): Promise<void> {
   const { database, fileStore } = repository
+  // `finishSave` completes these, with the metadata of their manifests and their library copies.
+  const pendingIds = (await listPendingSaves(fileStore)).map(({ manifest }) => manifest.metadata.id)
+  const hasNoPendingSave = ({ id }: RecoveredPhoto): boolean => !pendingIds.includes(id)
+
   if (!(await hasPhotoRecords(database))) {
-    const originals = createRecoveredPhotos(
-      await fileStore.listFiles(ORIGINAL_DIRECTORY),
-      'complete'
-    )
-    await insertRecoveredPhotos(database, originals)
+    const files = await fileStore.listFiles(ORIGINAL_DIRECTORY)
+    const originals = createRecoveredPhotos(files, 'complete')
+    await insertRecoveredPhotos(database, originals.filter(hasNoPendingSave))
   }
 
   // A step that fails hides no other photo, and the next launch repeats it.
   function reportFailure(error: unknown): void {
-    if (!isDiskFull(fileStore)) console.error('Recovering a save or a deletion failed', error)
+    reportWriteFailure(fileStore, 'Recovering a draft or a deletion', error)
   }
 
-  for (const { id } of await selectDeletingPhotos(database)) {
-    await erasePhoto(repository, id).catch(reportFailure)
-  }
+  await erasePhotos(repository, await selectDeletingPhotoIds(database)).catch(reportFailure)
   const drafts = createRecoveredPhotos(await fileStore.listFiles(DRAFT_DIRECTORY), 'draft')
   await insertRecoveredPhotos(database, drafts).catch(reportFailure)
-  for (const { id } of drafts) await recoverDraft(repository, id).catch(reportFailure)
+  for (const { id } of drafts.filter(hasNoPendingSave)) {
+    await recoverDraft(repository, id).catch(reportFailure)
+  }
 }
 
 /** A draft without an original is the only copy of its photo, so it is kept. */

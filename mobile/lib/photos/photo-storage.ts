@@ -1,64 +1,109 @@
-import { deletePhoto } from './delete-photo'
+import { createStore, type StoreApi } from 'zustand'
+import { countUncopiedPhotos, selectUncopiedPhotoIds } from '@/db/photo-queries'
+import type { SqlDatabase } from '@/db/sql-database'
+import { deletePhotos } from './delete-photos'
 import { createLibraryCopier } from './library-copier'
-import type { SavePhotoRequest } from './photo'
-import type { PhotoContext, PhotoDependencies } from './photo-context'
+import { LIBRARY_OFFER_TOAST_TAG, watchLibraryOffer, type UncopiedPhotos } from './library-offer'
+import type { PhotoActivity, PhotoContext, PhotoDependencies } from './photo-context'
 import { createPhotoList, type PhotoList } from './photo-list'
+import { createPhotoSaver, type PhotoSaver } from './photo-saver'
 import { createRepositoryQueue } from './repository-queue'
-import { savePhoto } from './save-photo'
+import { isPhotoSaved } from './save-outcome'
 
-/** No command rejects: each shows its own failure. Commands on one photo run in call order. */
-export interface PhotoStorage extends Pick<
-  PhotoList,
-  'store' | 'loadNextPage' | 'loadPagesThrough'
-> {
-  /** Resolves to whether the full-size photo is stored. A repeated `metadata.id` stores nothing. */
-  savePhoto(request: SavePhotoRequest): Promise<boolean>
-  /** Resolves to whether the photo is gone. */
-  deletePhoto(id: string): Promise<boolean>
+const SHARE_TOAST_TAG = 'photo-share'
+
+/** No command rejects. One that takes ids ignores those that are not visible when it is called. */
+export interface PhotoStorage
+  extends
+    Pick<PhotoList, 'store' | 'loadNextPage' | 'loadAllPages' | 'loadPagesThrough'>,
+    Pick<PhotoSaver, 'savePhoto' | 'importPhoto'>,
+    UncopiedPhotos {
+  activityStore: StoreApi<PhotoActivity>
+  /** Resolves to whether the photos are gone. */
+  deletePhotos(ids: string[]): Promise<boolean>
   sharePhoto(id: string): Promise<void>
-  copyToLibrary(id: string): Promise<void>
+  /** Copies each photo that the library does not hold. */
+  copyToLibrary(ids: string[]): Promise<void>
+  cancelLibraryCopies(): void
+  /** Resolves when the automatic copies of the photos saved so far have ended. */
+  waitForLibraryCopies(): Promise<void>
 }
 
 /** Returns at once and opens the index in the background, so the launch never waits for it. */
 export function createPhotoStorage(dependencies: PhotoDependencies): PhotoStorage {
-  const { services, openDatabase } = dependencies
+  const { services, openDatabase, toastStore } = dependencies
   const runWithRepository = createRepositoryQueue(openDatabase, services.photoFileStore)
   const photoList = createPhotoList(runWithRepository, services)
-  const context: PhotoContext = { ...dependencies, photoList, runWithRepository }
-  const libraryCopier = createLibraryCopier(context)
-  const lastCommandById = new Map<string, Promise<unknown>>()
+  const activityStore = createStore<PhotoActivity>(() => ({
+    savingIds: [],
+    copyProgress: null,
+    libraryRevision: 0,
+  }))
+  const deletedIds = new Set<string>()
+  const context = { ...dependencies, activityStore, deletedIds, photoList, runWithRepository }
+  const saver = createPhotoSaver(context, () => void copier.copyPendingPhotos())
+  const copier = createLibraryCopier(context, saver.waitForSave)
 
-  async function enqueueCommand<Result>(
-    id: string,
-    runCommand: () => Promise<Result>
+  /** Resolves to `defaultResult` while the phone is locked. The list reports an unreadable index. */
+  async function queryIndex<Result>(
+    runQuery: (database: SqlDatabase) => Promise<Result>,
+    defaultResult: Result
   ): Promise<Result> {
-    const command = Promise.allSettled([lastCommandById.get(id)]).then(runCommand)
-    lastCommandById.set(id, command)
-    try {
-      return await command
-    } finally {
-      if (lastCommandById.get(id) === command) lastCommandById.delete(id)
-    }
+    if (services.lockStateMonitor.getState().isLocked) return defaultResult
+    return runWithRepository(({ database }) => runQuery(database)).catch(() => defaultResult)
   }
 
+  function copyPhotos(ids: string[]): Promise<void> {
+    toastStore.dismissToastByTag(LIBRARY_OFFER_TOAST_TAG)
+    return copier.copyRequestedPhotos(ids)
+  }
+
+  const getSavingIds = (): string[] => activityStore.getState().savingIds
+  const uncopiedPhotos: UncopiedPhotos = {
+    countUncopiedPhotos: () =>
+      queryIndex((database) => countUncopiedPhotos(database, getSavingIds()), 0),
+    copyUncopiedPhotos: () =>
+      queryIndex((database) => selectUncopiedPhotoIds(database, getSavingIds()), []).then(
+        copyPhotos
+      ),
+  }
+
+  void saver.resumeSaves().then(() => {
+    void copier.copyPendingPhotos()
+    void watchLibraryOffer(dependencies, uncopiedPhotos)
+  })
+  // The user frees space in another app, or by deleting photos here.
+  services.foregroundMonitor.subscribe(({ isForeground }) => {
+    if (isForeground) void saver.resumeSaves()
+  })
+
   return {
+    ...uncopiedPhotos,
+    activityStore,
     store: photoList.store,
     loadNextPage: photoList.loadNextPage,
+    loadAllPages: photoList.loadAllPages,
     loadPagesThrough: photoList.loadPagesThrough,
+    importPhoto: saver.importPhoto,
     async savePhoto(request) {
-      const { id } = request.metadata
-      const saveResult = enqueueCommand(id, () => savePhoto(context, request))
-      // Not awaited, because the copy can wait for a permission prompt.
-      void enqueueCommand(id, async () => {
-        if ((await saveResult) === 'saved') await libraryCopier.copyNewPhoto(id)
-      })
-      return (await saveResult) !== 'failed'
+      const outcome = await saver.savePhoto(request)
+      if (isPhotoSaved(outcome)) void saver.resumeSaves()
+      return outcome
     },
-    deletePhoto: (id) => enqueueCommand(id, () => deletePhoto(context, id)),
-    copyToLibrary: (id) => enqueueCommand(id, () => libraryCopier.copyRequestedPhoto(id)),
+    async deletePhotos(ids) {
+      const visibleIds = photoList.filterVisibleIds(ids)
+      if (visibleIds.length === 0 || !(await deletePhotos(context, visibleIds))) return false
+      // The offer states a number of photos.
+      toastStore.dismissToastByTag(LIBRARY_OFFER_TOAST_TAG)
+      void saver.resumeSaves()
+      return true
+    },
+    // The oldest photo comes first, so that the library receives them in capture order.
+    copyToLibrary: (ids) => copyPhotos(photoList.filterVisibleIds(ids).reverse()),
+    cancelLibraryCopies: copier.cancelRequestedCopies,
+    waitForLibraryCopies: copier.copyPendingPhotos,
     async sharePhoto(id) {
-      // Waits for the full-size file, but an open share sheet blocks no later command.
-      await lastCommandById.get(id)
+      await saver.waitForSave(id)
       await sharePhoto(context, id)
     },
   }
@@ -70,15 +115,14 @@ async function sharePhoto(
 ): Promise<void> {
   const photo = photoList.findPhoto(id)
   if (!photo) return
+  toastStore.dismissToastByTag(SHARE_TOAST_TAG)
   try {
     // The share sheet shows the owner's contacts and apps.
     if (lockStateMonitor.getState().isLocked && !(await lockStateMonitor.requestUnlock())) return
     await shareService.sharePhoto({ imageUri: photo.localUri, movieUri: photo.movieUri })
   } catch (error) {
     console.error(`Sharing photo ${id} failed`, error)
-    toastStore.showToast({
-      tone: 'error',
-      text: 'That photo couldn’t be shared. Please try again.',
-    })
+    const text = 'That photo couldn’t be shared. Please try again.'
+    toastStore.showToast({ tag: SHARE_TOAST_TAG, tone: 'error', text })
   }
 }

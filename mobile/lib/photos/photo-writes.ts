@@ -1,10 +1,13 @@
-import type { PixelSize } from '@smidge/core/geometry/types'
-import { imageDimensionsFromData } from 'image-dimensions'
-import { markPhotoDeleted, upsertPhoto } from '@/db/photo-queries'
+import { markPhotosDeleted, markPhotosDeleting, upsertPhoto } from '@/db/photo-queries'
 import type { PhotoMetadata, PhotoRecord } from '@/db/photo-record'
 import type { SqlDatabase } from '@/db/sql-database'
-import type { PhotoFiles, PhotoFileStore } from '@/lib/services/photos'
-import { getPhotoPaths } from './photo-paths'
+import type { PhotoFileStore } from '@/lib/services/photos'
+import { readImageSize } from '@/lib/stills/still-edit'
+import type { RenderedPhoto } from '@/lib/stills/still-renderer'
+import { getPhotoPaths } from './photo'
+
+const MAX_PHOTO_BYTES = 50_000_000
+const ERASE_BATCH_SIZE = 25
 
 /** The photo files and their index. */
 export interface PhotoRepository {
@@ -26,56 +29,76 @@ export async function writeDraft(
   return record
 }
 
+/** One statement completes the record and queues its library copy, so a kill cannot part them. */
 export async function writeCompletePhoto(
   { database, fileStore }: PhotoRepository,
   metadata: PhotoMetadata,
-  { jpegBytes, thumbnailJpegBytes, movieBytes }: PhotoFiles
+  { jpegBytes, thumbnailJpegBytes, movieBytes, filterId }: RenderedPhoto,
+  isCopyPending: boolean
 ): Promise<PhotoRecord> {
-  const record = { ...createRecord(metadata, 'complete', jpegBytes), isLive: Boolean(movieBytes) }
+  const isLive = Boolean(movieBytes)
+  const record = { ...createRecord(metadata, 'complete', jpegBytes), filterId, isLive }
   const { original, thumbnail, movie } = getPhotoPaths(record.id)
-  await deleteFilesOnError(fileStore, [original, thumbnail, movie], async () => {
-    if (movieBytes) await fileStore.writeFile(movie, movieBytes)
-    await fileStore.writeFile(thumbnail, thumbnailJpegBytes)
-    // Written last, so that recovery can take its presence as proof of the other files.
-    await fileStore.writeFile(original, jpegBytes)
-    await upsertPhoto(database, record)
+  // The original is last, so that recovery can take its presence as proof of the other files.
+  const bytesByPath = {
+    [movie]: movieBytes,
+    [thumbnail]: thumbnailJpegBytes,
+    [original]: jpegBytes,
+  }
+  await deleteFilesOnError(fileStore, Object.keys(bytesByPath), async () => {
+    for (const [path, bytes] of Object.entries(bytesByPath)) {
+      // An interrupted attempt can have left a file that this one does not have.
+      if (bytes) await fileStore.writeFile(path, bytes)
+      else await fileStore.deleteFile(path)
+    }
+    await upsertPhoto(database, record, isCopyPending)
   })
   return record
 }
 
-/** Records the deletion durably, after which `erasePhoto` or the next launch completes it. */
+/** Records the deletion durably, after which `erasePhotos` or the next launch completes it. */
 export async function beginDeletion(
   { database, fileStore }: PhotoRepository,
-  record: PhotoRecord
+  ids: string[]
 ): Promise<void> {
-  const deletingRecord: PhotoRecord = { ...record, state: 'deleting' }
   try {
-    await upsertPhoto(database, deletingRecord)
+    await markPhotosDeleting(database, ids)
   } catch (error) {
     if (!isDiskFull(fileStore)) throw error
     // SQLite needs space for its journal, and deleting a photo is how the user frees some.
-    await deleteFiles(fileStore, Object.values(getPhotoPaths(record.id)))
-    await upsertPhoto(database, deletingRecord)
+    await deleteFiles(fileStore, listPhotoPaths(ids))
+    await markPhotosDeleting(database, ids)
   }
 }
 
-export async function erasePhoto(
+export async function erasePhotos(
   { database, fileStore }: PhotoRepository,
-  id: string
+  ids: string[]
 ): Promise<void> {
-  await deleteFiles(fileStore, Object.values(getPhotoPaths(id)))
-  await markPhotoDeleted(database, id)
+  // A phone deletes files synchronously, and the index write between batches yields the thread.
+  for (let index = 0; index < ids.length; index += ERASE_BATCH_SIZE) {
+    const batchIds = ids.slice(index, index + ERASE_BATCH_SIZE)
+    await deleteFiles(fileStore, listPhotoPaths(batchIds))
+    await markPhotosDeleted(database, batchIds)
+  }
 }
 
 /** Out-of-space errors differ by platform, so a failed write is classified by the free space. */
 export function isDiskFull(fileStore: PhotoFileStore): boolean {
-  const largestPhotoBytes = 50_000_000
-  return fileStore.getAvailableBytes() < largestPhotoBytes
+  return fileStore.getAvailableBytes() < MAX_PHOTO_BYTES
 }
 
-export function readImageSize(imageBytes: Uint8Array): PixelSize | null {
-  const dimensions = imageDimensionsFromData(imageBytes)
-  return dimensions ? { width: dimensions.width, height: dimensions.height } : null
+/** A full disk is an expected state with its own message, so it is not logged. */
+export function reportWriteFailure(
+  fileStore: PhotoFileStore,
+  operationName: string,
+  error: unknown
+): void {
+  if (!isDiskFull(fileStore)) console.error(`${operationName} failed`, error)
+}
+
+function listPhotoPaths(ids: string[]): string[] {
+  return ids.flatMap((id) => Object.values(getPhotoPaths(id)))
 }
 
 function createRecord(

@@ -1,11 +1,9 @@
-import { GLView } from 'expo-gl'
 import { router } from 'expo-router'
 import { openDatabase } from '@/db/open-database'
 import { watchSignInExpiry } from '@/lib/account/watch-sign-in-expiry'
 import { loadBillingController, type BillingController } from '@/lib/billing/billing-controller'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
 import { createCaptureController, type CaptureController } from '@/lib/capture/capture-controller'
-import { createStillRenderer } from '@/lib/capture/still-renderer'
 import { loadCoachRunner, type CoachRunner } from '@/lib/coaching/coach-runner'
 import { loadLut } from '@/lib/filter-catalog/catalog'
 import { loadFilterController, type FilterController } from '@/lib/filters/filter-controller'
@@ -18,6 +16,7 @@ import { createPhotoStorage, type PhotoStorage } from '@/lib/photos/photo-storag
 import { createCameraRenderer, type CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
 import { createSpeechOutput, watchToasts, type SpeechOutput } from '@/lib/speech/speech-output'
+import { createStillRenderer } from '@/lib/stills/still-renderer'
 import { loadSupportController, type SupportController } from '@/lib/support/support-controller'
 import { createVoiceController, type VoiceController } from '@/lib/voice/voice-controller'
 import { loadBaseRuntime, type BaseRuntime } from './base-runtime'
@@ -59,7 +58,13 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     coachRunner,
     cameraRenderer,
   })
-  const photoStorage = createPhotoStorage({ ...baseRuntime, planStore, openDatabase })
+  const stillRenderer = createStillRenderer(services, loadLut)
+  const photoStorage = createPhotoStorage({
+    ...baseRuntime,
+    planStore,
+    stillRenderer,
+    openDatabase,
+  })
   watchLockedCaptures({ ...baseRuntime, photoStorage })
   const captureController = createCaptureController({
     ...baseRuntime,
@@ -69,11 +74,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     filterController,
     speechOutput,
     photoStorage,
-    stillRenderer: createStillRenderer({
-      services,
-      loadLut,
-      createGlContext: GLView.createContextAsync,
-    }),
+    stillRenderer,
   })
   const voiceController = createVoiceController({
     ...baseRuntime,

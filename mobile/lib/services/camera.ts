@@ -35,7 +35,7 @@ export interface CameraSession {
   setExposureBias(exposureBiasEv: number): Promise<void>
   /** Focuses and meters at `sensorPoint`, as far as the lens supports each; null restores automatic. */
   setFocusPoint(sensorPoint: NormalizedPoint | null): Promise<void>
-  /** Resolves once the exposure is taken. Overlapping calls are queued and resolve in order. */
+  /** Resolves once the still's file is written. Overlapping calls are queued and resolve in order. */
   captureStill(captureMode: CaptureMode): Promise<CameraStill>
 }
 
@@ -61,13 +61,13 @@ export interface LivePair {
 
 /** One exposure. It stays valid after its session ends, until it is released. */
 export interface CameraStill {
-  /**
-   * Does the slow work of developing the exposure, at no more than the context's
-   * `MAX_TEXTURE_SIZE`. The caller releases both the texture and the still.
-   */
-  openTexture(gl: ExpoWebGLRenderingContext): Promise<SensorTexture>
+  /** A JPEG file of the whole sensor image, never mirrored. The receiver may move the file. */
+  uri: string
+  /** The clockwise rotation that takes the image, after its EXIF orientation, to sensor space. */
+  rotationDegrees: number
   /** Crops and filters the movie like the still, and marks the two as one Live Photo. */
   renderLivePair?(request: LivePairRequest): Promise<LivePair>
+  /** Deletes the files that were not moved. */
   release(): void
 }
 

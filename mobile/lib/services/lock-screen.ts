@@ -1,5 +1,4 @@
 import type { Unsubscribe } from './device'
-import type { PhotoFiles } from './photos'
 
 /**
  * The system's camera shortcuts, and the photos of the iOS locked camera extension. Each launch of
@@ -8,8 +7,7 @@ import type { PhotoFiles } from './photos'
 export interface LockScreenService {
   listSessionUris(): Promise<string[]>
   listFileNames(sessionUri: string): Promise<string[]>
-  /** Both JPEGs have upright pixels. */
-  loadPhotoFiles(sessionUri: string, fileName: string): Promise<PhotoFiles>
+  readFile(sessionUri: string, fileName: string): Promise<Uint8Array>
   /** Deletes the session's directory. */
   invalidateSession(sessionUri: string): Promise<void>
   /** The system can deliver a session after the app has opened. */

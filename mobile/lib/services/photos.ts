@@ -1,11 +1,8 @@
+import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ComponentType } from 'react'
 
-export interface PhotoFiles {
-  jpegBytes: Uint8Array
-  thumbnailJpegBytes: Uint8Array
-  /** The movie of a Live Photo. */
-  movieBytes?: Uint8Array
-}
+/** `PhotoFileStore.openStore` empties it. */
+export const TEMPORARY_DIRECTORY = 'photos/temporary'
 
 export interface StoredFile {
   name: string
@@ -20,6 +17,8 @@ export interface PhotoFileStore {
   getFileUri(path: string): string
   /** Atomic: `path` never holds a part of `bytes`. Creates missing directories. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>
+  /** Atomically moves the cache file at `sourceUri` to `path`. It needs no free space. */
+  moveFile(sourceUri: string, path: string): Promise<void>
   readFile(path: string): Promise<Uint8Array>
   hasFile(path: string): Promise<boolean>
   /** Resolves if the file does not exist. */
@@ -35,15 +34,21 @@ export interface PhotoUris {
   movieUri: string | null
 }
 
-/** `missing` also covers an asset that limited library access hides from the app. */
-export type AssetDeletionResult = 'deleted' | 'refused' | 'missing'
+/** What identifies the asset that was made from a photo's file. */
+export interface AssetQuery extends PixelSize {
+  fileName: string
+  createdAt: Date
+}
 
-/** The system photo library. Both methods need the `photoLibrary` permission. */
+/** The system photo library. Every method needs the `photoLibrary` permission. */
 export interface PhotoLibrary {
-  /** Copies the files into the library and returns the asset id. */
+  /** Copies the files into the library, dated by the image's EXIF, and returns the asset id. */
   addAsset(uris: PhotoUris): Promise<string>
-  /** Shows the system's confirmation, unless the asset is missing. */
-  deleteAsset(assetId: string): Promise<AssetDeletionResult>
+  /** False also for an asset that limited library access hides from the app. */
+  hasAsset(assetId: string): Promise<boolean>
+  findAsset(query: AssetQuery): Promise<string | null>
+  /** Shows one system confirmation for all of `assetIds`. */
+  deleteAssets(assetIds: string[]): Promise<'accepted' | 'refused'>
 }
 
 export interface ShareService {

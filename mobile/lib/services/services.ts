@@ -11,6 +11,7 @@ import type {
   ScreenReader,
   TokenStore,
 } from './device'
+import type { ImageProcessor } from './image-processor'
 import type { LockScreenService } from './lock-screen'
 import type { LivePhotoService, PhotoFileStore, PhotoLibrary, ShareService } from './photos'
 import type { Voice } from './voice'
@@ -24,6 +25,7 @@ export interface Services {
   fetch(url: string, init: RequestInit): Promise<Response>
   foregroundMonitor: ForegroundMonitor
   haptics: Haptics
+  imageProcessor: ImageProcessor
   jpegEncoder: JpegEncoder
   livePhoto: LivePhotoService
   lockScreen: LockScreenService

@@ -12,7 +12,6 @@ import { IOS_CAMERA } from './camera-fixtures'
 
 const fileUris = vi.hoisted(() => new Set<string>())
 vi.mock('react-native', () => import('./fake-react-native'))
-vi.mock('expo-image-manipulator', () => ({}))
 vi.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
   File: class {

@@ -3,22 +3,15 @@ import { INITIAL_COACH_STATE } from '@smidge/core/coaching/machine/coach-state'
 import { afterEach, beforeEach, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { createCaptureController } from '@/lib/capture/capture-controller'
-import type { CaptureRequest } from '@/lib/capture/capture-request'
 import type { FilterState } from '@/lib/filters/filter-controller'
-import type { SavePhotoRequest } from '@/lib/photos/photo'
-import type { CameraStill } from '@/lib/services/camera'
-import type { PhotoFiles } from '@/lib/services/photos'
 import type { Settings } from '@/lib/settings/settings'
-import { createSpeechOutput } from '@/lib/speech/speech-output'
+import { createSpeechOutput, watchToasts } from '@/lib/speech/speech-output'
 import { createCameraFixture } from '../camera/camera-fixture'
 
 export const EXPOSURE_DURATION_MS = 300
 export const MOVIE_DURATION_MS = 1_500
-const RENDER_DURATION_MS = 500
+const SAVE_DURATION_MS = 500
 const UTTERANCE_DURATION_MS = 400
-
-export const STILL_FILES = { jpegBytes: Uint8Array.of(1), thumbnailJpegBytes: Uint8Array.of(2) }
-export const LIVE_PAIR = { jpegBytes: Uint8Array.of(3), movieBytes: Uint8Array.of(4) }
 
 beforeEach(() => void vi.useFakeTimers())
 afterEach(() => void vi.useRealTimers().restoreAllMocks())
@@ -31,39 +24,38 @@ export function resolveAfter<Value>(delayMs: number, value?: Value) {
 export function createCaptureFixture(settings: Partial<Settings> = {}) {
   const { controller: cameraController, openSession, ...camera } = createCameraFixture()
   camera.settingsStore.setState(settings)
-  const still = { openTexture: vi.fn(), release: vi.fn() }
-  const liveStill = { ...still, renderLivePair: vi.fn(async () => LIVE_PAIR) }
+  const still = { uri: 'still.jpg' }
+  const liveStill = { ...still, renderLivePair: vi.fn() }
   const voice = {
     speakText: vi.fn((_text: string) => resolveAfter(UTTERANCE_DURATION_MS)),
     stopSpeaking: vi.fn(),
   }
   const screenReader = createStore(() => ({ isEnabled: false }))
-  const savedPhotos: (SavePhotoRequest & { files?: PhotoFiles })[] = []
+  const savedPhotos = []
 
   const dependencies = {
     ...camera,
     cameraController,
-    services: { haptics: { playPattern: vi.fn() } },
+    services: {
+      haptics: { playPattern: vi.fn() },
+      photoFileStore: { getAvailableBytes: vi.fn(() => Infinity) },
+    },
     cameraRenderer: { getFrameInput: vi.fn(() => ({ geometry: camera.getState() }) as never) },
     coachRunner: { store: createStore(() => INITIAL_COACH_STATE), notifyCapture: vi.fn() },
     filterController: {
       store: createStore<FilterState>(() => ({ selectedFilterId: null, stripItems: [] })),
     },
     speechOutput: createSpeechOutput({ ...camera, services: { voice, screenReader } as never }),
-    stillRenderer: {
-      renderDraft: vi.fn(async (): Promise<Uint8Array> => Uint8Array.of(0)),
-      renderStill: vi.fn((_request: CaptureRequest, _still: CameraStill) =>
-        resolveAfter(RENDER_DURATION_MS, STILL_FILES)
-      ),
-    },
+    stillRenderer: { renderDraft: vi.fn(async () => Uint8Array.of(0)) },
     photoStorage: {
-      async savePhoto(request: SavePhotoRequest) {
-        const index = savedPhotos.push(request) - 1
-        savedPhotos[index].files = await request.loadFiles().catch(() => undefined)
-        return Boolean(savedPhotos[index].files)
-      },
+      savePhoto: vi.fn(async ({ manifest, draft, exposure }) => {
+        savedPhotos.push({ ...manifest, draft: await draft, still: await exposure })
+        return resolveAfter(SAVE_DURATION_MS, 'saved')
+      }),
+      waitForLibraryCopies: async () => {},
     },
   }
+  watchToasts(camera.toastStore, dependencies.speechOutput)
   const controller = createCaptureController(dependencies)
 
   function startSession(captureModes: CaptureMode[] | null = ['quality']) {

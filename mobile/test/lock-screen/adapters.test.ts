@@ -4,45 +4,11 @@ import { createLockStateMonitor } from '@/adapters/lock-screen/lock-state-monito
 import { systemLockScreen } from '@/adapters/lock-screen/system-lock-screen'
 import { lockScreenModule } from '@/modules/lock-screen'
 
-const images = vi.hoisted(() => ({ sourceSize: null, sizeByUri: new Map(), openObjectCount: 0 }))
-
 vi.mock('react-native', () => ({ Platform: {} }))
 vi.mock('@/modules/lock-screen', () => ({
   lockScreenModule: { getKeyguardState: vi.fn(), dismissKeyguard: vi.fn(), addListener: vi.fn() },
 }))
-vi.mock('expo-file-system', () => ({
-  File: class {
-    constructor(...segments) {
-      this.uri = segments.join('')
-    }
-    bytes = async () => images.sizeByUri.get(this.uri)
-    delete = () => images.sizeByUri.delete(this.uri)
-  },
-}))
-vi.mock('expo-image-manipulator', () => {
-  function createSharedObject(members) {
-    images.openObjectCount++
-    return { ...members, release: () => images.openObjectCount-- }
-  }
-
-  function createImage(size) {
-    const uri = `file:///cache/${crypto.randomUUID()}.jpg`
-    async function saveAsync() {
-      images.sizeByUri.set(uri, size)
-      return { uri }
-    }
-    return createSharedObject({ ...size, saveAsync })
-  }
-
-  function createManipulatorContext() {
-    let size = images.sourceSize
-    return createSharedObject({
-      resize: (nextSize) => (size = nextSize),
-      renderAsync: async () => createImage(size),
-    })
-  }
-  return { ImageManipulator: { manipulate: createManipulatorContext } }
-})
+vi.mock('expo-file-system', () => ({}))
 
 beforeEach(() => {
   vi.resetAllMocks()
@@ -96,19 +62,6 @@ describe('createLockStateMonitor', () => {
 describe('systemLockScreen', () => {
   it('lists no sessions on Android', async () => {
     expect(await systemLockScreen.listSessionUris()).toEqual([])
-  })
-
-  it.each([
-    [{ width: 3024, height: 4032 }, { height: 540 }],
-    [{ width: 4032, height: 3024 }, { width: 540 }],
-  ])('resizes %o to %o and leaves no file or native image', async (sourceSize, thumbnailSize) => {
-    images.sourceSize = sourceSize
-    expect(await systemLockScreen.loadPhotoFiles('file:///session/', 'photo.jpg')).toEqual({
-      jpegBytes: sourceSize,
-      thumbnailJpegBytes: thumbnailSize,
-    })
-    expect(images.sizeByUri.size).toBe(0)
-    expect(images.openObjectCount).toBe(0)
   })
 })
 

@@ -1,7 +1,8 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { parseCaptureFileName } from '@/lib/lock-screen/capture-file-name'
 import { watchLockedCaptures } from '@/lib/lock-screen/capture-import'
-import { PHOTO_FILES, readFileAtUri } from '../photos/photo-fixtures'
+import { addCaptureTime, replaceExif } from '@/lib/stills/exif'
+import { readWidthAtUri, STILL_JPEG } from '../photos/photo-fixtures'
 import { createTestDevice, launchApp } from '../photos/test-device'
 import { flushPromises } from '../support/flush-promises'
 
@@ -49,8 +50,8 @@ describe('watchLockedCaptures', () => {
         }))
       )
       for (const { localUri, thumbnailUri } of photos) {
-        expect(readFileAtUri(device, localUri)).toBe(PHOTO_FILES.jpegBytes)
-        expect(readFileAtUri(device, thumbnailUri)).toBe(PHOTO_FILES.thumbnailJpegBytes)
+        expect(readWidthAtUri(device, localUri)).toBe(300)
+        expect(device.readUri(thumbnailUri)).toBeDefined()
       }
       expect(sessions.size).toBe(0)
     }
@@ -65,7 +66,7 @@ describe('watchLockedCaptures', () => {
     startImport(app, sessions).invalidateSession.mockRejectedValue(new Error('Interrupted'))
     await flushPromises()
     expect(app.getToastText()).toBe('Added 2 photos from your Lock Screen.')
-    await app.deletePhoto(createId(0))
+    await app.deletePhotos([createId(0)])
 
     const nextApp = await launchAndImport(app.device, sessions)
     expect(nextApp.getPhotoIds()).toEqual([createId(1)])
@@ -76,8 +77,8 @@ describe('watchLockedCaptures', () => {
 
   it('keeps a session that did not fit on the disk, and retries in the next foreground', async () => {
     const sessions = createSessions([0, 1])
-    const app = await launchAndImport(createTestDevice({ maxFileCount: 3 }), sessions)
-    expect(app.getPhotoIds()).toEqual([createId(0)])
+    const app = await launchAndImport(createTestDevice({ maxFileCount: 1 }), sessions)
+    expect(app.getPhotoIds()).toEqual([])
     expect(app.getToastText()).toContain('storage is full')
     expect(sessions.size).toBe(1)
 
@@ -86,6 +87,36 @@ describe('watchLockedCaptures', () => {
     await flushPromises()
     expect(app.getPhotoIds()).toEqual([createId(1), createId(0)])
     expect(sessions.size).toBe(0)
+  })
+
+  it.each([
+    [
+      'has no image header',
+      (_app, { readFile }) => readFile.mockResolvedValue(new Uint8Array(9)),
+      0,
+    ],
+    ['cannot be read', (_app, { readFile }) => readFile.mockRejectedValue('I/O error'), 0],
+    ['cannot be decoded', (app) => app.stillRenderer.renderStill.mockRejectedValue('Corrupt'), 1],
+  ])('reports a file that %s once', async (_name, injectFault, expectedPhotoCount) => {
+    vi.spyOn(console, 'error').mockReturnValue()
+    const app = await launchApp()
+    injectFault(app, startImport(app, createSessions([0])))
+    await flushPromises()
+    expect(app.getToastText()).toMatch(/^1 photo from your Lock Screen .*n’t/)
+    expect(app.getPhotos()).toHaveLength(expectedPhotoCount)
+
+    app.toastStore.dismissToast()
+    app.services.foregroundMonitor.setState({ isForeground: true })
+    await flushPromises()
+    expect(app.getToastText()).toBeUndefined()
+  })
+
+  it('takes utcOffsetMinutes from the file’s EXIF', async () => {
+    const app = await launchApp()
+    const exif = addCaptureTime({}, { createdAt: new Date(), utcOffsetMinutes: -210 })
+    startImport(app, createSessions([0])).readFile.mockResolvedValue(replaceExif(STILL_JPEG, exif))
+    await flushPromises()
+    expect(app.getPhotos()).toMatchObject([{ utcOffsetMinutes: -210 }])
   })
 
   it('imports the other sessions when one cannot be listed', async () => {
@@ -101,9 +132,9 @@ describe('watchLockedCaptures', () => {
   it('keeps a session that received a file during the import', async () => {
     const sessions = createSessions([0])
     const lockScreen = startImport(await launchApp(), sessions)
-    lockScreen.loadPhotoFiles.mockImplementationOnce(async () => {
+    lockScreen.readFile.mockImplementationOnce(async () => {
       sessions.get('session-0').push(createFileName(1))
-      return PHOTO_FILES
+      return STILL_JPEG
     })
     await flushPromises()
     expect(sessions.get('session-0')).toHaveLength(2)
@@ -121,7 +152,7 @@ describe('watchLockedCaptures', () => {
     notifySessionsChange()
     await flushPromises()
     expect(app.getToastText()).toBe('Added 1 photo from your Lock Screen.')
-    expect(lockScreen.loadPhotoFiles).toHaveBeenCalledOnce()
+    expect(lockScreen.readFile).toHaveBeenCalledOnce()
     expect(lockScreen.invalidateSession).toHaveBeenCalledExactlyOnceWith('late-session')
   })
 
@@ -146,7 +177,7 @@ function startImport(app, sessions) {
   const lockScreen = {
     listSessionUris: async () => [...sessions.keys()],
     listFileNames: vi.fn(async (sessionUri) => [...sessions.get(sessionUri)]),
-    loadPhotoFiles: vi.fn(async () => PHOTO_FILES),
+    readFile: vi.fn(async () => STILL_JPEG),
     invalidateSession: vi.fn(async (sessionUri) => void sessions.delete(sessionUri)),
     subscribeToSessions: vi.fn(),
   }

@@ -1,36 +1,69 @@
 import sharp from 'sharp'
 import { vi } from 'vitest'
-import { getPhotoPaths } from '@/lib/photos/photo-paths'
+import { getPhotoPaths } from '@/lib/photos/photo'
+import { readImageSize } from '@/lib/stills/still-edit'
 import { flushPromises } from '../support/flush-promises'
 import { createTestDevice, launchApp } from './test-device'
 
 export const DRAFT_JPEG = await createJpeg(30, 40)
-export const ORIGINAL_JPEG = await createJpeg(300, 400)
-export const PHOTO_FILES = { jpegBytes: ORIGINAL_JPEG, thumbnailJpegBytes: await createJpeg(9, 12) }
+export const STILL_JPEG = await createJpeg(300, 400)
 
-/** A save without a draft, as the Lock Screen import makes. */
-export function createImportRequest(id: string, { createdAt = new Date(), isLive = false } = {}) {
-  const movieBytes = isLive ? new Uint8Array([1, 2, 3]) : undefined
+export function createMetadata(id: string, createdAt = new Date()) {
+  const settings = { filterId: 'biscuit', aspect: '3:4', lens: 'front', sceneType: 'pet' }
+  return { id, createdAt, utcOffsetMinutes: 330, ...settings }
+}
+
+/** Writes a still to the device's cache, as its camera does. */
+export function createStill(device, { jpegBytes = STILL_JPEG, isLive = false } = {}) {
+  const uri = `file:///cache/${crypto.randomUUID()}.jpg`
+  device.cacheBytesByUri.set(uri, jpegBytes)
+  const renderLivePair = vi.fn(async (request) => ({
+    jpegBytes: request.jpegBytes,
+    movieBytes: Uint8Array.of(1, 2, 3),
+  }))
   return {
-    metadata: {
-      id,
-      createdAt,
-      filterId: 'biscuit',
-      aspect: '3:4',
-      lens: 'front',
-      sceneType: 'pet',
-    },
-    loadFiles: vi.fn(async () => ({ ...PHOTO_FILES, movieBytes })),
+    uri,
+    rotationDegrees: 90,
+    release: () => void device.cacheBytesByUri.delete(uri),
+    ...(isLive && { renderLivePair }),
   }
 }
 
-export function createCaptureRequest(id: string, options = {}) {
-  return { ...createImportRequest(id, options), draftJpegBytes: DRAFT_JPEG }
+export function capturePhoto(app, id: string, { createdAt, isLive = false, ...overrides } = {}) {
+  return app.savePhoto({
+    manifest: {
+      metadata: createMetadata(id, createdAt),
+      capture: { captureMode: 'quality', rotationDegrees: 270, isLive },
+    },
+    draft: overrides.draft ?? Promise.resolve(DRAFT_JPEG),
+    exposure: overrides.exposure ?? flushPromises().then(() => createStill(app.device, { isLive })),
+  })
 }
 
-export async function launchWithPhotos(ids: string[], deviceOverrides = {}, requestOptions = {}) {
+/** Resolves once the still is being rendered, to the function that lets the save finish. */
+export async function startSlowSave(app, id: string) {
+  const resumeRendering = blockNextCall(app.stillRenderer.renderStill)
+  const outcome = capturePhoto(app, id)
+  await vi.waitUntil(() => resumeRendering.isBlocked, { interval: 1 })
+  return () => resumeRendering().then(() => outcome)
+}
+
+/** Delays the next call of `mock` until the returned function is called. */
+export function blockNextCall(mock) {
+  const implementation = mock.getMockImplementation()
+  let unblock
+  const resumeCall = () => (unblock(), flushPromises())
+  mock.mockImplementationOnce(async (...parameters) => {
+    resumeCall.isBlocked = true
+    await new Promise((resolve) => (unblock = resolve))
+    return implementation(...parameters)
+  })
+  return resumeCall
+}
+
+export async function launchWithPhotos(ids: string[], deviceOverrides = {}, captureOptions = {}) {
   const app = await launchApp(createTestDevice(deviceOverrides))
-  for (const id of ids) await app.savePhoto(createCaptureRequest(id, requestOptions))
+  for (const id of ids) await capturePhoto(app, id, captureOptions)
   await flushPromises()
   return app
 }
@@ -39,17 +72,21 @@ export async function launchWithPhotos(ids: string[], deviceOverrides = {}, requ
 export function createDeviceWithFiles(photoCount: number, overrides = {}) {
   const device = createTestDevice(overrides)
   for (let index = 0; index < photoCount; index++) {
-    const file = { bytes: ORIGINAL_JPEG, modifiedAtMs: 1_000_000 - index }
+    const file = { bytes: STILL_JPEG, modifiedAtMs: 1_000_000 - index }
     device.fileByPath.set(getPhotoPaths(`photo-${index}`).original, file)
   }
   return device
 }
 
-export function readFileAtUri(device, uri: string) {
-  return device.fileByPath.get(uri.replace(`${device.documentsUri}/`, ''))?.bytes
+export function readWidthAtUri(device, uri: string) {
+  return readImageSize(device.readUri(uri)).width
 }
 
-function createJpeg(width: number, height: number) {
+export function listAssetFileNames(device) {
+  return [...device.assetById.values()].map(({ fileName }) => fileName)
+}
+
+export function createJpeg(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'grey' } })
     .jpeg()
     .toBuffer()

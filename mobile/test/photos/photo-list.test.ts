@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest'
-import { DRAFT_DIRECTORY } from '@/lib/photos/photo-paths'
+import { ORIGINAL_DIRECTORY } from '@/lib/photos/photo'
 import { flushPromises } from '../support/flush-promises'
-import { createCaptureRequest, createDeviceWithFiles, createImportRequest } from './photo-fixtures'
+import { capturePhoto, createDeviceWithFiles, createMetadata, STILL_JPEG } from './photo-fixtures'
 import { launchApp } from './test-device'
 
 describe('paging', () => {
@@ -12,7 +12,7 @@ describe('paging', () => {
 
     expect(app.store.getState().totalCount).toBe(10_000)
     expect(app.getPhotos()).toHaveLength(120)
-    expect(app.services.photoFileStore.listFiles.mock.calls).toEqual([[DRAFT_DIRECTORY]])
+    expect(app.services.photoFileStore.listFiles).not.toHaveBeenCalledWith(ORIGINAL_DIRECTORY)
 
     await app.loadNextPage()
     for (const [sql, parameters] of querySpy.mock.calls.filter(([sql]) => sql.includes('WHERE'))) {
@@ -23,9 +23,9 @@ describe('paging', () => {
 
   it('lists each photo once when photos are added and deleted between pages', async () => {
     const app = await launchApp(createDeviceWithFiles(300))
-    await app.savePhoto(createCaptureRequest('newest'))
-    await app.savePhoto(createImportRequest('oldest', { createdAt: new Date(1) }))
-    await app.deletePhoto('photo-119')
+    await capturePhoto(app, 'newest')
+    await app.importPhoto(createMetadata('oldest', new Date(1)), STILL_JPEG)
+    await app.deletePhotos(['photo-119'])
     await Promise.all([app.loadNextPage(), app.loadNextPage(), app.loadNextPage()])
 
     const seededIds = Array.from({ length: 300 }, (_, index) => `photo-${index}`)
@@ -52,16 +52,17 @@ describe('while the phone is locked', () => {
     const listedIds = new Set(app.getPhotoIds())
     app.store.subscribe(({ photos }) => photos.forEach(({ id }) => listedIds.add(id)))
 
-    await app.savePhoto(createCaptureRequest('new'))
-    await app.savePhoto(createImportRequest('imported', { createdAt: new Date(2_000_000) }))
+    await capturePhoto(app, 'new')
+    await app.importPhoto(createMetadata('imported', new Date(2_000_000)), STILL_JPEG)
     expect(app.store.getState().totalCount).toBe(1)
-    await app.deletePhoto('new')
+    await app.deletePhotos(['new'])
     await app.loadNextPage()
     await app.loadPagesThrough('photo-0')
     await app.sharePhoto('photo-0')
-    await app.copyToLibrary('photo-0')
+    await app.copyToLibrary(['photo-0'])
+    await app.copyUncopiedPhotos()
 
-    expect(await app.deletePhoto('photo-0')).toBe(false)
+    expect(await app.deletePhotos(['photo-0'])).toBe(false)
     expect([...listedIds]).toEqual(['new'])
     expect(app.services.shareService.sharePhoto).not.toHaveBeenCalled()
     expect(app.device.assetById.size).toBe(0)
@@ -69,7 +70,7 @@ describe('while the phone is locked', () => {
 
   it('lists everything after an unlock and nothing after the next lock', async () => {
     const app = await launchLockedApp()
-    await app.savePhoto(createCaptureRequest('new'))
+    await capturePhoto(app, 'new')
 
     app.services.lockStateMonitor.setState({ isLocked: false })
     await flushPromises()
@@ -93,7 +94,7 @@ describe('while the phone is locked', () => {
 
   it('hides the photos of one Lock Screen launch from the next', async () => {
     const app = await launchLockedApp()
-    await app.savePhoto(createCaptureRequest('new'))
+    await capturePhoto(app, 'new')
 
     app.services.foregroundMonitor.setState({ isForeground: false })
     await flushPromises()
@@ -102,7 +103,7 @@ describe('while the phone is locked', () => {
 
   it.each([true, false])('shares only if the unlock is accepted (%s)', async (isUnlockAccepted) => {
     const app = await launchLockedApp({ isUnlockAccepted })
-    await app.savePhoto(createCaptureRequest('new'))
+    await capturePhoto(app, 'new')
     await app.sharePhoto('new')
 
     expect(app.services.shareService.sharePhoto).toHaveBeenCalledTimes(Number(isUnlockAccepted))

@@ -1,20 +1,23 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
-import { getPhotoPaths } from '@/lib/photos/photo-paths'
+import { MAX_RESUME_COUNT } from '@/lib/photos/finish-save'
+import { getPhotoPaths } from '@/lib/photos/photo'
+import { readImageSize } from '@/lib/stills/still-edit'
 import { flushPromises } from '../support/flush-promises'
 import {
-  createCaptureRequest,
-  createImportRequest,
-  DRAFT_JPEG,
+  capturePhoto,
+  createJpeg,
+  createStill,
   launchWithPhotos,
-  ORIGINAL_JPEG,
-  readFileAtUri,
+  listAssetFileNames,
+  readWidthAtUri,
+  startSlowSave,
 } from './photo-fixtures'
 import { createTestDatabase } from './test-database'
-import { launchApp } from './test-device'
+import { createApp, launchApp } from './test-device'
 
 afterEach(() => vi.restoreAllMocks())
 
-/** Yields one app for each write of `runCommand`, killed just before that write. */
+/** Yields one app for each write of `runCommand`, killed during that write. */
 async function* killAtEachWrite(createApp, runCommand) {
   for (let writeCount = 0; ; writeCount++) {
     const app = await createApp()
@@ -27,55 +30,113 @@ async function* killAtEachWrite(createApp, runCommand) {
 }
 
 describe('after a kill', () => {
-  it('lists a shown capture exactly once, with the best file that was written', async () => {
-    const recoveredStates = new Set()
-    const killedApps = killAtEachWrite(
-      () => launchWithPhotos([], { tier: 'premium' }),
-      (app) => app.savePhoto(createCaptureRequest('a', { isLive: true }))
-    )
-    for await (const { device, getPhotoIds } of killedApps) {
-      const hasOriginal = device.fileByPath.has(getPhotoPaths('a').original)
-      const photos = (await launchApp(device)).getPhotos()
-      recoveredStates.add(photos[0]?.state)
+  it.each([1, 12, 120])(
+    'saves and copies each delivered still of a burst once, with %i microtasks between deliveries',
+    async (microtaskCount) => {
+      const stillJpegs = await Promise.all([300, 301, 302].map((width) => createJpeg(width, 400)))
+      let deliveredCount
 
-      if (getPhotoIds().length > 0) expect(photos).toMatchObject([{ id: 'a', filterId: 'biscuit' }])
-      for (const photo of photos) {
-        expect(readFileAtUri(device, photo.localUri)).toBe(hasOriginal ? ORIGINAL_JPEG : DRAFT_JPEG)
-        expect(readFileAtUri(device, photo.thumbnailUri)).toBeDefined()
-        expect(photo).toMatchObject({ isLive: hasOriginal, ...(hasOriginal && { width: 300 }) })
-        expect(device.fileByPath.has(getPhotoPaths('a').draft)).toBe(!hasOriginal)
+      async function runBurst(app) {
+        deliveredCount = 0
+        const deliverers = []
+        const outcomes = stillJpegs.map((_jpeg, index) => {
+          const exposure = new Promise((resolve) => deliverers.push(resolve))
+          // Runs just before the app's own continuation, so it counts what a running app received.
+          void exposure.then(() => (deliveredCount += Number(!app.isKilled())))
+          return capturePhoto(app, `photo-${index}`, { exposure, createdAt: new Date(index) })
+        })
+        for (const [index, jpegBytes] of stillJpegs.entries()) {
+          for (let tickCount = 0; tickCount < microtaskCount; tickCount++) await null
+          deliverers[index](createStill(app.device, { jpegBytes }))
+        }
+        await Promise.all(outcomes)
       }
-      expect(device.assetById.size).toBeLessThanOrEqual(1)
+
+      const deliveredCounts = new Set()
+      const createPaidApp = () => launchWithPhotos([], { tier: 'premium' })
+      for await (const { device, getPhotoIds } of killAtEachWrite(createPaidApp, runBurst)) {
+        deliveredCounts.add(deliveredCount)
+        const app = await launchApp(device)
+        const photos = app.getPhotos().toReversed()
+
+        expect(app.getPhotoIds()).toEqual(expect.arrayContaining(getPhotoIds()))
+        for (let index = 0; index < deliveredCount; index++) {
+          const { id, filterId, localUri, libraryAssetId } = photos[index]
+          expect([id, filterId]).toEqual([`photo-${index}`, 'biscuit'])
+          expect(readWidthAtUri(device, localUri)).toBe(300 + index)
+          expect(readImageSize(device.assetById.get(libraryAssetId).jpegBytes).width).toBe(
+            300 + index
+          )
+        }
+        expect(listAssetFileNames(device).sort()).toEqual(photos.map(({ id }) => `${id}.jpg`))
+        expect(device.fileByPath.size).toBe(photos.length + deliveredCount)
+        // A photo whose still never arrived is reported, and nothing else is.
+        expect(app.getToastText() === undefined).toBe(deliveredCount === stillJpegs.length)
+      }
+      expect([...deliveredCounts]).toEqual([0, 1, 2, 3])
     }
-    expect([...recoveredStates]).toEqual([undefined, 'draft', 'complete'])
+  )
+
+  it('resumes a save with its framing and filter, whichever write of that launch is killed', async () => {
+    let killCount = 0
+    for (; ; killCount++) {
+      const app = await launchWithPhotos([], { tier: 'premium' })
+      const { device } = app
+      await startSlowSave(app, 'a')
+      device.remainingWriteCount = killCount
+      const resumingApp = await launchApp(device)
+      if (!resumingApp.isKilled()) {
+        expect(resumingApp.stillRenderer.renderStill.mock.calls[0][0]).toMatchObject({
+          metadata: { filterId: 'biscuit', utcOffsetMinutes: 330 },
+          framing: { aspect: '3:4', lens: 'front', rotationDegrees: 270, stillRotationDegrees: 90 },
+        })
+        break
+      }
+      device.remainingWriteCount = Infinity
+      expect((await launchApp(device)).getPhotos()).toMatchObject([{ id: 'a', width: 300 }])
+      expect([device.fileByPath.size, device.assetById.size]).toEqual([2, 1])
+    }
+    expect(killCount).toBeGreaterThan(10)
   })
 
-  it('completes a repeated import exactly once', async () => {
+  it('stores a still unedited after MAX_RESUME_COUNT launches ended while rendering it', async () => {
+    const app = await launchApp()
+    await startSlowSave(app, 'a')
+    for (let index = 0; index < MAX_RESUME_COUNT; index++) {
+      const { stillRenderer } = await createApp(app.device)
+      stillRenderer.renderStill.mockReturnValue(new Promise(() => {}))
+      await flushPromises()
+    }
+
+    const lastApp = await launchApp(app.device)
+    expect(lastApp.stillRenderer.renderStill).not.toHaveBeenCalled()
+    expect(lastApp.getPhotos()).toMatchObject([{ state: 'complete', width: 300, filterId: null }])
+    expect(lastApp.getToastText()).toContain('saved with no crop or filter')
+  })
+
+  it('completes a requested copy of several photos, with one asset each', async () => {
     expect.hasAssertions()
-    const request = createImportRequest('a', { createdAt: new Date(1_000) })
-    const killedApps = killAtEachWrite(launchApp, (app) => app.savePhoto(request))
+    const settings = { saveToLibraryEnabled: false }
+    const killedApps = killAtEachWrite(
+      () => launchWithPhotos(['a', 'b'], { tier: 'premium', settings }),
+      (app) => app.copyToLibrary(['a', 'b'])
+    )
     for await (const { device } of killedApps) {
-      const app = await launchApp(device)
-      await app.savePhoto(request)
-
-      expect(app.getPhotos()).toMatchObject([
-        { ...request.metadata, state: 'complete', width: 300 },
-      ])
+      await launchApp(device)
+      expect(listAssetFileNames(device).sort()).toEqual(['a.jpg', 'b.jpg'])
     }
   })
 
-  it('leaves a photo under deletion either intact or without any file', async () => {
-    const fileCounts = new Set()
+  it('completes a deletion', async () => {
+    expect.hasAssertions()
     const killedApps = killAtEachWrite(
       () => launchWithPhotos(['a'], {}, { isLive: true }),
-      (app) => app.deletePhoto('a')
+      (app) => app.deletePhotos(['a'])
     )
-    for await (const { device, getPhotoIds } of killedApps) {
-      expect((await launchApp(device)).getPhotoIds()).toEqual(getPhotoIds())
-      expect(device.fileByPath.size).toBe(getPhotoIds().length * 3)
-      fileCounts.add(device.fileByPath.size)
+    for await (const { device } of killedApps) {
+      expect((await launchApp(device)).getPhotoIds()).toEqual([])
+      expect(device.fileByPath.size).toBe(0)
     }
-    expect([...fileCounts]).toEqual([3, 0])
   })
 })
 
@@ -86,7 +147,7 @@ describe('after storage changes between launches', () => {
 
     const [{ localUri, thumbnailUri, movieUri }] = (await launchApp(device)).getPhotos()
     for (const uri of [localUri, thumbnailUri, movieUri]) {
-      expect(readFileAtUri(device, uri)).toBeDefined()
+      expect(device.readUri(uri)).toBeDefined()
     }
   })
 
@@ -98,7 +159,7 @@ describe('after storage changes between launches', () => {
     const app = await launchApp(device)
     expect(app.getPhotoIds()).toEqual(['b', 'c', 'a'])
     expect(app.getPhotos()[0]).toMatchObject({ filterId: 'biscuit', createdAt: new Date(0) })
-    expect(readFileAtUri(device, app.getPhotos()[0].localUri)).toBe(ORIGINAL_JPEG)
+    expect(readWidthAtUri(device, app.getPhotos()[0].localUri)).toBe(300)
   })
 
   it('lists and deletes a photo whose files are missing', async () => {
@@ -107,7 +168,7 @@ describe('after storage changes between launches', () => {
 
     const app = await launchApp(device)
     expect(app.getPhotoIds()).toEqual(['b', 'a'])
-    expect(await app.deletePhoto('b')).toBe(true)
+    expect(await app.deletePhotos(['b'])).toBe(true)
     expect(app.getPhotoIds()).toEqual(['a'])
   })
 
@@ -131,7 +192,7 @@ describe('after storage changes between launches', () => {
     const corruptionError = new Error('database disk image is malformed')
     vi.spyOn(app.device.database, 'runAsync').mockRejectedValueOnce(corruptionError)
 
-    expect(await app.savePhoto(createCaptureRequest('b'))).toBe(true)
+    expect(await capturePhoto(app, 'b')).toBe('saved')
     expect((await launchApp(app.device)).getPhotoIds()).toEqual(['b', 'a'])
   })
 

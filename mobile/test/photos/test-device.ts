@@ -4,7 +4,9 @@ import { createToastStore } from '@/lib/notices/toast-store'
 import { loadPermissions } from '@/lib/permissions/permissions'
 import { createPhotoStorage } from '@/lib/photos/photo-storage'
 import { settingsSchema } from '@/lib/settings/settings'
+import { createUneditedPhoto } from '@/lib/stills/still-renderer'
 import { flushPromises } from '../support/flush-promises'
+import { createMemoryStorage } from '../support/memory-storage'
 import { createTestDatabase } from './test-database'
 
 /** The state that outlives a launch, and the injected faults. */
@@ -12,7 +14,9 @@ export function createTestDevice(overrides = {}) {
   return {
     database: createTestDatabase(),
     fileByPath: new Map<string, { bytes: Uint8Array; modifiedAtMs: number }>(),
-    assetById: new Map<string, { imageUri: string; movieUri: string | null }>(),
+    assetById: new Map<string, { fileName: string; jpegBytes: Uint8Array }>(),
+    cacheBytesByUri: new Map<string, Uint8Array>(),
+    storage: createMemoryStorage(),
     documentsUri: 'file:///container-1/Documents',
     tier: 'free',
     settings: {},
@@ -20,24 +24,36 @@ export function createTestDevice(overrides = {}) {
     permissionAnswer: 'granted',
     isLocked: false,
     isUnlockAccepted: true,
-    isLibraryDeletionAccepted: true,
+    /** `ignore` accepts the confirmation and deletes nothing. */
+    deleteAnswer: 'accept',
     /** File and database writes fail while the device holds this many files. */
     maxFileCount: Infinity,
-    /** The app is killed in place of the write that finds this at 0. */
+    /** The app is killed during the write or render that finds this at 0. */
     remainingWriteCount: Infinity,
+    readUri(uri) {
+      return this.fileByPath.get(uri.replace(`${this.documentsUri}/`, ''))?.bytes
+    },
     ...overrides,
   }
 }
 
 export async function launchApp(device = createTestDevice()) {
+  const app = await createApp(device)
+  await flushPromises()
+  return app
+}
+
+export async function createApp(device, toastStore = createToastStore()) {
   let isKilled = false
   let reportKill
   const killPromise = new Promise((resolve) => (reportKill = () => resolve('killed')))
 
-  /** After a kill no write takes effect or returns. */
+  /** The write that is interrupted takes effect but does not return. No later one does either. */
   async function runWrite(write) {
-    isKilled ||= device.remainingWriteCount-- <= 0
-    return isKilled ? new Promise(reportKill) : write()
+    if (isKilled) return new Promise(reportKill)
+    const result = write()
+    isKilled = device.remainingWriteCount-- <= 0
+    return isKilled ? new Promise(reportKill) : result
   }
 
   const lockStore = createStore(() => ({ isLocked: device.isLocked }))
@@ -59,10 +75,11 @@ export async function launchApp(device = createTestDevice()) {
       openSystemSettings: vi.fn(),
     },
   }
-  const toastStore = createToastStore()
-  const storage = createPhotoStorage({
+  const dependencies = {
     services,
     toastStore,
+    storage: device.storage,
+    stillRenderer: { renderStill: vi.fn((request) => runWrite(() => renderStill(request))) },
     permissions: await loadPermissions(services),
     settingsStore: createStore(() => settingsSchema.parse(device.settings)),
     planStore: createStore(() => ({ tier: device.tier })),
@@ -76,19 +93,26 @@ export async function launchApp(device = createTestDevice()) {
           return device.database.runAsync(sql, parameters)
         }),
     }),
-  })
-  await flushPromises()
+  }
+  const storage = createPhotoStorage(dependencies)
 
   return {
+    ...dependencies,
     ...storage,
     device,
-    services,
-    toastStore,
+    isKilled: () => isKilled,
     killPromise,
     getPhotos: () => storage.store.getState().photos,
     getPhotoIds: () => storage.store.getState().photos.map((photo) => photo.id),
     getToastText: () => toastStore.getState().toast?.text,
   }
+}
+
+async function renderStill(request) {
+  const { jpegBytes } = createUneditedPhoto(request)
+  const { filterId } = request.metadata
+  const pair = await request.renderLivePair?.({ jpegBytes })
+  return { jpegBytes, thumbnailJpegBytes: Uint8Array.of(1), filterId, ...pair }
 }
 
 function assertFreeSpace(device) {
@@ -105,6 +129,14 @@ function createFileStore(device, runWrite) {
         assertFreeSpace(device)
         fileByPath.set(path, { bytes, modifiedAtMs: Date.now() })
       }),
+    moveFile: (sourceUri, path) =>
+      runWrite(() => {
+        fileByPath.set(path, {
+          bytes: device.cacheBytesByUri.get(sourceUri),
+          modifiedAtMs: Date.now(),
+        })
+        device.cacheBytesByUri.delete(sourceUri)
+      }),
     readFile: async (path) => fileByPath.get(path).bytes,
     hasFile: async (path) => fileByPath.has(path),
     deleteFile: (path) => runWrite(() => void fileByPath.delete(path)),
@@ -118,19 +150,24 @@ function createFileStore(device, runWrite) {
 }
 
 function createLibrary(device, runWrite) {
+  const { assetById } = device
   return {
-    addAsset: (uris) =>
+    addAsset: vi.fn(({ imageUri }) =>
       runWrite(() => {
         const assetId = `ph://${crypto.randomUUID()}`
-        device.assetById.set(assetId, uris)
+        const fileName = imageUri.split('/').at(-1)
+        assetById.set(assetId, { fileName, jpegBytes: device.readUri(imageUri) })
         return assetId
-      }),
-    deleteAsset: (assetId) =>
+      })
+    ),
+    hasAsset: async (assetId) => assetById.has(assetId),
+    findAsset: async ({ fileName }) =>
+      [...assetById].find(([, asset]) => asset.fileName === fileName)?.[0] ?? null,
+    deleteAssets: vi.fn((assetIds) =>
       runWrite(() => {
-        if (!device.assetById.has(assetId)) return 'missing'
-        if (!device.isLibraryDeletionAccepted) return 'refused'
-        device.assetById.delete(assetId)
-        return 'deleted'
-      }),
+        if (device.deleteAnswer === 'accept') assetIds.forEach((id) => assetById.delete(id))
+        return device.deleteAnswer === 'refuse' ? 'refused' : 'accepted'
+      })
+    ),
   }
 }

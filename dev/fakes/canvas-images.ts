@@ -1,0 +1,37 @@
+import type { PixelSize } from '@smidge/core/geometry/types'
+import type { ImageEdit } from '@/lib/services/image-processor'
+
+export function encodeImageData(imageData: ImageData, quality: number): Promise<Blob> {
+  const context = createCanvasContext(imageData)
+  context.putImageData(imageData, 0, 0)
+  return context.canvas.convertToBlob({ type: 'image/jpeg', quality })
+}
+
+export function drawEditedImage(
+  bitmap: ImageBitmap,
+  { cropRect, scaledSize, rotationDegrees, isMirrored }: ImageEdit
+): OffscreenCanvasRenderingContext2D {
+  const { width, height } = scaledSize
+  const size = rotationDegrees % 180 === 0 ? scaledSize : { width: height, height: width }
+  const context = createCanvasContext(size)
+  // Unlike `context.rotate`, this gives an exact matrix for a quarter turn, so nothing is resampled.
+  context.setTransform(
+    new DOMMatrix()
+      .translate(size.width / 2, size.height / 2)
+      .scale(isMirrored ? -1 : 1, 1)
+      .rotate(rotationDegrees)
+      .translate(-width / 2, -height / 2)
+  )
+  context.imageSmoothingEnabled = width !== cropRect.width
+  const sourceRect = [cropRect.x, cropRect.y, cropRect.width, cropRect.height] as const
+  context.drawImage(bitmap, ...sourceRect, 0, 0, width, height)
+  return context
+}
+
+export function createCanvasContext({
+  width,
+  height,
+}: PixelSize): OffscreenCanvasRenderingContext2D {
+  // The hint keeps the canvas in main memory, which saves a round trip through the GPU.
+  return new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!
+}

@@ -1,4 +1,0 @@
-import { expose } from 'comlink'
-import { encodeImageData } from './encode-image-data'
-
-expose(encodeImageData)
