@@ -29,25 +29,25 @@ export const CANNED_TIPS: CoachTip[] = [
 ]
 
 /** A fixed reply, or a function that can delay or reject it. */
-type ScriptStep = FrameResponse | ((request: FrameAnalysisRequest) => Promise<FrameResponse>)
+type ScriptedReply = FrameResponse | ((request: FrameAnalysisRequest) => Promise<FrameResponse>)
 
 interface ScriptedFrameAnalyzer extends FrameAnalyzer {
   /** Replaces the script and restarts it. The default is the canned tips. */
-  setScript(steps?: ScriptStep[]): void
+  setScript(replies?: ScriptedReply[]): void
 }
 
-/** Validates each frame as the real analyzer does, then replies with the next step, cyclically. */
+/** Validates each frame as the real analyzer does, then returns the next reply, cyclically. */
 export function createScriptedFrameAnalyzer(script = createCannedScript()): ScriptedFrameAnalyzer {
-  let stepIndex = 0
+  let replyIndex = 0
   return {
     async analyzeFrame(request) {
       await decodeFrame(request.jpegBytes)
-      const step = script[stepIndex++ % script.length]
-      return typeof step === 'function' ? step(request) : step
+      const reply = script[replyIndex++ % script.length]
+      return typeof reply === 'function' ? reply(request) : reply
     },
-    setScript(steps = createCannedScript()) {
-      script = steps
-      stepIndex = 0
+    setScript(replies = createCannedScript()) {
+      script = replies
+      replyIndex = 0
     },
     close: () => Promise.resolve(),
   }
@@ -61,6 +61,6 @@ export function createCannedResponse(
   return { tip, sceneType: sceneAnalysis.sceneType, sceneAnalysis }
 }
 
-function createCannedScript(): ScriptStep[] {
+function createCannedScript(): ScriptedReply[] {
   return CANNED_TIPS.map((tip) => createCannedResponse(tip))
 }

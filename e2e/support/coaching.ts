@@ -56,7 +56,6 @@ export function tapTargetRing(page: Page): Promise<void> {
   return tapPosition(getMarker(page, 'target-ring'), { x: 0.5, y: 0.5 })
 }
 
-/** Excludes the ready state that follows an ignored cue, whose text is a caveat. */
 export async function waitForCaptureReady(page: Page): Promise<void> {
   await expect(getBanner(page)).toHaveText(/^Ready.*Go ahead/)
 }

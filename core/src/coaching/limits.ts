@@ -11,3 +11,14 @@ export const MAX_UNDELIVERED_TIP_COUNT = 2
 
 export const END_REASONS = ['stopped', 'captured', 'expired', 'backgrounded', 'failed'] as const
 export type EndReason = (typeof END_REASONS)[number]
+
+/** What the banner reports while no session is running. */
+export type NoticeId =
+  | 'offline'
+  | 'start_rejected'
+  | 'no_session'
+  | 'failed_before_tip'
+  | 'refunded'
+  | 'interrupted'
+  | 'expired'
+  | 'backgrounded'

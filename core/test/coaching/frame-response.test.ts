@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { frameResponseSchema } from '../../src/api/coaching'
 import { DEFAULT_CAMERA_STATE } from '../../src/camera/camera-state'
-import { createFrameResponse } from '../../src/coaching/frame-response'
+import { createFrameResponse } from '../../src/coaching/output/frame-response'
 import { createImageSampler } from '../../src/coaching/metrics/image-sampler'
 import { createSceneAnalysis, createSubject } from '../fixtures/scene-fixtures'
 

@@ -1,6 +1,6 @@
 import { CUE_POLICIES, type CueId } from '@smidge/core/coaching/cue'
-import type { BannerPhase, BannerView } from '@smidge/core/coaching/machine/banner-view'
-import type { NoticeId } from '@smidge/core/coaching/tips/status-texts'
+import type { BannerPhase, BannerView } from '@smidge/core/coaching/output/banner-view'
+import type { NoticeId } from '@smidge/core/coaching/limits'
 import type { LucideIcon } from 'lucide-react-native'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'

@@ -1,4 +1,4 @@
-import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
+import type { BannerView } from '@smidge/core/coaching/output/banner-view'
 import type { LucideIcon } from 'lucide-react-native'
 import SunDim from 'lucide-react-native/icons/sun-dim'
 import WifiOff from 'lucide-react-native/icons/wifi-off'

@@ -1,5 +1,5 @@
 import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
-import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
+import type { BannerView } from '@smidge/core/coaching/output/banner-view'
 import { getPreviewTop } from '@/components/ui/viewfinder-layout'
 import { AIM_BOX_HALF_SIZE, AIM_DOT_RADIUS, getAimLayout } from './markers/guide-layout'
 import { getDockInset, getRingLayout, type BannerDock } from './markers/marker-layout'
@@ -7,7 +7,7 @@ import { getTrackLayout, TRACK_WIDTH } from './markers/track-layout'
 
 /** In order of preference. */
 const DOCKS: readonly BannerDock[] = ['bottom', 'top', 'outer-bottom', 'outer-top']
-/** Of the pinch arrows, the level line and the distance arrows, which are all centred. */
+/** Of the pinch arrows, the level line and the distance arrows, which are all centered. */
 const CENTERED_MARKER_HALF_HEIGHT = 44
 /** The self-timer's countdown lies within this upper fraction of the viewfinder. */
 const COUNTDOWN_FRACTION = 0.6

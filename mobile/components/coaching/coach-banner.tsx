@@ -1,4 +1,4 @@
-import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
+import { selectBannerView } from '@smidge/core/coaching/output/banner-view'
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useCameraStore, useCoachState } from '@/components/runtime/store-hooks'

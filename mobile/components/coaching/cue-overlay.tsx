@@ -1,4 +1,4 @@
-import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
+import { selectBannerView } from '@smidge/core/coaching/output/banner-view'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useCoachState } from '@/components/runtime/store-hooks'
@@ -6,8 +6,8 @@ import { AimGuide } from './markers/aim-guide'
 import { BrightnessTrack } from './markers/brightness-track'
 import { DistanceGuide } from './markers/distance-guide'
 import { LevelLine } from './markers/level-line'
+import { MarkerLayer } from './markers/marker-layer'
 import { PinchGuide } from './markers/pinch-guide'
-import { ReadyOutline } from './markers/ready-outline'
 import { TargetRing } from './markers/target-ring'
 import { useIsExposureChanging } from './use-is-exposure-changing'
 
@@ -31,5 +31,14 @@ export function CueOverlay(): ReactNode {
         <BrightnessTrack targetBiasEv={targetBiasEv} />
       )}
     </View>
+  )
+}
+
+/** Marks the `ready` phase on the preview itself, for a user who is watching the subject. */
+function ReadyOutline(): ReactNode {
+  return (
+    <MarkerLayer>
+      <View className="flex-1 rounded-xl border-[3px] border-success" />
+    </MarkerLayer>
   )
 }

@@ -1,4 +1,4 @@
-import type { BannerView } from '@smidge/core/coaching/machine/banner-view'
+import type { BannerView } from '@smidge/core/coaching/output/banner-view'
 import { useLayoutEffect, useState } from 'react'
 import { create } from 'zustand'
 import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'

@@ -1,4 +1,4 @@
-import { selectSpokenTips } from '@smidge/core/coaching/machine/banner-view'
+import { selectSpokenTips } from '@smidge/core/coaching/output/banner-view'
 import type { CoachInput } from '@smidge/core/coaching/machine/coach-event'
 import { INITIAL_COACH_STATE, type CoachState } from '@smidge/core/coaching/machine/coach-state'
 import { reduceCoachState } from '@smidge/core/coaching/machine/reduce-coach-state'

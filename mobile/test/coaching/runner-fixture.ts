@@ -1,5 +1,5 @@
 import { MEASUREMENT_INTERVAL_MS } from '@smidge/core/coaching/limits'
-import { selectBannerView } from '@smidge/core/coaching/machine/banner-view'
+import { selectBannerView } from '@smidge/core/coaching/output/banner-view'
 import { selectSceneType, selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
 import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
 import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest'

@@ -1,6 +1,6 @@
 import type { FrameResponse } from '@smidge/core/api/coaching'
 import type { Cue } from '@smidge/core/coaching/cue'
-import { createFrameResponse } from '@smidge/core/coaching/frame-response'
+import { createFrameResponse } from '@smidge/core/coaching/output/frame-response'
 import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
 import type { SceneAnalysis } from '@smidge/core/coaching/scene-analysis'
 import type { RgbaImage } from '@smidge/core/geometry/types'

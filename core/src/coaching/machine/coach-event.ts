@@ -3,10 +3,9 @@ import type { FrameCrop } from '../../camera/frame-projection'
 import type { MotionState } from '../../camera/motion'
 import type { NormalizedPoint } from '../../geometry/types'
 import type { Correction, CueId } from '../cue'
-import type { EndReason } from '../limits'
+import type { EndReason, NoticeId } from '../limits'
 import type { FrameMetrics } from '../metrics/frame-metrics'
 import type { SceneAnalysis } from '../scene-analysis'
-import type { NoticeId } from '../tips/status-texts'
 
 /** `timeMs` is read from any monotonic clock. */
 export type CoachEvent = CoachInput & { timeMs: number }

@@ -2,8 +2,8 @@ import { DEFAULT_CAMERA_STATE, type CameraState } from '../../camera/camera-stat
 import { FULL_FRAME_CROP, type FrameCrop } from '../../camera/frame-projection'
 import type { MotionState, Vector3 } from '../../camera/motion'
 import type { Cue } from '../cue'
+import type { NoticeId } from '../limits'
 import type { FrameMetrics } from '../metrics/frame-metrics'
-import type { NoticeId } from '../tips/status-texts'
 import type { CoachEffect, FrameReply } from './coach-event'
 import { createGuidanceState, type GuidanceState } from './guidance/guidance-state'
 import type { SceneTypeFilter } from './tracking/scene-type-filter'
@@ -12,7 +12,7 @@ import type { ImageTracking, Viewpoint } from './tracking/viewpoint'
 
 export interface CoachTransition {
   state: CoachState
-  effects: CoachEffect[]
+  effects?: CoachEffect[]
 }
 
 export interface CoachState {
@@ -20,7 +20,7 @@ export interface CoachState {
   timeMs: number
   device: DeviceState
   tracking: ImageTracking
-  session: Session
+  session: IdleSession | StartingSession | ActiveSession
   lastRequestId: number
   scene: SceneState
   guidance: GuidanceState
@@ -28,8 +28,9 @@ export interface CoachState {
   autoCorrection: { cue: Cue; appliedAtMs: number; count: number } | null
   /** The style tips and `ready` verdicts of every session since launch, oldest first. */
   tipHistory: readonly { cue: Cue; serverText: string | null }[]
-  idleExposureWarning: ExposureWarning
-  notice: Notice | null
+  idleExposureWarning: ExposureWarning | null
+  /** Its age is counted in measurement intervals, so that it does not expire in the background. */
+  notice: { id: NoticeId; elapsedTickCount: number } | null
 }
 
 export interface DeviceState {
@@ -49,25 +50,22 @@ export interface DeviceState {
   isSpeaking: boolean
 }
 
-type Session = IdleSession | StartingSession | ActiveSession
-
-export interface IdleSession {
+interface IdleSession {
   status: 'idle'
-  /** Null when no session has ended. */
-  lastSession: { id: string; endViewpoint: Viewpoint } | null
+  lastSession?: { id: string; endViewpoint: Viewpoint }
   /** A session that ended before its start was acknowledged, and may yet reach the server. */
-  abandonedSessionId: string | null
+  abandonedSessionId?: string
 }
 
-export interface StartingSession {
+interface StartingSession {
   status: 'starting'
   id: string
   startedAtMs: number
   attemptCount: number
-  retryAtMs: number
+  attemptAtMs: number
 }
 
-export interface ActiveSession {
+interface ActiveSession {
   status: 'active'
   id: string
   /** Time of the first start request, so that the app's session never outlasts the server's. */
@@ -91,16 +89,10 @@ export interface SceneState {
 type WarningCueId = 'overexposure' | 'underexposure'
 
 interface ExposureWarning {
-  measuredCueId: WarningCueId | null
+  measuredCueId?: WarningCueId
   measuredSinceMs: number
-  cueId: WarningCueId | null
-  dismissedCueId: WarningCueId | null
-}
-
-interface Notice {
-  id: NoticeId
-  /** Counted in measurement intervals, so that a notice does not expire in the background. */
-  elapsedTickCount: number
+  cueId?: WarningCueId
+  dismissedCueId?: WarningCueId
 }
 
 const INITIAL_VIEWPOINT: Viewpoint = {
@@ -134,18 +126,13 @@ export const INITIAL_COACH_STATE: CoachState = {
     isSpeaking: false,
   },
   tracking: INITIAL_VIEWPOINT.tracking,
-  session: { status: 'idle', lastSession: null, abandonedSessionId: null },
+  session: { status: 'idle' },
   lastRequestId: 0,
   scene: createSceneState(INITIAL_VIEWPOINT),
   guidance: createGuidanceState(-Infinity),
   autoCorrection: null,
   tipHistory: [],
-  idleExposureWarning: {
-    measuredCueId: null,
-    measuredSinceMs: -Infinity,
-    cueId: null,
-    dismissedCueId: null,
-  },
+  idleExposureWarning: null,
   notice: null,
 }
 

@@ -1,11 +1,11 @@
 import type { CoachEffect, CoachEvent } from './coach-event'
 import type { CoachState, CoachTransition } from './coach-state'
 import { reduceDevice } from './reduce-device'
-import { reduceFrameRequests } from './reduce-frame-requests'
+import { reduceFrameRequest, reduceFrameResult } from './reduce-frame-requests'
 import { reduceAutoCorrection, reduceGuidance } from './reduce-guidance'
 import { reduceExposureWarning, reduceNotice } from './reduce-idle-banner'
 import { reduceScene } from './reduce-scene'
-import { reduceSession } from './reduce-session'
+import { reduceActiveSession, reduceIdleSession, reduceStartingSession } from './reduce-session'
 import { reduceTracking } from './reduce-tracking'
 
 type Reducer = (state: CoachState, event: CoachEvent) => CoachState | CoachTransition
@@ -17,20 +17,23 @@ const REDUCERS: readonly Reducer[] = [
   reduceScene,
   reduceExposureWarning,
   reduceNotice,
-  reduceSession,
+  reduceIdleSession,
+  reduceStartingSession,
+  reduceActiveSession,
+  reduceFrameResult,
   reduceGuidance,
-  reduceFrameRequests,
+  reduceFrameRequest,
   reduceAutoCorrection,
 ]
 
 /** The whole coach as a pure function. It has no timers: every event advances its clock. */
-export function reduceCoachState(previousState: CoachState, event: CoachEvent): CoachTransition {
-  let state = { ...previousState, timeMs: Math.max(previousState.timeMs, event.timeMs) }
+export function reduceCoachState(prior: CoachState, event: CoachEvent): Required<CoachTransition> {
+  let state = { ...prior, timeMs: Math.max(prior.timeMs, event.timeMs) }
   const effects: CoachEffect[] = []
   for (const reduce of REDUCERS) {
     const result = reduce(state, event)
-    state = 'effects' in result ? result.state : result
-    if ('effects' in result) effects.push(...result.effects)
+    state = 'state' in result ? result.state : result
+    if ('effects' in result) effects.push(...(result.effects ?? []))
   }
   return { state, effects }
 }

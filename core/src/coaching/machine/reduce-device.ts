@@ -1,13 +1,6 @@
-import type { CameraState } from '../../camera/camera-state'
-import type { FrameCrop } from '../../camera/frame-projection'
 import type { MotionState } from '../../camera/motion'
 import type { CoachEvent } from './coach-event'
-import {
-  createSceneState,
-  INITIAL_COACH_STATE,
-  type CoachState,
-  type DeviceState,
-} from './coach-state'
+import { createSceneState, type CoachState, type DeviceState } from './coach-state'
 import { createGuidanceState } from './guidance/guidance-state'
 import { selectViewpoint } from './selectors'
 
@@ -32,7 +25,7 @@ export function reduceDevice(state: CoachState, event: CoachEvent): CoachState {
     case 'motion_changed':
       return applyMotion(state, event.motion)
     case 'camera_changed':
-      return applyCameraChange(state, event.cameraState, event.frameCrop)
+      return applyCameraChange(state, event)
     default:
       return state
   }
@@ -40,8 +33,7 @@ export function reduceDevice(state: CoachState, event: CoachEvent): CoachState {
 
 function applyCameraChange(
   state: CoachState,
-  cameraState: CameraState,
-  frameCrop: FrameCrop
+  { cameraState, frameCrop }: Pick<DeviceState, 'cameraState' | 'frameCrop'>
 ): CoachState {
   const { device, timeMs } = state
   const previous = device.cameraState
@@ -50,7 +42,7 @@ function applyCameraChange(
     return {
       ...updateDevice(state, { cameraState, frameCrop, viewGeneration, metrics: null }),
       scene: createSceneState(selectViewpoint(state)),
-      idleExposureWarning: INITIAL_COACH_STATE.idleExposureWarning,
+      idleExposureWarning: null,
       guidance: createGuidanceState(timeMs),
     }
   }

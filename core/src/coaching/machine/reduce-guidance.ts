@@ -3,18 +3,14 @@ import { CUE_POLICIES, isSameFamily } from '../cue'
 import { isTickEvent, type CoachEffect, type CoachEvent } from './coach-event'
 import type { CoachState, CoachTransition } from './coach-state'
 import { advanceGuidance } from './guidance/advance-guidance'
-import {
-  createGuidanceState,
-  type GuidanceInput,
-  type GuidanceState,
-  type SceneReply,
-} from './guidance/guidance-state'
+import { createGuidanceState, type GuidanceInput, type SceneReply } from './guidance/guidance-state'
 import { FOLLOW_UP_WINDOW_MS } from './guidance/timing'
 import { isRepeatedVerdict } from './guidance/verdict-stage'
+import { isSceneObserved } from './reduce-scene'
 import { selectCueContext, selectIsConnectionWeak, selectViewpoint } from './selectors'
 import { reprojectRect } from './tracking/viewpoint'
 
-type Stage = GuidanceState['stage']
+type Stage = CoachState['guidance']['stage']
 
 /** Intersection over union of a reply's frame and the current one. */
 const MIN_UNCHANGED_OVERLAP = 0.96
@@ -86,8 +82,8 @@ function selectGuidanceInput(state: CoachState): GuidanceInput {
 }
 
 function selectSceneReply(state: CoachState): SceneReply | null {
-  const { start, observation, subjectTrack, typeFilter } = state.scene
-  if (!observation || observation.viewpoint.timeMs < start.timeMs) return null
+  const { observation, subjectTrack, typeFilter } = state.scene
+  if (!observation || !isSceneObserved(state.scene)) return null
   const { reply, viewpoint } = observation
   const { cueId, text } = reply.tip
   const replyFrame = reprojectRect(FULL_FRAME_RECT, viewpoint, selectViewpoint(state))

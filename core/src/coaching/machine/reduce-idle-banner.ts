@@ -1,8 +1,7 @@
-import { MEASUREMENT_INTERVAL_MS } from '../limits'
+import { MEASUREMENT_INTERVAL_MS, type NoticeId } from '../limits'
 import { evaluateClippingCues } from '../rules/exposure-clipping-rules'
-import type { NoticeId } from '../tips/status-texts'
 import { isTickEvent, type CoachEvent } from './coach-event'
-import { INITIAL_COACH_STATE, type CoachState, type CoachTransition } from './coach-state'
+import type { CoachState, CoachTransition } from './coach-state'
 import { CUE_DEBOUNCE_MS } from './guidance/timing'
 
 const NOTICE_DISPLAY_MS = 8_000
@@ -12,10 +11,8 @@ const DISMISSAL_RESET_MS = 10_000
 /** The two exposure checks that run outside a session. They use no quota and no network. */
 export function reduceExposureWarning(state: CoachState, event: CoachEvent): CoachState {
   const { idleExposureWarning: warning, device, timeMs } = state
-  if (state.session.status !== 'idle') {
-    return { ...state, idleExposureWarning: INITIAL_COACH_STATE.idleExposureWarning }
-  }
-  if (event.type === 'banner_dismissed' && !state.notice) {
+  if (state.session.status !== 'idle') return { ...state, idleExposureWarning: null }
+  if (event.type === 'banner_dismissed' && warning && !state.notice) {
     return { ...state, idleExposureWarning: { ...warning, dismissedCueId: warning.cueId } }
   }
   if (event.type !== 'frame_measured') return state
@@ -23,22 +20,17 @@ export function reduceExposureWarning(state: CoachState, event: CoachEvent): Coa
   const cues = evaluateClippingCues({
     metrics: event.metrics,
     cameraState: device.cameraState,
-    latchedCueIds: warning.measuredCueId ? [warning.measuredCueId] : [],
+    latchedCueIds: warning?.measuredCueId ? [warning.measuredCueId] : [],
   })
-  const measuredCueId =
-    cues.map(({ id }) => id).find((id) => id === 'overexposure' || id === 'underexposure') ?? null
-  const measuredSinceMs = measuredCueId === warning.measuredCueId ? warning.measuredSinceMs : timeMs
+  const id = cues.at(0)?.id
+  const measuredCueId = id === 'overexposure' || id === 'underexposure' ? id : undefined
+  const isUnchanged = warning && measuredCueId === warning.measuredCueId
+  const measuredSinceMs = isUnchanged ? warning.measuredSinceMs : timeMs
+  const next: typeof warning = { ...warning, measuredCueId, measuredSinceMs }
   const elapsedMs = timeMs - measuredSinceMs
-  const isReset = measuredCueId !== warning.dismissedCueId && elapsedMs >= DISMISSAL_RESET_MS
-  return {
-    ...state,
-    idleExposureWarning: {
-      measuredCueId,
-      measuredSinceMs,
-      cueId: elapsedMs >= CUE_DEBOUNCE_MS ? measuredCueId : warning.cueId,
-      dismissedCueId: isReset ? null : warning.dismissedCueId,
-    },
-  }
+  if (elapsedMs >= CUE_DEBOUNCE_MS) next.cueId = measuredCueId
+  if (elapsedMs >= DISMISSAL_RESET_MS && id !== next.dismissedCueId) delete next.dismissedCueId
+  return { ...state, idleExposureWarning: next }
 }
 
 export function reduceNotice(state: CoachState, event: CoachEvent): CoachState | CoachTransition {

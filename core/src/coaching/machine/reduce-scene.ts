@@ -41,7 +41,7 @@ export function reduceScene(state: CoachState, event: CoachEvent): CoachState {
 /** `viewpoint` is that of the frame that `reply` answers. */
 export function applyReply(scene: SceneState, reply: FrameReply, viewpoint: Viewpoint): SceneState {
   const analysis = reply.sceneAnalysis
-  const isContinued = (scene.observation?.viewpoint.timeMs ?? -Infinity) >= scene.start.timeMs
+  const isContinued = isSceneObserved(scene)
   const previousTrack = isContinued || scene.subjectTrack?.isTapped ? scene.subjectTrack : null
   const previousFilter = isContinued ? scene.typeFilter : null
   const typeFilter = filterSceneType(previousFilter, analysis)
@@ -63,4 +63,8 @@ export function applyReply(scene: SceneState, reply: FrameReply, viewpoint: View
     observation: { reply, viewpoint },
     subjectTrack: track,
   }
+}
+
+export function isSceneObserved({ observation, start }: SceneState): boolean {
+  return observation !== null && observation.viewpoint.timeMs >= start.timeMs
 }

@@ -1,3 +1,5 @@
+import type { NoticeId } from '../limits'
+
 export const WAITING_TEXT = 'Let me have a look…'
 export const WEAK_CONNECTION_TEXT = 'Weak connection'
 export const QUOTA_EXHAUSTED_TEXT = 'You have no coaching sessions left this month.'
@@ -12,7 +14,7 @@ export const UNMEASURED_TEXTS = {
 
 const REFUND_TEXT = 'That session won’t count.'
 
-export const NOTICE_TEXTS = {
+export const NOTICE_TEXTS: Record<NoticeId, string> = {
   offline: 'Coaching needs a connection',
   start_rejected: 'Coaching couldn’t start. Try again in a moment.',
   no_session: 'Use the Coach button to get tips.',
@@ -21,9 +23,7 @@ export const NOTICE_TEXTS = {
   interrupted: 'This session has ended. Use Coach to start another.',
   expired: 'Time’s up. Use Coach to start another session.',
   backgrounded: 'Coaching ended when you left the camera.',
-} as const
+}
 
 /** `refunded` replaces `failed_before_tip`, whose sentence has already been spoken. */
 export const SPOKEN_NOTICE_TEXTS = { ...NOTICE_TEXTS, refunded: REFUND_TEXT }
-
-export type NoticeId = keyof typeof NOTICE_TEXTS

@@ -9,7 +9,7 @@ import {
 import { FULL_FRAME_CROP } from '../../../src/camera/frame-projection'
 import { getMotionState } from '../../../src/camera/motion'
 import { MEASUREMENT_INTERVAL_MS } from '../../../src/coaching/limits'
-import { selectBannerView, selectSpokenTips } from '../../../src/coaching/machine/banner-view'
+import { selectBannerView, selectSpokenTips } from '../../../src/coaching/output/banner-view'
 import type { CoachEffect, CoachInput, FrameReply } from '../../../src/coaching/machine/coach-event'
 import { INITIAL_COACH_STATE } from '../../../src/coaching/machine/coach-state'
 import { reduceCoachState } from '../../../src/coaching/machine/reduce-coach-state'

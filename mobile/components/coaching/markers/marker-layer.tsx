@@ -14,7 +14,7 @@ export function MarkerLayer({ children }: { children: ReactNode }): ReactNode {
   )
 }
 
-/** A marker's drawing surface in layout points, with its origin at the preview's centre. */
+/** A marker's drawing surface in layout points, with its origin at the preview's center. */
 export function CenteredCanvas({ children }: { children: ReactNode }): ReactNode {
   const { width, height } = useCameraStore(getPreviewSize)
   return (

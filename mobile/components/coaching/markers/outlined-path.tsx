@@ -36,7 +36,7 @@ export function createArrowPath(startX: number, endX: number): string {
   return `M${startX} 0H${endX}m-9 -8l9 8l-9 8`
 }
 
-/** The four corners of a rectangle that is centred on the origin. */
+/** The four corners of a rectangle that is centered on the origin. */
 export function createCornerPath({ width, height }: PixelSize, cornerLength: number): string {
   const createCorner = (signX: number, signY: number): string =>
     `M${signX * (width / 2 - cornerLength)} ${(signY * height) / 2}` +

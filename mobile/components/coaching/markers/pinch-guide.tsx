@@ -10,7 +10,7 @@ import { createArrowPath, createCornerPath, OutlinedPath } from './outlined-path
 const CORNER_LENGTH = 22
 const FINGERTIP_RADIUS = 11
 const ARROW_LENGTH = 46
-/** Distance of each arrow's inner end from the centre, as a fraction of the preview's short edge. */
+/** Distance of each arrow's inner end from the center, as a fraction of the preview's short edge. */
 const ARROW_OFFSET_FRACTION = 0.17
 const ARROW_ANGLES_DEGREES = [-20, 160]
 const ARROW_PATH = createArrowPath(FINGERTIP_RADIUS + 6, ARROW_LENGTH)

@@ -11,7 +11,7 @@ const MIN_LENGTH = 84
 /** Clears a banner of default text size, so that the length is constant as the tip changes. */
 const VIEWFINDER_HEIGHT_FRACTION = 0.42
 
-/** A vertical box in the preview's layout points, which is then rotated about its centre. */
+/** A vertical box in the preview's layout points, which is then rotated about its center. */
 export interface TrackLayout {
   left: number
   top: number

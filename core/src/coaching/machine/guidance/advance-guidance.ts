@@ -26,6 +26,8 @@ export function advanceGuidance(previous: GuidanceState, input: GuidanceInput): 
 function endStageIfDue(state: GuidanceState, input: GuidanceInput): GuidanceState {
   const { stage } = state
   if (stage.type === 'cue') return advanceCueStage(state, input, stage)
-  const isOutdated = stage.type === 'verdict' && stage.sceneStartedAtMs !== input.sceneStartedAtMs
+  const isOutdated =
+    stage.type === 'verdict' &&
+    (stage.sceneStartedAtMs !== input.sceneStartedAtMs || !(input.reply || input.isConnectionWeak))
   return isOutdated ? { ...state, stage: { type: 'waiting', startedAtMs: input.timeMs } } : state
 }

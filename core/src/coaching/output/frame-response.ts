@@ -1,16 +1,15 @@
-import type { FrameResponse } from '../api/coaching'
-import type { CameraState } from '../camera/camera-state'
-import { CUE_POLICIES, type Cue } from './cue'
-import type { FrameSampler } from './metrics/frame-sampler'
-import { measureFrame } from './metrics/measure-frame'
-import type { CueContext } from './rules/cue-context'
-import { evaluateCues, evaluateVerdictCue } from './rules/evaluate-cues'
-import type { SceneAnalysis } from './scene-analysis'
-import { estimateSubjectExtent } from './subject-extent'
-import { createTipContext, formatTip } from './tips/format-tip'
+import type { CameraState } from '../../camera/camera-state'
+import { CUE_POLICIES, type CoachTip, type Cue } from '../cue'
+import type { FrameSampler } from '../metrics/frame-sampler'
+import { measureFrame } from '../metrics/measure-frame'
+import type { CueContext } from '../rules/cue-context'
+import { evaluateCues, evaluateVerdictCue } from '../rules/evaluate-cues'
+import type { SceneAnalysis, SceneType } from '../scene-analysis'
+import { estimateSubjectExtent } from '../subject-extent'
+import { createTipContext, formatTip } from '../tips/format-tip'
 
 export interface FrameEvaluation {
-  response: FrameResponse
+  response: { tip: CoachTip; sceneType: SceneType; sceneAnalysis: SceneAnalysis }
   /** Every raised cue by priority, and last the verdict if none of them is a fault. */
   cues: Cue[]
 }

@@ -23,12 +23,12 @@ import {
   WEAK_CONNECTION_TEXT,
 } from '../tips/status-texts'
 import type { TipScene } from '../tips/types'
-import type { CoachState } from './coach-state'
-import { isAdjusting } from './guidance/cue-progress'
-import type { CueStage, Verdict } from './guidance/guidance-state'
-import { CONFIRMATION_DISPLAY_MS, FOLLOW_UP_WINDOW_MS } from './guidance/timing'
-import { isRepeatedVerdict } from './guidance/verdict-stage'
-import { selectIsConnectionWeak, selectSceneType } from './selectors'
+import type { CoachState } from '../machine/coach-state'
+import { isAdjusting } from '../machine/guidance/cue-progress'
+import type { CueStage, Verdict } from '../machine/guidance/guidance-state'
+import { CONFIRMATION_DISPLAY_MS, FOLLOW_UP_WINDOW_MS } from '../machine/guidance/timing'
+import { isRepeatedVerdict } from '../machine/guidance/verdict-stage'
+import { selectIsConnectionWeak, selectSceneType } from '../machine/selectors'
 
 /** Time without progress after which a movement of the phone or the subject is over. */
 const MOVEMENT_END_DELAY_MS = 350
@@ -111,8 +111,8 @@ function getIdleView({ notice, idleExposureWarning, device }: CoachState): Banne
   if (notice) {
     return { ...WAITING_VIEW, text: NOTICE_TEXTS[notice.id], phase: 'notice', isDismissible: true }
   }
-  const { cueId, dismissedCueId } = idleExposureWarning
-  if (cueId === null || cueId === dismissedCueId) return null
+  const { cueId, dismissedCueId } = idleExposureWarning ?? {}
+  if (!cueId || cueId === dismissedCueId) return null
   const text = selectPhrase(ADVISORY_WORDINGS[cueId], device)
   return { ...createCueView(cueId, 'warning', text), isDismissible: true }
 }
