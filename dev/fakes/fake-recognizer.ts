@@ -1,4 +1,4 @@
-import type { RecognitionResult } from '@smidge/core/voice/matcher-state'
+import type { RecognitionResult } from '@smidge/core/voice/utterance-segmentation'
 import type {
   RecognitionEndReason,
   RecognitionListener,
@@ -13,7 +13,7 @@ const SILENCE_TIMEOUT_MS = 30_000
 
 export interface RecognitionState {
   support: RecognitionSupport['status']
-  /** Replaces the script with the browser's recogniser, which may upload audio. */
+  /** Replaces the script with the browser's recognizer, which may upload audio. */
   isBrowserRecognitionEnabled: boolean
   /** While set, every session ends with it, as during a phone call. */
   failureReason: RecognitionEndReason | null
@@ -112,7 +112,7 @@ function startScriptedSession(listener: RecognitionListener): () => void {
 }
 
 function getEndReason(state: RecognitionState): RecognitionEndReason | null {
-  // The app restarts a completed session, which hands it to the browser's recogniser.
+  // The app restarts a completed session, which hands it to the browser's recognizer.
   if (state.isBrowserRecognitionEnabled) return 'completed'
   return state.support === 'available' ? state.failureReason : state.support
 }

@@ -1,6 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test'
-import { findCommands } from '@smidge/core/voice/find-commands'
-import { parseWords } from '@smidge/core/voice/transcript-words'
+import { findMentionedCommands } from '@smidge/core/voice/command-grammar'
 import axe from 'axe-core'
 import { PHONE_CONTEXT_OPTIONS } from './browser-options'
 import { findLayoutFaults } from './layout-faults'
@@ -113,7 +112,7 @@ function findAxeViolations(page: Page): Promise<string[]> {
 /** A screen reader that spoke such a label would run the command through the open microphone. */
 async function findCommandLabels(page: Page): Promise<string[]> {
   const names = (await page.locator('body').ariaSnapshot()).match(/".+"/g) ?? []
-  return names.filter((name) => findCommands(parseWords(name)).length > 0 || /\bstop\b/i.test(name))
+  return names.filter((name) => findMentionedCommands(name).length > 0 || /\bstop\b/i.test(name))
 }
 
 /** A text field thickens its own border; every other control draws a ring as `::after`. */

@@ -1,53 +1,33 @@
-import type { TranscriptWord } from './transcript-words'
+import { isContentWord, type TranscriptWord } from './transcript-words'
 
 /** Tolerates one word of the user's, or one missed word, between two words of an echo. */
 const CONTEXT_WORD_COUNT = 2
+/** Bounds the search for context across determiners and fillers. */
+const MAX_CONTEXT_DISTANCE = 6
+/** Words are compared by this many letters, because "brighten" may come back as "Brighton". */
+const STEM_LENGTH = 4
 const WORDS_CONFUSABLE_WITH_STOP = new Set(['stops', 'step', 'steps', 'top', 'spot'])
 
-/** The words of each text that the app has just spoken. */
-export type SpokenTexts = readonly (readonly TranscriptWord[])[]
-
-export interface ClassifiedWord extends TranscriptWord {
-  /** Whether the microphone picked it up from the app's own speech. */
-  isEcho: boolean
-}
-
-/** A word that is already in `previousWords` keeps its class, because `spokenTexts` expire. */
-export function classifyWords(
-  words: readonly TranscriptWord[],
-  previousWords: readonly ClassifiedWord[],
-  spokenTexts: SpokenTexts
-): ClassifiedWord[] {
-  return words.map((word, index) => ({
-    ...word,
-    isEcho:
-      previousWords[index]?.text === word.text
-        ? previousWords[index].isEcho
-        : spokenTexts.some((spokenWords) => isEchoAtIndex(words, index, spokenWords)),
-  }))
-}
-
-export function selectUserWords(words: readonly ClassifiedWord[]): ClassifiedWord[] {
-  return words.filter((word) => !word.isEcho)
-}
-
-/** Word order matters: after the tip "Your dog is moving", the user may say "stop moving". */
-function isEchoAtIndex(
+/**
+ * Whether the microphone picked `words[index]` up from the app's `spokenWords`. Word order matters:
+ * after the tip "Your dog is moving", the user may say "stop moving".
+ */
+export function isEchoAtIndex(
   words: readonly TranscriptWord[],
   index: number,
   spokenWords: readonly TranscriptWord[]
 ): boolean {
   if (words[index].text === 'stop' && lacksConfusableWord(words, spokenWords)) return true
-  const precedingTexts = getPrecedingTexts(words, index)
-  return spokenWords.some(
-    ({ text }, spokenIndex) =>
-      text === words[index].text &&
-      (spokenIndex === 0 ||
-        getPrecedingTexts(spokenWords, spokenIndex).some((word) => precedingTexts.includes(word)))
-  )
+  const stem = getStem(words[index])
+  const contextStems = getContextStems(words, index)
+  return spokenWords.some((spokenWord, spokenIndex) => {
+    if (getStem(spokenWord) !== stem) return false
+    const spokenStems = getContextStems(spokenWords, spokenIndex)
+    return spokenStems.length === 0 || spokenStems.some((text) => contextStems.includes(text))
+  })
 }
 
-/** If the app said "step" and the transcript lacks it, "stop" may be that word, misrecognised. */
+/** If the app said "step" and the transcript lacks it, "stop" may be that word, misrecognized. */
 function lacksConfusableWord(
   words: readonly TranscriptWord[],
   spokenWords: readonly TranscriptWord[]
@@ -57,6 +37,14 @@ function lacksConfusableWord(
   )
 }
 
-function getPrecedingTexts(words: readonly TranscriptWord[], index: number): string[] {
-  return words.slice(Math.max(0, index - CONTEXT_WORD_COUNT), index).map((word) => word.text)
+function getContextStems(words: readonly TranscriptWord[], index: number): string[] {
+  return words
+    .slice(Math.max(0, index - MAX_CONTEXT_DISTANCE), index)
+    .filter(isContentWord)
+    .slice(-CONTEXT_WORD_COUNT)
+    .map(getStem)
+}
+
+function getStem(word: TranscriptWord): string {
+  return word.text.slice(0, STEM_LENGTH)
 }

@@ -1,145 +1,153 @@
-import { COMMAND_PHRASES, type VoiceCommand } from './command-phrases'
-import { classifyWords, selectUserWords, type ClassifiedWord } from './echo'
-import { findCommands, subtractCommands } from './find-commands'
+import { findMentionedCommands, parseCommands, type CommandMatch } from './command-grammar'
+import type { VoiceCommand } from './command-phrases'
+import { createWindow } from './transcript-words'
 import {
-  INITIAL_MATCHER_STATE,
+  EMPTY_SEGMENT,
+  finalizeSegment,
   PAUSE_DURATION_MS,
-  type MatcherState,
-  type RecognitionResult,
-} from './matcher-state'
-import { isNewSegment } from './segment-boundary'
-import { createWindow, parseWindow } from './transcript-window'
-import { getCommonPrefixLength, hasSameWords, parseWords } from './transcript-words'
+  selectUserWords,
+  updateSegment,
+  type Segment,
+  type TimedResult,
+} from './utterance-segmentation'
 
-/** Bounds the work per result. Recognisers revise far fewer words than this. */
+/** Bounds the work per result. Recognizers revise far fewer words than this. */
 const WINDOW_WORD_COUNT = 32
 
-export interface MatcherInput extends RecognitionResult {
-  timeMs: number
-  /** What the app is saying or has just said. */
-  echoTexts: readonly string[]
+interface MatcherState {
+  segment: Segment
+  /** Whether the window begins inside an utterance that can hold no further command. */
+  startsInConversation: boolean
+  /** Commands that must not run again, including any that a revision removed. */
+  handledMatches: readonly CommandMatch[]
+  /** Commands that run if their utterance ends with no other word. */
+  pendingMatches: readonly CommandMatch[]
 }
 
 export interface MatcherOutput {
   state: MatcherState
   /** The commands to run now, in spoken order. */
   commands: VoiceCommand[]
-  /** The transcript since the user's last pause, if the user's words changed. */
+  /** The transcript since the user's last pause, if the user is speaking. */
   utteranceText?: string
 }
 
+export const INITIAL_MATCHER_STATE: MatcherState = {
+  segment: EMPTY_SEGMENT,
+  startsInConversation: false,
+  handledMatches: [],
+  pendingMatches: [],
+}
+
 /** Consumes one recognition result. Each recognition session starts from the initial state. */
-export function matchTranscript(previousState: MatcherState, input: MatcherInput): MatcherOutput {
-  const before = confirmStop(previousState, input.timeMs)
-  const match = matchWords(before.state, input)
-  const after = input.isFinal
-    ? confirmStop({ ...match.state, finalizedAtMs: input.timeMs })
-    : { state: match.state, commands: [] }
+export function matchTranscript(previousState: MatcherState, result: TimedResult): MatcherOutput {
+  const overdueOutput = confirmPendingCommands(previousState, result.timeMs)
+  const { state, commands, utteranceText } = matchWords(overdueOutput.state, result)
+  const finalOutput = result.isFinal
+    ? confirmPendingCommands({ ...state, segment: finalizeSegment(state.segment, result.timeMs) })
+    : { state, commands: [] }
   return {
-    state: after.state,
-    commands: [...before.commands, ...match.commands, ...after.commands],
-    utteranceText: match.utteranceText,
+    state: finalOutput.state,
+    commands: [...overdueOutput.commands, ...commands, ...finalOutput.commands],
+    utteranceText,
   }
 }
 
-/** When a pending "stop" has stood alone for long enough to run; null if none is pending. */
-export function getStopDeadlineMs(state: MatcherState): number | null {
-  return state.pendingStopCount > 0 ? state.userWordsChangedAtMs + PAUSE_DURATION_MS : null
+/** When the pause after the pending commands is long enough to run them; null if there are none. */
+export function getPendingDeadlineMs({ pendingMatches, segment }: MatcherState): number | null {
+  return pendingMatches.length > 0 ? segment.userSpeechAtMs + PAUSE_DURATION_MS : null
 }
 
-/** Runs a pending "stop" that is due at `timeMs`. Omit `timeMs` when the utterance has ended. */
-export function confirmStop(state: MatcherState, timeMs = Infinity): MatcherOutput {
-  const deadlineMs = getStopDeadlineMs(state)
+/** Runs the pending commands that are due at `timeMs`. Omit `timeMs` if the utterance has ended. */
+export function confirmPendingCommands(state: MatcherState, timeMs = Infinity): MatcherOutput {
+  const deadlineMs = getPendingDeadlineMs(state)
   if (deadlineMs === null || timeMs < deadlineMs) return { state, commands: [] }
-  const handledStopCount = state.handledStopCount + state.pendingStopCount
+  const handledMatches = [...state.handledMatches, ...state.pendingMatches]
   return {
-    state: { ...state, handledStopCount, pendingStopCount: 0 },
-    commands: Array<VoiceCommand>(state.pendingStopCount).fill('stop'),
+    state: { ...state, handledMatches, pendingMatches: [] },
+    commands: state.pendingMatches.map((match) => match.command),
   }
 }
 
-function matchWords(previousState: MatcherState, input: MatcherInput): MatcherOutput {
-  const { transcript, isFinal, timeMs } = input
-  const windowWords = parseWindow(transcript, previousState.window)
-  const isReset = isNewSegment(previousState, windowWords, isFinal, timeMs)
-  const parsedWords = isReset ? parseWords(transcript) : windowWords
-  if (parsedWords.length === 0) return { state: previousState, commands: [] }
+function matchWords(previousState: MatcherState, result: TimedResult): MatcherOutput {
+  const { transcript, timeMs, echoTexts } = result
+  const update = updateSegment(previousState.segment, result)
+  if (!update) return { state: previousState, commands: [] }
 
-  const segmentState = isReset ? INITIAL_MATCHER_STATE : previousState
-  const spokenTexts = input.echoTexts.map((text) => parseWords(text))
-  const words = classifyWords(parsedWords, segmentState.words, spokenTexts)
-  const state = applyWords(segmentState, words, timeMs)
-  const utterance = selectUserWords(words).slice(Math.max(0, state.utteranceIndex))
-  const newCommands = subtractCommands(findAllCommands(words), state.handledCommands)
-  const hasNewUtteranceText = state.userWordsChangedAtMs === timeMs && utterance.length > 0
+  const { segment, isRestart } = update
+  const state = isRestart ? INITIAL_MATCHER_STATE : pruneRevisedMatches(previousState, timeMs)
+  const userWords = selectUserWords(segment.words)
+  const lastUtteranceStartMs = userWords.at(-1)?.utteranceStartMs ?? -Infinity
+  const matches = parseCommands(segment.words, state.startsInConversation)
+  // A revision that turns an earlier utterance into a command comes too late to run it.
+  const newMatches = subtractMatches(matches, state.handledMatches).filter(
+    ({ lastWordIndex }) => segment.words[lastWordIndex].utteranceStartMs >= lastUtteranceStartMs
+  )
+  const dueMatches = newMatches.filter((match) => !match.isPending)
+  const nextState = {
+    ...state,
+    segment,
+    handledMatches: [...state.handledMatches, ...dueMatches],
+    pendingMatches: newMatches.filter((match) => match.isPending),
+  }
+  const firstWord = userWords.find((word) => word.utteranceStartMs === lastUtteranceStartMs)
+  const isUserSpeaking = firstWord && segment.userSpeechAtMs === timeMs
 
   return {
-    state: advanceWindow(transcript, {
-      ...state,
-      handledCommands: [...state.handledCommands, ...newCommands],
-      pendingStopCount: countPendingStops(state, utterance),
-    }),
-    commands: subtractCommands(newCommands, findCommands(spokenTexts.flat())),
-    utteranceText: hasNewUtteranceText ? transcript.slice(utterance[0].offset) : undefined,
+    state: advanceWindow(nextState, transcript, matches),
+    commands: dueMatches
+      .map((match) => match.command)
+      .filter((command) => !findMentionedCommands(echoTexts.join(' ')).includes(command)),
+    utteranceText: isUserSpeaking ? transcript.slice(firstWord.offset) : undefined,
   }
 }
 
-/** Stores `words`, and starts a new utterance if the user added some after a pause. */
-function applyWords(state: MatcherState, words: ClassifiedWord[], timeMs: number): MatcherState {
-  const wordsChangedAtMs = hasSameWords(words, state.words) ? state.wordsChangedAtMs : timeMs
-  const nextState = { ...state, words, wordsChangedAtMs, finalizedAtMs: null }
-  const previousUserWords = selectUserWords(state.words)
-  const userWords = selectUserWords(words)
-  if (hasSameWords(userWords, previousUserWords)) return nextState
-
-  const unchangedCount = getCommonPrefixLength(previousUserWords, userWords)
-  const isAfterPause =
-    state.finalizedAtMs !== null || timeMs - state.userWordsChangedAtMs >= PAUSE_DURATION_MS
-  if (isAfterPause && unchangedCount === previousUserWords.length) {
-    return {
-      ...nextState,
-      userWordsChangedAtMs: timeMs,
-      utteranceIndex: unchangedCount,
-      handledStopCount: 0,
-      // A phrase that ran and was then revised away for good must not mask its next use.
-      handledCommands: findAllCommands(state.words),
-    }
-  }
-  // A revision of earlier words merges them into the utterance; a "stop" among them must not rerun.
-  const mergedWords = previousUserWords.slice(unchangedCount, Math.max(0, state.utteranceIndex))
-  return {
-    ...nextState,
-    userWordsChangedAtMs: timeMs,
-    utteranceIndex: state.utteranceIndex - mergedWords.length,
-    handledStopCount: state.handledStopCount + mergedWords.filter(isStopCommand).length,
-  }
+/** A command that ran, and that a revision then removed for good, must not mask its next use. */
+function pruneRevisedMatches(state: MatcherState, timeMs: number): MatcherState {
+  if (timeMs - state.segment.wordsChangedAtMs < PAUSE_DURATION_MS) return state
+  const matches = parseCommands(state.segment.words, state.startsInConversation)
+  const revisedMatches = subtractMatches(state.handledMatches, matches)
+  return { ...state, handledMatches: subtractMatches(state.handledMatches, revisedMatches) }
 }
 
-function isStopCommand({ text }: ClassifiedWord): boolean {
-  return text === COMMAND_PHRASES.stop
+/** Multiset difference by command and utterance, since revisions shift the word indices. */
+function subtractMatches(
+  matches: readonly CommandMatch[],
+  excludedMatches: readonly CommandMatch[]
+): CommandMatch[] {
+  const getKey = (match: CommandMatch): string => `${match.command} ${match.utteranceStartMs}`
+  const counts = new Map<string, number>()
+  for (const key of excludedMatches.map(getKey)) counts.set(key, (counts.get(key) ?? 0) + 1)
+  return matches.filter((match) => {
+    const count = counts.get(getKey(match)) ?? 0
+    counts.set(getKey(match), count - 1)
+    return count <= 0
+  })
 }
 
-/** Includes phrases that share a word with the echo, and phrases that the echo interrupts. */
-function findAllCommands(words: readonly ClassifiedWord[]): VoiceCommand[] {
-  const commands = findCommands(words)
-  return [...commands, ...subtractCommands(findCommands(selectUserWords(words)), commands)]
-}
-
-function countPendingStops(state: MatcherState, utterance: readonly ClassifiedWord[]): number {
-  const isAlone = state.utteranceIndex >= 0 && utterance.every(isStopCommand)
-  return isAlone ? Math.max(0, utterance.length - state.handledStopCount) : 0
-}
-
-function advanceWindow(transcript: string, state: MatcherState): MatcherState {
-  const removedWords = state.words.slice(0, -WINDOW_WORD_COUNT)
-  const words = state.words.slice(-WINDOW_WORD_COUNT)
-  const revisedCommands = subtractCommands(state.handledCommands, findAllCommands(state.words))
-  const precedingWordCount = state.window.precedingWordCount + removedWords.length
+/** Keeps the last `WINDOW_WORD_COUNT` words, and the whole of a phrase that the limit would cut. */
+function advanceWindow(
+  state: MatcherState,
+  transcript: string,
+  matches: readonly CommandMatch[]
+): MatcherState {
+  const { words, window } = state.segment
+  const limitIndex = Math.max(0, words.length - WINDOW_WORD_COUNT)
+  const removedMatches = matches.filter((match) => match.lastWordIndex < limitIndex)
+  const firstMatch = matches.at(removedMatches.length)
+  const startIndex = Math.min(limitIndex, firstMatch?.firstWordIndex ?? limitIndex)
+  const { utteranceStartMs } = words[startIndex]
+  const splitsConversation =
+    words[startIndex - 1]?.utteranceStartMs === utteranceStartMs &&
+    firstMatch?.utteranceStartMs !== utteranceStartMs
   return {
     ...state,
-    words,
-    window: createWindow(transcript, words[0], precedingWordCount),
-    handledCommands: [...findAllCommands(words), ...revisedCommands],
-    utteranceIndex: state.utteranceIndex - selectUserWords(removedWords).length,
+    segment: {
+      ...state.segment,
+      words: words.slice(startIndex),
+      window: createWindow(transcript, words[startIndex], window.precedingWordCount + startIndex),
+    },
+    startsInConversation: startIndex === 0 ? state.startsInConversation : splitsConversation,
+    handledMatches: subtractMatches(state.handledMatches, removedMatches),
   }
 }

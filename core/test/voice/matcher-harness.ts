@@ -1,5 +1,8 @@
-import { confirmStop, matchTranscript } from '../../src/voice/match-transcript'
-import { INITIAL_MATCHER_STATE } from '../../src/voice/matcher-state'
+import {
+  confirmPendingCommands,
+  INITIAL_MATCHER_STATE,
+  matchTranscript,
+} from '../../src/voice/match-transcript'
 
 const WORD_INTERVAL_MS = 300
 const SILENCE_MS = 2_000
@@ -13,7 +16,7 @@ export function createMatcherHarness(echoTexts: string[] = []) {
     echoTexts,
     advanceTime(durationMs = SILENCE_MS) {
       timeMs += durationMs
-      return applyOutput(confirmStop(harness.state, timeMs))
+      return applyOutput(confirmPendingCommands(harness.state, timeMs))
     },
     sendInterims(...transcripts: string[]) {
       for (const transcript of transcripts) sendResult(transcript, false)
@@ -46,6 +49,6 @@ export function createMatcherHarness(echoTexts: string[] = []) {
 }
 
 /** `wordCount` distinct words, none of which belongs to a phrase. */
-export function createFillerText(wordCount: number) {
+export function createConversationText(wordCount: number) {
   return Array.from({ length: wordCount }, (_, index) => `word${index}`).join(' ')
 }

@@ -24,8 +24,6 @@ const otherUtterance = fc
     maxLength: 4,
   })
   .map((words) => ({ text: ['look', ...words, 'here'].join(' '), commands: [] }))
-  // "stop" after two words that the parser drops would follow a pause.
-  .filter(({ text }) => !/(the|42) (the|42)/.test(text))
 
 const utterances = fc.array(
   fc.oneof(commandUtterance, otherUtterance, fc.constant({ text: 'Stop moving', commands: [] })),
@@ -85,7 +83,7 @@ describe('every spoken command runs exactly once, in order', () => {
 })
 
 describe('the coach’s texts', () => {
-  it('run nothing in any sequence, even when they are not recognised as an echo', () =>
+  it('run nothing in any sequence, even when they are not recognized as an echo', () =>
     fc.assert(
       fc.property(fc.array(fc.constantFrom(...spokenTexts)), fc.boolean(), (texts, isKnown) => {
         const harness = createMatcherHarness(isKnown ? texts : [])

@@ -28,6 +28,8 @@ const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
   },
 }
 
+/** Without it, an `abort` whose `end` event is lost would block every later session. */
+const ABORT_TIMEOUT_MS = 2_000
 const SILENCE_ERRORS: ExpoSpeechRecognitionErrorCode[] = ['no-speech', 'speech-timeout']
 
 interface Session {
@@ -41,6 +43,7 @@ export function createSessionStarter(): SpeechRecognizer['startRecognition'] {
   let currentSession: Session | null = null
   // `abort` emits an asynchronous `end`, for which the next start waits.
   let isAborting = false
+  let abortTimeoutId: ReturnType<typeof setTimeout> | undefined
 
   function getActiveSession(): Session | null {
     return isAborting ? null : currentSession
@@ -53,7 +56,15 @@ export function createSessionStarter(): SpeechRecognizer['startRecognition'] {
 
   function abortNativeSession(): void {
     isAborting = true
+    clearTimeout(abortTimeoutId)
+    abortTimeoutId = setTimeout(finishAbort, ABORT_TIMEOUT_MS)
     SpeechRecognition.abort()
+  }
+
+  function finishAbort(): void {
+    clearTimeout(abortTimeoutId)
+    isAborting = false
+    startNativeSession()
   }
 
   function endSession({ listener }: Session, reason: RecognitionEndReason): void {
@@ -79,15 +90,14 @@ export function createSessionStarter(): SpeechRecognizer['startRecognition'] {
     const session = getActiveSession()
     if (!session || SILENCE_ERRORS.includes(error)) return
     const fatalReason = getFatalEndReason(error)
-    // iOS sends no `end` after it fails to create the recogniser.
+    // iOS sends no `end` after it fails to create the recognizer.
     if (fatalReason) endSession(session, fatalReason)
     else session.endReason = 'interrupted'
   })
   SpeechRecognition.addListener('end', () => {
     const session = getActiveSession()
-    if (session) return endSession(session, session.endReason)
-    isAborting = false
-    startNativeSession()
+    if (session) endSession(session, session.endReason)
+    else finishAbort()
   })
 
   return (locale, listener) => {

@@ -21,7 +21,7 @@ export function createSystemRecognizer(): SpeechRecognizer {
 
 /**
  * The library's `supportsOnDeviceRecognition` does not rule out an upload. It is true on Android 12,
- * where the library uses the network recogniser, and on iOS it checks only the system language.
+ * where the library uses the network recognizer, and on iOS it checks only the system language.
  */
 async function getSupport(): Promise<RecognitionSupport> {
   // Both lists are empty before Android 13. On iOS both include locales that need the network.

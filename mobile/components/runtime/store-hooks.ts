@@ -7,7 +7,7 @@ import type { CameraStoreState } from '@/lib/camera/camera-store'
 import type { CaptureState } from '@/lib/capture/capture-controller'
 import type { PhotoListState } from '@/lib/photos/photo-list'
 import type { Settings } from '@/lib/settings/settings'
-import type { VoiceState } from '@/lib/voice/voice-state'
+import type { VoiceState } from '@/lib/voice/voice-controller'
 import { useRuntime } from './runtime-context'
 
 export function useSetting<Key extends keyof Settings>(

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
-import type { FatalEndReason } from '@/lib/services/voice'
+import type { ListeningFailureReason } from '@/lib/voice/recognition-loop'
 
-const TEXTS_BY_REASON: Record<FatalEndReason, { title: string; description: string }> = {
+const TEXTS_BY_REASON: Record<ListeningFailureReason, { title: string; description: string }> = {
   download_required: {
     title: 'Get English for voice',
     description:
@@ -21,13 +21,18 @@ const TEXTS_BY_REASON: Record<FatalEndReason, { title: string; description: stri
     description:
       'This phone’s speech recognition isn’t answering. Turn on Dictation or voice typing in the phone’s keyboard settings, then try again.',
   },
+  microphone_busy: {
+    title: 'The microphone is busy',
+    description:
+      'A call or another app may be using it. When that’s finished, turn the microphone on again.',
+  },
   not_allowed: {
     title: 'Smidge can’t listen',
     description: 'Allow the microphone and speech recognition for Smidge, then try again.',
   },
 }
 
-export function FailureDialog({ reason }: { reason: FatalEndReason }): ReactNode {
+export function FailureDialog({ reason }: { reason: ListeningFailureReason }): ReactNode {
   const { voiceController, services } = useRuntime()
   return (
     <Dialog

@@ -1,4 +1,4 @@
-import type { RecognitionResult } from '@smidge/core/voice/matcher-state'
+import type { RecognitionResult } from '@smidge/core/voice/utterance-segmentation'
 
 export interface Voice {
   /**
@@ -10,7 +10,7 @@ export interface Voice {
   recognizer: SpeechRecognizer
 }
 
-/** Whether the phone can recognise English without uploading audio. */
+/** Whether the phone can recognize English without uploading audio. */
 export type RecognitionSupport =
   { status: 'available'; locale: string } | { status: 'download_required' | 'unsupported' }
 

@@ -1,21 +1,20 @@
 import type { VoiceCommand } from '@smidge/core/voice/command-phrases'
 import {
-  confirmStop,
-  getStopDeadlineMs,
+  confirmPendingCommands,
+  getPendingDeadlineMs,
+  INITIAL_MATCHER_STATE,
   matchTranscript,
   type MatcherOutput,
 } from '@smidge/core/voice/match-transcript'
-import { INITIAL_MATCHER_STATE, type RecognitionResult } from '@smidge/core/voice/matcher-state'
+import { selectEchoTexts } from '@smidge/core/voice/speech-duration'
+import type { RecognitionResult } from '@smidge/core/voice/utterance-segmentation'
 import type { SpeechOutput } from '@/lib/speech/speech-output'
 
-/** How long after an utterance ends its transcript can still arrive. */
-const MAX_ECHO_DELAY_MS = 1_500
-
-export interface CommandDetector {
+interface CommandDetector {
   handleResult(result: RecognitionResult): void
-  /** Runs a pending "stop", and expects a new transcript. */
+  /** Runs the pending commands, and expects a new transcript. */
   finishTranscript(): void
-  /** Drops a pending "stop", and expects a new transcript. */
+  /** Drops the pending commands, and expects a new transcript. */
   discardTranscript(): void
 }
 
@@ -36,9 +35,12 @@ export function createCommandDetector(
   function applyOutput(output: MatcherOutput): void {
     state = output.state
     clearTimeout(timeoutId)
-    const deadlineMs = getStopDeadlineMs(state)
+    const deadlineMs = getPendingDeadlineMs(state)
     if (deadlineMs !== null) {
-      timeoutId = setTimeout(() => applyOutput(confirmStop(state)), deadlineMs - performance.now())
+      timeoutId = setTimeout(
+        () => applyOutput(confirmPendingCommands(state)),
+        deadlineMs - performance.now()
+      )
     }
     if (output.utteranceText) listener.onUtterance(output.utteranceText)
     for (const command of output.commands) listener.onCommand(command)
@@ -47,13 +49,11 @@ export function createCommandDetector(
   return {
     handleResult(result) {
       const timeMs = performance.now()
-      const echoTexts = speechStore
-        .getState()
-        .utterances.filter(({ endedAtMs }) => timeMs - (endedAtMs ?? timeMs) <= MAX_ECHO_DELAY_MS)
-        .map(({ text }) => text)
+      const echoTexts = selectEchoTexts(speechStore.getState().utterances, timeMs)
       applyOutput(matchTranscript(state, { ...result, timeMs, echoTexts }))
     },
-    finishTranscript: () => applyOutput({ ...confirmStop(state), state: INITIAL_MATCHER_STATE }),
+    finishTranscript: () =>
+      applyOutput({ ...confirmPendingCommands(state), state: INITIAL_MATCHER_STATE }),
     discardTranscript: () => applyOutput({ state: INITIAL_MATCHER_STATE, commands: [] }),
   }
 }

@@ -1,20 +1,35 @@
 import type { VoiceCommand } from '@smidge/core/voice/command-phrases'
-import { PAUSE_DURATION_MS } from '@smidge/core/voice/matcher-state'
+import { PAUSE_DURATION_MS } from '@smidge/core/voice/utterance-segmentation'
 import { createStore, type StoreApi } from 'zustand'
-import type { FatalEndReason } from '@/lib/services/voice'
 import { createCommandDetector } from './command-detector'
 import { createCommandHandlers, type CommandDependencies } from './command-handlers'
-import { startRecognitionLoop } from './recognition-loop'
+import { formatListeningFailure } from './outcome-texts'
+import { startRecognitionLoop, type ListeningFailureReason } from './recognition-loop'
 import {
   downloadLanguage,
   isVoiceEnabled,
   requestVoicePermissions,
   type VoiceSetupDependencies,
 } from './voice-setup'
-import type { Caption, VoiceState } from './voice-state'
 
 const CAPTION_DURATION_MS = 2_500
 const MAX_CAPTION_LENGTH = 80
+
+/** `starting` covers every moment at which listening is requested but the microphone is closed. */
+type ListeningStatus = 'off' | 'starting' | 'listening'
+
+type Caption = { kind: 'transcript'; text: string } | { kind: 'command'; command: VoiceCommand }
+
+export interface VoiceState {
+  /** False while the voice setting is off, or microphone or speech permission is denied. */
+  isEnabled: boolean
+  status: ListeningStatus
+  /** Why the last attempt to listen failed. */
+  failureReason: ListeningFailureReason | null
+  /** What was last heard. It expires. */
+  caption: Caption | null
+  dialog: 'commands' | 'failure' | null
+}
 
 export interface VoiceController {
   store: StoreApi<VoiceState>
@@ -43,7 +58,6 @@ export function createVoiceController(
     onCommand: runCommand,
   })
   let stopLoop: (() => void) | undefined
-  let attemptId = 0
   let isPausedForDialog = false
   let commandAtMs = -Infinity
   let captionTimeoutId: ReturnType<typeof setTimeout> | undefined
@@ -53,15 +67,10 @@ export function createVoiceController(
     return store.getState().isEnabled && camera.isEnabled && camera.status !== 'stopped'
   }
 
-  async function startListening(): Promise<void> {
+  function startListening(): void {
     if (!canListen() || store.getState().status !== 'off') return
-    const currentAttemptId = ++attemptId
     store.setState({ status: 'starting', failureReason: null })
-    const support = await recognizer.getSupport().catch(() => null)
-    if (currentAttemptId !== attemptId) return
-    if (support?.status !== 'available') return reportFailure(support?.status ?? 'service_disabled')
-
-    stopLoop = startRecognitionLoop(recognizer, support.locale, {
+    stopLoop = startRecognitionLoop(recognizer, {
       onStart: () => store.setState({ status: 'listening' }),
       onResult: detector.handleResult,
       onRestart() {
@@ -73,7 +82,6 @@ export function createVoiceController(
   }
 
   function stopListening(): void {
-    attemptId += 1
     isPausedForDialog = false
     stopLoop?.()
     stopLoop = undefined
@@ -82,9 +90,12 @@ export function createVoiceController(
     store.setState({ status: 'off', caption: null, dialog: null })
   }
 
-  function reportFailure(failureReason: FatalEndReason): void {
+  function reportFailure(failureReason: ListeningFailureReason): void {
     stopListening()
     store.setState({ failureReason, dialog: 'failure' })
+    // A screen reader reads the dialog itself.
+    if (services.screenReader.getState().isEnabled) return
+    void speechOutput.speakText(formatListeningFailure(failureReason))
   }
 
   function showCaption(caption: Caption): void {
@@ -110,7 +121,7 @@ export function createVoiceController(
 
   function closeDialog(): void {
     store.setState({ dialog: null })
-    if (isPausedForDialog) void startListening()
+    if (isPausedForDialog) startListening()
     isPausedForDialog = false
   }
 
@@ -130,7 +141,7 @@ export function createVoiceController(
     async toggleListening() {
       if (store.getState().status !== 'off') return stopListening()
       // The status stays `off` meanwhile, because Android reports a prompt as leaving the app.
-      if (canListen() && (await requestVoicePermissions(dependencies))) await startListening()
+      if (canListen() && (await requestVoicePermissions(dependencies))) startListening()
     },
     openCommandList() {
       // A screen reader speaks the listed phrases, which would run them.

@@ -11,7 +11,7 @@ const DENIAL_TEXTS = {
 }
 
 export interface VoiceSetupDependencies {
-  services: Pick<Services, 'voice' | 'permissionService' | 'lockStateMonitor'>
+  services: Pick<Services, 'voice' | 'screenReader' | 'permissionService' | 'lockStateMonitor'>
   permissions: Permissions
   settingsStore: SettingsStore
   toastStore: Pick<ToastStore, 'showToast'>

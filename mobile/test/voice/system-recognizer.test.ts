@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createSystemRecognizer } from '@/adapters/recognition/system-recognizer'
 
 const { library, emitters, platform, supportModule } = vi.hoisted(() => {
@@ -106,6 +106,16 @@ describe('startRecognition', () => {
     for (const callback of [first.onResult, first.onEnd, second.onResult, second.onEnd]) {
       expect(callback).not.toHaveBeenCalled()
     }
+  })
+
+  it('starts the next session if an abort emits no `end` event', () => {
+    vi.useFakeTimers()
+    onTestFinished(() => void vi.useRealTimers())
+    const { abortSession, recognizer } = startSession()
+    abortSession()
+    startSession(recognizer)
+    vi.advanceTimersByTime(2_000)
+    expect(library.start).toHaveBeenCalledTimes(2)
   })
 
   it('aborts again if the microphone opens after the abort', () => {

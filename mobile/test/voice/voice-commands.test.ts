@@ -1,8 +1,10 @@
 import { listSpokenTexts } from '../../../core/test/fixtures/spoken-texts'
+import { findMentionedCommands } from '@smidge/core/voice/command-grammar'
 import { COMMAND_PHRASES } from '@smidge/core/voice/command-phrases'
-import { PAUSE_DURATION_MS } from '@smidge/core/voice/matcher-state'
+import { PAUSE_DURATION_MS } from '@smidge/core/voice/utterance-segmentation'
 import { describe, expect, it, vi } from 'vitest'
 import { FILTERS } from '@/lib/filter-catalog/catalog'
+import { OUTCOME_TEXTS } from '@/lib/voice/outcome-texts'
 import { recognitionStore } from '../../../dev/fakes/fake-recognizer'
 import { createListeningFixture, SPEECH_DURATION_MS } from './voice-fixture'
 
@@ -27,6 +29,7 @@ describe('commands', () => {
     expect(coachRunner.requestTip).toHaveBeenCalledOnce()
     expect(captions).toEqual([
       { kind: 'transcript', text: 'Check' },
+      { kind: 'transcript', text: 'Check my' },
       { kind: 'transcript', text: 'Check my composition' },
       { kind: 'command', command: 'request_tip' },
     ])
@@ -75,21 +78,66 @@ describe('commands', () => {
     services.screenReader.setState({ isEnabled: true })
     await sayPhrase('next filter')
     await sayPhrase('raise brightness')
-    expect(services.screenReader.announceText.mock.calls).toEqual([['Linen'], ['+0.3']])
+    expect(services.screenReader.announceText.mock.calls).toEqual([['Linen'], ['Plus 0.3']])
+    expect(services.voice.speakText).not.toHaveBeenCalled()
+  })
+})
+
+describe('spoken outcomes', () => {
+  it.each([
+    ['next filter', 'idle', ['Linen']],
+    ['previous filter', 'idle', ['Original']],
+    ['lower brightness', 'idle', ['Minus 0.3']],
+    ['start analyzing', 'active', ['The coach is already on.']],
+    ['okay stop', 'active', ['Coaching ended.']],
+    ['stop', 'idle', []],
+  ])('answers "%s" in session status %s with %j', async (phrase, status, expectedTexts) => {
+    const { sayPhrase, coachRunner, getSpokenTexts } = await createListeningFixture()
+    coachRunner.store.setState({ session: { status } })
+    await sayPhrase(phrase)
+    expect(getSpokenTexts()).toEqual(expectedTexts)
+  })
+
+  it('says that the exposure bias is at its limit', async () => {
+    const { sayPhrase, cameraController, getSpokenTexts } = await createListeningFixture()
+    cameraController.setExposureBias(100)
+    await sayPhrase('raise brightness')
+    expect(getSpokenTexts()).toEqual(['That’s as bright as it goes.'])
+  })
+
+  it('says that the countdown was canceled', async () => {
+    const { sayPhrase, settingsStore, getSpokenTexts } = await createListeningFixture()
+    settingsStore.setState({ timerSeconds: 10 })
+    await sayPhrase('take a picture')
+    await sayPhrase('stop the timer')
+    await vi.advanceTimersByTimeAsync(15_000)
+    expect(getSpokenTexts()).toEqual(['10', 'Timer cancelled.'])
   })
 })
 
 describe('the app’s own speech', () => {
-  const texts = [
+  const appTexts = [
     ...listSpokenTexts(),
     ...Array.from({ length: 10 }, (_, index) => String(10 - index)),
     ...FILTERS.map((filter) => filter.name),
-    // The app speaks none of these; they prove that the guard does not depend on its wording.
-    ...Object.values(COMMAND_PHRASES),
+    ...Object.values(OUTCOME_TEXTS),
+    'Minus 0.3',
   ]
+  // The app speaks no phrase; including them proves that the guard does not depend on its wording.
+  const texts = [...appTexts, ...Object.values(COMMAND_PHRASES)]
+
+  it('contains no phrase, within one text or across two', () => {
+    const endings = new Set(appTexts.map((text) => text.split(' ').at(-1)))
+    const beginnings = new Set(appTexts.map((text) => text.split(' ', 2).join(' ')))
+    const junctions = [...endings].flatMap((ending) =>
+      [...beginnings].map((beginning) => `${ending} ${beginning}`)
+    )
+    const hasPhrase = (text) => findMentionedCommands(text).length > 0
+    expect([...appTexts, ...junctions].filter(hasPhrase)).toEqual([])
+  })
 
   it.each([-300, 0, 500, 1_000])(
-    'runs and shows nothing when each text is recognised %i ms after its end',
+    'runs and shows nothing when each text is recognized %i ms after its end',
     async (delayMs) => {
       const { speechOutput, captions, sayPhrase } = await createListeningFixture()
       for (const text of texts) {

@@ -1,3 +1,4 @@
+import { INITIAL_COACH_STATE } from '@smidge/core/coaching/machine/coach-state'
 import { onTestFinished, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { createCaptureController } from '@/lib/capture/capture-controller'
@@ -9,7 +10,7 @@ import { createCameraFixture } from '../camera/camera-fixture'
 
 export const SPEECH_DURATION_MS = 600
 
-/** The real camera, capture and speech objects around the scripted recogniser, on a fake clock. */
+/** The real camera, capture and speech objects around the scripted recognizer, on a fake clock. */
 export async function createVoiceFixture({ statuses = {}, promptAnswer = 'granted' } = {}) {
   vi.useFakeTimers()
   recognitionStore.setState(recognitionStore.getInitialState())
@@ -26,7 +27,7 @@ export async function createVoiceFixture({ statuses = {}, promptAnswer = 'grante
       openSystemSettings: vi.fn(),
     },
     voice: {
-      speakText: () => new Promise((resolve) => setTimeout(resolve, SPEECH_DURATION_MS)),
+      speakText: vi.fn(() => new Promise((resolve) => setTimeout(resolve, SPEECH_DURATION_MS))),
       stopSpeaking: vi.fn(),
       recognizer: {
         getSupport: vi.fn(fakeRecognizer.getSupport),
@@ -42,7 +43,12 @@ export async function createVoiceFixture({ statuses = {}, promptAnswer = 'grante
     cameraController,
     permissions: await loadPermissions(services),
     speechOutput: createSpeechOutput({ services, settingsStore }),
-    coachRunner: { startSession: vi.fn(), stopSession: vi.fn(), requestTip: vi.fn() },
+    coachRunner: {
+      store: createStore(() => INITIAL_COACH_STATE),
+      startSession: vi.fn(),
+      stopSession: vi.fn(),
+      requestTip: vi.fn(),
+    },
     filterController: {
       selectNextFilter: vi.fn(() => 'linen'),
       selectPreviousFilter: vi.fn(() => null),
@@ -66,6 +72,7 @@ export async function createVoiceFixture({ statuses = {}, promptAnswer = 'grante
     captions,
     recognizer: services.voice.recognizer,
     getState: controller.store.getState,
+    getSpokenTexts: () => services.voice.speakText.mock.calls.map(([text]) => text),
     isMicrophoneOpen: () => recognitionStore.getState().isListening,
     async toggleListening() {
       await controller.toggleListening()
