@@ -1,4 +1,4 @@
-import { isContentWord, type TranscriptWord } from './transcript-words'
+import { isContentWord, NUMBER_TOKEN, type TranscriptWord } from './transcript-words'
 
 /** Tolerates one word of the user's, or one missed word, between two words of an echo. */
 const CONTEXT_WORD_COUNT = 2
@@ -22,6 +22,8 @@ export function isEchoAtIndex(
   const contextStems = getContextStems(words, index)
   return spokenWords.some((spokenWord, spokenIndex) => {
     if (getStem(spokenWord) !== stem) return false
+    // A word of the user's may split a run of numbers, which is one word in `spokenWords`.
+    if (stem === NUMBER_TOKEN && contextStems.includes(stem)) return true
     const spokenStems = getContextStems(spokenWords, spokenIndex)
     return spokenStems.length === 0 || spokenStems.some((text) => contextStems.includes(text))
   })

@@ -1,5 +1,5 @@
 /** Replaces a run of numbers, which recognizers rewrite freely: "five four" becomes "54". */
-const NUMBER_TOKEN = '#'
+export const NUMBER_TOKEN = '#'
 const NUMBER_PATTERN =
   /^(\d+|zero|point|one|won|two|too?|three|four|for|five|six|seven|eight|ate|nine|ten)$/
 const WORD_PATTERN = /[\p{L}\p{N}]+(?:['’]\p{L}+)*/gu

@@ -151,6 +151,7 @@ describe('the app’s own speech', () => {
     [['Lower the phone for more brightness.'], 'lower the phone for more brightness', []],
     [['Plus 0.3'], 'plus zero point three raise brightness', ['raise_brightness']],
     [['Brightness is fine.', 'Raise the phone.'], 'raise brightness', ['raise_brightness']],
+    [['Count to three aloud.'], 'count to stop three aloud', ['stop']],
     [['Step back.'], 'stop', []],
     [['Step back.'], 'step back stop', ['stop']],
     [['Now take the photo.'], 'now take the photo', []],

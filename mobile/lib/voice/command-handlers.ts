@@ -18,16 +18,12 @@ export interface CommandDependencies {
 }
 
 export function createCommandHandlers({
-  speechOutput,
+  speechOutput: { speakOutcome },
   cameraController,
   captureController,
   coachRunner,
   filterController,
 }: CommandDependencies): Record<VoiceCommand, () => void> {
-  function speakOutcome(text: string): void {
-    void speechOutput.speakText(text)
-  }
-
   function hasSession(): boolean {
     return selectSessionStatus(coachRunner.store.getState()) !== 'idle'
   }
@@ -36,7 +32,7 @@ export function createCommandHandlers({
     const previousReadout = selectExposureReadout(cameraController.store.getState())
     cameraController.stepExposureBias(direction)
     const readout = selectExposureReadout(cameraController.store.getState())
-    speakOutcome(formatBrightnessOutcome(previousReadout, readout, direction))
+    speakOutcome(formatBrightnessOutcome(previousReadout, readout, direction), 'brightness')
   }
 
   return {
@@ -47,8 +43,9 @@ export function createCommandHandlers({
     request_tip: () => coachRunner.requestTip(),
     lower_brightness: () => stepBrightness(-1),
     raise_brightness: () => stepBrightness(1),
-    next_filter: () => speakOutcome(getFilterName(filterController.selectNextFilter())),
-    previous_filter: () => speakOutcome(getFilterName(filterController.selectPreviousFilter())),
+    next_filter: () => speakOutcome(getFilterName(filterController.selectNextFilter()), 'filter'),
+    previous_filter: () =>
+      speakOutcome(getFilterName(filterController.selectPreviousFilter()), 'filter'),
     capture_photo() {
       // A second press would cancel the countdown.
       if (captureController.store.getState().remainingSeconds !== null) return

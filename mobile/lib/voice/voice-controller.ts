@@ -58,6 +58,7 @@ export function createVoiceController(
     onCommand: runCommand,
   })
   let stopLoop: (() => void) | undefined
+  let exitHandsFreeMode: (() => void) | undefined
   let isPausedForDialog = false
   let commandAtMs = -Infinity
   let captionTimeoutId: ReturnType<typeof setTimeout> | undefined
@@ -70,6 +71,7 @@ export function createVoiceController(
   function startListening(): void {
     if (!canListen() || store.getState().status !== 'off') return
     store.setState({ status: 'starting', failureReason: null })
+    exitHandsFreeMode = speechOutput.enterHandsFreeMode()
     stopLoop = startRecognitionLoop(recognizer, {
       onStart: () => store.setState({ status: 'listening' }),
       onResult: detector.handleResult,
@@ -85,17 +87,17 @@ export function createVoiceController(
     isPausedForDialog = false
     stopLoop?.()
     stopLoop = undefined
+    exitHandsFreeMode?.()
     detector.discardTranscript()
     clearTimeout(captionTimeoutId)
     store.setState({ status: 'off', caption: null, dialog: null })
   }
 
   function reportFailure(failureReason: ListeningFailureReason): void {
+    // Before `stopListening`, which exits hands-free mode.
+    speechOutput.speakOutcome(formatListeningFailure(failureReason))
     stopListening()
     store.setState({ failureReason, dialog: 'failure' })
-    // A screen reader reads the dialog itself.
-    if (services.screenReader.getState().isEnabled) return
-    void speechOutput.speakText(formatListeningFailure(failureReason))
   }
 
   function showCaption(caption: Caption): void {

@@ -98,6 +98,15 @@ describe('spoken outcomes', () => {
     expect(getSpokenTexts()).toEqual(expectedTexts)
   })
 
+  it('holds hands-free mode only while the microphone is on', async () => {
+    const { speechOutput, toggleListening, getSpokenTexts } = await createListeningFixture()
+    speechOutput.speakOutcome('First outcome')
+    await toggleListening()
+    speechOutput.speakOutcome('Second outcome')
+    await vi.advanceTimersByTimeAsync(5_000)
+    expect(getSpokenTexts()).toEqual(['First outcome'])
+  })
+
   it('says that the exposure bias is at its limit', async () => {
     const { sayPhrase, cameraController, getSpokenTexts } = await createListeningFixture()
     cameraController.setExposureBias(100)
