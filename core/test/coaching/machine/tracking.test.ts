@@ -108,13 +108,13 @@ describe('subject tracking', () => {
     expect(selectSubject(coach.state).label).toBe('dog')
   })
 
-  it('labels a subject pet once two replies disagree on its species', () => {
+  it('keeps the species when a later reply is unsure of it', () => {
     const coach = startCoach()
-    const labels = (['dog', 'cat', 'dog'] as const).map((label) => {
+    const labels = (['dog', 'pet', 'cat'] as const).map((label) => {
       receiveReply(coach, { subject: createSubject(label) })
       return selectSubject(coach.state).label
     })
-    expect(labels).toEqual(['dog', 'pet', 'pet'])
+    expect(labels).toEqual(['dog', 'dog', 'cat'])
   })
 
   it('keeps the extent of a subject that zooming has cut off', () => {

@@ -60,8 +60,8 @@ export function updateSubjectTrack(
   if (subject.label !== previousLabel && !isSamePet) {
     return createTrack(track.isTapped, subject, viewpoint)
   }
-  // Replies that disagree on the species leave it uncertain, and a changing name repeats the tip.
-  const label = subject.label === previousLabel ? previousLabel : 'pet'
+  // One reply that is unsure of the species does not rename a pet, which would repeat the tip.
+  const label = subject.label === 'pet' ? previousLabel : subject.label
   return {
     ...createTrack(track.isTapped, { ...subject, label }, viewpoint),
     extent: estimateSubjectExtent(subject.box, track.isExtentKnown ? previousExtent : null),
