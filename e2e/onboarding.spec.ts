@@ -16,7 +16,8 @@ test('each skipped permission is requested at its first use', async ({ app, page
   const getStatuses = () => app.getDevState('permissions')
   await app.openApp(NEW_INSTALLATION)
   await expect(page.getByText('preview frames go to our server and are not kept')).toBeVisible()
-  await answerSteps(app, 'Not now')
+  await app.getButton('Not now').dblclick()
+  await answerSteps(app, 'Not now', STEP_LABELS.slice(1))
 
   await expect(page.getByText('Smidge needs the camera to take photos')).toBeVisible()
   expect(await getStatuses()).toEqual(UNDETERMINED_STATUSES)
@@ -91,8 +92,8 @@ function createStatuses(status) {
   return { camera: status, microphone: status, speech: status, photoLibrary: status }
 }
 
-async function answerSteps(app, buttonName) {
-  for (const label of STEP_LABELS) {
+async function answerSteps(app, buttonName, stepLabels = STEP_LABELS) {
+  for (const label of stepLabels) {
     await expect(app.page.getByRole('main').getByText(label, { exact: true })).toBeVisible()
     await app.getButton(buttonName).tap()
   }

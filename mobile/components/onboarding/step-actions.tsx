@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleOff from 'lucide-react-native/icons/circle-off'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 import { usePermissionStatus } from '@/components/runtime/device-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
@@ -15,10 +16,12 @@ const APPEARANCE_BY_STATUS = {
 } as const
 
 export function StepActions({ step }: { step: PermissionName }): ReactNode {
-  const { requestStepPermission, skipStep } = useRuntime().onboardingController
+  const { store, requestStepPermission, skipStep } = useRuntime().onboardingController
+  const isBusy = useStore(store, (state) => state.isBusy)
   const status = usePermissionStatus(step)
   return (
-    <View className="mt-auto gap-1">
+    // The state is on the group, because a disabled button would lose the keyboard focus.
+    <View role="group" aria-disabled={isBusy} className="mt-auto gap-1">
       <Button label="Continue" onPress={requestStepPermission} />
       {status === 'undetermined' ? (
         <Button label="Not now" variant="ghost" className="min-h-11" onPress={skipStep} />

@@ -5,12 +5,16 @@ import { PERMISSION_NAMES, type PermissionName } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
 import { loadPersistedStore, type KeyValueStorage } from '@/lib/storage/persisted-store'
 
+/** Exceeds the platforms' double-tap timeouts, so that a second tap cannot answer the next step. */
+const STEP_DEBOUNCE_MS = 500
+
 const completionSchema = z.object({ isComplete: z.boolean().catch(false) })
 
-export interface OnboardingState {
+interface OnboardingState {
   /** Null once onboarding is complete. */
   step: PermissionName | null
-  isPromptOpen: boolean
+  /** Both commands are ignored while a prompt is open, and for `STEP_DEBOUNCE_MS` after each. */
+  isBusy: boolean
 }
 
 export interface OnboardingController {
@@ -21,7 +25,7 @@ export interface OnboardingController {
   /** Shows the system prompt, and advances whatever the answer is. */
   requestStepPermission(): Promise<void>
   /** Leaves the permission undetermined, so that its feature requests it at first use. */
-  skipStep(): void
+  skipStep(): Promise<void>
 }
 
 interface OnboardingDependencies {
@@ -42,29 +46,28 @@ export async function loadOnboardingController({
   const isFirstLaunch = !completionStore.getState().isComplete
   const store = createStore<OnboardingState>(() => ({
     step: isFirstLaunch ? steps[0] : null,
-    isPromptOpen: false,
+    isBusy: false,
   }))
 
-  function finishStep(step: PermissionName): void {
+  async function answerStep({ shouldPrompt }: { shouldPrompt: boolean }): Promise<void> {
+    const { step, isBusy } = store.getState()
+    if (!step || isBusy) return
+    store.setState({ isBusy: true })
+    const debounce = new Promise((resolve) => setTimeout(resolve, STEP_DEBOUNCE_MS))
+    if (shouldPrompt) await permissions.requestPermission(step)
+
     const nextStep = steps.at(steps.indexOf(step) + 1) ?? null
     if (!nextStep) completionStore.setState({ isComplete: true })
-    store.setState({ step: nextStep, isPromptOpen: false })
+    store.setState({ step: nextStep })
+    await debounce
+    store.setState({ isBusy: false })
   }
 
   return {
     store,
     steps,
     isFirstLaunch,
-    async requestStepPermission() {
-      const { step, isPromptOpen } = store.getState()
-      if (!step || isPromptOpen) return
-      store.setState({ isPromptOpen: true })
-      await permissions.requestPermission(step)
-      finishStep(step)
-    },
-    skipStep() {
-      const { step, isPromptOpen } = store.getState()
-      if (step && !isPromptOpen) finishStep(step)
-    },
+    requestStepPermission: () => answerStep({ shouldPrompt: true }),
+    skipStep: () => answerStep({ shouldPrompt: false }),
   }
 }

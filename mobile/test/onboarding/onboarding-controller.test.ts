@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { loadOnboardingController } from '@/lib/onboarding/onboarding-controller'
 import { loadPermissions } from '@/lib/permissions/permissions'
@@ -31,11 +31,30 @@ async function launchApp({
 }
 
 describe('loadOnboardingController', () => {
+  const runCommand = (command) => Promise.all([command(), vi.runAllTimersAsync()])
+
+  beforeEach(() => {
+    vi.useFakeTimers()
+    return () => vi.useRealTimers()
+  })
+
+  it.each(['skipStep', 'requestStepPermission'])(
+    'advances one step for two %s calls 350 ms apart',
+    async (commandName) => {
+      const app = await launchApp()
+      void app[commandName]()
+      await vi.advanceTimersByTimeAsync(350)
+      await runCommand(app[commandName])
+
+      expect(app.getStep()).toBe('microphone')
+    }
+  )
+
   it.each(['granted', 'denied'])('prompts in order when each answer is %s', async (answer) => {
     const app = await launchApp({ answerPrompt: async () => answer })
     expect(app.promptedNames).toEqual([])
 
-    while (app.getStep()) await app.requestStepPermission()
+    while (app.getStep()) await runCommand(app.requestStepPermission)
 
     expect(app.promptedNames).toEqual(['camera', 'microphone', 'speech', 'photoLibrary'])
     expect(Object.values(app.permissions.store.getState())).toEqual(Array(4).fill(answer))
@@ -43,7 +62,7 @@ describe('loadOnboardingController', () => {
 
   it('completes without a prompt when every step is skipped, and stays complete', async () => {
     const app = await launchApp()
-    PERMISSION_NAMES.forEach(app.skipStep)
+    while (app.getStep()) await runCommand(app.skipStep)
     expect([app.getStep(), app.promptedNames, app.isFirstLaunch]).toEqual([null, [], true])
 
     const restartedApp = await launchApp({ storage: app.storage })
@@ -58,22 +77,24 @@ describe('loadOnboardingController', () => {
 
   it('omits the speech step when the microphone permission covers it', async () => {
     const app = await launchApp({ hasSpeechPrompt: false })
-    while (app.getStep()) await app.requestStepPermission()
+    while (app.getStep()) await runCommand(app.requestStepPermission)
 
     expect(app.steps).toEqual(['camera', 'microphone', 'photoLibrary'])
     expect(app.permissions.store.getState().speech).toBe('granted')
   })
 
   it('ignores both commands while a prompt is open', async () => {
-    const app = await launchApp()
-    await Promise.all([app.requestStepPermission(), app.requestStepPermission(), app.skipStep()])
-    expect([app.getStep(), app.promptedNames]).toEqual(['microphone', ['camera']])
+    const app = await launchApp({ answerPrompt: () => new Promise(() => {}) })
+    void app.requestStepPermission()
+    await vi.runAllTimersAsync()
+    await Promise.all([app.requestStepPermission(), app.skipStep()])
+    expect([app.getStep(), app.promptedNames]).toEqual(['camera', ['camera']])
   })
 
   it('advances and logs the error when the request rejects', async () => {
     const errorSpy = vi.spyOn(console, 'error').mockImplementationOnce(() => {})
     const app = await launchApp({ answerPrompt: () => Promise.reject(new Error('No activity')) })
-    await app.requestStepPermission()
+    await runCommand(app.requestStepPermission)
 
     expect(app.getStep()).toBe('microphone')
     expect(errorSpy).toHaveBeenCalledOnce()
