@@ -1,6 +1,7 @@
 import type { CaptureMode } from '@smidge/core/camera/camera-state'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { useSetting } from '@/components/runtime/store-hooks'
 import { ListSection } from '@/components/ui/list-section'
 import { SegmentedControl } from '@/components/ui/segmented-control'
@@ -12,12 +13,13 @@ const CAPTURE_MODE_OPTIONS = [
 ] as const
 
 const DESCRIPTION_BY_CAPTURE_MODE: Record<CaptureMode, string> = {
-  quality: 'The most detail. Balanced shoots faster.',
-  balanced: 'Faster shots. Quality keeps more detail.',
+  quality: 'The camera starts in Quality, for the most detail.',
+  balanced: 'The camera starts in Balanced, for faster shots.',
 }
 
 export function CameraSection(): ReactNode {
-  const [captureMode, setCaptureMode] = useSetting('captureMode')
+  const { settingsStore } = useRuntime()
+  const [captureMode] = useSetting('captureMode')
   return (
     <ListSection title="Camera">
       <View className="gap-2.5 py-3.5">
@@ -25,7 +27,9 @@ export function CameraSection(): ReactNode {
           label="Capture mode"
           options={CAPTURE_MODE_OPTIONS}
           value={captureMode}
-          onChange={setCaptureMode}
+          onChange={(mode) =>
+            settingsStore.setState({ captureMode: mode, captureModeOverride: null })
+          }
         />
         <Text variant="caption">{DESCRIPTION_BY_CAPTURE_MODE[captureMode]}</Text>
       </View>

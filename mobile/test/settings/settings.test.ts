@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest'
 import { createToastStore } from '@/lib/notices/toast-store'
-import { loadSettingsStore } from '@/lib/settings/settings'
+import { loadSettingsStore, selectCaptureMode } from '@/lib/settings/settings'
 import { createMemoryStorage } from '../support/memory-storage'
 
 const loadSettings = (storage) => loadSettingsStore(storage, createToastStore())
@@ -12,6 +12,15 @@ describe('settings store', () => {
     firstStore.setState({ gridColumns: 5 })
 
     expect((await loadSettings(storage)).getState().gridColumns).toBe(5)
+  })
+
+  it('applies captureModeOverride until the next load', async () => {
+    const storage = createMemoryStorage()
+    const store = await loadSettings(storage)
+    store.setState({ captureMode: 'balanced', captureModeOverride: 'quality' })
+
+    expect(selectCaptureMode(store.getState())).toBe('quality')
+    expect(selectCaptureMode((await loadSettings(storage)).getState())).toBe('balanced')
   })
 
   it('reports a failed write, and stores its value with the next change', async () => {
