@@ -1,8 +1,5 @@
 import type { CueDetailTable, CuePolicyTable } from './cue-policy'
 
-/** Zooming out replaces most of the picture, so brightness set first would be set twice. */
-const BRIGHTNESS_CUE_IDS = ['backlight', 'overexposure', 'underexposure', 'low_light'] as const
-
 const LEVEL_CUE = {
   family: 'level',
   requiredInput: 'roll',
@@ -18,13 +15,13 @@ export const FRAMING_CUES = {
   zoom_out: {
     family: 'zoom',
     oppositeCueId: 'zoom_in',
-    deferredCueIds: [...BRIGHTNESS_CUE_IDS, 'min_focus_distance'],
+    deferredCueIds: ['min_focus_distance'],
   },
   zoom_in: { family: 'zoom', oppositeCueId: 'zoom_out', contradictingCueIds: ['move_back'] },
   zoom_excessive: {
     family: 'zoom',
     oppositeCueId: 'zoom_in',
-    deferredCueIds: [...BRIGHTNESS_CUE_IDS, 'subject_defocus', 'min_focus_distance'],
+    deferredCueIds: ['subject_defocus', 'min_focus_distance'],
   },
   rotate_left: { ...LEVEL_CUE, oppositeCueId: 'rotate_right' },
   rotate_right: { ...LEVEL_CUE, oppositeCueId: 'rotate_left' },

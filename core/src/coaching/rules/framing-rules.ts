@@ -1,59 +1,50 @@
-import { getRectCenter } from '../../geometry/rect'
-import type { Cue, CueId, FramingGuide } from '../cue'
+import type { Cue, CueId } from '../cue'
 import type { CueContext } from './cue-context'
+import { isZoomed } from './framing-targets'
 import { selectThreshold } from './hysteresis'
-import {
-  measureSubjectPlacement,
-  type AxisPlacement,
-  type SubjectPlacement,
-} from './subject-placement'
-import { isAimedAt, isZoomed } from './zoom-targets'
+import { measureSubjectPlacement, type AxisPlacement } from './subject-placement'
 
 /** Distance to the target, as a fraction of the frame. */
-const MIN_SHIFT = { entry: 0.08, exit: 0.045 }
-const MINOR_SHIFT_RATIO = 1.5
+const MIN_SHIFT = { entry: 0.06, exit: 0.045 }
 
 /** Says which way to move or tilt the phone. A mirrored preview moves as an unmirrored one does. */
 export function evaluateFramingCues(context: CueContext): Cue[] {
-  const isTappedRegion = context.subjectExtent === null
-  const placement =
-    isTappedRegion || isAimedAt(context.subject) ? measureSubjectPlacement(context) : null
+  const placement = measureSubjectPlacement(context)
   if (!placement) return []
-  // While the lens is zoomed, `zoom_out` does the same without walking.
-  if (placement.isOversized && !isZoomed(context.cameraState, 'entry')) {
+  const { anchorPoint, x, y } = placement
+  if (x.fault === 'oversized' || y.fault === 'oversized') {
+    // While the lens is zoomed, `zoom_out` does the same without walking.
+    if (isZoomed(context.cameraState, 'entry')) return []
     return [{ id: 'move_back', errorMagnitude: 1, correction: null, guide: { type: 'distance' } }]
   }
-  return createAimCues(context, placement)
-}
 
-/** One cue for each faulty axis. They share a guide, so that following it corrects both. */
-function createAimCues(context: CueContext, { box, x, y }: SubjectPlacement): Cue[] {
   // The subject moves against the phone.
   const horizontalCue = createAimCue(context, x.shift > 0 ? 'move_left' : 'move_right', x)
   const verticalCue = createAimCue(context, y.shift > 0 ? 'tilt_up' : 'tilt_down', y)
-  const subjectPoint = getRectCenter(box)
+  const cues = (
+    isMoreSevere(y, x) ? [verticalCue, horizontalCue] : [horizontalCue, verticalCue]
+  ).filter((cue) => cue !== null)
+  const cue = cues.find(({ id }) => context.latchedCueIds.includes(id)) ?? cues.at(0)
+  // The text names one axis and the guide shows both, so that following it corrects both.
   const targetPoint = {
-    x: subjectPoint.x + (horizontalCue ? x.shift : 0),
-    y: subjectPoint.y + (verticalCue ? y.shift : 0),
+    x: anchorPoint.x + (horizontalCue ? x.shift : 0),
+    y: anchorPoint.y + (verticalCue ? y.shift : 0),
   }
-  const guide: FramingGuide = { type: 'aim', subjectPoint, targetPoint }
-  // Only one gets a step and the horizontal one has priority, so it yields to a larger fault.
-  const isHorizontalMinor =
-    verticalCue !== null &&
-    Math.abs(y.shift) > MINOR_SHIFT_RATIO * Math.abs(x.shift) &&
-    !context.latchedCueIds.some((id) => id === horizontalCue?.id)
-  return [isHorizontalMinor ? null : horizontalCue, verticalCue].flatMap((cue) =>
-    cue ? [{ ...cue, guide }] : []
-  )
+  return cue ? [{ ...cue, guide: { type: 'aim', subjectPoint: anchorPoint, targetPoint } }] : []
 }
 
 function createAimCue(
   { latchedCueIds }: CueContext,
   id: CueId,
-  { shift, isFaulty, isCutOff }: AxisPlacement
+  { shift, fault, isCutOff }: AxisPlacement
 ): Cue | null {
   const threshold = selectThreshold(latchedCueIds, id)
   const errorMagnitude = Math.abs(shift)
-  if (errorMagnitude < MIN_SHIFT[threshold] || (threshold === 'entry' && !isFaulty)) return null
+  if (errorMagnitude < MIN_SHIFT[threshold] || (threshold === 'entry' && !fault)) return null
   return { id, errorMagnitude, correction: null, isSubjectCutOff: isCutOff }
+}
+
+function isMoreSevere(first: AxisPlacement, second: AxisPlacement): boolean {
+  if (first.fault !== second.fault) return first.fault === 'head_cut'
+  return first.freeSpace > second.freeSpace
 }

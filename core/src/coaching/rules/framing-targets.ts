@@ -1,52 +1,29 @@
-import type { FrameMargins } from '../../geometry/types'
-import type { SceneType } from '../scene-analysis'
+import type { CameraState } from '../../camera/camera-state'
+import type { SceneType, SubjectLabel } from '../scene-analysis'
+import type { Threshold } from './hysteresis'
 
-/** Distances are fractions of the frame. The lines of the preview's grid are 1/6 from its centre. */
-export interface FramingTarget {
-  maxRollDegrees: number
-  /** Largest distance of the subject's centre from the frame's that is left alone. */
-  maxOffset: number
-  /** The distance to which a misplaced subject is guided, if it fits there. */
-  targetOffset: number
-  /** A cut at an edge is a fault when more than this is free at the opposite edge. */
-  maxFreeSpace: FrameMargins
+/** The `getSubjectSize` that raises `zoom_in`, and the one that it aims for. */
+const DEFAULT_SIZES = { minSize: 0.45, targetSize: 0.64 }
+const SIZE_OVERRIDES: Partial<Record<SubjectLabel, typeof DEFAULT_SIZES>> = {
+  document: { minSize: 0.48, targetSize: 0.76 },
+  object: { minSize: 0.42, targetSize: 0.64 },
+}
+/** Ratios of `zoomFactor` to `getWidestZoomFactor`. */
+const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
+
+export function getTargetSizes(label: SubjectLabel): typeof DEFAULT_SIZES {
+  return SIZE_OVERRIDES[label] ?? DEFAULT_SIZES
 }
 
-const GRID_OFFSET = 1 / 6
-const CENTERED_TARGET: FramingTarget = {
-  maxRollDegrees: 3,
-  maxOffset: 0.23,
-  targetOffset: 0.04,
-  maxFreeSpace: { left: 0.26, top: 0.26, right: 0.26, bottom: 0.32 },
-}
-const GRID_TARGET: FramingTarget = {
-  maxRollDegrees: 3,
-  maxOffset: 0.24,
-  targetOffset: GRID_OFFSET,
-  maxFreeSpace: { left: 0.26, top: 0.22, right: 0.26, bottom: 0.32 },
-}
-
-/** In a landscape or a night view the offsets apply to the horizon. */
-export const FRAMING_TARGETS: Record<SceneType, FramingTarget> = {
-  person: { ...GRID_TARGET, maxFreeSpace: { left: 0.18, top: 0.2, right: 0.18, bottom: 0.24 } },
-  pet: GRID_TARGET,
-  landscape: { ...GRID_TARGET, maxRollDegrees: 2.5, maxOffset: 0.35 },
-  night: { ...GRID_TARGET, maxOffset: 0.42 },
-  food: { ...CENTERED_TARGET, maxRollDegrees: 5 },
-  document: {
-    ...CENTERED_TARGET,
-    maxOffset: GRID_OFFSET,
-    targetOffset: 0,
-    maxFreeSpace: { left: 0.2, top: 0.2, right: 0.2, bottom: 0.2 },
-  },
-  other: { ...CENTERED_TARGET, maxOffset: 0.25 },
-}
-
-export function getFramingTarget(sceneType: SceneType | null): FramingTarget {
-  return FRAMING_TARGETS[sceneType ?? 'other']
-}
-
-/** A figure in a wide view is part of the view, at any size and position. */
 export function isWideView(sceneType: SceneType | null): boolean {
   return sceneType === 'landscape' || sceneType === 'night'
+}
+
+/** Not below 1, because an ultra-wide lens distorts a subject that is cut off at 1×. */
+export function getWidestZoomFactor({ capabilities }: CameraState): number {
+  return Math.max(1, capabilities.minZoomFactor)
+}
+
+export function isZoomed(cameraState: CameraState, threshold: Threshold): boolean {
+  return cameraState.zoomFactor >= getWidestZoomFactor(cameraState) * ZOOMED_RATIO[threshold]
 }

@@ -1,13 +1,16 @@
 import type { Cue } from '../cue'
-import type { Horizon } from '../scene-analysis'
+import type { Horizon, SceneType } from '../scene-analysis'
 import type { CueContext } from './cue-context'
-import { getFramingTarget } from './framing-targets'
 import { selectThreshold } from './hysteresis'
 
-const EXIT_ROLL_DEGREES = 1.5
+const MAX_ROLL_DEGREES = { entry: 3, exit: 1.5 }
+/** A horizon shows a small roll, and a table hides one. */
+const ENTRY_ROLL_OVERRIDES: Partial<Record<SceneType, number>> = { landscape: 2.5, food: 5 }
+/** The entry threshold without a sensor. A shore or a tree line can slope this much when level. */
+const MAX_HORIZON_SLOPE_DEGREES = 4
 /** A larger roll is deliberate, or the phone is being turned on its side. */
 const MAX_ACCIDENTAL_ROLL_DEGREES = 30
-/** A view from above or below has no upright. */
+/** Roll is undefined beyond this `pitchDegrees`. */
 const MAX_PITCH_DEGREES = 50
 /** Below this the line may be a hillside or a receding shore. */
 const MIN_HORIZON_CONFIDENCE = 0.8
@@ -17,11 +20,13 @@ export function evaluateLevelCues(context: CueContext): Cue[] {
   if (rollDegrees === null) return []
   const id = rollDegrees > 0 ? 'rotate_left' : 'rotate_right'
   const errorMagnitude = Math.abs(rollDegrees)
+  const entryDegrees = context.motion
+    ? (ENTRY_ROLL_OVERRIDES[context.sceneType ?? 'other'] ?? MAX_ROLL_DEGREES.entry)
+    : MAX_HORIZON_SLOPE_DEGREES
   const isRaised =
     selectThreshold(context.latchedCueIds, id) === 'exit'
-      ? errorMagnitude > EXIT_ROLL_DEGREES
-      : errorMagnitude > getFramingTarget(context.sceneType).maxRollDegrees &&
-        errorMagnitude < MAX_ACCIDENTAL_ROLL_DEGREES
+      ? errorMagnitude > MAX_ROLL_DEGREES.exit
+      : errorMagnitude > entryDegrees && errorMagnitude < MAX_ACCIDENTAL_ROLL_DEGREES
   if (!isRaised) return []
   return [{ id, errorMagnitude, correction: null, guide: { type: 'level', rollDegrees } }]
 }

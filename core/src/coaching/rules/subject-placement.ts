@@ -1,176 +1,135 @@
-import {
-  clipRectToFrame,
-  getBoundingRect,
-  getFrameMargins,
-  getRectCenter,
-} from '../../geometry/rect'
-import type { FrameEdge, NormalizedRect } from '../../geometry/types'
+import { clipRectToFrame, getFrameMargins, getRectCenter } from '../../geometry/rect'
+import type { FrameEdge, NormalizedPoint } from '../../geometry/types'
 import { clampNumber } from '../../math'
-import { estimateSubjectExtent } from '../subject-extent'
-import { findKeypoint, getHeadBox, listSubjectFaces } from './body-geometry'
+import { DETAIL_FRACTION, measureMarginDetail } from '../metrics/region-detail'
+import { isPetLabel } from '../scene-analysis'
 import type { CueContext } from './cue-context'
-import { getFramingTarget, isWideView, type FramingTarget } from './framing-targets'
+import { findFramedSubject, isInView, type FramedSubject } from './framed-subject'
 import { findHorizon } from './level-rule'
-import { listCompanionBoxes } from './pet-companions'
 
-/** All distances are fractions of the frame. */
+/** Distances are fractions of the frame. This one is from its center to the preview's grid lines. */
+const GRID_OFFSET = 1 / 6
 const TARGET_MARGIN = 0.08
-const HEADROOM = { min: -0.015, afterCut: 0.1, afterExcess: 0.18, max: 0.36 }
-/** A close-up may crop the hair, so a face that is this far down is not lowered for headroom. */
-const MAX_CUT_FACE_CENTER_Y = 0.3
-/** In face heights. A taller visible body is framed whole, and a shorter one by its head. */
-const MIN_FULL_LENGTH = 6
-/** The pose model puts a joint that is outside the frame on its edge. */
-const MAX_VISIBLE_JOINT_Y = 0.93
+/** With less free space opposite a cut, a change of aim only moves the cut to that edge. */
+const MIN_AIM_SPACE = 0.16
+/** A portrait is guided to at least `min`, and to `belowLimit` under its `headroom` limit. */
+const TARGET_HEADROOM = { min: 0.1, belowLimit: 0.18 }
+/**
+ * By the content of the larger margin, which a change of aim would remove: the largest offset from
+ * the frame's center on each axis, a portrait's headroom and the free space opposite a cut.
+ */
+const PLACEMENT_LIMITS = {
+  empty: { x: 0.25, y: GRID_OFFSET, headroom: 0.34, freeSpace: 0.22, targetOffset: 0.08 },
+  clutter: { x: 0.26, y: 0.21, headroom: 0.38, freeSpace: 0.27, targetOffset: 0.12 },
+  sight: { x: 0.33, y: 0.33, headroom: 0.62, freeSpace: 0.42, targetOffset: GRID_OFFSET },
+  view: { x: Infinity, y: Infinity, headroom: Infinity, freeSpace: 0.55, targetOffset: 0.2 },
+}
+const MAX_HORIZON_OFFSET = 0.38
+const AXIS_EDGES = { x: ['left', 'right'], y: ['top', 'bottom'] } as const
 
 export interface AxisPlacement {
   /** How far the subject must move to its target; positive is right or down. */
   shift: number
-  /** False for a subject that is off its target but placed well enough to be left alone. */
-  isFaulty: boolean
+  /** The larger of the subject's two margins. */
+  freeSpace: number
+  /** `oversized` is a cut that no change of aim removes. Null within the limits, at any `shift`. */
+  fault: 'excess_space' | 'head_cut' | 'oversized' | null
   isCutOff: boolean
 }
 
 export interface SubjectPlacement {
-  /** The part of the picture that the guide marks. */
-  box: NormalizedRect
+  /** The point that the guide marks. */
+  anchorPoint: NormalizedPoint
   x: AxisPlacement
   y: AxisPlacement
-  /** Whether the subject is cut off and no change of aim would fit it in. */
-  isOversized: boolean
 }
-
-const ON_TARGET: AxisPlacement = { shift: 0, isFaulty: false, isCutOff: false }
 
 /** Null when the frame has neither a subject nor a horizon to place. */
 export function measureSubjectPlacement(context: CueContext): SubjectPlacement | null {
-  const { subject, subjectExtent, sceneType } = context
-  const target = getFramingTarget(sceneType)
-  if (isWideView(sceneType)) return measureHorizonPlacement(context, target)
-  if (!subject) return measurePeripheralPetPlacement(context)
-  // A tap is the only way to locate an unrecognised object. In another scene it only sets focus.
-  if (!subjectExtent) return sceneType === 'other' ? measureBoxPlacement(subject.box, target) : null
-  if (subject.label === 'person' || subject.label === 'group') {
-    return measurePeoplePlacement(context, subjectExtent, target)
+  const subject = findFramedSubject(context)
+  if (!subject) return measureHorizonPlacement(context)
+  return {
+    anchorPoint: getRectCenter(clipRectToFrame(subject.protectedBox)),
+    x: measureAxisPlacement(context, subject, 'x'),
+    y: subject.isPortrait
+      ? measureHeadroom(context, subject)
+      : measureAxisPlacement(context, subject, 'y'),
   }
-  const cutEdgeCount = Object.values(getFrameMargins(subjectExtent)).filter(
-    (margin) => margin < 0
-  ).length
-  // A page is located by its brightness, and a region that reaches three edges is often just light.
-  if (subject.label === 'document' && cutEdgeCount >= 3) return null
-  // The same box around food is the plate or the table, so the main dish is placed instead.
-  const extent =
-    subject.label === 'food' && cutEdgeCount >= 3
-      ? estimateSubjectExtent(subject.focusBox)
-      : subjectExtent
-  const companionExtents = listCompanionBoxes(context).map((box) => estimateSubjectExtent(box))
-  const placement = measureBoxPlacement(getBoundingRect([extent, ...companionExtents]), target)
-  // A close-up of a pet, a dish or an object is a style. A page without its edges loses text.
-  return { ...placement, isOversized: placement.isOversized && subject.label === 'document' }
 }
 
-/** A pet at the frame's edge is detected, but is too small a part of it to decide the scene type. */
-function measurePeripheralPetPlacement({ sceneAnalysis }: CueContext): SubjectPlacement | null {
-  const pet = sceneAnalysis?.candidateSubjects.find(
-    ({ label }) => label === 'dog' || label === 'cat'
-  )
-  return pet ? measureBoxPlacement(estimateSubjectExtent(pet.box), getFramingTarget('pet')) : null
-}
-
-function measureHorizonPlacement(
-  context: CueContext,
-  { maxOffset, targetOffset }: FramingTarget
-): SubjectPlacement | null {
+function measureHorizonPlacement(context: CueContext): SubjectPlacement | null {
   const horizon = findHorizon(context)
   if (!horizon) return null
   const offset = horizon.centerY - 0.5
-  const shift = clampNumber(offset, -targetOffset, targetOffset) - offset
+  const freeSpace = 0.5 + Math.abs(offset)
+  const line = { x: 0, y: horizon.centerY, width: 1, height: 0 }
+  const isExcessive =
+    Math.abs(offset) > MAX_HORIZON_OFFSET &&
+    measureMarginDetail(context.metrics.thumbnail, line, offset > 0 ? 'top' : 'bottom') <
+      DETAIL_FRACTION.maxEmpty
+  const shift = clampNumber(offset, -GRID_OFFSET, GRID_OFFSET) - offset
   return {
-    box: { x: 0, y: horizon.centerY, width: 1, height: 0 },
-    x: ON_TARGET,
-    y: { shift, isFaulty: Math.abs(offset) > maxOffset, isCutOff: false },
-    isOversized: false,
+    anchorPoint: getRectCenter(line),
+    x: { shift: 0, freeSpace: 0, fault: null, isCutOff: false },
+    y: { shift, freeSpace, fault: isExcessive ? 'excess_space' : null, isCutOff: false },
   }
 }
 
-function measurePeoplePlacement(
-  context: CueContext,
-  extent: NormalizedRect,
-  target: FramingTarget
-): SubjectPlacement {
-  const body = measureBoxPlacement(extent, target)
-  const margins = getFrameMargins(extent)
-  const faceBoxes = listSubjectFaces(context).map(({ box }) => box)
-  // A portrait may end anywhere above the knees. Below them the feet look cut off.
-  const hasLegs = (['leftKnee', 'rightKnee'] as const).every(
-    (name) => (findKeypoint(context, name)?.y ?? Infinity) < MAX_VISIBLE_JOINT_Y
-  )
-  const bodyY = hasLegs || margins.bottom >= 0 ? body.y : measureExcessHeadroom(margins.top)
-  if (faceBoxes.length === 0) return { ...body, y: bodyY, isOversized: false }
-
-  const headsBox = getBoundingRect(faceBoxes.map(getHeadBox))
-  const headMargins = getFrameMargins(headsBox)
-  const isPortrait =
-    faceBoxes.length === 1 && clipRectToFrame(extent).height < MIN_FULL_LENGTH * faceBoxes[0].height
-  // Arms may leave a portrait. The body's centre is included for someone who leans or reclines.
-  const portraitBox = getBoundingRect([headsBox, { ...getRectCenter(extent), width: 0, height: 0 }])
-  const headroom = margins.top < 0 ? measureMissingHeadroom(faceBoxes) : ON_TARGET
-  const isGroupTooWide =
-    faceBoxes.length > 1 &&
-    Math.min(headMargins.left, headMargins.right) < 0 &&
-    Math.max(margins.left, margins.right) < TARGET_MARGIN
-  return {
-    box: isPortrait ? faceBoxes[0] : extent,
-    x: isPortrait ? measureAxisPlacement(portraitBox, ['left', 'right'], target) : body.x,
-    y: headroom.shift > Math.max(0, bodyY.isFaulty ? bodyY.shift : 0) ? headroom : bodyY,
-    isOversized: isGroupTooWide || (hasLegs && margins.bottom < 0 && headMargins.top < 0),
-  }
-}
-
-function measureMissingHeadroom(faceBoxes: readonly NormalizedRect[]): AxisPlacement {
-  const topFaceBox = faceBoxes.reduce((first, second) => (second.y < first.y ? second : first))
-  const headroom = getHeadBox(topFaceBox).y
-  return {
-    shift: Math.max(0, HEADROOM.afterCut - headroom),
-    isFaulty: headroom < HEADROOM.min && getRectCenter(topFaceBox).y < MAX_CUT_FACE_CENTER_Y,
-    isCutOff: headroom < 0,
-  }
-}
-
-function measureExcessHeadroom(headroom: number): AxisPlacement {
-  const shift = Math.min(0, HEADROOM.afterExcess - headroom)
-  return { shift, isFaulty: headroom > HEADROOM.max, isCutOff: false }
-}
-
-function measureBoxPlacement(box: NormalizedRect, target: FramingTarget): SubjectPlacement {
-  const { left, top, right, bottom } = getFrameMargins(box)
-  return {
-    box,
-    x: measureAxisPlacement(box, ['left', 'right'], target),
-    y: measureAxisPlacement(box, ['top', 'bottom'], target),
-    isOversized:
-      (Math.max(left, right) < 0 && Math.min(top, bottom) > TARGET_MARGIN) ||
-      (Math.max(top, bottom) < 0 && Math.min(left, right) > TARGET_MARGIN),
-  }
+function measureHeadroom(context: CueContext, subject: FramedSubject): AxisPlacement {
+  const { top, bottom } = getFrameMargins(subject.protectedBox)
+  const freeSpace = Math.max(top, bottom)
+  const { headroom } = PLACEMENT_LIMITS[classifyMargin(context, subject, 'top')]
+  const targetTop = clampNumber(top, TARGET_HEADROOM.min, headroom - TARGET_HEADROOM.belowLimit)
+  const shift = Math.min(targetTop - top, bottom - TARGET_MARGIN)
+  const isCutOff = Math.min(top, bottom) < 0
+  if (isCutOff) return { shift, freeSpace, fault: classifyHeadCut(freeSpace), isCutOff }
+  return { shift, freeSpace, fault: subject.extent.y > headroom ? 'excess_space' : null, isCutOff }
 }
 
 function measureAxisPlacement(
-  box: NormalizedRect,
-  [startEdge, endEdge]: readonly [FrameEdge, FrameEdge],
-  { maxOffset, targetOffset, maxFreeSpace }: FramingTarget
+  context: CueContext,
+  subject: FramedSubject,
+  axis: keyof typeof AXIS_EDGES
 ): AxisPlacement {
-  const margins = getFrameMargins(box)
-  const nearEdge = margins[startEdge] < margins[endEdge] ? startEdge : endEdge
-  const nearMargin = margins[nearEdge]
-  const freeSpace = Math.max(margins[startEdge], margins[endEdge])
-  const offset = (freeSpace - nearMargin) / 2
-  const idealDistance = Math.max(offset - targetOffset, TARGET_MARGIN - nearMargin)
-  // The size of a hidden part is an estimate, so the visible side limits the distance too.
+  const { label, protectedBox, headBox } = subject
+  const margins = getFrameMargins(protectedBox)
+  const [nearEdge, farEdge] = [...AXIS_EDGES[axis]].sort(
+    (first, second) => margins[first] - margins[second]
+  )
+  const freeSpace = margins[farEdge]
+  const offset = (freeSpace - margins[nearEdge]) / 2
+  const limits = PLACEMENT_LIMITS[classifyMargin(context, subject, farEdge)]
+  const idealDistance = Math.max(offset - limits.targetOffset, TARGET_MARGIN - margins[nearEdge])
+  // The size of a hidden part is an estimate, so `freeSpace` limits the distance too.
   const distance = Math.max(0, Math.min(idealDistance, offset, freeSpace - TARGET_MARGIN))
-  const isCutOff = nearMargin < 0
-  return {
-    shift: nearEdge === startEdge ? distance : -distance,
-    isFaulty: isCutOff ? freeSpace > maxFreeSpace[nearEdge] : offset > maxOffset,
-    isCutOff,
+  const shift = nearEdge === AXIS_EDGES[axis][0] ? distance : -distance
+  const isCutOff = margins[nearEdge] < 0
+
+  if (headBox && AXIS_EDGES[axis].some((edge) => getFrameMargins(headBox)[edge] < 0)) {
+    return { shift, freeSpace, fault: classifyHeadCut(freeSpace), isCutOff }
   }
+  // Other subjects may be close-ups, but a page that is cut at both ends loses text.
+  const isOversized = label === 'document' && freeSpace < 0
+  if (isOversized) return { shift, freeSpace, fault: 'oversized', isCutOff }
+  const isExcessive = isCutOff ? freeSpace > limits.freeSpace : offset > limits[axis]
+  return { shift, freeSpace, fault: isExcessive ? 'excess_space' : null, isCutOff }
+}
+
+function classifyHeadCut(freeSpace: number): AxisPlacement['fault'] {
+  return freeSpace < MIN_AIM_SPACE ? 'oversized' : 'head_cut'
+}
+
+/** What lies between the subject and `edge`. Detail beside a pet is clutter, however busy. */
+function classifyMargin(
+  context: CueContext,
+  subject: FramedSubject,
+  edge: FrameEdge
+): keyof typeof PLACEMENT_LIMITS {
+  if (isInView(context, subject)) return 'view'
+  const detailFraction = measureMarginDetail(context.metrics.thumbnail, subject.extent, edge)
+  if (detailFraction < DETAIL_FRACTION.maxEmpty) return 'empty'
+  // A room or a desk has many objects, and the detected one is rarely the picture's subject.
+  if (subject.label === 'object') return 'view'
+  const isSight = !isPetLabel(subject.label) && detailFraction >= DETAIL_FRACTION.minBusy
+  return isSight ? 'sight' : 'clutter'
 }

@@ -1,71 +1,73 @@
 import type { CameraState } from '../../camera/camera-state'
-import { getBoundingRect, getFrameMargins } from '../../geometry/rect'
-import type { FrameEdge, NormalizedRect } from '../../geometry/types'
+import { getFrameMargins } from '../../geometry/rect'
+import type { NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
-import { isTruncated } from '../subject-extent'
+import { estimateSubjectExtent, getSubjectSize } from '../subject-extent'
 import type { CueContext } from './cue-context'
+import { findFramedSubject, isSurroundExpendable, type FramedSubject } from './framed-subject'
 import { evaluateFramingCues } from './framing-rules'
-import { isWideView } from './framing-targets'
+import { getTargetSizes, getWidestZoomFactor, isWideView, isZoomed } from './framing-targets'
 import { selectThreshold } from './hysteresis'
-import { listCompanionBoxes } from './pet-companions'
-import {
-  ALL_EDGES,
-  getProtectedEdges,
-  getWidestZoomFactor,
-  isAimedAt,
-  isZoomed,
-  ZOOM_TARGETS,
-} from './zoom-targets'
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
 const TARGET_MARGIN = { zoomIn: 0.08, zoomOut: 0.11 }
 /** Ratios of the predicted zoom factor to the current one. */
-const ZOOM_IN_GAIN = { entry: 1.35, exit: 1.2 }
-/** A smaller subject that zoom would cut off or degrade is worth walking towards. */
-const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.2, exit: 0.26 }
-const CUT_OFF_MARGIN = { entry: 0, exit: 0.06 }
+const ZOOM_IN_GAIN = { entry: 1.25, exit: 1.2 }
+/** A smaller subject that zoom would cut off or degrade is worth walking toward. */
+const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.26, exit: 0.3 }
+/** The box of a subject that overflows the frame can end this far inside it. */
+const CUT_OFF_MARGIN = { entry: 0.03, exit: 0.05 }
+const MIN_DOMINANT_SIZE = 0.8
 /** Ratios of the zoom factor to the largest optical one. An imprecise pinch stays under `entry`. */
 const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 2.5 }
 
 export function evaluateZoomCues(context: CueContext): Cue[] {
-  const framingCues = isAimedAt(context.subject)
-    ? [evaluateZoomOut(context), evaluateZoomIn(context)]
-    : []
-  return [...framingCues, evaluateExcessiveZoom(context)].filter((cue) => cue !== null)
+  const subject = findFramedSubject(context)
+  const wideningCues = [evaluateZoomOut(context, subject), evaluateExcessiveZoom(context)]
+  const cues =
+    wideningCues.some(Boolean) || !subject ? wideningCues : [evaluateZoomIn(context, subject)]
+  return cues.filter((cue) => cue !== null)
 }
 
-function evaluateZoomOut(context: CueContext): Cue | null {
-  const { subject, subjectExtent, cameraState, latchedCueIds } = context
-  if (!subject || !subjectExtent) return null
+function evaluateZoomOut(context: CueContext, subject: FramedSubject | null): Cue | null {
+  const { cameraState, latchedCueIds } = context
   const threshold = selectThreshold(latchedCueIds, 'zoom_out')
-  if (!isZoomed(cameraState, threshold)) return null
+  const extent = subject?.extent ?? findDominantExtent(context)
+  if (!extent || !isZoomed(cameraState, threshold)) return null
   // The front lens is zoomed to avoid distortion, so a change of aim is preferred where it helps.
-  const isAimPreferred = threshold === 'entry' && cameraState.lens === 'front'
+  const isFrontLens = cameraState.lens === 'front'
+  const isAimPreferred = isFrontLens && threshold === 'entry'
   if (isAimPreferred && evaluateFramingCues(context).some((cue) => cue.isSubjectCutOff)) return null
 
-  const margin = getSmallestMargin(subjectExtent, getProtectedEdges(subject, cameraState.lens))
+  // The cue continues until the whole subject fits, which is impossible at arm's length.
+  const protectedBox = subject?.protectedBox ?? extent
+  const targetBox = isFrontLens ? protectedBox : extent
+  const margin = getSmallestMargin(threshold === 'entry' ? protectedBox : targetBox)
   if (margin >= CUT_OFF_MARGIN[threshold]) return null
-  const zoomFactor = Math.max(
-    getWidestZoomFactor(cameraState),
-    cameraState.zoomFactor * getFittingGain(margin, TARGET_MARGIN.zoomOut)
-  )
+  const gain = getFittingGain(targetBox, TARGET_MARGIN.zoomOut)
+  const zoomFactor = Math.max(getWidestZoomFactor(cameraState), cameraState.zoomFactor * gain)
   return createZoomCue('zoom_out', zoomFactor, cameraState)
 }
 
-function evaluateZoomIn(context: CueContext): Cue | null {
-  const { subject, subjectExtent, cameraState, latchedCueIds } = context
-  if (!subject || !subjectExtent) return null
-  if (isWideView(context.sceneType)) return null
+/** A subject that overflows the frame is often detected without being selected as `subject`. */
+function findDominantExtent({ sceneType, sceneAnalysis }: CueContext): NormalizedRect | null {
+  const candidate = sceneAnalysis?.candidateSubjects.find(
+    ({ box }) => getSubjectSize(box) >= MIN_DOMINANT_SIZE
+  )
+  return candidate && !isWideView(sceneType) ? estimateSubjectExtent(candidate.box) : null
+}
+
+function evaluateZoomIn(context: CueContext, subject: FramedSubject): Cue | null {
+  const { cameraState, latchedCueIds } = context
   const threshold = selectThreshold(latchedCueIds, 'zoom_in')
-  const { minSize, targetSize } = ZOOM_TARGETS[subject.label]
-  const wholeCompanionBoxes = listCompanionBoxes(context).filter((box) => !isTruncated(box))
-  const extent = getBoundingRect([subjectExtent, ...wholeCompanionBoxes])
-  const size = Math.max(extent.width, extent.height)
-  if (threshold === 'entry' && size >= minSize) return null
+  const { minSize, targetSize } = getTargetSizes(subject.label)
+  const size = getSubjectSize(subject.extent)
+  if (threshold === 'entry' && (size >= minSize || !isSurroundExpendable(context, subject)))
+    return null
 
   const gain = Math.min(
     targetSize / size,
-    getFittingGain(getSmallestMargin(extent, ALL_EDGES), TARGET_MARGIN.zoomIn),
+    getFittingGain(subject.extent, TARGET_MARGIN.zoomIn),
     getMaxClearZoomFactor(cameraState) / cameraState.zoomFactor
   )
   if (gain >= ZOOM_IN_GAIN[threshold]) {
@@ -82,14 +84,13 @@ function evaluateExcessiveZoom({ cameraState, latchedCueIds }: CueContext): Cue 
   return createZoomCue('zoom_excessive', getMaxClearZoomFactor(cameraState), cameraState)
 }
 
-function getSmallestMargin(rect: NormalizedRect, edges: readonly FrameEdge[]): number {
-  const margins = getFrameMargins(rect)
-  return Math.min(...edges.map((edge) => margins[edge]))
+function getSmallestMargin(rect: NormalizedRect): number {
+  return Math.min(...Object.values(getFrameMargins(rect)))
 }
 
-/** Zoom scales about the centre, so the side nearest to an edge limits the gain. */
-function getFittingGain(smallestMargin: number, targetMargin: number): number {
-  return (0.5 - targetMargin) / (0.5 - smallestMargin)
+/** Zoom scales about the center, so the side of `rect` nearest to an edge limits the gain. */
+function getFittingGain(rect: NormalizedRect, targetMargin: number): number {
+  return (0.5 - targetMargin) / (0.5 - getSmallestMargin(rect))
 }
 
 function getMaxClearZoomFactor({ capabilities }: CameraState): number {

@@ -4,7 +4,8 @@ import type { FaultWording, TipContext, TipTable } from './types'
 
 type Side = 'left' | 'right'
 
-const AIM_CONFIRMATION = 'That’s it. Nicely framed.'
+/** Claims only the measured shift: the subject's size or the other axis may still be wrong. */
+const AIM_CONFIRMATION = 'That’s it. Better framed.'
 
 export const COMPOSITION_TIPS = {
   rotate_left: () => getLevelWording('right'),
@@ -17,7 +18,7 @@ export const COMPOSITION_TIPS = {
         ? `Hold the phone farther away ${getFitPurpose(context)}.`
         : `Move back a little ${getFitPurpose(context)}.`,
     rewording: 'Still a tight fit. Try a bit more distance.',
-    confirmation: 'That’s it. Everything fits.',
+    confirmation: 'That’s it. There’s room now.',
     faultName: 'cut off',
   }),
   tilt_up: (context) => getTiltWording(context, 'up'),
@@ -59,7 +60,7 @@ function getTiltWording(context: TipContext, direction: 'up' | 'down'): FaultWor
   const action = getTiltAction(context, direction)
   const purpose = context.isSubjectCutOff
     ? getFitPurpose(context)
-    : isWideView(context.sceneType)
+    : isWideView(context.sceneType) && !context.subjectLabel
       ? `for ${direction === 'up' ? 'more' : 'less'} sky`
       : 'a little'
   const isDocument = context.subjectLabel === 'document'

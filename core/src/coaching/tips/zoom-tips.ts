@@ -35,7 +35,7 @@ export const ZOOM_TIPS = {
   zoom_in: (context) => {
     const { whole } = getSubjectNames(context)
     const outcomes = {
-      confirmation: 'That’s it. A good size.',
+      confirmation: 'That’s it. Easier to see now.',
       faultName: 'far away',
     }
     if (context.control !== 'zoom') {
@@ -65,7 +65,7 @@ export const ZOOM_TIPS = {
   zoom_excessive: () => ({
     ...WIDEN_PHRASES,
     instruction: 'Zoom out and walk closer for a clearer picture.',
-    confirmation: 'That’s it. Much clearer.',
+    confirmation: 'That’s it. Less zoom keeps more detail.',
     faultName: 'grainy',
     screenReader: {
       ...WIDEN_PHRASES.screenReader,

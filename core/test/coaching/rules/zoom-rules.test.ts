@@ -1,12 +1,12 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { DEFAULT_CAMERA_STATE } from '../../../src/camera/camera-state'
 import { projectRect } from '../../../src/camera/frame-projection'
 import type { CueContext } from '../../../src/coaching/rules/cue-context'
 import { evaluateZoomCues } from '../../../src/coaching/rules/zoom-rules'
 import { subjectLabelSchema, type Subject } from '../../../src/coaching/scene-analysis'
 import { clipRectToFrame, getFrameMargins } from '../../../src/geometry/rect'
 import { createSubject } from '../../fixtures/scene-fixtures'
+import { createBoxSubject, createFramingContext, createScene } from './framing-fixtures'
 
 /** `subject` is given as it appears at 1×. */
 function createContext(subject: Subject, zoomFactor: number, overrides: Partial<CueContext> = {}) {
@@ -14,27 +14,25 @@ function createContext(subject: Subject, zoomFactor: number, overrides: Partial<
     projectRect(box, { x: 1, y: 1 }, { x: zoomFactor, y: zoomFactor })
   )
   return {
-    sceneType: 'other',
+    ...createFramingContext({ sceneType: 'other', subject: null }, { zoomFactor }),
     subject: {
       ...subject,
       box: clipRectToFrame(subjectExtent),
       focusBox: clipRectToFrame(focusExtent),
     },
     subjectExtent,
-    cameraState: { ...DEFAULT_CAMERA_STATE, zoomFactor },
-    latchedCueIds: [],
     ...overrides,
   } as CueContext
 }
 
-const listCueIds = (context: CueContext) => evaluateZoomCues(context).map(({ id }) => id)
+const listZoomCueIds = (context: CueContext) => evaluateZoomCues(context).map(({ id }) => id)
 
 describe('evaluateZoomCues', () => {
   it.each([
     ['a well-framed dog', createSubject('dog', 0.5), 1, []],
     ['a distant dog', createSubject('dog', 0.2), 1, ['zoom_in']],
-    ['a page at a size that suits a dog', createSubject('document', 0.45), 1, ['zoom_in']],
-    ['a small dog that zooming would cut off', createSubject('dog', 0.25, 0.85), 1, []],
+    ['a page at a size that suits a dog', createSubject('document', 0.46), 1, ['zoom_in']],
+    ['a small dog that zooming would cut off', createSubject('dog', 0.3, 0.8), 1, []],
     ['an off-centre object in a room', createSubject('object', 0.15, 0.3), 1, []],
     ['a group that is cut off while zoomed', createSubject('group', 0.7), 2, ['zoom_out']],
     ['a group that is cut off at 1×', createSubject('group', 1.1), 1, []],
@@ -43,7 +41,7 @@ describe('evaluateZoomCues', () => {
     ['a well-framed dog at 6×', createSubject('dog', 0.1), 6, ['zoom_excessive']],
     ['a distant dog at the limit of clear zoom', createSubject('dog', 0.1), 3, []],
   ])('evaluates %s', (_name, subject, zoomFactor, expectedCueIds) => {
-    expect(listCueIds(createContext(subject, zoomFactor))).toEqual(expectedCueIds)
+    expect(listZoomCueIds(createContext(subject, zoomFactor))).toEqual(expectedCueIds)
   })
 
   it('names no control for a tiny subject that zoom would cut off', () => {
@@ -54,21 +52,55 @@ describe('evaluateZoomCues', () => {
   it('protects outstretched arms, except in a selfie', () => {
     const { focusBox } = createSubject('person', 0.3)
     const context = createContext({ ...createSubject('person', 0.7, 0.5, 0.6), focusBox }, 1.5)
-    expect(listCueIds(context)).toEqual(['zoom_out'])
+    expect(listZoomCueIds(context)).toEqual(['zoom_out'])
     expect(
-      listCueIds({ ...context, cameraState: { ...context.cameraState, lens: 'front' } })
+      listZoomCueIds({ ...context, cameraState: { ...context.cameraState, lens: 'front' } })
     ).toEqual([])
   })
 
-  it('leaves a small figure in a landscape', () => {
-    const context = createContext(createSubject('person', 0.1), 1, { sceneType: 'landscape' })
-    expect(listCueIds(context)).toEqual([])
+  it.each([
+    ['person', 0.5, 0, 'detailed', ['zoom_in']],
+    ['person', 0.5, 0.9, 'detailed', []],
+    ['person', 0.34, 0, 'plain', ['zoom_in']],
+    ['person', 0.34, 0, 'detailed', []],
+    ['person', 0.34, 0.5, 'plain', []],
+    ['object', 0.5, 0.9, 'detailed', []],
+    ['dog', 0.34, 0.9, 'detailed', ['zoom_in']],
+  ])(
+    'evaluates a small %s at x = %d with sceneryScore %d and a %s backdrop',
+    (label, x, sceneryScore, backdrop, expectedCueIds) => {
+      const analysis = { subject: createSubject(label, 0.25, x), sceneryScore, backdrop }
+      expect(listZoomCueIds(createFramingContext(analysis))).toEqual(expectedCueIds)
+    }
+  )
+
+  it.each([
+    ['other', ['zoom_out']],
+    ['landscape', []],
+  ])(
+    'evaluates a zoomed %s scene whose only detection overflows the frame',
+    (sceneType, expectedCueIds) => {
+      const analysis = { sceneType, subject: null, candidateSubjects: [createSubject('object', 1)] }
+      expect(listZoomCueIds(createFramingContext(analysis, { zoomFactor: 3 }))).toEqual(
+        expectedCueIds
+      )
+    }
+  )
+
+  it.each([
+    ['its whole owner', 0.15, []],
+    ['a pair of legs', 0, ['zoom_in']],
+  ])('evaluates a small dog beside %s', (_name, top, expectedCueIds) => {
+    const analysis = createScene('pet', 'dog', [0.35, 0.45, 0.55, 0.7], {
+      candidateSubjects: [createBoxSubject('person', [0.55, top, 0.7, 0.7])],
+    })
+    expect(listZoomCueIds(createFramingContext(analysis))).toEqual(expectedCueIds)
   })
 
   it('keeps zoom_in raised between its entry and exit sizes', () => {
-    const context = createContext(createSubject('dog', 0.45), 1)
-    expect(listCueIds(context)).toEqual([])
-    expect(listCueIds({ ...context, latchedCueIds: ['zoom_in'] })).toEqual(['zoom_in'])
+    const context = createContext(createSubject('dog', 0.5), 1)
+    expect(listZoomCueIds(context)).toEqual([])
+    expect(listZoomCueIds({ ...context, latchedCueIds: ['zoom_in'] })).toEqual(['zoom_in'])
   })
 
   it('predicts a zoom factor that clears the cue and cuts nothing off', () => {

@@ -1,0 +1,110 @@
+import {
+  containsPoint,
+  expandRect,
+  FULL_FRAME_RECT,
+  getBoundingRect,
+  getFrameMargins,
+  getRectArea,
+  getRectCenter,
+  intersectRects,
+} from '../../geometry/rect'
+import type { NormalizedRect } from '../../geometry/types'
+import { DETAIL_FRACTION, measureDetailFraction } from '../metrics/region-detail'
+import { isPetLabel, type Subject, type SubjectLabel } from '../scene-analysis'
+import { countCutEdges, getSubjectSize } from '../subject-extent'
+import { isFullLength, isPeopleLabel, findHeadBox } from './body-geometry'
+import type { CueContext } from './cue-context'
+import { isWideView, isZoomed } from './framing-targets'
+
+/** Distances and sizes are fractions of the frame. */
+const MAX_COMPANION_DISTANCE = 0.05
+const MAX_AIM_ERROR = 0.08
+const MAX_CENTERED_OFFSET = 0.13
+const MAX_PASSERBY_SIZE = 0.18
+const MAX_SHOULDER_TO_FACE_RATIO = 3
+/** Limits of `sceneryScore`. Placing a subject off center is itself evidence of a view. */
+const MIN_VIEW_SCORE = { centered: 0.85, offCenter: 0.3 }
+
+/** What the zoom and framing rules keep in the picture. The boxes extend past a cutting edge. */
+export interface FramedSubject {
+  label: SubjectLabel
+  /** The subject and its companions. */
+  extent: NormalizedRect
+  /** The part of `extent` that no edge should cut. */
+  protectedBox: NormalizedRect
+  /** Bounds every head. Null for an inanimate subject. */
+  headBox: NormalizedRect | null
+  /** Whether the bodies leave the bottom of the frame above the knees. */
+  isPortrait: boolean
+}
+
+/** Null when the picture is of a scene, or the subject's box is too uncertain to act on. */
+export function findFramedSubject(context: CueContext): FramedSubject | null {
+  const { subject, subjectExtent } = context
+  if (!subject || !subjectExtent || isIncidental(context, subject)) return null
+  const { label } = subject
+  const extent = getBoundingRect([subjectExtent, ...listCompanionBoxes(context, subject)])
+  // Unzoomed, such a `document` box is often only a lit area, and such a `food` box is the table.
+  const isLensZoomed = isZoomed(context.cameraState, 'exit')
+  if (isTabletopLabel(label) && countCutEdges(extent) >= 3 && !isLensZoomed) return null
+  const headBox = findHeadBox(context)
+  const isPortrait =
+    isPeopleLabel(label) && getFrameMargins(extent).bottom < 0 && !isFullLength(context)
+  if (!isPortrait || !headBox) return { label, extent, protectedBox: extent, headBox, isPortrait }
+
+  // Shoulders may leave a portrait, as may the arm that holds the phone. Zoom must not cut limbs.
+  const hasSpreadLimbs = subject.box.width > MAX_SHOULDER_TO_FACE_RATIO * subject.focusBox.width
+  const isWidthProtected =
+    label === 'group' || (hasSpreadLimbs && isLensZoomed && context.cameraState.lens === 'back')
+  const { x, width } = isWidthProtected ? extent : { ...getRectCenter(subject.box), width: 0 }
+  const protectedBox = getBoundingRect([headBox, { ...headBox, x, width }])
+  return { label, extent, protectedBox, headBox, isPortrait }
+}
+
+/** Whether the backdrop is a view, so that the subject's size and position are deliberate. */
+export function isInView(context: CueContext, subject: FramedSubject): boolean {
+  if (isPetLabel(subject.label)) return false
+  const sceneryScore = context.sceneAnalysis?.sceneryScore ?? 0
+  if (isCentered(subject)) return sceneryScore >= MIN_VIEW_SCORE.centered
+  return isWideView(context.sceneType) || sceneryScore >= MIN_VIEW_SCORE.offCenter
+}
+
+/** Detail around a pet or a centered subject is clutter. Beside any other, it may be the point. */
+export function isSurroundExpendable(context: CueContext, subject: FramedSubject): boolean {
+  if (isInView(context, subject)) return false
+  if (isPetLabel(subject.label) || isCentered(subject)) return true
+  const detail = measureDetailFraction(context.metrics.thumbnail, FULL_FRAME_RECT, subject.extent)
+  return (detail ?? 0) < DETAIL_FRACTION.minBusy
+}
+
+function isTabletopLabel(label: SubjectLabel): boolean {
+  return label === 'food' || label === 'document'
+}
+
+function isCentered({ extent }: FramedSubject): boolean {
+  const { x, y } = getRectCenter(extent)
+  return Math.hypot(x - 0.5, y - 0.5) <= MAX_CENTERED_OFFSET
+}
+
+/** A passerby in a view, or an object that the camera is not aimed at, such as a lamp in a room. */
+function isIncidental({ sceneType, sceneAnalysis }: CueContext, { label, box }: Subject): boolean {
+  const isAimedAt = containsPoint(expandRect(box, MAX_AIM_ERROR), getRectCenter(FULL_FRAME_RECT))
+  if (label === 'object' && !isAimedAt) return true
+  const isView =
+    isWideView(sceneType) || (sceneAnalysis?.sceneryScore ?? 0) >= MIN_VIEW_SCORE.centered
+  return isView && getSubjectSize(box) < MAX_PASSERBY_SIZE
+}
+
+/** A pet and a person belong together, unless only part of the neighbor, such as an arm, is in view. */
+function listCompanionBoxes({ sceneAnalysis }: CueContext, subject: Subject): NormalizedRect[] {
+  const vicinity = expandRect(subject.box, MAX_COMPANION_DISTANCE)
+  return (sceneAnalysis?.candidateSubjects ?? [])
+    .filter(({ label, box }) => {
+      if (getRectArea(intersectRects(box, vicinity)) === 0) return false
+      // The plate under a dish, or the rest of a partly lit page.
+      if (isTabletopLabel(subject.label)) return containsPoint(box, getRectCenter(subject.box))
+      const labels = [label, subject.label]
+      return labels.some(isPetLabel) && labels.some(isPeopleLabel) && countCutEdges(box) === 0
+    })
+    .map(({ box }) => box)
+}
