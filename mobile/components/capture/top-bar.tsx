@@ -11,8 +11,11 @@ import Timer from 'lucide-react-native/icons/timer'
 import Zap from 'lucide-react-native/icons/zap'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { useSetting } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
+import { selectCaptureMode } from '@/lib/settings/settings'
 import { LivePhotoButton } from './live-photo-button'
 import { OptionButton } from './option-button'
 
@@ -25,7 +28,8 @@ const APPEARANCE_BY_CAPTURE_MODE = {
 export function TopBar(): ReactNode {
   const [timerSeconds, setTimerSeconds] = useSetting('timerSeconds')
   const [aspect, setAspect] = useSetting('aspect')
-  const [captureMode, setCaptureMode] = useSetting('captureMode')
+  const [, setCaptureMode] = useSetting('captureModeOverride')
+  const captureMode = useStore(useRuntime().settingsStore, selectCaptureMode)
   const timerText = timerSeconds ? `${timerSeconds} s` : 'Off'
   const modeAppearance = APPEARANCE_BY_CAPTURE_MODE[captureMode]
 

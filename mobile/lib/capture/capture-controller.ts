@@ -8,7 +8,7 @@ import type { PhotoStorage } from '@/lib/photos/photo-storage'
 import { CAPTURE_FAILURE_TOAST_TAG } from '@/lib/photos/save-outcome'
 import type { CameraRenderer } from '@/lib/rendering/camera-renderer'
 import type { Services } from '@/lib/services/services'
-import type { SettingsStore } from '@/lib/settings/settings'
+import { selectCaptureMode, type SettingsStore } from '@/lib/settings/settings'
 import type { SpeechOutput } from '@/lib/speech/speech-output'
 import { getUtcOffsetMinutes } from '@/lib/stills/exif'
 import {
@@ -159,7 +159,7 @@ function createCaptureRequest(
     previewInput: cameraRenderer.getFrameInput(),
     rotationDegrees,
     isLive,
-    captureMode: settingsStore.getState().captureMode,
+    captureMode: selectCaptureMode(settingsStore.getState()),
     metadata: {
       id: crypto.randomUUID(),
       createdAt,

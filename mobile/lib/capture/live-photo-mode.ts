@@ -2,7 +2,7 @@ import { captureModeSchema, type CaptureMode } from '@smidge/core/camera/camera-
 import type { CameraController } from '@/lib/camera/camera-controller'
 import type { ToastStore } from '@/lib/notices/toast-store'
 import type { LivePhotoRecorder } from '@/lib/services/camera'
-import type { SettingsStore } from '@/lib/settings/settings'
+import { selectCaptureMode, type SettingsStore } from '@/lib/settings/settings'
 
 export type LivePhotoStatus = 'on' | 'off' | 'unavailable'
 
@@ -43,7 +43,8 @@ export function syncLivePhotoMode(
 
   function reconcileMode(): void {
     const { session, pendingExposureCount } = cameraController.store.getState()
-    const { captureMode, livePhotoEnabled } = settingsStore.getState()
+    const { livePhotoEnabled } = settingsStore.getState()
+    const captureMode = selectCaptureMode(settingsStore.getState())
     const recorder = getRecorder()
     if (session) supportedModes = recorder?.captureModes ?? []
 
