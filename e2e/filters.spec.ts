@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test'
 import sharp from 'sharp'
 import { buySelectedPlan, subscribeToPlan } from './support/billing'
 import { getPreview, waitForPreview } from './support/camera'
+import { takePhoto } from './support/capture'
 import { createSceneState, getSceneChip, openScene } from './support/coaching'
 import {
   getFamilyTab,
@@ -12,6 +13,7 @@ import {
   selectFilter,
 } from './support/filters'
 import { expect, test } from './support/fixtures'
+import { readSavedJpegs } from './support/photos'
 import { getPagePoint } from './support/touch-gestures'
 
 const MAX_LUT_TEXTURE_COUNT = 16
@@ -38,6 +40,26 @@ test('filters the preview and the swatches, and restores the selection', async (
   await scrollStripToIndex(page, 12)
   await app.getButton('Original').tap()
   await expect(getSelectedSwatch(page)).toHaveText('Original')
+})
+
+test('shows the saved photo’s vignette in a cropped preview', async ({ app, page }) => {
+  await openScene(app, 'person-portrait')
+  await app.getButton('Aspect ratio').tap()
+  await expect(app.getButton('Aspect ratio')).toHaveText('1:1')
+  await selectFilter(page, 'Sepia')
+  await takePhoto(app)
+
+  const [jpegBytes] = await readSavedJpegs(app)
+  const { x, y, width, height } = (await getPreview(page).boundingBox())!
+  const clip = { x, y: y + (height - width) / 2, width, height: width }
+  // A bright patch in the top left corner, inside the preview's rounded edge.
+  const [previewLevel, photoLevel] = await Promise.all(
+    [await page.screenshot({ clip }), jpegBytes].map(async (bytes) => {
+      const patch = sharp(bytes).resize(20, 20).extract({ left: 1, top: 1, width: 1, height: 1 })
+      return (await patch.raw().toBuffer())[0]
+    })
+  )
+  expect(Math.abs(previewLevel - photoLevel)).toBeLessThan(4)
 })
 
 test('selects a locked filter after a purchase that starts from it', async ({ app, page }) => {
