@@ -102,6 +102,11 @@ test('draws the grain of a reduced photo at a small size, and none for the coach
   page,
 }) => {
   const photo = await renderGrayPhoto(page, 'newsprint', 1800)
+  const [firstDiagonalCovariance, secondDiagonalCovariance] = [1, -1].map((columnStep) =>
+    getGrainCovariance(photo.data.subarray(4 * (photo.width + columnStep)), photo.data)
+  )
+  expect(firstDiagonalCovariance / secondDiagonalCovariance, 'anisotropy').toBeCloseTo(1, 1)
+
   for (const width of [900, 300]) {
     const { data, height } = await renderGrayPhoto(page, 'newsprint', width)
     const expected = await runPipeline(createPipeline(photo).resize(width, height))

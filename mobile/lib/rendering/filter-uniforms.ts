@@ -10,9 +10,12 @@ import { setTransformUniform } from './gl-program'
 const FINE_GRAIN_COUNT = 1100
 const COARSE_GRAIN_COUNT = 600
 /** In sRGB values, at a `grain` of 1. The standard deviation is this divided by √3. */
-const MAX_GRAIN_AMPLITUDE = 0.11
-/** The inverse of two unit vectors at 15° and 75°, so that no lattice axis follows a pixel row. */
-const LATTICE_TRANSFORM: AffineTransform = { a: 1.115, b: -0.299, c: -0.299, d: 1.115, e: 0, f: 0 }
+const MAX_GRAIN_AMPLITUDE = 0.09
+/**
+ * The inverse of two unit vectors at 15° and 135°. The triangles of `sampleGrain` are then
+ * equilateral, and none of their edges follows a pixel row.
+ */
+const LATTICE_TRANSFORM: AffineTransform = { a: 0.816, b: -0.299, c: 0.816, d: 1.115, e: 0, f: 0 }
 
 /** `pixelToFrame` maps a target pixel to the frame's unit square, in whole quarter turns. */
 export type FilterUniformSetter = (filter: Filter, pixelToFrame: AffineTransform) => void

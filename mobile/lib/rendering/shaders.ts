@@ -42,7 +42,7 @@ in vec2 grainPosition;
 
 // Levels 0 and 1 map to the centers of the first and last texels.
 vec3 applyLut(vec3 color) {
-  return textureLod(lut, color * ${1 - 1 / LUT_SIZE} + ${0.5 / LUT_SIZE}, 0.0).rgb;
+  return texture(lut, color * ${1 - 1 / LUT_SIZE} + ${0.5 / LUT_SIZE}).rgb;
 }
 
 float getVignetteFactor() {
@@ -123,7 +123,7 @@ vec3 sampleNearest() {
 }
 
 vec3 sampleBilinear() {
-  return textureLod(source, interpolatedUv, 0.0).rgb;
+  return texture(source, interpolatedUv).rgb;
 }
 
 vec3 sampleArea() {
