@@ -145,8 +145,8 @@ describe('the order of cues', () => {
     expect(coach.banner.cueId).toBe('subject_defocus')
   })
 
-  it('shows a cue from the device within 1 s when the reply is slow', () => {
-    const coach = startCoach(DARK, { replyDelayMs: 3_000, durationMs: 875 })
+  it('shows a cue from the device at FIRST_REPLY_TIMEOUT_MS when the reply is slow', () => {
+    const coach = startCoach(DARK, { replyDelayMs: 3_000, durationMs: 1_500 })
     expect(coach.banner.cueId).toBe('underexposure')
   })
 

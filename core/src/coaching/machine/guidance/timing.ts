@@ -15,7 +15,7 @@ export const INACTIVITY_TIMEOUT_MS = { fault: 8_000, suggestion: 5_000 }
 /** Time without input before a higher-priority cue replaces the one on screen. */
 export const PREEMPTION_DELAY_MS = 600
 /** How long a cue that the device measures waits for a scene's first reply to name the subject. */
-export const FIRST_REPLY_TIMEOUT_MS = 700
+export const FIRST_REPLY_TIMEOUT_MS = 1_500
 /** Longest wait for a fresh reply or for stable measurements between two stages. */
 export const TRANSITION_TIMEOUT_MS = 2_500
 /** A cue that starts within this time of the previous one's end continues that adjustment. */
