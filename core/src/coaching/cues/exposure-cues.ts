@@ -21,4 +21,6 @@ export const EXPOSURE_CUES = {
   dark_background: { family: 'background' },
 } as const satisfies CuePolicyTable
 
-export const EXPOSURE_DETAILS = {} as const satisfies CueDetailTable
+export const EXPOSURE_DETAILS = {
+  exposureCause: ['isolated_light', 'dull', 'contrast'],
+} as const satisfies CueDetailTable

@@ -1,9 +1,9 @@
+import type { ExposureMetrics } from './exposure-error'
 import type { Sharpness } from './sharpness'
 import type { Thumbnail } from './thumbnail'
-import type { FrameTones } from './tones'
 
 /** Pixel statistics of one frame. A sharpness is null where there is no edge to measure. */
-export interface FrameMetrics extends FrameTones {
+export interface FrameMetrics extends ExposureMetrics {
   frameSharpness: Sharpness | null
   subjectSharpness: Sharpness | null
   /** Standard deviation of luma noise, in levels. JPEG compression removes most of it. */

@@ -2,13 +2,13 @@ import { createCenteredRect, FULL_FRAME_RECT, getRectCenter } from '../../geomet
 import type { NormalizedRect } from '../../geometry/types'
 import { clampNumber } from '../../math'
 import type { Subject } from '../scene-analysis'
+import { measureExposure } from './exposure-error'
 import type { FrameMetrics } from './frame-metrics'
 import type { FrameSampler } from './frame-sampler'
 import { measureNoiseSigma } from './noise'
 import { readPatch, type Patch } from './patch'
 import { measureSharpness } from './sharpness'
 import { readThumbnail } from './thumbnail'
-import { measureTones } from './tones'
 
 /** The sides and corners of a box are mostly background, so only its centre is measured. */
 const PATCH_SCALE = 0.75
@@ -23,7 +23,7 @@ export function measureFrame(sampler: FrameSampler, subject: Subject | null): Fr
     subject && readCentralPatch(sampler, subject.focusBox, MAX_SUBJECT_PATCH_EDGE_PX)
   const noiseSigma = measureNoiseSigma(framePatch)
   return {
-    ...measureTones(thumbnail, subject),
+    ...measureExposure(thumbnail, subject),
     frameSharpness: measureSharpness(thumbnail, framePatch, noiseSigma),
     subjectSharpness: subjectPatch && measureSharpness(thumbnail, subjectPatch, noiseSigma),
     noiseSigma,
@@ -35,7 +35,7 @@ export function measureFrame(sampler: FrameSampler, subject: Subject | null): Fr
 export function measureFrameExposure(sampler: FrameSampler): FrameMetrics {
   const thumbnail = readThumbnail(sampler)
   return {
-    ...measureTones(thumbnail, null),
+    ...measureExposure(thumbnail, null),
     frameSharpness: null,
     subjectSharpness: null,
     noiseSigma: 0,

@@ -1,5 +1,5 @@
 import { FULL_FRAME_RECT } from '../../geometry/rect'
-import type { PixelSize } from '../../geometry/types'
+import type { PixelSize, RgbaImage } from '../../geometry/types'
 import type { FrameSampler } from './frame-sampler'
 import { getLuma } from './luma'
 
@@ -13,6 +13,7 @@ export interface Thumbnail extends PixelSize {
   luma: Uint8Array
   /** The largest of red, green and blue, which is high for a saturated colour of low luma. */
   maxChannel: Uint8Array
+  rgba: RgbaImage['data']
 }
 
 export function readThumbnail(sampler: FrameSampler): Thumbnail {
@@ -33,11 +34,11 @@ export function readThumbnail(sampler: FrameSampler): Thumbnail {
     const redOrGreen = red > green ? red : green
     maxChannel[index] = redOrGreen > blue ? redOrGreen : blue
   }
-  return { width, height, luma, maxChannel }
+  return { width, height, luma, maxChannel, rgba: data }
 }
 
 /** Reduces `thumbnail` to the means of its blocks. */
-export function averageBlocks(thumbnail: Thumbnail): Thumbnail {
+export function averageBlocks(thumbnail: Thumbnail): Omit<Thumbnail, 'rgba'> {
   const width = Math.ceil(thumbnail.width / BLOCK_SIZE)
   const height = Math.ceil(thumbnail.height / BLOCK_SIZE)
   const averagePlane = (plane: Uint8Array): Uint8Array =>

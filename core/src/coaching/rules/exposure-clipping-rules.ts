@@ -1,52 +1,53 @@
-import type { Cue, CueId } from '../cue'
+import type { CameraState } from '../../camera/camera-state'
+import { clampNumber } from '../../math'
+import type { Correction, Cue } from '../cue'
+import { CLIPPING_LEVEL, getFractionAbove, getFractionBelow } from '../metrics/histogram'
 import type { CueContext } from './cue-context'
-import {
-  createExposureCorrection,
-  getHighlightExcessEv,
-  getHighlightHeadroomEv,
-  getShadowDeficitEv,
-  MIN_EXPOSURE_STEP_EV,
-  type ExposureThreshold,
-} from './exposure-levels'
 import { selectThreshold } from './hysteresis'
 
-export type ExposureContext = Pick<CueContext, 'metrics' | 'cameraState' | 'latchedCueIds'>
-
-interface BiasRule {
-  id: 'overexposure' | 'underexposure'
-  /** Replaces `id` when the bias is at its limit. */
-  escalationCueId?: CueId
-  /** Positive while the frame is on the wrong side of `threshold`. */
-  getErrorEv(threshold: ExposureThreshold): number
-  /** The largest change of bias that does not raise the opposite cue. */
-  maxChangeEv: number
-}
+const MAX_CLIPPED_FRACTION = { entry: 0.05, exit: 0.04 }
+const SHADOW_LEVEL = 20
+const MAX_SHADOW_FRACTION = { entry: 0.4, exit: 0.38 }
+/** The checks measure an area and not a distance, so their correction has a fixed size. */
+const CLIPPING_CORRECTION_EV = 1
+const MIN_BIAS_CHANGE_EV = 0.05
 
 /** The two checks that need no scene analysis, and so also run outside a session. */
-export function evaluateClippingCues(context: ExposureContext): Cue[] {
-  const { metrics } = context
-  const rules: BiasRule[] = [
+export function evaluateClippingCues({
+  metrics,
+  cameraState,
+  latchedCueIds,
+}: Pick<CueContext, 'metrics' | 'cameraState' | 'latchedCueIds'>): Cue[] {
+  const { luma } = metrics.frameTone
+  const cues: Cue[] = [
     {
       id: 'overexposure',
-      getErrorEv: (threshold) => getHighlightExcessEv(metrics, threshold),
-      maxChangeEv: -getShadowDeficitEv(metrics, 'exit'),
+      errorMagnitude:
+        getFractionAbove(luma, CLIPPING_LEVEL) -
+        MAX_CLIPPED_FRACTION[selectThreshold(latchedCueIds, 'overexposure', 'bright_background')],
+      correction: createExposureCorrection(cameraState, -CLIPPING_CORRECTION_EV),
     },
     {
       id: 'underexposure',
-      getErrorEv: (threshold) => getShadowDeficitEv(metrics, threshold),
-      maxChangeEv: getHighlightHeadroomEv(metrics),
+      errorMagnitude:
+        getFractionBelow(luma, SHADOW_LEVEL) -
+        MAX_SHADOW_FRACTION[selectThreshold(latchedCueIds, 'underexposure', 'dark_background')],
+      correction: createExposureCorrection(cameraState, CLIPPING_CORRECTION_EV),
     },
   ]
-  return rules.map((rule) => evaluateBiasRule(context, rule)).filter((cue) => cue !== null)
+  return cues.filter(({ errorMagnitude }) => errorMagnitude > 0)
 }
 
-/** When no bias satisfies both ends of the histogram, the correction is one small step. */
-export function evaluateBiasRule(
-  { cameraState, latchedCueIds }: ExposureContext,
-  { id, escalationCueId = id, getErrorEv, maxChangeEv }: BiasRule
-): Cue | null {
-  if (getErrorEv(selectThreshold(latchedCueIds, id, escalationCueId)) <= 0) return null
-  const stepEv = Math.max(MIN_EXPOSURE_STEP_EV, Math.min(getErrorEv('target'), maxChangeEv))
-  const correction = createExposureCorrection(cameraState, id === 'overexposure' ? -stepEv : stepEv)
-  return { id: correction ? id : escalationCueId, errorMagnitude: getErrorEv('exit'), correction }
+/** Null when the lens has no exposure bias left in the direction of `changeEv`. */
+export function createExposureCorrection(
+  cameraState: CameraState,
+  changeEv: number
+): Correction | null {
+  const exposureBiasEv = clampNumber(
+    cameraState.exposureBiasEv + changeEv,
+    cameraState.capabilities.minExposureBiasEv,
+    cameraState.capabilities.maxExposureBiasEv
+  )
+  if (Math.abs(exposureBiasEv - cameraState.exposureBiasEv) < MIN_BIAS_CHANGE_EV) return null
+  return { control: 'exposure', exposureBiasEv }
 }

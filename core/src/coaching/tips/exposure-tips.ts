@@ -86,8 +86,13 @@ function getBacklightWording(context: TipContext): FaultWording {
   }
 }
 
-function getOverexposureWording({ control }: TipContext): FaultWording {
+function getOverexposureWording({ control, exposureCause }: TipContext): FaultWording {
   const faultName = 'too bright'
+  const isIsolatedLight = exposureCause === 'isolated_light'
+  const diagnosis = isIsolatedLight ? 'The bright spot is washed out.' : 'Too bright.'
+  if (control !== 'exposure' && isIsolatedLight) {
+    return { instruction: 'That’s as dim as it goes. The bright spot stays white.', faultName }
+  }
   if (control !== 'exposure') {
     return {
       instruction: 'Too bright here. Turn away from the light.',
@@ -96,7 +101,7 @@ function getOverexposureWording({ control }: TipContext): FaultWording {
     }
   }
   return {
-    instruction: 'Too bright. Slide down to dim it.',
+    instruction: `${diagnosis} Slide down to dim it.`,
     chained: 'That’s it. Now slide down to dim the picture.',
     rewording: 'Put a finger on the picture and drag down.',
     improving: BRIGHTEN_WORDING.improving,
@@ -104,7 +109,7 @@ function getOverexposureWording({ control }: TipContext): FaultWording {
     wrongDirection: 'Other way. Slide down.',
     faultName,
     screenReader: {
-      instruction: 'Too bright. Turn the Brightness control down.',
+      instruction: `${diagnosis} Turn the Brightness control down.`,
       chained: 'That’s it. Now turn the Brightness control down.',
       rewording: 'Use the Fix it button to dim the picture.',
       overshot: 'Too far. Turn Brightness back down a smidge.',
@@ -115,15 +120,20 @@ function getOverexposureWording({ control }: TipContext): FaultWording {
 
 function getUnderexposureWording(context: TipContext): FaultWording {
   if (context.control !== 'exposure') return getLowLightWording(context)
-  if (context.sceneType !== 'night') return BRIGHTEN_WORDING
+  const diagnosis = getDarkDiagnosis(context)
   return {
     ...BRIGHTEN_WORDING,
-    instruction: 'It’s dark out. Slide up just a smidge.',
+    instruction: `${diagnosis} Slide up to brighten.`,
     screenReader: {
       ...BRIGHTEN_WORDING.screenReader,
-      instruction: 'It’s dark out. Turn Brightness up one step.',
+      instruction: `${diagnosis} Turn the Brightness control up.`,
     },
   }
+}
+
+function getDarkDiagnosis({ exposureCause }: TipContext): string {
+  if (exposureCause === 'dull') return 'The picture looks grey.'
+  return exposureCause === 'contrast' ? 'The shadows are too dark.' : 'Too dark.'
 }
 
 function getLowLightWording({ sceneType }: TipContext): FaultWording {
