@@ -1,7 +1,11 @@
+import { auditScreen } from './support/accessibility'
+import { subscribeToPlan } from './support/billing'
 import { capturePreview, getMeanLuma, waitForPreview } from './support/camera'
 import { getShutter } from './support/capture'
 import { expect, test } from './support/fixtures'
 import {
+  countGalleryColumns,
+  countLibraryAssets,
   deleteViewedPhoto,
   getDrawer,
   getDrawerPhotos,
@@ -9,7 +13,7 @@ import {
   getViewerImage,
   openNewestPhoto,
 } from './support/photos'
-import { dragFinger, getPagePoint } from './support/touch-gestures'
+import { dragFinger, getPagePoint, pinchFingers } from './support/touch-gestures'
 
 function countDecodedImages(locator) {
   return locator
@@ -105,25 +109,90 @@ test('Viewer browses across pages, shares, and deletes after a confirmation', as
   await expect(page.getByText('199 of 199')).toBeVisible()
 })
 
-test('Gallery scrolls to its oldest photo and keeps its position across Viewer and a column change', async ({
+test('Gallery keeps its position across a pinch, and returns from Viewer to the last photo', async ({
   app,
   page,
 }) => {
-  await app.openApp({ path: '/gallery', devState: { photoFiles: { samplePhotoCount: 200 } } })
-  const oldestPhoto = app.getButton('Photo, 12 Jun 2026, 11:30')
+  await app.openApp({ path: '/gallery', devState: { photoFiles: { samplePhotoCount: 300 } } })
+  const main = page.getByRole('main')
+  const getCenterLabel = () =>
+    page.evaluate(() => document.elementFromPoint(195, 422)?.closest('[role=button]')?.ariaLabel)
   await getGalleryPhotos(page).first().hover()
-
   await expect(async () => {
-    await page.mouse.wheel(0, 10_000)
-    await expect(oldestPhoto).toBeInViewport({ timeout: 300 })
+    await page.mouse.wheel(0, 20_000)
+    await expect(app.getButton('Photo, 8 Jun 2026, 07:30')).toBeInViewport({ timeout: 300 })
   }).toPass()
+  await page.mouse.wheel(0, -4_000)
+  await expect.poll(getCenterLabel).toContain('12 Jun')
 
-  await oldestPhoto.click()
-  await expect(page.getByText('200 of 200')).toBeVisible()
+  for (const [scale, columnCount] of [
+    [0.4, 5],
+    [3, 3],
+    [3, 1],
+  ]) {
+    const pinchedPhoto = app.getButton(await getCenterLabel())
+    await pinchFingers(main, scale)
+    await expect.poll(() => countGalleryColumns(page)).toBe(columnCount)
+    await expect(pinchedPhoto).toBeInViewport({ ratio: 0.9 })
+    // Waits until the grid's scale has stopped changing.
+    await pinchedPhoto.hover()
+  }
+
+  await app.getButton(await getCenterLabel()).click()
+  for (let index = 0; index < 4; index++) await app.getButton('Next photo').click()
+  const lastLabel = await getViewerImage(page).getAttribute('aria-label')
   await app.getButton('Back').click()
-  await expect(oldestPhoto).toBeInViewport()
-  expect(await getGalleryPhotos(page).count()).toBeLessThan(80)
-
+  await expect(app.getButton(lastLabel)).toBeInViewport({ ratio: 0.9 })
+  await expect(app.getButton(lastLabel)).toBeFocused()
   await page.getByRole('radio', { name: '5 columns' }).click()
-  await expect(oldestPhoto).toBeInViewport()
+  await expect(app.getButton(lastLabel)).toBeInViewport()
+})
+
+test('Gallery saves and deletes a selection', async ({ app, page }) => {
+  await app.openApp({ path: '/gallery', devState: { photoFiles: { samplePhotoCount: 5 } } })
+  await subscribeToPlan(app, 'smidge.premium.monthly')
+  await getGalleryPhotos(page).nth(0).click({ delay: 700 })
+  await getGalleryPhotos(page).nth(2).click()
+  await expect(page.getByRole('button', { pressed: true })).toHaveCount(2)
+  await app.getButton('Save to Photos').click()
+  await expect(page.getByText('3 photos aren’t in Photos yet')).toBeVisible()
+  expect(await countLibraryAssets(app)).toBe(2)
+
+  await page.getByRole('alert').getByRole('button', { name: 'Dismiss' }).click()
+  await app.getButton('Select').click()
+  await app.getButton('Select all').click()
+  await auditScreen(page, 'Gallery selection')
+  await app.getButton('Delete').click()
+  await expect(page.getByRole('dialog')).toContainText('3 of them are only in Smidge')
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+  await expect(page.getByText('No photos yet')).toBeVisible()
+})
+
+test('Viewer zooms by pinch, double tap and button, and a drag then pans', async ({
+  app,
+  page,
+}) => {
+  await app.openApp({ path: '/viewer/sample-0', devState: { photoFiles: { samplePhotoCount: 2 } } })
+  const main = page.getByRole('main')
+  const getBox = () => getViewerImage(page).boundingBox()
+  const getScale = async () => (await getBox()).width / 390
+
+  await page.mouse.dblclick((await getBox()).x + 100, 400)
+  await expect.poll(getBox).toMatchObject({ x: expect.closeTo(-200), width: expect.closeTo(1170) })
+  await app.getButton('Look right').click()
+  await expect.poll(getBox).toMatchObject({ x: expect.closeTo(-356) })
+  await dragFinger(main, { x: -150, y: 0 })
+  await expect.poll(async () => (await getBox()).x).toBeLessThan(-450)
+  await app.getButton('Zoom out').click()
+  await expect(page.getByText('1 of 2')).toBeVisible()
+  await expect.poll(getScale).toBe(1)
+
+  const center = await getPagePoint(getViewerImage(page))
+  await pinchFingers(getViewerImage(page), 6)
+  await expect.poll(getScale).toBeGreaterThan(2)
+  expect((await getPagePoint(getViewerImage(page))).y).toBeCloseTo(center.y, -1)
+  await auditScreen(page, 'zoomed Viewer')
+  await app.getButton('Next photo').click()
+  await expect(app.getButton('Zoom in')).toBeVisible()
+  await expect(getViewerImage(page)).toBeInViewport({ ratio: 1 })
 })

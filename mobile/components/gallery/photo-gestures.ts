@@ -1,3 +1,4 @@
+import type { GestureTouchEvent } from 'react-native-gesture-handler'
 import { GRID_COLUMN_COUNTS, type Settings } from '@/lib/settings/settings'
 
 const MIN_PINCH_SCALE = 1.12
@@ -23,4 +24,11 @@ export function getSwipeDirection(
   // A flick back towards the start cancels the swipe and does not reverse it.
   const direction = Math.sign(translationPx)
   return projectedPx * direction > thresholdPx ? direction : 0
+}
+
+/** In the view's coordinates. A pinch's own `focalX` and `focalY` are page coordinates in a browser. */
+export function getTouchCenter({ allTouches }: GestureTouchEvent): { x: number; y: number } {
+  'worklet'
+  const [first, last] = [allTouches[0], allTouches[allTouches.length - 1]]
+  return { x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 }
 }

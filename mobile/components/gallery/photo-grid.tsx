@@ -1,101 +1,171 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useCallback, useRef, useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import type { PixelSize } from '@smidge/core/geometry/types'
+import { useNavigation } from 'expo-router'
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react'
+import { FlatList, useWindowDimensions, View } from 'react-native'
+import { createStore } from 'zustand'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { usePhotoList, useSetting } from '@/components/runtime/store-hooks'
+import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { openViewer } from '@/components/ui/navigation'
-import { SegmentedControl } from '@/components/ui/segmented-control'
-import { Text } from '@/components/ui/text'
-import type { Photo } from '@/lib/photos/photo'
-import { formatPhotoCount } from '@/lib/photos/photo-text'
-import { GRID_COLUMN_COUNTS } from '@/lib/settings/settings'
-import { CollapseBoundary } from './collapse-boundary'
+import {
+  createAnchor,
+  createGridRows,
+  findPhotoRow,
+  findRowIndex,
+  getAnchorOffset,
+  type GridAnchor,
+  type GridRow,
+} from './grid-layout'
 import { LibraryNotice } from './library-notice'
 import { LoadFailure } from './list-states'
 import { getPinchedColumnCount, type ColumnCount } from './photo-gestures'
+import type { PhotoSelection } from './photo-selection'
 import { PhotoTile } from './photo-tile'
 import { PinchArea } from './pinch-area'
-import { useTileFocus } from './use-tile-focus'
 
-const COLUMN_OPTIONS = GRID_COLUMN_COUNTS.map((value) => ({
-  value,
-  text: String(value),
-  accessibleName: value === 1 ? '1 column' : `${value} columns`,
-}))
+/** Viewer writes the photo that it shows, and the grid returns to it. */
+export const viewedPhotoStore = createStore<{ photoId: string | null }>(() => ({ photoId: null }))
 
-export function PhotoGrid(): ReactNode {
+export interface PhotoGridHandle {
+  /** Keeps the photo at `point`, in the grid's coordinates, on screen. */
+  changeColumnCount(columnCount: ColumnCount, point?: { x: number; y: number }): void
+}
+
+interface PhotoGridProps {
+  selection: PhotoSelection
+  ref: Ref<PhotoGridHandle>
+}
+
+export function PhotoGrid({ selection, ref }: PhotoGridProps): ReactNode {
   const { loadNextPage } = useRuntime().photoStorage
-  const { photos, totalCount, status } = usePhotoList()
+  const navigation = useNavigation()
+  const { photos, status } = usePhotoList()
   const [columnCount, setColumnCount] = useSetting('gridColumns')
-  const [initialScrollIndex, setInitialScrollIndex] = useState<number>()
-  const listRef = useRef<FlashListRef<Photo>>(null)
-  const { getFocusProps, requestFocusReturn } = useTileFocus()
+  const [{ width, height }, setViewportSize] = useState<PixelSize>(useWindowDimensions())
+  const [headerHeight, setHeaderHeight] = useState(0)
+  // A new `listKey` remounts the list at `anchor`, whose rows are then part of its first frame.
+  const [{ listKey, anchor }, setMount] = useState({
+    listKey: 0,
+    anchor: null as GridAnchor | null,
+  })
+  const [focusedId, setFocusedId] = useState<string | null>(null)
+  const listRef = useRef<FlatList<GridRow>>(null)
+  const scrollRef = useRef({ offset: 0, listKey })
 
-  /** Makes the list's next mount start at the photos that are on screen now. */
-  function saveScrollPosition(): void {
-    const firstVisibleIndex = listRef.current?.getFirstVisibleIndex() ?? 0
-    // An index of 0 would scroll past the notice above the first row.
-    setInitialScrollIndex(firstVisibleIndex > 0 ? firstVisibleIndex : undefined)
-  }
+  const rows = useMemo(
+    () => createGridRows(photos, { columnCount, width, headerHeight }),
+    [photos, columnCount, width, headerHeight]
+  )
+  const anchorOffset = anchor ? getAnchorOffset(rows, anchor, height) : 0
+  const firstRowIndex = findRowIndex(rows, anchorOffset)
 
-  function changeColumnCount(nextColumnCount: ColumnCount): void {
+  const changeColumnCount: PhotoGridHandle['changeColumnCount'] = (nextColumnCount, point) => {
     if (nextColumnCount === columnCount) return
-    saveScrollPosition()
+    const { offset } = scrollRef.current
+    const { x, y } = point ?? { x: width / 2, y: height / 2 }
+    const position = { columnIndex: Math.floor((x / width) * columnCount), viewportY: y }
+    const isAtStart = !point && offset <= headerHeight
+    setMount({
+      listKey: listKey + 1,
+      anchor: isAtStart ? null : createAnchor(rows, offset, position),
+    })
     setColumnCount(nextColumnCount)
   }
+  useImperativeHandle(ref, () => ({ changeColumnCount }))
 
-  function handleCollapse(): void {
-    saveScrollPosition()
-    requestFocusReturn()
+  const revealViewedPhoto = useEffectEvent(() => {
+    const { photoId } = viewedPhotoStore.getState()
+    const row = photoId && findPhotoRow(rows, photoId)
+    viewedPhotoStore.setState({ photoId: null })
+    if (!row) return
+    const centerY = row.top + row.height / 2 - scrollRef.current.offset
+    if (centerY < 0 || centerY > height) {
+      setMount({ listKey: listKey + 1, anchor: { photoId, viewportY: height / 2 } })
+    }
+    setFocusedId(photoId)
+  })
+  useEffect(() => {
+    // A Viewer that the drawer opened earlier does not concern this grid.
+    viewedPhotoStore.setState({ photoId: null })
+    return navigation.addListener('focus', () => revealViewedPhoto())
+  }, [navigation])
+
+  function scrollToAnchorOnce(): void {
+    if (scrollRef.current.listKey === listKey) return
+    scrollRef.current = { offset: anchorOffset, listKey }
+    listRef.current?.scrollToOffset({ offset: anchorOffset, animated: false })
   }
 
-  const renderTile = useCallback(
-    ({ item }: { item: Photo }) => (
-      <PhotoTile
-        photo={item}
-        isCropped={columnCount > 1}
-        onPress={() => openViewer(item.id)}
-        {...getFocusProps(item.id)}
-      />
-    ),
-    [columnCount, getFocusProps]
-  )
+  const focusTile = useCallback((view: View | null) => {
+    view?.focus()
+    if (view) setFocusedId(null)
+  }, [])
+
+  function renderRow({ item: row }: { item: GridRow }): ReactElement {
+    const { selectedIds, togglePhoto } = selection
+    return (
+      <View className="flex-row" style={{ height: row.height }}>
+        {row.photos.map((photo) => (
+          <PhotoTile
+            key={photo.id}
+            ref={photo.id === focusedId ? focusTile : undefined}
+            photo={photo}
+            columnCount={columnCount}
+            isSelected={selectedIds?.has(photo.id)}
+            onPress={selectedIds ? togglePhoto : openViewer}
+            onLongPress={togglePhoto}
+          />
+        ))}
+      </View>
+    )
+  }
 
   return (
-    <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 pb-3 pt-1">
-        <Text variant="caption">{formatPhotoCount(totalCount)}</Text>
-        <SegmentedControl
-          label="Columns"
-          options={COLUMN_OPTIONS}
-          value={columnCount}
-          onChange={changeColumnCount}
-        />
-      </View>
-      <PinchArea
-        onPinchEnd={(scale) => changeColumnCount(getPinchedColumnCount(columnCount, scale))}>
-        <CollapseBoundary onCollapse={handleCollapse}>
-          <FlashList
-            // The list caches the height of each tile, and a new column count invalidates them all.
-            key={columnCount}
-            ref={listRef}
-            data={photos}
-            numColumns={columnCount}
-            initialScrollIndex={
-              initialScrollIndex && Math.min(initialScrollIndex, photos.length - 1)
-            }
-            keyExtractor={(photo) => photo.id}
-            renderItem={renderTile}
-            // Otherwise a photo that is added at the top lands above the visible area.
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={LibraryNotice}
-            ListFooterComponent={status === 'failed' ? LoadFailure : null}
-            onEndReached={loadNextPage}
-            onEndReachedThreshold={1.5}
-            drawDistance={250}
-          />
-        </CollapseBoundary>
-      </PinchArea>
-    </>
+    <PinchArea
+      onPinchEnd={(scale, point) =>
+        changeColumnCount(getPinchedColumnCount(columnCount, scale), point)
+      }>
+      <FlatList
+        key={listKey}
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        getItemLayout={(_rows, index) => ({
+          index,
+          offset: rows[index].top,
+          length: rows[index].height,
+        })}
+        initialScrollIndex={firstRowIndex}
+        initialNumToRender={findRowIndex(rows, anchorOffset + height) - firstRowIndex + 1}
+        windowSize={3}
+        ListHeaderComponent={
+          <View
+            collapsable={false}
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.width > 0 && setHeaderHeight(layout.height)
+            }>
+            <LibraryNotice />
+          </View>
+        }
+        ListFooterComponent={status === 'failed' ? LoadFailure : null}
+        scrollEventThrottle={16}
+        onScroll={(event) => (scrollRef.current.offset = event.nativeEvent.contentOffset.y)}
+        onLayout={createLayoutHandler(setViewportSize)}
+        onContentSizeChange={scrollToAnchorOnce}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+      />
+    </PinchArea>
   )
 }

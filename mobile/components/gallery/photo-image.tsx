@@ -1,8 +1,8 @@
-import { Image } from 'expo-image'
+import { Image, type ImageProps } from 'expo-image'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-interface PhotoImageProps {
+interface PhotoImageProps extends Pick<ImageProps, 'allowDownscaling' | 'onLoad'> {
   uri: string
   contentFit: 'cover' | 'contain'
   /** Changes when the view is reused for another photo, so that the last one does not linger. */

@@ -5,21 +5,25 @@ import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-nativ
 import { scheduleOnRN } from 'react-native-worklets'
 import { AnimatedView } from '@/components/ui/animation'
 import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
+import { getTouchCenter } from './photo-gestures'
 
 interface PinchAreaProps {
   children: ReactNode
-  onPinchEnd(scale: number): void
+  /** `point` is where the pinch started. */
+  onPinchEnd(scale: number, point: { x: number; y: number }): void
 }
 
 /** Scales its content a little under the fingers, and reports the pinch when they lift. */
 export function PinchArea({ children, onPinchEnd }: PinchAreaProps): ReactNode {
   const contentScale = useSharedValue(1)
+  const focalPoint = useSharedValue({ x: 0, y: 0 })
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ scale: contentScale.get() }] }))
   const pinch = Gesture.Pinch()
+    .onTouchesDown((event) => focalPoint.set(getTouchCenter(event)))
     .onUpdate(({ scale }) => contentScale.set(clamp(Math.sqrt(scale), 0.85, 1.25)))
     .onEnd(({ scale }, isCompleted) => {
       contentScale.set(withTiming(1, { duration: TRANSITION_DURATION_MS }))
-      if (isCompleted) scheduleOnRN(onPinchEnd, scale)
+      if (isCompleted) scheduleOnRN(onPinchEnd, scale, focalPoint.get())
     })
 
   return (

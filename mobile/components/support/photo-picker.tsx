@@ -44,9 +44,7 @@ function PickerContent({ onSelect, onClose }: PhotoPickerProps): ReactNode {
         data={photos}
         numColumns={3}
         keyExtractor={(photo) => photo.id}
-        renderItem={({ item }) => (
-          <PhotoTile photo={item} isCropped onPress={() => onSelect(item)} />
-        )}
+        renderItem={({ item }) => <PhotoTile photo={item} onPress={() => onSelect(item)} />}
         ListFooterComponent={status === 'failed' ? LoadFailure : null}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1.5}

@@ -12,9 +12,11 @@ interface ScreenHeaderProps {
   subtitle?: string
   /** Makes this the header of a modal, with Close in place of Back. */
   onClose?(): void
+  /** A control at the end of the row. */
+  children?: ReactNode
 }
 
-export function ScreenHeader({ title, subtitle, onClose }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, onClose, children }: ScreenHeaderProps): ReactNode {
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-4 py-2.5">
       {onClose ? (
@@ -23,13 +25,14 @@ export function ScreenHeader({ title, subtitle, onClose }: ScreenHeaderProps): R
         <IconButton label="Back" icon={ChevronLeft} onPress={navigateBack} />
       )}
       <View className="flex-1">
-        <MaxTextScaleContext value={1.5}>
+        <MaxTextScaleContext value={children ? 1.25 : 1.5}>
           <Heading level={onClose ? 2 : 1} variant={subtitle ? 'heading' : 'title'}>
             {title}
           </Heading>
           {subtitle && <Text variant="caption">{subtitle}</Text>}
         </MaxTextScaleContext>
       </View>
+      {children}
     </View>
   )
 }

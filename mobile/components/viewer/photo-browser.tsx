@@ -1,18 +1,23 @@
+import type { PixelSize } from '@smidge/core/geometry/types'
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
-import { useState, type ReactNode } from 'react'
+import ZoomIn from 'lucide-react-native/icons/zoom-in'
+import ZoomOut from 'lucide-react-native/icons/zoom-out'
+import { useEffect, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { DeleteDialog } from '@/components/gallery/delete-dialog'
+import { viewedPhotoStore } from '@/components/gallery/photo-grid'
 import { useIsSaving } from '@/components/gallery/photo-hooks'
 import { useAnnouncement } from '@/components/runtime/device-hooks'
 import { usePhotoList } from '@/components/runtime/store-hooks'
-import { Button } from '@/components/ui/button'
+import { Button, IconButton } from '@/components/ui/button'
 import { ScreenHeader } from '@/components/ui/screen-header'
 import { getFilterName } from '@/lib/filter-catalog/catalog'
 import { formatPhotoDate } from '@/lib/photos/photo-text'
 import { PageControls } from './page-controls'
 import { PhotoPage } from './photo-page'
 import { PhotoPager } from './photo-pager'
+import { usePhotoZoom } from './use-photo-zoom'
 import { ViewerActions } from './viewer-actions'
 
 interface PhotoBrowserProps {
@@ -31,6 +36,13 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
   const isPlaying = playingId === photo.id
   const isDeleted = confirmedId !== null && photos.every(({ id }) => id !== confirmedId)
   useAnnouncement(isDeleted ? 'Deleted.' : null, confirmedId)
+  useEffect(() => viewedPhotoStore.setState({ photoId: photo.id }), [photo.id])
+
+  const [viewportSize, setViewportSize] = useState<PixelSize>({ width: 1, height: 1 })
+  // A record that was rebuilt from its file has no size.
+  const [decodedSizeById, setDecodedSizeById] = useState<Partial<Record<string, PixelSize>>>({})
+  const { width, height } = photo.width > 0 ? photo : (decodedSizeById[photo.id] ?? viewportSize)
+  const zoom = usePhotoZoom(photo.id, { viewportSize, photoSize: { width, height } })
 
   function changeIndex(nextIndex: number): void {
     setPlayingId(null)
@@ -47,15 +59,28 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
     <>
       <ScreenHeader
         title={getFilterName(photo.filterId)}
-        subtitle={formatPhotoDate(photo) + (photo.state === 'draft' ? draftSuffix : '')}
-      />
+        subtitle={formatPhotoDate(photo) + (photo.state === 'draft' ? draftSuffix : '')}>
+        <IconButton
+          label={zoom.isZoomed ? 'Zoom out' : 'Zoom in'}
+          icon={zoom.isZoomed ? ZoomOut : ZoomIn}
+          onPress={zoom.toggleZoom}
+        />
+      </ScreenHeader>
       <View className="flex-1">
         <PhotoPager
           photos={photos}
           index={index}
+          widthPx={viewportSize.width}
+          zoom={zoom}
+          onResize={setViewportSize}
           renderPhoto={(pagePhoto) => (
             <PhotoPage
               photo={pagePhoto}
+              isZoomed={zoom.isZoomed && pagePhoto === photo}
+              onLoad={(size) => {
+                if (pagePhoto.width > 0) return
+                setDecodedSizeById((sizeById) => ({ ...sizeById, [pagePhoto.id]: size }))
+              }}
               isPlaying={isPlaying && pagePhoto === photo}
               onPlaybackEnd={() => setPlayingId(null)}
             />
@@ -75,7 +100,7 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
           />
         )}
       </View>
-      <PageControls index={index} totalCount={totalCount} onIndexChange={changeIndex} />
+      <PageControls zoom={zoom} index={index} totalCount={totalCount} onIndexChange={changeIndex} />
       <ViewerActions photo={photo} onDelete={() => setConfirmingId(photo.id)} />
       {confirmingId === photo.id && (
         <DeleteDialog

@@ -1,3 +1,4 @@
+import type { PixelSize } from '@smidge/core/geometry/types'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -11,11 +12,18 @@ const UNREADABLE_TEXT = 'This photo’s file is missing or damaged.'
 
 interface PhotoPageProps {
   photo: Photo
+  isZoomed: boolean
   isPlaying: boolean
+  onLoad(size: PixelSize): void
   onPlaybackEnd(): void
 }
 
-export function PhotoPage({ photo, ...playbackProps }: PhotoPageProps): ReactNode {
+export function PhotoPage({
+  photo,
+  isZoomed,
+  onLoad,
+  ...playbackProps
+}: PhotoPageProps): ReactNode {
   const { livePhoto } = useRuntime().services
   const [failedUri, setFailedUri] = useState<string>()
   const label = formatPhotoLabel(photo)
@@ -30,9 +38,14 @@ export function PhotoPage({ photo, ...playbackProps }: PhotoPageProps): ReactNod
       <PhotoImage
         uri={photo.localUri}
         contentFit="contain"
+        onLoad={({ source }) => onLoad(source)}
         onError={() => setFailedUri(photo.localUri)}
         fallback={<Notice icon={ImageOff} text={UNREADABLE_TEXT} className="m-4" />}
       />
+      {/* The image above is decoded at the screen's size, which hides the detail of a zoom. */}
+      {isZoomed && (
+        <PhotoImage uri={photo.localUri} contentFit="contain" allowDownscaling={false} />
+      )}
       {photo.movieUri && (
         <livePhoto.PlayerView
           photoUri={photo.localUri}

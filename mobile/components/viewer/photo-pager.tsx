@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react'
+import type { PixelSize } from '@smidge/core/geometry/types'
+import { useEffect, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import {
@@ -12,8 +13,10 @@ import {
 import { scheduleOnRN } from 'react-native-worklets'
 import { getSwipeDirection } from '@/components/gallery/photo-gestures'
 import { AnimatedView } from '@/components/ui/animation'
+import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 import type { Photo } from '@/lib/photos/photo'
+import type { PhotoZoom } from './use-photo-zoom'
 
 /** A page and the gap after it, in percent of the pager's width. */
 const PAGE_PITCH_PERCENT = 104
@@ -24,32 +27,48 @@ const SLIDE_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easi
 interface PhotoPagerProps {
   photos: Photo[]
   index: number
+  widthPx: number
+  /** The zoom of the current page. */
+  zoom: PhotoZoom
+  onResize(size: PixelSize): void
   renderPhoto(photo: Photo): ReactNode
   onIndexChange(index: number): void
   onLongPressChange(isPressed: boolean): void
 }
 
-/** Mounts only the current page and its two neighbours, whatever the number of photos. */
+/** Mounts only the current page and its two neighbors, whatever the number of photos. */
 export function PhotoPager({
   photos,
   index,
+  widthPx,
+  zoom,
+  onResize,
   renderPhoto,
   onIndexChange,
   onLongPressChange,
 }: PhotoPagerProps): ReactNode {
-  const [widthPx, setWidthPx] = useState(1)
+  const { canDrag, dragPhoto, flingPhoto } = zoom
+  const isDraggingPhoto = useSharedValue(false)
   const scrollIndex = useSharedValue(index)
   const lastIndex = photos.length - 1
 
   useEffect(() => scrollIndex.set(withTiming(index, SLIDE_TIMING)), [scrollIndex, index])
 
   const pan = Gesture.Pan()
-    .activeOffsetX([-10, 10])
-    .onUpdate(({ translationX }) => {
+    .minDistance(10)
+    .maxPointers(1)
+    .onStart(({ velocityX, velocityY }) =>
+      isDraggingPhoto.set(canDrag({ x: velocityX, y: velocityY }))
+    )
+    .onChange(({ translationX, changeX, changeY }) => {
+      if (isDraggingPhoto.get()) return dragPhoto({ x: changeX, y: changeY })
       const draggedIndex = index - translationX / widthPx
       scrollIndex.set(clamp(draggedIndex, -MAX_OVERSCROLL_PAGES, lastIndex + MAX_OVERSCROLL_PAGES))
     })
-    .onEnd(({ translationX, velocityX }) => {
+    .onEnd(({ translationX, velocityX, velocityY }, isCompleted) => {
+      // A second finger cancels the pan and starts a pinch.
+      if (!isCompleted) return scrollIndex.set(withTiming(index, SLIDE_TIMING))
+      if (isDraggingPhoto.get()) return flingPhoto({ x: velocityX, y: velocityY })
       const direction = getSwipeDirection(translationX, velocityX, widthPx * SWIPE_THRESHOLD_PAGES)
       const nextIndex = clamp(index - direction, 0, lastIndex)
       scrollIndex.set(withTiming(nextIndex, SLIDE_TIMING))
@@ -63,18 +82,21 @@ export function PhotoPager({
 
   const pageIndexes = [index - 1, index, index + 1].filter((pageIndex) => pageIndex in photos)
   return (
-    <GestureDetector gesture={Gesture.Race(pan, longPress)}>
+    <GestureDetector
+      gesture={Gesture.Race(Gesture.Simultaneous(zoom.pinch, pan), zoom.doubleTap, longPress)}>
       <View
         collapsable={false}
         className="flex-1 overflow-hidden"
-        onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)}>
+        onLayout={createLayoutHandler(onResize)}>
         {pageIndexes.map((pageIndex) => (
           <Page
             key={photos[pageIndex].id}
             pageIndex={pageIndex}
             scrollIndex={scrollIndex}
             isCurrent={pageIndex === index}>
-            {renderPhoto(photos[pageIndex])}
+            <ZoomLayer zoom={zoom} photoId={photos[pageIndex].id}>
+              {renderPhoto(photos[pageIndex])}
+            </ZoomLayer>
           </Page>
         ))}
       </View>
@@ -94,8 +116,27 @@ function Page({ pageIndex, scrollIndex, isCurrent, children }: PageProps): React
     transform: [{ translateX: `${(pageIndex - scrollIndex.get()) * PAGE_PITCH_PERCENT}%` }],
   }))
   return (
-    <AnimatedView aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, pageStyle]}>
+    <AnimatedView
+      aria-hidden={!isCurrent}
+      style={[StyleSheet.absoluteFill, { overflow: 'hidden' }, pageStyle]}>
       {children}
     </AnimatedView>
   )
+}
+
+interface ZoomLayerProps {
+  zoom: PhotoZoom
+  photoId: string
+  children: ReactNode
+}
+
+function ZoomLayer({ zoom, photoId, children }: ZoomLayerProps): ReactNode {
+  const { transformedId, scale, x, y } = zoom.sharedValues
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform:
+      transformedId.get() === photoId
+        ? [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }]
+        : [{ translateX: 0 }, { translateY: 0 }, { scale: 1 }],
+  }))
+  return <AnimatedView style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</AnimatedView>
 }

@@ -16,9 +16,9 @@ export interface UncopiedPhotos {
 }
 
 export function formatLibraryOffer(photoCount: number): { text: string; actionLabel: string } {
-  const [verb, pronoun] = photoCount === 1 ? ['hasn’t', 'it'] : ['haven’t', 'them']
+  const [verb, pronoun] = photoCount === 1 ? ['isn’t', 'it'] : ['aren’t', 'them']
   return {
-    text: `${formatPhotoCount(photoCount)} ${verb} been saved to Photos yet.`,
+    text: `${formatPhotoCount(photoCount)} ${verb} in Photos yet.`,
     actionLabel: `Save ${pronoun} now`,
   }
 }

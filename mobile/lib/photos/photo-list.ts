@@ -148,6 +148,7 @@ export function createPhotoList(
       const isLocked = visibility.lockedAtMs !== null
       const remainingCount = isLocked ? photos.length : Math.max(0, totalCount - ids.length)
       store.setState({ photos, totalCount: remainingCount })
+      if (photos.length === 0) void loadNextPage()
     },
   }
 }

@@ -5,7 +5,7 @@ import { flushPromises } from '../support/flush-promises'
 import { blockNextCall, capturePhoto, launchWithPhotos, listAssetFileNames } from './photo-fixtures'
 import { launchApp } from './test-device'
 
-const OFFER_TEXT = '3 photos haven’t been saved to Photos yet.'
+const OFFER_TEXT = '3 photos aren’t in Photos yet.'
 
 afterEach(() => vi.restoreAllMocks())
 
