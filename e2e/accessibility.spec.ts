@@ -34,20 +34,20 @@ test('Camera and its overlays pass the accessibility audit', async ({ app, page 
   await getShutter(app).tap()
   // The drawer stays open while it has the focus.
   await app.getButton('Show all photos').focus()
-  await auditScreen(page, 'drawer', { overlapSelector: '[role=radiogroup]' })
+  await auditScreen(page, 'drawer')
 
   await app.setDevState('photoFiles', { isDiskFull: true })
   await getShutter(app).tap()
   const toastBox = await page.getByRole('alert').boundingBox()
   const chipBox = await getSessionChip(page).boundingBox()
   expect(toastBox.y).toBeGreaterThanOrEqual(chipBox.y + chipBox.height)
-  const overlayOptions = { overlapSelector: '[role=radiogroup], [role=alert]' }
+  const overlayOptions = { overlapSelector: '[role=alert]' }
   await auditScreen(page, 'toast', overlayOptions)
 
   await app.getButton('Timer').click({ clickCount: 3 })
   await getShutter(app).tap()
   await expect(page.getByRole('alert')).toBeHidden()
-  await auditScreen(page, 'countdown', overlayOptions)
+  await auditScreen(page, 'countdown')
 })
 
 test('onboarding, Gallery and Viewer pass the accessibility audit', async ({ app, page }) => {

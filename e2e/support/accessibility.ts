@@ -34,7 +34,7 @@ const POLL_OPTIONS = { intervals: [100], timeout: 5_000 }
 const MAX_TAB_COUNT = 40
 
 interface AuditOptions {
-  /** Matches what overlaps by design: a toast, or the filter strip under the drawer. */
+  /** Matches what overlaps by design, such as a toast. */
   overlapSelector?: string
 }
 

@@ -11,8 +11,8 @@ interface CameraLayoutProps {
   topBar: ReactNode
   viewfinder: ReactNode
   filterStrip: ReactNode
-  /** `heightPx` is the filter strip's, so that the drawer covers no other control. */
-  renderDrawer(heightPx: number): ReactNode
+  /** `bottomPx` is the filter strip's height, so that the drawer stays above the strip. */
+  renderDrawer(bottomPx: number): ReactNode
   /** Fills everything above the shutter's row, so that it can never cover the shutter. */
   renderBanner(viewfinderInsets: ViewfinderInsets): ReactNode
   galleryButton: ReactNode

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { CountdownOverlay } from '@/components/capture/countdown-overlay'
 import { ShutterButton } from '@/components/capture/shutter-button'
 import { TopBar } from '@/components/capture/top-bar'
 import { CoachBanner } from '@/components/coaching/coach-banner'
@@ -37,9 +38,13 @@ function CameraControls(): ReactNode {
       <CameraLayout
         topBar={<TopBar />}
         viewfinder={<Viewfinder />}
-        filterStrip={<FilterStrip />}
+        filterStrip={
+          <CountdownOverlay>
+            <FilterStrip />
+          </CountdownOverlay>
+        }
         renderBanner={(insets) => <CoachBanner viewfinderInsets={insets} />}
-        renderDrawer={(heightPx) => <ThumbnailDrawer heightPx={heightPx} />}
+        renderDrawer={(bottomPx) => <ThumbnailDrawer bottomPx={bottomPx} />}
         galleryButton={<GalleryButton />}
         flipButton={<FlipButton />}
         shutterButton={<ShutterButton />}

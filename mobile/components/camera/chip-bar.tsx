@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { LiveRecordingChip } from '@/components/capture/live-recording-chip'
 import { SceneChip } from '@/components/coaching/scene-chip'
 import { SessionChip } from '@/components/coaching/session-chip'
-import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { OverlayView } from '@/components/ui/overlay-view'
 import { getBarInset } from '@/components/ui/viewfinder-layout'
 import { VoiceCaption } from '@/components/voice/voice-caption'
@@ -13,8 +13,6 @@ import { VoiceCaption } from '@/components/voice/voice-caption'
 export function ChipBar(): ReactNode {
   const minWidth = useCameraStore(getPreviewSize).width
   const top = useCameraStore(getBarInset)
-  // The countdown takes the caption's position.
-  const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
   return (
     <OverlayView className="absolute inset-x-0 items-center" style={{ top }}>
       <View
@@ -25,7 +23,7 @@ export function ChipBar(): ReactNode {
           <SceneChip />
         </View>
       </View>
-      {!isCountingDown && <VoiceCaption />}
+      <VoiceCaption />
       <LiveRecordingChip />
     </OverlayView>
   )

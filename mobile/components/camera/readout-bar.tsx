@@ -2,6 +2,7 @@ import Sun from 'lucide-react-native/icons/sun'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import { useState, type ReactNode } from 'react'
 import { useBannerOverhang } from '@/components/coaching/use-banner-dock'
+import { useDrawerInset } from '@/components/drawer/drawer-sheet'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { OverlayView } from '@/components/ui/overlay-view'
@@ -18,7 +19,7 @@ export function ReadoutBar(): ReactNode {
   const exposureReadout = useCameraStore(selectExposureReadout)
   const [expandedControl, setExpandedControl] = useState<ControlName | null>(null)
   const bannerOverhang = useBannerOverhang(expandedControl !== null) ?? 0
-  const bottom = Math.max(useCameraStore(getBarInset), bannerOverhang)
+  const bottom = Math.max(useCameraStore(getBarInset), bannerOverhang, useDrawerInset())
 
   function toggleControl(name: ControlName): void {
     setExpandedControl(expandedControl === name ? null : name)

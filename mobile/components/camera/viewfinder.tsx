@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { CountdownOverlay } from '@/components/capture/countdown-overlay'
 import { ShutterFlash } from '@/components/capture/shutter-flash'
 import { CueOverlay } from '@/components/coaching/cue-overlay'
 import { useRuntime } from '@/components/runtime/runtime-context'
@@ -49,7 +48,6 @@ export function Viewfinder(): ReactNode {
           <ReadoutBar />
         </>
       )}
-      <CountdownOverlay />
     </View>
   )
 }

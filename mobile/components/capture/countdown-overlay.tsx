@@ -1,60 +1,45 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import Svg, { Circle } from 'react-native-svg'
 import { useCameraStore, useCaptureState, useSetting } from '@/components/runtime/store-hooks'
 import { Text } from '@/components/ui/text'
-import { useThemeColors } from '@/components/ui/theme'
-import {
-  getBarInset,
-  getPreviewTop,
-  VIEWFINDER_BAR_HEIGHT,
-} from '@/components/ui/viewfinder-layout'
+import { mergeClassNames } from '@/components/ui/theme'
 
-const DIAMETER = 128
-const MARGIN = 10
-const RING = { cx: DIAMETER / 2, cy: DIAMETER / 2, r: 57, fill: 'none', strokeWidth: 4 }
-const RING_LENGTH = 2 * Math.PI * RING.r
-
-/** Sits in a corner, so that people posing can still see themselves, and turns with the phone. */
-export function CountdownOverlay(): ReactNode {
+/** Takes the position of `children`, which lie outside the preview, so that it covers no face. */
+export function CountdownOverlay({ children }: { children: ReactNode }): ReactNode {
   const remainingSeconds = useCaptureState((state) => state.remainingSeconds)
   const rotationDegrees = useCameraStore((state) => state.rotationDegrees)
-  const { width } = useCameraStore(getPreviewSize)
-  const top = useCameraStore((layout) =>
-    Math.max(getBarInset(layout) + VIEWFINDER_BAR_HEIGHT, getPreviewTop(layout) + MARGIN)
-  )
   const [timerSeconds] = useSetting('timerSeconds')
-  const colors = useThemeColors()
-  if (remainingSeconds === null) return null
+  const isCountingDown = remainingSeconds !== null
 
   return (
-    <View className="pointer-events-none absolute" style={{ width, top, paddingLeft: MARGIN }}>
-      <View
-        accessible
-        role="timer"
-        aria-label={`Photo in ${remainingSeconds}`}
-        className="items-center justify-center rounded-full bg-card"
-        style={{
-          width: DIAMETER,
-          height: DIAMETER,
-          transform: [{ rotate: `${-rotationDegrees}deg` }],
-        }}>
-        <View aria-hidden className="absolute inset-0 -rotate-90">
-          <Svg width={DIAMETER} height={DIAMETER}>
-            <Circle {...RING} stroke={colors.border} />
-            <Circle
-              {...RING}
-              stroke={colors.primary}
-              strokeLinecap="round"
-              strokeDasharray={[(RING_LENGTH * remainingSeconds) / timerSeconds, RING_LENGTH]}
-            />
-          </Svg>
-        </View>
-        <Text allowFontScaling={false} className="font-display text-[76px] leading-[92px]">
-          {remainingSeconds}
-        </Text>
+    <View>
+      <View aria-hidden={isCountingDown} className={isCountingDown ? 'invisible' : 'visible'}>
+        {children}
       </View>
+      {isCountingDown && (
+        <View
+          accessible
+          role="timer"
+          aria-label={`Photo in ${remainingSeconds}`}
+          className="absolute inset-0 flex-row items-center px-6">
+          <TimeBar fraction={remainingSeconds / timerSeconds} className="items-end" />
+          <Text
+            allowFontScaling={false}
+            className="w-32 text-center font-display text-[88px] leading-[104px]"
+            style={{ transform: [{ rotate: `${-rotationDegrees}deg` }] }}>
+            {remainingSeconds}
+          </Text>
+          <TimeBar fraction={remainingSeconds / timerSeconds} className="items-start" />
+        </View>
+      )}
+    </View>
+  )
+}
+
+function TimeBar({ fraction, className }: { fraction: number; className: string }): ReactNode {
+  return (
+    <View className={mergeClassNames('h-1.5 flex-1 rounded-full bg-border', className)}>
+      <View className="h-full rounded-full bg-primary" style={{ width: `${100 * fraction}%` }} />
     </View>
   )
 }

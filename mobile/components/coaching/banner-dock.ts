@@ -1,6 +1,6 @@
 import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
 import type { BannerView } from '@smidge/core/coaching/output/banner-view'
-import { getPreviewTop } from '@/components/ui/viewfinder-layout'
+import { getPreviewTop, VIEWFINDER_BAR_HEIGHT } from '@/components/ui/viewfinder-layout'
 import { AIM_BOX_HALF_SIZE, AIM_DOT_RADIUS, getAimLayout } from './markers/guide-layout'
 import { getDockInset, getRingLayout, type BannerDock } from './markers/marker-layout'
 import { getTrackLayout, TRACK_WIDTH } from './markers/track-layout'
@@ -9,8 +9,6 @@ import { getTrackLayout, TRACK_WIDTH } from './markers/track-layout'
 const DOCKS: readonly BannerDock[] = ['bottom', 'top', 'outer-bottom', 'outer-top']
 /** Of the pinch arrows, the level line and the distance arrows, which are all centered. */
 const CENTERED_MARKER_HALF_HEIGHT = 44
-/** The self-timer's countdown lies within this upper fraction of the viewfinder. */
-const COUNTDOWN_FRACTION = 0.6
 
 /** The heights of the top bar and the filter strip, in layout points. */
 export interface ViewfinderInsets {
@@ -76,8 +74,10 @@ export function getMarkerSpan(
   return createSpan(layout.viewfinderSize.height / 2, CENTERED_MARKER_HALF_HEIGHT)
 }
 
-export function getCountdownSpan(layout: PreviewLayout): VerticalSpan {
-  return { top: 0, bottom: COUNTDOWN_FRACTION * layout.viewfinderSize.height }
+/** Spans the countdown, which is in the filter strip's slot, and an open drawer with its readouts. */
+export function getBottomOverlaySpan(layout: PreviewLayout, drawerInset: number): VerticalSpan {
+  const inset = drawerInset > 0 ? drawerInset + VIEWFINDER_BAR_HEIGHT : 0
+  return { top: layout.viewfinderSize.height - inset, bottom: Infinity }
 }
 
 function createSpan(centerY: number, halfHeight: number): VerticalSpan {

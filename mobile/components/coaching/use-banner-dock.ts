@@ -1,9 +1,10 @@
 import type { BannerView } from '@smidge/core/coaching/output/banner-view'
 import { useLayoutEffect, useState } from 'react'
 import { create } from 'zustand'
+import { useDrawerInset } from '@/components/drawer/drawer-sheet'
 import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
 import {
-  getCountdownSpan,
+  getBottomOverlaySpan,
   getMarkerSpan,
   selectBannerDock,
   type ViewfinderInsets,
@@ -28,17 +29,19 @@ export const useBannerMetrics = create<BannerMetrics>(() => ({
 }))
 
 /**
- * Keeps `dock` off the marker or the countdown, and at its cue's dock during a confirmation.
+ * Keeps `dock` off the marker, countdown or drawer, and at its cue's dock during a confirmation.
  * Only `CoachBanner` calls it.
  */
 export function useBannerDocking(view: BannerView | null): void {
   const metrics = useBannerMetrics()
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
+  const drawerInset = useDrawerInset()
   const dock = useCameraStore((layout): BannerDock => {
     if (view?.phase === 'resolved' && !view.correction) return metrics.dock
-    const span = isCountingDown
-      ? getCountdownSpan(layout)
-      : view && getMarkerSpan(view, metrics.height, layout)
+    const span =
+      isCountingDown || drawerInset > 0
+        ? getBottomOverlaySpan(layout, drawerInset)
+        : view && getMarkerSpan(view, metrics.height, layout)
     return span ? selectBannerDock(metrics.dock, span, metrics, layout) : 'bottom'
   })
   useLayoutEffect(() => useBannerMetrics.setState({ dock }), [dock])

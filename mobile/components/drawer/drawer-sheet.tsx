@@ -3,21 +3,25 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+import { create } from 'zustand'
 import { getSwipeDirection } from '@/components/gallery/photo-gestures'
 import { useAnnouncement } from '@/components/runtime/device-hooks'
 import { AnimatedView } from '@/components/ui/animation'
 import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 
+export const DRAWER_HEIGHT_PX = 84
 const VISIBLE_DURATION_MS = 5_000
 /** How far the sheet follows an upward drag. It extends that far below its clipping parent. */
 export const MAX_LIFT_PX = 96
 const SWIPE_THRESHOLD_PX = 28
 const SLIDE_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) }
 
+/** How much of the viewfinder's bottom the sheet covers, for the views that must stay clear of it. */
+export const useDrawerInset = create<number>(() => 0)
+
 interface DrawerSheetProps {
   /** A new value restarts the time for which the sheet stays. */
   captureId: string
-  heightPx: number
   children: ReactNode
   onExpand(): void
   onClose(): void
@@ -26,13 +30,12 @@ interface DrawerSheetProps {
 /** Slides in when mounted. It never moves the focus, and stays while touched or focused. */
 export function DrawerSheet({
   captureId,
-  heightPx,
   children,
   onExpand,
   onClose,
 }: DrawerSheetProps): ReactNode {
   const [isInUse, setIsInUse] = useState(false)
-  const offsetPx = useSharedValue(heightPx)
+  const offsetPx = useSharedValue(DRAWER_HEIGHT_PX)
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: MAX_LIFT_PX + offsetPx.get() }],
   }))
@@ -41,11 +44,16 @@ export function DrawerSheet({
 
   const slideOut = useCallback(() => {
     offsetPx.set(
-      withTiming(heightPx, SLIDE_TIMING, (isFinished) => {
+      withTiming(DRAWER_HEIGHT_PX, SLIDE_TIMING, (isFinished) => {
         if (isFinished) scheduleOnRN(onClose)
       })
     )
-  }, [offsetPx, heightPx, onClose])
+  }, [offsetPx, onClose])
+
+  useEffect(() => {
+    useDrawerInset.setState(DRAWER_HEIGHT_PX)
+    return () => useDrawerInset.setState(0)
+  }, [])
 
   useEffect(() => offsetPx.set(withTiming(0, SLIDE_TIMING)), [offsetPx, captureId])
 
@@ -69,13 +77,11 @@ export function DrawerSheet({
   return (
     <GestureDetector gesture={pan}>
       <AnimatedView style={sheetStyle}>
-        {/* Hides the filter strip behind the rounded corners. */}
-        <View className="absolute inset-0 bg-background" />
         <View
           role="region"
           aria-label="Recent photos"
           className="rounded-t-xl bg-card px-3"
-          style={{ height: heightPx }}
+          style={{ height: DRAWER_HEIGHT_PX }}
           onFocus={() => setIsInUse(true)}
           onBlur={() => setIsInUse(false)}>
           <View className="mt-1.5 h-1 w-9 self-center rounded-full bg-muted-foreground" />

@@ -6,23 +6,20 @@ import { usePhotoList } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
 import { openGallery, openViewer } from '@/components/ui/navigation'
 import { OverlayView } from '@/components/ui/overlay-view'
-import { DrawerSheet, MAX_LIFT_PX } from './drawer-sheet'
+import { DRAWER_HEIGHT_PX, DrawerSheet, MAX_LIFT_PX } from './drawer-sheet'
 
-const MAX_THUMBNAIL_SIZE_PX = 72
+const THUMBNAIL_SIZE_PX = 56
 const THUMBNAIL_GAP_PX = 8
-/** The sheet's handle and the space around the thumbnails. */
-const RESERVED_HEIGHT_PX = 28
 /** The sheet's padding and its button. */
 const RESERVED_WIDTH_PX = 70
 
-/** Slides up from the bottom edge of its parent after a capture. */
-export function ThumbnailDrawer({ heightPx }: { heightPx: number }): ReactNode {
+/** Slides up after a capture, from the edge that is `bottomPx` above the bottom of its parent. */
+export function ThumbnailDrawer({ bottomPx }: { bottomPx: number }): ReactNode {
   const { photos, lastCapturedId } = usePhotoList()
   const [dismissedId, setDismissedId] = useState(lastCapturedId)
   const [widthPx, setWidthPx] = useState(0)
   const closeDrawer = useCallback(() => setDismissedId(lastCapturedId), [lastCapturedId])
-  const sizePx = Math.min(MAX_THUMBNAIL_SIZE_PX, heightPx - RESERVED_HEIGHT_PX)
-  const pitchPx = sizePx + THUMBNAIL_GAP_PX
+  const pitchPx = THUMBNAIL_SIZE_PX + THUMBNAIL_GAP_PX
   const thumbnailCount = Math.max(1, Math.floor((widthPx - RESERVED_WIDTH_PX) / pitchPx))
 
   function expandDrawer(): void {
@@ -37,22 +34,18 @@ export function ThumbnailDrawer({ heightPx }: { heightPx: number }): ReactNode {
 
   return (
     <OverlayView
-      className="absolute inset-x-0 bottom-0 justify-end overflow-hidden rounded-xl"
-      style={{ height: heightPx + MAX_LIFT_PX }}
+      className="absolute inset-x-0 justify-end overflow-hidden rounded-xl"
+      style={{ bottom: bottomPx, height: DRAWER_HEIGHT_PX + MAX_LIFT_PX }}
       onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)}>
       {lastCapturedId !== null && lastCapturedId !== dismissedId && (
-        <DrawerSheet
-          captureId={lastCapturedId}
-          heightPx={heightPx}
-          onExpand={expandDrawer}
-          onClose={closeDrawer}>
+        <DrawerSheet captureId={lastCapturedId} onExpand={expandDrawer} onClose={closeDrawer}>
           <View className="flex-1 flex-row" style={{ gap: THUMBNAIL_GAP_PX }}>
             {photos.slice(0, thumbnailCount).map((photo) => (
               <PhotoThumbnail
                 key={photo.id}
                 photo={photo}
                 className="rounded-lg"
-                style={{ width: sizePx, height: sizePx }}
+                style={{ width: THUMBNAIL_SIZE_PX, height: THUMBNAIL_SIZE_PX }}
                 onPress={() => openPhoto(photo.id)}
               />
             ))}
