@@ -12,6 +12,8 @@ import { createWorkerRenderer } from './worker-renderer'
 
 /** Twice a coaching frame, so that the GL downscale averages whole pixels. */
 const PREVIEW_LONG_EDGE_PX = 1024
+/** The sample photos hold no more detail than this, so a larger still is upscaled from it. */
+const MAX_OPTICS_LONG_EDGE_PX = 2048
 /** Nothing moves in a photo, so a clip drifts sideways as a handheld phone does. */
 const CLIP_DRIFT_PER_MS = 0.00002
 
@@ -86,7 +88,12 @@ function createSession(lens: Lens, signal: AbortSignal, getFrame: () => ImageDat
 async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
   const state = cameraSimulatorStore.getState()
   const longEdgePx = Math.round(state.sensorLongEdgePx * STILL_SCALE_BY_MODE[captureMode])
-  return encodeStill(await renderStill(state, performance.now(), longEdgePx), state.exposureBiasEv)
+  const image = await renderStill(
+    state,
+    performance.now(),
+    Math.min(longEdgePx, MAX_OPTICS_LONG_EDGE_PX)
+  )
+  return encodeStill(image, captureMode, { longEdgePx, exposureBiasEv: state.exposureBiasEv })
 }
 
 function sampleClipFrame(): ClipFrame {

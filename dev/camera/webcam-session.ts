@@ -32,7 +32,7 @@ export function createWebcamSession(
   function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
     const canvas = createCanvas(videoSize, STILL_SCALE_BY_MODE[captureMode])
     const context = drawZoomed(video, canvas, currentZoomFactor).getContext('2d')!
-    return encodeStill(context.getImageData(0, 0, canvas.width, canvas.height), 0)
+    return encodeStill(context.getImageData(0, 0, canvas.width, canvas.height), captureMode)
   }
 
   function sampleClipFrame(): ClipFrame {

@@ -1,10 +1,15 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ImageEdit } from '@/lib/services/image-processor'
 
-export function encodeImageData(imageData: ImageData, quality: number): Promise<Blob> {
+export function encodeImageData(
+  imageData: ImageData,
+  quality: number,
+  outputSize?: PixelSize
+): Promise<Blob> {
   const context = createCanvasContext(imageData)
   context.putImageData(imageData, 0, 0)
-  return context.canvas.convertToBlob({ type: 'image/jpeg', quality })
+  const { canvas } = outputSize ? scaleCanvas(context.canvas, outputSize) : context
+  return canvas.convertToBlob({ type: 'image/jpeg', quality })
 }
 
 export function drawEditedImage(
@@ -28,10 +33,20 @@ export function drawEditedImage(
   return context
 }
 
-export function createCanvasContext({
-  width,
-  height,
-}: PixelSize): OffscreenCanvasRenderingContext2D {
+export function scaleCanvas(
+  canvas: OffscreenCanvas,
+  size: PixelSize
+): OffscreenCanvasRenderingContext2D {
+  const context = createCanvasContext(size)
+  context.imageSmoothingQuality = size.width < canvas.width ? 'medium' : 'low'
+  context.drawImage(canvas, 0, 0, size.width, size.height)
+  return context
+}
+
+function createCanvasContext({ width, height }: PixelSize): OffscreenCanvasRenderingContext2D {
   // The hint keeps the canvas in main memory, which saves a round trip through the GPU.
-  return new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!
+  return new OffscreenCanvas(width, height).getContext('2d', {
+    alpha: false,
+    willReadFrequently: true,
+  })!
 }

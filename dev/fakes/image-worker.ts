@@ -1,7 +1,7 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { expose, transfer } from 'comlink'
 import type { ImageEdit } from '@/lib/services/image-processor'
-import { createCanvasContext, drawEditedImage, encodeImageData } from './canvas-images'
+import { drawEditedImage, encodeImageData, scaleCanvas } from './canvas-images'
 
 const contextByImageId = new Map<string, OffscreenCanvasRenderingContext2D>()
 
@@ -14,10 +14,11 @@ const imageWorker = {
     contextByImageId.set(imageId, context)
     return { width: context.canvas.width, height: context.canvas.height }
   },
-  encodeJpeg(imageId: string, quality: number, outputSize?: PixelSize): Promise<Blob> {
-    const { canvas } = contextByImageId.get(imageId)!
-    const outputCanvas = outputSize ? scaleCanvas(canvas, outputSize) : canvas
-    return outputCanvas.convertToBlob({ type: 'image/jpeg', quality })
+  scaleImage(sourceId: string, imageId: string, size: PixelSize): void {
+    contextByImageId.set(imageId, scaleCanvas(contextByImageId.get(sourceId)!.canvas, size))
+  },
+  encodeJpeg(imageId: string, quality: number): Promise<Blob> {
+    return contextByImageId.get(imageId)!.canvas.convertToBlob({ type: 'image/jpeg', quality })
   },
   readRows(imageId: string, firstRowIndex: number, rowCount: number): Uint8Array {
     const context = contextByImageId.get(imageId)!
@@ -32,10 +33,3 @@ const imageWorker = {
 export type ImageWorker = typeof imageWorker
 
 expose(imageWorker)
-
-function scaleCanvas(canvas: OffscreenCanvas, size: PixelSize): OffscreenCanvas {
-  const context = createCanvasContext(size)
-  context.imageSmoothingQuality = 'medium'
-  context.drawImage(canvas, 0, 0, size.width, size.height)
-  return context.canvas
-}

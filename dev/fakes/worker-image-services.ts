@@ -1,7 +1,8 @@
+import type { PixelSize } from '@smidge/core/geometry/types'
 import { transfer, wrap, type Remote } from 'comlink'
 import { GLView } from 'expo-gl'
 import type { JpegEncoder } from '@/lib/services/camera'
-import type { ImageProcessor } from '@/lib/services/image-processor'
+import type { DecodedImage, ImageProcessor } from '@/lib/services/image-processor'
 import { createDevStore } from '../state/dev-store'
 import type { encodeImageData } from './canvas-images'
 import { createCanvasJpegEncoder } from './canvas-jpeg-encoder'
@@ -19,15 +20,7 @@ export const workerImageProcessor: ImageProcessor = {
   async decodeImage(uri, edit) {
     if (imageProcessorStore.getState().isDecoderStalled) return new Promise(() => {})
     const imageId = crypto.randomUUID()
-    return {
-      size: await stillWorker.decodeImage(imageId, uri, edit),
-      async encodeJpeg(quality, outputSize) {
-        const blob = await stillWorker.encodeJpeg(imageId, quality, outputSize)
-        return new Uint8Array(await blob.arrayBuffer())
-      },
-      readRows: (firstRowIndex, rowCount) => stillWorker.readRows(imageId, firstRowIndex, rowCount),
-      release: () => void stillWorker.releaseImage(imageId),
-    }
+    return wrapImage(imageId, await stillWorker.decodeImage(imageId, uri, edit))
   },
   async createGlContext() {
     if (!imageProcessorStore.getState().hasHeadlessGl) throw new Error('hasHeadlessGl is false')
@@ -45,8 +38,24 @@ export function createWorkerJpegEncoder(): JpegEncoder {
 /** Each encoder has a worker of its own, so a full-size image delays no other encoder. */
 export function createWorkerEncoder(): typeof encodeImageData {
   const worker = startImageWorker()
-  return (imageData, quality) =>
-    worker.encodeImageData(transfer(imageData, [imageData.data.buffer]), quality)
+  return (imageData, ...options) =>
+    worker.encodeImageData(transfer(imageData, [imageData.data.buffer]), ...options)
+}
+
+function wrapImage(imageId: string, size: PixelSize): DecodedImage {
+  return {
+    size,
+    async createScaledImage(scaledSize) {
+      const scaledId = crypto.randomUUID()
+      await stillWorker.scaleImage(imageId, scaledId, scaledSize)
+      return wrapImage(scaledId, scaledSize)
+    },
+    async encodeJpeg(quality) {
+      return new Uint8Array(await (await stillWorker.encodeJpeg(imageId, quality)).arrayBuffer())
+    },
+    readRows: (firstRowIndex, rowCount) => stillWorker.readRows(imageId, firstRowIndex, rowCount),
+    release: () => void stillWorker.releaseImage(imageId),
+  }
 }
 
 function startImageWorker(): Remote<ImageWorker> {

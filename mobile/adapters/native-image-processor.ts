@@ -1,27 +1,16 @@
-import type { PixelSize } from '@smidge/core/geometry/types'
 import { File } from 'expo-file-system'
 import {
   ImageManipulator,
   type ImageManipulatorContext,
   type ImageRef,
 } from 'expo-image-manipulator'
-import type { ImageEdit, ImageProcessor } from '@/lib/services/image-processor'
+import type { DecodedImage, ImageEdit, ImageProcessor } from '@/lib/services/image-processor'
 import { imagePixelsModule } from '@/modules/image-pixels'
 import { isGlSuspended, waitForGlResumption } from './gl-suspension'
 import { createHeadlessContext } from './snapshot-jpeg-encoder'
 
 export const nativeImageProcessor: ImageProcessor = {
-  async decodeImage(uri, edit) {
-    const image = await renderImage(uri, (context) => applyEdit(context, edit))
-    return {
-      size: { width: image.width, height: image.height },
-      encodeJpeg: (quality, outputSize) =>
-        outputSize ? encodeScaledImage(image, quality, outputSize) : encodeImage(image, quality),
-      readRows: (firstRowIndex, rowCount) =>
-        imagePixelsModule.readRows(image, firstRowIndex, rowCount),
-      release: () => image.release(),
-    }
-  },
+  decodeImage: (uri, edit) => renderImage(uri, (context) => applyEdit(context, edit)),
   createGlContext: createHeadlessContext,
   isGlSuspended,
   waitForGlResumption,
@@ -41,26 +30,26 @@ function applyEdit(
 async function renderImage(
   source: string | ImageRef,
   addSteps: (context: ImageManipulatorContext) => void
-): Promise<ImageRef> {
+): Promise<DecodedImage> {
   const context = ImageManipulator.manipulate(source)
   try {
     addSteps(context)
-    return await context.renderAsync()
+    return wrapImage(await context.renderAsync())
   } finally {
     context.release()
   }
 }
 
-async function encodeScaledImage(
-  image: ImageRef,
-  quality: number,
-  outputSize: PixelSize
-): Promise<Uint8Array> {
-  const scaledImage = await renderImage(image, (context) => context.resize(outputSize))
-  return encodeImage(scaledImage, quality).finally(() => scaledImage.release())
-}
-
-async function encodeImage(image: ImageRef, quality: number): Promise<Uint8Array> {
-  const file = new File((await image.saveAsync({ compress: quality })).uri)
-  return file.bytes().finally(() => file.delete())
+function wrapImage(image: ImageRef): DecodedImage {
+  return {
+    size: { width: image.width, height: image.height },
+    createScaledImage: (size) => renderImage(image, (context) => context.resize(size)),
+    async encodeJpeg(quality) {
+      const file = new File((await image.saveAsync({ compress: quality })).uri)
+      return file.bytes().finally(() => file.delete())
+    },
+    readRows: (firstRowIndex, rowCount) =>
+      imagePixelsModule.readRows(image, firstRowIndex, rowCount),
+    release: () => image.release(),
+  }
 }

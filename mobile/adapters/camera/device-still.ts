@@ -3,10 +3,10 @@ import type { CameraView } from 'expo-camera'
 import { File } from 'expo-file-system'
 import pLimit from 'p-limit'
 import type { CameraStill } from '@/lib/services/camera'
+import { JPEG_QUALITY_BY_MODE } from '@/lib/stills/still-edit'
 import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 import { getStillRotationDegrees } from './sensor-orientation'
 
-const JPEG_QUALITY_BY_MODE: Record<CaptureMode, number> = { quality: 0.95, balanced: 0.9 }
 const CAPTURE_TIMEOUT_MS = 15_000
 
 // iOS rejects a capture while another is in progress.

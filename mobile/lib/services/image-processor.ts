@@ -14,8 +14,9 @@ export interface ImageEdit {
 /** An edited image in native memory. */
 export interface DecodedImage {
   size: PixelSize
-  /** `outputSize` defaults to `size`. */
-  encodeJpeg(quality: number, outputSize?: PixelSize): Promise<Uint8Array>
+  /** The caller releases both images. */
+  createScaledImage(size: PixelSize): Promise<DecodedImage>
+  encodeJpeg(quality: number): Promise<Uint8Array>
   /** Resolves to 8-bit sRGB RGBA rows, where row 0 is the top of the image. */
   readRows(firstRowIndex: number, rowCount: number): Promise<Uint8Array>
   release(): void

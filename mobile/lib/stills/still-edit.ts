@@ -9,6 +9,9 @@ import { getExifOrientation, readExif } from './exif'
 /** Android reads a snapshot into the Java heap at 4 bytes per pixel, which 48 MP would exhaust. */
 const MAX_SENSOR_LONG_EDGE_PX: Record<CaptureMode, number> = { quality: 5120, balanced: 2048 }
 
+/** For the camera's JPEG too, because an unedited still is stored without another encode. */
+export const JPEG_QUALITY_BY_MODE: Record<CaptureMode, number> = { quality: 0.95, balanced: 0.88 }
+
 export interface StillFraming extends Omit<CameraGeometry, 'sensorSize'> {
   captureMode: CaptureMode
   /** The clockwise rotation that takes the still to sensor space. */
@@ -66,6 +69,6 @@ function getReduction({ width, height }: PixelSize, maxLongEdgePx: number): numb
   return Math.min(1, maxLongEdgePx / Math.max(width, height))
 }
 
-function scaleSize({ width, height }: PixelSize, scale: number): PixelSize {
+export function scaleSize({ width, height }: PixelSize, scale: number): PixelSize {
   return { width: Math.round(width * scale), height: Math.round(height * scale) }
 }

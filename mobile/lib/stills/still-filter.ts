@@ -11,16 +11,16 @@ const RENDER_TIMEOUT_SECONDS = 30
 /** `texSubImage2D` copies its pixels on the JavaScript thread, so each call gets at most this. */
 const MAX_UPLOAD_BYTES = 4_000_000
 
-/** Runs the preview's shader on full-size images. Calls must not overlap. */
+/** Runs the preview's shader on decoded images. */
 export interface StillFilter {
   /** Rejects if no headless GL context can be created. */
   getMaxTextureSize(): Promise<number>
-  /** Encodes one JPEG for each of `outputs`. `image` is in frame space and has the ratio `aspect`. */
+  /** `image` is in frame space and has the ratio `aspect`. */
   encodeFiltered(
     image: DecodedImage,
     aspect: AspectRatio,
-    outputs: FrameEncodeOptions[]
-  ): Promise<Uint8Array[]>
+    options: FrameEncodeOptions
+  ): Promise<Uint8Array>
 }
 
 interface HeadlessRenderer {
@@ -50,7 +50,7 @@ export function createStillFilter(
     return renderer
   }
 
-  const encodeFiltered: StillFilter['encodeFiltered'] = async (image, aspect, outputs) => {
+  const encodeFiltered: StillFilter['encodeFiltered'] = async (image, aspect, options) => {
     const { textureRenderer } = await getRenderer()
     const { gl } = textureRenderer
     const { size } = image
@@ -60,14 +60,12 @@ export function createStillFilter(
       await uploadImage(gl, source.texture, image)
       await imageProcessor.waitForGlResumption()
       const input = { textureRenderer, source, geometry }
-      const jpegs = await Promise.all(
-        outputs.map((options) => encodeFrameAsJpeg(input, jpegEncoder, options))
-      )
+      const jpegBytes = await encodeFrameAsJpeg(input, jpegEncoder, options)
       // A texture that could not be allocated renders black and throws nothing.
       if (gl.getError() === gl.OUT_OF_MEMORY) {
         throw new Error(`OUT_OF_MEMORY while filtering ${size.width}x${size.height} px`)
       }
-      return jpegs
+      return jpegBytes
     } finally {
       gl.deleteTexture(source.texture)
       // expo-gl batches commands, so the textures would otherwise live until the next still.

@@ -1,4 +1,3 @@
-import type { CaptureMode } from '@smidge/core/camera/camera-state'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { PhotoMetadata } from '@/db/photo-record'
 import type { FilterId } from '@/lib/filter-catalog/filter'
@@ -12,6 +11,7 @@ import {
   getStillEdit,
   getStillGeometry,
   isIdentityEdit,
+  JPEG_QUALITY_BY_MODE,
   limitSize,
   type StillFraming,
 } from './still-edit'
@@ -20,8 +20,7 @@ import { addGlTimeout, createStillFilter } from './still-filter'
 /** Fills a tile of the three-column grid on a 3× screen. */
 export const THUMBNAIL_LONG_EDGE_PX = 540
 
-const JPEG_QUALITY_BY_MODE: Record<CaptureMode, number> = { quality: 0.95, balanced: 0.88 }
-const THUMBNAIL_OPTIONS = { quality: 0.8, maxLongEdgePx: THUMBNAIL_LONG_EDGE_PX }
+const THUMBNAIL_JPEG_QUALITY = 0.8
 const DRAFT_OPTIONS = { quality: 0.85, maxLongEdgePx: 1280 }
 const DRAFT_TIMEOUT_SECONDS = 10
 
@@ -56,42 +55,47 @@ export function createStillRenderer(
   const { imageProcessor, jpegEncoder } = services
   const stillFilter = createStillFilter(services, loadLut)
 
-  async function runWithImage<Result>(
-    uri: string,
+  /** `encodeImage` is not called for the photo itself if `isUnedited`. */
+  async function renderJpegs(
+    request: StillRenderRequest,
     edit: ImageEdit,
-    task: (image: DecodedImage) => Promise<Result>
-  ): Promise<Result> {
-    const image = await imageProcessor.decodeImage(uri, edit)
-    return task(image).finally(image.release)
+    encodeImage: (image: DecodedImage, quality: number) => Promise<Uint8Array>,
+    isUnedited = false
+  ): Promise<Omit<RenderedPhoto, 'filterId'>> {
+    const image = await imageProcessor.decodeImage(request.uri, edit)
+    const [thumbnailJpegBytes, jpegBytes] = await Promise.all([
+      image
+        .createScaledImage(limitSize(image.size, THUMBNAIL_LONG_EDGE_PX))
+        .then((thumbnail) =>
+          encodeImage(thumbnail, THUMBNAIL_JPEG_QUALITY).finally(thumbnail.release)
+        ),
+      isUnedited
+        ? createUneditedPhoto(request).jpegBytes
+        : encodeImage(image, getJpegQuality(request)).then((bytes) => addExif(bytes, request)),
+    ]).finally(image.release)
+    return { jpegBytes, thumbnailJpegBytes }
   }
 
-  function renderUnfiltered(request: StillRenderRequest): Promise<RenderedPhoto> {
+  async function renderUnfiltered(request: StillRenderRequest): Promise<RenderedPhoto> {
     const edit = getStillEdit(request.size, request.framing)
-    return runWithImage(request.uri, edit, async ({ size, encodeJpeg }) => {
-      const thumbnailSize = limitSize(size, THUMBNAIL_LONG_EDGE_PX)
-      const thumbnailJpegBytes = await encodeJpeg(THUMBNAIL_OPTIONS.quality, thumbnailSize)
-      const jpegBytes = isIdentityEdit(edit, request.size)
-        ? createUneditedPhoto(request).jpegBytes
-        : addExif(await encodeJpeg(getJpegQuality(request)), request)
-      return { jpegBytes, thumbnailJpegBytes, filterId: null }
-    })
+    const jpegs = await renderJpegs(
+      request,
+      edit,
+      (image, quality) => image.encodeJpeg(quality),
+      isIdentityEdit(edit, request.size)
+    )
+    return { ...jpegs, filterId: null }
   }
 
   async function renderFiltered(request: StillRenderRequest): Promise<RenderedPhoto> {
     const { id, filterId, aspect } = request.metadata
     const edit = getStillEdit(request.size, request.framing)
-    const outputs = [{ quality: getJpegQuality(request) }, THUMBNAIL_OPTIONS].map((options) => ({
-      ...options,
-      filterId,
-    }))
     try {
       const scaledSize = limitSize(edit.scaledSize, await stillFilter.getMaxTextureSize())
-      const [jpegBytes, thumbnailJpegBytes] = await runWithImage(
-        request.uri,
-        { ...edit, scaledSize },
-        (image) => stillFilter.encodeFiltered(image, aspect, outputs)
+      const jpegs = await renderJpegs(request, { ...edit, scaledSize }, (image, quality) =>
+        stillFilter.encodeFiltered(image, aspect, { quality, filterId })
       )
-      return { jpegBytes: addExif(jpegBytes, request), thumbnailJpegBytes, filterId }
+      return { ...jpegs, filterId }
     } catch (error) {
       console.error(`Applying filterId "${filterId}" to photo ${id} failed`, error)
       return renderUnfiltered(request)

@@ -102,7 +102,8 @@ describe('nativeImageProcessor', () => {
       isMirrored: true,
     })
     await image.encodeJpeg(0.9)
-    await image.encodeJpeg(0.8, { width: 15, height: 15 })
+    const thumbnail = await image.createScaledImage({ width: 15, height: 15 })
+    thumbnail.release()
     image.release()
 
     expect(native.editSteps).toEqual([
