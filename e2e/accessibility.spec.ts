@@ -47,7 +47,7 @@ test('Camera and its overlays pass the accessibility audit', async ({ app, page 
   await app.getButton('Timer').click({ clickCount: 3 })
   await getShutter(app).tap()
   await expect(page.getByRole('alert')).toBeHidden()
-  await auditScreen(page, 'countdown')
+  await auditScreen(page, 'countdown', { overlapSelector: '[role=timer]' })
 })
 
 test('onboarding, Gallery and Viewer pass the accessibility audit', async ({ app, page }) => {

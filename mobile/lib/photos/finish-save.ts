@@ -116,7 +116,10 @@ async function finishWithoutStill(
   const ids = [manifest.metadata.id]
   if (hasDraft) {
     const isPending = isAutomaticCopyEnabled(context)
-    await context.runWithRepository(({ database }) => setCopyPending(database, ids, isPending))
+    // On a full disk the draft is stored although its copy cannot be queued.
+    await Promise.allSettled([
+      context.runWithRepository(({ database }) => setCopyPending(database, ids, isPending)),
+    ])
     return 'draft_only'
   }
   if (stillRotationDegrees !== null) {

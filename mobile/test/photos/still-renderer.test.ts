@@ -162,8 +162,8 @@ describe('a filtered photo', () => {
     expect(rowCounts.reduce((sum, rowCount) => sum + rowCount)).toBe(4096)
     expect(Math.max(...rowCounts) * 3072 * 4).toBeLessThanOrEqual(4_000_000)
     expect(encodeFrameAsJpeg.mock.calls.map(([, , options]) => options)).toEqual([
-      { filterId: 'biscuit', quality: 0.95 },
       { filterId: 'biscuit', quality: 0.8 },
+      { filterId: 'biscuit', quality: 0.95 },
     ])
     expect([photo.filterId, fullSizeEncodes]).toEqual(['biscuit', []])
     expect(gl.deleteTexture).toHaveBeenCalledTimes(2)
