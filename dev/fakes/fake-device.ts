@@ -66,7 +66,7 @@ export const fakeLockStateMonitor: LockStateMonitor = {
 
 export const secretStore = createDevStore<Record<SecretName, string | null>>(
   'secrets',
-  { token: null, installationId: null },
+  { token: null, signedOutToken: null, installationId: null },
   { isPersisted: true }
 )
 

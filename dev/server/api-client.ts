@@ -16,7 +16,8 @@ export interface ApiResponse<Body = object> {
 export class ApiClient {
   constructor(
     readonly baseUrl: string,
-    readonly token?: string
+    readonly token?: string,
+    private readonly defaultHeaders: Record<string, string> = {}
   ) {}
 
   /** Sends `body` as multipart data, as a JPEG or as JSON, according to its type. */
@@ -33,6 +34,7 @@ export class ApiClient {
       headers: {
         ...(this.token && { Authorization: `Bearer ${this.token}` }),
         ...(contentType && { 'Content-Type': contentType }),
+        ...this.defaultHeaders,
         ...headers,
       },
     })
@@ -44,7 +46,7 @@ export class ApiClient {
   async obtainToken(path: string, request?: object): Promise<ApiClient> {
     const { status, body } = await this.sendRequest<{ token: string }>('POST', path, request)
     if (body.error) throw new Error(`POST ${path} returned ${status} ${body.error.code}`)
-    return new ApiClient(this.baseUrl, body.token)
+    return new ApiClient(this.baseUrl, body.token, this.defaultHeaders)
   }
 
   createAnonymousClient(installationId: string = randomUUID()): Promise<ApiClient> {

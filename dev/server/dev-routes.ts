@@ -5,18 +5,19 @@ import {
   productIdSchema,
   type ProductId,
 } from '@smidge/core/entitlement/products'
-import { authenticateRequest } from '@smidge/server/auth/authenticate-request'
+import { updateUsageCounter } from '@smidge/server/accounts/usage-counters'
+import { authenticateRequest } from '@smidge/server/auth/authentication'
 import { runTransaction } from '@smidge/server/db/database'
 import { accountPurchases } from '@smidge/server/db/schema'
-import type { Dependencies } from '@smidge/server/dependencies'
-import { recordSubscription } from '@smidge/server/entitlement/purchase-records'
-import { redeemReceipt } from '@smidge/server/entitlement/purchase-verification'
 import { lockQuota, readEntitlement } from '@smidge/server/entitlement/quota'
-import type { StoreVerifier } from '@smidge/server/entitlement/stores/store-verifier'
-import { updateUsageCounter } from '@smidge/server/entitlement/usage-counters'
-import { handleError } from '@smidge/server/http/handle-error'
-import { parseInput, readJsonBody } from '@smidge/server/http/request-input'
-import { createRequestLogger } from '@smidge/server/logger'
+import { handleError } from '@smidge/server/http/api-error'
+import { parseInput } from '@smidge/server/http/input-schemas'
+import { readJsonBody } from '@smidge/server/http/request-input'
+import { unlinkDevicePurchases } from '@smidge/server/purchases/purchase-links'
+import { redeemReceipt } from '@smidge/server/purchases/receipts'
+import type { Dependencies } from '@smidge/server/services/dependencies'
+import { createRequestLogger } from '@smidge/server/services/logger'
+import type { StoreVerifier } from '@smidge/server/stores/store-verifier'
 import { addMonths } from 'date-fns/addMonths'
 import { eq } from 'drizzle-orm'
 import { Router } from 'express'
@@ -54,6 +55,7 @@ export function createDevRouter(
     const principal = await authenticateRequest(dependencies, request)
     const { productId } = await readJsonBody(planRequestSchema, request, response)
     await database.delete(accountPurchases).where(eq(accountPurchases.userId, principal.userId))
+    await unlinkDevicePurchases(database, principal)
     if (productId) {
       const receipt = createPlanReceipt(principal.userId, productId)
       await redeemReceipt(dependencies, principal, { platform: 'ios', receipt })
@@ -61,10 +63,10 @@ export function createDevRouter(
     response.json(await readEntitlement(database, principal))
   })
 
-  // Applies a change at the store at once, as the next scheduled purchase check would.
+  // Updates only the fake store's backend. As in production, the server has to query it.
   router.post('/store/receipts', async (request, response) => {
-    const { platform, receipt } = await readJsonBody(verifyReceiptRequestSchema, request, response)
-    await recordSubscription(database, platform, await fakeStore.verifyReceipt(receipt))
+    const { receipt } = await readJsonBody(verifyReceiptRequestSchema, request, response)
+    await fakeStore.verifyReceipt(receipt)
     response.sendStatus(204)
   })
 

@@ -8,6 +8,7 @@ const fakeSubscriptionSchema = z.object({
   /** Constant across renewals and plan changes, which therefore share one quota. */
   originalTransactionId: z.string().min(1).max(100),
   productId: productIdSchema,
+  scheduledProductId: productIdSchema.nullish(),
   purchasedAt: z.iso.datetime(),
   expiresAt: z.iso.datetime(),
   isTrial: z.boolean(),

@@ -1,7 +1,4 @@
-import type {
-  StoreSubscription,
-  StoreVerifier,
-} from '@smidge/server/entitlement/stores/store-verifier'
+import type { StoreSubscription, StoreVerifier } from '@smidge/server/stores/store-verifier'
 import { ApiError } from '@smidge/server/http/api-error'
 import { decodeFakeReceipt, type FakeReceipt } from './fake-receipt'
 
@@ -21,6 +18,7 @@ export function createFakeStoreVerifier(): StoreVerifier {
       transactionId,
       replacedTransactionIds: [],
       productId: receipt.productId,
+      scheduledProductId: receipt.scheduledProductId ?? undefined,
       purchasedAt: new Date(receipt.purchasedAt),
       expiresAt: new Date(receipt.expiresAt),
       isTrial: receipt.isTrial,

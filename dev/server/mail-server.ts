@@ -28,7 +28,7 @@ export async function startMailServer(onMail?: (mail: ReceivedMail) => void): Pr
     onConnect: (_session, callback) => callback(connectionError),
     onRcptTo: ({ address }, _session, callback) =>
       callback(
-        address.endsWith('.invalid') ? createReplyError(550, `Unknown ${address}`) : undefined
+        address.endsWith('.invalid') ? createReplyError(550, `5.1.1 Unknown ${address}`) : undefined
       ),
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then((parsedMail) => {

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs'
 import { mkdir, readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { fileURLToPath } from 'node:url'
-import type { Secrets } from '@smidge/server/dependencies'
+import type { Secrets } from '@smidge/server/services/dependencies'
 
 const STATE_DIRECTORY = fileURLToPath(new URL('../.state', import.meta.url))
 

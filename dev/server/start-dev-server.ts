@@ -1,22 +1,27 @@
 import { isIPv6 } from 'node:net'
+import { fileURLToPath } from 'node:url'
 import cors from 'cors'
 import express, { type Request } from 'express'
 import type { DestinationStream, LevelWithSilent } from 'pino'
 import type { FrameAnalyzer } from '@smidge/server/analysis/frame-analyzer'
 import { createApp } from '@smidge/server/app'
-import { closeDependencies, createDependencies } from '@smidge/server/dependencies'
-import type { Dependencies, Secrets, Settings } from '@smidge/server/dependencies'
-import type { StoreVerifiers } from '@smidge/server/entitlement/stores/store-verifier'
+import { startBackgroundTasks } from '@smidge/server/background-tasks'
+import type { RateLimitOverrides } from '@smidge/server/config/rate-limits'
 import { startHttpServer } from '@smidge/server/http/http-server'
-import type { RateLimitOverrides } from '@smidge/server/http/rate-limiter'
-import { startBackgroundTasks } from '@smidge/server/jobs/background-tasks'
-import { createLogger } from '@smidge/server/logger'
+import { closeDependencies, createDependencies } from '@smidge/server/services/dependencies'
+import type { Dependencies, Secrets, Settings } from '@smidge/server/services/dependencies'
+import { createLogger } from '@smidge/server/services/logger'
+import type { StoreVerifiers } from '@smidge/server/stores/store-verifier'
 import type { DatabaseAddress } from './databases'
 import { createDevRouter } from './dev-routes'
 import { createFakeStoreVerifier } from './fake-store-verifier'
 import { startMailServer, type MailServer } from './mail-server'
 import { DEV_SUPPORT_EMAIL, type ReceivedMail } from './received-mail'
 import { generateSecrets } from './secrets'
+
+export const MIGRATION_DIRECTORY = fileURLToPath(
+  new URL('../../server/migrations', import.meta.url)
+)
 
 const LOOPBACK_HOST = '127.0.0.1'
 const LOOPBACK_HOSTNAMES = [LOOPBACK_HOST, 'localhost', '[::1]']
@@ -67,6 +72,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     {
       ...secrets,
       databaseUrl: options.database.url,
+      migrationDirectory: MIGRATION_DIRECTORY,
       smtpUrl: mailServer.smtpUrl,
       mailFrom: 'Smidge <no-reply@smidge.example>',
       supportEmail: DEV_SUPPORT_EMAIL,

@@ -1,13 +1,13 @@
 import express, { type Express } from 'express'
 import helmet from 'helmet'
-import { createAuthRouter } from './auth/routes'
-import { createCoachingRouter } from './coaching/routes'
-import type { Dependencies } from './dependencies'
-import { createEntitlementRouter } from './entitlement/routes'
 import { ApiError } from './http/api-error'
-import { handleError } from './http/handle-error'
-import { createRequestLogger } from './logger'
-import { createSupportRouter } from './support/routes'
+import { handleError } from './http/api-error'
+import { createAuthRouter } from './routes/auth'
+import { createCoachingRouter } from './routes/coaching'
+import { createEntitlementRouter } from './routes/entitlement'
+import { createSupportRouter } from './routes/support'
+import type { Dependencies } from './services/dependencies'
+import { createRequestLogger } from './services/logger'
 
 const HEALTH_QUERY = { text: 'select 1', query_timeout: 2_000 }
 

@@ -3,12 +3,12 @@ import type { Logger } from 'pino'
 import { storePlatformSchema } from '@smidge/core/api/purchases'
 import { createPooledFrameAnalyzer } from './analysis/pooled-frame-analyzer'
 import { createApp } from './app'
+import { startBackgroundTasks } from './background-tasks'
 import { ConfigError, listStoreVariableNames, loadConfig, type Config } from './config/load-config'
-import { closeDependencies, createDependencies, type Settings } from './dependencies'
-import { createStoreVerifiers } from './entitlement/stores/create-store-verifiers'
 import { startHttpServer } from './http/http-server'
-import { startBackgroundTasks } from './jobs/background-tasks'
-import { createLogger } from './logger'
+import { closeDependencies, createDependencies, type Settings } from './services/dependencies'
+import { createLogger } from './services/logger'
+import { createStoreVerifiers } from './stores/create-store-verifiers'
 
 const SHUTDOWN_TIMEOUT_MS = 25_000
 
@@ -55,6 +55,7 @@ function getSettings(config: Config): Settings {
   return {
     databaseUrl: config.DATABASE_URL,
     databasePoolSize: config.DATABASE_POOL_SIZE,
+    migrationDirectory: fileURLToPath(new URL('../migrations', import.meta.url)),
     tokenSigningKey: config.TOKEN_SIGNING_KEY,
     hashSecret: config.HASH_SECRET,
     smtpUrl: config.SMTP_URL,

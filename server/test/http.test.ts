@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
-import { request as createHttpRequest } from 'node:http'
-import { describe, expect, it } from 'vitest'
+import { IncomingMessage, request as createHttpRequest } from 'node:http'
+import { describe, expect, it, vi } from 'vitest'
 import { startHttpServer } from '../src/http/http-server'
 import { formatOutcome } from './fixtures/requests'
 import { createEmail } from './fixtures/test-data'
@@ -29,6 +29,33 @@ describe('request parsing', () => {
     })
 
     expect(formatOutcome(response)).toBe(expectedOutcome)
+  })
+
+  it.each([
+    ['/auth/code', 'application/json'],
+    ['/support', 'multipart/form-data; boundary=x'],
+  ])('closes the connection of a stalled upload to %s', async (path, contentType) => {
+    const { token } = await context.signIn(context.client, createEmail())
+    await context.queryRows('truncate rate_limits')
+    // Fake timers do not apply to sockets, so the idle timeout is shortened instead.
+    const { setTimeout: setIdleTimeout } = IncomingMessage.prototype
+    vi.spyOn(IncomingMessage.prototype, 'setTimeout').mockImplementation(function (
+      this: IncomingMessage,
+      timeoutMs
+    ) {
+      return setIdleTimeout.call(this, timeoutMs / 100)
+    })
+    const request = createHttpRequest(context.server.url + path, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Type': contentType,
+        'Content-Length': 100,
+      },
+    })
+    request.write('-')
+
+    await expect(once(request, 'response')).rejects.toMatchObject({ code: 'ECONNRESET' })
   })
 
   it('returns 413 from Content-Length alone, before the body is sent', async () => {
@@ -64,6 +91,9 @@ describe.each([0, 1])('per-client limits with trustedProxyCount %i', (trustedPro
     expect(await isLimited('192.0.2.1, 2001:db8::1')).toBe(true)
     expect(await isLimited('192.0.2.1')).toBe(trustedProxyCount === 0)
     expect(await isLimited('::ffff:192.0.2.1')).toBe(true)
+    expect(await isLimited('192.0.2.1:4711')).toBe(true)
+    expect(await isLimited('[2001:db8::3]:4711')).toBe(true)
+    expect(await isLimited('192.0.2.2:4711')).toBe(trustedProxyCount === 0)
   })
 })
 

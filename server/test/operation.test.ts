@@ -78,6 +78,22 @@ describe('database operation', () => {
     expect(database.$client.idleCount).toBe(database.$client.totalCount)
   })
 
+  it('deletes a session and its tips after 90 days', async () => {
+    advanceClock(0)
+    const client = await context.client.createAnonymousClient()
+    const { id } = (await client.startSession()).body
+    await client.sendFrame(id, await createImage().jpeg().toBuffer())
+    async function countRowsAfter(durationMs: number) {
+      advanceClock(durationMs)
+      await context.runBackgroundTasks()
+      const query = `select from coaching_sessions where id = $1
+        union all select from coach_tips where session_id = $1`
+      return (await context.queryRows(query, [id])).length
+    }
+
+    expect([await countRowsAfter(90 * DAY_MS), await countRowsAfter(1)]).toEqual([2, 0])
+  })
+
   it('deletes expired codes and rate limit rows', async () => {
     const selectRows = () =>
       context.queryRows('select from sign_in_codes union all select from rate_limits')

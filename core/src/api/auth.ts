@@ -22,10 +22,9 @@ const MAX_EMAIL_LENGTH = 254
 const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.'
 const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`
 
-// NFKC maps the full-width characters of East Asian keyboards to ASCII.
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .normalize('NFKC')
+  .overwrite(normalizeInput)
   .trim()
   .toLowerCase()
   .pipe(
@@ -37,11 +36,25 @@ export const emailSchema = z
 
 export const signInCodeSchema = z
   .string(CODE_MESSAGE)
-  .normalize('NFKC')
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeInput(code).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE)
 
+/** The server deletes a coaching session and its tips after this time. */
+export const SESSION_RETENTION_DAYS = 90
+
+export const deleteAccountQuerySchema = z.object({
+  discardUnsentMessages: z.stringbool().default(false),
+})
 export const sendCodeRequestSchema = z.object({ email: emailSchema })
 export const verifyCodeRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema })
 
+export type DeleteAccountOptions = z.infer<typeof deleteAccountQuerySchema>
 export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>
+
+/**
+ * Maps the full-width characters of East Asian keyboards to ASCII, and removes the zero-width and
+ * directional characters that text copied from a mail or contacts app contains.
+ */
+function normalizeInput(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+}

@@ -1,10 +1,13 @@
 import { z } from 'zod'
 
 export const errorResponseSchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
+  error: z.object({ code: z.string(), message: z.string(), reason: z.string().optional() }),
 })
 
 export type ErrorResponse = z.infer<typeof errorResponseSchema>
+
+/** `account_deleted` refines `token_invalid`, and `code_expired` refines `code_invalid`. */
+export type ErrorReason = 'account_deleted' | 'code_expired'
 
 export const HTTP_STATUS_BY_ERROR_CODE = {
   request_invalid: 400,

@@ -6,6 +6,8 @@ export const storePlatformSchema = z.enum(['ios', 'android'])
 export const verifyReceiptRequestSchema = z.object({
   platform: storePlatformSchema,
   receipt: z.string().min(1).max(16_384),
+  /** Moves the purchase from another e-mail account to the caller's. */
+  isRestore: z.boolean().optional(),
 })
 
 export type StorePlatform = z.infer<typeof storePlatformSchema>

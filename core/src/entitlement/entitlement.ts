@@ -6,6 +6,8 @@ import { z } from 'zod'
 const tierSchema = z.enum(['free', 'premium', 'elite'])
 export const billingPeriodSchema = z.enum(['monthly', 'annual'])
 
+const planSchema = z.object({ tier: tierSchema.exclude(['free']), period: billingPeriodSchema })
+
 export const entitlementSchema = z.object({
   userId: z.string(),
   tier: tierSchema,
@@ -15,10 +17,13 @@ export const entitlementSchema = z.object({
   monthlyQuota: z.int(),
   usedThisPeriod: z.int(),
   periodResetAt: z.iso.datetime(),
+  /** The plan that replaces this one at `expiresAt`. */
+  scheduledPlan: planSchema.optional(),
 })
 
 export type Tier = z.infer<typeof tierSchema>
 export type BillingPeriod = z.infer<typeof billingPeriodSchema>
+export type Plan = z.infer<typeof planSchema>
 export type Entitlement = z.infer<typeof entitlementSchema>
 
 export const MONTHLY_QUOTA_BY_TIER: Record<Tier, number> = { free: 3, premium: 100, elite: 300 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { MONTHLY_QUOTA_BY_TIER, type BillingPeriod, type Tier } from './entitlement'
+import { MONTHLY_QUOTA_BY_TIER, type Plan, type Tier } from './entitlement'
 
 /** The subscription product ids, identical in App Store Connect and the Play Console. */
 export const PRODUCT_IDS = [
@@ -13,11 +13,6 @@ export const productIdSchema = z.enum(PRODUCT_IDS)
 
 export type ProductId = z.infer<typeof productIdSchema>
 export type PaidTier = Exclude<Tier, 'free'>
-
-export interface Plan {
-  tier: PaidTier
-  period: BillingPeriod
-}
 
 export const PLAN_BY_PRODUCT_ID: Record<ProductId, Plan> = {
   'smidge.premium.monthly': { tier: 'premium', period: 'monthly' },

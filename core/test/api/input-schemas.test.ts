@@ -5,10 +5,11 @@ import { supportBodySchema } from '../../src/api/support'
 describe('emailSchema', () => {
   it.each([
     [' Ann@Example.com ', 'ann@example.com'],
+    ['\u202Aann\u200B@exam\u00ADple.com\u202C\uFEFF ', 'ann@example.com'],
     ['ａｎｎ＠example.com', 'ann@example.com'],
     ["o'neil+photos@mail.example.co.uk", "o'neil+photos@mail.example.co.uk"],
     ['ann@example.xn--p1ai', 'ann@example.xn--p1ai'],
-  ])('normalises %j', (input, expectedEmail) => {
+  ])('normalizes %j', (input, expectedEmail) => {
     expect(emailSchema.parse(input)).toBe(expectedEmail)
   })
 
@@ -24,9 +25,12 @@ describe('emailSchema', () => {
 })
 
 describe('signInCodeSchema', () => {
-  it.each(['012345', ' 012 345\n', '012-345', '０１２３４５'])('normalises %j', (input) => {
-    expect(signInCodeSchema.parse(input)).toBe('012345')
-  })
+  it.each(['012345', ' 012 345\n', '012-345', '\u2066012345\u2069', '０１２３４５'])(
+    'normalizes %j',
+    (input) => {
+      expect(signInCodeSchema.parse(input)).toBe('012345')
+    }
+  )
 
   it.each(['', '12345', '1234567', '12345a', 123456])('rejects %j', (input) => {
     expect(signInCodeSchema.safeParse(input).success).toBe(false)

@@ -63,7 +63,9 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
   function findPurchase(): StorePurchase | null {
     const account = accountStore.getState()
     const subscription = getActiveSubscription(account)
-    return subscription && account.isSynced ? createPurchase(subscription) : null
+    return subscription && account.isSynced
+      ? createPurchase({ ...subscription, scheduledProductId: account.scheduledProductId })
+      : null
   }
 
   function activateProduct(productId: ProductId): void {
@@ -79,7 +81,7 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
     const activeSubscription = getActiveSubscription(accountStore.getState())
     if (!activeSubscription) return
     const subscription = { ...activeSubscription, expiresAt: new Date().toISOString() }
-    // The server cannot query a store that lives in the browser, so the change is pushed to it.
+    // Updates the fake store's backend. The server learns of the change only by querying that.
     await sendDevRequest(`${apiUrl}/dev/store/receipts`, {
       method: 'POST',
       body: JSON.stringify(createPurchase(subscription)),

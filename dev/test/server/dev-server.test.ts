@@ -36,13 +36,16 @@ describe('dev server', () => {
     expect(await client.getEntitlement()).toMatchObject({ tier: 'free', usedThisPeriod: 3 })
   })
 
-  it('applies an expiry at the fake store at once', async () => {
+  it('learns of an expiry at the fake store only by querying it', async () => {
     const client = await context.client.createAnonymousClient()
     const subscription = createSubscription()
     expect((await sendFakeReceipt(client, subscription)).body.tier).toBe('premium')
 
     const receipt = encodeFakeReceipt({ ...subscription, expiresAt: new Date().toISOString() })
     await context.client.sendRequest('POST', '/dev/store/receipts', { platform: 'ios', receipt })
+    expect((await client.getEntitlement()).tier).toBe('premium')
+
+    await client.sendRequest('DELETE', '/entitlement/receipt')
     expect((await client.getEntitlement()).tier).toBe('free')
   })
 

@@ -12,6 +12,7 @@ import {
   restorePurchases,
   type Purchase,
   type PurchaseAndroid,
+  type PurchaseIOS,
 } from 'expo-iap'
 import { Platform } from 'react-native'
 import type { Billing, PurchaseResult, StorePurchase } from '@/lib/services/billing'
@@ -85,9 +86,25 @@ async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
 async function findActivePurchase(): Promise<StorePurchase | null> {
   await ensureConnection()
   const purchases = (await getAvailablePurchases()).flatMap((item) => convertPurchase(item) ?? [])
+  if (Platform.OS === 'ios') await finishEndedTransactions(purchases)
   const isHighestTier = ({ productId }: StorePurchase): boolean =>
     !purchases.some((otherPurchase) => isUpgrade(productId, otherPurchase.productId))
   return purchases.find(isHighestTier) ?? null
+}
+
+/**
+ * StoreKit can answer a new purchase with an unfinished transaction that has expired. One in a
+ * billing grace period is also past its expiry, but it is active and still needs verification.
+ */
+async function finishEndedTransactions(activePurchases: StorePurchase[]): Promise<void> {
+  const hasEnded = ({ id, expirationDateIOS, revocationDateIOS }: PurchaseIOS): boolean =>
+    (revocationDateIOS ?? expirationDateIOS ?? Infinity) <= Date.now() &&
+    !activePurchases.some(({ transactionId }) => transactionId === id)
+  const transactions = (await getPendingTransactionsIOS()).filter(hasEnded)
+  // A failure must not hide the active purchase. The next read repeats the attempt.
+  await Promise.allSettled(
+    transactions.map((purchase) => finishTransaction({ purchase, isConsumable: false }))
+  )
 }
 
 /** Returns null for an unpaid purchase or an unknown product. */

@@ -17,10 +17,12 @@ import { useFieldMutation } from './use-field-mutation'
 
 interface CodeFormProps {
   email: string
+  /** False if the user already had a code. */
+  hasSentCode: boolean
   onChangeEmail(): void
 }
 
-export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
+export function CodeForm({ email, hasSentCode, onChangeEmail }: CodeFormProps): ReactNode {
   const { accountSession, toastStore } = useRuntime()
   const { fieldProps, mutation, submitField } = useFieldMutation({
     schema: signInCodeSchema,
@@ -34,8 +36,8 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
   return (
     <>
       <FormIntro icon={MailCheck} title="Check your inbox">
-        We sent a code to <Text variant="strong">{email}</Text>. It works for{' '}
-        {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+        {hasSentCode ? 'We sent a code to' : 'Enter the code for'}{' '}
+        <Text variant="strong">{email}</Text>. It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
       </FormIntro>
       <TextField
         label={`${SIGN_IN_CODE_LENGTH}-digit code`}
@@ -49,7 +51,11 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
       />
       <View className="gap-2">
         <Button label="Sign in" isBusy={mutation.isPending} onPress={submitField} />
-        <ResendControl email={email} onCodeSent={() => fieldProps.onChangeText('')} />
+        <ResendControl
+          email={email}
+          hasSentCode={hasSentCode}
+          onCodeSent={() => fieldProps.onChangeText('')}
+        />
         <Button
           label="Use a different address"
           variant="link"

@@ -5,24 +5,27 @@ import { View } from 'react-native'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { TextField } from '@/components/ui/text-field'
-import { sendSignInCode } from '@/lib/account/sign-in-code'
-import { hasErrorCode } from '@/lib/api/http-client'
 import { FormIntro } from './form-intro'
 import { useFieldMutation } from './use-field-mutation'
 
 interface EmailFormProps {
   initialEmail: string
-  onCodeSent(email: string): void
+  onContinue(email: string, hasSentCode: boolean): void
 }
 
-export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNode {
-  const { httpClient } = useRuntime()
-  const { fieldProps, mutation, submitField } = useFieldMutation({
+export function EmailForm({ initialEmail, onContinue }: EmailFormProps): ReactNode {
+  const { accountSession } = useRuntime()
+  const { fieldProps, mutation, validateField, submitField } = useFieldMutation({
     schema: emailSchema,
     initialText: initialEmail,
-    sendValue: (email) => sendSignInCode(httpClient, email),
-    onSuccess: onCodeSent,
+    sendValue: accountSession.sendSignInCode,
+    onSuccess: (email) => onContinue(email, true),
   })
+
+  function continueWithoutSending(): void {
+    const email = validateField()
+    if (email) onContinue(email, mutation.isPending)
+  }
 
   return (
     <>
@@ -42,14 +45,12 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
       />
       <View className="gap-2">
         <Button label="Send code" isBusy={mutation.isPending} onPress={submitField} />
-        {mutation.isError && hasErrorCode(mutation.error, 'rate_limited') && (
-          <Button
-            label="I already have a code"
-            variant="link"
-            size="compact"
-            onPress={() => onCodeSent(mutation.variables)}
-          />
-        )}
+        <Button
+          label="I already have a code"
+          variant="link"
+          size="compact"
+          onPress={continueWithoutSending}
+        />
       </View>
     </>
   )

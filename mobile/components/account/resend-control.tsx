@@ -5,18 +5,19 @@ import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { ErrorText } from '@/components/ui/error-text'
 import { Text } from '@/components/ui/text'
-import { getAccountErrorText, sendSignInCode } from '@/lib/account/sign-in-code'
+import { getAccountErrorText } from '@/lib/account/account-texts'
 
 interface ResendControlProps {
   email: string
+  hasSentCode: boolean
   onCodeSent(): void
 }
 
-export function ResendControl({ email, onCodeSent }: ResendControlProps): ReactNode {
-  const { httpClient, toastStore } = useRuntime()
+export function ResendControl({ email, hasSentCode, onCodeSent }: ResendControlProps): ReactNode {
+  const { accountSession, toastStore } = useRuntime()
   const [resendCount, setResendCount] = useState(0)
   const mutation = useMutation({
-    mutationFn: () => sendSignInCode(httpClient, email),
+    mutationFn: () => accountSession.sendSignInCode(email),
     onSuccess() {
       setResendCount((count) => count + 1)
       toastStore.showToast({ tone: 'success', text: 'A new code is on its way.' })
@@ -28,6 +29,7 @@ export function ResendControl({ email, onCodeSent }: ResendControlProps): ReactN
       {/* A new key restarts the delay. */}
       <ResendButton
         key={resendCount}
+        delaySeconds={hasSentCode || resendCount > 0 ? SIGN_IN_RESEND_DELAY_SECONDS : 0}
         isBusy={mutation.isPending}
         onPress={() => mutation.mutate()}
       />
@@ -36,8 +38,14 @@ export function ResendControl({ email, onCodeSent }: ResendControlProps): ReactN
   )
 }
 
-function ResendButton(buttonProps: { isBusy: boolean; onPress(): void }): ReactNode {
-  const remainingSeconds = useResendDelay()
+interface ResendButtonProps {
+  delaySeconds: number
+  isBusy: boolean
+  onPress(): void
+}
+
+function ResendButton({ delaySeconds, ...buttonProps }: ResendButtonProps): ReactNode {
+  const remainingSeconds = useResendDelay(delaySeconds)
   if (remainingSeconds === 0) {
     return <Button label="Send a new code" variant="secondary" {...buttonProps} />
   }
@@ -49,17 +57,17 @@ function ResendButton(buttonProps: { isBusy: boolean; onPress(): void }): ReactN
 }
 
 /** Returns the seconds until another code may be requested, counted from the mount. */
-export function useResendDelay(): number {
-  const [remainingSeconds, setRemainingSeconds] = useState(SIGN_IN_RESEND_DELAY_SECONDS)
+function useResendDelay(delaySeconds: number): number {
+  const [remainingSeconds, setRemainingSeconds] = useState(delaySeconds)
 
   useEffect(() => {
     // Timers stop while the user is in their mail app, so ticks cannot be counted.
-    const deadlineMs = Date.now() + SIGN_IN_RESEND_DELAY_SECONDS * 1000
+    const deadlineMs = Date.now() + delaySeconds * 1000
     const intervalId = setInterval(() => {
       setRemainingSeconds(Math.max(0, Math.ceil((deadlineMs - Date.now()) / 1000)))
     }, 500)
     return () => clearInterval(intervalId)
-  }, [])
+  }, [delaySeconds])
 
   return remainingSeconds
 }

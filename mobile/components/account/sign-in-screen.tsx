@@ -7,10 +7,16 @@ import { EmailForm } from './email-form'
 
 export function SignInScreen(): ReactNode {
   const { accountSession } = useRuntime()
-  const [email, setEmail] = useState(accountSession.store.getState().expiredEmail ?? '')
+  const { lastSignOut } = accountSession.store.getState()
+  // After any other sign-out, the next user of the phone must not see the address.
+  const [email = '', setEmail] = useState(
+    lastSignOut?.cause === 'token_rejected' ? lastSignOut.email : ''
+  )
+  const [hasSentCode, setHasSentCode] = useState(false)
   const [step, setStep] = useState<'email' | 'code'>('email')
 
-  function showCodeForm(recipientEmail: string): void {
+  function showCodeForm(recipientEmail: string, isCodeSent: boolean): void {
+    setHasSentCode(isCodeSent)
     setEmail(recipientEmail)
     setStep('code')
   }
@@ -20,9 +26,13 @@ export function SignInScreen(): ReactNode {
       <ScreenHeader title="Sign in" />
       <ScreenBody>
         {step === 'email' ? (
-          <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
+          <EmailForm initialEmail={email} onContinue={showCodeForm} />
         ) : (
-          <CodeForm email={email} onChangeEmail={() => setStep('email')} />
+          <CodeForm
+            email={email}
+            hasSentCode={hasSentCode}
+            onChangeEmail={() => setStep('email')}
+          />
         )}
       </ScreenBody>
     </Screen>

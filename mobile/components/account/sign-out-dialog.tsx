@@ -1,12 +1,16 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { ErrorText } from '@/components/ui/error-text'
+import { Notice } from '@/components/ui/notice'
+import { hasUnsentContent } from '@/lib/support/support-state'
 
 export function SignOutDialog({ onClose }: { onClose(): void }): ReactNode {
-  const { accountSession, toastStore } = useRuntime()
+  const { accountSession, supportController, toastStore } = useRuntime()
+  const hasUnsentMessage = useStore(supportController.store, hasUnsentContent)
   const mutation = useMutation({
     mutationFn: accountSession.signOut,
     onSuccess() {
@@ -19,6 +23,12 @@ export function SignOutDialog({ onClose }: { onClose(): void }): ReactNode {
       title="Sign out?"
       description="Your photos stay on this phone, and so does a plan that was bought on it."
       onClose={onClose}>
+      {hasUnsentMessage && (
+        <Notice
+          text="Your message to support stays hidden and unsent until you sign in here again."
+          className="mb-2"
+        />
+      )}
       {mutation.isError && <ErrorText text="Signing out didn’t work. Please try again." />}
       <Button label="Sign out" isBusy={mutation.isPending} onPress={() => mutation.mutate()} />
     </Dialog>

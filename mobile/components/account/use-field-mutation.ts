@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useState } from 'react'
 import type { z } from 'zod'
-import { getAccountErrorText } from '@/lib/account/sign-in-code'
+import { getAccountErrorText } from '@/lib/account/account-texts'
 
 interface FieldMutationOptions {
   schema: z.ZodType<string>
@@ -19,6 +19,8 @@ interface FieldMutation {
     onSubmitEditing(): void
   }
   mutation: UseMutationResult<void, Error, string>
+  /** Returns the field's valid value, or shows its error and returns undefined. */
+  validateField(): string | undefined
   submitField(): void
 }
 
@@ -34,10 +36,15 @@ export function useFieldMutation(options: FieldMutationOptions): FieldMutation {
     if (mutation.isError) mutation.reset()
   }
 
-  function submitField(): void {
+  function validateField(): string | undefined {
     const { data: value, error } = options.schema.safeParse(inputText)
     setValidationText(error?.issues[0].message)
-    if (error || mutation.isPending) return
+    return value
+  }
+
+  function submitField(): void {
+    const value = validateField()
+    if (value === undefined || mutation.isPending) return
     mutation.mutate(value, { onSuccess: () => options.onSuccess(value) })
   }
 
@@ -49,6 +56,7 @@ export function useFieldMutation(options: FieldMutationOptions): FieldMutation {
       onSubmitEditing: submitField,
     },
     mutation,
+    validateField,
     submitField,
   }
 }

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@smidge/core/api/auth'
+import { SESSION_RETENTION_DAYS, SIGN_IN_CODE_LIFETIME_MINUTES } from '@smidge/core/api/auth'
 import { MIN_FRAME_INTERVAL_MS } from '@smidge/core/coaching/limits'
 import type { LegalDocument } from './legal-screen'
 
@@ -25,7 +25,7 @@ export const PRIVACY_DOCUMENT: LegalDocument = {
       paragraphs: [
         `During a coaching session, and at no other time, Smidge sends our server a small preview frame at most every ${MIN_FRAME_INTERVAL_MS / 1_000} seconds, with camera settings such as zoom and brightness. The server works out a tip and discards the frame.`,
         'It can tell where a face is and which way it’s turned. It doesn’t identify anyone.',
-        'We keep when each session started, when and how it ended, the kind of scene (such as “pet”) and the tips the server gave.',
+        `For ${SESSION_RETENTION_DAYS} days we keep when each session started, when and how it ended, the kind of scene (such as “pet”) and the tips the server gave.`,
       ],
     },
     {
@@ -39,6 +39,7 @@ export const PRIVACY_DOCUMENT: LegalDocument = {
       paragraphs: [
         'You don’t have to sign in. To count your sessions, Smidge makes a random ID for this install and an account with no name.',
         `If you sign in, we keep your e-mail address and use it for sign-in codes and support replies. A code is stored scrambled and stops working after ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`,
+        'Signing out ends this phone’s access to your account. If you’re offline, our server learns of it the next time Smidge connects.',
         'To prevent abuse, we count requests using a scrambled form of your network or e-mail address, for about a day at most.',
       ],
     },
@@ -46,18 +47,21 @@ export const PRIVACY_DOCUMENT: LegalDocument = {
       heading: 'Purchases',
       paragraphs: [
         'The App Store or Google Play takes the payment, so we never see your card. We check the receipt with the store, and keep its reference, your plan and its dates.',
+        'A plan works on any phone that uses the store account you paid with. It also follows the first e-mail account that signs in with it. Restore purchases moves it to the account that’s signed in.',
       ],
     },
     {
       heading: 'Support messages',
       paragraphs: [
-        'We keep your message, your reply address and any photo you add. They’re e-mailed to our support team with your account ID and plan.',
+        'We keep your message and your reply address, and e-mail them to our support team with your account ID, your plan and any photo you add. Our server deletes the photo once that e-mail is sent.',
+        'If you sign out before a message is sent, it stays hidden on this phone until you sign in again.',
       ],
     },
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'We keep your e-mail address, coaching history and support messages until you choose Delete account in Settings. Removing the app doesn’t erase them.',
+        'Delete account, in Settings, erases your e-mail address, your coaching history and every support message with that address, even one you sent while signed out. Removing the app doesn’t erase them.',
+        'If you’re not signed in, it erases only this phone’s history and messages that belong to no account.',
         'Afterwards we still keep purchase records and this install’s session count, with no link to your address. E-mails that already reached our support team stay in their mailbox.',
       ],
     },

@@ -2,12 +2,10 @@ import Clock from 'lucide-react-native/icons/clock'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ComponentProps, ReactNode } from 'react'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
-import { usePlan } from '@/components/runtime/account-hooks'
+import { useEntitlement, usePlan } from '@/components/runtime/account-hooks'
 import { useAnnouncement, useIsOnline } from '@/components/runtime/device-hooks'
-import { useRuntime } from '@/components/runtime/runtime-context'
 import { Notice } from '@/components/ui/notice'
-import { getPlanName, QUOTA_PENDING_TEXT } from '@/lib/billing/plan-texts'
+import { getPlanName, getScheduledChangeText, QUOTA_PENDING_TEXT } from '@/lib/billing/plan-texts'
 import type { PlanActions } from './use-plan-actions'
 import type { StoreProducts } from './use-store-products'
 
@@ -18,8 +16,8 @@ interface PlansNoticeProps {
 
 /** Shows the most relevant of the screen's messages. */
 export function PlansNotice({ actions, products }: PlansNoticeProps): ReactNode {
-  const { pendingProductId } = useStore(useRuntime().billingController.pendingStore)
-  const { isQuotaPending, isBilledElsewhere } = usePlan()
+  const { pendingProductId, isQuotaPending, isBilledElsewhere } = usePlan()
+  const scheduledChangeText = getScheduledChangeText(useEntitlement())
   const isOnline = useIsOnline()
 
   function getNoticeProps(): ComponentProps<typeof Notice> | undefined {
@@ -36,7 +34,8 @@ export function PlansNotice({ actions, products }: PlansNoticeProps): ReactNode 
       return { icon: Clock, text }
     }
     if (isQuotaPending) return { icon: Clock, text: QUOTA_PENDING_TEXT }
-    if (!isBilledElsewhere) return undefined
+    if (!isBilledElsewhere)
+      return scheduledChangeText ? { icon: Clock, text: scheduledChangeText } : undefined
     return {
       text: 'Your plan isn’t on this phone’s store account. Change it where you bought it, so you don’t pay twice.',
     }

@@ -7,7 +7,7 @@ import {
 } from '@smidge/core/entitlement/products'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { usePlan } from '@/components/runtime/account-hooks'
+import { useEntitlement, usePlan } from '@/components/runtime/account-hooks'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { useRadioGroup } from '@/components/ui/use-radio-group'
 import { PERIOD_NAMES } from '@/lib/billing/plan-texts'
@@ -26,6 +26,8 @@ const PERIOD_OPTIONS = billingPeriodSchema.options.map((value) => ({
 
 export function PlansScreen(): ReactNode {
   const { productId: currentProductId } = usePlan()
+  const scheduledPlan = useEntitlement()?.scheduledPlan
+  const scheduledProductId = scheduledPlan && getProductId(scheduledPlan)
   const products = useStoreProducts()
   const actions = usePlanActions()
   const [initialProductId] = useState(currentProductId)
@@ -36,19 +38,35 @@ export function PlansScreen(): ReactNode {
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>()
   const period = selectedPeriod ?? PLAN_BY_PRODUCT_ID[currentProductId ?? TRIAL_PRODUCT_ID].period
   const selectedProductId = getProductId({ tier: selectedTier, period })
-  const getRadioProps = useRadioGroup(PAID_TIERS, selectedTier, setSelectedTier)
+  const getRadioProps = useRadioGroup(PAID_TIERS, selectedTier, selectTier)
+
+  function selectTier(tier: PaidTier): void {
+    actions.clearResult()
+    setSelectedTier(tier)
+  }
+
+  function selectPeriod(nextPeriod: BillingPeriod): void {
+    actions.clearResult()
+    setSelectedPeriod(nextPeriod)
+  }
 
   return (
     <PlansLayout
+      shouldRevealFooter={actions.hasResult}
       footer={
-        <PurchaseFooter productId={selectedProductId} products={products} actions={actions} />
+        <PurchaseFooter
+          productId={selectedProductId}
+          isScheduled={selectedProductId === scheduledProductId}
+          products={products}
+          actions={actions}
+        />
       }>
       <PlansHeadline />
       <SegmentedControl<BillingPeriod>
         label="Billing period"
         options={PERIOD_OPTIONS}
         value={period}
-        onChange={setSelectedPeriod}
+        onChange={selectPeriod}
       />
       <View role="radiogroup" aria-label="Plans" className="gap-3">
         {PAID_TIERS.map((tier) => {
@@ -60,6 +78,7 @@ export function PlansScreen(): ReactNode {
               product={products.findProduct(productId)}
               isLoading={products.status === 'loading'}
               isCurrent={productId === currentProductId}
+              isScheduled={productId === scheduledProductId}
               radioProps={getRadioProps(tier)}
             />
           )

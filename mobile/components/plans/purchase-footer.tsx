@@ -14,11 +14,18 @@ import type { StoreProducts } from './use-store-products'
 
 interface PurchaseFooterProps {
   productId: ProductId
+  /** `productId` already replaces the current plan at its renewal. */
+  isScheduled: boolean
   products: StoreProducts
   actions: PlanActions
 }
 
-export function PurchaseFooter({ productId, products, actions }: PurchaseFooterProps): ReactNode {
+export function PurchaseFooter({
+  productId,
+  isScheduled,
+  products,
+  actions,
+}: PurchaseFooterProps): ReactNode {
   const { billingController } = useRuntime()
   const { productId: currentProductId } = usePlan()
   const product = products.findProduct(productId)
@@ -28,6 +35,7 @@ export function PurchaseFooter({ productId, products, actions }: PurchaseFooterP
 
   function getCaption(): string {
     if (isCurrent) return 'This is your current plan.'
+    if (isScheduled) return 'This is your next plan.'
     if (actions.isPurchasing) return 'Waiting for the store…'
     if (product) return getRenewalText(product, currentProductId)
     if (products.status === 'loading') return 'Getting prices from the store…'
@@ -39,7 +47,7 @@ export function PurchaseFooter({ productId, products, actions }: PurchaseFooterP
   return (
     <View className="gap-2">
       <PlansNotice actions={actions} products={products} />
-      {isCurrent ? (
+      {isCurrent || isScheduled ? (
         <Button
           label="Manage subscription"
           variant="outline"

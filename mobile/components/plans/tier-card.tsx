@@ -1,5 +1,5 @@
-import { MONTHLY_QUOTA_BY_TIER } from '@smidge/core/entitlement/entitlement'
-import type { PaidTier, Plan } from '@smidge/core/entitlement/products'
+import { MONTHLY_QUOTA_BY_TIER, type Plan } from '@smidge/core/entitlement/entitlement'
+import type { PaidTier } from '@smidge/core/entitlement/products'
 import Check from 'lucide-react-native/icons/check'
 import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
@@ -24,6 +24,7 @@ interface TierCardProps {
   product: StoreProduct | undefined
   isLoading: boolean
   isCurrent: boolean
+  isScheduled: boolean
   radioProps: RadioProps
 }
 
@@ -32,10 +33,12 @@ export function TierCard({
   product,
   isLoading,
   isCurrent,
+  isScheduled,
   radioProps,
 }: TierCardProps): ReactNode {
   const isSelected = radioProps['aria-checked']
-  const badgeText = isCurrent ? 'Your plan' : getTrialText(product)
+  const offerText = isScheduled ? 'Your next plan' : getTrialText(product)
+  const badgeText = isCurrent ? 'Your plan' : offerText
   const quotaText = `${MONTHLY_QUOTA_BY_TIER[tier]} coaching sessions a month`
   return (
     <Pressable

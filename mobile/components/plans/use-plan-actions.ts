@@ -1,9 +1,11 @@
 import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
 import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useEntitlement, usePlan } from '@/components/runtime/account-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { returnToCamera } from '@/components/ui/navigation'
 import type { BillingOutcome } from '@/lib/billing/billing-controller'
-import { getActivationText } from '@/lib/billing/plan-texts'
+import { getActivationText, getScheduledChangeText } from '@/lib/billing/plan-texts'
 import type { Toast } from '@/lib/notices/toast-store'
 
 const MESSAGE_BY_OUTCOME: Partial<Record<BillingOutcome, Toast>> = {
@@ -31,19 +33,43 @@ export interface PlanActions {
   isRestoring: boolean
   /** The result of the last action, if it has one to show on Plans. */
   resultMessage: Toast | undefined
+  hasResult: boolean
+  clearResult(): void
   purchasePlan(productId: ProductId): void
   restorePurchases(): void
 }
 
 export function usePlanActions(): PlanActions {
   const { billingController, toastStore } = useRuntime()
-  const purchase = useMutation({ mutationFn: billingController.purchasePlan })
-  const restore = useMutation({ mutationFn: billingController.restorePurchases })
+  const plan = usePlan()
+  const scheduledChangeText = getScheduledChangeText(useEntitlement())
+  const [resultPlan, setResultPlan] = useState(plan)
+  const purchase = useMutation({
+    mutationFn: billingController.purchasePlan,
+    onSettled: recordResult,
+  })
+  const restore = useMutation({
+    mutationFn: billingController.restorePurchases,
+    onSettled: recordResult,
+  })
+  const endedMutations = [purchase, restore].filter(
+    ({ isSuccess, isError }) => isSuccess || isError
+  )
+
+  function recordResult(): void {
+    setResultPlan(billingController.planStore.getState())
+  }
 
   function getResultMessage(): Toast | undefined {
+    const isResultStale =
+      plan.productId !== resultPlan.productId ||
+      plan.isReceiptRejected !== resultPlan.isReceiptRejected
+    if (isResultStale) return plan.isReceiptRejected ? MESSAGE_BY_OUTCOME.rejected : undefined
     if (purchase.isError) return PURCHASE_FAILURE_MESSAGE
     if (restore.isError) return RESTORE_FAILURE_MESSAGE
     const outcome = purchase.data ?? restore.data
+    if (outcome === 'scheduled' && scheduledChangeText)
+      return { tone: 'success', text: scheduledChangeText }
     return outcome && MESSAGE_BY_OUTCOME[outcome]
   }
 
@@ -58,6 +84,8 @@ export function usePlanActions(): PlanActions {
     isPurchasing: purchase.isPending,
     isRestoring: restore.isPending,
     resultMessage: getResultMessage(),
+    hasResult: endedMutations.length > 0,
+    clearResult: () => endedMutations.forEach((mutation) => mutation.reset()),
     purchasePlan(productId) {
       restore.reset()
       purchase.mutate(productId, { onSuccess: handlePurchaseOutcome })

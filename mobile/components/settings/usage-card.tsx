@@ -1,5 +1,6 @@
 import { getRemainingSessionCount, type Entitlement } from '@smidge/core/entitlement/entitlement'
 import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
+import { isFuture } from 'date-fns/isFuture'
 import { router } from 'expo-router'
 import Clock from 'lucide-react-native/icons/clock'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
@@ -13,13 +14,19 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { formatDay, PERIOD_NAMES, QUOTA_PENDING_TEXT, TIER_NAMES } from '@/lib/billing/plan-texts'
+import {
+  formatDay,
+  getScheduledChangeText,
+  PERIOD_NAMES,
+  QUOTA_PENDING_TEXT,
+  TIER_NAMES,
+} from '@/lib/billing/plan-texts'
 
 export function UsageCard(): ReactNode {
   const { entitlementCache } = useRuntime()
   const entitlement = useEntitlement()
   const { tier, productId, isQuotaPending } = usePlan()
-  const { hasRefreshFailed } = useStore(entitlementCache.statusStore)
+  const { hasRefreshFailed } = useStore(entitlementCache.store)
   const isUnreachable = !useIsOnline() || hasRefreshFailed
   const periodName = productId && PERIOD_NAMES[PLAN_BY_PRODUCT_ID[productId].period]
   const statusText = isQuotaPending ? QUOTA_PENDING_TEXT : getStatusText(entitlement, isUnreachable)
@@ -32,7 +39,7 @@ export function UsageCard(): ReactNode {
         <Text variant="label" className="max-w-full text-primary">
           {[TIER_NAMES[tier], periodName].filter(Boolean).join(' · ')}
         </Text>
-        {entitlement && (
+        {entitlement && isFuture(entitlement.periodResetAt) && (
           <Text variant="caption">Resets {formatDay(entitlement.periodResetAt)}</Text>
         )}
       </View>
@@ -83,7 +90,13 @@ function getStatusText(entitlement: Entitlement | null, isUnreachable: boolean):
   if (!entitlement) {
     return isUnreachable ? 'Connect to see your coaching sessions.' : 'Checking your sessions…'
   }
-  if (isUnreachable) return 'Not connected. This is your last known count.'
-  const { isTrial, expiresAt } = entitlement
-  return isTrial && expiresAt ? `Free trial until ${formatDay(expiresAt)}` : null
+  const { isTrial, expiresAt, periodResetAt } = entitlement
+  if (isUnreachable) {
+    return isFuture(periodResetAt)
+      ? 'Not connected. This is your last known count.'
+      : 'Not connected. Your sessions have reset since Smidge last checked.'
+  }
+  const trialText =
+    isTrial && expiresAt && isFuture(expiresAt) ? `Free trial until ${formatDay(expiresAt)}` : null
+  return getScheduledChangeText(entitlement) ?? trialText
 }

@@ -1,24 +1,31 @@
-import type { AccountSession } from './account-session'
 import type { ToastStore } from '@/lib/notices/toast-store'
+import type { AccountSession, AccountState } from './account-session'
 
-/** Tells a signed-in user that the server rejected their token. */
+/** Reports a deleted account or a rejected token, whichever request discovered it. */
 export function watchSignInExpiry(
   { accountSession, toastStore }: { accountSession: AccountSession; toastStore: ToastStore },
   openSignIn: () => void
 ): void {
-  function showExpiryToast(expiredEmail: string | null): void {
-    if (!expiredEmail) return
-    toastStore.showToast({
-      tone: 'error',
-      // It omits the address, because a toast can appear over the Lock Screen.
-      text: 'You’ve been signed out. Your photos are still here.',
-      action: { label: 'Sign in again', onPress: openSignIn },
-    })
+  // The texts omit the address, because a toast can appear over the Lock Screen.
+  function showSignOutToast({ lastSignOut }: AccountState): void {
+    const { email, cause } = lastSignOut ?? {}
+    if (cause === 'account_deleted') {
+      const text = email
+        ? 'Your account has been deleted.'
+        : 'This phone’s data has been deleted from our server.'
+      toastStore.showToast({ tone: 'success', text })
+    } else if (cause === 'token_rejected' && email) {
+      toastStore.showToast({
+        tone: 'error',
+        text: 'You’ve been signed out. Your photos are still here.',
+        action: { label: 'Sign in again', onPress: openSignIn },
+      })
+    }
   }
 
   // A request at launch can be rejected before the runtime has finished loading.
-  showExpiryToast(accountSession.store.getState().expiredEmail)
-  accountSession.store.subscribe(({ expiredEmail }, previousState) => {
-    if (!previousState.expiredEmail) showExpiryToast(expiredEmail)
+  showSignOutToast(accountSession.store.getState())
+  accountSession.store.subscribe((state, previousState) => {
+    if (state.lastSignOut !== previousState.lastSignOut) showSignOutToast(state)
   })
 }

@@ -1,4 +1,4 @@
-import { errorResponseSchema, type ErrorCode } from '@smidge/core/api/errors'
+import { errorResponseSchema, type ErrorCode, type ErrorReason } from '@smidge/core/api/errors'
 import type { z } from 'zod'
 import type { Services } from '@/lib/services/services'
 
@@ -28,7 +28,8 @@ export class ApiError extends Error {
     /** Null when the body is not the API's error format, as from a proxy or a captive portal. */
     readonly code: string | null,
     message: string,
-    readonly retryAfterSeconds: number | null = null
+    readonly retryAfterSeconds: number | null = null,
+    readonly reason?: string
   ) {
     super(message)
   }
@@ -36,6 +37,10 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.some((code) => code === error.code)
+}
+
+export function hasErrorReason(error: unknown, reason: ErrorReason): boolean {
+  return error instanceof ApiError && error.reason === reason
 }
 
 /** Whether the same request can succeed later. */
@@ -67,5 +72,11 @@ async function readApiError(response: Response): Promise<ApiError> {
   const { data } = errorResponseSchema.safeParse(await response.json().catch(() => null))
   const message = data?.error.message ?? `Request failed with status ${response.status}`
   const retryAfterSeconds = Number(response.headers.get('Retry-After')) || null
-  return new ApiError(response.status, data?.error.code ?? null, message, retryAfterSeconds)
+  return new ApiError(
+    response.status,
+    data?.error.code ?? null,
+    message,
+    retryAfterSeconds,
+    data?.error.reason
+  )
 }

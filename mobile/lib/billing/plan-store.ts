@@ -1,46 +1,62 @@
-import type { Tier } from '@smidge/core/entitlement/entitlement'
-import { isHigherTier, PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
-import { createStore, type StoreApi } from 'zustand'
-import { shallow } from 'zustand/shallow'
-import type { EntitlementCache } from '@/lib/account/entitlement-cache'
-import { getActiveProductId } from './active-plan'
-import type { PurchaseRecordStore } from './purchase-record'
+import type { Entitlement, Tier } from '@smidge/core/entitlement/entitlement'
+import {
+  getProductId,
+  isHigherTier,
+  isUpgrade,
+  PLAN_BY_PRODUCT_ID,
+  type ProductId,
+} from '@smidge/core/entitlement/products'
+import type { DerivedStore, EntitlementData } from '@/lib/account/entitlement-cache'
 
 export interface PlanState {
   /** Unlocks the on-device features: filters and saving to the library. */
   tier: Tier
   productId: ProductId | null
+  /** A purchase that awaits approval or payment. */
+  pendingProductId: ProductId | null
   /** The plan is paid for, but the server has not granted its sessions yet. */
   isQuotaPending: boolean
   /** The plan came with the account, and this device's store account cannot change it. */
   isBilledElsewhere: boolean
+  /** The server refused the store's receipt, and has not granted that product since. */
+  isReceiptRejected: boolean
 }
 
-export type PlanStore = StoreApi<PlanState>
+export type PlanStore = DerivedStore<PlanState>
 
-export function createPlanStore(
-  entitlementStore: EntitlementCache['store'],
-  recordStore: PurchaseRecordStore
-): PlanStore {
-  function readState(): PlanState {
-    const { entitlement } = entitlementStore.getState()
-    const { purchaseRecord } = recordStore.getState()
-    const productId = getActiveProductId(entitlement, purchaseRecord)
-    const tier = productId ? PLAN_BY_PRODUCT_ID[productId].tier : 'free'
-    return {
-      tier,
-      productId,
-      isQuotaPending: isHigherTier(tier, entitlement?.tier ?? 'free'),
-      isBilledElsewhere: productId !== null && purchaseRecord === null,
-    }
+export function selectPlan(data: EntitlementData): PlanState {
+  const { entitlement, purchaseRecord, pendingProductId } = data
+  const productId = selectActiveProductId(data)
+  const tier = productId ? PLAN_BY_PRODUCT_ID[productId].tier : 'free'
+  return {
+    tier,
+    productId,
+    pendingProductId,
+    isQuotaPending: isHigherTier(tier, entitlement?.tier ?? 'free'),
+    isBilledElsewhere: productId !== null && purchaseRecord === null,
+    isReceiptRejected:
+      purchaseRecord?.status === 'rejected' && purchaseRecord.productId !== productId,
   }
+}
 
-  const store = createStore(readState)
-  function updateState(): void {
-    const nextState = readState()
-    if (!shallow(nextState, store.getState())) store.setState(nextState)
+/** Combines the last answers of the server and the store. Null is the free tier. */
+function selectActiveProductId({ entitlement, purchaseRecord }: EntitlementData): ProductId | null {
+  const serverProductId = entitlement && getEntitlementProductId(entitlement)
+  switch (purchaseRecord?.status) {
+    case 'unverified':
+      return serverProductId && isUpgrade(purchaseRecord.productId, serverProductId)
+        ? serverProductId
+        : purchaseRecord.productId
+    case 'verified':
+      return entitlement ? serverProductId : purchaseRecord.productId
+    case 'ended':
+      // Only here does a past `expiresAt` end the plan. In the other cases it may have renewed.
+      return Date.parse(entitlement?.expiresAt ?? '') > Date.now() ? serverProductId : null
+    default:
+      return serverProductId
   }
-  entitlementStore.subscribe(updateState)
-  recordStore.subscribe(updateState)
-  return store
+}
+
+function getEntitlementProductId({ tier, period }: Entitlement): ProductId | null {
+  return tier === 'free' || period === null ? null : getProductId({ tier, period })
 }

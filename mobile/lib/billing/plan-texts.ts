@@ -1,5 +1,6 @@
-import type { BillingPeriod, Tier } from '@smidge/core/entitlement/entitlement'
-import { PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+import type { BillingPeriod, Entitlement, Tier } from '@smidge/core/entitlement/entitlement'
+import { getProductId, PLAN_BY_PRODUCT_ID, type ProductId } from '@smidge/core/entitlement/products'
+import { isFuture } from 'date-fns/isFuture'
 import type { StoreProduct } from '@/lib/services/billing'
 
 export const TIER_NAMES: Record<Tier, string> = { free: 'Free', premium: 'Premium', elite: 'Elite' }
@@ -23,6 +24,13 @@ export function getTrialText(product: StoreProduct | undefined): string | null {
 export function getPlanName(productId: ProductId): string {
   const { tier, period } = PLAN_BY_PRODUCT_ID[productId]
   return `${TIER_NAMES[tier]} ${PERIOD_NAMES[period]}`
+}
+
+export function getScheduledChangeText(entitlement: Entitlement | null): string | null {
+  if (!entitlement?.scheduledPlan || !entitlement.expiresAt || !isFuture(entitlement.expiresAt))
+    return null
+  const planName = getPlanName(getProductId(entitlement.scheduledPlan))
+  return `Your plan changes to ${planName} on ${formatDay(entitlement.expiresAt)}.`
 }
 
 export function getActivationText(tier: Tier): string {

@@ -45,7 +45,7 @@ export interface PermissionService {
   openSystemSettings(): Promise<void>
 }
 
-export type SecretName = 'token' | 'installationId'
+export type SecretName = 'token' | 'signedOutToken' | 'installationId'
 
 /** Storage for credentials, encrypted by the operating system. */
 export interface TokenStore {

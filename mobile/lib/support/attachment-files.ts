@@ -2,6 +2,7 @@ import { MAX_ATTACHMENT_BYTES } from '@smidge/core/api/support'
 import pLimit from 'p-limit'
 import type { AttachmentFormat } from '@/lib/services/attachment-store'
 import type { SupportActivity, SupportContext } from './support-context'
+import { isAttachmentReferenced } from './support-state'
 
 /** Keeps any photo far below `MAX_ATTACHMENT_BYTES`, and quick to upload on a weak connection. */
 export const ATTACHMENT_FORMAT: AttachmentFormat = { maxLongEdgePx: 2_048, jpegQuality: 0.8 }
@@ -32,16 +33,12 @@ export function createAttachmentFiles({
     return 'idle'
   }
 
-  function isReferenced(id: string): boolean {
-    const { draft, messages } = store.getState()
-    return [draft, ...messages].some(({ attachmentId }) => attachmentId === id)
-  }
-
   function deleteUnreferencedFiles(): Promise<void> {
     return runExclusive(async () => {
       for (const id of await attachmentStore.listIds()) {
         // Until the write succeeds, the stored state can still refer to the file.
-        if (!isReferenced(id) && (await waitForWrite())) await attachmentStore.deleteFile(id)
+        if (!isAttachmentReferenced(store.getState(), id) && (await waitForWrite()))
+          await attachmentStore.deleteFile(id)
       }
     }).catch((error: unknown) => console.error('Deleting unreferenced attachments failed', error))
   }

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@/lib/api/http-client'
+import { hasErrorCode, type ApiClient } from '@/lib/api/http-client'
 import { retryUntilResolved } from '@/lib/api/run-mutation'
 import { sendSupportMessage } from './send-support-message'
 import type { SupportContext } from './support-context'
@@ -7,20 +7,28 @@ import {
   markMessageSent,
   selectQueuedMessages,
   type RejectionReason,
+  type SupportMessage,
 } from './support-state'
 
-/** Resolves once the message has left the queue. Attempts pause while the phone is offline. */
+/** Resolves once the message has left the active queue. Attempts pause while the phone is offline. */
 export function deliverMessage(context: SupportContext, id: string): Promise<void> {
   return retryUntilResolved(context.queryClient, () => attemptDelivery(context, id))
 }
 
 async function attemptDelivery(context: SupportContext, id: string): Promise<void> {
   const { accountSession, activityStore, services, store } = context
-  const message = selectQueuedMessages(store.getState()).find((candidate) => candidate.id === id)
+  const findMessage = (): SupportMessage | undefined =>
+    selectQueuedMessages(store.getState()).find((candidate) => candidate.id === id)
+  const message = findMessage()
   if (!message) return
+  const { ownerEmail } = store.getState()
+  const ownerClient: ApiClient = {
+    sendRequest: (request) => accountSession.sendRequestAs(ownerEmail, request),
+  }
   try {
-    const result = await sendSupportMessage(accountSession, services.attachmentStore, message)
-    recordResult(context, id, result)
+    const result = await sendSupportMessage(ownerClient, services.attachmentStore, message)
+    // After a sign-out during the request, the owner's next sign-in repeats it.
+    if (findMessage()) recordResult(context, id, result)
   } catch (error) {
     const retryReason = hasErrorCode(error, 'rate_limited') ? 'rate_limited' : 'server_unreachable'
     activityStore.setState(({ retryReasonById }) => ({

@@ -30,11 +30,11 @@ export async function sendSupportMessage(
     })
     return 'sent'
   } catch (error) {
-    // The previous account stored this id: the reply was lost, and the user then signed out.
+    // An earlier anonymous account stored this id, and the reply was lost.
     if (hasErrorCode(error, 'message_not_found')) return 'sent'
     // By status, because a proxy's own size limit has no error code.
     if (error instanceof ApiError && error.status === 413) return 'attachment_too_large'
-    if (isTransientError(error)) throw error
+    if (isTransientError(error) || hasErrorCode(error, 'token_invalid')) throw error
     return hasErrorCode(error, 'attachment_not_image') ? 'attachment_unreadable' : 'message_refused'
   }
 }

@@ -1,5 +1,6 @@
 import { supportRequestSchema } from '@smidge/core/api/support'
 import { z } from 'zod'
+import type { AccountState } from '@/lib/account/account-session'
 import { createAttachmentFiles, type AttachmentFiles } from './attachment-files'
 import { deliverMessage } from './deliver-message'
 import {
@@ -9,9 +10,11 @@ import {
 } from './support-context'
 import {
   EMPTY_DRAFT,
+  EMPTY_OUTBOX,
   MAX_QUEUED_MESSAGE_COUNT,
   moveMessageToDraft,
   selectQueuedMessages,
+  switchOwner,
   type SupportDraft,
   type SupportMessage,
 } from './support-state'
@@ -32,8 +35,6 @@ export interface SupportController
   editMessage(id: string): void
   /** While the screen is open it shows each result itself, so no toast does. */
   setScreenOpen(isScreenOpen: boolean): void
-  /** Deletes the draft, the queue, the sent messages and their attachments from the phone. */
-  deleteLocalData(): void
 }
 
 export async function loadSupportController(
@@ -42,9 +43,14 @@ export async function loadSupportController(
   const context = await loadSupportContext(dependencies)
   const { accountSession, activityStore, store } = context
   const { attachPhoto, deleteUnreferencedFiles } = createAttachmentFiles(context)
+  const deliveringIds = new Set<string>()
 
   function startDelivery({ id }: SupportMessage): void {
-    void deliverMessage(context, id).then(deleteUnreferencedFiles)
+    if (deliveringIds.has(id)) return
+    deliveringIds.add(id)
+    void deliverMessage(context, id)
+      .then(() => deliveringIds.delete(id))
+      .then(deleteUnreferencedFiles)
   }
 
   function updateDraft(changes: Partial<SupportDraft>): void {
@@ -53,7 +59,6 @@ export async function loadSupportController(
 
   function submitDraft(): SubmitResult {
     const { draft, messages } = store.getState()
-    // The message stores the account's address, so that it can still be sent after a sign-out.
     const email = accountSession.store.getState().claims?.email ?? draft.email
     const fields = messageFieldsSchema.safeParse({ ...draft, id: crypto.randomUUID(), email })
     if (!fields.success) {
@@ -83,16 +88,19 @@ export async function loadSupportController(
     return { messageId: message.id }
   }
 
-  accountSession.subscribeToAccountChange((previousClaims) => {
-    // After a sign-out, the next user of the phone must not see what that account sent.
-    if (!previousClaims.email) return
-    store.setState(({ messages }) => ({
-      messages: messages.filter(({ status }) => status !== 'sent'),
-    }))
-  })
+  function applyAccountState(state: AccountState, previousState?: AccountState): void {
+    const { claims, lastSignOut } = state
+    const isNewSignOut = lastSignOut !== previousState?.lastSignOut
+    if (isNewSignOut && lastSignOut?.cause === 'account_deleted') store.setState(EMPTY_OUTBOX)
+    if (store.getState().ownerEmail !== claims?.email) {
+      store.setState((supportState) => switchOwner(supportState, claims?.email))
+    }
+    selectQueuedMessages(store.getState()).reverse().forEach(startDelivery)
+    void deleteUnreferencedFiles()
+  }
 
-  selectQueuedMessages(store.getState()).reverse().forEach(startDelivery)
-  void deleteUnreferencedFiles()
+  applyAccountState(accountSession.store.getState())
+  accountSession.store.subscribe(applyAccountState)
 
   return {
     store,
@@ -109,9 +117,5 @@ export async function loadSupportController(
       void deleteUnreferencedFiles()
     },
     setScreenOpen: (isScreenOpen) => activityStore.setState({ isScreenOpen }),
-    deleteLocalData() {
-      store.setState({ draft: EMPTY_DRAFT, messages: [] })
-      void deleteUnreferencedFiles()
-    },
   }
 }

@@ -23,8 +23,7 @@ const messageSchema = draftSchema.extend({
 
 export const EMPTY_DRAFT = draftSchema.parse({})
 
-/** One stored value, so that a message moves between the form and the queue in a single write. */
-export const supportStateSchema = z.object({
+const outboxSchema = z.object({
   draft: draftSchema.catch(EMPTY_DRAFT),
   /** Newest first. */
   messages: z
@@ -33,6 +32,17 @@ export const supportStateSchema = z.object({
     .transform((messages) => messages.filter((message) => message !== null)),
 })
 
+/** One stored value, so that a message moves between the form and the queue in a single write. */
+export const supportStateSchema = outboxSchema.extend({
+  /** The account that wrote `draft` and `messages`. Undefined for the anonymous one. */
+  ownerEmail: z.string().optional().catch(undefined),
+  /** What each signed-out account left unsent. It is neither shown nor sent. */
+  inactiveOutboxByEmail: z.record(z.string(), outboxSchema).catch({}),
+})
+
+export const EMPTY_OUTBOX = outboxSchema.parse({})
+
+type Outbox = z.infer<typeof outboxSchema>
 export type RejectionReason = z.infer<typeof rejectionReasonSchema>
 export type SupportDraft = z.infer<typeof draftSchema>
 export type SupportMessage = z.infer<typeof messageSchema>
@@ -47,6 +57,32 @@ export function hasDraftContent({ body, attachmentId }: SupportDraft): boolean {
 
 export function selectQueuedMessages({ messages }: SupportState): SupportMessage[] {
   return messages.filter(({ status }) => status === 'queued')
+}
+
+export function hasUnsentContent({ draft, messages }: Outbox): boolean {
+  return hasDraftContent(draft) || messages.some(({ status }) => status !== 'sent')
+}
+
+export function isAttachmentReferenced(state: SupportState, id: string): boolean {
+  return [state, ...Object.values(state.inactiveOutboxByEmail)].some(({ draft, messages }) =>
+    [draft, ...messages].some(({ attachmentId }) => attachmentId === id)
+  )
+}
+
+/**
+ * Makes the outbox of `email` the active one. An e-mail account's outbox becomes inactive, and the
+ * anonymous one merges into the account that signs in, as its records on the server do.
+ */
+export function switchOwner(state: SupportState, email: string | undefined): SupportState {
+  const { ownerEmail, draft, messages } = state
+  const { [email ?? '']: nextOutbox = EMPTY_OUTBOX, ...inactiveOutboxByEmail } =
+    state.inactiveOutboxByEmail
+  if (ownerEmail && hasUnsentContent(state)) {
+    const unsentMessages = messages.filter(({ status }) => status !== 'sent')
+    inactiveOutboxByEmail[ownerEmail] = { draft, messages: unsentMessages }
+  }
+  const outbox = ownerEmail ? nextOutbox : mergeOutboxes(nextOutbox, state)
+  return { ...outbox, ownerEmail: email, inactiveOutboxByEmail }
 }
 
 export function markMessageSent(state: SupportState, id: string): SupportState {
@@ -75,8 +111,18 @@ export function moveMessageToDraft(state: SupportState, id: string): SupportStat
   const message = state.messages.find((candidate) => candidate.id === id)
   if (message?.status !== 'rejected') return state
   return {
+    ...state,
     draft: draftSchema.parse(message),
     messages: state.messages.filter((otherMessage) => otherMessage !== message),
+  }
+}
+
+function mergeOutboxes(olderOutbox: Outbox, newerOutbox: Outbox): Outbox {
+  const drafts = [olderOutbox.draft, newerOutbox.draft].filter(hasDraftContent)
+  const baseDraft = drafts.find(({ attachmentId }) => attachmentId) ?? drafts.at(0) ?? EMPTY_DRAFT
+  return {
+    draft: { ...baseDraft, body: drafts.map(({ body }) => body).join('\n\n') },
+    messages: [...newerOutbox.messages, ...olderOutbox.messages],
   }
 }
 

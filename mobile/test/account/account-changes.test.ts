@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest'
-import { getAccountErrorText } from '@/lib/account/sign-in-code'
+import { getAccountErrorText } from '@/lib/account/account-texts'
 import {
   createEmail,
   failRequest,
@@ -125,20 +125,50 @@ describe('account changes', () => {
 
   it('does not report a deletion when the server rejects the token', async () => {
     const { app, apiClient } = await launchSignedInApp()
-    await apiClient.sendRequest('DELETE', '/account')
+    await apiClient.sendRequest('POST', '/auth/sign-out')
 
     await expect(app.accountSession.deleteAccount()).rejects.toMatchObject({ status: 401 })
+    expect(app.getToastText()).toContain('been signed out')
+  })
+
+  it('confirms a deletion whose reply was lost at the next launch', async () => {
+    const { app } = await launchSignedInApp()
+    app.device.routeHandlers['/account'] = (url, init) => fetch(url, init).then(failRequest)
+    await expect(app.accountSession.deleteAccount()).rejects.toThrow('Network')
+    app.terminateApp()
+
+    const restartedApp = await launchApp(app.device)
+
+    await waitUntil(() =>
+      expect(restartedApp.getToastText()).toBe('Your account has been deleted.')
+    )
+  })
+
+  it('revokes the token of an offline sign-out after a restart', async () => {
+    const { app, apiClient } = await launchSignedInApp()
+    const getRefreshStatus = async () =>
+      (await apiClient.sendRequest('POST', '/auth/refresh')).status
+    app.device.networkMonitor.setState({ isOnline: false })
+    await app.accountSession.signOut()
+    app.terminateApp()
+    expect(await getRefreshStatus()).toBe(200)
+
+    app.device.networkMonitor.setState({ isOnline: true })
+    await (await launchApp(app.device)).waitForEntitlement({ tier: 'free' })
+
+    expect(await getRefreshStatus()).toBe(401)
+    expect(await app.device.tokenStore.readSecret('signedOutToken')).toBeNull()
   })
 
   it('notifies a signed-in user whose token is rejected at launch', async () => {
     const { app, email, apiClient } = await launchSignedInApp()
     app.terminateApp()
-    await apiClient.sendRequest('DELETE', '/account')
+    await apiClient.sendRequest('POST', '/auth/sign-out')
 
     const restartedApp = await launchApp(app.device)
 
     await waitUntil(() => expect(restartedApp.getToastText()).toContain('been signed out'))
-    expect(restartedApp.accountSession.store.getState().expiredEmail).toBe(email)
+    expect(restartedApp.accountSession.store.getState().lastSignOut.email).toBe(email)
     await restartedApp.waitForEntitlement({ tier: 'free' })
     expect(restartedApp.getClaims().email).toBeUndefined()
   })
@@ -150,9 +180,7 @@ describe('account changes', () => {
 
     const { entitlementCache, getClaims, getEntitlement } = await launchApp(app.device)
 
-    await waitUntil(() =>
-      expect(entitlementCache.statusStore.getState().hasRefreshFailed).toBe(true)
-    )
+    await waitUntil(() => expect(entitlementCache.store.getState().hasRefreshFailed).toBe(true))
     expect(getClaims().email).toBe(email)
     expect(getEntitlement()).toEqual(app.getEntitlement())
   })

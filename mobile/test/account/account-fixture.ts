@@ -2,7 +2,6 @@ import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { loadAccountSession } from '@/lib/account/account-session'
 import { loadEntitlementCache } from '@/lib/account/entitlement-cache'
-import { sendSignInCode } from '@/lib/account/sign-in-code'
 import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { watchSignInExpiry } from '@/lib/account/watch-sign-in-expiry'
 import { createHttpClient } from '@/lib/api/http-client'
@@ -28,7 +27,7 @@ beforeAll(async () => {
     frameAnalyzer: createScriptedFrameAnalyzer(),
     runsBackgroundTasks: false,
     logLevel: 'silent',
-    // Lets one address sign in on two installations without the resend delay.
+    // Lets one address sign in twice on one installation without the resend delay.
     settings: { rateLimitOverrides: { codeResendsPerEmail: 2 } },
   })
 })
@@ -93,7 +92,7 @@ export async function launchApp(device = createDevice()) {
   onTestFinished(terminateApp)
 
   async function requestCode(email) {
-    await sendSignInCode(httpClient, email)
+    await accountSession.sendSignInCode(email)
     return extractSignInCode(server.mailServer.listMessages(email)[0])
   }
 

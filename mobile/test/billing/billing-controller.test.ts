@@ -1,6 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import {
   createDevice,
+  createEmail,
   failRequest,
   launchApp,
   launchSubscribedApp,
@@ -83,6 +84,44 @@ describe('purchasePlan', () => {
     expect(restartedApp.getPlan().tier).toBe('free')
   })
 
+  it('finishes a transaction that the server reports as expired', async () => {
+    const app = await launchApp()
+    app.device.routeHandlers['/entitlement/verify'] = async () =>
+      Response.json({ error: { code: 'receipt_expired', message: '' } }, { status: 422 })
+
+    expect(await app.purchasePlan(PREMIUM_ID)).toBe('rejected')
+    await app.waitForFinishedPurchase()
+  })
+
+  it('loads the entitlement and the unverified purchase that version 1.0 stored', async () => {
+    const device = createDevice()
+    const entitlement = {
+      userId: 'user',
+      tier: 'free',
+      period: null,
+      isTrial: false,
+      expiresAt: null,
+      monthlyQuota: 3,
+      usedThisPeriod: 2,
+      periodResetAt: '2027-02-08T04:55:31.197Z',
+    }
+    const purchaseRecord = { productId: PREMIUM_ID, transactionId: '1', status: 'unverified' }
+    for (const [key, state] of Object.entries({
+      entitlement: { entitlement },
+      purchase: { purchaseRecord },
+    })) {
+      await device.storage.setItem(`smidge.${key}`, JSON.stringify({ state, version: 0 }))
+    }
+    device.networkMonitor.setState({ isOnline: false })
+
+    const app = await launchApp(device)
+    expect(app.getEntitlement()).toEqual(entitlement)
+    expect(app.getPlan()).toMatchObject({ tier: 'premium', isQuotaPending: true })
+
+    app.entitlementCache.updatePurchaseData({ purchaseRecord: null })
+    expect((await launchApp(device)).getPlan().tier).toBe('free')
+  })
+
   it('grants nothing for a cancelled or a failed payment', async () => {
     const app = await launchApp()
     app.showPurchaseSheet.mockResolvedValueOnce('cancel').mockResolvedValueOnce('fail')
@@ -98,11 +137,11 @@ describe('purchasePlan', () => {
 
     expect(await app.purchasePlan(PREMIUM_ID)).toBe('pending')
     expect(app.getPlan().tier).toBe('free')
-    expect(app.pendingStore.getState().pendingProductId).toBe(PREMIUM_ID)
+    expect(app.getPlan().pendingProductId).toBe(PREMIUM_ID)
 
     app.billing.activateProduct(PREMIUM_ID)
     await app.waitForEntitlement({ tier: 'premium' })
-    expect(app.pendingStore.getState().pendingProductId).toBeNull()
+    expect(app.getPlan().pendingProductId).toBeNull()
     expect(app.getToastText()).toMatch(/^Premium is on/)
   })
 
@@ -114,10 +153,12 @@ describe('purchasePlan', () => {
     await app.waitForEntitlement({ tier: 'elite', usedThisPeriod: 1 })
 
     expect(await app.purchasePlan(PREMIUM_ID)).toBe('scheduled')
+    await app.waitForEntitlement({ scheduledPlan: { tier: 'premium', period: 'monthly' } })
     expect(app.getPlan().tier).toBe('elite')
     app.billing.renewSubscription()
     await app.waitForFinishedPurchase()
     expect(app.getPlan().productId).toBe(PREMIUM_ID)
+    expect(app.getEntitlement().scheduledPlan).toBeUndefined()
   })
 })
 
@@ -131,6 +172,28 @@ describe('restorePurchases', () => {
 
     expect(await secondApp.restorePurchases()).toBe('restored')
     await secondApp.waitForEntitlement({ tier: 'premium', usedThisPeriod: 1 })
+  })
+
+  it("moves the plan to a guest's other devices, which a sign-in alone does not", async () => {
+    const guestEmail = createEmail()
+    const app = await launchSubscribedApp(PREMIUM_ID)
+    await app.signIn(createEmail())
+    await app.restorePurchases()
+    await app.accountSession.signOut()
+    await app.signIn(guestEmail)
+    await waitUntil(() =>
+      expect(app.entitlementCache.store.getState().purchaseRecord.status).toBe('verified')
+    )
+    const guestApp = await launchApp()
+    await guestApp.signIn(guestEmail)
+    const guestClient = await guestApp.createApiClient()
+    expect([app.getPlan().tier, (await guestClient.getEntitlement()).tier]).toEqual([
+      'premium',
+      'free',
+    ])
+
+    await app.restorePurchases()
+    await waitUntil(async () => expect((await guestClient.getEntitlement()).tier).toBe('premium'))
   })
 
   it('distinguishes a store account without a plan from an unreachable store', async () => {
@@ -178,10 +241,36 @@ describe('the end of a plan', () => {
     }
   )
 
+  it('has the server query the store at the first launch after a refund', async () => {
+    const app = await launchSubscribedApp(PREMIUM_ID)
+    await app.signIn(createEmail())
+    app.terminateApp()
+    await app.billing.expireSubscription()
+    expect((await (await app.createApiClient()).getEntitlement()).tier).toBe('premium')
+
+    const restartedApp = await launchApp(app.device)
+
+    await restartedApp.waitForEntitlement({ tier: 'free' })
+    expect(restartedApp.getPlan().tier).toBe('free')
+  })
+
+  it("keeps a plan that the device's store omits and the server confirms", async () => {
+    const app = await launchSubscribedApp(PREMIUM_ID)
+    app.terminateApp()
+    app.device.accountStore.setState({ isSynced: false })
+
+    const { getPlan } = await launchApp(app.device)
+
+    await waitUntil(() =>
+      expect(getPlan()).toMatchObject({ tier: 'premium', isBilledElsewhere: true })
+    )
+  })
+
   it('follows the server when the store is unreachable', async () => {
     const app = await launchSubscribedApp(PREMIUM_ID)
     app.device.accountStore.setState({ isReachable: false })
     await app.billing.expireSubscription()
+    await (await app.createApiClient()).sendRequest('DELETE', '/entitlement/receipt')
 
     await app.entitlementCache.refreshEntitlement()
 

@@ -16,7 +16,7 @@ vi.mock('expo-iap', () => ({
   fetchProducts: vi.fn(),
   finishTransaction: vi.fn(),
   getAvailablePurchases: vi.fn(async () => []),
-  getPendingTransactionsIOS: vi.fn(),
+  getPendingTransactionsIOS: vi.fn(async () => []),
   isEligibleForIntroOfferIOS: vi.fn(),
   purchaseErrorListener: vi.fn(() => ({ remove() {} })),
   purchaseUpdatedListener: vi.fn(() => ({ remove() {} })),
@@ -84,6 +84,21 @@ describe('storeBilling on the App Store', () => {
     await storeBilling.finishPurchase({ platform: 'ios', transactionId: '2' })
 
     expect(getFinishedIds()).toEqual(['1', '2'])
+  })
+
+  it('finishes expired and revoked transactions, but not one in a grace period', async () => {
+    const [pastMs, futureMs] = [Date.now() - 60_000, Date.now() + 60_000]
+    const transactions = [
+      { id: 'grace', expirationDateIOS: pastMs },
+      { id: 'expired', expirationDateIOS: pastMs },
+      { id: 'revoked', expirationDateIOS: futureMs, revocationDateIOS: pastMs },
+      { id: 'unlisted', expirationDateIOS: futureMs },
+    ].map((fields) => createPurchase(ELITE_ID, fields))
+    iap.getPendingTransactionsIOS.mockResolvedValue(transactions)
+    iap.getAvailablePurchases.mockResolvedValue([transactions[0]])
+
+    expect(await storeBilling.currentEntitlement()).toMatchObject({ transactionId: 'grace' })
+    expect(getFinishedIds()).toEqual(['expired', 'revoked'])
   })
 
   it('rejects when the connection fails, so that the plan is not treated as ended', async () => {

@@ -1,13 +1,13 @@
 import { eq, sql } from 'drizzle-orm'
-import { settleSession } from '../coaching/session-settlement'
+import { deleteAccountRows, getInstallationCounter } from '../accounts/accounts'
+import { lockUsageCounters, updateUsageCounter } from '../accounts/usage-counters'
 import type { Transaction } from '../db/database'
-import { accountPurchases, coachingSessions, supportMessages, type Account } from '../db/schema'
+import { coachingSessions, supportMessages, type Account } from '../db/schema'
 import { lockQuota } from '../entitlement/quota'
-import { lockUsageCounters, updateUsageCounter } from '../entitlement/usage-counters'
-import { deleteAccount, getInstallationCounter } from './accounts'
-import type { Principal } from './token-service'
+import { settleSession } from '../entitlement/session-settlement'
+import type { Principal } from '../services/token-service'
 
-/** Moves an anonymous account's usage, purchases and records into `target`, and deletes it. */
+/** Moves an anonymous account's usage, sessions and messages into `target`, and deletes it. */
 export async function mergeAnonymousAccount(
   transaction: Transaction,
   anonymousPrincipal: Principal & { installationId: string },
@@ -31,13 +31,7 @@ export async function mergeAnonymousAccount(
     .update(supportMessages)
     .set({ userId: target.id })
     .where(eq(supportMessages.userId, source.id))
-  await transaction
-    .insert(accountPurchases)
-    .select(
-      sql`select ${target.id}, purchase_id from ${accountPurchases} where user_id = ${source.id}`
-    )
-    .onConflictDoNothing()
-  await deleteAccount(transaction, source)
+  await deleteAccountRows(transaction, source)
 }
 
 /**

@@ -2,8 +2,8 @@ import { and, eq, sql } from 'drizzle-orm'
 import type { FrameResponse } from '@smidge/core/api/coaching'
 import type { Database } from '../db/database'
 import { coachingSessions, coachTips, type CoachingSession } from '../db/schema'
-import { createSessionEndedError, createSessionNotFoundError } from './session-errors'
-import { getSessionExpiry } from './session-settlement'
+import { getSessionExpiry } from '../entitlement/session-settlement'
+import { createSessionEndedError, createSessionNotFoundError } from './sessions'
 
 export async function loadActiveSession(
   database: Database,

@@ -4,14 +4,16 @@ import type {
   StartSessionResponse,
 } from '@smidge/core/api/coaching'
 import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
-import type { Principal } from '../auth/token-service'
+import { inArray, lt } from 'drizzle-orm'
+import { updateUsageCounter } from '../accounts/usage-counters'
 import { runTransaction, type Database } from '../db/database'
 import { coachingSessions, type CoachingSession } from '../db/schema'
 import { getEntitlement, lockQuota, type LockedQuota } from '../entitlement/quota'
-import { updateUsageCounter } from '../entitlement/usage-counters'
+import { getSessionExpiry, settleSession } from '../entitlement/session-settlement'
 import { ApiError } from '../http/api-error'
-import { createSessionEndedError, createSessionNotFoundError } from './session-errors'
-import { getSessionExpiry, settleSession } from './session-settlement'
+import type { Principal } from '../services/token-service'
+
+const DELETION_BATCH_SIZE = 1_000
 
 /** Idempotent on `sessionId` while that session is active. */
 export function startSession(
@@ -51,6 +53,28 @@ export function endSession(
       entitlement: getEntitlement(quota),
     }
   })
+}
+
+/** Deletes in batches, so that a backlog does not become one long transaction. Tips cascade. */
+export async function deleteSessionsBefore(database: Database, cutoff: Date): Promise<void> {
+  const batchIds = database
+    .select({ id: coachingSessions.id })
+    .from(coachingSessions)
+    .where(lt(coachingSessions.startedAt, cutoff))
+    .limit(DELETION_BATCH_SIZE)
+    .for('update', { skipLocked: true })
+  const { rowCount } = await database
+    .delete(coachingSessions)
+    .where(inArray(coachingSessions.id, batchIds))
+  if (rowCount) await deleteSessionsBefore(database, cutoff)
+}
+
+export function createSessionNotFoundError(sessionId: string): ApiError {
+  return new ApiError('session_not_found', `This account has no session with id ${sessionId}`)
+}
+
+export function createSessionEndedError(sessionId: string): ApiError {
+  return new ApiError('session_ended', `Session ${sessionId} has ended`)
 }
 
 async function insertChargedSession(quota: LockedQuota, id: string): Promise<CoachingSession> {

@@ -2,8 +2,8 @@ import { emailSchema } from '@smidge/core/api/auth'
 import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { z } from 'zod'
-import { RATE_LIMIT_NAMES } from '../http/rate-limiter'
-import { createParsedTextSchema, jsonTextSchema } from '../text-schemas'
+import { createParsedTextSchema, jsonTextSchema } from '../http/input-schemas'
+import { RATE_LIMIT_NAMES } from './rate-limits'
 
 const privateKeySchema = createParsedTextSchema(
   parsePrivateKey,
@@ -19,7 +19,8 @@ export const serverVariablesSchema = z.object({
   SMTP_URL: z.string().pipe(z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// URL' })),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must be an address, optionally as "Name <address>"'),
   SUPPORT_EMAIL: z.string().pipe(emailSchema),
-  TRUSTED_PROXY_COUNT: createIntegerSchema(0).default(0),
+  // No default is safe: a low count merges all clients, and a high one lets them forge an address.
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0),
   HOST: z.string().optional(),
   PORT: createIntegerSchema(0).max(65_535).default(8787),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -27,7 +28,8 @@ export const serverVariablesSchema = z.object({
   RATE_LIMITS: jsonTextSchema
     .pipe(z.partialRecord(z.enum(RATE_LIMIT_NAMES), z.int32().positive()))
     .default({}),
-  ALLOW_SANDBOX_PURCHASES: z.stringbool().default(false),
+  // App Review buys in the sandbox against the production server.
+  ALLOW_SANDBOX_PURCHASES: z.stringbool().default(true),
 })
 
 export const appStoreVariablesSchema = z.object({

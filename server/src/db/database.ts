@@ -3,7 +3,6 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
 import type { Logger } from 'pino'
-import { MIGRATION_DIRECTORY } from '../paths'
 
 export type QueryExecutor = NodePgDatabase
 export type Database = QueryExecutor & { $client: pg.Pool }
@@ -30,13 +29,13 @@ export function connectDatabase(url: string, logger: Logger, poolSize = 10): Dat
   return drizzle(pool)
 }
 
-export function migrateDatabase(database: Database): Promise<void> {
+export function migrateDatabase(database: Database, migrationDirectory: string): Promise<void> {
   return runWithMigrationLock(database, () =>
-    migrate(database, { migrationsFolder: MIGRATION_DIRECTORY })
+    migrate(database, { migrationsFolder: migrationDirectory })
   )
 }
 
-/** Serialises schema changes, so that replicas which start together apply each one once. */
+/** Serializes schema changes, so that replicas which start together apply each one once. */
 export async function runWithMigrationLock(
   database: Database,
   changeSchema: () => Promise<void>
@@ -65,7 +64,7 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Serialises the transactions that may each insert the row identified by `key`. */
+/** Serializes the transactions that may each insert the row identified by `key`. */
 export async function acquireAdvisoryLock(transaction: Transaction, key: string): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`)
 }

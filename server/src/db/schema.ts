@@ -66,12 +66,33 @@ export const accounts = pgTable(
   ]
 )
 
-export const signInCodes = pgTable('sign_in_codes', {
-  emailHash: text('email_hash').primaryKey(),
-  codeHash: text('code_hash').notNull(),
-  expiresAt: timestamp('expires_at', WITH_TIME_ZONE).notNull(),
-  attemptCount: integer('attempt_count').notNull(),
-})
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    emailHash: text('email_hash').notNull(),
+    codeHash: text('code_hash').notNull(),
+    requesterHash: text('requester_hash'),
+    expiresAt: timestamp('expires_at', WITH_TIME_ZONE).notNull(),
+    /** The SMTP server has not confirmed the mail, which may still arrive. */
+    isUnconfirmed: boolean('is_unconfirmed').notNull().default(false),
+    /** The `requesterHash` of each failed attempt. */
+    failedRequesterHashes: text('failed_requester_hashes').array().notNull().default([]),
+  },
+  (table) => [primaryKey({ columns: [table.emailHash, table.codeHash] })]
+)
+
+/** The token families that have signed out. A row is kept until its last token has expired. */
+export const revokedTokens = pgTable(
+  'revoked_tokens',
+  {
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    tokenFamilyId: uuid('token_family_id').notNull(),
+    expiresAt: timestamp('expires_at', WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.tokenFamilyId] })]
+)
 
 /** One store subscription across its renewals and plan changes. It outlives its accounts. */
 export const purchases = pgTable(
@@ -81,6 +102,8 @@ export const purchases = pgTable(
     platform: text('platform').$type<StorePlatform>().notNull(),
     currentTransactionId: text('current_transaction_id').notNull(),
     productId: text('product_id').$type<ProductId>().notNull(),
+    /** The product that replaces `productId` at the next renewal. */
+    scheduledProductId: text('scheduled_product_id').$type<ProductId>(),
     isTrial: boolean('is_trial').notNull(),
     expiresAt: timestamp('expires_at', WITH_TIME_ZONE).notNull(),
     checkedAt: timestamp('checked_at', WITH_TIME_ZONE).notNull(),
@@ -106,6 +129,22 @@ export const purchaseTransactions = pgTable(
   (table) => [primaryKey({ columns: [table.platform, table.transactionId] })]
 )
 
+/** The devices whose store account owns a purchase, as shown by its receipt. */
+export const devicePurchases = pgTable(
+  'device_purchases',
+  {
+    /** An installation id, or the token family id of a caller that has no installation. */
+    deviceId: uuid('device_id').notNull(),
+    purchaseId: uuid('purchase_id')
+      .notNull()
+      .references(() => purchases.id),
+    /** Set while the device's store does not list the purchase. */
+    withdrawnAt: timestamp('withdrawn_at', WITH_TIME_ZONE),
+  },
+  (table) => [primaryKey({ columns: [table.deviceId, table.purchaseId] })]
+)
+
+/** The e-mail account that has a purchase on all of its devices. */
 export const accountPurchases = pgTable(
   'account_purchases',
   {
@@ -116,7 +155,10 @@ export const accountPurchases = pgTable(
       .notNull()
       .references(() => purchases.id),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.purchaseId] })]
+  (table) => [
+    primaryKey({ columns: [table.userId, table.purchaseId] }),
+    index('account_purchases_purchase_id_index').on(table.purchaseId),
+  ]
 )
 
 export const coachingSessions = pgTable(
@@ -139,6 +181,7 @@ export const coachingSessions = pgTable(
   },
   (table) => [
     index('coaching_sessions_user_id_index').on(table.userId),
+    index('coaching_sessions_started_at_index').on(table.startedAt),
     uniqueIndex('coaching_sessions_active_user_id_index')
       .on(table.userId)
       .where(sql`${table.state} = 'active'`),
@@ -177,7 +220,10 @@ export const supportMessages = pgTable(
     /** `sent` once the SMTP server has accepted the e-mail to staff. */
     status: text('status').$type<'queued' | 'sent'>().notNull().default('queued'),
   },
-  (table) => [index('support_messages_user_id_index').on(table.userId)]
+  (table) => [
+    index('support_messages_user_id_index').on(table.userId),
+    index('support_messages_reply_email_index').on(table.replyEmail),
+  ]
 )
 
 /** rate-limiter-flexible inserts positionally, so the column order is fixed. */
@@ -189,6 +235,7 @@ export const rateLimits = pgTable('rate_limits', {
 
 export type UsageCounter = typeof usageCounters.$inferSelect
 export type Account = typeof accounts.$inferSelect
+export type SignInCode = typeof signInCodes.$inferSelect
 export type Purchase = typeof purchases.$inferSelect
 export type CoachingSession = typeof coachingSessions.$inferSelect
 export type SupportMessage = typeof supportMessages.$inferSelect

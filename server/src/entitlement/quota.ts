@@ -5,13 +5,8 @@ import {
 } from '@smidge/core/entitlement/entitlement'
 import { PLAN_BY_PRODUCT_ID } from '@smidge/core/entitlement/products'
 import { and, eq, type SQL } from 'drizzle-orm'
-import { getInstallationCounter, lockAccount } from '../auth/accounts'
-import type { Principal } from '../auth/token-service'
-import {
-  getSessionExpiry,
-  settleSession,
-  type SettlementContext,
-} from '../coaching/session-settlement'
+import { getInstallationCounter, lockAccount } from '../accounts/accounts'
+import { lockUsageCounters } from '../accounts/usage-counters'
 import { runTransaction, type Database, type Transaction } from '../db/database'
 import {
   coachingSessions,
@@ -20,8 +15,9 @@ import {
   type Purchase,
   type UsageCounter,
 } from '../db/schema'
-import { findActivePurchase, getTier } from './active-purchase'
-import { lockUsageCounters } from './usage-counters'
+import { getTier, listActivePurchases } from '../purchases/purchase-links'
+import type { Principal } from '../services/token-service'
+import { getSessionExpiry, settleSession, type SettlementContext } from './session-settlement'
 
 /** An account's quota state, locked until the transaction ends. */
 export interface LockedQuota extends SettlementContext {
@@ -45,9 +41,9 @@ export async function lockQuota(
   principal: Principal,
   requestedSessionId?: string
 ): Promise<LockedQuota> {
-  const account = await lockAccount(transaction, principal.userId)
+  const account = await lockAccount(transaction, principal)
   const now = new Date()
-  const purchase = await findActivePurchase(transaction, account.id, now)
+  const purchase = (await listActivePurchases(transaction, principal, now)).at(0)
   const chargeableIds = purchase
     ? [purchase.usageCounterId]
     : await listFreeCounterIds(transaction, account, principal)
@@ -96,6 +92,9 @@ export function getEntitlement(quota: LockedQuota): Entitlement {
     monthlyQuota: MONTHLY_QUOTA_BY_TIER[tier],
     usedThisPeriod: counter.usedCount,
     periodResetAt: getQuotaPeriod(counter.anchorAt, counter.periodStartAt).resetAt.toISOString(),
+    ...(purchase?.scheduledProductId && {
+      scheduledPlan: PLAN_BY_PRODUCT_ID[purchase.scheduledProductId],
+    }),
   }
 }
 

@@ -2,9 +2,13 @@ import express, { type Request, type RequestHandler, type Response } from 'expre
 import ipaddr from 'ipaddr.js'
 import { promisify } from 'node:util'
 import type { z } from 'zod'
-import { ApiError, createBodySizeError } from './api-error'
+import { createBodySizeError } from './api-error'
+import { parseInput } from './input-schemas'
 
 const MAX_JSON_BYTES = 32 * 1024
+const BODY_IDLE_TIMEOUT_MS = 15_000
+/** Some proxies append `192.0.2.1:4711` or `[2001:db8::1]:4711` to X-Forwarded-For. */
+const ADDRESS_WITH_PORT_PATTERN = /^(?:\[(.+)\]|([\d.]+))(?::\d+)?$/
 
 const readJson = createBodyReader(express.json, MAX_JSON_BYTES)
 
@@ -20,13 +24,18 @@ export function createBodyReader(
   }
 }
 
-/** Runs a body parser inside a handler, so that nothing is buffered before authentication. */
+/**
+ * Runs a body parser inside a handler, so that nothing is buffered before authentication. Node
+ * destroys the socket, which releases the buffered bytes, if it idles for `BODY_IDLE_TIMEOUT_MS`.
+ */
 export async function readBody(
   parser: RequestHandler,
   request: Request,
   response: Response
 ): Promise<unknown> {
+  request.setTimeout(BODY_IDLE_TIMEOUT_MS)
   await promisify(parser)(request, response)
+  request.setTimeout(0)
   return request.body
 }
 
@@ -44,18 +53,10 @@ export async function readJsonBody<Output>(
   return parseInput(schema, (await readJson(request, response)) ?? {})
 }
 
-export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input)
-  if (result.success) return result.data
-  const descriptions = result.error.issues.map(
-    ({ path, message }) => `${path.join('.') || 'request'}: ${message}`
-  )
-  throw new ApiError('request_invalid', descriptions.join('; '))
-}
-
 /** Returns the client's IPv4 address or IPv6 /64 prefix: one subscriber controls a whole prefix. */
 export function getClientKey({ ip = '' }: Pick<Request, 'ip'>): string {
-  if (!ipaddr.isValid(ip)) return 'unknown'
-  const address = ipaddr.process(ip)
+  const host = ip.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2')
+  if (!ipaddr.isValid(host)) return 'unknown'
+  const address = ipaddr.process(host)
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString()
 }

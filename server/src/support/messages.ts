@@ -1,25 +1,31 @@
 import { millisecondsInDay } from 'date-fns/constants'
 import { and, eq, gt } from 'drizzle-orm'
-import { lockAccount } from '../auth/accounts'
+import { lockAccount } from '../accounts/accounts'
 import { runTransaction, type Transaction } from '../db/database'
 import { supportMessages } from '../db/schema'
-import type { Dependencies } from '../dependencies'
-import { findActivePurchase, getTier } from '../entitlement/active-purchase'
 import { ApiError } from '../http/api-error'
-import { createRateLimitError } from '../http/rate-limiter'
+import { getTier, listActivePurchases } from '../purchases/purchase-links'
+import type { Dependencies } from '../services/dependencies'
+import { createRateLimitError } from '../services/rate-limiter'
+import type { Principal } from '../services/token-service'
 
 const MAX_MESSAGES_PER_DAY = 10
 
-type NewSupportMessage = Omit<typeof supportMessages.$inferInsert, 'tier' | 'sentAt' | 'status'>
+type NewSupportMessage = Omit<
+  typeof supportMessages.$inferInsert,
+  'userId' | 'tier' | 'sentAt' | 'status'
+>
 
 /** Stores the message together with the job that e-mails it. Idempotent on `message.id`. */
 export function storeSupportMessage(
   { database, jobQueue }: Dependencies,
+  principal: Principal,
   message: NewSupportMessage
 ): Promise<void> {
-  const { id, userId } = message
+  const { userId } = principal
+  const { id } = message
   return runTransaction(database, async (transaction) => {
-    await lockAccount(transaction, userId)
+    await lockAccount(transaction, principal)
     const [storedMessage] = await transaction
       .select({ userId: supportMessages.userId })
       .from(supportMessages)
@@ -31,8 +37,8 @@ export function storeSupportMessage(
 
     const sentAt = new Date()
     await assertBelowDailyLimit(transaction, userId, sentAt)
-    const tier = getTier(await findActivePurchase(transaction, userId, sentAt))
-    await transaction.insert(supportMessages).values({ ...message, tier, sentAt })
+    const tier = getTier((await listActivePurchases(transaction, principal, sentAt)).at(0))
+    await transaction.insert(supportMessages).values({ ...message, userId, tier, sentAt })
     await jobQueue.enqueueJobs(transaction, 'support-mail', [id])
   })
 }

@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, isNotNull, lt, or } from 'drizzle-orm'
 import type { Tier } from '@smidge/core/entitlement/entitlement'
+import type { Database } from '../db/database'
 import { supportMessages, type SupportMessage } from '../db/schema'
-import type { Dependencies } from '../dependencies'
-import type { OutgoingMail } from '../mail/mailer'
+import type { Dependencies } from '../services/dependencies'
+import type { OutgoingMail } from '../services/mailer'
 
+const NO_ATTACHMENT = { attachmentBytes: null, attachmentFileName: null }
 const PRIORITY_LABEL_BY_TIER: Record<Tier, string> = {
   free: 'Free: standard',
   premium: 'Premium: priority',
@@ -20,7 +22,19 @@ export async function deliverSupportMessage(
   if (!message) return
 
   await mailer.sendMail(composeStaffMail(message, settings.supportEmail))
-  await database.update(supportMessages).set({ status: 'sent' }).where(isQueued)
+  await database
+    .update(supportMessages)
+    .set({ status: 'sent', ...NO_ATTACHMENT })
+    .where(isQueued)
+}
+
+/** Clears the attachments of sent messages, and of those still undelivered since before `cutoff`. */
+export async function deleteObsoleteAttachments(database: Database, cutoff: Date): Promise<void> {
+  const { attachmentFileName, sentAt, status } = supportMessages
+  await database
+    .update(supportMessages)
+    .set(NO_ATTACHMENT)
+    .where(and(isNotNull(attachmentFileName), or(eq(status, 'sent'), lt(sentAt, cutoff))))
 }
 
 function composeStaffMail(message: SupportMessage, supportEmail: string): OutgoingMail {

@@ -80,11 +80,28 @@ describe('account merge', () => {
 })
 
 describe('sign-out', () => {
-  it('creates a free anonymous account that keeps the free usage of the installation', async () => {
+  it('revokes every token of its family until they expire, and no other token', async () => {
+    const client = await context.signIn(anonymousClient, email)
+    const refreshedClient = await client.obtainToken('/auth/refresh')
+    const otherClient = await context.signIn(await context.client.createAnonymousClient(), email)
+
+    expect(formatOutcome(await client.sendRequest('POST', '/auth/sign-out'))).toBe('204')
+    const nextClient = await context.signIn(await signOut(), email)
+    advanceClock(89 * DAY_MS)
+    await context.runBackgroundTasks()
+
+    const clients = [client, refreshedClient, otherClient, nextClient]
+    const responses = await Promise.all(
+      clients.map((item) => item.sendRequest('POST', '/auth/refresh'))
+    )
+    expect(responses.map(({ status }) => status)).toEqual([401, 401, 200, 200])
+  })
+
+  it('creates an anonymous account that keeps the free usage of the installation', async () => {
     await consumeSessions(anonymousClient, 1)
     const client = await context.signIn(anonymousClient, email)
     await consumeSessions(client, 1)
-    const { userId } = (await sendFakeReceipt(client, createSubscription())).body
+    const { userId } = await client.getEntitlement()
     const entitlement = await (await signOut()).getEntitlement()
 
     expect(entitlement).toMatchObject({ tier: 'free', usedThisPeriod: 2 })
@@ -121,6 +138,44 @@ describe('sign-out', () => {
 })
 
 describe('DELETE /account', () => {
+  it('deletes the messages that other accounts sent with the address, and no others', async () => {
+    const otherEmail = createEmail()
+    for (const replyEmail of [email.toUpperCase(), otherEmail]) {
+      await anonymousClient.sendSupportMessage({ body: 'How do I zoom in?', email: replyEmail })
+    }
+    const client = await context.signIn(await context.client.createAnonymousClient(), email)
+    await client.sendRequest('DELETE', '/account')
+
+    expect(await context.queryRows('select reply_email from support_messages')).toEqual([
+      { reply_email: otherEmail },
+    ])
+  })
+
+  it("deletes the address's codes and rate limit counts", async () => {
+    await context.queryRows('truncate sign_in_codes, rate_limits')
+    const client = await context.signIn(anonymousClient, email)
+    await context.requestCode(email)
+    const selectRows = () =>
+      context.queryRows(
+        `select from sign_in_codes union all select from rate_limits where key like '%PerEmail%'`
+      )
+    expect(await selectRows()).not.toHaveLength(0)
+
+    await client.sendRequest('DELETE', '/account')
+    expect(await selectRows()).toHaveLength(0)
+  })
+
+  it('reports account_deleted on a repeat, until the address has a new account', async () => {
+    const client = await context.signIn(anonymousClient, email)
+    const requestDeletion = async () =>
+      formatOutcome(await client.sendRequest('DELETE', '/account'))
+
+    expect(await requestDeletion()).toBe('204')
+    expect(await requestDeletion()).toBe('401 token_invalid account_deleted')
+    await context.signIn(context.client, email)
+    expect(await requestDeletion()).toBe('401 token_invalid')
+  })
+
   it('deletes the address, sessions, tips and support messages, and keeps the usage', async () => {
     const jpegBytes = await createImage().jpeg().toBuffer()
     const sessionId = (await anonymousClient.startSession()).body.id
@@ -140,7 +195,7 @@ describe('DELETE /account', () => {
     expect(formatOutcome(await client.sendRequest('DELETE', '/account'))).toBe('204')
     expect(await selectOwnedRows()).toHaveLength(0)
     expect(formatOutcome(await client.sendRequest('POST', '/auth/refresh'))).toBe(
-      '401 token_invalid'
+      '401 token_invalid account_deleted'
     )
     expect(await getUsedCount(await signOut())).toBe(1)
     expect(await getUsedCount(await context.signIn(await signOut(), email))).toBe(1)

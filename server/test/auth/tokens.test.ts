@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { TOKEN_AUDIENCE, TOKEN_ISSUER } from '@smidge/core/api/auth'
 import { ApiClient } from '../../../dev/server/api-client'
 import { generateSecrets } from '../../../dev/server/secrets'
-import { createTokenService } from '../../src/auth/token-service'
+import { createTokenService } from '../../src/services/token-service'
 import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { formatOutcome, runInParallel } from '../fixtures/requests'
 import { setUpTestServer } from '../fixtures/test-server'
@@ -73,7 +73,9 @@ describe('bearer authentication', () => {
 
   it.each([
     ['POST', '/auth/refresh'],
+    ['POST', '/auth/sign-out'],
     ['DELETE', '/account'],
+    ['DELETE', '/entitlement/receipt'],
     ['GET', '/entitlement'],
     ['POST', '/entitlement/verify'],
     ['POST', '/support'],

@@ -67,12 +67,15 @@ describe('POST /support', () => {
     ])
   })
 
-  it('names an attachment by its content', async () => {
+  it('names an attachment by its content, and keeps it only until it is mailed', async () => {
     const pngBytes = await createImage().png().toBuffer()
     const { id } = (await client.sendSupportMessage(FIELDS, pngBytes)).body
 
     expect((await deliverStaffMail(id))[0].attachments).toEqual([
       { fileName: 'attachment.png', contentType: 'image/png', byteCount: pngBytes.length },
+    ])
+    expect(await context.queryRows('select attachment_bytes from support_messages')).toEqual([
+      { attachment_bytes: null },
     ])
   })
 
@@ -89,11 +92,25 @@ describe('POST /support', () => {
     expect(await deliverStaffMail(id)).toHaveLength(1)
   })
 
-  it('sends nothing for a queued message whose account was deleted', async () => {
+  it('mails a queued message before it deletes the account, and waits during an outage', async () => {
+    context.server.mailServer.setAvailability(false)
     const { id } = (await client.sendSupportMessage(FIELDS)).body
-    await client.sendRequest('DELETE', '/account')
+    expect(formatOutcome(await client.sendRequest('DELETE', '/account'))).toBe(
+      '503 mail_unavailable'
+    )
+
+    context.server.mailServer.setAvailability(true)
+    expect(formatOutcome(await client.sendRequest('DELETE', '/account'))).toBe('204')
+    expect(await deliverStaffMail(id)).toHaveLength(1)
+    expect(await listStatuses()).toEqual([])
+  })
+
+  it('deletes a queued message unsent with discardUnsentMessages', async () => {
+    const { id } = (await client.sendSupportMessage(FIELDS)).body
+    await client.sendRequest('DELETE', '/account?discardUnsentMessages=true')
 
     expect(await deliverStaffMail(id)).toEqual([])
+    expect(await listStatuses()).toEqual([])
   })
 
   it.each([
