@@ -1,4 +1,4 @@
-import { CLASSIFIER_FILE_NAMES } from '../src/analysis/models/trained-classifiers'
+import { CLASSIFIER_FILE_NAMES } from '../src/analysis/models/vision-models'
 import { createAnimalSamples } from './training/animal-samples'
 import { selectClassifier } from './training/cross-validation'
 import { trainClassifiers } from './training/train-classifiers'

@@ -1,5 +1,6 @@
-import { CLASSIFIER_FILE_NAMES } from '../src/analysis/models/trained-classifiers'
+import { CLASSIFIER_FILE_NAMES } from '../src/analysis/models/vision-models'
 import { selectClassifier } from './training/cross-validation'
+import { equalizePriors } from './training/fit-classifier'
 import { createSceneSamples } from './training/scene-samples'
 import { trainClassifiers } from './training/train-classifiers'
 
@@ -15,8 +16,7 @@ const COCO_GROUP_SCALES = {
 
 await trainClassifiers(CLASSIFIER_FILE_NAMES.scene, async (models, datasetDirectory) => {
   const samples = await createSceneSamples(models, datasetDirectory)
-  return {
-    ssd: selectClassifier(samples, { ...SHARED_GROUP_SCALES, ...SSD_GROUP_SCALES }),
-    nanoDet: selectClassifier(samples, { ...SHARED_GROUP_SCALES, ...COCO_GROUP_SCALES }),
-  }
+  const fitHead = (groupScales: Record<string, number>): object =>
+    equalizePriors(selectClassifier(samples, { ...SHARED_GROUP_SCALES, ...groupScales }), samples)
+  return { ssd: fitHead(SSD_GROUP_SCALES), nanoDet: fitHead(COCO_GROUP_SCALES) }
 })

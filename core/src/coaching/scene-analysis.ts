@@ -97,7 +97,7 @@ export const sceneAnalysisSchema = z.object({
   sceneType: sceneTypeSchema,
   /** 0, with the scene type `other`, when the frame is too degraded to recognize. */
   sceneConfidence: z.number(),
-  /** The probability that the backdrop is a landscape or night view, whoever is in front of it. */
+  /** The probability that the backdrop is a landscape, whoever is in front of it. */
   sceneryScore: z.number().optional(),
   /** Null when the scene has no distinct subject or the frame is too degraded to recognize one. */
   subject: subjectSchema.nullable(),

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 import {
   containsPoint,
@@ -17,22 +16,15 @@ import { runNanoDetDetector } from '../../src/analysis/models/nanodet-detector'
 import type { VisionModels } from '../../src/analysis/models/vision-models'
 import { getFoldIndex, readManifest } from '../dataset-manifest'
 import type { TrainingSample } from './fit-classifier'
+import { readHeadLabels, type HeadLabel } from './label-files'
 import { getRandomNumber } from './random-bytes'
 
-/** Model-labelled: one row for each animal's head in the training photos. */
-const LABELS_URL = new URL('animal-heads.csv', import.meta.url)
 const CROPS_PER_ANIMAL = 14
 const CROPS_PER_OTHER_PHOTO = 2
 /** Neighboring cells are nearly redundant, so only this fraction of them is kept. */
 const CELL_SAMPLING_RATE = 0.2
 
-interface HeadLabel {
-  file: string
-  species: string
-  box: NormalizedRect
-}
-
-/** A `scenes` photo that has no row in `LABELS_URL` gives samples of the species `none`. */
+/** A `scenes` photo that has no `HeadLabel` gives samples of the species `none`. */
 export async function createAnimalSamples(
   models: VisionModels,
   datasetDirectory: string
@@ -53,7 +45,7 @@ export async function createAnimalSamples(
       const image = await degradePhoto(photo, box, isMirrored, seed)
       const crop = await extractCropFeatures(models.ssd, image, mirrorBox(jitterBox(box, seed)))
       const label = heads.at(0)?.species ?? 'none'
-      species.push({ label, foldIndex, features: crop.speciesFeatures })
+      species.push({ label, foldIndex, features: crop.features })
       for (const { x, y, features } of heads.length > 0 ? crop.cells : []) {
         if (getRandomNumber(`${seed}:${x}:${y}`) > CELL_SAMPLING_RATE) continue
         const point = mapRegionPoint(crop.region, x, y)
@@ -63,15 +55,6 @@ export async function createAnimalSamples(
     }
   }
   return { species, bodyPart }
-}
-
-async function readHeadLabels(): Promise<HeadLabel[]> {
-  const [, ...rows] = (await readFile(LABELS_URL, 'utf8')).trim().split('\n')
-  return rows.map((row) => {
-    const [file, species, ...numbers] = row.split(',')
-    const [x, y, width, height] = numbers.map(Number)
-    return { file, species, box: { x, y, width, height } }
-  })
 }
 
 /** The boxes come from the detector, as in production. */

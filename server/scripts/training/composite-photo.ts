@@ -22,8 +22,10 @@ interface Layer {
   isCutout?: boolean
 }
 
-export interface Composite {
+interface Composite {
   background: LayerSource
+  /** An extreme value leaves a plain white or black background. */
+  backgroundGainEv?: number
   layers: Layer[]
 }
 
@@ -47,6 +49,18 @@ const CUTOUT: Layer = {
   scale: [0.5, 0.8],
   rotationRadians: [-0.8, 0.8],
   isCutout: true,
+}
+const SMALL_LIGHT: Layer = {
+  source: 'document',
+  scale: [0.06, 0.2],
+  rotationRadians: [-0.8, 0.8],
+  gainEv: [0, 3],
+}
+const PRODUCT: Layer = {
+  source: 'self',
+  scale: [0.5, 0.8],
+  rotationRadians: [-0.8, 0.8],
+  foreshortening: [0.5, 1],
 }
 const UNLIT_OBJECT: Layer = {
   source: 'other',
@@ -75,6 +89,7 @@ export const COMPOSITES: Record<SceneType, Composite[]> = {
   night: [
     { background: 'self', layers: [UNLIT_OBJECT] },
     { background: 'self', layers: [{ ...UNLIT_OBJECT, scale: [0.75, 0.95] }] },
+    { background: 'self', backgroundGainEv: -8, layers: [SMALL_LIGHT] },
   ],
   // These two have seams as well, so that a seam is not evidence of the scene types above.
   landscape: [{ background: 'landscape', layers: [DISTANT_SUBJECT] }],
@@ -84,6 +99,7 @@ export const COMPOSITES: Record<SceneType, Composite[]> = {
       background: 'landscape',
       layers: [{ source: 'self', scale: [0.65, 0.9], centerY: [0.55, 0.7] }],
     },
+    { background: 'landscape', backgroundGainEv: 8, layers: [PRODUCT] },
   ],
 }
 
@@ -95,12 +111,13 @@ const FEATHER_PX = 10
 const CUTOUT_PIXEL_FRACTION = 0.35
 
 export async function compositePhoto(
-  { background, layers }: Composite,
+  { background, backgroundGainEv = 0, layers }: Composite,
   loadSource: (source: LayerSource, seed: string) => Promise<RgbaImage>,
   seed: string
 ): Promise<RgbaImage> {
   const frameSize = FRAME_SIZES[Math.floor(getRandomNumber(`${seed}:size`, 0, FRAME_SIZES.length))]
-  const frame = await readRgbaImage(openImage(await loadSource(background, seed)).resize(frameSize))
+  const photo = await readRgbaImage(openImage(await loadSource(background, seed)).resize(frameSize))
+  const frame = applyGain(photo, backgroundGainEv)
   for (const [layerIndex, layer] of layers.entries()) {
     const layerSeed = `${seed}:${layerIndex}`
     await drawLayer(frame, await loadSource(layer.source, layerSeed), layer, layerSeed)

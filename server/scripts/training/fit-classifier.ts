@@ -52,6 +52,18 @@ export function fitClassifier(
   return Object.fromEntries(entries)
 }
 
+/** Removes each label's frequency in `samples` from its bias, so that no label is favored. */
+export function equalizePriors(
+  classifier: LinearClassifier<string>,
+  samples: readonly TrainingSample[]
+): LinearClassifier<string> {
+  const entries = Object.entries(classifier).map(([label, { bias, weights }]) => {
+    const frequency = samples.filter((sample) => sample.label === label).length / samples.length
+    return [label, { bias: bias - Math.log(frequency), weights }]
+  })
+  return Object.fromEntries(entries)
+}
+
 function fitScaler(
   samples: readonly TrainingSample[],
   groupName: string,

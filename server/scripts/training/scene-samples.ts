@@ -2,13 +2,13 @@ import path from 'node:path'
 import { sceneTypeSchema } from '@smidge/core/coaching/scene-analysis'
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import { loadPhoto } from '../../src/analysis/image/photo-frame'
-import type { VisionModels } from '../../src/analysis/models/vision-models'
+import type { SceneClass, VisionModels } from '../../src/analysis/models/vision-models'
 import { extractFrameFeatures } from '../../src/analysis/scene/frame-features'
-import type { SceneClass } from '../../src/analysis/models/trained-classifiers'
-import { getFoldIndex, readManifest, type ManifestEntry } from '../dataset-manifest'
+import { getFoldIndex, type ManifestEntry } from '../dataset-manifest'
 import { AUGMENTATIONS, augmentPhoto, DEGRADATIONS } from './augment-photo'
 import { compositePhoto, COMPOSITES } from './composite-photo'
 import type { TrainingSample } from './fit-classifier'
+import { readSceneEntries } from './label-files'
 import { getRandomNumber } from './random-bytes'
 
 const COPIES_PER_COMPOSITE = 2
@@ -18,7 +18,7 @@ export async function createSceneSamples(
   models: VisionModels,
   datasetDirectory: string
 ): Promise<TrainingSample[]> {
-  const entries = (await readManifest(datasetDirectory)).filter(({ set }) => set === 'scenes')
+  const entries = await readSceneEntries(datasetDirectory)
   const samples: TrainingSample[] = []
   for (const [entryIndex, entry] of entries.entries()) {
     if (entryIndex % PROGRESS_INTERVAL === 0) {

@@ -12,12 +12,14 @@ import { detectHorizon } from './scene/horizon'
 import { analyzeSubject } from './subject/analyze-subject'
 import { EMPTY_SUBJECT_ANALYSIS, isView } from './subject/subject-analysis'
 
+const MIN_UNRECOGNIZABLE_PROBABILITY = 0.7
+
 export async function analyzeScene(models: VisionModels, frame: RgbaImage): Promise<SceneAnalysis> {
-  const features = await extractFrameFeatures(models, frame)
+  const { sceneFeatures, ...features } = await extractFrameFeatures(models, frame)
   const heads = Object.values(models.sceneHeads)
-  const sceneProbabilities = getClassProbabilities(heads, features.sceneFeatures)
+  const { unrecognizable, ...sceneProbabilities } = getClassProbabilities(heads, sceneFeatures)
   const topClass = getTopLabel(sceneProbabilities)
-  if (topClass === 'unrecognizable') {
+  if (unrecognizable >= MIN_UNRECOGNIZABLE_PROBABILITY) {
     return { ...EMPTY_SUBJECT_ANALYSIS, sceneType: 'other', sceneConfidence: 0, horizon: null }
   }
   const evidence = { ...features, sceneType: topClass, sceneProbabilities }
@@ -27,7 +29,7 @@ export async function analyzeScene(models: VisionModels, frame: RgbaImage): Prom
   return {
     sceneType,
     sceneConfidence: sceneProbabilities[topClass],
-    sceneryScore: (landscape + night) / (landscape + night + food + document + other),
+    sceneryScore: landscape / (landscape + night + food + document + other),
     ...subjectAnalysis,
     horizon: isView(sceneType) ? detectHorizon(features.image) : null,
   }

@@ -28,13 +28,10 @@ export async function createFramePipeline(modelDirectory: string): Promise<Frame
   sharp.cache(false)
   const models = await loadVisionModels(modelDirectory)
 
-  async function processFrame({
-    jpegBytes,
-    cameraState,
-  }: FrameAnalysisRequest): Promise<FrameResult> {
-    const image = await decodeFrame(jpegBytes)
+  async function processFrame(request: FrameAnalysisRequest): Promise<FrameResult> {
+    const image = await decodeFrame(request.jpegBytes)
     const sceneAnalysis = await analyzeScene(models, image)
-    return createFrameResponse(createImageSampler(image), sceneAnalysis, cameraState)
+    return createFrameResponse(createImageSampler(image), sceneAnalysis, request.cameraState)
   }
 
   return {

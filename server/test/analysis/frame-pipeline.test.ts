@@ -3,7 +3,7 @@ import os from 'node:os'
 import path from 'node:path'
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { sceneAnalysisSchema } from '@smidge/core/coaching/scene-analysis'
-import { getIntersectionOverUnion } from '@smidge/core/geometry/rect'
+import { containsPoint, getIntersectionOverUnion, getRectArea } from '@smidge/core/geometry/rect'
 import sharp, { type Sharp } from 'sharp'
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest'
 import { generateImageReports } from '../../scripts/image-reports'
@@ -31,7 +31,7 @@ describe('scene analysis', () => {
     ['night-city', 'night', undefined],
     ['object-drum', 'other', 'object'],
     ['person-full-body', 'person', 'group'],
-    ['person-group', 'person', 'person'],
+    ['person-group', 'person', 'group'],
     ['person-portrait', 'person', 'person'],
     ['pet-dog', 'pet', 'dog'],
     ['pet-dog-with-people', 'pet', expect.stringMatching(/^(dog|pet)$/)],
@@ -72,7 +72,7 @@ describe('scene analysis', () => {
   it('locates dogs that span a fifth of the frame', async () => {
     const jpegBytes = await sharp(getSamplePath('pet-dog'))
       .resize(160, 240)
-      .extend({ left: 112, right: 112, top: 136, bottom: 136, background: '#7a8a60' })
+      .extend({ left: 112, right: 112, top: 136, bottom: 136, extendWith: 'copy' })
       .toBuffer()
     const { sceneType, subject } = await analyzeJpeg(jpegBytes)
     const expectedBox = { x: 0.419, y: 0.373, width: 0.154, height: 0.199 }
@@ -106,6 +106,36 @@ describe('scene analysis', () => {
     expect(bodyKeypoints?.leftShoulder.x).toBeGreaterThan(bodyKeypoints!.rightShoulder.x)
   })
 
+  it("focuses on an animal's head, not its body", async () => {
+    const jpegBytes = await sharp(await createSampleFrame('pet-dog-with-people'))
+      .extract({ left: 30, top: 255, width: 190, height: 140 })
+      .resize(512)
+      .toBuffer()
+    const { box, focusBox } = (await analyzeJpeg(jpegBytes)).subject!
+    expect(containsPoint(focusBox, { x: 0.82, y: 0.24 })).toBe(true)
+    expect(getRectArea(focusBox)).toBeLessThan(0.3 * getRectArea(box))
+  })
+
+  it('focuses on the head of a person whose face is hidden', async () => {
+    const faceBox = { left: 76, top: 170, width: 80, height: 78 }
+    const jpegBytes = await sharp(await createSampleFrame('person-portrait'))
+      .composite([
+        { ...faceBox, input: { create: { ...faceBox, channels: 3, background: '#543' } } },
+      ])
+      .toBuffer()
+    const { subject, faces } = await analyzeJpeg(jpegBytes)
+    const headBox = { x: 0.2, y: 0.31, width: 0.21, height: 0.17 }
+    expect(faces).toEqual([])
+    expect(getIntersectionOverUnion(subject!.focusBox, headBox)).toBeGreaterThan(0.4)
+  })
+
+  it('gives a landscape a higher sceneryScore than an office', async () => {
+    const lake = await analyzeJpeg(await createSampleFrame('landscape-lake'))
+    const office = await analyzeJpeg(await createSampleFrame('person-portrait'))
+    expect(lake.sceneryScore).toBeGreaterThan(0.8)
+    expect(office.sceneryScore).toBeLessThan(0.2)
+  })
+
   it('offers the people beside a pet as candidates', async () => {
     const { candidateSubjects } = await analyzeJpeg(await createSampleFrame('pet-dog-with-people'))
     expect(candidateSubjects.map(({ label }) => label)).toContain('person')
@@ -119,8 +149,16 @@ describe('scene analysis', () => {
       'a portrait blurred by 30 px',
       () => createSampleFrame('person-portrait', { blurSigmaPx: 30 }),
     ],
-  ])('names no subject for %s', async (_, createFrame) => {
-    expect((await analyzeJpeg(await createFrame())).subject).toBeNull()
+  ])('returns sceneConfidence 0 and no subject for %s', async (_, createFrame) => {
+    expect(await analyzeJpeg(await createFrame())).toMatchObject({
+      sceneConfidence: 0,
+      subject: null,
+    })
+  })
+
+  it('recognizes a frame that is black but for the moon', async () => {
+    const image = createGreyImage((x, y) => (Math.hypot(x - 190, y - 220) < 40 ? 255 : 6))
+    expect((await analyzeJpeg(await encodeFrame(image))).sceneConfidence).toBeGreaterThan(0)
   })
 
   it.each([

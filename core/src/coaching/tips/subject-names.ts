@@ -23,8 +23,12 @@ const SELFIE_NAMES: SubjectNames = { whole: 'you', tapTarget: 'your face' }
 const UNKNOWN_SUBJECT_NAMES: SubjectNames = { whole: 'your subject', tapTarget: 'the circle' }
 
 export function getSubjectNames(context: TipContext): SubjectNames {
+  const { subjectLabel, memberCount, lens } = context
   if (isSelfie(context)) return SELFIE_NAMES
-  return context.subjectLabel ? NAMES_BY_LABEL[context.subjectLabel] : UNKNOWN_SUBJECT_NAMES
+  if (subjectLabel === 'group' && memberCount === 2) {
+    return { ...NAMES_BY_LABEL.group, whole: lens === 'front' ? 'both of you' : 'both of them' }
+  }
+  return subjectLabel ? NAMES_BY_LABEL[subjectLabel] : UNKNOWN_SUBJECT_NAMES
 }
 
 export function isSelfie({ subjectLabel, lens }: TipContext): boolean {

@@ -1,20 +1,19 @@
-import { clipRectToFrame, createCenteredRect } from '@smidge/core/geometry/rect'
+import { containsPoint, createCenteredRect, intersectRects } from '@smidge/core/geometry/rect'
 import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
 import { getSquareRegion, mapRegionPoint } from './input-tensor'
 import { getClassProbabilities, type FeatureGroups } from './linear-classifier'
 import type { OnnxModel } from './onnx-model'
-import { runSsdDetector } from './ssd-detector'
-import type { AnimalClassifiers, Species } from './trained-classifiers'
+import { runSsdDetector, type SsdOutput } from './ssd-detector'
+import type { Species, VisionModels } from './vision-models'
 
-export interface AnimalClassification {
+export interface AnimalClassification extends Pick<SsdOutput, 'dogMargin'> {
   probabilities: Record<Species, number>
   /** Null when no cell reaches `MIN_HEAD_PROBABILITY`, as when the head is out of the frame. */
   headBox: NormalizedRect | null
 }
 
-interface CropFeatures {
+interface CropFeatures extends Omit<SsdOutput, 'featureMap'> {
   region: NormalizedRect
-  speciesFeatures: FeatureGroups
   /** `x` and `y` are the cell's center as fractions of `region`. */
   cells: { x: number; y: number; features: FeatureGroups }[]
 }
@@ -29,18 +28,21 @@ const WINDOW_RADIUS_RATIO = 0.8
 
 /** Runs the SSD's backbone on a crop around `box`, so that a distant animal fills its input. */
 export async function classifyAnimal(
-  { ssd, animalClassifiers }: { ssd: OnnxModel; animalClassifiers: AnimalClassifiers },
+  { ssd, animalClassifiers: { species, bodyPart } }: VisionModels,
   image: RgbaImage,
   box: NormalizedRect
 ): Promise<AnimalClassification> {
-  const { region, speciesFeatures, cells } = await extractCropFeatures(ssd, image, box)
-  const weightedCells = cells.map(({ x, y, features }) => {
-    return { x, y, weight: getClassProbabilities([animalClassifiers.bodyPart], features).head }
-  })
-  return {
-    probabilities: getClassProbabilities([animalClassifiers.species], speciesFeatures),
-    headBox: locateHead(weightedCells, region),
-  }
+  const { region, features, dogMargin, cells } = await extractCropFeatures(ssd, image, box)
+  const weightedCells = cells
+    .filter(({ x, y }) => containsPoint(box, mapRegionPoint(region, x, y)))
+    .map(({ x, y, features }) => ({
+      x,
+      y,
+      weight: getClassProbabilities([bodyPart], features).head,
+    }))
+  const headBox = locateHead(weightedCells, region)
+  const probabilities = getClassProbabilities([species], features)
+  return { probabilities, dogMargin, headBox: headBox && intersectRects(headBox, box) }
 }
 
 export async function extractCropFeatures(
@@ -49,7 +51,7 @@ export async function extractCropFeatures(
   box: NormalizedRect
 ): Promise<CropFeatures> {
   const region = getSquareRegion(box, image, CROP_SCALE)
-  const { featureMap, features } = await runSsdDetector(ssd, image, region, CROP_EDGE_PX)
+  const { featureMap, ...output } = await runSsdDetector(ssd, image, region, CROP_EDGE_PX)
   const cellCount = GRID_SIZE ** 2
   const cells = Array.from({ length: cellCount }, (_, cellIndex) => {
     const activations = new Float32Array(featureMap.length / cellCount)
@@ -60,16 +62,16 @@ export async function extractCropFeatures(
     const y = (Math.floor(cellIndex / GRID_SIZE) + 0.5) / GRID_SIZE
     return { x, y, features: { activations } }
   })
-  return { region, speciesFeatures: features, cells }
+  return { ...output, region, cells }
 }
 
 /** Mean shift from the peak. The head is a square whose area is the sum of the window's weights. */
-export function locateHead(
+function locateHead(
   cells: readonly { x: number; y: number; weight: number }[],
   region: NormalizedRect
 ): NormalizedRect | null {
-  const peak = cells.reduce((top, cell) => (cell.weight > top.weight ? cell : top))
-  if (peak.weight < MIN_HEAD_PROBABILITY) return null
+  const peak = cells.toSorted((first, second) => second.weight - first.weight).at(0)
+  if (!peak || peak.weight < MIN_HEAD_PROBABILITY) return null
   let [x, y, edge] = [peak.x, peak.y, 0]
   for (let iteration = 0; iteration < MEAN_SHIFT_ITERATION_COUNT; iteration++) {
     const radius = Math.max(2 / GRID_SIZE, WINDOW_RADIUS_RATIO * edge)
@@ -77,8 +79,8 @@ export function locateHead(
     const totalWeight = window.reduce((sum, { weight }) => sum + weight, 0)
     x = window.reduce((sum, cell) => sum + cell.weight * cell.x, 0) / totalWeight
     y = window.reduce((sum, cell) => sum + cell.weight * cell.y, 0) / totalWeight
-    edge = Math.sqrt(totalWeight / cells.length)
+    edge = Math.sqrt(totalWeight) / GRID_SIZE
   }
   const center = mapRegionPoint(region, x, y)
-  return clipRectToFrame(createCenteredRect(center, edge * region.width, edge * region.height))
+  return createCenteredRect(center, edge * region.width, edge * region.height)
 }

@@ -14,12 +14,21 @@ export const COCO_LABELS = [
 
 export type CocoLabel = (typeof COCO_LABELS)[number]
 
-export const VEHICLE_LABELS = sliceLabels('bicycle', 'boat')
+const VEHICLE_LABELS = sliceLabels('bicycle', 'boat')
 export const NON_PET_ANIMAL_LABELS: CocoLabel[] = ['bird', ...sliceLabels('horse', 'giraffe')]
 export const DRINK_LABELS = sliceLabels('bottle', 'cup')
 export const FOOD_LABELS = sliceLabels('bowl', 'cake')
 export const FURNITURE_LABELS: CocoLabel[] = ['chair', 'couch', 'bed', 'dining table', 'toilet']
-export const APPLIANCE_LABELS = sliceLabels('tv', 'refrigerator')
+const APPLIANCE_LABELS = sliceLabels('tv', 'refrigerator')
+export const COCO_CATEGORIES = [
+  ['person'],
+  ['dog', 'cat'],
+  FOOD_LABELS,
+  DRINK_LABELS,
+  [...NON_PET_ANIMAL_LABELS, ...VEHICLE_LABELS, ...FURNITURE_LABELS, ...APPLIANCE_LABELS],
+  NON_PET_ANIMAL_LABELS,
+  VEHICLE_LABELS,
+]
 
 /** COCO orders its labels by supercategory, so a category is a range. */
 function sliceLabels(firstLabel: CocoLabel, lastLabel: CocoLabel): CocoLabel[] {

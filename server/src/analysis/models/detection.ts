@@ -1,5 +1,6 @@
 import {
   clipRectToFrame,
+  getFrameMargins,
   getIntersectionOverUnion,
   getRectArea,
   getRectCenter,
@@ -13,10 +14,20 @@ export interface Detection<Label extends string = string> {
   box: NormalizedRect
 }
 
+const MAX_TOUCHING_MARGIN = 0.02
+const TOUCHING_EDGE_DISCOUNT = 0.85
+const MAX_DISCOUNTED_EDGE_COUNT = 2
+
 /** Rises with `score` and the size of `box`, and falls with its distance from the frame's center. */
 export function getProminence({ score, box }: Detection): number {
   const { x, y } = getRectCenter(box)
   return score * Math.sqrt(getRectArea(box)) * (1 - Math.hypot(x - 0.5, y - 0.5))
+}
+
+/** `score`, discounted for the frame edges that `box` touches, as background objects do. */
+export function getForegroundScore({ score, box }: Detection): number {
+  const edges = Object.values(getFrameMargins(box)).filter((margin) => margin < MAX_TOUCHING_MARGIN)
+  return score * TOUCHING_EDGE_DISCOUNT ** Math.min(edges.length, MAX_DISCOUNTED_EDGE_COUNT)
 }
 
 export function sortByProminence<Item extends Detection>(detections: readonly Item[]): Item[] {

@@ -13,12 +13,10 @@ import type { OnnxModel } from './onnx-model'
 
 /** Left and right are anatomical. */
 export interface FaceDetection extends Detection<'face'> {
-  keypoints: Record<
-    'rightEye' | 'leftEye' | 'nose' | 'mouth' | 'rightEar' | 'leftEar',
-    NormalizedPoint
-  >
+  keypoints: Record<(typeof KEYPOINT_NAMES)[number], NormalizedPoint>
 }
 
+const KEYPOINT_NAMES = ['rightEye', 'leftEye', 'nose', 'mouth', 'rightEar', 'leftEar'] as const
 const INPUT_EDGE_PX = 192
 const INPUT_FORMAT: InputFormat = {
   width: INPUT_EDGE_PX,
@@ -95,17 +93,7 @@ function decodeFace(
 ): FaceDetection {
   const readPoint = (index: number): NormalizedPoint =>
     mapRegionPoint(region, anchor.x + values[index], anchor.y + values[index + 1])
-  return {
-    label: 'face',
-    score,
-    box: createCenteredRect(readPoint(0), values[2] * region.width, values[3] * region.height),
-    keypoints: {
-      rightEye: readPoint(4),
-      leftEye: readPoint(6),
-      nose: readPoint(8),
-      mouth: readPoint(10),
-      rightEar: readPoint(12),
-      leftEar: readPoint(14),
-    },
-  }
+  const box = createCenteredRect(readPoint(0), values[2] * region.width, values[3] * region.height)
+  const entries = KEYPOINT_NAMES.map((name, index) => [name, readPoint(4 + 2 * index)])
+  return { label: 'face', score, box, keypoints: Object.fromEntries(entries) }
 }

@@ -2,19 +2,12 @@ import type { HeadAngles } from '@smidge/core/coaching/scene-analysis'
 import type { NormalizedPoint, PixelSize, RgbaImage } from '@smidge/core/geometry/types'
 import { DEGREES_PER_RADIAN } from '@smidge/core/math'
 import type { FaceDetection } from './face-detector'
-import {
-  createRgbPlanes,
-  getSquareRegion,
-  type InputFormat,
-  type PixelVector,
-} from './input-tensor'
+import { createRgbPlanes, getSquareRegion, type InputFormat } from './input-tensor'
 import type { OnnxModel } from './onnx-model'
 
-export const MESH_INPUT_FORMAT: InputFormat = {
-  width: 192,
-  height: 192,
-  planes: createRgbPlanes(0, 255),
-}
+type PixelVector = Record<'x' | 'y', number>
+
+const INPUT_FORMAT: InputFormat = { width: 192, height: 192, planes: createRgbPlanes(0, 255) }
 const REGION_SCALE = 1.5
 const LANDMARK_INDICES = { rightEyeCorner: 33, leftEyeCorner: 263, forehead: 10, chin: 152 }
 /** The nose tip's distance from the axis through the ears, as a fraction of that axis's length. */
@@ -27,12 +20,9 @@ export async function estimateHeadAngles(
   face: FaceDetection
 ): Promise<HeadAngles> {
   const keypointAngles = estimateAnglesFromKeypoints(face, image)
-  const { mesh, score } = await meshModel.runOnRegion(
-    image,
-    MESH_INPUT_FORMAT,
-    getSquareRegion(face.box, image, REGION_SCALE),
-    keypointAngles.rollDegrees / DEGREES_PER_RADIAN
-  )
+  const region = getSquareRegion(face.box, image, REGION_SCALE)
+  const rollRadians = keypointAngles.rollDegrees / DEGREES_PER_RADIAN
+  const { mesh, score } = await meshModel.runOnRegion(image, INPUT_FORMAT, region, rollRadians)
   if (score[0] < 0) return keypointAngles
 
   const { rightEyeCorner, leftEyeCorner, forehead, chin } = LANDMARK_INDICES

@@ -6,34 +6,25 @@ import type {
 } from '@smidge/core/geometry/types'
 import { createCenteredRect, getRectCenter } from '@smidge/core/geometry/rect'
 
-const WEIGHT_BITS = 8
-const WEIGHT_SCALE = 1 << WEIGHT_BITS
-const RED_AND_BLUE_MASK = 0xff00ff
-const GREEN_MASK = 0x00ff00
-
-export interface PixelVector {
-  x: number
-  y: number
-}
-
 /** Three planes of float32 values. */
 export interface InputTensor extends PixelSize {
   values: Float32Array
 }
 
-/** A plane holds `(RGBA channel value - mean) / deviation`. */
+/** The plane at `planeIndex` holds `(channel value - mean) / deviation`. */
 export interface PlaneFormat {
-  channelIndex: number
+  planeIndex: number
   mean: number
   deviation: number
 }
 
 export interface InputFormat extends PixelSize {
+  /** Of the red, green and blue channels. */
   planes: readonly PlaneFormat[]
 }
 
 export function createRgbPlanes(mean: number, deviation: number): PlaneFormat[] {
-  return [0, 1, 2].map((channelIndex) => ({ channelIndex, mean, deviation }))
+  return [0, 1, 2].map((planeIndex) => ({ planeIndex, mean, deviation }))
 }
 
 /**
@@ -47,24 +38,29 @@ export function createInputTensor(
   rotationRadians = 0,
   values: Float32Array = new Float32Array(3 * format.width * format.height)
 ): InputTensor {
-  const { width, height } = format
+  const { width, height, planes } = format
   const center = getRectCenter(region)
   const columnStepPx = (region.width * image.width) / width
   const rowStepPx = (region.height * image.height) / height
   const cosine = Math.cos(rotationRadians)
   const sine = Math.sin(rotationRadians)
-  const step = { x: columnStepPx * cosine, y: columnStepPx * sine }
   const pixels = new DataView(image.data.buffer, image.data.byteOffset, image.data.byteLength)
-  const channels = [0, 1, 2].map((channelIndex) => getOutputChannel(format, values, channelIndex))
-
+  const [red, green, blue] = planes.map(({ planeIndex, mean, deviation }) => {
+    return { plane: values.subarray(planeIndex * width * height), mean, scale: 1 / deviation }
+  })
   for (let row = 0; row < height; row++) {
     const offsetX = (0.5 - width / 2) * columnStepPx
     const offsetY = (row + 0.5 - height / 2) * rowStepPx
-    const start = {
-      x: center.x * image.width - 0.5 + offsetX * cosine - offsetY * sine,
-      y: center.y * image.height - 0.5 + offsetX * sine + offsetY * cosine,
+    let x = center.x * image.width - 0.5 + offsetX * cosine - offsetY * sine
+    let y = center.y * image.height - 0.5 + offsetX * sine + offsetY * cosine
+    for (let index = row * width; index < (row + 1) * width; index++) {
+      const sample = samplePixel(pixels, image, x, y)
+      red.plane[index] = ((sample & 0xff) - red.mean) * red.scale
+      green.plane[index] = (((sample >> 8) & 0xff) - green.mean) * green.scale
+      blue.plane[index] = ((sample >> 16) - blue.mean) * blue.scale
+      x += columnStepPx * cosine
+      y += columnStepPx * sine
     }
-    sampleLine(pixels, image, start, step, channels, row * width, width)
   }
   return { values, width, height }
 }
@@ -84,79 +80,24 @@ export function mapRegionPoint(region: NormalizedRect, x: number, y: number): No
   return { x: region.x + x * region.width, y: region.y + y * region.height }
 }
 
-/** One plane of a tensor. Its value is `sample * scale - bias` for a fixed-point sample. */
-interface OutputChannel {
-  plane: Float32Array
-  scale: number
-  bias: number
+/** Returns the bilinear sample at pixel coordinates `x` and `y`, as a little-endian RGB word. */
+function samplePixel(pixels: DataView, { width, height }: PixelSize, x: number, y: number): number {
+  if (x < -0.5 || y < -0.5 || x >= width - 0.5 || y >= height - 0.5) return 0
+  const fixedX = x < 0 ? 0 : (x * 256) | 0
+  const fixedY = y < 0 ? 0 : (y * 256) | 0
+  const offset = 4 * ((fixedY >> 8) * width + (fixedX >> 8))
+  const rightStride = x < width - 1 ? 4 : 0
+  const lowerOffset = y < height - 1 ? offset + 4 * width : offset
+  const upperRight = pixels.getInt32(offset + rightStride, true)
+  const lowerRight = pixels.getInt32(lowerOffset + rightStride, true)
+  const upper = blendPixels(pixels.getInt32(offset, true), upperRight, fixedX & 0xff)
+  const lower = blendPixels(pixels.getInt32(lowerOffset, true), lowerRight, fixedX & 0xff)
+  return blendPixels(upper, lower, fixedY & 0xff)
 }
 
-function getOutputChannel(
-  { planes, width, height }: InputFormat,
-  values: Float32Array,
-  channelIndex: number
-): OutputChannel {
-  const planeIndex = planes.findIndex((plane) => plane.channelIndex === channelIndex)
-  const { mean, deviation } = planes[planeIndex]
-  return {
-    plane: values.subarray(planeIndex * width * height),
-    scale: 1 / (WEIGHT_SCALE * deviation),
-    bias: mean / deviation,
-  }
-}
-
-/** Weights are fixed-point, so that red and blue interpolate in the halves of one 32-bit word. */
-function sampleLine(
-  pixels: DataView,
-  { width, height }: PixelSize,
-  start: PixelVector,
-  { x: stepX, y: stepY }: PixelVector,
-  channels: OutputChannel[],
-  startIndex: number,
-  sampleCount: number
-): void {
-  const { plane: redPlane, scale: redScale, bias: redBias } = channels[0]
-  const { plane: greenPlane, scale: greenScale, bias: greenBias } = channels[1]
-  const { plane: bluePlane, scale: blueScale, bias: blueBias } = channels[2]
-  const endIndex = startIndex + sampleCount
-  let { x, y } = start
-  for (let index = startIndex; index < endIndex; index++, x += stepX, y += stepY) {
-    if (x < -0.5 || y < -0.5 || x >= width - 0.5 || y >= height - 0.5) {
-      redPlane[index] = 0 - redBias
-      greenPlane[index] = 0 - greenBias
-      bluePlane[index] = 0 - blueBias
-      continue
-    }
-    const fixedX = x < 0 ? 0 : (x * WEIGHT_SCALE) | 0
-    const fixedY = y < 0 ? 0 : (y * WEIGHT_SCALE) | 0
-    const left = fixedX >> WEIGHT_BITS
-    const top = fixedY >> WEIGHT_BITS
-    const upperOffset = 4 * (top * width + left)
-    const lowerOffset = top + 1 < height ? upperOffset + 4 * width : upperOffset
-    const rightStride = left + 1 < width ? 4 : 0
-    const upperLeft = pixels.getInt32(upperOffset, true)
-    const upperRight = pixels.getInt32(upperOffset + rightStride, true)
-    const lowerLeft = pixels.getInt32(lowerOffset, true)
-    const lowerRight = pixels.getInt32(lowerOffset + rightStride, true)
-
-    const rightWeight = fixedX & (WEIGHT_SCALE - 1)
-    const lowerWeight = fixedY & (WEIGHT_SCALE - 1)
-    const lowerRightWeight = (rightWeight * lowerWeight) >> WEIGHT_BITS
-    const upperRightWeight = rightWeight - lowerRightWeight
-    const lowerLeftWeight = lowerWeight - lowerRightWeight
-    const upperLeftWeight = WEIGHT_SCALE - rightWeight - lowerLeftWeight
-    const redAndBlue =
-      Math.imul(upperLeft & RED_AND_BLUE_MASK, upperLeftWeight) +
-      Math.imul(upperRight & RED_AND_BLUE_MASK, upperRightWeight) +
-      Math.imul(lowerLeft & RED_AND_BLUE_MASK, lowerLeftWeight) +
-      Math.imul(lowerRight & RED_AND_BLUE_MASK, lowerRightWeight)
-    const green =
-      (upperLeft & GREEN_MASK) * upperLeftWeight +
-      (upperRight & GREEN_MASK) * upperRightWeight +
-      (lowerLeft & GREEN_MASK) * lowerLeftWeight +
-      (lowerRight & GREEN_MASK) * lowerRightWeight
-    redPlane[index] = (redAndBlue & 0xffff) * redScale - redBias
-    greenPlane[index] = (green >> 8) * greenScale - greenBias
-    bluePlane[index] = (redAndBlue >>> 16) * blueScale - blueBias
-  }
+/** `weight` is the share of `second` in 1/256. Red and blue blend in the halves of one word. */
+function blendPixels(first: number, second: number, weight: number): number {
+  const redBlue = Math.imul(first & 0xff00ff, 256 - weight) + Math.imul(second & 0xff00ff, weight)
+  const green = Math.imul(first & 0xff00, 256 - weight) + Math.imul(second & 0xff00, weight)
+  return (((redBlue + 0x800080) >> 8) & 0xff00ff) | (((green + 0x8000) >> 8) & 0xff00)
 }

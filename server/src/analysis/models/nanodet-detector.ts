@@ -12,9 +12,9 @@ const STRIDES_PX = [8, 16, 32]
 const MAX_STRIDE_PX = 32
 const DISTANCE_BIN_COUNT = 11
 const BGR_PLANES: PlaneFormat[] = [
-  { channelIndex: 2, mean: 103.53, deviation: 57.375 },
-  { channelIndex: 1, mean: 116.28, deviation: 57.12 },
-  { channelIndex: 0, mean: 123.675, deviation: 58.395 },
+  { planeIndex: 2, mean: 123.675, deviation: 58.395 },
+  { planeIndex: 1, mean: 116.28, deviation: 57.12 },
+  { planeIndex: 0, mean: 103.53, deviation: 57.375 },
 ]
 const MIN_DETECTION_SCORE = 0.2
 const MIN_OBJECTNESS = 0.3
@@ -32,6 +32,8 @@ export interface NanoDetOutput {
   pooledFeatures: Float32Array[]
 }
 
+type DecodedCells = Omit<NanoDetOutput, 'pooledFeatures'>
+
 export async function runNanoDetDetector(
   model: OnnxModel,
   image: RgbaImage
@@ -39,12 +41,12 @@ export async function runNanoDetDetector(
   const format = { ...getInputSize(image), planes: BGR_PLANES }
   const outputs = await model.runOnRegion(image, format, FULL_FRAME_RECT)
   const maxClassLogits = new Float32Array(COCO_LABELS.length).fill(-Infinity)
-  const levels = STRIDES_PX.map((stridePx) => {
+  const cells: DecodedCells = { detections: [], objectProposals: [], maxClassLogits }
+  for (const stridePx of STRIDES_PX) {
     const gridSize = { width: format.width / stridePx, height: format.height / stridePx }
-    return decodeLevel(outputs[`head${stridePx}`], gridSize, maxClassLogits)
-  })
-  const detections = levels.flatMap((level) => level.detections)
-  const objectProposals = levels.flatMap((level) => level.objectProposals)
+    decodeLevel(outputs[`head${stridePx}`], gridSize, cells)
+  }
+  const { detections, objectProposals } = cells
   return {
     detections: [...new Set(detections.map(({ label }) => label))]
       .map((label) => detections.filter((detection) => detection.label === label))
@@ -56,19 +58,15 @@ export async function runNanoDetDetector(
 }
 
 /**
- * Updates `maxClassLogits`. The box regression is class-agnostic: an object that COCO lacks gets an
+ * Appends to `cells`. The box regression is class-agnostic: an object that COCO lacks gets an
  * accurate box and weak scores for many classes, so objectness is the Euclidean norm of the scores.
  */
-function decodeLevel(
-  head: Float32Array,
-  gridSize: PixelSize,
-  maxClassLogits: Float32Array
-): Pick<NanoDetOutput, 'detections' | 'objectProposals'> {
+function decodeLevel(head: Float32Array, gridSize: PixelSize, cells: DecodedCells): void {
+  const { detections, objectProposals, maxClassLogits } = cells
   const cellCount = gridSize.width * gridSize.height
   const squaredNorms = new Float32Array(cellCount)
   const topScores = new Float32Array(cellCount)
   const topClassIndices = new Uint8Array(cellCount)
-  const detections: Detection<CocoLabel>[] = []
   for (const [classIndex, label] of COCO_LABELS.entries()) {
     const isFurniture = FURNITURE_LABELS.includes(label)
     for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
@@ -86,14 +84,12 @@ function decodeLevel(
       topClassIndices[cellIndex] = classIndex
     }
   }
-  const objectProposals: Detection<CocoLabel>[] = []
   for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
     const score = Math.min(1, Math.sqrt(squaredNorms[cellIndex]))
     if (score < MIN_OBJECTNESS) continue
     const label = COCO_LABELS[topClassIndices[cellIndex]]
     objectProposals.push({ label, score, box: decodeBox(head, gridSize, cellIndex) })
   }
-  return { detections, objectProposals }
 }
 
 function getInputSize({ width, height }: PixelSize): PixelSize {

@@ -25,12 +25,10 @@ export async function loadOnnxModel(filePath: string): Promise<OnnxModel> {
   const freeBuffers: Float32Array[] = []
 
   async function runSession({ values, width, height }: InputTensor): Promise<ModelOutputs> {
-    const outputs = await session.run({
-      input: new Tensor('float32', values, [1, 3, height, width]),
-    })
-    return Object.fromEntries(
-      Object.entries(outputs).map(([name, tensor]) => [name, tensor.data as Float32Array])
-    )
+    const input = new Tensor('float32', values, [1, 3, height, width])
+    const outputs = await session.run({ input })
+    const entries = Object.entries(outputs).map(([name, { data }]) => [name, data as Float32Array])
+    return Object.fromEntries(entries)
   }
 
   return {

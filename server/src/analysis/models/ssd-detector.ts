@@ -13,11 +13,13 @@ const CLASS_INDICES = { person: 3, cat: 7, dog: 19 }
 /** Each anchor has a background logit and then one for each class. */
 const CLASS_COUNT = 23
 
-interface SsdOutput {
+export interface SsdOutput {
   /** Three layers' mean activations, and each class's highest score over all anchors. */
   features: FeatureGroups
   /** The first of those layers before pooling: one plane per channel, with a 16 px stride. */
   featureMap: Float32Array
+  /** The score of `dog` minus that of `cat`. Any other furry animal scores alike for both. */
+  dogMargin: number
 }
 
 export async function runSsdDetector(
@@ -49,5 +51,5 @@ export async function runSsdDetector(
     ssdClasses,
     ssdCategories: categoryScores.flatMap((score) => [score, score ** 2]),
   }
-  return { features, featureMap: map576 }
+  return { features, featureMap: map576, dogMargin: ssdClasses[dog] - ssdClasses[cat] }
 }

@@ -1,13 +1,9 @@
+import { readFile } from 'node:fs/promises'
 import path from 'node:path'
-import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
-import type { RgbaImage } from '@smidge/core/geometry/types'
-import { detectFaces } from './face-detector'
-import { MESH_INPUT_FORMAT } from './head-angles'
-import { runNanoDetDetector } from './nanodet-detector'
+import { SCENE_TYPES } from '@smidge/core/coaching/scene-analysis'
+import { z } from 'zod'
+import { classWeightsSchema } from './linear-classifier'
 import { loadOnnxModel, type OnnxModel } from './onnx-model'
-import { estimateBodyKeypoints } from './pose-estimator'
-import { runSsdDetector } from './ssd-detector'
-import { loadTrainedClassifiers, type TrainedClassifiers } from './trained-classifiers'
 
 export const MODEL_FILE_NAMES = {
   ssd: 'ssd-open-images.onnx',
@@ -16,34 +12,47 @@ export const MODEL_FILE_NAMES = {
   faceMesh: 'face-mesh.onnx',
   poseEstimator: 'movenet-lightning.onnx',
 }
+export const CLASSIFIER_FILE_NAMES = {
+  scene: 'scene-heads.json',
+  animal: 'animal-classifiers.json',
+}
 
+/** `unrecognizable` is a blank frame, or one blurred beyond recognition. */
+const sceneClassSchema = z.enum([...SCENE_TYPES, 'unrecognizable'])
+const sceneHeadSchema = z.record(sceneClassSchema, classWeightsSchema)
+/** One for each detector's backbone. Fitted separately, they make different errors. */
+const sceneHeadsSchema = z.object({ ssd: sceneHeadSchema, nanoDet: sceneHeadSchema })
+
+/** `animal` is any other species, and `none` is not an animal. */
+const speciesSchema = z.enum(['dog', 'cat', 'animal', 'none'])
+const animalSchema = z.object({
+  species: z.record(speciesSchema, classWeightsSchema),
+  bodyPart: z.record(z.enum(['head', 'other']), classWeightsSchema),
+})
+
+export type SceneClass = z.infer<typeof sceneClassSchema>
+export type Species = z.infer<typeof speciesSchema>
 type ModelName = keyof typeof MODEL_FILE_NAMES
 
-export type VisionModels = Record<ModelName, OnnxModel> & TrainedClassifiers
+export interface VisionModels extends Record<ModelName, OnnxModel> {
+  sceneHeads: z.infer<typeof sceneHeadsSchema>
+  animalClassifiers: z.infer<typeof animalSchema>
+}
 
 export async function loadVisionModels(modelDirectory: string): Promise<VisionModels> {
-  const classifiers = await loadTrainedClassifiers(modelDirectory)
+  const readJson = async (fileName: string): Promise<unknown> =>
+    JSON.parse(await readFile(path.join(modelDirectory, fileName), 'utf8'))
+  const sceneHeads = sceneHeadsSchema.parse(await readJson(CLASSIFIER_FILE_NAMES.scene))
+  const animalClassifiers = animalSchema.parse(await readJson(CLASSIFIER_FILE_NAMES.animal))
   // In sequence: after a failure no load may still be running when the thread is terminated.
   const entries: [string, OnnxModel][] = []
   for (const [name, fileName] of Object.entries(MODEL_FILE_NAMES)) {
     entries.push([name, await loadOnnxModel(path.join(modelDirectory, fileName))])
   }
-  const models = { ...classifiers, ...Object.fromEntries(entries) } as VisionModels
-  await warmUpModels(models)
-  return models
+  return { sceneHeads, animalClassifiers, ...Object.fromEntries(entries) } as VisionModels
 }
 
 export async function releaseVisionModels(models: VisionModels): Promise<void> {
   const modelNames = Object.keys(MODEL_FILE_NAMES) as ModelName[]
   await Promise.all(modelNames.map((name) => models[name].release()))
-}
-
-/** A session allocates its buffers on the first run, which would otherwise delay the first tip. */
-async function warmUpModels(models: VisionModels): Promise<void> {
-  const image: RgbaImage = { data: Buffer.alloc(4 * 48 * 64), width: 48, height: 64 }
-  await runSsdDetector(models.ssd, image)
-  await runNanoDetDetector(models.nanoDet, image)
-  await detectFaces(models.faceDetector, image, FULL_FRAME_RECT)
-  await models.faceMesh.runOnRegion(image, MESH_INPUT_FORMAT, FULL_FRAME_RECT)
-  await estimateBodyKeypoints(models.poseEstimator, image, FULL_FRAME_RECT)
 }

@@ -1,14 +1,7 @@
 import { getRectArea } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import { normalizeBrightness } from '../image/normalize-brightness'
-import {
-  APPLIANCE_LABELS,
-  DRINK_LABELS,
-  FOOD_LABELS,
-  FURNITURE_LABELS,
-  NON_PET_ANIMAL_LABELS,
-  VEHICLE_LABELS,
-} from '../models/coco-labels'
+import { COCO_CATEGORIES } from '../models/coco-labels'
 import { getProminence, type Detection } from '../models/detection'
 import type { FeatureGroups } from '../models/linear-classifier'
 import { runNanoDetDetector, type NanoDetOutput } from '../models/nanodet-detector'
@@ -22,15 +15,6 @@ export interface FrameFeatures extends Pick<NanoDetOutput, 'detections' | 'objec
   sceneFeatures: FeatureGroups
 }
 
-const COCO_CATEGORIES = [
-  ['person'],
-  ['dog', 'cat'],
-  FOOD_LABELS,
-  DRINK_LABELS,
-  [...NON_PET_ANIMAL_LABELS, ...VEHICLE_LABELS, ...FURNITURE_LABELS, ...APPLIANCE_LABELS],
-  NON_PET_ANIMAL_LABELS,
-  VEHICLE_LABELS,
-]
 const MIN_CATEGORY_BOX_AREA = 0.015
 
 /** The work done for every frame, in training as in production. */

@@ -1,12 +1,16 @@
 import { isPetLabel, type Subject } from '@smidge/core/coaching/scene-analysis'
 import { getIntersectionOverUnion, getRectArea } from '@smidge/core/geometry/rect'
-import { getProminence, suppressNestedDetections, type Detection } from '../models/detection'
+import {
+  getForegroundScore,
+  getProminence,
+  suppressNestedDetections,
+  type Detection,
+} from '../models/detection'
 import type { VisionModels } from '../models/vision-models'
 import { findAnimals, listAnimalProposals } from './animals'
-import { isPosingPerson } from './bystanders'
 import { locateDocument } from './document'
 import { createFoodSubject } from './food'
-import { analyzePeople, createPersonSubject, findBodies } from './people'
+import { analyzePeople, createPersonSubject, findBodies, hasPosingPerson } from './people'
 import {
   combineSubjects,
   createSubject,
@@ -18,11 +22,14 @@ import {
 
 /** A box that covers more of the frame is the scene, not an object in it. */
 const MAX_OBJECT_AREA = 0.9
-const MIN_OBJECT_RANK = 0.01
+const MIN_OBJECT_RANK = 0.007
 /** Passers-by, cars and boats in a view stay below this rank. */
 const MIN_VIEW_OBJECT_RANK = 0.08
-/** No other model confirms food or a page, so these labels need a higher `sceneConfidence`. */
-const MIN_UNCONFIRMED_SCENE_CONFIDENCE = 0.7
+/** NanoDet labels many upright shapes `person`. From this probability, a face confirms one. */
+const MIN_FACE_SEARCH_PROBABILITY = 0.05
+/** From this probability of a view, an animal below that rank is scenery unless it is a pet. */
+const MIN_VIEW_PROBABILITY = 0.7
+const MIN_NAMING_PROBABILITY = { document: 0.5, food: 0.75 }
 const MIN_CANDIDATE_OBJECTNESS = 0.45
 const MAX_SEPARATE_CONTAINMENT = 0.85
 const MAX_CANDIDATE_INTERSECTION_OVER_UNION = 0.5
@@ -41,17 +48,23 @@ async function selectSubject(
   models: VisionModels,
   evidence: SubjectEvidence
 ): Promise<SubjectAnalysis> {
-  const { sceneType, image, detections } = evidence
+  const { sceneType, sceneProbabilities, image, detections } = evidence
   const mainObject = findMainObject(evidence)
   const animals = mainObject ? await findAnimals(models, evidence, mainObject) : []
-  if (animals.length > 0 && (isPetLabel(animals[0].label) || isProminent(mainObject, evidence))) {
-    const subject = combineSubjects(animals[0].label, animals)
+  const labels = animals.map(({ label }) => label)
+  const isScenery =
+    sceneProbabilities[sceneType] >= MIN_VIEW_PROBABILITY && !isProminent(mainObject, evidence)
+  if (labels.length > 0 && (isPetLabel(labels[0]) || !isScenery)) {
+    const isMixed = labels.includes('dog') && labels.includes('cat')
+    const subject = combineSubjects(isMixed ? 'pet' : labels[0], animals)
     return { ...EMPTY_SUBJECT_ANALYSIS, subject, candidateSubjects: animals }
   }
   const bodies = findBodies(detections)
-  if (sceneType === 'person' || (isView(sceneType) && isPosingPerson(mainObject, bodies))) {
+  const isPerson = mainObject?.label === 'person'
+  const isCertain = sceneType === 'person' || (isPerson && hasPosingPerson(bodies))
+  if (isCertain || (isPerson && sceneProbabilities.person >= MIN_FACE_SEARCH_PROBABILITY)) {
     const people = await analyzePeople(models, image, bodies)
-    if (people.subject) return people
+    if (people.subject && (isCertain || people.faces.length > 0)) return people
   }
   return { ...EMPTY_SUBJECT_ANALYSIS, subject: selectInanimateSubject(evidence, mainObject) }
 }
@@ -68,15 +81,13 @@ function findMainObject({ sceneType, objectProposals }: SubjectEvidence): Detect
 }
 
 function selectInanimateSubject(evidence: SubjectEvidence, mainObject?: Detection): Subject | null {
-  const { sceneType, sceneProbabilities, image, detections } = evidence
-  const sceneConfidence = sceneProbabilities[sceneType]
+  const { food, document } = evidence.sceneProbabilities
   const object = isProminent(mainObject, evidence) ? createSubject('object', mainObject) : null
-  if (sceneConfidence < MIN_UNCONFIRMED_SCENE_CONFIDENCE) return object
-  if (sceneType === 'document') {
-    return createSubject('document', { box: locateDocument(image), score: sceneConfidence })
+  if (document >= MIN_NAMING_PROBABILITY.document) {
+    return createSubject('document', { box: locateDocument(evidence.image), score: document })
   }
-  if (sceneType !== 'food') return object
-  return createFoodSubject(detections) ?? (object && { ...object, label: 'food' })
+  if (food < MIN_NAMING_PROBABILITY.food) return object
+  return createFoodSubject(evidence.detections) ?? (object && { ...object, label: 'food' })
 }
 
 /** Adds each clear object that `candidates` lacks, so that a tap can select it. */
@@ -102,5 +113,6 @@ function isProminent(object: Detection | undefined, scene: SubjectEvidence): obj
 }
 
 function getRank(object: Detection): number {
-  return object.score ** 2 * getProminence(object)
+  const score = getForegroundScore(object)
+  return score ** 2 * getProminence({ ...object, score })
 }

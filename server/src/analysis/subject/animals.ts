@@ -2,64 +2,81 @@ import type { Subject, SubjectLabel } from '@smidge/core/coaching/scene-analysis
 import { getRectArea } from '@smidge/core/geometry/rect'
 import { classifyAnimal, type AnimalClassification } from '../models/animal-classifier'
 import { NON_PET_ANIMAL_LABELS } from '../models/coco-labels'
-import { getContainment, suppressNestedDetections, type Detection } from '../models/detection'
+import {
+  getContainment,
+  getForegroundScore,
+  suppressNestedDetections,
+  type Detection,
+} from '../models/detection'
 import type { VisionModels } from '../models/vision-models'
 import { createSubject, type SubjectEvidence } from './subject-analysis'
 
 /** NanoDet often outlines an animal correctly and takes it for another one. */
 const ANIMAL_LIKE_LABELS: string[] = ['dog', 'cat', 'teddy bear', ...NON_PET_ANIMAL_LABELS]
+/** By the proposal's label. */
+const MIN_ANIMAL_PROBABILITY = { animalLike: 0.55, other: 0.8 }
+const MIN_PET_PROBABILITY = 0.52
 const MIN_NAMING_PROBABILITY = 0.7
-const MIN_PET_PROBABILITY = 0.6
-const MIN_ANIMAL_PROBABILITY = 0.6
-const MIN_CERTAIN_PERSON_PROBABILITY = 0.6
+const MIN_NAMING_MARGIN = { dog: 0.33, cat: 0.22 }
+/** NanoDet often mislabels a distant pet. From this `pet` probability, any label is classified. */
+const MIN_MISLABELED_PET_PROBABILITY = 0.04
+/** The smallest box that the classifiers were trained on. */
+const MIN_BOX_EDGE_PX = 36
 const MAX_CROP_COUNT = 3
 const MAX_SEPARATE_CONTAINMENT = 0.5
 const MIN_COMPANION_AREA_RATIO = 0.3
 
-/** One proposal for each likely animal, highest score first. */
+/** One proposal for each likely animal. */
 export function listAnimalProposals(objectProposals: readonly Detection[]): Detection[] {
-  return suppressNestedDetections(objectProposals.filter(isAnimalLike), MAX_SEPARATE_CONTAINMENT)
+  const rescored = objectProposals
+    .filter(({ label }) => ANIMAL_LIKE_LABELS.includes(label))
+    .map((proposal) => ({ ...proposal, score: getForegroundScore(proposal), proposal }))
+  return suppressNestedDetections(rescored, MAX_SEPARATE_CONTAINMENT).map((item) => item.proposal)
 }
 
 /** Returns `mainObject` and its companions, or nothing when `mainObject` is not an animal. */
 export async function findAnimals(
   models: VisionModels,
-  { image, objectProposals, sceneType, sceneProbabilities }: SubjectEvidence,
+  evidence: SubjectEvidence,
   mainObject: Detection
 ): Promise<Subject[]> {
-  // NanoDet often labels a distant dog `person`.
-  const isUncertainPerson =
-    mainObject.label === 'person' && sceneProbabilities.person < MIN_CERTAIN_PERSON_PROBABILITY
-  const isLikelyAnimal = sceneType === 'pet' || (sceneType !== 'person' && isAnimalLike(mainObject))
-  if (!isUncertainPerson && !isLikelyAnimal) return []
-
-  const minArea = MIN_COMPANION_AREA_RATIO * getRectArea(mainObject.box)
+  if (!shouldClassifyCrop(mainObject, evidence)) return []
+  const { image, objectProposals, sceneProbabilities } = evidence
   const companions = listAnimalProposals(objectProposals).filter(
     ({ box }) =>
-      getRectArea(box) >= minArea && getContainment(box, mainObject.box) < MAX_SEPARATE_CONTAINMENT
+      getRectArea(box) >= MIN_COMPANION_AREA_RATIO * getRectArea(mainObject.box) &&
+      getContainment(box, mainObject.box) < MAX_SEPARATE_CONTAINMENT
   )
   const animals: Subject[] = []
   for (const proposal of [mainObject, ...companions].slice(0, MAX_CROP_COUNT)) {
-    const { probabilities, headBox } = await classifyAnimal(models, image, proposal.box)
-    const label = selectLabel(probabilities, sceneProbabilities)
-    if (label) animals.push(createSubject(label, proposal, headBox ?? proposal.box))
-    else if (proposal === mainObject) break
+    const crop = await classifyAnimal(models, image, proposal.box)
+    // A `pet` scene is evidence of one animal, not of its companions.
+    const sceneSupport = proposal === mainObject ? sceneProbabilities.pet : 0
+    const minProbability =
+      MIN_ANIMAL_PROBABILITY[ANIMAL_LIKE_LABELS.includes(proposal.label) ? 'animalLike' : 'other']
+    if (Math.max(1 - crop.probabilities.none, sceneSupport) >= minProbability) {
+      const label = selectAnimalLabel(crop, sceneProbabilities)
+      animals.push(createSubject(label, proposal, crop.headBox ?? proposal.box))
+    }
+    if (animals.length === 0) break
   }
   return animals
 }
 
-function selectLabel(
-  { dog, cat, none }: AnimalClassification['probabilities'],
-  scene: SubjectEvidence['sceneProbabilities']
-): SubjectLabel | null {
-  if (Math.max(1 - none, scene.pet) < MIN_ANIMAL_PROBABILITY) return null
+export function selectAnimalLabel(
+  { probabilities: { dog, cat }, dogMargin }: AnimalClassification,
+  { pet, other }: Record<'pet' | 'other', number>
+): SubjectLabel {
   // The scene heads put every other animal in `other`, so this ratio ignores the backdrop.
-  const scenePetProbability = scene.pet / (scene.pet + scene.other)
-  if ((dog + cat + scenePetProbability) / 2 < MIN_PET_PROBABILITY) return 'animal'
-  if (Math.max(dog, cat) * scenePetProbability < MIN_NAMING_PROBABILITY) return 'pet'
-  return dog > cat ? 'dog' : 'cat'
+  const scenePetProbability = pet / (pet + other)
+  if ((2 * (dog + cat) + scenePetProbability) / 3 < MIN_PET_PROBABILITY) return 'animal'
+  if (dog >= MIN_NAMING_PROBABILITY && dogMargin >= MIN_NAMING_MARGIN.dog) return 'dog'
+  return cat >= MIN_NAMING_PROBABILITY && -dogMargin >= MIN_NAMING_MARGIN.cat ? 'cat' : 'pet'
 }
 
-function isAnimalLike({ label }: Detection): boolean {
-  return ANIMAL_LIKE_LABELS.includes(label)
+function shouldClassifyCrop({ label, box }: Detection, evidence: SubjectEvidence): boolean {
+  const { image, sceneType, sceneProbabilities } = evidence
+  if (Math.max(box.width * image.width, box.height * image.height) < MIN_BOX_EDGE_PX) return false
+  if (ANIMAL_LIKE_LABELS.includes(label)) return sceneType !== 'person'
+  return sceneProbabilities.pet >= MIN_MISLABELED_PET_PROBABILITY
 }

@@ -2,14 +2,15 @@ import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
 import { readThumbnail } from '@smidge/core/coaching/metrics/thumbnail'
 import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
 
-const THRESHOLD_ITERATION_COUNT = 8
 /** Of the bright pixels, the fraction on each side that may lie outside the page, such as glare. */
 const OUTLIER_FRACTION = 0.01
 
 /** Paper is brighter than what it lies on, so the page is the extent of the bright pixels. */
 export function locateDocument(image: RgbaImage): NormalizedRect {
   const { luma, width, height } = readThumbnail(createImageSampler(image))
-  const threshold = findIntermeansThreshold(luma)
+  const sortedLuma = luma.toSorted()
+  const getQuantile = (fraction: number): number => sortedLuma[Math.floor(fraction * luma.length)]
+  const threshold = (getQuantile(0.1) + getQuantile(0.95)) / 2
   const columnCounts = new Uint32Array(width)
   const rowCounts = new Uint32Array(height)
   for (let index = 0; index < luma.length; index++) {
@@ -25,23 +26,6 @@ export function locateDocument(image: RgbaImage): NormalizedRect {
     width: 1 - x - measureMargin(columnCounts.toReversed()),
     height: 1 - y - measureMargin(rowCounts.toReversed()),
   }
-}
-
-/** Ridler and Calvard's method: the midpoint between the means of the two classes it separates. */
-function findIntermeansThreshold(luma: Uint8Array): number {
-  const total = luma.reduce((sum, value) => sum + value, 0)
-  let threshold = total / luma.length
-  for (let iteration = 0; iteration < THRESHOLD_ITERATION_COUNT; iteration++) {
-    let [darkSum, darkCount] = [0, 0]
-    for (let index = 0; index < luma.length; index++) {
-      if (luma[index] >= threshold) continue
-      darkSum += luma[index]
-      darkCount++
-    }
-    if (darkCount === 0 || darkCount === luma.length) return 0
-    threshold = (darkSum / darkCount + (total - darkSum) / (luma.length - darkCount)) / 2
-  }
-  return threshold
 }
 
 /** The leading fraction of `counts` that holds only outliers. */

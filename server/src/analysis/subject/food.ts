@@ -25,11 +25,9 @@ export function createFoodSubject(detections: readonly Detection<CocoLabel>[]): 
     ? []
     : detections.filter((item) => overlapsCenter(item) && !NON_FOOD_LABELS.includes(item.label))
   const items = sortByProminence([...foods, ...unlistedFoods])
-  const members = items
-    .filter(
-      (item) => getProminence(item) >= MIN_SIDE_DISH_PROMINENCE_RATIO * getProminence(items[0])
-    )
-    .map((item) => createSubject('food', item))
+  const minProminence = MIN_SIDE_DISH_PROMINENCE_RATIO * Math.max(...items.map(getProminence))
+  const dishes = items.filter((item) => getProminence(item) >= minProminence)
+  const members = dishes.map((dish) => createSubject('food', dish))
   return combineSubjects('food', members)
 }
 

@@ -25,7 +25,6 @@ import {
 import { estimateHeadAngles } from '../models/head-angles'
 import { estimateBodyKeypoints } from '../models/pose-estimator'
 import type { VisionModels } from '../models/vision-models'
-import { removeBystanders } from './bystanders'
 import { combineSubjects, createSubject, type SubjectAnalysis } from './subject-analysis'
 
 const MIN_BODY_SCORE = 0.3
@@ -34,6 +33,9 @@ const MIN_FACELESS_MEMBER_SCORE = 0.45
 const MIN_BODILESS_FACE_SCORE = 0.65
 /** Someone about half the main person's size is a passer-by, not a member of the group. */
 const MIN_MEMBER_SIZE_RATIO = 0.55
+/** In body heights. People who pose together stand within an arm's length. */
+const MAX_MEMBER_GAP = 0.5
+const POSING_PERSON = { minScore: 0.55, minHeight: 0.12, maxCenterOffset: 0.2, maxBodyCount: 2 }
 const MIN_MESH_FACE_HEIGHT_PX = 24
 const MAX_MESH_COUNT = 3
 /** A head's edge over the body box's short edge. It is similar for a bust and a full figure. */
@@ -50,16 +52,22 @@ export function findBodies(detections: readonly Detection[]): Detection[] {
   return suppressNestedDetections(bodies, MAX_SEPARATE_CONTAINMENT)
 }
 
+/** Whether a person outside a `person` scene is being photographed, not passing by. */
+export function hasPosingPerson(bodies: readonly Detection[]): boolean {
+  const { minScore, minHeight, maxCenterOffset, maxBodyCount } = POSING_PERSON
+  if (bodies.length === 0 || bodies.length > maxBodyCount) return false
+  const [{ score, box }] = sortByProminence(bodies)
+  const centerOffset = Math.abs(getRectCenter(box).x - 0.5)
+  return score >= minScore && box.height >= minHeight && centerOffset <= maxCenterOffset
+}
+
 export async function analyzePeople(
   models: VisionModels,
   image: RgbaImage,
   bodies: readonly Detection[]
 ): Promise<SubjectAnalysis> {
   const people = sortByProminence(await findPeople(models, image, bodies))
-  const members = removeBystanders(
-    people.filter((person, index) => index === 0 || isGroupMember(person, people[0])),
-    image
-  )
+  const members = selectGroupMembers(people, image)
 
   const faces: Face[] = []
   for (const { face } of members) {
@@ -142,7 +150,21 @@ function assignFaces(bodies: readonly Detection[], faces: readonly FaceDetection
   return people
 }
 
-function isGroupMember(person: Person, mainPerson: Person): boolean {
+/** The first of `people`, and those of similar size who stand next to a member. */
+export function selectGroupMembers(people: readonly Person[], frameSize: PixelSize): Person[] {
+  const members = new Set(people.slice(0, 1))
+  // A Set's iterator also visits the members that the loop adds.
+  for (const { box } of members) {
+    const maxGap = (MAX_MEMBER_GAP * box.height * frameSize.height) / frameSize.width
+    for (const person of people) {
+      const gap = getBoundingRect([box, person.box]).width - box.width - person.box.width
+      if (gap <= maxGap && hasSimilarSize(person, people[0])) members.add(person)
+    }
+  }
+  return [...members]
+}
+
+function hasSimilarSize(person: Person, mainPerson: Person): boolean {
   if (person.face && mainPerson.face) {
     return person.face.box.height >= MIN_MEMBER_SIZE_RATIO * mainPerson.face.box.height
   }

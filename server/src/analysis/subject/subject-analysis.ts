@@ -8,7 +8,7 @@ import { getBoundingRect } from '@smidge/core/geometry/rect'
 import type { Detection } from '../models/detection'
 import type { FrameFeatures } from '../scene/frame-features'
 
-export interface SubjectEvidence extends FrameFeatures {
+export interface SubjectEvidence extends Omit<FrameFeatures, 'sceneFeatures'> {
   sceneType: SceneType
   sceneProbabilities: Record<SceneType, number>
 }
