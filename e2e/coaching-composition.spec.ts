@@ -10,7 +10,7 @@ import {
 } from './support/coaching'
 import { expect, test } from './support/fixtures'
 
-test('levels a landscape, then frames and directs a portrait', async ({ app, page }) => {
+test('levels a landscape, gives an idea for a page, then frames and directs a portrait', async ({ app, page }) => {
   await openScene(app, 'landscape-horizon', { rollDegrees: 9 })
   await startCoaching(app)
   await expect(getBanner(page)).toContainText('Lift the phone’s right side')
@@ -18,12 +18,13 @@ test('levels a landscape, then frames and directs a portrait', async ({ app, pag
   await app.setDevState('camera', { rollDegrees: 4 })
   await expect(getBanner(page)).toContainText('A smidge higher on the right')
   await app.setDevState('camera', { rollDegrees: 0 })
-  await expect(getBanner(page)).toHaveText(/^Idea/)
-  const styleTip = (await getBanner(page).textContent())!.replace('Idea', '')
   await waitForCaptureReady(page)
-  expect(await getSpokenTexts(app)).toEqual(
-    expect.arrayContaining(['That’s it. Nice and level.', styleTip])
-  )
+  expect(await getSpokenTexts(app)).toContain('That’s it. Nice and level.')
+
+  const styleTip = 'The phone is at a slant. Hold it flat above the page.'
+  await app.setDevState('camera', createSceneState('document-notebook'))
+  await expect(getBanner(page)).toHaveText(`Idea${styleTip}`)
+  await expect.poll(() => getSpokenTexts(app)).toContain(styleTip)
 
   await app.setDevState('camera', createSceneState('person-portrait', { offsetRight: 0.24 }))
   await expect(getBanner(page)).toHaveText(/^FramingMove the phone.* left/)

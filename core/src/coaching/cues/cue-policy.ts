@@ -82,5 +82,5 @@ export const FAMILY_POLICIES = {
   angle: { role: 'suggestion', isMeasuredOnDevice: true, isFollowedByMovement: true },
   background: { role: 'remark', isMeasuredOnDevice: true },
   style: { role: 'remark', isMeasuredOnDevice: false },
-  verdict: { role: 'verdict', isMeasuredOnDevice: false },
+  verdict: { role: 'verdict', isMeasuredOnDevice: true },
 } as const satisfies Record<CueFamily, FamilyPolicy>

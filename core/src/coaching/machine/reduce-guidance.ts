@@ -92,7 +92,7 @@ function selectSceneReply(state: CoachState): SceneReply | null {
     cueId &&
     CUE_POLICIES[cueId].isMeasuredOnDevice &&
     !reply.hasUnknownLabel
-  // The server has no history, so it repeats a style tip or a verdict in every session.
+  // The server has no history, so it repeats a style tip in every session.
   const isRepeated =
     !reply.hasUnknownLabel && state.tipHistory.some((tip) => tip.serverText === text)
   return {

@@ -158,7 +158,8 @@ function getVerdictView(state: CoachState, verdict: Verdict): BannerView {
   switch (verdict.type) {
     case 'ready':
     case 'no_subject': {
-      const text = verdict.serverText ?? formatCue(state, verdict.cue)
+      const context = createTipContext(verdict.cue, getTipScene(state, verdict.subject))
+      const text = verdict.serverText ?? formatTip(verdict.cue.id, context).text
       const view = createCueView(verdict.cue.id, 'active', text)
       return verdict.type === 'ready'
         ? { ...view, label: STATUS_LABELS.ready, phase: 'ready' }
@@ -211,8 +212,10 @@ function formatCue(state: CoachState, cue: Cue, phase?: CuePhase): string {
   return formatTip(cue.id, context, { phase, isScreenReaderEnabled }).text
 }
 
-function getTipScene(state: CoachState): TipScene {
-  const subject = state.scene.subjectTrack?.subject
+function getTipScene(
+  state: CoachState,
+  subject = state.scene.subjectTrack?.subject ?? null
+): TipScene {
   return {
     subjectLabel: subject?.label ?? null,
     memberCount: subject?.memberCount,

@@ -3,7 +3,8 @@ import { CUE_POLICIES, type CoachTip, type Cue } from '../cue'
 import type { FrameSampler } from '../metrics/frame-sampler'
 import { measureFrame } from '../metrics/measure-frame'
 import type { CueContext } from '../rules/cue-context'
-import { evaluateCues, evaluateVerdictCue } from '../rules/evaluate-cues'
+import { evaluateCues } from '../rules/evaluate-cues'
+import { evaluateVerdictCue } from '../rules/verdict-rule'
 import type { SceneAnalysis, SceneType } from '../scene-analysis'
 import { estimateSubjectExtent } from '../subject-extent'
 import { createTipContext, formatTip } from '../tips/format-tip'
@@ -43,10 +44,6 @@ export function createFrameResponse(
     sceneType,
     lens: cameraState.lens,
   }
-  const tip = formatTip(cues[0].id, {
-    ...createTipContext(cues[0], scene),
-    // A checksum differs between any two camera frames, yet keeps this function pure.
-    variantIndex: context.metrics.thumbnail.luma.reduce((sum, level) => sum + level, 0),
-  })
+  const tip = formatTip(cues[0].id, createTipContext(cues[0], scene))
   return { response: { tip, sceneType, sceneAnalysis }, cues }
 }

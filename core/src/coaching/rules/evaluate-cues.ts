@@ -1,6 +1,5 @@
 import { compareCuePriority, type Cue } from '../cue'
 import type { RuleInput } from '../cues/cue-policy'
-import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import { listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
 import { evaluateExposureCues } from './exposure-rules'
@@ -10,6 +9,7 @@ import { evaluateLevelCues, measureRollDegrees } from './level-rule'
 import { evaluatePoseCues } from './pose-rules'
 import { evaluateStyleCues } from './style-rule'
 import { measureSubjectPlacement } from './subject-placement'
+import { isBlankFrame } from './verdict-rule'
 import { evaluateZoomCues } from './zoom-rules'
 
 const CONTROL_RULES = [evaluateExposureCues, evaluateFocusCues, evaluateZoomCues]
@@ -19,12 +19,6 @@ const CONTENT_RULES = [evaluateLevelCues, evaluateFramingCues, evaluatePoseCues,
 export function evaluateCues(context: CueContext): Cue[] {
   const rules = isBlankFrame(context) ? CONTROL_RULES : [...CONTROL_RULES, ...CONTENT_RULES]
   return rules.flatMap((evaluateRule) => evaluateRule(context)).sort(compareCuePriority)
-}
-
-/** What to say when there is no fault to coach. */
-export function evaluateVerdictCue(context: CueContext): Cue {
-  const id = isBlankFrame(context) ? 'no_subject' : 'capture_ready'
-  return { id, errorMagnitude: 0, correction: null }
 }
 
 export function hasRuleInput(context: CueContext, input: RuleInput): boolean {
@@ -40,8 +34,4 @@ export function hasRuleInput(context: CueContext, input: RuleInput): boolean {
     case 'group':
       return context.subject?.label === 'group'
   }
-}
-
-function isBlankFrame({ subject, metrics }: CueContext): boolean {
-  return !subject && isFeaturelessFrame(metrics)
 }

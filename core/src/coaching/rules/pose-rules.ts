@@ -1,6 +1,7 @@
 import { containsPoint, getRectCenter } from '../../geometry/rect'
-import type { Cue, CueId } from '../cue'
-import type { Face } from '../scene-analysis'
+import { CUE_POLICIES, type Cue, type CueId } from '../cue'
+import { measureLargestGap } from '../metrics/subject-layout'
+import { isPetLabel, type Face } from '../scene-analysis'
 import { findKeypoint, listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
 import { isWideView } from './framing-targets'
@@ -8,6 +9,9 @@ import { selectThreshold, type Threshold } from './hysteresis'
 
 type Limit = Record<Threshold, number>
 
+/** A weaker detection is often the back of a head, and a smaller face is out of earshot. */
+const DIRECTABLE_FACE = { minConfidence: 0.6, minHeight: 0.075 }
+const MIN_POSING_FACE_CONFIDENCE = 0.7
 /** The face mesh underestimates: a head that is turned 30° measures 21° or more. */
 const MAX_YAW_DEGREES: Limit = { entry: 20, exit: 14 }
 const MAX_GROUP_YAW_DEGREES: Limit = { entry: 30, exit: 22 }
@@ -17,27 +21,34 @@ const MIN_FACE_HEIGHT_FOR_PITCH = 0.12
 /** Face width over shoulder span: about 0.5 from the front, and above 1 from the side. */
 const MAX_FACE_TO_SHOULDER_RATIO: Limit = { entry: 1.1, exit: 0.85 }
 const MIN_SHOULDER_CONFIDENCE = 0.5
-/** In widths of the narrower neighbour. */
+/** In widths of the narrower neighbor. */
 const MAX_GROUP_GAP: Limit = { entry: 0.6, exit: 0.25 }
 const MAX_PET_DEPRESSION_DEGREES: Limit = { entry: 35, exit: 22 }
 
 export function evaluatePoseCues(context: CueContext): Cue[] {
-  if (isWideView(context.sceneType)) return []
-  switch (context.subject?.label) {
-    case 'person':
-      return listSubjectFaces(context).flatMap((face) => [
-        ...evaluateHead(context, face),
-        ...evaluateShoulders(context, face),
-      ])
-    case 'group':
-      return [...evaluateGroupHeads(context), ...evaluateGroupGaps(context)]
-    case 'dog':
-    case 'cat':
-    case 'pet':
-      return evaluateCameraHeight(context)
-    default:
-      return []
-  }
+  const { subject, sceneType, latchedCueIds } = context
+  if (!subject || isWideView(sceneType)) return []
+  if (isPetLabel(subject.label)) return evaluateCameraHeight(context)
+  // A shown cue must not clear, and so be confirmed, because its face became less certain.
+  const isLatched = latchedCueIds.some((id) => CUE_POLICIES[id].family === 'pose')
+  const { minConfidence, minHeight } = DIRECTABLE_FACE
+  const faces = listSubjectFaces(context).filter(
+    ({ confidence, box }) => isLatched || (confidence >= minConfidence && box.height >= minHeight)
+  )
+  return subject.label === 'group'
+    ? [...evaluateGroupHeads(context, faces), ...evaluateGroupGaps(context, isLatched)]
+    : faces.flatMap((face) => [...evaluateHead(context, face), ...evaluateShoulders(context, face)])
+}
+
+/** Every member's face if all are turned less than `maxDegrees` from the camera, otherwise none. */
+export function listPosingFaces(context: CueContext, maxDegrees = 22): Face[] {
+  const faces = listSubjectFaces(context).filter((face) => isPosing(face, maxDegrees))
+  return faces.length === (context.subject?.memberCount ?? 1) ? faces : []
+}
+
+function isPosing({ confidence, headAngles }: Face, maxDegrees: number): boolean {
+  if (!headAngles || confidence < MIN_POSING_FACE_CONFIDENCE) return false
+  return Math.hypot(headAngles.yawDegrees, headAngles.pitchDegrees) < maxDegrees
 }
 
 /** The cues name the subject's own left and right. */
@@ -63,27 +74,22 @@ function evaluateShoulders(context: CueContext, { box }: Face): Cue[] {
 }
 
 /** A left or a right would be wrong for the members who already face the camera. */
-function evaluateGroupHeads(context: CueContext): Cue[] {
-  const yawsDegrees = listSubjectFaces(context).map(({ headAngles }) =>
-    Math.abs(headAngles?.yawDegrees ?? 0)
-  )
+function evaluateGroupHeads(context: CueContext, faces: Face[]): Cue[] {
+  const yawsDegrees = faces.map(({ headAngles }) => Math.abs(headAngles?.yawDegrees ?? 0))
   return checkLimit(context, 'pose_look_at_camera', Math.max(...yawsDegrees), MAX_GROUP_YAW_DEGREES)
 }
 
-function evaluateGroupGaps(context: CueContext): Cue[] {
+/** People who all face elsewhere are busy with something, and are not a posed group. */
+function evaluateGroupGaps(context: CueContext, isLatched: boolean): Cue[] {
   const { subjectExtent, sceneAnalysis } = context
-  if (!subjectExtent || !sceneAnalysis) return []
+  const isPosed = listSubjectFaces(context).some((face) => isPosing(face, MAX_YAW_DEGREES.entry))
+  if (!subjectExtent || !sceneAnalysis || !(isPosed || isLatched)) return []
   const boxes = sceneAnalysis.candidateSubjects
     .filter(
       ({ label, box }) => label === 'person' && containsPoint(subjectExtent, getRectCenter(box))
     )
     .map(({ box }) => box)
-    .sort((first, second) => first.x - second.x)
-  const gaps = boxes.slice(1).map((box, index) => {
-    const occupiedRight = Math.max(...boxes.slice(0, index + 1).map(({ x, width }) => x + width))
-    return (box.x - occupiedRight) / Math.min(box.width, boxes[index].width)
-  })
-  return checkLimit(context, 'pose_close_gaps', Math.max(...gaps), MAX_GROUP_GAP)
+  return checkLimit(context, 'pose_close_gaps', measureLargestGap(boxes), MAX_GROUP_GAP)
 }
 
 /** A pet takes no directions, so the photographer is the one who moves. */

@@ -1,4 +1,4 @@
-import { getSubjectNames } from './subject-names'
+import { getGroupAddress, getSubjectNames } from './subject-names'
 import type { CueWording, TipTable } from './types'
 
 const CONFIRMATION = 'That’s it. Hold it there.'
@@ -9,8 +9,8 @@ export const POSE_TIPS = {
   pose_turn_right: () => getTurnWording('right'),
   pose_chin_up: () => getChinWording('Lift', 'up'),
   pose_chin_down: () => getChinWording('Dip', 'down'),
-  pose_look_at_camera: () => ({
-    instruction: 'Everyone, look at the camera.',
+  pose_look_at_camera: (context) => ({
+    instruction: `${getGroupAddress(context)}, look at the camera.`,
     rewording: 'All eyes on the phone, please.',
     confirmation: CONFIRMATION,
   }),
@@ -19,17 +19,17 @@ export const POSE_TIPS = {
     rewording: 'Bring your far shoulder a little forward.',
     confirmation: CONFIRMATION,
   }),
-  pose_close_gaps: () => ({
-    instruction: 'Everyone, squeeze in a little closer.',
-    rewording: 'Shoulder to shoulder, everyone.',
-    improving: 'A little closer still, everyone.',
+  pose_close_gaps: (context) => ({
+    instruction: `${getGroupAddress(context)}, squeeze in a little closer.`,
+    rewording: 'Shoulder to shoulder, please.',
+    improving: 'A little closer still.',
     confirmation: CONFIRMATION,
   }),
   pose_eye_level: (context) => ({
     instruction: `Get down to eye level with ${getSubjectNames(context).whole}.`,
     rewording: 'Crouch, and hold the phone upright.',
     improving: 'A smidge lower.',
-    confirmation: 'That’s it. Eye to eye.',
+    confirmation: 'That’s it. A much better angle.',
   }),
 } satisfies TipTable
 

@@ -1,81 +1,67 @@
-import { isSelfie } from './subject-names'
+import type { Idea } from '../cues/idea-cues'
+import { formatSubjectClause, getGroupAddress, getSubjectNames, isSelfie } from './subject-names'
 import type { CueWording, TipContext, TipTable } from './types'
 
-export const STYLE_VARIANT_COUNT: StyleVariants['length'] = 4
-
-type StyleVariants = readonly [string, string, string, string]
-
-const PORTRAIT_TIPS = [
-  'Hold the phone level with their eyes.',
-  'A plain background makes a face stand out.',
-  'Get them talking for a natural smile.',
-  'Soft shade or window light flatters a face.',
-] as const
-const SELFIE_TIPS = [
-  'Hold the phone just above your eyes.',
-  'Look at the lens instead of the screen.',
-  'Face a window for soft, even light.',
-  'Drop your shoulders and breathe out.',
-] as const
-const GROUP_TIPS = [
-  'Count to three aloud, so nobody blinks.',
-  'Ask everyone to lean their heads in.',
-  'Put the tallest people at the back.',
-  'Shoot a few. Someone always blinks.',
-] as const
+/** A measured idea says what was seen and then what to try. */
+const IDEA_TEXTS: Record<Idea, string | ((context: TipContext) => string)> = {
+  half_shadowed_face: (context) =>
+    isSelfie(context)
+      ? 'Half your face is in shadow. Turn toward the light.'
+      : 'Half their face is in shadow. Turn them toward the light.',
+  heads_apart: (context) => `${getGroupAddress(context)}, lean your heads toward each other.`,
+  amber_cast: 'The colours are very warm. If that’s lamplight, try daylight.',
+  busy_background: (context) =>
+    `It’s busy around ${getSubjectNames(context).whole}. Look for a plainer background.`,
+  intrusion_left: 'Something pokes in from the left edge. Try leaving it out.',
+  intrusion_right: 'Something pokes in from the right edge. Try leaving it out.',
+  tall_subject: (context) =>
+    `A tall picture would suit ${getSubjectNames(context).whole}. Try turning the phone.`,
+  wide_subject: (context) =>
+    `A wide picture would suit ${getSubjectNames(context).whole}. Try turning the phone.`,
+  centered_subject: (context) =>
+    `${formatSubjectClause(context)} in the middle. Try one slightly off-centre too.`,
+  page_shadow: (context) =>
+    `Part of ${getSubjectNames(context).whole} is in shadow. Find more even light.`,
+  plain_sky: 'That’s a lot of plain sky. Try aiming a little lower.',
+  centered_horizon: 'The horizon cuts the picture in half. Aim higher or lower.',
+  empty_foreground: 'The foreground is bare. Include something nearby to add depth.',
+  wide_view: 'A wide picture would suit this horizon. Try turning the phone.',
+  gray_view: 'The view is mostly grey. Look for a spot of colour.',
+  dark_top: 'The top is mostly darkness. Try aiming a little lower.',
+  dark_bottom: 'The bottom is mostly darkness. Try aiming a little higher.',
+  low_phone: ({ lens }) =>
+    lens === 'front'
+      ? 'The phone is low. Hold it just above your eyes.'
+      : 'You’re shooting from below. Raise the phone to their eye level.',
+  high_phone: 'You’re shooting from above. Try getting down to their eye level.',
+  oblique_phone: (context) =>
+    `The phone is at a slant. Hold it flat above ${getSubjectNames(context).whole}.`,
+  handheld_in_dark: 'Small wobbles show in the dark. Rest the phone on something.',
+  count_aloud: 'Count to three aloud, so nobody blinks.',
+  prompt_smile: ({ lens }) =>
+    lens === 'front'
+      ? 'For another look, think of something funny as you shoot.'
+      : 'For another look, get them talking as you shoot.',
+  attract_attention: 'Make a funny noise as you shoot, for a curious look.',
+  check_legibility: 'After you shoot, check that the smallest details are readable.',
+  vary_height: 'Shoot one from higher up and one from lower down.',
+  vary_position: 'Shoot one from here and one from a step aside.',
+  check_edges: 'Look around the edges for anything distracting.',
+  shoot_several: 'Shoot a few, and keep the best one.',
+}
 
 export const STYLE_TIPS = {
-  style_person: defineStyleCue((context) => {
-    if (context.subjectLabel === 'group') return GROUP_TIPS
-    return isSelfie(context) ? SELFIE_TIPS : PORTRAIT_TIPS
-  }),
-  style_landscape: defineStyleCue(() => [
-    'Include something nearby to add depth.',
-    'Let a path or shoreline lead into the view.',
-    'Great sky? Give it most of the picture.',
-    'A person in the view shows its size.',
-  ]),
-  style_pet: defineStyleCue(({ subjectLabel }) => {
-    const name = subjectLabel === 'dog' || subjectLabel === 'cat' ? subjectLabel : 'pet'
-    return [
-      `Call your ${name}’s name just before you shoot.`,
-      `Show your ${name} a treat above the phone.`,
-      `Catch the light in your ${name}’s eyes.`,
-      `A funny noise perks up your ${name}’s ears.`,
-    ]
-  }),
-  style_food: defineStyleCue(() => [
-    'Flat dishes look best from straight above.',
-    'Window light from the side flatters food.',
-    'Clear away clutter around the plate.',
-    'Turn the plate so its best side shows.',
-  ]),
-  style_night: defineStyleCue(() => [
-    'Rest the phone on a wall or railing.',
-    'Look for lights reflected in water or glass.',
-    'Keep the nearest streetlight out of the picture.',
-    'At night, stay still a moment after shooting.',
-  ]),
-  style_document: defineStyleCue(() => [
-    'Hold the phone flat, straight above the page.',
-    'Keep your shadow off the page.',
-    'Smooth the page so every line is readable.',
-    'A dark surface makes the page stand out.',
-  ]),
-  style_other: defineStyleCue(({ subjectLabel }) => [
-    subjectLabel
-      ? 'A plain background makes your subject stand out.'
-      : 'Pick one thing to be the star of the picture.',
-    'Try a low angle for a bolder look.',
-    'Light from the side brings out texture.',
-    'Look around the edges for anything distracting.',
-  ]),
+  style_person: getIdeaWording,
+  style_landscape: getIdeaWording,
+  style_pet: getIdeaWording,
+  style_food: getIdeaWording,
+  style_night: getIdeaWording,
+  style_document: getIdeaWording,
+  style_other: getIdeaWording,
 } satisfies TipTable
 
-function defineStyleCue(
-  listVariants: (context: TipContext) => StyleVariants
-): (context: TipContext) => CueWording {
-  return (context) => ({
-    instruction: listVariants(context)[(context.variantIndex ?? 0) % STYLE_VARIANT_COUNT],
-  })
+/** A cue that only the server's reply raised has no `idea`. */
+function getIdeaWording(context: TipContext): CueWording {
+  const text = IDEA_TEXTS[context.idea ?? 'shoot_several']
+  return { instruction: typeof text === 'string' ? text : text(context) }
 }

@@ -34,3 +34,16 @@ export function getSubjectNames(context: TipContext): SubjectNames {
 export function isSelfie({ subjectLabel, lens }: TipContext): boolean {
   return subjectLabel === 'person' && lens === 'front'
 }
+
+/** The subject and its verb at the start of a sentence, as in "Your dog is". */
+export function formatSubjectClause(context: TipContext): string {
+  const name = context.subjectLabel ? getSubjectNames(context).whole : 'the picture'
+  if (name === 'them') return 'They’re'
+  if (name === 'you') return 'You’re'
+  return `${name[0].toUpperCase()}${name.slice(1)} ${name.startsWith('both') ? 'are' : 'is'}`
+}
+
+/** Opens a direction that is spoken to the people in a group. */
+export function getGroupAddress({ memberCount }: TipContext): string {
+  return memberCount === 2 ? 'Both of you' : 'Everyone'
+}

@@ -18,8 +18,6 @@ export interface TipScene {
 export interface TipContext extends TipScene, CueDetails {
   /** The control named by the cue's correction. */
   control: Correction['control'] | null
-  /** Any non-negative integer. It selects one of a style cue's texts. */
-  variantIndex?: number
 }
 
 /** A phase without a phrase gets the default in `selectPhrase`. */

@@ -35,17 +35,40 @@ describe('evaluatePoseCues', () => {
   })
 
   it.each([
-    ['together', 0.5, 0, []],
-    ['with one head turned', 0.5, 45, ['pose_look_at_camera']],
-    ['far apart', 0.8, 0, ['pose_close_gaps']],
-  ])('evaluates a group %s', (_name, secondX, yawDegrees, expectedCueIds) => {
+    ['with touching heads', 0.35, [0, 0], []],
+    ['with touching shoulders', 0.5, [0, 0], []],
+    ['with one head turned', 0.5, [0, 45], ['pose_look_at_camera']],
+    ['with a gap', 0.8, [0, 0], ['pose_close_gaps']],
+    ['with a gap, in which nobody faces the camera', 0.8, [-25, 25], []],
+  ])('evaluates a group %s', (_name, secondX, yawsDegrees, expectedCueIds) => {
+    const centersX = [0.25, secondX]
     const analysis = createScene('person', 'group', [0.1, 0.2, 0.95, 0.9], {
-      faces: [createFace(0.25, 0.3, 0.1), createFace(secondX, 0.3, 0.1, { yawDegrees })],
-      candidateSubjects: [0.25, secondX].map((x) => ({
+      faces: centersX.map((x, index) =>
+        createFace(x, 0.3, 0.1, { yawDegrees: yawsDegrees[index] })
+      ),
+      candidateSubjects: centersX.map((x) => ({
         label: 'person',
         box: createCenteredRect({ x, y: 0.55 }, 0.25, 0.7),
       })),
     })
     expect(listCueIds(evaluatePoseCues(createAnalysisContext(analysis)))).toEqual(expectedCueIds)
+  })
+
+  it.each([
+    ['low confidence', { ...createFace(0.5, 0.3, 0.2, { yawDegrees: 40 }), confidence: 0.5 }],
+    ['small height', createFace(0.5, 0.3, 0.06, { yawDegrees: 40 })],
+  ])('keeps a latched cue, but raises no new one, for a face of %s', (_name, face) => {
+    const context = createAnalysisContext({ ...createPortrait(), faces: [face] })
+    expect(evaluatePoseCues(context)).toEqual([])
+    const latchedCueIds = ['pose_turn_left'] as const
+    expect(listCueIds(evaluatePoseCues({ ...context, latchedCueIds }))).toEqual(latchedCueIds)
+  })
+
+  it.each([
+    [-50, ['pose_eye_level']],
+    [-20, []],
+  ])('evaluates a pet at pitchDegrees %i', (pitchDegrees, expectedCueIds) => {
+    const context = { ...createAnalysisContext({}), motion: { pitchDegrees } }
+    expect(listCueIds(evaluatePoseCues(context))).toEqual(expectedCueIds)
   })
 })

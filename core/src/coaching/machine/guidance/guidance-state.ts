@@ -1,7 +1,7 @@
 import type { CameraState } from '../../../camera/camera-state'
 import type { Cue, CueId, CuePhase, FaultCue } from '../../cue'
 import type { CueContext } from '../../rules/cue-context'
-import type { SceneType } from '../../scene-analysis'
+import type { SceneType, Subject } from '../../scene-analysis'
 
 /** Everything that guidance reads at one measurement. */
 export interface GuidanceInput {
@@ -113,7 +113,8 @@ export interface VerdictStage {
 }
 
 export type Verdict =
-  | { type: 'ready' | 'no_subject'; cue: Cue; serverText: string | null }
+  /** `subject` is kept, because a name that changed with a reply would be spoken again. */
+  | { type: 'ready' | 'no_subject'; cue: Cue; serverText: string | null; subject?: Subject | null }
   | { type: 'faulty'; faults: readonly FaultCue[] }
   | { type: 'unmeasured'; aspect: 'focus' | 'framing' }
   /** The device cannot tell whether a newer server's cue is a fault. */

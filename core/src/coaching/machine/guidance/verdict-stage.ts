@@ -1,6 +1,6 @@
 import { CUE_POLICIES, isFaultCue, type Cue } from '../../cue'
 import { getFocusStatus } from '../../rules/focus-rules'
-import { evaluateVerdictCue } from '../../rules/evaluate-cues'
+import { evaluateVerdictCue } from '../../rules/verdict-rule'
 import type { GuidanceInput, GuidanceState, Verdict, VerdictStage } from './guidance-state'
 import { findPendingCue, hasFreshReply, hasTransitionTimedOut } from './suppression'
 import {
@@ -41,7 +41,7 @@ export function advanceVerdictStage(
   input: GuidanceInput,
   stage: VerdictStage
 ): GuidanceState {
-  if (getVerdictKey(selectVerdict(previousState, input)) === getVerdictKey(stage.verdict)) {
+  if (isSameVerdict(selectVerdict(previousState, input), stage.verdict)) {
     return updateNote(previousState, input, { ...stage, contradictedAtMs: null })
   }
   const changedAtMs = stage.contradictedAtMs ?? input.timeMs
@@ -59,12 +59,12 @@ export function isRepeatedVerdict({ verdict, previousKeys }: VerdictStage): bool
 }
 
 /** `ready` requires that no fault is raised, suppressed or not, and that each was measurable. */
-function selectVerdict({ raisedCues }: GuidanceState, input: GuidanceInput): Verdict {
+function selectVerdict({ raisedCues, stage }: GuidanceState, input: GuidanceInput): Verdict {
   const { context, reply, sceneType } = input
   if (reply?.cueId === null && reply.text) return { type: 'unknown_cue', text: reply.text }
   const replyVerdictId = reply?.cueId === 'no_subject' ? 'no_subject' : 'capture_ready'
   const cue: Cue = context
-    ? evaluateVerdictCue(context)
+    ? evaluateVerdictCue(context, stage.type === 'verdict' ? getCue(stage.verdict) : undefined)
     : { id: replyVerdictId, errorMagnitude: 0, correction: null }
   const serverText = reply?.cueId === cue.id && reply.isCurrent ? reply.text : null
   if (cue.id === 'no_subject') return { type: 'no_subject', cue, serverText }
@@ -73,7 +73,19 @@ function selectVerdict({ raisedCues }: GuidanceState, input: GuidanceInput): Ver
   if (faults.length > 0) return { type: 'faulty', faults }
   if (context && getFocusStatus(context) !== 'sharp') return { type: 'unmeasured', aspect: 'focus' }
   if (!reply || !sceneType) return { type: 'unmeasured', aspect: 'framing' }
-  return { type: 'ready', cue, serverText }
+  return { type: 'ready', cue, serverText, subject: context?.subject }
+}
+
+/** A change of praise alone keeps the key, so it replaces the text without being spoken. */
+function isSameVerdict(first: Verdict, second: Verdict): boolean {
+  return (
+    getVerdictKey(first) === getVerdictKey(second) &&
+    getCue(first)?.praise === getCue(second)?.praise
+  )
+}
+
+function getCue(verdict: Verdict): Cue | undefined {
+  return 'cue' in verdict ? verdict.cue : undefined
 }
 
 function getVerdictKey(verdict: Verdict): string {

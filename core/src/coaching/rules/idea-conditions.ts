@@ -1,0 +1,130 @@
+import { getRectArea, getRectCenter } from '../../geometry/rect'
+import type { NormalizedRect } from '../../geometry/types'
+import type { MeasuredIdea } from '../cues/idea-cues'
+import { measureBackground, measurePlainBand } from '../metrics/background-traits'
+import { measureColorFractions } from '../metrics/color-fractions'
+import {
+  measureFaceUniformity,
+  measureLumaRange,
+  measurePageUniformity,
+} from '../metrics/light-distribution'
+import { measureDetailFraction } from '../metrics/region-detail'
+import { isEdgeIntrusion, measureLargestGap } from '../metrics/subject-layout'
+import { listSubjectFaces } from './body-geometry'
+import type { CueContext } from './cue-context'
+import { findFramedSubject, isSurroundExpendable } from './framed-subject'
+import { findHorizon } from './level-rule'
+import { listPosingFaces } from './pose-rules'
+
+const TOP_BAND = { x: 0, y: 0, width: 1, height: 0.35 }
+const BOTTOM_BAND = { ...TOP_BAND, y: 0.65 }
+
+/** Sizes and areas are fractions of the frame. A missing measurement is NaN, which fails. */
+export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => boolean> = {
+  half_shadowed_face: (context) =>
+    context.subject?.label === 'person' &&
+    listPosingFaces(context).some(
+      (face) => measureFaceUniformity(context.metrics.thumbnail, face) < 0.62
+    ),
+  heads_apart: (context) => {
+    const faces = listPosingFaces(context)
+    return faces.length === 2 && isBetween(measureLargestGap(faces.map(({ box }) => box)), 0.9, 3)
+  },
+  busy_background: (context) => {
+    // A wild animal's surroundings belong in its picture.
+    const box = context.subject?.label !== 'animal' && findDominantBox(context)
+    const background = box && measureBackground(context.metrics.thumbnail, box)
+    return !!background && background.detailFraction > 0.68 && background.edgeFraction > 0.4
+  },
+  intrusion_left: (context) => hasIntrusion(context, 'left'),
+  intrusion_right: (context) => hasIntrusion(context, 'right'),
+  amber_cast: ({ subject, metrics }) => {
+    const { lit, amber } = measureColorFractions(metrics.thumbnail)
+    return !!subject && lit > 0.5 && amber > 0.9 * lit
+  },
+  tall_subject: (context) => isElongated(context, 'height', 'width'),
+  wide_subject: (context) => isElongated(context, 'width', 'height'),
+  centered_subject: (context) => {
+    const box = findDominantBox(context)
+    return !!box && box.width < 0.45 && isBetween(getRectCenter(box).x, 0.45, 0.55)
+  },
+  page_shadow: ({ subject, metrics }) =>
+    subject?.label === 'document' && measurePageUniformity(metrics.thumbnail, subject.box) < 0.76,
+  plain_sky: ({ subject, metrics }) =>
+    !subject && isBetween(measurePlainBand(metrics.thumbnail, 'top'), 0.4, 0.9),
+  centered_horizon: (context) =>
+    !context.subject && isBetween(findHorizon(context)?.centerY, 0.46, 0.54),
+  empty_foreground: ({ subject, metrics }) =>
+    !subject && isBetween(measureDetailFraction(metrics.thumbnail, BOTTOM_BAND), 0, 0.09),
+  wide_view: (context) => {
+    const { width, height } = context.metrics.thumbnail
+    return !context.subject && width < height && findHorizon(context) !== null
+  },
+  gray_view: ({ metrics }) => {
+    const { lit, colored } = measureColorFractions(metrics.thumbnail)
+    return lit > 0.8 && colored < 0.01
+  },
+  dark_top: (context) => isOnlyBandDark(context, TOP_BAND, BOTTOM_BAND),
+  dark_bottom: (context) => isOnlyBandDark(context, BOTTOM_BAND, TOP_BAND),
+  low_phone: (context) => listSubjectFaces(context).length > 0 && getElevationDegrees(context) > 20,
+  high_phone: (context) =>
+    context.cameraState.lens === 'back' &&
+    (context.subject?.label === 'animal' || listSubjectFaces(context).length > 0) &&
+    isBetween(getElevationDegrees(context), -65, -28),
+  oblique_phone: (context) => {
+    const label = context.subject?.label
+    // Food looks good at a slant too, so only a near miss of the overhead view is corrected.
+    const maxDegrees = label === 'document' ? -25 : label === 'food' ? -60 : NaN
+    return isBetween(getElevationDegrees(context), -74, maxDegrees)
+  },
+  handheld_in_dark: ({ motion, metrics }) =>
+    !!motion &&
+    motion.angularSpeedRadPerS > 0.02 &&
+    measureLumaRange(metrics.thumbnail).median < 70,
+}
+
+/** Elevation of the active lens: -90 points at the ground. */
+export function getElevationDegrees({ motion, cameraState }: CueContext): number {
+  return (motion?.pitchDegrees ?? NaN) * (cameraState.lens === 'back' ? 1 : -1)
+}
+
+/** The subject's box, unless its surroundings may be a sight or the rest of the subject. */
+function findDominantBox(context: CueContext): NormalizedRect | null {
+  const { subject, sceneAnalysis } = context
+  const framed = (sceneAnalysis?.sceneryScore ?? 0) < 0.15 && findFramedSubject(context)
+  if (!subject || !framed || (subject.label === 'object' && subject.confidence < 0.65)) return null
+  return getRectArea(subject.box) > 0.12 && isSurroundExpendable(context, framed)
+    ? framed.extent
+    : null
+}
+
+/** Against a busy background, one more cut object is not noticed. */
+function hasIntrusion(context: CueContext, edge: 'left' | 'right'): boolean {
+  const { sceneAnalysis, metrics } = context
+  const subjectBox = findDominantBox(context)
+  return (
+    !!subjectBox &&
+    !!sceneAnalysis?.candidateSubjects.some(({ box }) => isEdgeIntrusion(box, subjectBox, edge)) &&
+    isBetween(measureBackground(metrics.thumbnail, subjectBox)?.detailFraction, 0, 0.68)
+  )
+}
+
+/** Whether the subject spans the frame's short side and leaves most of its long side unused. */
+function isElongated(
+  context: CueContext,
+  along: 'width' | 'height',
+  across: typeof along
+): boolean {
+  const { thumbnail } = context.metrics
+  const box = isBetween(thumbnail[across] / thumbnail[along], 1.2, 1.6) && findDominantBox(context)
+  return !!box && box[along] > 0.75 && box[across] < 0.4
+}
+
+function isOnlyBandDark({ subject, metrics }: CueContext, ...bands: NormalizedRect[]): boolean {
+  const [band, oppositeBand] = bands.map((region) => measureLumaRange(metrics.thumbnail, region))
+  return !subject && band.high < 25 && oppositeBand.high > 75
+}
+
+function isBetween(value: number | null | undefined, minimum: number, maximum: number): boolean {
+  return typeof value === 'number' && value >= minimum && value <= maximum
+}
