@@ -6,7 +6,6 @@ import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { NormalizedRect } from '@smidge/core/geometry/types'
 import type { FramePipeline } from '../src/analysis/frame-pipeline'
 import { encodeFrame, loadPhoto } from '../src/analysis/image/photo-frame'
-import { measureCpuTime } from './cpu-time'
 
 /** Includes formats that sharp cannot decode, so that they are reported instead of skipped. */
 const IMAGE_EXTENSION_PATTERN = /\.(jpe?g|jfif|png|webp|gif|tiff?|avif|hei[cf]|bmp|jxl|dng)$/i
@@ -19,7 +18,7 @@ interface ImageAnalysis {
   cpuMs: number
 }
 
-export type ImageReport = { relativePath: string } & (ImageAnalysis | { error: string })
+type ImageReport = { relativePath: string } & (ImageAnalysis | { error: string })
 
 /** Yields one report for each image under `imageDirectory`, in path order. */
 export async function* generateImageReports(
@@ -44,4 +43,14 @@ async function analyzeImageFile(pipeline: FramePipeline, filePath: string): Prom
   const { sceneType, sceneAnalysis, tip } = result.response
   const subjectBox = sceneAnalysis.subject?.box ?? null
   return { sceneType, subjectBox, cueIds: result.cues.map(({ id }) => id), tip, cpuMs }
+}
+
+/** CPU time of all the process's threads, so it includes decoding on the libuv pool. */
+export async function measureCpuTime<Result>(
+  operation: () => Promise<Result>
+): Promise<{ result: Result; cpuMs: number }> {
+  const startUsage = process.cpuUsage()
+  const result = await operation()
+  const { user, system } = process.cpuUsage(startUsage)
+  return { result, cpuMs: (user + system) / 1000 }
 }

@@ -8,7 +8,7 @@ import { createRandomBytes, getRandomNumber } from './random-bytes'
 
 export type Range = readonly [minimum: number, maximum: number]
 
-export interface Augmentation {
+interface Augmentation {
   isMirrored?: boolean
   /** Width over height of the crop. The default is the photo's own. */
   aspect?: number
@@ -20,7 +20,7 @@ export interface Augmentation {
   noiseAmplitude?: Range
 }
 
-/** Published photos are edited and well exposed. A beginner's preview frames are neither. */
+/** These add the exposure errors, blur and noise of preview frames, which published photos lack. */
 export const AUGMENTATIONS: readonly Augmentation[] = [
   {},
   { isMirrored: true, aspect: 3 / 4, gainEv: [-3, -1.5], saturation: [0.7, 1] },

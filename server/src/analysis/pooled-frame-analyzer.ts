@@ -12,7 +12,7 @@ import {
 import { encodeFrame } from './image/photo-frame'
 import { importOnnxRuntime } from './models/onnx-model'
 
-/** About a second of work. A frame that waited longer would describe a view that has changed. */
+/** Bounds the queueing delay to under a second, after which a frame's analysis would be stale. */
 export const MAX_PENDING_FRAMES_PER_WORKER = 16
 const READINESS_POLL_INTERVAL_MS = 25
 

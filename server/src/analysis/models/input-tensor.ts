@@ -54,7 +54,7 @@ export function createInputTensor(
     let x = center.x * image.width - 0.5 + offsetX * cosine - offsetY * sine
     let y = center.y * image.height - 0.5 + offsetX * sine + offsetY * cosine
     for (let index = row * width; index < (row + 1) * width; index++) {
-      const sample = samplePixel(pixels, image, x, y)
+      const sample = samplePixel(pixels, image, (256 * x) | 0, (256 * y) | 0)
       red.plane[index] = ((sample & 0xff) - red.mean) * red.scale
       green.plane[index] = (((sample >> 8) & 0xff) - green.mean) * green.scale
       blue.plane[index] = ((sample >> 16) - blue.mean) * blue.scale
@@ -80,19 +80,19 @@ export function mapRegionPoint(region: NormalizedRect, x: number, y: number): No
   return { x: region.x + x * region.width, y: region.y + y * region.height }
 }
 
-/** Returns the bilinear sample at pixel coordinates `x` and `y`, as a little-endian RGB word. */
+/** The bilinear sample as a little-endian RGB word. `x` and `y` are integers in 1/256 px. */
 function samplePixel(pixels: DataView, { width, height }: PixelSize, x: number, y: number): number {
-  if (x < -0.5 || y < -0.5 || x >= width - 0.5 || y >= height - 0.5) return 0
-  const fixedX = x < 0 ? 0 : (x * 256) | 0
-  const fixedY = y < 0 ? 0 : (y * 256) | 0
-  const offset = 4 * ((fixedY >> 8) * width + (fixedX >> 8))
-  const rightStride = x < width - 1 ? 4 : 0
-  const lowerOffset = y < height - 1 ? offset + 4 * width : offset
+  if (x < -128 || y < -128 || x >= 256 * width - 128 || y >= 256 * height - 128) return 0
+  const clampedX = Math.max(0, x)
+  const clampedY = Math.max(0, y)
+  const offset = 4 * ((clampedY >> 8) * width + (clampedX >> 8))
+  const rightStride = clampedX >> 8 < width - 1 ? 4 : 0
+  const lowerOffset = clampedY >> 8 < height - 1 ? offset + 4 * width : offset
   const upperRight = pixels.getInt32(offset + rightStride, true)
   const lowerRight = pixels.getInt32(lowerOffset + rightStride, true)
-  const upper = blendPixels(pixels.getInt32(offset, true), upperRight, fixedX & 0xff)
-  const lower = blendPixels(pixels.getInt32(lowerOffset, true), lowerRight, fixedX & 0xff)
-  return blendPixels(upper, lower, fixedY & 0xff)
+  const upper = blendPixels(pixels.getInt32(offset, true), upperRight, clampedX & 0xff)
+  const lower = blendPixels(pixels.getInt32(lowerOffset, true), lowerRight, clampedX & 0xff)
+  return blendPixels(upper, lower, clampedY & 0xff)
 }
 
 /** `weight` is the share of `second` in 1/256. Red and blue blend in the halves of one word. */

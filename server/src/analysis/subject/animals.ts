@@ -17,7 +17,7 @@ const ANIMAL_LIKE_LABELS: string[] = ['dog', 'cat', 'teddy bear', ...NON_PET_ANI
 const MIN_ANIMAL_PROBABILITY = { animalLike: 0.55, other: 0.8 }
 const MIN_PET_PROBABILITY = 0.52
 const MIN_NAMING_PROBABILITY = 0.7
-const MIN_NAMING_MARGIN = { dog: 0.33, cat: 0.22 }
+const MIN_NAMING_MARGIN = { dog: 0.4, cat: 0.22 }
 /** NanoDet often mislabels a distant pet. From this `pet` probability, any label is classified. */
 const MIN_MISLABELED_PET_PROBABILITY = 0.04
 /** The smallest box that the classifiers were trained on. */
