@@ -40,7 +40,7 @@ export const subjectSchema = z.object({
 })
 
 /** All angles are 0 for an upright head that faces the camera. Directions are the frame's. */
-export const headAnglesSchema = z.object({
+const headAnglesSchema = z.object({
   /** Positive when the nose points to the frame's left: the subject's right unless mirrored. */
   yawDegrees: z.number(),
   /** Positive when the chin is raised. */
@@ -49,7 +49,7 @@ export const headAnglesSchema = z.object({
   rollDegrees: z.number(),
 })
 
-export const faceSchema = z.object({
+const faceSchema = z.object({
   box: normalizedRectSchema,
   confidence: z.number(),
   /** Null when the face is too small to measure, and after the third face of a group. */
@@ -80,10 +80,10 @@ export const KEYPOINT_NAMES = [
 /** Below this confidence a keypoint is occluded or outside the frame, and its position is noise. */
 export const MIN_KEYPOINT_CONFIDENCE = 0.3
 
-export const keypointSchema = normalizedPointSchema.extend({ confidence: z.number() })
-export const bodyKeypointsSchema = z.record(z.enum(KEYPOINT_NAMES), keypointSchema)
+const keypointSchema = normalizedPointSchema.extend({ confidence: z.number() })
+const bodyKeypointsSchema = z.record(z.enum(KEYPOINT_NAMES), keypointSchema)
 
-export const horizonSchema = z.object({
+const horizonSchema = z.object({
   /** Measured in pixel space. Positive when the line is rotated clockwise: its right end is lower. */
   angleDegrees: z.number(),
   /** Where the line crosses the frame's vertical center line, as a fraction from the top. */

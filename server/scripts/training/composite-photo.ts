@@ -6,7 +6,7 @@ import { openImage } from '../../src/analysis/image/photo-frame'
 import { augmentPhoto, type Range } from './augment-photo'
 import { getRandomNumber } from './random-bytes'
 
-/** `self` is the labelled photo. A scene type is a random training photo of that type. */
+/** `self` is the labeled photo. A scene type is a random training photo of that type. */
 type LayerSource = 'self' | SceneType
 
 interface Layer {

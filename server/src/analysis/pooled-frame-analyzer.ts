@@ -16,7 +16,7 @@ import { importOnnxRuntime } from './models/onnx-model'
 export const MAX_PENDING_FRAMES_PER_WORKER = 16
 const READINESS_POLL_INTERVAL_MS = 25
 
-export interface PooledFrameAnalyzerOptions {
+interface PooledFrameAnalyzerOptions {
   workerCount: number
   /** The absolute path of a module that Node can load and that runs `analysis-worker.ts`. */
   workerPath: string

@@ -1,7 +1,7 @@
 import type { SubjectLabel } from '../scene-analysis'
 import type { TipContext } from './types'
 
-export interface SubjectNames {
+interface SubjectNames {
   /** The whole subject, as the object of a sentence. */
   whole: string
   /** The part that the user is asked to tap. */
