@@ -1,25 +1,21 @@
-import type { CaptureMode, Lens } from '@smidge/core/camera/camera-state'
+import type { Lens } from '@smidge/core/camera/camera-state'
 import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
 import { createValidatedSession } from '@/adapters/camera/validated-session'
-import type { CameraSession, CameraSessionViewProps, CameraStill } from '@/lib/services/camera'
+import type { CameraSession, CameraSessionViewProps } from '@/lib/services/camera'
 import { cameraSimulatorStore, getScene } from './camera-simulator-store'
 import { CLIP_LONG_EDGE_PX, createClipRecorder, type ClipFrame } from './clip-recorder'
 import { applyFocusPoint } from './optics/lens-response'
 import { DEFAULT_LENS_CONTROLS, LENS_CAPABILITIES } from './optics/optics-state'
 import { startPreviewFeed } from './preview-feed'
-import { encodeStill, STILL_SCALE_BY_MODE } from './still-encoder'
+import { captureSimulatedStill, renderStill } from './simulated-still'
 import { createWorkerRenderer } from './worker-renderer'
 
 /** Twice a coaching frame, so that the GL downscale averages whole pixels. */
 const PREVIEW_LONG_EDGE_PX = 1024
-/** The sample photos hold no more detail than this, so a larger still is upscaled from it. */
-const MAX_OPTICS_LONG_EDGE_PX = 2048
 /** Nothing moves in a photo, so a clip drifts sideways as a handheld phone does. */
 const CLIP_DRIFT_PER_MS = 0.00002
 
-// Stills have their own worker, so that the preview keeps running while one renders.
 const renderPreview = createWorkerRenderer()
-const renderStill = createWorkerRenderer()
 
 /** Reports a session once its first frame exists. Returns the function that ends the session. */
 export function startSimulatedSession(options: CameraSessionViewProps): () => void {
@@ -58,7 +54,7 @@ function createSession(lens: Lens, signal: AbortSignal, getFrame: () => ImageDat
   return {
     lens,
     capabilities: LENS_CAPABILITIES[lens],
-    livePhotoRecorder: createClipRecorder(lens, signal, sampleClipFrame, captureStill),
+    livePhotoRecorder: createClipRecorder(lens, signal, sampleClipFrame, captureSimulatedStill),
     async openTexture(_glView, gl) {
       let uploadedFrame = getFrame()
       const sensorTexture = createSensorTexture(gl, uploadedFrame, uploadedFrame)
@@ -81,19 +77,8 @@ function createSession(lens: Lens, signal: AbortSignal, getFrame: () => ImageDat
         applyFocusPoint(getScene(source), state, sensorPoint, performance.now(), 'sensor')
       )
     },
-    captureStill,
+    captureStill: captureSimulatedStill,
   }
-}
-
-async function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
-  const state = cameraSimulatorStore.getState()
-  const longEdgePx = Math.round(state.sensorLongEdgePx * STILL_SCALE_BY_MODE[captureMode])
-  const image = await renderStill(
-    state,
-    performance.now(),
-    Math.min(longEdgePx, MAX_OPTICS_LONG_EDGE_PX)
-  )
-  return encodeStill(image, captureMode, { longEdgePx, exposureBiasEv: state.exposureBiasEv })
 }
 
 function sampleClipFrame(): ClipFrame {

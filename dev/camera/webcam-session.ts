@@ -3,7 +3,7 @@ import type { PixelSize } from '@smidge/core/geometry/types'
 import { createSensorTexture, uploadTexture } from '@/adapters/camera/sensor-texture'
 import type { CameraSession, CameraStill } from '@/lib/services/camera'
 import { CLIP_LONG_EDGE_PX, createClipRecorder, type ClipFrame } from './clip-recorder'
-import { encodeStill, STILL_SCALE_BY_MODE } from './still-encoder'
+import { createBlobStill, encodeStill, STILL_SCALE_BY_MODE } from './simulated-still'
 
 const WEBCAM_CAPABILITIES: CameraCapabilities = {
   minZoomFactor: 1,
@@ -32,7 +32,8 @@ export function createWebcamSession(
   function captureStill(captureMode: CaptureMode): Promise<CameraStill> {
     const canvas = createCanvas(videoSize, STILL_SCALE_BY_MODE[captureMode])
     const context = drawZoomed(video, canvas, currentZoomFactor).getContext('2d')!
-    return encodeStill(context.getImageData(0, 0, canvas.width, canvas.height), captureMode)
+    const image = context.getImageData(0, 0, canvas.width, canvas.height)
+    return encodeStill(image, captureMode, 0).then(createBlobStill)
   }
 
   function sampleClipFrame(): ClipFrame {

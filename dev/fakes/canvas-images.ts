@@ -1,15 +1,10 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ImageEdit } from '@/lib/services/image-processor'
 
-export function encodeImageData(
-  imageData: ImageData,
-  quality: number,
-  outputSize?: PixelSize
-): Promise<Blob> {
+export function encodeImageData(imageData: ImageData, quality: number): Promise<Blob> {
   const context = createCanvasContext(imageData)
   context.putImageData(imageData, 0, 0)
-  const { canvas } = outputSize ? scaleCanvas(context.canvas, outputSize) : context
-  return canvas.convertToBlob({ type: 'image/jpeg', quality })
+  return context.canvas.convertToBlob({ type: 'image/jpeg', quality })
 }
 
 export function drawEditedImage(
@@ -38,7 +33,7 @@ export function scaleCanvas(
   size: PixelSize
 ): OffscreenCanvasRenderingContext2D {
   const context = createCanvasContext(size)
-  context.imageSmoothingQuality = size.width < canvas.width ? 'medium' : 'low'
+  context.imageSmoothingQuality = 'medium'
   context.drawImage(canvas, 0, 0, size.width, size.height)
   return context
 }

@@ -1,5 +1,6 @@
 import * as indexedDb from 'idb-keyval'
 import { TEMPORARY_DIRECTORY, type PhotoFileStore } from '@/lib/services/photos'
+import { EXPOSURE_MIME_TYPE, renderExposureFile } from '../camera/simulated-still'
 import { createDevStore } from '../state/dev-store'
 import { createSamplePhotoFiles, type FakeFile } from './sample-photo-files'
 
@@ -43,10 +44,12 @@ export const fakePhotoFileStore: PhotoFileStore = {
   async readFile(path) {
     const file = fileByPath.get(path)
     if (!file) throw new Error(`ENOENT: cannot read ${path}`)
+    if (file.blob.type === EXPOSURE_MIME_TYPE) file.blob = await renderExposureFile(file.blob)
     return new Uint8Array(await file.blob.arrayBuffer())
   },
   hasFile: async (path) => fileByPath.has(path),
   async deleteFile(path) {
+    if (!fileByPath.has(path)) return
     await indexedDb.del(path, fileTable)
     fileByPath.delete(path)
     revokeFileUri(path)

@@ -78,9 +78,9 @@ async function loadRenderRequest(
   if (stillRotationDegrees === null) return null
   const { id, lens, aspect } = metadata
   const stillPath = getStillPath(id, stillRotationDegrees)
-  const uri = photoFileStore.getFileUri(stillPath)
   const jpegBytes = await photoFileStore.readFile(stillPath)
   const size = readImageSize(jpegBytes)
+  const uri = photoFileStore.getFileUri(stillPath)
   const framing = capture && { ...capture, lens, aspect, stillRotationDegrees }
   return size && { uri, jpegBytes, size, metadata, framing, renderLivePair }
 }

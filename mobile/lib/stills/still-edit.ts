@@ -61,7 +61,7 @@ export function limitSize(size: PixelSize, maxLongEdgePx: number): PixelSize {
   return scaleSize(size, getReduction(size, maxLongEdgePx))
 }
 
-export function rotateSize({ width, height }: PixelSize, rotationDegrees: number): PixelSize {
+function rotateSize({ width, height }: PixelSize, rotationDegrees: number): PixelSize {
   return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width }
 }
 
@@ -69,6 +69,6 @@ function getReduction({ width, height }: PixelSize, maxLongEdgePx: number): numb
   return Math.min(1, maxLongEdgePx / Math.max(width, height))
 }
 
-export function scaleSize({ width, height }: PixelSize, scale: number): PixelSize {
+function scaleSize({ width, height }: PixelSize, scale: number): PixelSize {
   return { width: Math.round(width * scale), height: Math.round(height * scale) }
 }

@@ -110,11 +110,25 @@ async function uploadImage(
   const maxRowCount = Math.floor(MAX_UPLOAD_BYTES / (width * 4))
   gl.bindTexture(gl.TEXTURE_2D, texture)
   gl.texStorage2D(gl.TEXTURE_2D, 1, gl.RGBA8, width, height)
+  const getRowCount = (y: number): number => Math.min(maxRowCount, height - y)
+  let pixels = await image.readRows(0, getRowCount(0))
   for (let y = 0; y < height; y += maxRowCount) {
-    const rowCount = Math.min(maxRowCount, height - y)
-    const pixels = await image.readRows(y, rowCount)
+    const nextY = y + maxRowCount
+    // The next rows are read while these are copied.
+    const nextPixels = nextY < height ? image.readRows(nextY, getRowCount(nextY)) : pixels
     gl.bindTexture(gl.TEXTURE_2D, texture)
-    gl.texSubImage2D(gl.TEXTURE_2D, 0, 0, y, width, rowCount, gl.RGBA, gl.UNSIGNED_BYTE, pixels)
+    gl.texSubImage2D(
+      gl.TEXTURE_2D,
+      0,
+      0,
+      y,
+      width,
+      getRowCount(y),
+      gl.RGBA,
+      gl.UNSIGNED_BYTE,
+      pixels
+    )
     gl.endFrameEXP()
+    pixels = await nextPixels
   }
 }
