@@ -3,7 +3,8 @@ import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { clampNumber } from '@smidge/core/math'
 import { createFramePipeline } from '../src/analysis/frame-pipeline'
-import { loadPhoto } from '../src/analysis/image/photo-frame'
+import { decodeFrame } from '../src/analysis/image/decode-frame'
+import { encodeFrame, loadPhoto } from '../src/analysis/image/photo-frame'
 import { SOURCE_ANALYZER_PATHS } from '../src/analysis/source-paths'
 import { exitWithError, resolveDirectoryArgument } from './command-line'
 import { readManifest } from './dataset-manifest'
@@ -44,7 +45,7 @@ async function createDatasetSamples(): Promise<ExposureSample[]> {
   const datasetSamples: ExposureSample[] = []
   for (const entry of entries) {
     const photo = await loadPhoto(path.join(datasetDirectory, entry.file))
-    const analysis = await pipeline.analyzeScene(photo)
+    const analysis = await pipeline.analyzeScene(await decodeFrame(await encodeFrame(photo)))
     datasetSamples.push(...(await createExposureSamples(entry, photo, analysis)))
   }
   await pipeline.close()

@@ -66,6 +66,9 @@ export function selectCueContext(state: CoachState): CueContext | null {
     cameraState,
     motion,
     latchedCueIds: listLatchedCueIds(state.guidance),
+    shownCueIds: state.guidance.cueRecords
+      .filter(({ startedAtMs }) => startedAtMs >= state.scene.start.timeMs)
+      .map(({ cue }) => cue.id),
     tipHistory: state.tipHistory.map(({ cue }) => cue),
     isTipRequested: state.guidance.isTipRequested,
   }

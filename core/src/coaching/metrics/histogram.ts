@@ -3,7 +3,7 @@ import { getPixelBounds } from './patch'
 
 export const LEVEL_COUNT = 256
 /** Levels above this one have lost their detail. */
-export const CLIPPING_LEVEL = 250
+const CLIPPING_LEVEL = 250
 /** JPEG ringing and noise spread clipped pixels over the levels above this one. */
 const NEAR_WHITE_LEVEL = 245
 
@@ -46,6 +46,10 @@ export function getFractionAbove(histogram: Histogram, level: number): number {
 /** Fraction of samples strictly below `level`, an integer in [1, 255]. */
 export function getFractionBelow(histogram: Histogram, level: number): number {
   return histogram.cumulativeCounts[level - 1] / histogram.sampleCount
+}
+
+export function getClippedFraction(histogram: Histogram): number {
+  return getFractionAbove(histogram, CLIPPING_LEVEL)
 }
 
 export function getNearWhiteFraction(histogram: Histogram): number {

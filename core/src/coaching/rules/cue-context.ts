@@ -26,6 +26,8 @@ export interface CueContext {
   motion: MotionState | null
   /** Cues that were shown and have stayed raised. A rule applies its exit threshold to these. */
   latchedCueIds: readonly CueId[]
+  /** The cues that have been shown and have ended in this scene. Absent on the server. */
+  shownCueIds?: readonly CueId[]
   /** The style and verdict cues shown since launch, oldest first. Absent on the server. */
   tipHistory?: readonly Cue[]
   /** Whether the user has asked for a tip in this session. Absent on the server. */

@@ -1,7 +1,7 @@
 import type { CameraState } from '../../camera/camera-state'
 import { clampNumber } from '../../math'
 import type { Correction, Cue } from '../cue'
-import { CLIPPING_LEVEL, getFractionAbove, getFractionBelow } from '../metrics/histogram'
+import { getClippedFraction, getFractionBelow } from '../metrics/histogram'
 import type { CueContext } from './cue-context'
 import { selectThreshold } from './hysteresis'
 
@@ -23,7 +23,7 @@ export function evaluateClippingCues({
     {
       id: 'overexposure',
       errorMagnitude:
-        getFractionAbove(luma, CLIPPING_LEVEL) -
+        getClippedFraction(luma) -
         MAX_CLIPPED_FRACTION[selectThreshold(latchedCueIds, 'overexposure', 'bright_background')],
       correction: createExposureCorrection(cameraState, -CLIPPING_CORRECTION_EV),
     },

@@ -3,6 +3,7 @@ import { clampNumber } from '../../math'
 import type { Cue, CueId } from '../cue'
 import {
   getHighlightErrorEv,
+  getSubjectWeight,
   hasIsolatedLight,
   predictBrightenedMetrics,
   type ExposureMetrics,
@@ -22,17 +23,17 @@ const MAX_OCCLUDED_LEVEL = { entry: 32, exit: 40 }
 const MAX_NOISE_SIGMA = { entry: 4, exit: 3 }
 /** Metering renders snow and sand at about this level. */
 const MIN_DULL_MEDIAN_LEVEL = 118
-/** Level of the brightest twentieth of the surround. */
-const MIN_BACKLIGHT_LEVEL = 200
+/** Level of the brightest twentieth of the surround. A pale wall stays below it. */
+const MIN_BACKLIGHT_LEVEL = 228
 /**
  * Levels of the subject's brightest tenth, which lit dark skin and black fur also exceed. Below
  * `dark` it has no detail to spare, and from `lit` it is out of shadow.
  */
 const SUBJECT_HIGHLIGHT_LEVELS = { dark: 45, lit: 120 }
-/** How much of a positive error is put down to the background once the user exposed for the subject. */
+/** The part of a positive error that is ignored after the user has exposed for the subject. */
 const BACKGROUND_TOLERANCE_EV = 0.8
 
-/** At most one fault, and a remark for each clipping check whose direction the fault does not share. */
+/** At most one fault, and a background cue for each clipping check in another direction. */
 export function evaluateExposureCues(context: CueContext): Cue[] {
   const clippingCues = evaluateClippingCues(context)
   const { metrics, subject } = context
@@ -58,7 +59,11 @@ export function evaluateExposureCues(context: CueContext): Cue[] {
 
 function evaluateExposureError(context: CueContext): Cue | null {
   const { subject, cameraState, latchedCueIds } = context
-  const errorEv = getActionableErrorEv(context)
+  const measuredErrorEv = getFaceBoundedErrorEv(context.metrics, context)
+  const errorEv = (measuredErrorEv < 0 ? limitDarkErrorEv : limitBrightErrorEv)(
+    measuredErrorEv,
+    context
+  )
   const id = errorEv > 0 ? 'overexposure' : selectDarkCueId(context)
   const changeEv = -errorEv - (errorEv < 0 ? HIGHLIGHT_MARGIN_EV : 0)
   const correction =
@@ -78,49 +83,58 @@ function evaluateExposureError(context: CueContext): Cue | null {
   }
 }
 
-/** `exposureErrorEv`, moved toward 0 where acting on it would undo a correction or lose the subject. */
-function getActionableErrorEv(context: CueContext): number {
+/** Negative `errorEv`, reduced where brightening would undo a correction or is no longer needed. */
+function limitDarkErrorEv(errorEv: number, context: CueContext): number {
   const { metrics, subject, cameraState } = context
-  const errorEv = Math.max(metrics.exposureErrorEv, getFaceErrorEv(metrics, context))
   const biasEv = cameraState.exposureBiasEv
-  if (errorEv < -MAX_ERROR_EV.exit && biasEv < 0) {
+  if (biasEv < 0 && errorEv < -MAX_ERROR_EV.exit) {
     // Burnt-out areas that only turned gray look underexposed, but would burn out again.
-    const unbiasedMetrics = predictBrightenedMetrics(metrics, subject, -biasEv)
-    const unbiasedErrorEv = Math.max(
-      unbiasedMetrics.exposureErrorEv,
-      getFaceErrorEv(unbiasedMetrics, context)
-    )
-    return clampNumber(unbiasedErrorEv + biasEv, errorEv, 0)
+    const gainEv = HIGHLIGHT_MARGIN_EV - biasEv
+    const unbiasedMetrics = predictBrightenedMetrics(metrics, subject, gainEv)
+    return clampNumber(getFaceBoundedErrorEv(unbiasedMetrics, context) - gainEv, errorEv, 0)
   }
-  if (!subject) return errorEv
-  const highlightEv = getQuantileEv(metrics.subjectTone.maxChannel, 0.9)
-  const isMetered =
-    cameraState.capabilities.supportsMeteringPoint && isSubjectTapped(context, 'box')
-  const isCompensated = hasLightBehind(context) && (biasEv > 0 || isMetered)
-  if (errorEv < 0) {
-    const shadowErrorEv = highlightEv - getLevelEv(SUBJECT_HIGHLIGHT_LEVELS.lit)
-    return isCompensated ? clampNumber(shadowErrorEv, errorEv, 0) : errorEv
-  }
-  // A tap may have been for focus, and a bright ground shows that the whole frame is too bright.
-  const isGroundBright = getQuantile(metrics.groundLevels, 0.75) >= MIN_BACKLIGHT_LEVEL
-  const toleranceEv = isCompensated && (biasEv > 0 || !isGroundBright) ? BACKGROUND_TOLERANCE_EV : 0
-  const maxDimmingEv = highlightEv - getLevelEv(SUBJECT_HIGHLIGHT_LEVELS.dark)
-  return Math.max(
-    0,
-    Math.min(errorEv - toleranceEv, maxDimmingEv),
-    getFaceErrorEv(metrics, context)
-  )
+  // The exit condition of `backlight`: the user has acted, and the subject is out of shadow.
+  if (!hasLightBehind(context) || (biasEv <= 0 && !isSubjectMetered(context))) return errorEv
+  return clampNumber(getSubjectMarginEv(context, SUBJECT_HIGHLIGHT_LEVELS.lit), errorEv, 0)
 }
 
-/** A lower bound. Without a detected face, `focusBox` may hold the sky behind a silhouette. */
-function getFaceErrorEv(
-  { subjectTone }: ExposureMetrics,
+/** Positive `errorEv`, reduced where dimming would give up the subject for its background. */
+function limitBrightErrorEv(errorEv: number, context: CueContext): number {
+  const { metrics, subject, cameraState, shownCueIds } = context
+  const isBodyUnclipped = getHighlightErrorEv(metrics.bodyTone) < 0
+  const isDeliberate =
+    cameraState.exposureBiasEv > 0 || (isSubjectMetered(context) && isBodyUnclipped)
+  const limitsEv = [errorEv - (isDeliberate ? BACKGROUND_TOLERANCE_EV : 0)]
+  if (!subject) return Math.max(0, ...limitsEv)
+  if (shownCueIds?.includes('backlight')) limitsEv.push(0)
+  if (getSubjectWeight(subject) === 1)
+    limitsEv.push(getSubjectMarginEv(context, SUBJECT_HIGHLIGHT_LEVELS.dark))
+  const subjectExcessEv = getHighlightErrorEv(metrics.subjectTone)
+  return clampNumber(Math.max(Math.min(...limitsEv), subjectExcessEv), 0, errorEv)
+}
+
+/** Without a detected face, the highlights in `focusBox` may be the sky behind a silhouette. */
+function getFaceBoundedErrorEv(
+  { exposureErrorEv, subjectTone }: ExposureMetrics,
   { subject, sceneAnalysis }: CueContext
 ): number {
   const isFace =
     subject &&
     sceneAnalysis?.faces.some(({ box }) => containsPoint(subject.focusBox, getRectCenter(box)))
-  return isFace ? getHighlightErrorEv(subjectTone) : -Infinity
+  return isFace ? Math.max(exposureErrorEv, getHighlightErrorEv(subjectTone)) : exposureErrorEv
+}
+
+function getSubjectMarginEv({ metrics }: CueContext, level: number): number {
+  return getQuantileEv(metrics.subjectTone.maxChannel, 0.9) - getLevelEv(level)
+}
+
+function isSubjectMetered(context: CueContext): boolean {
+  const { subject, cameraState } = context
+  return (
+    subject !== null &&
+    cameraState.capabilities.supportsMeteringPoint &&
+    isSubjectTapped(context, 'box')
+  )
 }
 
 /** A latched cue keeps its id, because following it brightens the surround too. */

@@ -28,10 +28,7 @@ function findFault(context) {
   return evaluateExposureCues(context).find(({ id }) => !id.endsWith('_background'))
 }
 
-/** A third of `food-citrus` clips in red, so its own exposure is no reference. */
-const SCENE_IDS = SAMPLE_SCENE_IDS.filter((sceneId) => sceneId !== 'food-citrus')
-
-describe.each(SCENE_IDS)('brightness of %s', (sceneId) => {
+describe.each(SAMPLE_SCENE_IDS)('brightness of %s', (sceneId) => {
   let renderer
   beforeAll(async () => {
     renderer = await loadRenderer(sceneId)

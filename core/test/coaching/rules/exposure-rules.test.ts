@@ -249,6 +249,18 @@ describe('backlight', () => {
     expect(listCueIds(renderFrame(pattern, { gainEv }), overrides)).toEqual(['bright_background'])
   })
 
+  it.each([
+    [2, 'bright_background'],
+    [6, 'overexposure'],
+  ])('is followed at %i EV by %s, according to whether the face clips', (gainEv, expectedCueId) => {
+    const context = createFrameContext(renderFrame(pattern, { gainEv }), {
+      ...PORTRAIT,
+      shownCueIds: ['backlight'],
+    })
+    context.metrics.exposureErrorEv = 2
+    expect(evaluateExposureCues(context)).toMatchObject([{ id: expectedCueId }])
+  })
+
   it('is worded as dark shadows when no subject is detected', () => {
     expect(evaluateFrame(frame)[0]).toMatchObject({
       id: 'underexposure',
