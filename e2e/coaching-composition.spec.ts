@@ -10,7 +10,10 @@ import {
 } from './support/coaching'
 import { expect, test } from './support/fixtures'
 
-test('levels a landscape, gives an idea for a page, then frames and directs a portrait', async ({ app, page }) => {
+test('levels a landscape, gives an idea for a page, then frames and directs a portrait', async ({
+  app,
+  page,
+}) => {
   await openScene(app, 'landscape-horizon', { rollDegrees: 9 })
   await startCoaching(app)
   await expect(getBanner(page)).toContainText('Lift the phone’s right side')
@@ -38,4 +41,10 @@ test('levels a landscape, gives an idea for a page, then frames and directs a po
   await expect(getSceneChip(page)).toHaveText('Person')
   await app.setDevState('camera', createSceneState('pet-dog'))
   await expect(getSceneChip(page)).toBeHidden()
+})
+
+test('asks to tilt or move back for a person without a head', async ({ app, page }) => {
+  await openScene(app, 'person-full-body', { distanceFactor: 0.55, offsetUp: -0.17 })
+  await startCoaching(app)
+  await expect(getBanner(page)).toHaveText(/^Framing(Tilt the phone up|Move back).* to fit/)
 })

@@ -7,7 +7,7 @@ const TRUNCATION_MARGIN = 0.015
  * Assumed size of the hidden part at a truncated side, as a fraction of the visible size. One cut
  * is usually an error of aim, and several mean that the subject is much larger than the frame.
  */
-const HIDDEN_SIZE_FRACTION = { oneEdge: 0.3, severalEdges: 0.55 }
+const HIDDEN_SIZE_FRACTION = { oneEdge: 0.15, severalEdges: 0.55 }
 
 /**
  * Extends `box` past each frame edge that truncates it. `knownExtent`, from an earlier and

@@ -1,10 +1,4 @@
-import {
-  containsPoint,
-  expandRect,
-  getBoundingRect,
-  getRectCenter,
-  intersectRects,
-} from '../../geometry/rect'
+import { containsPoint, getBoundingRect, getRectCenter, intersectRects } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
 import {
   isAnimalLabel,
@@ -12,14 +6,16 @@ import {
   type Face,
   type Keypoint,
   type KeypointName,
+  type Subject,
   type SubjectLabel,
 } from '../scene-analysis'
 import type { CueContext } from './cue-context'
 
-/** Hair and ears beyond a `focusBox`, as fractions of its size. */
-const HEAD_PADDING = { side: 0.1, top: 0.3 }
-/** A close-up may crop hair or ears, if the face is this tall and its center this far down. */
-const CLOSE_UP_FACE = { minHeight: 0.35, minCenterY: 0.25, margin: 0.005 }
+/** Hair, ears and chin beyond a `focusBox`, as fractions of its size. A close-up may crop them. */
+const HEAD_PADDING = { side: 0.1, top: 0.3, bottom: 0.03 }
+const CLOSE_UP_PADDING = { side: 0.01, top: 0.01, bottom: 0.01 }
+const CLOSE_UP_FACE = { minHeight: 0.35, minCenterY: 0.25 }
+const MAX_HEAD_AREA_RATIO = 0.9
 /** The pose model puts a keypoint that is outside the frame on its edge. */
 const MAX_VISIBLE_KEYPOINT_Y = 0.93
 
@@ -37,8 +33,8 @@ export function listSubjectFaces({ subject, subjectExtent, sceneAnalysis }: CueC
 }
 
 /**
- * Bounds the heads of a living subject, with their estimated hidden parts. Where no head was found,
- * `focusBox` reaches the edge that cuts the body, so that cut counts as a cut head.
+ * Bounds the heads of a living subject, with their estimated hidden parts. Where a person's or a
+ * pet's was not found, `focusBox` reaches the edge that cuts the body, which counts as a cut head.
  */
 export function findHeadBox(context: CueContext): NormalizedRect | null {
   const { subject, subjectExtent: extent, sceneAnalysis } = context
@@ -49,8 +45,10 @@ export function findHeadBox(context: CueContext): NormalizedRect | null {
   const members = (sceneAnalysis?.candidateSubjects ?? [])
     .filter(({ label, box }) => isSameKind(label) && containsPoint(extent, getRectCenter(box)))
     .slice(0, memberCount > 1 ? memberCount : 0)
-  const headBoxes = [subject, ...members].map(({ focusBox }) => padFaceBox(focusBox))
-  return intersectRects(getBoundingRect(headBoxes), extent)
+  const headBoxes = [subject, ...members]
+    .filter((member) => hasLocatedHead(member) || (member === subject && member.label !== 'animal'))
+    .map(({ focusBox }) => padFaceBox(focusBox))
+  return headBoxes.length > 0 ? intersectRects(getBoundingRect(headBoxes), extent) : null
 }
 
 /** A portrait may end anywhere above the knees. Below them, the feet belong in the frame. */
@@ -69,15 +67,17 @@ export function findKeypoint(
   return keypoint && keypoint.confidence >= minConfidence ? keypoint : null
 }
 
-function padFaceBox(faceBox: NormalizedRect): NormalizedRect {
-  const { x, y, width, height } = faceBox
-  if (height > CLOSE_UP_FACE.minHeight && y + height / 2 > CLOSE_UP_FACE.minCenterY) {
-    return expandRect(faceBox, CLOSE_UP_FACE.margin)
-  }
+function hasLocatedHead({ box, focusBox }: Subject): boolean {
+  return focusBox.width * focusBox.height < MAX_HEAD_AREA_RATIO * box.width * box.height
+}
+
+function padFaceBox({ x, y, width, height }: NormalizedRect): NormalizedRect {
+  const isCloseUp = height > CLOSE_UP_FACE.minHeight && y + height / 2 > CLOSE_UP_FACE.minCenterY
+  const { side, top, bottom } = isCloseUp ? CLOSE_UP_PADDING : HEAD_PADDING
   return {
-    x: x - HEAD_PADDING.side * width,
-    y: y - HEAD_PADDING.top * height,
-    width: (1 + 2 * HEAD_PADDING.side) * width,
-    height: (1 + HEAD_PADDING.top) * height,
+    x: x - side * width,
+    y: y - top * height,
+    width: (1 + 2 * side) * width,
+    height: (1 + top + bottom) * height,
   }
 }

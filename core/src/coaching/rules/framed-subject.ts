@@ -18,12 +18,12 @@ import { isWideView, isZoomed } from './framing-targets'
 
 /** Distances and sizes are fractions of the frame. */
 const MAX_COMPANION_DISTANCE = 0.05
-const MAX_AIM_ERROR = 0.08
+const MAX_AIM_ERROR = 0.05
 const MAX_CENTERED_OFFSET = 0.13
 const MAX_PASSERBY_SIZE = 0.18
-const MAX_SHOULDER_TO_FACE_RATIO = 3
 /** Limits of `sceneryScore`. Placing a subject off center is itself evidence of a view. */
 const MIN_VIEW_SCORE = { centered: 0.85, offCenter: 0.3 }
+const CERTAIN_CONFIDENCE = 0.65
 
 /** What the zoom and framing rules keep in the picture. The boxes extend past a cutting edge. */
 export interface FramedSubject {
@@ -34,7 +34,7 @@ export interface FramedSubject {
   protectedBox: NormalizedRect
   /** Bounds every head. Null for an inanimate subject. */
   headBox: NormalizedRect | null
-  /** Whether the bodies leave the bottom of the frame above the knees. */
+  /** Whether the bottom edge cuts people above their knees, or an animal whose top is whole. */
   isPortrait: boolean
 }
 
@@ -48,16 +48,14 @@ export function findFramedSubject(context: CueContext): FramedSubject | null {
   const isLensZoomed = isZoomed(context.cameraState, 'exit')
   if (isTabletopLabel(label) && countCutEdges(extent) >= 3 && !isLensZoomed) return null
   const headBox = findHeadBox(context)
-  const isPortrait =
-    isPeopleLabel(label) && getFrameMargins(extent).bottom < 0 && !isFullLength(context)
-  if (!isPortrait || !headBox) return { label, extent, protectedBox: extent, headBox, isPortrait }
+  const isUpperBody = isPeopleLabel(label) ? !isFullLength(context) : extent.y >= 0
+  const isPortrait = !!headBox && isUpperBody && getFrameMargins(extent).bottom < 0
+  if (!isPortrait) return { label, extent, protectedBox: extent, headBox, isPortrait }
 
-  // Shoulders may leave a portrait, as may the arm that holds the phone. Zoom must not cut limbs.
-  const hasSpreadLimbs = subject.box.width > MAX_SHOULDER_TO_FACE_RATIO * subject.focusBox.width
-  const isWidthProtected =
-    label === 'group' || (hasSpreadLimbs && isLensZoomed && context.cameraState.lens === 'back')
-  const { x, width } = isWidthProtected ? extent : { ...getRectCenter(subject.box), width: 0 }
-  const protectedBox = getBoundingRect([headBox, { ...headBox, x, width }])
+  // One person's arms may leave the frame. The body's center is kept for someone who leans.
+  const { x, width } = label === 'person' ? { ...getRectCenter(subject.box), width: 0 } : extent
+  const y = extent.y < 0 ? headBox.y : extent.y
+  const protectedBox = getBoundingRect([headBox, { x, y, width, height: 0 }])
   return { label, extent, protectedBox, headBox, isPortrait }
 }
 
@@ -69,12 +67,17 @@ export function isInView(context: CueContext, subject: FramedSubject): boolean {
   return isWideView(context.sceneType) || sceneryScore >= MIN_VIEW_SCORE.offCenter
 }
 
-/** Detail around a pet or a centered subject is clutter. Beside any other, it may be the point. */
+/**
+ * Detail around a pet or a centered subject is clutter. Beside any other it may be a sight. A busy
+ * room always has some object at its center, so more `detail` requires a higher `confidence`.
+ */
 export function isSurroundExpendable(context: CueContext, subject: FramedSubject): boolean {
+  const { label, extent } = subject
   if (isInView(context, subject)) return false
-  if (isPetLabel(subject.label) || isCentered(subject)) return true
-  const detail = measureDetailFraction(context.metrics.thumbnail, FULL_FRAME_RECT, subject.extent)
-  return (detail ?? 0) < DETAIL_FRACTION.minBusy
+  const detail = measureDetailFraction(context.metrics.thumbnail, FULL_FRAME_RECT, extent) ?? 0
+  if (detail < DETAIL_FRACTION.minBusy || isPetLabel(label)) return true
+  const minConfidence = label === 'object' ? Math.min(detail, CERTAIN_CONFIDENCE) : 0
+  return isCentered(subject) && (context.subject?.confidence ?? 0) >= minConfidence
 }
 
 function isTabletopLabel(label: SubjectLabel): boolean {

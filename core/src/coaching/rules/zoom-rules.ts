@@ -2,7 +2,7 @@ import type { CameraState } from '../../camera/camera-state'
 import { getFrameMargins } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
-import { estimateSubjectExtent, getSubjectSize } from '../subject-extent'
+import { countCutEdges, estimateSubjectExtent, getSubjectSize } from '../subject-extent'
 import type { CueContext } from './cue-context'
 import { findFramedSubject, isSurroundExpendable, type FramedSubject } from './framed-subject'
 import { evaluateFramingCues } from './framing-rules'
@@ -10,22 +10,21 @@ import { getTargetSizes, getWidestZoomFactor, isWideView, isZoomed } from './fra
 import { selectThreshold } from './hysteresis'
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
-const TARGET_MARGIN = { zoomIn: 0.08, zoomOut: 0.11 }
+const TARGET_MARGIN = 0.08
 /** Ratios of the predicted zoom factor to the current one. */
 const ZOOM_IN_GAIN = { entry: 1.25, exit: 1.2 }
 /** A smaller subject that zoom would cut off or degrade is worth walking toward. */
 const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.26, exit: 0.3 }
-/** The box of a subject that overflows the frame can end this far inside it. */
-const CUT_OFF_MARGIN = { entry: 0.03, exit: 0.05 }
+const CUT_OFF_MARGIN = { entry: 0, exit: 0.03 }
+const MIN_HEADSHOT_WIDTH = 0.3
 const MIN_DOMINANT_SIZE = 0.8
 /** Ratios of the zoom factor to the largest optical one. An imprecise pinch stays under `entry`. */
 const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 2.5 }
 
 export function evaluateZoomCues(context: CueContext): Cue[] {
   const subject = findFramedSubject(context)
-  const wideningCues = [evaluateZoomOut(context, subject), evaluateExcessiveZoom(context)]
-  const cues =
-    wideningCues.some(Boolean) || !subject ? wideningCues : [evaluateZoomIn(context, subject)]
+  const cues = [evaluateZoomOut(context, subject), evaluateExcessiveZoom(context)]
+  if (subject && !cues.some(Boolean)) cues.push(evaluateZoomIn(context, subject))
   return cues.filter((cue) => cue !== null)
 }
 
@@ -39,12 +38,16 @@ function evaluateZoomOut(context: CueContext, subject: FramedSubject | null): Cu
   const isAimPreferred = isFrontLens && threshold === 'entry'
   if (isAimPreferred && evaluateFramingCues(context).some((cue) => cue.isSubjectCutOff)) return null
 
-  // The cue continues until the whole subject fits, which is impossible at arm's length.
   const protectedBox = subject?.protectedBox ?? extent
+  // The whole body cannot fit at arm's length.
   const targetBox = isFrontLens ? protectedBox : extent
-  const margin = getSmallestMargin(threshold === 'entry' ? protectedBox : targetBox)
+  // A portrait may be cut at the bottom, and only a headshot at the sides too.
+  const isHeadshot =
+    subject?.label === 'person' && (subject.headBox?.width ?? 0) >= MIN_HEADSHOT_WIDTH
+  const isCropAllowed = threshold === 'entry' && (isHeadshot || countCutEdges(extent) < 2)
+  const margin = getSmallestMargin(isCropAllowed ? protectedBox : targetBox)
   if (margin >= CUT_OFF_MARGIN[threshold]) return null
-  const gain = getFittingGain(targetBox, TARGET_MARGIN.zoomOut)
+  const gain = getFittingGain(targetBox)
   const zoomFactor = Math.max(getWidestZoomFactor(cameraState), cameraState.zoomFactor * gain)
   return createZoomCue('zoom_out', zoomFactor, cameraState)
 }
@@ -62,12 +65,12 @@ function evaluateZoomIn(context: CueContext, subject: FramedSubject): Cue | null
   const threshold = selectThreshold(latchedCueIds, 'zoom_in')
   const { minSize, targetSize } = getTargetSizes(subject.label)
   const size = getSubjectSize(subject.extent)
-  if (threshold === 'entry' && (size >= minSize || !isSurroundExpendable(context, subject)))
-    return null
+  const isTooSmall = size < minSize && isSurroundExpendable(context, subject)
+  if (threshold === 'entry' && !isTooSmall) return null
 
   const gain = Math.min(
     targetSize / size,
-    getFittingGain(subject.extent, TARGET_MARGIN.zoomIn),
+    getFittingGain(subject.extent),
     getMaxClearZoomFactor(cameraState) / cameraState.zoomFactor
   )
   if (gain >= ZOOM_IN_GAIN[threshold]) {
@@ -89,8 +92,8 @@ function getSmallestMargin(rect: NormalizedRect): number {
 }
 
 /** Zoom scales about the center, so the side of `rect` nearest to an edge limits the gain. */
-function getFittingGain(rect: NormalizedRect, targetMargin: number): number {
-  return (0.5 - targetMargin) / (0.5 - getSmallestMargin(rect))
+function getFittingGain(rect: NormalizedRect): number {
+  return (0.5 - TARGET_MARGIN) / (0.5 - getSmallestMargin(rect))
 }
 
 function getMaxClearZoomFactor({ capabilities }: CameraState): number {

@@ -16,8 +16,9 @@ const WIDEN_PHRASES = {
 export const ZOOM_TIPS = {
   zoom_out: (context) => {
     const { whole } = getSubjectNames(context)
-    const purpose =
-      context.subjectLabel === 'person' ? `to fit ${whole} in the picture` : `so ${whole} fits`
+    const { subjectLabel, memberCount } = context
+    const isPronoun = subjectLabel === 'person' || (subjectLabel === 'group' && memberCount === 2)
+    const purpose = isPronoun ? `to fit ${whole} in the picture` : `so ${whole} fits`
     return {
       ...WIDEN_PHRASES,
       instruction: `Pinch in ${purpose}.`,
@@ -27,7 +28,7 @@ export const ZOOM_TIPS = {
       faultName: 'cut off',
       screenReader: {
         ...WIDEN_PHRASES.screenReader,
-        instruction: `Turn the Zoom control down ${purpose}.`,
+        instruction: `Turn the Zoom control down ${isPronoun ? `to fit ${whole} in` : purpose}.`,
         chained: `That’s it. Now turn Zoom down ${purpose}.`,
       },
     }

@@ -45,6 +45,7 @@ describe('evaluateFramingCues', () => {
     ['a dog above a detailed floor', { ...HIGH_DOG, backdrop: 'detailed' }, []],
     ['a dog whose head is cut off', createScene('pet', 'dog', [0.3, 0, 0.7, 0.8]), ['tilt_up']],
     ['a dog cut off at head and paws', createScene('pet', 'dog', [0.2, 0, 0.8, 1]), ['move_back']],
+    ['an animal whose head is not located', createScene('other', 'animal', [0, 0.1, 1, 0.9]), []],
     ['a dish cut off', createScene('food', 'food', [0.2, 0, 0.8, 0.6]), ['tilt_up']],
     ['a table full of dishes', createScene('food', 'food', [0, 0, 1, 0.7]), []],
     [
@@ -77,7 +78,11 @@ describe('evaluateFramingCues', () => {
     ['a face at the right edge', createPortrait({}, 0.85, 0.3), ['move_right']],
     ['a head cut off', createPortrait({}, 0.5, 0.1), ['tilt_up']],
     ['a head cut off in a view', { ...createPortrait({}, 0.5, 0.1), ...VIEW }, ['tilt_up']],
-    ['a chin cut off in a view', { ...createPortrait({}, 0.5, 0.95), ...VIEW }, ['tilt_down']],
+    [
+      'a chin cut off in a view',
+      createScene('person', 'person', [0.35, 0.8, 0.65, 1], { head: [0.4, 0.85, 0.6, 1], ...VIEW }),
+      ['tilt_down'],
+    ],
     ['an ear cut off in a view', { ...createPortrait({}, 0.92), ...VIEW }, ['move_right']],
     [
       'a torso without a face',

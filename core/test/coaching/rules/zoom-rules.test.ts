@@ -33,10 +33,12 @@ describe('evaluateZoomCues', () => {
     ['a distant dog', createSubject('dog', 0.2), 1, ['zoom_in']],
     ['a page at a size that suits a dog', createSubject('document', 0.46), 1, ['zoom_in']],
     ['a small dog that zooming would cut off', createSubject('dog', 0.3, 0.8), 1, []],
-    ['an off-centre object in a room', createSubject('object', 0.15, 0.3), 1, []],
+    ['an off-center object in a room', createSubject('object', 0.15, 0.3), 1, []],
     ['a group that is cut off while zoomed', createSubject('group', 0.7), 2, ['zoom_out']],
     ['a group that is cut off at 1×', createSubject('group', 1.1), 1, []],
     ['a portrait that ends at the chest', createSubject('person', 0.7, 0.5, 0.6), 1.5, []],
+    ['a dog that ends at the chest', createSubject('dog', 0.5, 0.5, 0.65), 1.5, []],
+    ['a distant dog at 6×', createSubject('dog', 0.03), 6, ['zoom_excessive']],
     ['a well-framed dog at 4×', createSubject('dog', 0.13), 4, []],
     ['a well-framed dog at 6×', createSubject('dog', 0.1), 6, ['zoom_excessive']],
     ['a distant dog at the limit of clear zoom', createSubject('dog', 0.1), 3, []],
@@ -48,6 +50,18 @@ describe('evaluateZoomCues', () => {
     const cues = evaluateZoomCues(createContext(createSubject('dog', 0.1, 0.9), 1))
     expect(cues).toMatchObject([{ id: 'zoom_in', correction: null }])
   })
+
+  it.each([
+    [0.55, 'plain', ['zoom_in']],
+    [0.55, 'detailed', []],
+    [0.9, 'detailed', ['zoom_in']],
+  ])(
+    'evaluates an object of confidence %d on a %s backdrop',
+    (confidence, backdrop, expectedCueIds) => {
+      const subject = { ...createSubject('object', 0.25), confidence }
+      expect(listZoomCueIds(createFramingContext({ subject, backdrop }))).toEqual(expectedCueIds)
+    }
+  )
 
   it('protects outstretched arms, except in a selfie', () => {
     const { focusBox } = createSubject('person', 0.3)
