@@ -81,6 +81,8 @@ export const CUE_PHASES = [
   'chained',
   // The instruction was ignored.
   'rewording',
+  // A tap on a doubtful target had no effect, so the user chooses the point.
+  'retargeting',
   // Progress while the target is still far.
   'continuing',
   'improving',

@@ -25,7 +25,7 @@ export function reduceFrameResult(state: CoachState, event: CoachEvent): CoachTr
     const isInView = isSameView(viewpoint, selectViewpoint(state))
     session.consecutiveFailureCount = 0
     session.receivedTipCount += isInView ? 1 : 0
-    const scene = isInView ? applyReply(state.scene, result.response, viewpoint) : state.scene
+    const scene = isInView ? applyReply(state, result.response, viewpoint) : state.scene
     return { state: { ...state, session, scene } }
   }
   if (result?.reason === 'session_closed') return endSession(state, 'failed', 'interrupted')

@@ -75,7 +75,7 @@ function selectGuidanceInput(state: CoachState): GuidanceInput {
     movedAtMs: Math.max(tracking.pannedAtMs, tracking.replacedAtMs),
     sceneStartedAtMs: scene.start.timeMs,
     sceneType: scene.typeFilter?.confidence ? scene.typeFilter.sceneType : null,
-    isExtentKnown: scene.subjectTrack?.isExtentKnown ?? false,
+    isExtentKnown: Boolean(scene.subjectTrack?.wholeView),
     reply: selectSceneReply(state),
     isConnectionWeak: selectIsConnectionWeak(state),
   }

@@ -39,11 +39,15 @@ export function reduceScene(state: CoachState, event: CoachEvent): CoachState {
 }
 
 /** `viewpoint` is that of the frame that `reply` answers. */
-export function applyReply(scene: SceneState, reply: FrameReply, viewpoint: Viewpoint): SceneState {
+export function applyReply(state: CoachState, reply: FrameReply, viewpoint: Viewpoint): SceneState {
+  const { scene, guidance } = state
   const analysis = reply.sceneAnalysis
   const isContinued = isSceneObserved(scene)
   const previousTrack = isContinued || scene.subjectTrack?.isTapped ? scene.subjectTrack : null
-  const previousFilter = isContinued ? scene.typeFilter : null
+  // A reply to the corrected picture overrules the replies to the faulty one.
+  const isCorrected = guidance.changedAtMs > (scene.observation?.viewpoint.timeMs ?? Infinity)
+  const isOverruled = !isContinued || (isCorrected && analysis.sceneConfidence > 0)
+  const previousFilter = isOverruled ? null : scene.typeFilter
   const typeFilter = filterSceneType(previousFilter, analysis)
   const isSceneTypeChangePending = typeFilter.pendingSceneType !== null
   const track = updateSubjectTrack(previousTrack, analysis, viewpoint, isSceneTypeChangePending)

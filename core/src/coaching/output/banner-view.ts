@@ -77,6 +77,7 @@ const BANNER_PHASES: Record<CuePhase, BannerPhase> = {
   instruction: 'active',
   chained: 'active',
   rewording: 'active',
+  retargeting: 'active',
   wrongDirection: 'active',
   improving: 'improving',
   continuing: 'improving',
@@ -144,7 +145,9 @@ function getCueView(state: CoachState, stage: CueStage): BannerView {
   return {
     ...createCueView(cue.id, BANNER_PHASES[phase], text),
     ...(isConfirming && confirmedCue && { label: getCueLabel(confirmedCue.id), phase: 'resolved' }),
-    correction: cue.correction,
+    // A screen reader intercepts taps, which leaves Fix it as the only way to focus.
+    correction:
+      phase !== 'retargeting' || state.device.isScreenReaderEnabled ? cue.correction : null,
     guide: cue.guide ?? null,
   }
 }

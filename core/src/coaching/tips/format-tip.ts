@@ -78,6 +78,9 @@ export function selectPhrase(
   const ownPhrases = { ...standardPhrases, ...(isScreenReaderEnabled && screenReader) }
   const phrases: CuePhrases = {
     chained: `That’s it. ${ownPhrases.instruction}`,
+    retargeting: isScreenReaderEnabled
+      ? 'Still blurry. Aim at your subject and use Fix it.'
+      : 'Still blurry. Tap right on what you want sharp.',
     continuing: 'Keep going.',
     improving: 'A smidge more.',
     finishing: 'Almost there. A smidge more.',

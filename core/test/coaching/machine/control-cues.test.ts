@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { MAX_RECURRENCE_COUNT } from '../../../src/coaching/machine/guidance/suppression'
+import { createSubject } from '../../fixtures/scene-fixtures'
 import { BLURRED, DARK, DISTANT, startCoach, UNRECOGNIZED_SCENE } from './coach-harness'
 
 const TOO_CLOSE = { distanceFactor: 0.7, minFocusDistanceFactor: 1 }
@@ -117,6 +118,17 @@ describe('a control that cannot clear its cue', () => {
       { phase: 'unresolved', text: 'Still blurry. Shoot if you need to.' },
     ])
     expect(coach.listEffects('play_haptic')).toEqual([])
+  })
+
+  it('lets the user choose the point after an ineffective tap on a doubtful subject', () => {
+    const analysisOverrides = { subject: createSubject('object', 0.2, 0.5, 0.85) }
+    const coach = startCoach({ ...BLURRED, ...DISTANT }, { analysisOverrides })
+    coach.followMarker(1_500)
+    const text = 'Still blurry. Tap right on what you want sharp.'
+    expect(coach.banner).toMatchObject({ text, correction: null })
+    coach.analysisOverrides = {}
+    coach.tapPreview({ x: 0.5, y: 0.5 }, 1_000)
+    expect(coach.banners[2].text).toMatch(/^That’s it/)
   })
 
   it('follows an ineffective tap on a near subject with min_focus_distance, never zoom_in', () => {

@@ -76,7 +76,7 @@ describe('a level cue', () => {
 
   it('is not confirmed when pitchDegrees makes the roll undefined', () => {
     const coach = startCoach({ rollDegrees: 9 })
-    const motion = { ...coach.state.device.motion, pitchDegrees: -60 }
+    const motion = { ...coach.state.device.motion, pitchDegrees: 60 }
     for (let tickIndex = 0; tickIndex < 4; tickIndex++) {
       coach.timeMs += 125
       coach.dispatchEvent({ type: 'motion_changed', motion })

@@ -117,11 +117,11 @@ describe('subject tracking', () => {
     expect(labels).toEqual(['dog', 'dog', 'cat'])
   })
 
-  it('keeps the extent of a subject that zooming has cut off', () => {
+  it.each([1.5, 3])('keeps the extent of a subject whose box is truncated at %f×', (zoomFactor) => {
     const coach = startWithAnalysis({ subject: createSubject('dog') })
-    coach.changeOptics({ zoomFactor: 3 })
+    coach.changeOptics({ zoomFactor })
     receiveReply(coach, { subject: createSubject('dog', 1) })
-    expect(coach.state.scene.subjectTrack.extent.width).toBeCloseTo(1.8)
+    expect(coach.state.scene.subjectTrack.extent.width).toBeCloseTo(0.6 * zoomFactor)
   })
 
   it('measures speedPerS from a shift of the box, but not from a resize or a pan', () => {

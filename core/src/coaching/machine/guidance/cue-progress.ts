@@ -120,6 +120,7 @@ function hasNewReply({ reply }: GuidanceInput, { progress }: CueStage): boolean 
 }
 
 function isTargetTapped(input: GuidanceInput, stage: CueStage, { correction }: Cue): boolean {
+  if (stage.phase === 'retargeting') return input.tappedAtMs >= stage.progress.atMs
   const { focusPoint } = input.cameraState
   return (
     correction?.control === 'focus' &&

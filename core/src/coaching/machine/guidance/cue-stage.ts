@@ -24,6 +24,9 @@ import {
   TRANSITION_TIMEOUT_MS,
 } from './timing'
 
+/** Below this confidence, a blurred frame's subject is often not the user's. */
+const MIN_CONFIDENCE = 0.7
+
 export function startCueStage(
   state: GuidanceState,
   input: GuidanceInput,
@@ -110,7 +113,7 @@ function advanceClearedCue(
 
   const next = findPendingCue({ ...state, stage }, input)
   if (next?.isDue && next.cue.correction) return startCueStage(state, input, next.cue, stage.cue)
-  const mayChain = next ? next.cue.correction !== null : needsReply && !input.sceneType
+  const mayChain = next ? next.cue.correction !== null : needsReply && stage.tappedAtMs !== null
   return mayChain && canWait ? pendingState : startOutcomeStage(state, stage, 'confirmation')
 }
 
@@ -137,12 +140,16 @@ function abandonControl(
 ): GuidanceState {
   const state = endCueStage(previousState, input, stage, 'ineffective')
   const { escalationCueId } = CUE_POLICIES[stage.cue.id]
-  const alternativeCue = escalationCueId
-    ? { ...stage.cue, id: escalationCueId, correction: null }
-    : findPendingCue(state, input, (cue) => isSameFamily(cue, stage.cue))?.cue
-  return alternativeCue
-    ? startCueStage(state, input, alternativeCue)
-    : startOutcomeStage(state, stage, 'ineffective')
+  if (escalationCueId) {
+    return startCueStage(state, input, { ...stage.cue, id: escalationCueId, correction: null })
+  }
+  if (findPendingCue(state, input, (cue) => isSameFamily(cue, stage.cue))) return state
+  const { label = 'object', confidence = 0 } = input.context?.subject ?? {}
+  const isTargetDoubtful = label === 'object' || label === 'group' || confidence < MIN_CONFIDENCE
+  if (stage.tappedAtMs === null || stage.phase === 'retargeting' || !isTargetDoubtful) {
+    return startOutcomeStage(state, stage, 'ineffective')
+  }
+  return { ...previousState, stage: restartInPhase(input, stage, 'retargeting') }
 }
 
 function preemptCue(
@@ -170,10 +177,13 @@ function applyInactivityTimeout(
   const { role, isBlocking } = CUE_POLICIES[stage.cue.id]
   const timeoutMs = INACTIVITY_TIMEOUT_MS[role === 'fault' ? role : 'suggestion']
   const isInactive = stage.tappedAtMs === null && input.timeMs - stage.progress.atMs >= timeoutMs
-  const isIgnored = isInactive && stage.phase === 'rewording' && !isBlocking
+  const isIgnored = isInactive && ['rewording', 'retargeting'].includes(stage.phase) && !isBlocking
   if (isIgnored) return endCueStage(state, input, stage, 'dismissed')
-  const progress = { ...stage.progress, atMs: input.timeMs }
-  return { ...state, stage: isInactive ? { ...stage, phase: 'rewording', progress } : stage }
+  return { ...state, stage: isInactive ? restartInPhase(input, stage, 'rewording') : stage }
+}
+
+function restartInPhase(input: GuidanceInput, stage: CueStage, phase: CueStage['phase']): CueStage {
+  return { ...stage, phase, tappedAtMs: null, progress: { ...stage.progress, atMs: input.timeMs } }
 }
 
 function endCueStage(

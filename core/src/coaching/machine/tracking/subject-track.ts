@@ -25,8 +25,8 @@ export interface SubjectTrack {
   isTapped: boolean
   subject: Subject
   extent: NormalizedRect
-  /** Whether `extent` comes from a frame that showed the whole subject. */
-  isExtentKnown: boolean
+  /** The last frame that showed the whole subject. While it is null, `extent` is an estimate. */
+  wholeView: Viewpoint | null
   viewpoint: Viewpoint
   speedPerS: number
   missCount: number
@@ -55,17 +55,24 @@ export function updateSubjectTrack(
     return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
   }
 
-  const previousLabel = track.subject.label
-  const isSamePet = isPetLabel(previousLabel) && isPetLabel(subject.label)
-  if (subject.label !== previousLabel && !isSamePet) {
-    return createTrack(track.isTapped, subject, viewpoint)
-  }
-  // One reply that is unsure of the species does not rename a pet, which would repeat the tip.
-  const label = subject.label === 'pet' ? previousLabel : subject.label
+  const { wholeView, subject: previous } = track
+  const nextTrack = createTrack(track.isTapped, subject, viewpoint)
+  // Zoom does not change a still subject, so a box that it truncates says less than the whole one.
+  const isOnlyZoomed =
+    wholeView !== null &&
+    viewpoint.scale.x > wholeView.scale.x &&
+    viewpoint.tracking.subjectMovedAtMs <= wholeView.timeMs &&
+    getIntersectionOverUnion(previousExtent, subject.box) >= MIN_MATCH_OVERLAP
+  if (isOnlyZoomed && !nextTrack.wholeView)
+    return { ...nextTrack, wholeView, extent: previousExtent }
+  const isSamePet = isPetLabel(previous.label) && isPetLabel(subject.label)
+  if (subject.label !== previous.label && !isSamePet) return nextTrack
   return {
-    ...createTrack(track.isTapped, { ...subject, label }, viewpoint),
-    extent: estimateSubjectExtent(subject.box, track.isExtentKnown ? previousExtent : null),
-    isExtentKnown: track.isExtentKnown || !isTruncated(subject.box),
+    ...nextTrack,
+    // One reply that is unsure of the species does not rename a pet, which would repeat the tip.
+    subject: subject.label === 'pet' ? { ...subject, label: previous.label } : subject,
+    extent: estimateSubjectExtent(subject.box, wholeView && previousExtent),
+    wholeView: nextTrack.wholeView ?? wholeView,
     speedPerS: estimateSpeed(track, subject.box, viewpoint),
   }
 }
@@ -108,8 +115,8 @@ export function selectTappedTrack(
 
 function createTrack(isTapped: boolean, subject: Subject, viewpoint: Viewpoint): SubjectTrack {
   const extent = estimateSubjectExtent(subject.box)
-  const isExtentKnown = !isTruncated(subject.box)
-  return { isTapped, subject, extent, isExtentKnown, viewpoint, speedPerS: 0, missCount: 0 }
+  const wholeView = isTruncated(subject.box) ? null : viewpoint
+  return { isTapped, subject, extent, wholeView, viewpoint, speedPerS: 0, missCount: 0 }
 }
 
 function findBestOverlap(candidates: readonly Subject[], box: NormalizedRect): Subject | undefined {
