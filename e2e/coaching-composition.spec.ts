@@ -24,7 +24,7 @@ test('levels a landscape, gives an idea for a page, then frames and directs a po
   await waitForCaptureReady(page)
   expect(await getSpokenTexts(app)).toContain('That’s it. Nice and level.')
 
-  const styleTip = 'The phone is at a slant. Hold it flat above the page.'
+  const styleTip = 'The phone is slanted. Hold it flat above the page.'
   await app.setDevState('camera', createSceneState('document-notebook'))
   await expect(getBanner(page)).toHaveText(`Idea${styleTip}`)
   await expect.poll(() => getSpokenTexts(app)).toContain(styleTip)

@@ -11,11 +11,11 @@ import { measureDetailFraction } from './region-detail'
 import { getSampleQuantiles, listSampleIndices } from './region-samples'
 import type { Thumbnail } from './thumbnail'
 
-/** Most of a larger subject's background is inside its box, where it cannot be told apart. */
-const MAX_SUBJECT_AREA = 0.6
+/** A smaller subject may be a passerby. Most of a larger one's background is inside its box. */
+const SUBJECT_AREA = { min: 0.03, max: 0.6 }
 /** As a fraction of the frame: how far around a subject's box its background is sampled. */
 const SURROUND_MARGIN = 0.2
-const GRID_SIZE = { surround: 18, subject: 7 }
+const GRID_SIZE = { frame: 14, surround: 18, subject: 7 }
 const SUBJECT_CENTER_SCALE = 0.6
 /** Sum of the horizontal and vertical luma differences. Noise and shading stay below it. */
 const MIN_EDGE_DIFFERENCE = 18
@@ -23,7 +23,7 @@ const BAND_ROW_COUNT = 24
 /** In luma levels: between adjacent points of a plain row, and summed over the row. */
 const MAX_PLAIN_DIFFERENCE = { adjacent: 8, total: 65 }
 
-export interface Background {
+interface Background {
   /** Coarse outlines, as `measureDetailFraction` counts them. Defocus does not remove them. */
   detailFraction: number
   /** Fine edges. Grass has many of these and few outlines. */
@@ -34,24 +34,26 @@ export interface Background {
   highLuma: number
 }
 
-/** Returns null when `box` leaves too little of the frame to measure. */
-export function measureBackground(thumbnail: Thumbnail, box: NormalizedRect): Background | null {
-  if (getRectArea(box) > MAX_SUBJECT_AREA) return null
-  const detailFraction = measureDetailFraction(thumbnail, FULL_FRAME_RECT, box)
-  if (detailFraction === null) return null
-  const { luma, width } = thumbnail
+const UNMEASURED_BACKGROUND: Background = {
+  detailFraction: NaN,
+  edgeFraction: NaN,
+  separation: NaN,
+  lowLuma: NaN,
+  highLuma: NaN,
+}
+
+/** Every value is NaN without a `box`, or when its area is outside `SUBJECT_AREA`. */
+export function measureBackground(thumbnail: Thumbnail, box?: NormalizedRect | null): Background {
+  if (!box || getRectArea(box) < SUBJECT_AREA.min || getRectArea(box) > SUBJECT_AREA.max)
+    return UNMEASURED_BACKGROUND
+  const detailFraction = measureDetailFraction(thumbnail, FULL_FRAME_RECT, box) ?? NaN
+  const { luma } = thumbnail
   const indices = listSampleIndices(
     thumbnail,
     expandRect(box, SURROUND_MARGIN),
     GRID_SIZE.surround,
     box
   )
-  let edgeCount = 0
-  for (const index of indices) {
-    const differenceX = luma[index] - luma[index % width > 0 ? index - 1 : index + 1]
-    const differenceY = luma[index] - luma[index >= width ? index - width : index + width]
-    if (Math.abs(differenceX) + Math.abs(differenceY) > MIN_EDGE_DIFFERENCE) edgeCount++
-  }
   const center = createCenteredRect(
     getRectCenter(box),
     SUBJECT_CENTER_SCALE * box.width,
@@ -64,7 +66,23 @@ export function measureBackground(thumbnail: Thumbnail, box: NormalizedRect): Ba
   )
   const [lowLuma, highLuma] = getSampleQuantiles(luma, indices, 0.15, 0.85)
   const separation = subjectLuma - clampNumber(subjectLuma, lowLuma, highLuma)
-  return { detailFraction, edgeFraction: edgeCount / indices.length, separation, lowLuma, highLuma }
+  const edgeFraction = measureEdgeFraction(thumbnail, indices)
+  return { detailFraction, edgeFraction, separation, lowLuma, highLuma }
+}
+
+/** The fraction of `indices`, by default spread over the frame, that lie on a fine edge. */
+export function measureEdgeFraction(
+  thumbnail: Thumbnail,
+  indices = listSampleIndices(thumbnail, FULL_FRAME_RECT, GRID_SIZE.frame)
+): number {
+  const { luma, width } = thumbnail
+  let edgeCount = 0
+  for (const index of indices) {
+    const differenceX = luma[index] - luma[index % width > 0 ? index - 1 : index + 1]
+    const differenceY = luma[index] - luma[index >= width ? index - width : index + width]
+    if (Math.abs(differenceX) + Math.abs(differenceY) > MIN_EDGE_DIFFERENCE) edgeCount++
+  }
+  return edgeCount / indices.length
 }
 
 /** The fraction of the frame's height, from `edge`, before the first row that has a feature. */

@@ -5,7 +5,7 @@ import { getSampleQuantiles, listSampleIndices } from './region-samples'
 import type { Thumbnail } from './thumbnail'
 
 /** As fractions of a face's box: below the eyes, above a beard and inside the hair. */
-const CHEEK_REGIONS = [0.18, 0.58].map((x) => ({ x, y: 0.35, width: 0.24, height: 0.3 }))
+const CHEEK_TILES = [0.18, 0.58].map((x) => ({ x, y: 0.35, width: 0.24, height: 0.3 }))
 const MAX_FACE_ROLL_DEGREES = 20
 const MIN_FACE_WIDTH_SAMPLES = 11
 const PAGE_TILE_SIZE = 0.18
@@ -16,25 +16,53 @@ const PAGE_TILES = Array.from({ length: 16 }, (_, index) => ({
   width: PAGE_TILE_SIZE,
   height: PAGE_TILE_SIZE,
 }))
+/** Above the median, so that ink, glasses and strands of hair are ignored. */
+const PAPER_QUANTILE = 0.85
+const SKIN_QUANTILE = 0.6
+const MIN_INK_CONTRAST = 0.15
+const GRID_SIZE = { tile: 5, range: 16 }
 /** Added to both levels of a ratio, so that noise near black does not dominate it. */
 const BLACK_OFFSET = 8
 
+interface PageLight {
+  /** The paper's level in the darkest tile over that in the lightest. */
+  uniformity: number
+  /** The same among the tiles with ink, which excludes a table that is inside the page's box. */
+  inkedUniformity: number
+  /** The fraction by which ink is darker than the paper beside it, in the median tile. */
+  inkContrast: number
+}
+
 /**
  * The darker cheek's level over the lighter one's, a ratio that does not depend on skin tone. NaN
- * when the face is too small or too tilted for `CHEEK_REGIONS` to lie on its cheeks.
+ * when the face is too small or too tilted for `CHEEK_TILES` to lie on its cheeks.
  */
 export function measureFaceUniformity(thumbnail: Thumbnail, { box, headAngles }: Face): number {
   const isUpright = headAngles && Math.abs(headAngles.rollDegrees) < MAX_FACE_ROLL_DEGREES
   if (!isUpright || box.width * thumbnail.width < MIN_FACE_WIDTH_SAMPLES) return NaN
-  const levels = CHEEK_REGIONS.map((region) => measureLevel(thumbnail, box, region, 0.6))
-  return (Math.min(...levels) + BLACK_OFFSET) / (Math.max(...levels) + BLACK_OFFSET)
+  return getLevelRatio(
+    CHEEK_TILES.flatMap((tile) =>
+      getSampleQuantiles(thumbnail.maxChannel, listTileIndices(thumbnail, box, tile), SKIN_QUANTILE)
+    )
+  )
 }
 
-/** The paper's level in a dark tile over that in a light one. A high quantile ignores the ink. */
-export function measurePageUniformity(thumbnail: Thumbnail, pageBox: NormalizedRect): number {
-  const levels = PAGE_TILES.map((tile) => measureLevel(thumbnail, pageBox, tile, 0.85))
-  levels.sort((first, second) => first - second)
-  return (levels[1] + BLACK_OFFSET) / (levels[levels.length - 2] + BLACK_OFFSET)
+export function measurePageLight(thumbnail: Thumbnail, pageBox: NormalizedRect): PageLight {
+  const tiles = PAGE_TILES.map((tile) => {
+    const indices = listTileIndices(thumbnail, pageBox, tile)
+    const [ink, paper] = getSampleQuantiles(thumbnail.luma, indices, 0, PAPER_QUANTILE)
+    return { paper, contrast: 1 - getLevelRatio([ink, paper]) }
+  }).sort((first, second) => first.contrast - second.contrast)
+  const inkedLevels = tiles
+    .filter(({ contrast }) => contrast > MIN_INK_CONTRAST)
+    .map(({ paper }) => paper)
+    .sort((first, second) => first - second)
+  return {
+    uniformity: getLevelRatio(tiles.map(({ paper }) => paper)),
+    // The darkest tile may be an illustration, and the lightest a reflection.
+    inkedUniformity: getLevelRatio(inkedLevels.slice(1, -1)),
+    inkContrast: tiles[tiles.length / 2].contrast,
+  }
 }
 
 /** `low` and `high` exclude 3% of the samples each, such as specks and glints. */
@@ -42,22 +70,26 @@ export function measureLumaRange(
   thumbnail: Thumbnail,
   region = FULL_FRAME_RECT
 ): { low: number; median: number; high: number } {
-  const indices = listSampleIndices(thumbnail, region, 16)
+  const indices = listSampleIndices(thumbnail, region, GRID_SIZE.range)
   const [low, median, high] = getSampleQuantiles(thumbnail.luma, indices, 0.03, 0.5, 0.97)
   return { low, median, high }
 }
 
-function measureLevel(
+/** NaN for empty `levels`. */
+function getLevelRatio(levels: readonly number[]): number {
+  return (Math.min(...levels) + BLACK_OFFSET) / (Math.max(...levels) + BLACK_OFFSET)
+}
+
+function listTileIndices(
   thumbnail: Thumbnail,
   box: NormalizedRect,
-  relativeRegion: NormalizedRect,
-  fraction: number
-): number {
+  tile: NormalizedRect
+): number[] {
   const region = {
-    x: box.x + relativeRegion.x * box.width,
-    y: box.y + relativeRegion.y * box.height,
-    width: relativeRegion.width * box.width,
-    height: relativeRegion.height * box.height,
+    x: box.x + tile.x * box.width,
+    y: box.y + tile.y * box.height,
+    width: tile.width * box.width,
+    height: tile.height * box.height,
   }
-  return getSampleQuantiles(thumbnail.luma, listSampleIndices(thumbnail, region, 5), fraction)[0]
+  return listSampleIndices(thumbnail, region, GRID_SIZE.tile)
 }

@@ -1,15 +1,20 @@
 import { getRectArea, getRectCenter } from '../../geometry/rect'
-import type { NormalizedRect } from '../../geometry/types'
+import type { NormalizedRect, PixelSize } from '../../geometry/types'
 import type { MeasuredIdea } from '../cues/idea-cues'
 import { measureBackground, measurePlainBand } from '../metrics/background-traits'
 import { measureColorFractions } from '../metrics/color-fractions'
 import {
   measureFaceUniformity,
   measureLumaRange,
-  measurePageUniformity,
+  measurePageLight,
 } from '../metrics/light-distribution'
 import { measureDetailFraction } from '../metrics/region-detail'
-import { isEdgeIntrusion, measureLargestGap } from '../metrics/subject-layout'
+import {
+  getElevationDegrees,
+  isEdgeIntrusion,
+  isScenic,
+  measureLargestGap,
+} from '../metrics/subject-layout'
 import { listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
 import { findFramedSubject, isSurroundExpendable } from './framed-subject'
@@ -17,7 +22,8 @@ import { findHorizon } from './level-rule'
 import { listPosingFaces } from './pose-rules'
 
 const TOP_BAND = { x: 0, y: 0, width: 1, height: 0.35 }
-const BOTTOM_BAND = { ...TOP_BAND, y: 0.65 }
+const BANDS = { top: TOP_BAND, bottom: { ...TOP_BAND, y: 0.65 } }
+const MIN_BUSY_DETAIL_FRACTION = 0.68
 
 /** Sizes and areas are fractions of the frame. A missing measurement is NaN, which fails. */
 export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => boolean> = {
@@ -32,15 +38,15 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
   },
   busy_background: (context) => {
     // A wild animal's surroundings belong in its picture.
-    const box = context.subject?.label !== 'animal' && findDominantBox(context)
-    const background = box && measureBackground(context.metrics.thumbnail, box)
-    return !!background && background.detailFraction > 0.68 && background.edgeFraction > 0.4
+    const box = context.subject?.label === 'animal' ? null : findDominantBox(context)
+    const { detailFraction, edgeFraction } = measureBackground(context.metrics.thumbnail, box)
+    return detailFraction > MIN_BUSY_DETAIL_FRACTION && edgeFraction > 0.4
   },
   intrusion_left: (context) => hasIntrusion(context, 'left'),
   intrusion_right: (context) => hasIntrusion(context, 'right'),
-  amber_cast: ({ subject, metrics }) => {
+  amber_cast: ({ subject, metrics, sceneAnalysis }) => {
     const { lit, amber } = measureColorFractions(metrics.thumbnail)
-    return !!subject && lit > 0.5 && amber > 0.9 * lit
+    return !!subject && !isScenic(sceneAnalysis) && lit > 0.5 && amber > 0.9 * lit
   },
   tall_subject: (context) => isElongated(context, 'height', 'width'),
   wide_subject: (context) => isElongated(context, 'width', 'height'),
@@ -49,13 +55,15 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     return !!box && box.width < 0.45 && isBetween(getRectCenter(box).x, 0.45, 0.55)
   },
   page_shadow: ({ subject, metrics }) =>
-    subject?.label === 'document' && measurePageUniformity(metrics.thumbnail, subject.box) < 0.76,
+    subject?.label === 'document' &&
+    subject.confidence > 0.8 &&
+    measurePageLight(metrics.thumbnail, subject.box).inkedUniformity < 0.78,
   plain_sky: ({ subject, metrics }) =>
     !subject && isBetween(measurePlainBand(metrics.thumbnail, 'top'), 0.4, 0.9),
   centered_horizon: (context) =>
     !context.subject && isBetween(findHorizon(context)?.centerY, 0.46, 0.54),
   empty_foreground: ({ subject, metrics }) =>
-    !subject && isBetween(measureDetailFraction(metrics.thumbnail, BOTTOM_BAND), 0, 0.09),
+    !subject && isBetween(measureDetailFraction(metrics.thumbnail, BANDS.bottom), 0, 0.09),
   wide_view: (context) => {
     const { width, height } = context.metrics.thumbnail
     return !context.subject && width < height && findHorizon(context) !== null
@@ -64,8 +72,8 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     const { lit, colored } = measureColorFractions(metrics.thumbnail)
     return lit > 0.8 && colored < 0.01
   },
-  dark_top: (context) => isOnlyBandDark(context, TOP_BAND, BOTTOM_BAND),
-  dark_bottom: (context) => isOnlyBandDark(context, BOTTOM_BAND, TOP_BAND),
+  dark_top: (context) => isOnlyBandDark(context, 'top'),
+  dark_bottom: (context) => isOnlyBandDark(context, 'bottom'),
   low_phone: (context) => listSubjectFaces(context).length > 0 && getElevationDegrees(context) > 20,
   high_phone: (context) =>
     context.cameraState.lens === 'back' &&
@@ -83,16 +91,12 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     measureLumaRange(metrics.thumbnail).median < 70,
 }
 
-/** Elevation of the active lens: -90 points at the ground. */
-export function getElevationDegrees({ motion, cameraState }: CueContext): number {
-  return (motion?.pitchDegrees ?? NaN) * (cameraState.lens === 'back' ? 1 : -1)
-}
-
 /** The subject's box, unless its surroundings may be a sight or the rest of the subject. */
 function findDominantBox(context: CueContext): NormalizedRect | null {
   const { subject, sceneAnalysis } = context
-  const framed = (sceneAnalysis?.sceneryScore ?? 0) < 0.15 && findFramedSubject(context)
-  if (!subject || !framed || (subject.label === 'object' && subject.confidence < 0.65)) return null
+  const framed = !isScenic(sceneAnalysis) && findFramedSubject(context)
+  const minConfidence = subject?.label === 'object' ? 0.65 : 0.4
+  if (!subject || !framed || subject.confidence < minConfidence) return null
   return getRectArea(subject.box) > 0.12 && isSurroundExpendable(context, framed)
     ? framed.extent
     : null
@@ -105,24 +109,22 @@ function hasIntrusion(context: CueContext, edge: 'left' | 'right'): boolean {
   return (
     !!subjectBox &&
     !!sceneAnalysis?.candidateSubjects.some(({ box }) => isEdgeIntrusion(box, subjectBox, edge)) &&
-    isBetween(measureBackground(metrics.thumbnail, subjectBox)?.detailFraction, 0, 0.68)
+    measureBackground(metrics.thumbnail, subjectBox).detailFraction < MIN_BUSY_DETAIL_FRACTION
   )
 }
 
 /** Whether the subject spans the frame's short side and leaves most of its long side unused. */
-function isElongated(
-  context: CueContext,
-  along: 'width' | 'height',
-  across: typeof along
-): boolean {
+function isElongated(context: CueContext, along: keyof PixelSize, across: typeof along): boolean {
   const { thumbnail } = context.metrics
   const box = isBetween(thumbnail[across] / thumbnail[along], 1.2, 1.6) && findDominantBox(context)
   return !!box && box[along] > 0.75 && box[across] < 0.4
 }
 
-function isOnlyBandDark({ subject, metrics }: CueContext, ...bands: NormalizedRect[]): boolean {
-  const [band, oppositeBand] = bands.map((region) => measureLumaRange(metrics.thumbnail, region))
-  return !subject && band.high < 25 && oppositeBand.high > 75
+/** The plain band is what aiming away from `edge` removes, so no sight is cut. */
+function isOnlyBandDark({ subject, metrics }: CueContext, edge: keyof typeof BANDS): boolean {
+  if (subject || measurePlainBand(metrics.thumbnail, edge) < 0.2) return false
+  const opposite = measureLumaRange(metrics.thumbnail, BANDS[edge === 'top' ? 'bottom' : 'top'])
+  return opposite.high > 75 && measureLumaRange(metrics.thumbnail, BANDS[edge]).high < 25
 }
 
 function isBetween(value: number | null | undefined, minimum: number, maximum: number): boolean {

@@ -1,6 +1,6 @@
 import { containsPoint, getRectCenter } from '../../geometry/rect'
 import { CUE_POLICIES, type Cue, type CueId } from '../cue'
-import { measureLargestGap } from '../metrics/subject-layout'
+import { isPosing, measureLargestGap } from '../metrics/subject-layout'
 import { isPetLabel, type Face } from '../scene-analysis'
 import { findKeypoint, listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
@@ -11,7 +11,6 @@ type Limit = Record<Threshold, number>
 
 /** A weaker detection is often the back of a head, and a smaller face is out of earshot. */
 const DIRECTABLE_FACE = { minConfidence: 0.6, minHeight: 0.075 }
-const MIN_POSING_FACE_CONFIDENCE = 0.7
 /** The face mesh underestimates: a head that is turned 30° measures 21° or more. */
 const MAX_YAW_DEGREES: Limit = { entry: 20, exit: 14 }
 const MAX_GROUP_YAW_DEGREES: Limit = { entry: 30, exit: 22 }
@@ -44,11 +43,6 @@ export function evaluatePoseCues(context: CueContext): Cue[] {
 export function listPosingFaces(context: CueContext, maxDegrees = 22): Face[] {
   const faces = listSubjectFaces(context).filter((face) => isPosing(face, maxDegrees))
   return faces.length === (context.subject?.memberCount ?? 1) ? faces : []
-}
-
-function isPosing({ confidence, headAngles }: Face, maxDegrees: number): boolean {
-  if (!headAngles || confidence < MIN_POSING_FACE_CONFIDENCE) return false
-  return Math.hypot(headAngles.yawDegrees, headAngles.pitchDegrees) < maxDegrees
 }
 
 /** The cues name the subject's own left and right. */

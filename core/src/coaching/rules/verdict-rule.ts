@@ -1,44 +1,41 @@
-import { getRectArea, getRectCenter } from '../../geometry/rect'
+import { FULL_FRAME_RECT, getRectArea, getRectCenter } from '../../geometry/rect'
 import type { Cue } from '../cue'
 import { PRAISES, sortByLeastRecentUse, type Praise } from '../cues/idea-cues'
-import { measureBackground, type Background } from '../metrics/background-traits'
+import { measureBackground, measureEdgeFraction } from '../metrics/background-traits'
 import { measureColorFractions } from '../metrics/color-fractions'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import {
   measureFaceUniformity,
   measureLumaRange,
-  measurePageUniformity,
+  measurePageLight,
 } from '../metrics/light-distribution'
-import { measureLargestGap } from '../metrics/subject-layout'
+import { getElevationDegrees, measureLargestGap } from '../metrics/subject-layout'
 import { isTruncated } from '../subject-extent'
 import type { CueContext } from './cue-context'
 import { getFocusStatus } from './focus-rules'
-import { getElevationDegrees } from './idea-conditions'
+import { isWideView } from './framing-targets'
 import { findHorizon } from './level-rule'
 import { listPosingFaces } from './pose-rules'
 
-/** `getLimit` returns `exit` for the praise on screen, so that noise cannot withdraw it. */
+/** `getLimit` returns `exit` for the praise on screen. A missing measurement is NaN, which fails. */
 type Condition = (context: CueContext, getLimit: (entry: number, exit: number) => number) => boolean
 
 const PRAISE_CONDITIONS: Record<Praise, Condition> = {
   heads_close: (context, getLimit) =>
     measureLargestGap(listPosingFaces(context, getLimit(30, 45)).map(({ box }) => box)) <
     getLimit(0.35, 0.8),
-  dark_backdrop: (context, getLimit) =>
-    hasBackground(
-      context,
-      ({ highLuma, separation }) => highLuma < getLimit(50, 70) && separation > getLimit(45, 25)
-    ),
-  clean_background: (context, getLimit) =>
-    hasBackground(
-      context,
-      ({ detailFraction, edgeFraction }) => detailFraction + edgeFraction / 2 < getLimit(0.28, 0.45)
-    ),
-  light_backdrop: (context, getLimit) =>
-    hasBackground(
-      context,
-      ({ lowLuma, separation }) => lowLuma > getLimit(150, 125) && -separation > getLimit(60, 35)
-    ),
+  dark_backdrop: ({ subject, metrics }, getLimit) => {
+    const { highLuma, separation } = measureBackground(metrics.thumbnail, subject?.box)
+    return highLuma < getLimit(50, 70) && separation > getLimit(45, 25)
+  },
+  clean_background: ({ subject, metrics }, getLimit) => {
+    const { detailFraction, edgeFraction } = measureBackground(metrics.thumbnail, subject?.box)
+    return detailFraction + edgeFraction / 2 < getLimit(0.28, 0.45)
+  },
+  light_backdrop: ({ subject, metrics }, getLimit) => {
+    const { lowLuma, separation } = measureBackground(metrics.thumbnail, subject?.box)
+    return lowLuma > getLimit(150, 125) && -separation > getLimit(60, 35)
+  },
   even_face_light: (context, getLimit) =>
     context.subject?.label === 'person' &&
     listPosingFaces(context, getLimit(20, 30)).some(
@@ -47,15 +44,21 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
   facing_camera: (context, getLimit) => listPosingFaces(context, getLimit(15, 25)).length > 0,
   even_page_light: ({ subject, metrics }, getLimit) =>
     subject?.label === 'document' &&
-    measurePageUniformity(metrics.thumbnail, subject.box) > getLimit(0.92, 0.85),
+    measurePageLight(metrics.thumbnail, subject.box).uniformity > getLimit(0.88, 0.8),
+  page_contrast: ({ subject, metrics }, getLimit) =>
+    subject?.label === 'document' &&
+    measurePageLight(metrics.thumbnail, subject.box).inkContrast > getLimit(0.45, 0.25),
   level_horizon: (context, getLimit) =>
     Math.abs(findHorizon(context)?.angleDegrees ?? NaN) < getLimit(1, 2),
   blue_colors: ({ sceneType, metrics }, getLimit) =>
     sceneType === 'landscape' &&
     measureColorFractions(metrics.thumbnail).skyBlue > getLimit(0.25, 0.15),
+  green_colors: ({ sceneType, metrics }, getLimit) =>
+    sceneType === 'landscape' &&
+    measureColorFractions(metrics.thumbnail).green > getLimit(0.2, 0.12),
   warm_colors: ({ sceneType, metrics }, getLimit) => {
     const { amber, vivid } = measureColorFractions(metrics.thumbnail)
-    return sceneType === 'landscape' && amber > getLimit(0.45, 0.3) && vivid > getLimit(0.2, 0.1)
+    return isWideView(sceneType) && amber > getLimit(0.3, 0.2) && vivid > getLimit(0.12, 0.06)
   },
   rich_colors: ({ metrics, sceneType }, getLimit) => {
     const { lit, amber, vivid } = measureColorFractions(metrics.thumbnail)
@@ -84,6 +87,8 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
       subject.box.width > getLimit(0.5, 0.4) && Math.hypot(x - 0.5, y - 0.5) < getLimit(0.08, 0.15)
     )
   },
+  detailed_view: ({ subject, metrics }, getLimit) =>
+    !subject && measureEdgeFraction(metrics.thumbnail) > getLimit(0.5, 0.35),
   tonal_range: ({ metrics, sceneType }, getLimit) => {
     const { low, high } = measureLumaRange(metrics.thumbnail)
     return (
@@ -93,8 +98,11 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
       high - low > getLimit(160, 130)
     )
   },
-  well_lit: ({ metrics, sceneType }, getLimit) =>
-    sceneType !== 'document' && measureLumaRange(metrics.thumbnail).median > getLimit(80, 60),
+  // A small subject may be a passerby, who must not be named.
+  well_lit: ({ subject, metrics }, getLimit) =>
+    subject?.label !== 'document' &&
+    getRectArea(subject?.box ?? FULL_FRAME_RECT) > getLimit(0.08, 0.05) &&
+    measureLumaRange(metrics.thumbnail).median > getLimit(80, 60),
   all_checks: () => true,
 }
 
@@ -120,12 +128,4 @@ function selectPraise(context: CueContext, shownCue?: Cue): Praise | undefined {
   return sortByLeastRecentUse(PRAISES, history).find((praise) =>
     PRAISE_CONDITIONS[praise](context, (entry) => entry)
   )
-}
-
-function hasBackground(
-  { subject, metrics }: CueContext,
-  isMatch: (background: Background) => boolean
-): boolean {
-  const background = subject && measureBackground(metrics.thumbnail, subject.box)
-  return !!background && isMatch(background)
 }

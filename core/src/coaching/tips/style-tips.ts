@@ -35,7 +35,7 @@ const IDEA_TEXTS: Record<Idea, string | ((context: TipContext) => string)> = {
       : 'You’re shooting from below. Raise the phone to their eye level.',
   high_phone: 'You’re shooting from above. Try getting down to their eye level.',
   oblique_phone: (context) =>
-    `The phone is at a slant. Hold it flat above ${getSubjectNames(context).whole}.`,
+    `The phone is slanted. Hold it flat above ${getSubjectNames(context).whole}.`,
   handheld_in_dark: 'Small wobbles show in the dark. Rest the phone on something.',
   count_aloud: 'Count to three aloud, so nobody blinks.',
   prompt_smile: ({ lens }) =>

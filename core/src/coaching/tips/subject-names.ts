@@ -1,4 +1,4 @@
-import type { SubjectLabel } from '../scene-analysis'
+import { isPetLabel, type SubjectLabel } from '../scene-analysis'
 import type { TipContext } from './types'
 
 interface SubjectNames {
@@ -37,10 +37,13 @@ export function isSelfie({ subjectLabel, lens }: TipContext): boolean {
 
 /** The subject and its verb at the start of a sentence, as in "Your dog is". */
 export function formatSubjectClause(context: TipContext): string {
-  const name = context.subjectLabel ? getSubjectNames(context).whole : 'the picture'
+  const { subjectLabel, memberCount = 1 } = context
+  const name = subjectLabel ? getSubjectNames(context).whole : 'the picture'
   if (name === 'them') return 'They’re'
   if (name === 'you') return 'You’re'
-  return `${name[0].toUpperCase()}${name.slice(1)} ${name.startsWith('both') ? 'are' : 'is'}`
+  const capitalizedName = name[0].toUpperCase() + name.slice(1)
+  if (subjectLabel && isPetLabel(subjectLabel) && memberCount > 1) return `${capitalizedName}s are`
+  return `${capitalizedName} ${name.startsWith('both') ? 'are' : 'is'}`
 }
 
 /** Opens a direction that is spoken to the people in a group. */

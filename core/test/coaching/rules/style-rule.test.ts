@@ -27,6 +27,8 @@ const WIDE_VIEW = { ...GREEN_VIEW, size: WIDE_SIZE }
 const createSplit = (leftLevel, rightLevel) => ({
   pattern: (x) => (x < 192 ? leftLevel : rightLevel),
 })
+const drawText = (y) => (y % 24 < 8 ? 60 : 210)
+const SHADOWED_TEXT = { pattern: (x, y) => drawText(y) * (x < 192 ? 0.6 : 1) }
 const createBand = (top, bottom, level) => ({
   ...GREEN_VIEW,
   pattern: (x, y) => (y >= top * 512 && y < bottom * 512 ? level : drawClutter(x, y)),
@@ -50,7 +52,7 @@ const MET_CONDITIONS = [
   ['amber_cast', FOOD, { tint: AMBER_TINT }],
   ['intrusion_left', addObject(FOOD, [0, 0.3, 0.15, 0.6]), {}],
   ['oblique_phone', FOOD, createPitch(-68)],
-  ['page_shadow', PAGE, createSplit(130, 210)],
+  ['page_shadow', PAGE, SHADOWED_TEXT],
   ['amber_cast', PAGE, { tint: AMBER_TINT }],
   ['oblique_phone', PAGE, createPitch(-45)],
   ['plain_sky', LANDSCAPE, createBand(0, 0.6, 200)],
@@ -87,7 +89,11 @@ describe('evaluateStyleCues', () => {
     ],
     ['touching heads', createCouple(0.45), {}],
     ['a selfie from above', PORTRAIT, createPitch(30, 'front')],
-    ['a person in front of a view', { ...PORTRAIT, faces: [], sceneryScore: 0.5 }, { pattern: drawClutter }],
+    [
+      'a person in front of a view',
+      { ...PORTRAIT, faces: [], sceneryScore: 0.5 },
+      { pattern: drawClutter },
+    ],
     [
       'an animal in its habitat',
       createScene('other', 'animal', [0.2, 0.2, 0.8, 0.8]),
@@ -97,11 +103,12 @@ describe('evaluateStyleCues', () => {
     ['food in a red dish', FOOD, { tint: [1, 0.2, 0.05] }],
     ['food at pitchDegrees -45', FOOD, createPitch(-45)],
     ['a page below a flat phone', PAGE, createPitch(-85)],
+    ['a page beside a darker table', PAGE, { pattern: (x, y) => (x < 192 ? 130 : drawText(y)) }],
     ['a page on a wall', PAGE, createPitch(0)],
     [
       'an object in the scene document',
       { ...OBJECT, sceneType: 'document' },
-      { ...createSplit(130, 210), ...createPitch(-45) },
+      { ...SHADOWED_TEXT, ...createPitch(-45) },
     ],
     ['a wide view with the horizon on a grid line', createHorizonView(0.33), WIDE_VIEW],
     ['a tall sight without a horizon', LANDSCAPE, createBand(0, 0.2, 200)],
@@ -112,7 +119,12 @@ describe('evaluateStyleCues', () => {
       { pattern: (_x, y) => (Math.abs(y - 256) < 50 ? 200 : 8) },
     ],
     ['a supported phone at night', NIGHT, { pattern: () => 40, motion: {} }],
-    ['an unrecognized scene', { ...DOG, sceneConfidence: 0 }, { pattern: drawClutter }],
+    [
+      'a sunset that was classified as an object',
+      { ...OBJECT, sceneryScore: 0.3 },
+      { tint: AMBER_TINT },
+    ],
+    ['an uncertain scene', { ...DOG, sceneConfidence: 0.5 }, { pattern: drawClutter }],
   ])('raises nothing for %s', (_name, analysis, options) => {
     expect(evaluateStyleCues(createIdeaContext(analysis, options))).toEqual([])
   })
