@@ -39,4 +39,10 @@ test('settings survive a restart, and fall back while the photo library is denie
   await expect(app.getButton('Photo library')).toContainText('Off')
   await app.getButton('Open Settings').tap()
   expect(await app.getDevState('permissionPrompt')).toMatchObject({ settingsOpenCount: 1 })
+
+  await app.getButton('Back').tap()
+  await app.getButton('Capture mode, Balanced').tap()
+  await expect(app.getButton('Capture mode, Quality')).toBeVisible()
+  await app.getButton('Settings').tap()
+  await expect(getRadio('Balanced')).toBeChecked()
 })

@@ -52,3 +52,17 @@ export async function signIn(app: AppDriver, email: string): Promise<void> {
   await app.getButton('Sign in').tap()
   await app.getButton('Sign out').waitFor()
 }
+
+/** Requests the code as another requester, so that the app's resend delay does not apply. */
+export async function requestSignInCode(app: AppDriver, email: string): Promise<string> {
+  const client = await new ApiClient(app.addresses.apiUrl).createAnonymousClient()
+  await client.sendRequest('POST', '/auth/code', { email })
+  return readSignInCode(app, email)
+}
+
+/** Starts and ends on Settings. */
+export async function signOut(app: AppDriver): Promise<void> {
+  await app.getButton('Sign out').tap()
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap()
+  await app.getButton('Sign in').waitFor()
+}
