@@ -1,5 +1,7 @@
 FROM node:20-bookworm-slim AS manifests
 WORKDIR /app
+# drizzle-orm has expo-sqlite as an optional peer, which would install Expo and React Native.
+ENV NPM_CONFIG_LEGACY_PEER_DEPS=true
 # `npm ci` validates the lockfile against the manifest of every workspace.
 COPY package.json package-lock.json .npmrc ./
 COPY core/package.json core/
@@ -16,7 +18,9 @@ RUN npm run build --workspace server
 
 FROM manifests
 ENV NODE_ENV=production PORT=8787
-RUN npm ci --workspace server --omit dev && npm cache clean --force
+# onnxruntime-node bundles the binaries of every platform.
+RUN npm ci --workspace server --omit dev && npm cache clean --force \
+  && find node_modules/onnxruntime-node/bin -type f ! -path "*/linux/$(node -p process.arch)/*" -delete
 COPY server/migrations server/migrations
 COPY server/models server/models
 COPY --from=build /app/server/dist server/dist
