@@ -30,7 +30,7 @@ const DISPLAY_PRICES: Record<ProductId, string> = {
 export type PurchaseAnswer = 'buy' | 'pending' | 'fail' | 'expire' | 'cancel'
 export type ManagementAnswer = 'renew' | 'expire' | 'cancel'
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Starts `productId` without a sheet, as an approval or a purchase on another device does. */
   activateProduct(productId: ProductId): void
   renewSubscription(): void

@@ -23,7 +23,7 @@ import { PHOTO_PENDING_TEXT, QUEUE_FULL_TEXT } from './support-texts'
 const messageFieldsSchema = supportRequestSchema.required()
 
 export type SubmitErrors = Partial<Record<'body' | 'email' | 'form', string>>
-export type SubmitResult = { messageId: string } | { errors: SubmitErrors }
+type SubmitResult = { messageId: string } | { errors: SubmitErrors }
 
 export interface SupportController
   extends Pick<SupportContext, 'store' | 'activityStore'>, Pick<AttachmentFiles, 'attachPhoto'> {
