@@ -1,4 +1,3 @@
-import type { PixelSize } from '@smidge/core/geometry/types'
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
@@ -37,12 +36,7 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
   const isDeleted = confirmedId !== null && photos.every(({ id }) => id !== confirmedId)
   useAnnouncement(isDeleted ? 'Deleted.' : null, confirmedId)
   useEffect(() => viewedPhotoStore.setState({ photoId: photo.id }), [photo.id])
-
-  const [viewportSize, setViewportSize] = useState<PixelSize>({ width: 1, height: 1 })
-  // A record that was rebuilt from its file has no size.
-  const [decodedSizeById, setDecodedSizeById] = useState<Partial<Record<string, PixelSize>>>({})
-  const { width, height } = photo.width > 0 ? photo : (decodedSizeById[photo.id] ?? viewportSize)
-  const zoom = usePhotoZoom(photo.id, { viewportSize, photoSize: { width, height } })
+  const zoom = usePhotoZoom(photo)
 
   function changeIndex(nextIndex: number): void {
     setPlayingId(null)
@@ -70,17 +64,12 @@ export function PhotoBrowser({ index, onIndexChange, onDelete }: PhotoBrowserPro
         <PhotoPager
           photos={photos}
           index={index}
-          widthPx={viewportSize.width}
           zoom={zoom}
-          onResize={setViewportSize}
           renderPhoto={(pagePhoto) => (
             <PhotoPage
               photo={pagePhoto}
               isZoomed={zoom.isZoomed && pagePhoto === photo}
-              onLoad={(size) => {
-                if (pagePhoto.width > 0) return
-                setDecodedSizeById((sizeById) => ({ ...sizeById, [pagePhoto.id]: size }))
-              }}
+              onLoad={(size) => pagePhoto.width === 0 && zoom.setDecodedSize(pagePhoto.id, size)}
               isPlaying={isPlaying && pagePhoto === photo}
               onPlaybackEnd={() => setPlayingId(null)}
             />

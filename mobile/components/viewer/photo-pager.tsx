@@ -1,5 +1,4 @@
-import type { PixelSize } from '@smidge/core/geometry/types'
-import { useEffect, type ReactNode } from 'react'
+import { useDeferredValue, useEffect, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import {
@@ -27,10 +26,8 @@ const SLIDE_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easi
 interface PhotoPagerProps {
   photos: Photo[]
   index: number
-  widthPx: number
   /** The zoom of the current page. */
   zoom: PhotoZoom
-  onResize(size: PixelSize): void
   renderPhoto(photo: Photo): ReactNode
   onIndexChange(index: number): void
   onLongPressChange(isPressed: boolean): void
@@ -40,14 +37,12 @@ interface PhotoPagerProps {
 export function PhotoPager({
   photos,
   index,
-  widthPx,
   zoom,
-  onResize,
   renderPhoto,
   onIndexChange,
   onLongPressChange,
 }: PhotoPagerProps): ReactNode {
-  const { canDrag, dragPhoto, flingPhoto } = zoom
+  const { canDrag, dragPhoto, flingPhoto, viewportSize } = zoom
   const isDraggingPhoto = useSharedValue(false)
   const scrollIndex = useSharedValue(index)
   const lastIndex = photos.length - 1
@@ -62,14 +57,18 @@ export function PhotoPager({
     )
     .onChange(({ translationX, changeX, changeY }) => {
       if (isDraggingPhoto.get()) return dragPhoto({ x: changeX, y: changeY })
-      const draggedIndex = index - translationX / widthPx
+      const draggedIndex = index - translationX / viewportSize.get().width
       scrollIndex.set(clamp(draggedIndex, -MAX_OVERSCROLL_PAGES, lastIndex + MAX_OVERSCROLL_PAGES))
     })
     .onEnd(({ translationX, velocityX, velocityY }, isCompleted) => {
       // A second finger cancels the pan and starts a pinch.
       if (!isCompleted) return scrollIndex.set(withTiming(index, SLIDE_TIMING))
       if (isDraggingPhoto.get()) return flingPhoto({ x: velocityX, y: velocityY })
-      const direction = getSwipeDirection(translationX, velocityX, widthPx * SWIPE_THRESHOLD_PAGES)
+      const direction = getSwipeDirection(
+        translationX,
+        velocityX,
+        viewportSize.get().width * SWIPE_THRESHOLD_PAGES
+      )
       const nextIndex = clamp(index - direction, 0, lastIndex)
       scrollIndex.set(withTiming(nextIndex, SLIDE_TIMING))
       scheduleOnRN(onIndexChange, nextIndex)
@@ -80,14 +79,18 @@ export function PhotoPager({
     .onStart(() => scheduleOnRN(onLongPressChange, true))
     .onEnd(() => scheduleOnRN(onLongPressChange, false))
 
-  const pageIndexes = [index - 1, index, index + 1].filter((pageIndex) => pageIndex in photos)
+  // The neighbors mount after the first frame, which then decodes only the opened photo.
+  const hasNeighbors = useDeferredValue(true, false)
+  const pageIndexes = (hasNeighbors ? [index - 1, index, index + 1] : [index]).filter(
+    (pageIndex) => pageIndex in photos
+  )
   return (
     <GestureDetector
       gesture={Gesture.Race(Gesture.Simultaneous(zoom.pinch, pan), zoom.doubleTap, longPress)}>
       <View
         collapsable={false}
         className="flex-1 overflow-hidden"
-        onLayout={createLayoutHandler(onResize)}>
+        onLayout={createLayoutHandler(({ width, height }) => viewportSize.set({ width, height }))}>
         {pageIndexes.map((pageIndex) => (
           <Page
             key={photos[pageIndex].id}

@@ -1,9 +1,11 @@
+import type { PixelSize } from '@smidge/core/geometry/types'
 import { useLayoutEffect, useState } from 'react'
 import { Gesture, type PinchGesture, type TapGesture } from 'react-native-gesture-handler'
 import { useSharedValue, withDecay, withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { getTouchCenter } from '@/components/gallery/photo-gestures'
 import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
+import type { Photo } from '@/lib/photos/photo'
 import {
   clampTransform,
   DETAIL_SCALE,
@@ -24,6 +26,9 @@ export interface PhotoZoom {
   sharedValues: Record<keyof ZoomTransform, SharedValue<number>> & {
     transformedId: SharedValue<string>
   }
+  viewportSize: SharedValue<PixelSize>
+  /** Needed only for a record that was rebuilt from its file, which has no size. */
+  setDecodedSize(photoId: string, size: PixelSize): void
   pinch: PinchGesture
   doubleTap: TapGesture
   toggleZoom(): void
@@ -37,9 +42,10 @@ export interface PhotoZoom {
   flingPhoto(velocity: ViewportPoint): void
 }
 
-/** The zoom resets when `photoId` changes. */
-export function usePhotoZoom(photoId: string, layout: ZoomLayout): PhotoZoom {
-  const { width, height } = layout.viewportSize
+/** The zoom resets for each photo. Sizes are shared values, so that measuring renders nothing. */
+export function usePhotoZoom({ id: photoId, width, height }: Photo): PhotoZoom {
+  const viewportSize = useSharedValue({ width: 1, height: 1 })
+  const decodedSizeById = useSharedValue<Partial<Record<string, PixelSize>>>({})
   const [zoomedId, setZoomedId] = useState<string | null>(null)
   const scale = useSharedValue(1)
   const x = useSharedValue(0)
@@ -56,6 +62,15 @@ export function usePhotoZoom(photoId: string, layout: ZoomLayout): PhotoZoom {
   }, [photoId, transformedId, scale, x, y])
 
   // A worklet captures the functions that it calls when it is defined, so each precedes its callers.
+  const getLayout = (): ZoomLayout => {
+    'worklet'
+    const photoSize = width > 0 ? { width, height } : decodedSizeById.get()[photoId]
+    return { viewportSize: viewportSize.get(), photoSize: photoSize ?? viewportSize.get() }
+  }
+  const getViewportCenter = (): ViewportPoint => {
+    'worklet'
+    return { x: viewportSize.get().width / 2, y: viewportSize.get().height / 2 }
+  }
   const getMovedTransform = (offset: ViewportPoint): ZoomTransform => {
     'worklet'
     return { scale: scale.get(), x: x.get() + offset.x, y: y.get() + offset.y }
@@ -76,8 +91,9 @@ export function usePhotoZoom(photoId: string, layout: ZoomLayout): PhotoZoom {
   /** `position` is measured from the viewport's top left corner. */
   const getZoomedTransform = (nextScale: number, position: ViewportPoint): ZoomTransform => {
     'worklet'
-    const point = { x: position.x - width / 2, y: position.y - height / 2 }
-    return zoomAboutPoint(getMovedTransform({ x: 0, y: 0 }), nextScale, point, layout)
+    const center = getViewportCenter()
+    const point = { x: position.x - center.x, y: position.y - center.y }
+    return zoomAboutPoint(getMovedTransform({ x: 0, y: 0 }), nextScale, point, getLayout())
   }
   const toggleZoomAt = (position: ViewportPoint): void => {
     'worklet'
@@ -85,7 +101,7 @@ export function usePhotoZoom(photoId: string, layout: ZoomLayout): PhotoZoom {
   }
   const dragPhoto = (change: ViewportPoint): void => {
     'worklet'
-    setTransform(clampTransform(getMovedTransform(change), layout))
+    setTransform(clampTransform(getMovedTransform(change), getLayout()))
   }
 
   const pinch = Gesture.Pinch()
@@ -111,25 +127,28 @@ export function usePhotoZoom(photoId: string, layout: ZoomLayout): PhotoZoom {
   return {
     isZoomed: zoomedId === photoId,
     sharedValues: { transformedId, scale, x, y },
+    viewportSize,
+    setDecodedSize: (id, size) => decodedSizeById.set({ ...decodedSizeById.get(), [id]: size }),
     pinch,
     doubleTap,
-    toggleZoom: () => toggleZoomAt({ x: width / 2, y: height / 2 }),
+    toggleZoom: () => toggleZoomAt(getViewportCenter()),
     stepView(direction) {
       const offset = {
-        x: -direction.x * width * PAN_STEP_VIEWPORTS,
-        y: -direction.y * height * PAN_STEP_VIEWPORTS,
+        x: -direction.x * viewportSize.get().width * PAN_STEP_VIEWPORTS,
+        y: -direction.y * viewportSize.get().height * PAN_STEP_VIEWPORTS,
       }
-      animateTransform(clampTransform(getMovedTransform(offset), layout))
+      animateTransform(clampTransform(getMovedTransform(offset), getLayout()))
     },
     canDrag: (velocity) => {
       'worklet'
-      const isAtEdge = x.get() * Math.sign(velocity.x) >= getMaxOffset(scale.get(), layout).x - 1
+      const isAtEdge =
+        x.get() * Math.sign(velocity.x) >= getMaxOffset(scale.get(), getLayout()).x - 1
       return scale.get() > 1 && !(isAtEdge && Math.abs(velocity.x) > Math.abs(velocity.y))
     },
     dragPhoto,
     flingPhoto: (velocity) => {
       'worklet'
-      const maxOffset = getMaxOffset(scale.get(), layout)
+      const maxOffset = getMaxOffset(scale.get(), getLayout())
       x.set(withDecay({ velocity: velocity.x, clamp: [-maxOffset.x, maxOffset.x] }))
       y.set(withDecay({ velocity: velocity.y, clamp: [-maxOffset.y, maxOffset.y] }))
     },
