@@ -52,7 +52,7 @@ test('frames the preview, coaching frame, file, thumbnail and Viewer alike', asy
     const jpeg = (await readSavedJpegs(app))[index]
     const { width, height, orientation } = await sharp(jpeg).metadata()
     const [ratioWidth, ratioHeight] = aspect.split(':').map(Number)
-    expect([width * ratioHeight, orientation]).toEqual([height * ratioWidth, undefined])
+    expect([width * ratioHeight, orientation]).toEqual([height * ratioWidth, 1])
     await expectFraming('saved file', async () => jpeg, framing)
     await expectFraming('thumbnail', () => readImage(app.getButton('Gallery')), framing)
   }
