@@ -46,7 +46,7 @@ async function waitForCommands(gl: WebGL2RenderingContext): Promise<void> {
   gl.flush()
   do {
     await new Promise((resolve) => setTimeout(resolve))
-    // A restored context does not recognise the fence either.
+    // A restored context does not recognize the fence either.
     if (!fence || !gl.isSync(fence)) throw new Error('The GL context was lost during readPixels')
   } while (gl.getSyncParameter(fence, gl.SYNC_STATUS) !== gl.SIGNALED)
   gl.deleteSync(fence)

@@ -15,7 +15,7 @@ export interface GridAnchor {
   viewportY: number
 }
 
-export interface GridMetrics {
+interface GridMetrics {
   columnCount: number
   width: number
   headerHeight: number

@@ -7,7 +7,7 @@ import { formatPhotoLabel } from '@/lib/photos/photo-text'
 
 const PREFETCH_PHOTO_COUNT = 10
 
-export interface ViewerSelection {
+interface ViewerSelection {
   status: 'ready' | 'loading' | 'failed' | 'unavailable'
   /** An index into the photo list while `status` is `ready`. */
   index: number

@@ -38,7 +38,7 @@ export interface CaptureController {
   cancelCountdown(): boolean
 }
 
-export interface CaptureControllerDependencies extends CaptureProcessorDependencies {
+interface CaptureControllerDependencies extends CaptureProcessorDependencies {
   services: Pick<Services, 'haptics' | 'photoFileStore'>
   settingsStore: SettingsStore
   cameraController: Pick<CameraController, 'store' | 'retainSession'>

@@ -21,7 +21,7 @@ type CopyResult = 'copied' | 'skipped' | 'failed'
  * The queue is the index's `is_copy_pending` column, so it survives a kill. Each method shows its
  * own failures and never rejects.
  */
-export interface LibraryCopier {
+interface LibraryCopier {
   /** Copies the photos that a save or an earlier launch has queued. */
   copyPendingPhotos(): Promise<void>
   /** Copies photos at the user's request, with progress, and confirms it. */

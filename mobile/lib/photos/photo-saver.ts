@@ -8,7 +8,7 @@ import type { PhotoContext } from './photo-context'
 import { reportWriteFailure, writeDraft } from './photo-writes'
 import { DEFERRED_SAVE_TOAST_TAG, describeWorstOutcome, type SaveOutcome } from './save-outcome'
 
-export interface SavePhotoRequest {
+interface SavePhotoRequest {
   manifest: SaveManifest
   /** The preview frame, which is listed until the still is processed. It must not reject. */
   draft: Promise<Uint8Array | null>

@@ -52,7 +52,7 @@ export interface PhotoLibrary {
 }
 
 export interface ShareService {
-  /** Opens the system share sheet. Cancelling the sheet is not an error. */
+  /** Opens the system share sheet. Canceling the sheet is not an error. */
   sharePhoto(uris: PhotoUris): Promise<void>
 }
 

@@ -25,9 +25,9 @@ const APP1_MARKER = 0xe1
 const START_OF_SCAN_MARKER = 0xda
 const EXIF_SIGNATURE = 'Exif\0\0'
 
-export type ExifData = piexif.ExifDict
+type ExifData = piexif.ExifDict
 
-export interface CaptureTime {
+interface CaptureTime {
   createdAt: Date
   /** Null stands for the phone's current time zone. */
   utcOffsetMinutes: number | null

@@ -12,7 +12,7 @@ const RENDER_TIMEOUT_SECONDS = 30
 const MAX_UPLOAD_BYTES = 4_000_000
 
 /** Runs the preview's shader on decoded images. */
-export interface StillFilter {
+interface StillFilter {
   /** Rejects if no headless GL context can be created. */
   getMaxTextureSize(): Promise<number>
   /** `image` is in frame space and has the ratio `aspect`. */

@@ -29,7 +29,7 @@ it.each<[string, (fixture: CaptureFixture) => void]>([
   ],
   ['a camera failure', ({ cameraController }) => cameraController.reportFailure()],
   ['a new timerSeconds', ({ settingsStore }) => settingsStore.setState({ timerSeconds: 0 })],
-])('is cancelled by %s', async (_, triggerCancellation) => {
+])('is canceled by %s', async (_, triggerCancellation) => {
   const fixture = createCaptureFixture({ timerSeconds: 5 })
   fixture.controller.pressShutter()
   await vi.advanceTimersByTimeAsync(1_500)
