@@ -8,6 +8,7 @@ const fileTable = indexedDb.createStore('smidge-dev.files', 'files')
 /** Mirrors `fileTable`, because `getFileUri` is synchronous. A stored blob is only a handle. */
 const fileByPath = new Map<string, FakeFile>()
 const uriByPath = new Map<string, string>()
+let lastMove = Promise.resolve()
 
 export const photoFilesStore = createDevStore('photoFiles', {
   isDiskFull: false,
@@ -40,7 +41,11 @@ export const fakePhotoFileStore: PhotoFileStore = {
       })
     ),
   // A browser has no rename, so unlike a phone's move this is a write and needs free space.
-  moveFile: async (sourceUri, path) => writeBlob(path, await (await fetch(sourceUri)).blob()),
+  moveFile(sourceUri, path) {
+    const blob = fetch(sourceUri).then((response) => response.blob())
+    lastMove = Promise.allSettled([lastMove, blob]).then(async () => writeBlob(path, await blob))
+    return lastMove
+  },
   async readFile(path) {
     const file = fileByPath.get(path)
     if (!file) throw new Error(`ENOENT: cannot read ${path}`)

@@ -17,7 +17,7 @@ export interface PhotoFileStore {
   getFileUri(path: string): string
   /** Atomic: `path` never holds a part of `bytes`. Creates missing directories. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>
-  /** Atomically moves the cache file at `sourceUri` to `path`. It needs no free space. */
+  /** Atomically moves a cache file to `path`. Calls need no free space and resolve in order. */
   moveFile(sourceUri: string, path: string): Promise<void>
   readFile(path: string): Promise<Uint8Array>
   hasFile(path: string): Promise<boolean>
