@@ -22,7 +22,7 @@ test('levels a landscape, gives an idea for a page, then frames and directs a po
   await expect(getBanner(page)).toContainText('A smidge higher on the right')
   await app.setDevState('camera', { rollDegrees: 0 })
   await waitForCaptureReady(page)
-  expect(await getSpokenTexts(app)).toContain('That’s it. Nice and level.')
+  await expect.poll(() => getSpokenTexts(app)).toContain('That’s it. Nice and level.')
 
   const styleTip = 'The phone is slanted. Hold it flat above the page.'
   await app.setDevState('camera', createSceneState('document-notebook'))
