@@ -8,8 +8,8 @@ export interface FrameAnalysisRequest {
 
 /** Produces the whole reply to one coaching frame. */
 export interface FrameAnalyzer {
-  /** Rejects with `InvalidFrameError` or `AnalyzerOverloadedError`. */
-  analyzeFrame(request: FrameAnalysisRequest): Promise<FrameResponse>
+  /** Rejects with `InvalidFrameError` or `AnalyzerOverloadedError`. `signal` cancels a queued frame. */
+  analyzeFrame(request: FrameAnalysisRequest, signal?: AbortSignal): Promise<FrameResponse>
   close(): Promise<void>
 }
 

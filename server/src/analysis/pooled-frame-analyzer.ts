@@ -2,13 +2,13 @@ import { setTimeout } from 'node:timers/promises'
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { Piscina } from 'piscina'
 import {
-  AnalyzerOverloadedError,
   InvalidFrameError,
   type AnalysisWorkerData,
   type AnalysisWorkerResult,
   type FrameAnalysisRequest,
   type FrameAnalyzer,
 } from './frame-analyzer'
+import { createFrameQueue } from './frame-queue'
 import { encodeFrame } from './image/photo-frame'
 import { importOnnxRuntime } from './models/onnx-model'
 
@@ -50,15 +50,10 @@ export async function createPooledFrameAnalyzer({
     throw error
   }
 
-  const maxPendingCount = workerCount * MAX_PENDING_FRAMES_PER_WORKER
-  let pendingCount = 0
+  const runQueuedTask = createFrameQueue(workerCount, workerCount * MAX_PENDING_FRAMES_PER_WORKER)
   return {
-    async analyzeFrame(request) {
-      if (pendingCount >= maxPendingCount) {
-        throw new AnalyzerOverloadedError(`The analysis queue is full at ${pendingCount} frames`)
-      }
-      pendingCount++
-      const result = await pool.run(request).finally(() => pendingCount--)
+    async analyzeFrame(request, signal) {
+      const result = await runQueuedTask(() => pool.run(request), signal)
       if ('response' in result) return result.response
       throw new InvalidFrameError(result.invalidFrame.code, result.invalidFrame.message)
     },

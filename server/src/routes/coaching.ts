@@ -48,8 +48,9 @@ export function createCoachingRouter(dependencies: Dependencies): Router {
       await recordTip(database, session.id, frameResponse)
       response.json(frameResponse)
     } catch (error) {
-      // Stopping a session aborts its upload, which is not a failure.
-      if (!response.destroyed) await recordAnalysisFailure(database, session)
+      // Stopping a session aborts its request, which is not a failure.
+      if (response.destroyed) return
+      await recordAnalysisFailure(database, session)
       throw error
     }
   })
@@ -74,12 +75,16 @@ async function analyzeRequestFrame(
   request: Request,
   response: Response
 ): Promise<FrameResponse> {
+  const controller = new AbortController()
+  response.once('close', () => controller.abort())
   const cameraState = parseInput(frameQuerySchema, request.query)[CAMERA_STATE_QUERY_PARAMETER]
   const jpegBytes = await readFrameBytes(request, response)
   if (!Buffer.isBuffer(jpegBytes) || jpegBytes.length === 0 || request.is('multipart')) {
     throw new ApiError('frame_not_jpeg', 'Expected the raw bytes of a JPEG as the request body')
   }
-  return frameAnalyzer.analyzeFrame({ jpegBytes, cameraState }).catch(throwAnalysisError)
+  return frameAnalyzer
+    .analyzeFrame({ jpegBytes, cameraState }, controller.signal)
+    .catch(throwAnalysisError)
 }
 
 function throwAnalysisError(error: unknown): never {

@@ -20,8 +20,8 @@ import { createSampleFrame } from './sample-frames'
 describe('createPooledFrameAnalyzer', () => {
   let analyzer: FrameAnalyzer
   let dogFrame: Uint8Array
-  const analyzeBytes = (jpegBytes: Uint8Array) =>
-    analyzer.analyzeFrame({ jpegBytes, cameraState: DEFAULT_CAMERA_STATE })
+  const analyzeBytes = (jpegBytes: Uint8Array, signal?: AbortSignal) =>
+    analyzer.analyzeFrame({ jpegBytes, cameraState: DEFAULT_CAMERA_STATE }, signal)
 
   beforeAll(async () => {
     dogFrame = await createSampleFrame('pet-dog')
@@ -52,6 +52,19 @@ describe('createPooledFrameAnalyzer', () => {
     )
     await Promise.all(queuedResponses)
     expect((await analyzeBytes(dogFrame)).sceneType).toBe('pet')
+  })
+
+  it('removes aborted frames from the queue, and completes the one that is running', async () => {
+    const controller = new AbortController()
+    const results = Promise.allSettled(
+      Array.from({ length: MAX_PENDING_FRAMES_PER_WORKER }, () =>
+        analyzeBytes(dogFrame, AbortSignal.any([controller.signal]))
+      )
+    )
+    controller.abort()
+
+    expect((await analyzeBytes(dogFrame)).sceneType).toBe('pet')
+    expect((await results).filter(({ status }) => status === 'fulfilled')).toHaveLength(1)
   })
 
   it('completes queued frames in arrival order', async () => {

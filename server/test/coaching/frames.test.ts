@@ -128,7 +128,8 @@ describe('POST /coach/sessions/:id/frame', () => {
     expect(await readSessionRow()).toMatchObject({ is_refunded: true, tips_given: 0 })
   })
 
-  it('does not count the tip of an aborted request', async () => {
+  it('cancels the analysis of an aborted request, and does not count its tip', async () => {
+    const analyzeFrame = vi.spyOn(context.frameAnalyzer, 'analyzeFrame')
     const controller = new AbortController()
     const analyzeAfterAbort = vi.fn(async () => {
       controller.abort()
@@ -144,6 +145,7 @@ describe('POST /coach/sessions/:id/frame', () => {
     })
     await expect(abortedRequest).rejects.toThrow('aborted')
     await analyzeAfterAbort.mock.results[0].value
+    expect(analyzeFrame.mock.calls[0][1]?.aborted).toBe(true)
     await client.sendFrame(sessionId, jpegBytes)
 
     expect(await readSessionRow()).toMatchObject({ tips_given: 1 })
