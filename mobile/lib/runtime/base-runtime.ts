@@ -5,6 +5,7 @@ import { loadEntitlementCache, type EntitlementCache } from '@/lib/account/entit
 import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { createHttpClient, type ApiClient } from '@/lib/api/http-client'
 import { createQueryClient } from '@/lib/api/query-client'
+import { runMutation } from '@/lib/api/run-mutation'
 import { createToastStore, type ToastStore } from '@/lib/notices/toast-store'
 import { loadPermissions, type Permissions } from '@/lib/permissions/permissions'
 import type { Services } from '@/lib/services/services'
@@ -38,13 +39,10 @@ export async function loadBaseRuntime(services: Services): Promise<BaseRuntime> 
 
   const toastStore = createToastStore()
   const queryClient = createQueryClient(services.networkMonitor, services.foregroundMonitor)
-  // As a query, the refresh waits for a connection and retries without delaying the launch.
-  queryClient
-    .query({
-      queryKey: ['token-refresh'],
-      queryFn: () => accountSession.refreshToken().then(() => null),
-    })
-    .catch(noop)
+  // The refresh waits for a connection and retries without delaying the launch.
+  runMutation(queryClient, accountSession.refreshToken, { networkMode: 'online', retry: 3 }).catch(
+    noop
+  )
 
   return {
     services,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { openDatabase } from '@/db/open-database'
-import { watchSignInExpiry } from '@/lib/account/watch-sign-in-expiry'
+import { watchSignOut } from '@/lib/account/watch-sign-out'
 import { loadBillingController, type BillingController } from '@/lib/billing/billing-controller'
 import { createCameraController, type CameraController } from '@/lib/camera/camera-controller'
 import { createCaptureController, type CaptureController } from '@/lib/capture/capture-controller'
@@ -51,7 +51,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   })
   const billingController = await loadBillingController(baseRuntime)
   const { planStore } = billingController
-  watchSignInExpiry(baseRuntime, () => router.navigate('/sign-in'))
+  watchSignOut(baseRuntime, () => router.navigate('/sign-in'))
   const filterController = await loadFilterController({
     ...baseRuntime,
     planStore,

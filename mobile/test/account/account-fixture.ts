@@ -3,7 +3,7 @@ import { createStore } from 'zustand'
 import { loadAccountSession } from '@/lib/account/account-session'
 import { loadEntitlementCache } from '@/lib/account/entitlement-cache'
 import { loadTokenVerifier } from '@/lib/account/token-verifier'
-import { watchSignInExpiry } from '@/lib/account/watch-sign-in-expiry'
+import { watchSignOut } from '@/lib/account/watch-sign-out'
 import { createHttpClient } from '@/lib/api/http-client'
 import { createQueryClient } from '@/lib/api/query-client'
 import { loadBillingController } from '@/lib/billing/billing-controller'
@@ -83,7 +83,7 @@ export async function launchApp(device = createDevice()) {
   const entitlementCache = await loadEntitlementCache(accountSession, queryClient, storage)
   const runtime = { accountSession, entitlementCache, httpClient, queryClient, storage, toastStore }
   const billingController = await loadBillingController({ ...runtime, services: { billing } })
-  watchSignInExpiry(runtime, vi.fn())
+  watchSignOut(runtime, vi.fn())
 
   function terminateApp() {
     queryClient.clear()

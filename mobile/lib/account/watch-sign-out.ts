@@ -2,7 +2,7 @@ import type { ToastStore } from '@/lib/notices/toast-store'
 import type { AccountSession, AccountState } from './account-session'
 
 /** Reports a deleted account or a rejected token, whichever request discovered it. */
-export function watchSignInExpiry(
+export function watchSignOut(
   { accountSession, toastStore }: { accountSession: AccountSession; toastStore: ToastStore },
   openSignIn: () => void
 ): void {
