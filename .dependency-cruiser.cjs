@@ -18,7 +18,7 @@ module.exports = {
       name: 'no-directory-cycles',
       severity: 'error',
       scope: 'folder',
-      from: { path: '^mobile/(adapters|components|db|lib)' },
+      from: { path: '^(mobile/(adapters|components|db|lib)|server/src)' },
       to: { circular: true },
     },
     ...MOBILE_LAYER_PATHS.slice(1).map((path, index) => ({
