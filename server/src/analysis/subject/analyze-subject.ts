@@ -29,7 +29,7 @@ const MIN_VIEW_OBJECT_RANK = 0.08
 const MIN_FACE_SEARCH_PROBABILITY = 0.05
 /** From this probability of a view, an animal below that rank is scenery unless it is a pet. */
 const MIN_VIEW_PROBABILITY = 0.7
-const MIN_NAMING_PROBABILITY = { document: 0.5, food: 0.75 }
+const MIN_NAMING_PROBABILITY = { document: 0.65, food: 0.75 }
 const MIN_CANDIDATE_OBJECTNESS = 0.45
 const MAX_SEPARATE_CONTAINMENT = 0.85
 const MAX_CANDIDATE_INTERSECTION_OVER_UNION = 0.5
