@@ -16,11 +16,10 @@ import { importOnnxRuntime } from './models/onnx-model'
 export const MAX_PENDING_FRAMES_PER_WORKER = 16
 const READINESS_POLL_INTERVAL_MS = 25
 
-interface PooledFrameAnalyzerOptions {
+interface PooledFrameAnalyzerOptions extends AnalysisWorkerData {
   workerCount: number
   /** The absolute path of a module that Node can load and that runs `analysis-worker.ts`. */
   workerPath: string
-  modelDirectory: string
 }
 
 /** Resolves once every worker has loaded its models. A worker that dies is replaced. */
@@ -43,7 +42,7 @@ export async function createPooledFrameAnalyzer({
   pool.on('error', (error) => process.emitWarning(error))
   const waitUntilWorkersReady = trackWorkerReadiness(pool)
   try {
-    await warmUpWorkers(pool, workerCount)
+    await warmUpWorkers(pool)
   } catch (error) {
     // Not destroy(): terminating a thread inside a native call aborts the process.
     await pool.close()
@@ -79,12 +78,9 @@ function trackWorkerReadiness(pool: Piscina): () => Promise<void> {
   }
 }
 
-/** A worker takes one task at a time, so `workerCount` simultaneous tasks reach every worker. */
-async function warmUpWorkers(
-  pool: Piscina<FrameAnalysisRequest, AnalysisWorkerResult>,
-  workerCount: number
-): Promise<void> {
+/** A worker takes one task at a time, so `maxThreads` simultaneous tasks reach every worker. */
+async function warmUpWorkers(pool: Piscina<FrameAnalysisRequest>): Promise<void> {
   const jpegBytes = await encodeFrame({ data: new Uint8Array(4 * 48 * 64), width: 48, height: 64 })
   const request = { jpegBytes, cameraState: DEFAULT_CAMERA_STATE }
-  await Promise.all(Array.from({ length: workerCount }, () => pool.run(request)))
+  await Promise.all(Array.from({ length: pool.maxThreads }, () => pool.run(request)))
 }

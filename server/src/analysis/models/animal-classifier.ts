@@ -35,11 +35,7 @@ export async function classifyAnimal(
   const { region, features, dogMargin, cells } = await extractCropFeatures(ssd, image, box)
   const weightedCells = cells
     .filter(({ x, y }) => containsPoint(box, mapRegionPoint(region, x, y)))
-    .map(({ x, y, features }) => ({
-      x,
-      y,
-      weight: getClassProbabilities([bodyPart], features).head,
-    }))
+    .map((cell) => ({ ...cell, weight: getClassProbabilities([bodyPart], cell.features).head }))
   const headBox = locateHead(weightedCells, region)
   const probabilities = getClassProbabilities([species], features)
   return { probabilities, dogMargin, headBox: headBox && intersectRects(headBox, box) }

@@ -19,10 +19,8 @@ export async function estimateBodyKeypoints(
   const centerCellIndex = findWeightedPeak(center, [GRID_SIZE / 2, GRID_SIZE / 2])
   const entries = KEYPOINT_NAMES.map((name, keypointIndex) => {
     const scores = heatmap.subarray(keypointIndex * CELL_COUNT)
-    const cellIndex = findWeightedPeak(
-      scores,
-      displaceCell(regress, keypointIndex, centerCellIndex)
-    )
+    const expectedPosition = displaceCell(regress, keypointIndex, centerCellIndex)
+    const cellIndex = findWeightedPeak(scores, expectedPosition)
     const [row, column] = displaceCell(offset, keypointIndex, cellIndex)
     const point = mapRegionPoint(region, column / GRID_SIZE, row / GRID_SIZE)
     return [name, { ...point, confidence: scores[cellIndex] }]

@@ -22,11 +22,6 @@ interface EdgePoint {
   y: number
 }
 
-interface Line {
-  slope: number
-  intercept: number
-}
-
 /** Finds a straight, nearly level boundary across most of the frame. Ridges give null. */
 export function detectHorizon(image: RgbaImage): Horizon | null {
   const { values } = createInputTensor(image, GRID_FORMAT, FULL_FRAME_RECT)
@@ -89,7 +84,7 @@ function findCollinearPoints(points: readonly EdgePoint[], cellAspect: number): 
   )
 }
 
-function fitLine(points: readonly EdgePoint[]): Line {
+function fitLine(points: readonly EdgePoint[]): { slope: number; intercept: number } {
   const averageOverPoints = (getValue: (point: EdgePoint) => number): number =>
     points.reduce((sum, point) => sum + getValue(point), 0) / points.length
   const meanX = averageOverPoints(({ x }) => x)

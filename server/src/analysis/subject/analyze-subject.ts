@@ -72,12 +72,9 @@ async function selectSubject(
 function findMainObject({ sceneType, objectProposals }: SubjectEvidence): Detection | undefined {
   const pets = sceneType === 'pet' ? listAnimalProposals(objectProposals) : []
   const objects = objectProposals.toSorted((first, second) => getRank(second) - getRank(first))
-  return (
-    objects.find((object) => pets.includes(object)) ??
-    objects.find(
-      (object) => getRectArea(object.box) < MAX_OBJECT_AREA && getRank(object) >= MIN_OBJECT_RANK
-    )
-  )
+  const isEligible = (object: Detection): boolean =>
+    getRectArea(object.box) < MAX_OBJECT_AREA && getRank(object) >= MIN_OBJECT_RANK
+  return objects.find((object) => pets.includes(object)) ?? objects.find(isEligible)
 }
 
 function selectInanimateSubject(evidence: SubjectEvidence, mainObject?: Detection): Subject | null {

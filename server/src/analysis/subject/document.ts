@@ -18,14 +18,9 @@ export function locateDocument(image: RgbaImage): NormalizedRect {
     columnCounts[index % width]++
     rowCounts[Math.floor(index / width)]++
   }
-  const x = measureMargin(columnCounts)
-  const y = measureMargin(rowCounts)
-  return {
-    x,
-    y,
-    width: 1 - x - measureMargin(columnCounts.toReversed()),
-    height: 1 - y - measureMargin(rowCounts.toReversed()),
-  }
+  const [x, right] = [columnCounts, columnCounts.toReversed()].map(measureMargin)
+  const [y, bottom] = [rowCounts, rowCounts.toReversed()].map(measureMargin)
+  return { x, y, width: 1 - x - right, height: 1 - y - bottom }
 }
 
 /** The leading fraction of `counts` that holds only outliers. */

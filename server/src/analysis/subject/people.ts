@@ -81,17 +81,12 @@ export async function analyzePeople(
     members.length === 1
       ? await estimateBodyKeypoints(models.poseEstimator, image, members[0].box)
       : null
-  return {
-    subject: combineSubjects(
-      members.length > 1 ? 'group' : 'person',
-      members.map((person) => createPersonSubject(person, image, bodyKeypoints))
-    ),
-    candidateSubjects: people.map((person) =>
-      createPersonSubject(person, image, person === members[0] ? bodyKeypoints : null)
-    ),
-    faces,
-    bodyKeypoints,
-  }
+  const candidateSubjects = people.map((person, index) =>
+    createPersonSubject(person, image, index === 0 ? bodyKeypoints : null)
+  )
+  const memberSubjects = members.map((member) => candidateSubjects[people.indexOf(member)])
+  const subject = combineSubjects(members.length > 1 ? 'group' : 'person', memberSubjects)
+  return { subject, candidateSubjects, faces, bodyKeypoints }
 }
 
 export function createPersonSubject(
