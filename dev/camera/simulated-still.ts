@@ -22,14 +22,17 @@ interface Exposure {
 // Stills have their own workers, so that the preview keeps running while one renders.
 export const renderStill = createWorkerRenderer()
 const encodeImageData = createWorkerEncoder()
+let lastRendering: Promise<Blob> | undefined
 
 /** A phone delivers a still at once, but the optics take seconds, so rendering is deferred. */
 export async function captureSimulatedStill(captureMode: CaptureMode): Promise<CameraStill> {
   const state = cameraSimulatorStore.getState()
   const exposure: Exposure = { state, timeMs: performance.now(), captureMode }
   const file = new Blob([JSON.stringify(exposure)], { type: EXPOSURE_MIME_TYPE })
-  // The URL of a chosen file does not survive a restart.
-  return createBlobStill(state.source.kind === 'file' ? await renderExposureFile(file) : file)
+  if (state.source.kind !== 'file') return createBlobStill(file)
+  // The URL of a chosen file does not survive a restart, so its stills render now, in call order.
+  lastRendering = Promise.allSettled([lastRendering]).then(() => renderExposureFile(file))
+  return createBlobStill(await lastRendering)
 }
 
 export async function renderExposureFile(file: Blob): Promise<Blob> {
