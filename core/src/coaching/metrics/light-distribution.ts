@@ -8,11 +8,11 @@ import type { Thumbnail } from './thumbnail'
 const CHEEK_TILES = [0.18, 0.58].map((x) => ({ x, y: 0.35, width: 0.24, height: 0.3 }))
 const MAX_FACE_ROLL_DEGREES = 20
 const MIN_FACE_WIDTH_SAMPLES = 11
-const PAGE_TILE_SIZE = 0.18
+const PAGE_TILE_SIZE = 0.17
 /** As fractions of a page's box. Its margin is left out, because a skewed page does not fill it. */
-const PAGE_TILES = Array.from({ length: 16 }, (_, index) => ({
-  x: 0.5 + ((index % 4) - 2) * PAGE_TILE_SIZE,
-  y: 0.5 + (Math.floor(index / 4) - 2) * PAGE_TILE_SIZE,
+const PAGE_TILES = Array.from({ length: 25 }, (_, index) => ({
+  x: 0.5 + ((index % 5) - 2.5) * PAGE_TILE_SIZE,
+  y: 0.5 + (Math.floor(index / 5) - 2.5) * PAGE_TILE_SIZE,
   width: PAGE_TILE_SIZE,
   height: PAGE_TILE_SIZE,
 }))
@@ -25,10 +25,8 @@ const GRID_SIZE = { tile: 5, range: 16 }
 const BLACK_OFFSET = 8
 
 interface PageLight {
-  /** The paper's level in the darkest tile over that in the lightest. */
+  /** The paper's level in a dark tile over a light one. A tile without ink may be the table. */
   uniformity: number
-  /** The same among the tiles with ink, which excludes a table that is inside the page's box. */
-  inkedUniformity: number
   /** The fraction by which ink is darker than the paper beside it, in the median tile. */
   inkContrast: number
 }
@@ -47,10 +45,15 @@ export function measureFaceUniformity(thumbnail: Thumbnail, { box, headAngles }:
   )
 }
 
-export function measurePageLight(thumbnail: Thumbnail, pageBox: NormalizedRect): PageLight {
+/** In `luma` colored print counts as shadow, and in `maxChannel` a blue shadow does not. */
+export function measurePageLight(
+  thumbnail: Thumbnail,
+  pageBox: NormalizedRect,
+  plane: 'luma' | 'maxChannel' = 'luma'
+): PageLight {
   const tiles = PAGE_TILES.map((tile) => {
     const indices = listTileIndices(thumbnail, pageBox, tile)
-    const [ink, paper] = getSampleQuantiles(thumbnail.luma, indices, 0, PAPER_QUANTILE)
+    const [ink, paper] = getSampleQuantiles(thumbnail[plane], indices, 0, PAPER_QUANTILE)
     return { paper, contrast: 1 - getLevelRatio([ink, paper]) }
   }).sort((first, second) => first.contrast - second.contrast)
   const inkedLevels = tiles
@@ -58,10 +61,9 @@ export function measurePageLight(thumbnail: Thumbnail, pageBox: NormalizedRect):
     .map(({ paper }) => paper)
     .sort((first, second) => first - second)
   return {
-    uniformity: getLevelRatio(tiles.map(({ paper }) => paper)),
     // The darkest tile may be an illustration, and the lightest a reflection.
-    inkedUniformity: getLevelRatio(inkedLevels.slice(1, -1)),
-    inkContrast: tiles[tiles.length / 2].contrast,
+    uniformity: getLevelRatio(inkedLevels.slice(1, -1)),
+    inkContrast: tiles[tiles.length >> 1].contrast,
   }
 }
 

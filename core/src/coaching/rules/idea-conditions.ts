@@ -57,7 +57,7 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
   page_shadow: ({ subject, metrics }) =>
     subject?.label === 'document' &&
     subject.confidence > 0.8 &&
-    measurePageLight(metrics.thumbnail, subject.box).inkedUniformity < 0.78,
+    measurePageLight(metrics.thumbnail, subject.box, 'maxChannel').uniformity < 0.72,
   plain_sky: ({ subject, metrics }) =>
     !subject && isBetween(measurePlainBand(metrics.thumbnail, 'top'), 0.4, 0.9),
   centered_horizon: (context) =>

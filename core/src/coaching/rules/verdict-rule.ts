@@ -44,7 +44,7 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
   facing_camera: (context, getLimit) => listPosingFaces(context, getLimit(15, 25)).length > 0,
   even_page_light: ({ subject, metrics }, getLimit) =>
     subject?.label === 'document' &&
-    measurePageLight(metrics.thumbnail, subject.box).uniformity > getLimit(0.88, 0.8),
+    measurePageLight(metrics.thumbnail, subject.box).uniformity > getLimit(0.89, 0.8),
   page_contrast: ({ subject, metrics }, getLimit) =>
     subject?.label === 'document' &&
     measurePageLight(metrics.thumbnail, subject.box).inkContrast > getLimit(0.45, 0.25),
