@@ -30,8 +30,11 @@ const MIN_BACKLIGHT_LEVEL = 228
  * `dark` it has no detail to spare, and from `lit` it is out of shadow.
  */
 const SUBJECT_HIGHLIGHT_LEVELS = { dark: 45, lit: 120 }
-/** The part of a positive error that is ignored after the user has exposed for the subject. */
-const BACKGROUND_TOLERANCE_EV = 0.8
+/**
+ * The part of an error that is ignored after the user has exposed for the subject. `dark` is below
+ * the gap between the two thresholds, so that a tap that changes nothing cannot clear the cue.
+ */
+const BACKLIGHT_TOLERANCE_EV = { dark: 0.35, bright: 0.8 }
 
 /** At most one fault, and a background cue for each clipping check in another direction. */
 export function evaluateExposureCues(context: CueContext): Cue[] {
@@ -95,18 +98,21 @@ function limitDarkErrorEv(errorEv: number, context: CueContext): number {
   }
   // The exit condition of `backlight`: the user has acted, and the subject is out of shadow.
   if (!hasLightBehind(context) || (biasEv <= 0 && !isSubjectMetered(context))) return errorEv
-  return clampNumber(getSubjectMarginEv(context, SUBJECT_HIGHLIGHT_LEVELS.lit), errorEv, 0)
+  const shadowErrorEv = Math.min(0, getSubjectMarginEv(context, SUBJECT_HIGHLIGHT_LEVELS.lit))
+  return clampNumber(shadowErrorEv, errorEv, errorEv + BACKLIGHT_TOLERANCE_EV.dark)
 }
 
 /** Positive `errorEv`, reduced where dimming would give up the subject for its background. */
 function limitBrightErrorEv(errorEv: number, context: CueContext): number {
-  const { metrics, subject, cameraState, shownCueIds } = context
-  const isBodyUnclipped = getHighlightErrorEv(metrics.bodyTone) < 0
+  const { metrics, subject, cameraState, latchedCueIds, shownCueIds = [] } = context
+  const wasShown = (cueId: CueId): boolean => [...shownCueIds, ...latchedCueIds].includes(cueId)
+  // After `underexposure`, a subject had no light behind it, so a clipped background is an overshoot.
   const isDeliberate =
-    cameraState.exposureBiasEv > 0 || (isSubjectMetered(context) && isBodyUnclipped)
-  const limitsEv = [errorEv - (isDeliberate ? BACKGROUND_TOLERANCE_EV : 0)]
+    (cameraState.exposureBiasEv > 0 || isSubjectMetered(context)) &&
+    (!subject || (getHighlightErrorEv(metrics.bodyTone) < 0 && !wasShown('underexposure')))
+  const limitsEv = [errorEv - (isDeliberate ? BACKLIGHT_TOLERANCE_EV.bright : 0)]
   if (!subject) return Math.max(0, ...limitsEv)
-  if (shownCueIds?.includes('backlight')) limitsEv.push(0)
+  if (wasShown('backlight')) limitsEv.push(0)
   if (getSubjectWeight(subject) === 1)
     limitsEv.push(getSubjectMarginEv(context, SUBJECT_HIGHLIGHT_LEVELS.dark))
   const subjectExcessEv = getHighlightErrorEv(metrics.subjectTone)

@@ -177,6 +177,17 @@ describe('overexposure', () => {
     expect(cues.filter(({ correction }) => correction)).toEqual([])
   })
 
+  it('is raised above a positive bias when that bias overshot underexposure', () => {
+    const cameraState = { ...DEFAULT_CAMERA_STATE, exposureBiasEv: 2 }
+    const frame = renderFrame(drawSubject(createTexture(200, 255), SCENE))
+    const context = createFrameContext(frame, { subject: DOG, cameraState })
+    context.metrics.exposureErrorEv = 1.2
+    expect(evaluateExposureCues(context)).toMatchObject([{ id: 'bright_background' }])
+    expect(evaluateExposureCues({ ...context, shownCueIds: ['underexposure'] })).toMatchObject([
+      { id: 'overexposure' },
+    ])
+  })
+
   it('does not dim a subject that is already dark', () => {
     const frame = renderFrame(drawSubject(() => 255, createTexture(15, 50)))
     const context = createFrameContext(frame, { subject: DOG })
@@ -236,6 +247,13 @@ describe('backlight', () => {
   ])('asks for more exposure %s', (_, cameraState) => {
     const [cue] = evaluateFrame(frame, { ...PORTRAIT, cameraState })
     expect(cue.correction.exposureBiasEv).toBeGreaterThan(1)
+  })
+
+  it('stays raised after a tap that does not brighten the subject', () => {
+    const overrides = { ...PORTRAIT, cameraState: TAPPED_STATE, latchedCueIds: ['backlight'] }
+    const context = createFrameContext(renderFrame(pattern, { gainEv: 2 }), overrides)
+    context.metrics.exposureErrorEv = -0.9
+    expect(evaluateExposureCues(context)[0].id).toBe('backlight')
   })
 
   it('has no correction on a lens with neither control', () => {
