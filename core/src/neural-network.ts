@@ -1,5 +1,5 @@
 /** A fully connected layer. `weights[unitIndex]` holds one weight for each input. */
-export interface NetworkLayer {
+interface NetworkLayer {
   weights: number[][]
   biases: number[]
 }

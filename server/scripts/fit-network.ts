@@ -7,11 +7,11 @@ const GRADIENT_DECAY = 0.9
 const SQUARED_GRADIENT_DECAY = 0.99
 const SIGNIFICANT_DIGIT_COUNT = 4
 
-export interface NetworkSample {
+interface NetworkSample {
   features: readonly number[]
 }
 
-export interface FitOptions<Sample extends NetworkSample> {
+interface FitOptions<Sample extends NetworkSample> {
   hiddenUnitCounts: readonly number[]
   /** The output never falls when one of the first `monotonicFeatureCount` features rises. */
   monotonicFeatureCount: number

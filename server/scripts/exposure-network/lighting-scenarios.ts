@@ -172,7 +172,7 @@ function drawErrorEv(drawNumber: DrawNumber): number {
   return drawNumber(0, 1) < RIGHT_EXPOSURE_PROBABILITY ? drawNumber(-0.3, 0.3) : drawNumber(-3.8, 3)
 }
 
-/** The right exposure gives up `backgroundWeight` of the contrast to keep some of the background. */
+/** The right exposure gives up `backgroundWeight` of the contrast for the background. */
 function drawBacklight(
   mask: Mask,
   backgroundWeight: number,

@@ -13,7 +13,7 @@ const LEVEL_BY_LINEAR_INDEX = Uint8ClampedArray.from(
 )
 
 /** A change of linear light, applied in the order of the fields. 1 is the source's white. */
-export interface LayerLight {
+interface LayerLight {
   saturation?: number
   gainEv?: number
   /** Replaces `gainEv` by the gain that brings this quantile of the layer to this light. */
@@ -30,7 +30,7 @@ export interface Lighting {
   background?: LayerLight
 }
 
-export interface CameraResponse {
+interface CameraResponse {
   gainEv: number
   /** In [0, 1). How far the tone curve compresses highlights; 0 is linear up to clipping. */
   shoulder: number

@@ -88,7 +88,7 @@ function createSample(
   }
 }
 
-/** A crop around the subject. One larger than the photo repeats its edges, for a distant subject. */
+/** A crop around the subject. A `size` above 1 repeats the photo's edges. */
 async function createView(
   photo: RgbaImage,
   analysis: SceneAnalysis,

@@ -159,9 +159,9 @@ function getMaxErrorEv(tones: FrameTones, subject: Subject | null): number {
     getQuantileEv(subjectTone.maxChannel, 0.5)
   )
   if (subject && isOnWhiteBackdrop(tones, subject)) return whitePointEv
-  // Light, vivid colors such as yellow clip in one channel at the right exposure too. Skin does not.
-  const isLiving = subject && !['food', 'object', 'document'].includes(subject.label)
-  const vividness = isLiving
+  // Vivid yellow and orange clip in one channel at the right exposure too. Skin does not.
+  const hasSkinOrFur = subject && !['food', 'object', 'document'].includes(subject.label)
+  const vividness = hasSkinOrFur
     ? 0
     : Math.min(1, (tones.highlights.saturation / VIVID_COLOR.saturation) ** 2)
   const listExcessesEv = ({ luma, maxChannel }: ToneMetrics): number[] =>

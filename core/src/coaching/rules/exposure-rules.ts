@@ -106,7 +106,7 @@ function limitDarkErrorEv(errorEv: number, context: CueContext): number {
 function limitBrightErrorEv(errorEv: number, context: CueContext): number {
   const { metrics, subject, cameraState, latchedCueIds, shownCueIds = [] } = context
   const wasShown = (cueId: CueId): boolean => [...shownCueIds, ...latchedCueIds].includes(cueId)
-  // After `underexposure`, a subject had no light behind it, so a clipped background is an overshoot.
+  // `underexposure` implies no backlight, so a background that clips after it is an overshoot.
   const isDeliberate =
     (cameraState.exposureBiasEv > 0 || isSubjectMetered(context)) &&
     (!subject || (getHighlightErrorEv(metrics.bodyTone) < 0 && !wasShown('underexposure')))
