@@ -7,7 +7,7 @@ const GRADIENT_DECAY = 0.9
 const SQUARED_GRADIENT_DECAY = 0.99
 const SIGNIFICANT_DIGIT_COUNT = 4
 
-interface NetworkSample {
+export interface NetworkSample {
   features: readonly number[]
 }
 
