@@ -64,10 +64,12 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     !context.subject && isBetween(findHorizon(context)?.centerY, 0.46, 0.54),
   empty_foreground: ({ subject, metrics }) =>
     !subject && isBetween(measureDetailFraction(metrics.thumbnail, BANDS.bottom), 0, 0.09),
-  wide_view: (context) => {
-    const { width, height } = context.metrics.thumbnail
-    return !context.subject && width < height && findHorizon(context) !== null
-  },
+  // Turning the phone removes the top eighth. A mostly black frame has no view to widen.
+  wide_view: ({ subject, metrics: { thumbnail } }) =>
+    !subject &&
+    thumbnail.width < thumbnail.height &&
+    measurePlainBand(thumbnail, 'top') > 1 / 8 &&
+    measureLumaRange(thumbnail).median > 40,
   gray_view: ({ metrics }) => {
     const { lit, colored } = measureColorFractions(metrics.thumbnail)
     return lit > 0.8 && colored < 0.01

@@ -7,13 +7,14 @@ import { IDEA_CONDITIONS } from './idea-conditions'
 
 /** An idea is not volunteered again within this many entries of `tipHistory`: about two sessions. */
 const REPEAT_INTERVAL = 4
-const MIN_SCENE_CONFIDENCE = 0.6
+/** Without a subject, the scene type is the only evidence of what the picture shows. */
+const MIN_SCENE_CONFIDENCE = 0.55
 
 /** Raises at most one idea, and none when no precondition is met and the user has not asked. */
 export function evaluateStyleCues(context: CueContext): Cue[] {
   const { sceneType, sceneAnalysis, tipHistory = [], isTipRequested } = context
   if (sceneAnalysis?.sceneType !== sceneType) return []
-  if (sceneAnalysis.sceneConfidence < MIN_SCENE_CONFIDENCE) return []
+  if (sceneAnalysis.sceneConfidence <= (context.subject ? 0 : MIN_SCENE_CONFIDENCE)) return []
   const id = `style_${sceneType}` as const
   const history = tipHistory.map((cue) => (cue.id === id ? cue.idea : undefined))
   const recentIdeas = history.slice(-REPEAT_INTERVAL)

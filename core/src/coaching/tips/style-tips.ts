@@ -25,7 +25,7 @@ const IDEA_TEXTS: Record<Idea, string | ((context: TipContext) => string)> = {
   plain_sky: 'That’s a lot of plain sky. Try aiming a little lower.',
   centered_horizon: 'The horizon cuts the picture in half. Aim higher or lower.',
   empty_foreground: 'The foreground is bare. Include something nearby to add depth.',
-  wide_view: 'A wide picture would suit this horizon. Try turning the phone.',
+  wide_view: 'Try turning the phone for a wide picture of the view.',
   gray_view: 'The view is mostly grey. Look for a spot of colour.',
   dark_top: 'The top is mostly darkness. Try aiming a little lower.',
   dark_bottom: 'The bottom is mostly darkness. Try aiming a little higher.',

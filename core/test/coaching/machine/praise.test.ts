@@ -46,6 +46,13 @@ describe('the praise in a verdict', () => {
     expect(coach.banner.text).toBe(text)
   })
 
+  it('is not replaced by an idea that is raised later', () => {
+    const coach = startCoach({}, { durationMs: 5_000 })
+    coach.replyFields = { tip: { cueId: 'style_pet', text: 'An idea.' } }
+    coach.advanceTime(5_000)
+    expect(coach.banners).toMatchObject([{ phase: 'ready' }])
+  })
+
   it('follows a general idea after tip_requested', () => {
     const coach = startCoach({}, { durationMs: 5_000 })
     coach.banners = []

@@ -58,7 +58,7 @@ const MET_CONDITIONS = [
   ['plain_sky', LANDSCAPE, createBand(0, 0.6, 200)],
   ['empty_foreground', LANDSCAPE, createBand(0.6, 1, 120)],
   ['centered_horizon', createHorizonView(0.5), WIDE_VIEW],
-  ['wide_view', createHorizonView(0.33), GREEN_VIEW],
+  ['wide_view', LANDSCAPE, createBand(0, 0.2, 200)],
   ['gray_view', LANDSCAPE, { pattern: drawClutter }],
   ['dark_top', NIGHT, createBand(0, 0.5, 8)],
   ['dark_bottom', NIGHT, createBand(0.5, 1, 8)],
@@ -111,7 +111,7 @@ describe('evaluateStyleCues', () => {
       { ...SHADOWED_TEXT, ...createPitch(-45) },
     ],
     ['a wide view with the horizon on a grid line', createHorizonView(0.33), WIDE_VIEW],
-    ['a tall sight without a horizon', LANDSCAPE, createBand(0, 0.2, 200)],
+    ['a sight that reaches the top', LANDSCAPE, createBand(0, 0.1, 200)],
     ['a sunset', LANDSCAPE, { pattern: drawClutter, tint: AMBER_TINT }],
     [
       'a night view that is dark at both edges',
@@ -124,7 +124,8 @@ describe('evaluateStyleCues', () => {
       { ...OBJECT, sceneryScore: 0.3 },
       { tint: AMBER_TINT },
     ],
-    ['an uncertain scene', { ...DOG, sceneConfidence: 0.5 }, { pattern: drawClutter }],
+    ['an uncertain scene', { ...NIGHT, sceneConfidence: 0.5 }, createBand(0, 0.5, 8)],
+    ['an unrecognized scene', { ...DOG, sceneConfidence: 0 }, { pattern: drawClutter }],
   ])('raises nothing for %s', (_name, analysis, options) => {
     expect(evaluateStyleCues(createIdeaContext(analysis, options))).toEqual([])
   })

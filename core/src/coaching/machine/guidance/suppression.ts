@@ -105,11 +105,13 @@ function isDismissed(records: readonly CueRecord[], { id }: Cue): boolean {
 }
 
 /** Compares scene types, because following a cue can move the phone enough to start a scene. */
-function isPrecluded({ cueRecords }: GuidanceState, input: GuidanceInput, cue: Cue): boolean {
-  const shownCues = cueRecords
+function isPrecluded(state: GuidanceState, input: GuidanceInput, cue: Cue): boolean {
+  const shownCues = state.cueRecords
     .filter(({ sceneType }) => !sceneType || !input.sceneType || sceneType === input.sceneType)
     .map((record) => record.cue)
-  const { role, oppositeCueId } = CUE_POLICIES[cue.id]
+  const { role, family, oppositeCueId } = CUE_POLICIES[cue.id]
+  // Hand drift can meet an idea's precondition later, which must not replace `ready`.
+  if (family === 'style' && state.readyAtMs >= input.sceneStartedAtMs) return true
   if (role === 'fault') {
     return shownCues.some(({ id }) => CUE_POLICIES[id].contradictingCueIds?.includes(cue.id))
   }
