@@ -126,3 +126,17 @@ test('moves the banner off a target ring that is low in the frame', async ({ app
   }).toPass({ timeout: 5_000 })
   await page.unrouteAll({ behavior: 'ignoreErrors' })
 })
+
+test('confirms the tap on a backlit dog, and notes its bright background', async ({
+  app,
+  page,
+}) => {
+  await openScene(app, 'pet-dog', { backlightEv: 2.5 })
+  await startCoaching(app)
+  await expect(app.getButton('Coach')).toHaveText('End')
+  await tapTargetRing(page)
+
+  await expect(getBanner(page)).toHaveText(/^Ready.*Go ahead.*The background is bright/)
+  await expect(app.getButton('Fix it')).toBeHidden()
+  expect(await app.getDevState('haptics')).toEqual({ patterns: ['selection', 'success'] })
+})

@@ -121,6 +121,19 @@ describe('a style tip', () => {
   })
 })
 
+describe('a background tip', () => {
+  it('is given once, below a ready verdict and without a correction', () => {
+    const coach = startCoach({ backlightEv: 2.5 })
+    coach.followMarker(5_500)
+    const { text, noteText, ...view } = coach.banner
+    expect(view).toMatchObject({ phase: 'ready', correction: null })
+    expect(noteText).toMatch(/^The background is bright/)
+    expect(coach.spokenTips).toEqual([text, noteText])
+    coach.advanceTime(8_000)
+    expect(coach.banner).toMatchObject({ phase: 'ready', noteText: null })
+  })
+})
+
 describe('a reply from a newer server', () => {
   it('shows the text of an unknown cue after the device’s own faults, without ready', () => {
     const coach = startCoach(BLURRED, { replyFields: { tip: { cueId: null, text: 'Wipe it.' } } })
