@@ -110,6 +110,13 @@ describe('a control that cannot clear its cue', () => {
     expect(coach.history).toEqual(['underexposure:active', 'low_light:active'])
   })
 
+  it('does not escalate while the picture lags a drag to maxExposureBiasEv', () => {
+    const coach = startCoach(DARK)
+    coach.changeOptics({ lightErrorEv: -3.8, exposureBiasEv: 2 }, 750)
+    coach.changeOptics(DARK, 250)
+    expect(coach.history).toEqual(['underexposure:active', 'underexposure:resolved'])
+  })
+
   it('answers an ineffective tap on a distant subject without asking again', () => {
     const coach = startCoach({ distanceFactor: 2, zoomFactor: 2, minFocusDistanceFactor: 2.4 })
     coach.followMarker(5_000)

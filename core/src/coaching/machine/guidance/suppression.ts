@@ -5,6 +5,7 @@ import type { CueRecord, GuidanceInput, GuidanceState, RaisedCue } from './guida
 import {
   AUTOFOCUS_DURATION_MS,
   CUE_DEBOUNCE_MS,
+  EXPOSURE_LAG_MS,
   FIRST_REPLY_TIMEOUT_MS,
   FOLLOW_UP_WINDOW_MS,
   SIDE_EFFECT_DURATION_MS,
@@ -29,7 +30,7 @@ type SuppressionReason =
   | 'unconfirmed'
 
 /** Decides whether a raised cue may be shown. Returns null when it may. */
-export function getSuppressionReason(
+function getSuppressionReason(
   state: GuidanceState,
   input: GuidanceInput,
   raised: RaisedCue
@@ -140,6 +141,9 @@ function hasDebounceElapsed(
   { cue, raisedAtMs }: RaisedCue
 ): boolean {
   const { timeMs, reply, adjustedAtMs, tappedAtMs, movedAtMs } = input
+  // At the limit of the bias, a picture that still lags it would look uncorrectable.
+  const isLightAdvice = CUE_POLICIES[cue.id].family === 'brightness' && !cue.correction
+  if (isLightAdvice && timeMs - adjustedAtMs < EXPOSURE_LAG_MS) return false
   // No tip is on screen that could flicker, so two frames suffice, and the server's is one.
   const isRaisedTwice = raisedAtMs < timeMs || reply?.cueId === cue.id
   if (stage.type === 'waiting' && cue.correction && isRaisedTwice) return true

@@ -8,10 +8,12 @@ export const VERDICT_DEBOUNCE_MS = 1_000
 export const GESTURE_END_DELAY_MS = 200
 /** Time after a tap in which autofocus and metering still change the picture. */
 export const AUTOFOCUS_DURATION_MS = 400
+/** Longest time that a camera takes to apply a large change of exposure bias. */
+export const EXPOSURE_LAG_MS = 1_000
 /** A cue that is still raised this long after a tap shows that the tap had no effect. */
 export const TAP_EFFECT_TIMEOUT_MS = 1_200
 /** Time without progress after which a cue is reworded, and then dismissed. */
-export const INACTIVITY_TIMEOUT_MS = { fault: 8_000, suggestion: 5_000 }
+export const INACTIVITY_TIMEOUT_MS = { fault: 7_000, suggestion: 5_000 }
 /** Time without input before a higher-priority cue replaces the one on screen. */
 export const PREEMPTION_DELAY_MS = 600
 /** How long a cue that the device measures waits for a scene's first reply to name the subject. */
