@@ -24,7 +24,7 @@ type SuppressionReason =
   | 'control_exhausted'
   /** It would undo an earlier cue, or its family gives one cue for each scene type. */
   | 'precluded'
-  /** Correcting another cue first may change it. */
+  /** Correcting another cue first may change it, or it is a style tip that would end `ready`. */
   | 'deferred'
   /** It may be noise or a side effect, or rest on an outdated reply. Later cues wait for it. */
   | 'unconfirmed'
@@ -122,6 +122,7 @@ function isPrecluded(state: GuidanceState, input: GuidanceInput, cue: Cue): bool
 function isDeferred(state: GuidanceState, input: GuidanceInput, raised: RaisedCue): boolean {
   const { id, correction } = raised.cue
   if (CUE_POLICIES[id].family === 'style') {
+    if (state.stage.type === 'verdict' && state.stage.verdict.type === 'ready') return true
     // A newer server's unknown cue may be a fault too.
     return input.reply?.cueId === null || state.raisedCues.some(({ cue }) => isFaultCue(cue))
   }
