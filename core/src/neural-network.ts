@@ -7,6 +7,16 @@ interface NetworkLayer {
 /** The hidden layers, and last a linear layer of one unit. */
 export type NeuralNetwork = NetworkLayer[]
 
+/** The mean output of `networks`. */
+export function evaluateEnsemble(
+  networks: readonly NeuralNetwork[],
+  features: readonly number[]
+): number {
+  return (
+    networks.reduce((sum, network) => sum + evaluateNetwork(network, features), 0) / networks.length
+  )
+}
+
 export function evaluateNetwork(network: NeuralNetwork, features: readonly number[]): number {
   const inputCount = network[0].weights[0].length
   if (features.length !== inputCount) {

@@ -1,6 +1,6 @@
 import { getRectArea } from '../../geometry/rect'
 import { clampNumber } from '../../math'
-import { evaluateNetwork } from '../../neural-network'
+import { evaluateEnsemble } from '../../neural-network'
 import type { Subject } from '../scene-analysis'
 import { extractExposureFeatures } from './exposure-features'
 import exposureNetworks from './exposure-network.json'
@@ -122,12 +122,7 @@ export function getSubjectWeight(subject: Subject | null): number {
 
 function evaluateNetworks(tones: FrameTones, subject: Subject | null): number {
   const { monotonicFeatures, contextFeatures } = extractExposureFeatures(tones, subject)
-  const features = [...monotonicFeatures, ...contextFeatures]
-  const sumEv = exposureNetworks.reduce(
-    (sum, network) => sum + evaluateNetwork(network, features),
-    0
-  )
-  return sumEv / exposureNetworks.length
+  return evaluateEnsemble(exposureNetworks, [...monotonicFeatures, ...contextFeatures])
 }
 
 /** The networks learn the gain that was applied, but a viewer also minds the area that it cost. */
