@@ -1,104 +1,82 @@
-import { measureEdgeProfile, PROFILE_RADIUS_PX, type EdgeProfile } from './edge-profile'
-import { findEdgeIndices, type ScanDirection } from './edge-search'
-import type { Patch } from './patch'
+import {
+  createCenteredRect,
+  FULL_FRAME_RECT,
+  getRectArea,
+  getRectCenter,
+} from '../../geometry/rect'
+import type { NormalizedRect, PixelSize, RgbaImage } from '../../geometry/types'
+import { clampNumber } from '../../math'
+import { evaluateEnsemble } from '../../neural-network'
+import { isAnimalLabel, type Subject } from '../scene-analysis'
+import blurNetworks from './blur-network.json'
+import { summarizeEdges, type EdgeSummary } from './edge-features'
+import { measureEdgeProfiles, type EdgeSearch } from './edge-profiles'
+import { measureNoiseSigma } from './noise'
 import type { Thumbnail } from './thumbnail'
 
-/**
- * Width of the sharpest edges in each of four scan directions. Defocus widens all four and motion
- * only those along its path. A Gaussian blur gives a width of about 2.5 standard deviations.
- */
-export interface Sharpness {
-  minEdgeWidthPx: number
-  maxEdgeWidthPx: number
-  /** Luma step of those edges in the strongest direction, less the contribution of noise. */
-  edgeContrast: number
-}
-
-/** A diagonal step advances between 1 and √2 px across an edge, depending on the edge's angle. */
-const DIAGONAL_STEP_PX = 1.1
-const SCAN_DIRECTIONS = [
-  { x: 1, y: 0, stepPx: 1 },
-  { x: 1, y: 1, stepPx: DIAGONAL_STEP_PX },
-  { x: 0, y: 1, stepPx: 1 },
-  { x: -1, y: 1, stepPx: DIAGONAL_STEP_PX },
-]
-const CELL_COUNT = 160
-const MIN_CELL_SIZE = 2
-const PROFILE_COUNT = 64
-/** Few enough that a small sharp subject on a blurred background supplies them all. */
-const SELECTED_PROFILE_COUNT = 8
-/** Ranks faint edges lower, because noise distorts their slopes most. */
-const RANKING_AMPLITUDE_OFFSET = 40
-/** Luma levels that rounding and JPEG artefacts add to a slope. */
-const QUANTIZATION_SLOPE = 2
-/** Luma levels that noise adds to a profile, per unit of its standard deviation. */
-const NOISE_SLOPE_GAIN = 0.6
-const NOISE_AMPLITUDE_GAIN = 2.5
-const MIN_EDGE_CONTRAST = 5
-
-/** Null when `patch` has no edge that is distinguishable from noise. */
-export function measureSharpness(
-  thumbnail: Thumbnail,
-  patch: Patch,
+export interface FrameEdges {
+  /** Of typical edges across the frame. */
+  frameSharpness: EdgeSummary
+  /** Of the strongest edges of the part that must be sharp, which without a subject is the frame. */
+  subjectSharpness: EdgeSummary
   noiseSigma: number
-): Sharpness | null {
-  const noiseAmplitude = NOISE_AMPLITUDE_GAIN * noiseSigma
-  const edges = SCAN_DIRECTIONS.flatMap((direction) => {
-    const profiles = measureProfiles(thumbnail, patch, direction)
-    if (profiles.length === 0) return []
-    const { amplitude, slope } = averageSharpestProfiles(profiles, noiseSigma)
-    const contrast = amplitude - noiseAmplitude
-    const stepCount = amplitude / Math.max(slope, amplitude / (2 * PROFILE_RADIUS_PX))
-    return contrast > MIN_EDGE_CONTRAST ? [{ widthPx: stepCount * direction.stepPx, contrast }] : []
-  })
-  if (edges.length === 0) return null
-  const widthsPx = edges.map(({ widthPx }) => widthPx)
-  return {
-    minEdgeWidthPx: Math.min(...widthsPx),
-    maxEdgeWidthPx: Math.max(...widthsPx),
-    edgeContrast: Math.max(...edges.map(({ contrast }) => contrast)),
-  }
+  blurFeatures: number[]
 }
 
-/** Locates edges on the thumbnail, so that only a few percent of the patch's pixels are read. */
-function measureProfiles(
+/** A head is judged on its eyes and nose. A cup or a fruit may have no edge but its outline. */
+const REGION_SCALE = { head: 0.8, object: 1 }
+const MIN_REGION_EDGE_PX = 56
+const MAX_REGION_EDGE_COUNT = 40
+const CELL_EDGE_PX = 14
+const GRID_SIZE_RANGE = [7, 12] as const
+const FRAME_SEARCH: EdgeSearch = {
+  region: createCenteredRect(getRectCenter(FULL_FRAME_RECT), 0.8, 0.8),
+  gridSize: 5,
+  maxEdgeCount: 20,
+}
+
+export function measureFrameEdges(
+  frame: RgbaImage,
   thumbnail: Thumbnail,
-  patch: Patch,
-  direction: ScanDirection
-): EdgeProfile[] {
-  const { left, top, right, bottom } = patch.bounds
-  const strideX = patch.frameSize.width / thumbnail.width
-  const strideY = patch.frameSize.height / thumbnail.height
-  const marginPx = PROFILE_RADIUS_PX + 2
-  const searchBounds = {
-    left: Math.ceil((left + marginPx) / strideX),
-    top: Math.ceil((top + marginPx) / strideY),
-    right: Math.floor((right - marginPx) / strideX),
-    bottom: Math.floor((bottom - marginPx) / strideY),
-  }
-  const sampleCount = (patch.width / strideX) * (patch.height / strideY)
-  const cellSize = Math.max(MIN_CELL_SIZE, Math.floor(Math.sqrt(sampleCount / CELL_COUNT)))
-  return findEdgeIndices(thumbnail, searchBounds, direction, cellSize, PROFILE_COUNT).map(
-    (index) => {
-      const column = (index % thumbnail.width) + (1 + direction.x) / 2
-      const row = Math.floor(index / thumbnail.width) + (1 + direction.y) / 2
-      const centerX = Math.floor(column * strideX) - left
-      return measureEdgeProfile(patch, centerX, Math.floor(row * strideY) - top, direction)
-    }
+  subject: Subject | null
+): FrameEdges {
+  const noiseSigma = measureNoiseSigma(frame)
+  const region = subject ? getFocusRegion(subject, frame) : FULL_FRAME_RECT
+  const regionEdgePx = Math.sqrt(getRectArea(region) * frame.width * frame.height)
+  const gridSize = clampNumber(Math.round(regionEdgePx / CELL_EDGE_PX), ...GRID_SIZE_RANGE)
+  const [subjectSharpness, frameSharpness] = [
+    { region, gridSize, maxEdgeCount: MAX_REGION_EDGE_COUNT },
+    FRAME_SEARCH,
+  ].map((search) => summarizeEdges(measureEdgeProfiles(frame, thumbnail, search), noiseSigma))
+  const blurFeatures = [
+    ...subjectSharpness.features,
+    ...frameSharpness.features,
+    Math.log1p(noiseSigma),
+    Math.log(regionEdgePx),
+    Number(subject !== null),
+    Number(subject !== null && isAnimateSubject(subject)),
+    Number(subject !== null && isAnimalLabel(subject.label)),
+  ]
+  return { frameSharpness, subjectSharpness, noiseSigma, blurFeatures }
+}
+
+/** The standard deviation of the blur on the part that must be sharp. It is about 0.5 px in focus. */
+export function estimateBlurSigmaPx({ blurFeatures, subjectSharpness }: FrameEdges): number {
+  // The networks can mistake a sharp grid, such as graph paper, for wire in front of a blur.
+  return Math.min(
+    subjectSharpness.maxBlurSigmaPx,
+    2 ** evaluateEnsemble(blurNetworks, blurFeatures)
   )
 }
 
-function averageSharpestProfiles(profiles: EdgeProfile[], noiseSigma: number): EdgeProfile {
-  const slopeError = QUANTIZATION_SLOPE + NOISE_SLOPE_GAIN * noiseSigma
-  const sharpestProfiles = profiles
-    .map(({ amplitude, slope }) => ({
-      amplitude,
-      slope: slope - slopeError,
-      score: (slope - slopeError) / (amplitude + RANKING_AMPLITUDE_OFFSET),
-    }))
-    .sort((first, second) => second.score - first.score)
-    .slice(0, SELECTED_PROFILE_COUNT)
-  const getMean = (key: keyof EdgeProfile): number =>
-    sharpestProfiles.reduce((sum, profile) => sum + profile[key], 0) / sharpestProfiles.length
-  return { amplitude: getMean('amplitude'), slope: getMean('slope') }
+export function isAnimateSubject({ label }: Subject): boolean {
+  return label === 'person' || label === 'group' || isAnimalLabel(label)
+}
+
+function getFocusRegion(subject: Subject, frameSize: PixelSize): NormalizedRect {
+  const { focusBox } = subject
+  const scale = REGION_SCALE[isAnimateSubject(subject) ? 'head' : 'object']
+  const getLength = (axis: keyof PixelSize): number =>
+    Math.max(scale * focusBox[axis], MIN_REGION_EDGE_PX / frameSize[axis])
+  return createCenteredRect(getRectCenter(focusBox), getLength('width'), getLength('height'))
 }

@@ -1,11 +1,31 @@
-import type { Cue } from '../cue'
+import { getRectArea } from '../../geometry/rect'
+import type { Cue, CueId } from '../cue'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
-import type { SubjectLabel } from '../scene-analysis'
+import { isAnimateSubject } from '../metrics/sharpness'
 import type { CueContext } from './cue-context'
-import { detectBlur, type Blur } from './focus-blur'
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
 import { selectThreshold } from './hysteresis'
 
+/** `unmeasured` supports neither an instruction nor praise. */
+export type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
+
+const BLUR_CUE_IDS: CueId[] = ['subject_motion', 'subject_defocus', 'min_focus_distance']
+/** A small region has few edges, so its estimate is less precise than that of the whole frame. */
+const MAX_BLUR_SIGMA_PX = { smallRegion: 0.86, wholeFrame: 0.66 }
+/** Slight softness is worth a tap. What a tap cannot remove may be that of fur or skin. */
+const BLUR_TOLERANCES = {
+  focusable: { entry: 1, exit: 0.93 },
+  focused: { entry: 1.25, exit: 1.15 },
+}
+/** Smooth skin can look slightly soft, which is no reason to move back. */
+const MIN_CLOSE_BLUR_SIGMA_PX = { entry: 1.2, exit: 0 }
+/** Digital zoom magnifies the lens's softness, but not that of the frame's own pixels. */
+const DIGITAL_ZOOM_EXPONENT = 0.8
+/** Fainter edges, as on black fur, must be proportionally wider to count as blurred. */
+const MIN_RELIABLE_EDGE_CONTRAST = 60
+const MIN_SHARP_EDGE_CONTRAST = 15
+const MIN_BLURRED_EDGE_DENSITY = 0.1
+const MIN_STREAK_ANISOTROPY = { entry: 1.5, exit: 1.35 }
 /** Less rotation is needed to explain a visible streak than to predict one. */
 const MAX_ANGULAR_SPEED_RAD_PER_S = {
   unstreaked: { entry: 0.35, exit: 0.2 },
@@ -13,81 +33,102 @@ const MAX_ANGULAR_SPEED_RAD_PER_S = {
 }
 /** Zoom magnifies shake. Beyond this factor even a steady hand would exceed the thresholds. */
 const MAX_SHAKE_MAGNIFICATION = 2
-/** The streak of a 26 mm equivalent lens in 1/30 s, on a 512 px frame. */
-const STREAK_PX_PER_RAD_PER_S = 13
 const MAX_SUBJECT_SPEED_PER_S = { entry: 0.2, exit: 0.1 }
-const STREAK_PX_PER_FRAME_LENGTH_PER_S = 17
-const ANIMATE_LABELS: readonly SubjectLabel[] = ['person', 'group', 'dog', 'cat', 'pet']
-/** The longer side of the focus box, as a fraction of the frame's at 1× zoom. */
-const MIN_CLOSE_SUBJECT_SIZE = { entry: 0.5, exit: 0.4 }
-
-/** `unmeasured` supports neither an instruction nor praise. */
-export type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
+/** The part of the unzoomed frame that a near subject's head covers. A body counts at a fraction. */
+const MIN_CLOSE_AREA = { entry: 0.18, exit: 0.12 }
+const BODY_AREA_WEIGHT = 0.42
 
 /** Of the subject's `focusBox`, or of the frame when there is no subject. */
 export function getFocusStatus(context: CueContext): FocusStatus {
-  const { metrics, subject } = context
-  if (isFeaturelessFrame(metrics)) return 'unmeasured'
-  if (detectBlur(context)) return 'blurred'
-  return subject && !metrics.subjectSharpness ? 'unmeasured' : 'sharp'
+  const edges = context.metrics.subjectSharpness
+  if (!edges || isFeaturelessFrame(context.metrics)) return 'unmeasured'
+  const blurRatio = getUnzoomedSigmaPx(context) / getMaxSigmaPx(context)
+  if (blurRatio <= 1) return edges.edgeContrast >= MIN_SHARP_EDGE_CONTRAST ? 'sharp' : 'unmeasured'
+  const isReliable =
+    edges.edgeDensity >= MIN_BLURRED_EDGE_DENSITY &&
+    blurRatio * edges.edgeContrast >= MIN_RELIABLE_EDGE_CONTRAST
+  return isReliable ? 'blurred' : 'unmeasured'
 }
 
 /** Attributes a blur to one cause: the phone, the subject's movement, or the focus. */
 export function evaluateFocusCues(context: CueContext): Cue[] {
   if (isFeaturelessFrame(context.metrics)) return []
-  const blur = detectBlur(context)
-  const motionCue = evaluateCameraShake(context, blur) ?? evaluateSubjectMotion(context, blur)
-  if (motionCue) return [motionCue]
-  // With nothing in motion, edges that are sharp in one direction are a horizon or blinds.
-  if (!blur || (blur.isDirectional && !blur.isOmnidirectional)) return []
-  // Without a gyroscope slight motion cannot be excluded, so the blur is reported until a tap.
-  if (blur.hasSharpDirection && (context.motion || isSubjectTapped(context))) return []
-  return createDefocusCues(context, blur)
-}
-
-function evaluateCameraShake(context: CueContext, blur: Blur | null): Cue | null {
-  const { motion, cameraState, latchedCueIds } = context
-  if (!motion) {
-    if (!blur?.isDirectional || blur.isConfinedToSubject) return null
-    return { id: 'camera_shake', errorMagnitude: blur.excessWidthPx, correction: null }
+  const { motion, subject, cameraState, latchedCueIds } = context
+  const isBlurred = getFocusStatus(context) === 'blurred'
+  const sigmaPx = getUnzoomedSigmaPx(context)
+  const fault = { errorMagnitude: sigmaPx, correction: null }
+  const isStreaked = isBlurred && hasStreakedEdges(context)
+  if (isCameraShaking(context, isStreaked)) {
+    const errorMagnitude = motion?.angularSpeedRadPerS ?? fault.errorMagnitude
+    return [{ ...fault, id: 'camera_shake', errorMagnitude }]
   }
-  const maxSpeeds = MAX_ANGULAR_SPEED_RAD_PER_S[blur?.isDirectional ? 'streaked' : 'unstreaked']
-  const magnification = Math.min(cameraState.zoomFactor, MAX_SHAKE_MAGNIFICATION)
-  const speedRadPerS = motion.angularSpeedRadPerS * magnification
-  if (speedRadPerS <= maxSpeeds[selectThreshold(latchedCueIds, 'camera_shake')]) return null
-  const excessRadPerS = speedRadPerS - MAX_ANGULAR_SPEED_RAD_PER_S.streaked.exit
-  const errorMagnitude = STREAK_PX_PER_RAD_PER_S * excessRadPerS
-  return { id: 'camera_shake', errorMagnitude, correction: null }
-}
+  if (!isBlurred) return []
+  if (isSubjectMoving(context)) return [{ ...fault, id: 'subject_motion' }]
 
-function evaluateSubjectMotion(context: CueContext, blur: Blur | null): Cue | null {
-  const { subject, subjectSpeedPerS, latchedCueIds } = context
-  if (!subject || !ANIMATE_LABELS.includes(subject.label)) return null
-  const maxSpeedPerS = MAX_SUBJECT_SPEED_PER_S[selectThreshold(latchedCueIds, 'subject_motion')]
-  const streakPx = blur?.isDirectional && !blur.isOmnidirectional ? blur.excessWidthPx : 0
-  if (subjectSpeedPerS <= maxSpeedPerS && streakPx === 0) return null
-  const predictedStreakPx =
-    STREAK_PX_PER_FRAME_LENGTH_PER_S * (subjectSpeedPerS - MAX_SUBJECT_SPEED_PER_S.exit)
-  const errorMagnitude = Math.max(streakPx, predictedStreakPx)
-  return { id: 'subject_motion', errorMagnitude, correction: null }
-}
-
-function createDefocusCues(context: CueContext, { excessWidthPx: errorMagnitude }: Blur): Cue[] {
-  const distanceCue: Cue = { id: 'min_focus_distance', errorMagnitude, correction: null }
-  const isClose = isCloseUp(context)
-  if (!context.cameraState.capabilities.supportsFocusPoint) {
-    return [isClose ? distanceCue : { id: 'subject_defocus', errorMagnitude, correction: null }]
+  const threshold = selectThreshold(latchedCueIds, 'min_focus_distance')
+  const isTooClose =
+    !isStreaked &&
+    sigmaPx > MIN_CLOSE_BLUR_SIGMA_PX[threshold] &&
+    getUnzoomedSubjectArea(context) >= MIN_CLOSE_AREA[threshold]
+  if (!cameraState.capabilities.supportsFocusPoint) {
+    return [{ ...fault, id: isTooClose ? 'min_focus_distance' : 'subject_defocus' }]
   }
-  const correction = createFocusCorrection(context.subject)
-  const defocusCue: Cue = { id: 'subject_defocus', errorMagnitude, correction }
+  const tapCue: Cue = {
+    ...fault,
+    id: 'subject_defocus',
+    correction: createFocusCorrection(subject),
+  }
+  if (!isTooClose || !isSubjectTapped(context, 'box')) return [tapCue]
   // The tap may predate the blur, so another tap is still advised first.
-  return isClose && isSubjectTapped(context) ? [defocusCue, distanceCue] : [defocusCue]
+  return [tapCue, { ...fault, id: 'min_focus_distance' }]
 }
 
-function isCloseUp({ subject, sceneType, cameraState, latchedCueIds }: CueContext): boolean {
-  // An object that is too close often fills the frame and is not recognised.
-  if (!subject) return sceneType !== 'landscape' && sceneType !== 'night'
-  const minSize = MIN_CLOSE_SUBJECT_SIZE[selectThreshold(latchedCueIds, 'min_focus_distance')]
-  const { width, height } = subject.focusBox
-  return Math.max(width, height) / cameraState.zoomFactor >= minSize
+function getMaxSigmaPx(context: CueContext): number {
+  const { subject, cameraState, latchedCueIds } = context
+  const { smallRegion, wholeFrame } = MAX_BLUR_SIGMA_PX
+  const area = subject ? getRectArea(subject.focusBox) : 1
+  const isFocusable = cameraState.capabilities.supportsFocusPoint && !isSubjectTapped(context)
+  const tolerances = BLUR_TOLERANCES[isFocusable ? 'focusable' : 'focused']
+  const tolerance = tolerances[selectThreshold(latchedCueIds, ...BLUR_CUE_IDS)]
+  return tolerance * (smallRegion + area * (wholeFrame - smallRegion))
+}
+
+/** Defocus is the same in every direction. Shake streaks the subject and its surround alike. */
+function hasStreakedEdges({ metrics, latchedCueIds }: CueContext): boolean {
+  const { subjectSharpness, frameSharpness } = metrics
+  if (!subjectSharpness || !frameSharpness) return false
+  const anisotropy = Math.sqrt(subjectSharpness.anisotropy * frameSharpness.anisotropy)
+  return anisotropy > MIN_STREAK_ANISOTROPY[selectThreshold(latchedCueIds, 'camera_shake')]
+}
+
+function isCameraShaking(
+  { motion, cameraState, latchedCueIds }: CueContext,
+  isStreaked: boolean
+): boolean {
+  if (!motion) return isStreaked
+  const magnification = Math.min(cameraState.zoomFactor, MAX_SHAKE_MAGNIFICATION)
+  const maxSpeeds = MAX_ANGULAR_SPEED_RAD_PER_S[isStreaked ? 'streaked' : 'unstreaked']
+  const maxSpeedRadPerS = maxSpeeds[selectThreshold(latchedCueIds, 'camera_shake')]
+  return motion.angularSpeedRadPerS * magnification > maxSpeedRadPerS
+}
+
+function isSubjectMoving({ subject, subjectSpeedPerS, latchedCueIds }: CueContext): boolean {
+  const maxSpeedPerS = MAX_SUBJECT_SPEED_PER_S[selectThreshold(latchedCueIds, 'subject_motion')]
+  return subject !== null && isAnimateSubject(subject) && subjectSpeedPerS > maxSpeedPerS
+}
+
+function getUnzoomedSubjectArea({ subject, sceneType, cameraState }: CueContext): number {
+  // An object that is too close often fills the frame and is not recognized.
+  const area = subject
+    ? Math.max(
+        getRectArea(subject.focusBox),
+        (BODY_AREA_WEIGHT * getRectArea(subject.box)) / (subject.memberCount ?? 1)
+      )
+    : Number(sceneType !== 'landscape' && sceneType !== 'night')
+  return area / cameraState.zoomFactor ** 2
+}
+
+function getUnzoomedSigmaPx({ metrics, cameraState }: CueContext): number {
+  const zoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
+  return (metrics.blurSigmaPx ?? 0) / Math.max(1, zoomRatio) ** DIGITAL_ZOOM_EXPONENT
 }

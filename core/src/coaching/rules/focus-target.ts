@@ -6,19 +6,15 @@ import {
   getRectCenter,
 } from '../../geometry/rect'
 import type { Correction } from '../cue'
-import { isPetLabel, type Subject } from '../scene-analysis'
+import type { Subject } from '../scene-analysis'
 import type { CueContext } from './cue-context'
 
 const DEFAULT_TARGET_BOX = createCenteredRect(getRectCenter(FULL_FRAME_RECT), 0.3, 0.3)
 const TAP_TOLERANCE = 0.05
-const PET_HEAD_FRACTION = 2 / 3
 
 export function createFocusCorrection(subject: Subject | null): Correction {
   const targetBox = subject?.focusBox ?? DEFAULT_TARGET_BOX
-  const isPet = subject !== null && isPetLabel(subject.label)
-  // A pet's focus box is the whole animal, whose head is usually in the upper part.
-  const aimBox = isPet ? { ...targetBox, height: targetBox.height * PET_HEAD_FRACTION } : targetBox
-  return { control: 'focus', focusPoint: getRectCenter(aimBox), targetBox }
+  return { control: 'focus', focusPoint: getRectCenter(targetBox), targetBox }
 }
 
 /** Whether the focus and metering point is on the subject. Without a subject, any point counts. */

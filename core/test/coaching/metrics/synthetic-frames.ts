@@ -1,9 +1,11 @@
+import { getGroundTruth } from '../../../../dev/camera/optics/lens-response'
+import { NEUTRAL_OPTICS_STATE } from '../../../../dev/camera/optics/optics-state'
 import { DEFAULT_CAMERA_STATE, type CameraCapabilities } from '../../../src/camera/camera-state'
 import { createImageSampler } from '../../../src/coaching/metrics/image-sampler'
 import { measureFrame } from '../../../src/coaching/metrics/measure-frame'
 import type { CueContext } from '../../../src/coaching/rules/cue-context'
 import type { Subject, SubjectLabel } from '../../../src/coaching/scene-analysis'
-import { containsPoint } from '../../../src/geometry/rect'
+import { clipRectToFrame, containsPoint } from '../../../src/geometry/rect'
 import type { NormalizedRect, RgbaImage } from '../../../src/geometry/types'
 import { clampNumber, decodeSrgb, encodeSrgb } from '../../../src/math'
 import { createSubject } from '../../fixtures/scene-fixtures'
@@ -81,5 +83,23 @@ export function createFrameContext(
     motion: null,
     latchedCueIds: [],
     ...overrides,
+  }
+}
+
+/** A sample photo through the optics, and the `CueContext` fields that its true boxes give. */
+export function renderPhoto(renderer, conditions) {
+  const optics = { ...NEUTRAL_OPTICS_STATE, ...conditions }
+  const { zoomFactor, exposureBiasEv } = optics
+  const { sceneType } = renderer.scene
+  const { subjectBox, focusBox } = getGroundTruth(renderer.scene, optics, 0)
+  return {
+    frame: renderer.renderImage(optics, 0),
+    subject: subjectBox && {
+      label: sceneType === 'other' ? 'object' : sceneType,
+      box: clipRectToFrame(subjectBox),
+      focusBox: clipRectToFrame(focusBox ?? subjectBox),
+      confidence: 0.9,
+    },
+    cameraState: { ...DEFAULT_CAMERA_STATE, zoomFactor, exposureBiasEv },
   }
 }
