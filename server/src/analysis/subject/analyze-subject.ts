@@ -7,7 +7,7 @@ import {
   type Detection,
 } from '../models/detection'
 import type { VisionModels } from '../models/vision-models'
-import { findAnimals, listAnimalProposals } from './animals'
+import { findAnimals, listAnimalProposals, sortByHeadBlur } from './animals'
 import { locateDocument } from './document'
 import { createFoodSubject } from './food'
 import { analyzePeople, createPersonSubject, findBodies, hasPosingPerson } from './people'
@@ -56,7 +56,7 @@ async function selectSubject(
     sceneProbabilities[sceneType] >= MIN_VIEW_PROBABILITY && !isProminent(mainObject, evidence)
   if (labels.length > 0 && (isPetLabel(labels[0]) || !isScenery)) {
     const isMixed = labels.includes('dog') && labels.includes('cat')
-    const subject = combineSubjects(isMixed ? 'pet' : labels[0], animals)
+    const subject = combineSubjects(isMixed ? 'pet' : labels[0], sortByHeadBlur(animals, image))
     return { ...EMPTY_SUBJECT_ANALYSIS, subject, candidateSubjects: animals }
   }
   const bodies = findBodies(detections)

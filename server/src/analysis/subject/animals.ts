@@ -1,5 +1,9 @@
+import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
+import { measureFrame } from '@smidge/core/coaching/metrics/measure-frame'
 import type { Subject, SubjectLabel } from '@smidge/core/coaching/scene-analysis'
 import { getRectArea } from '@smidge/core/geometry/rect'
+import type { RgbaImage } from '@smidge/core/geometry/types'
+import { clampNumber } from '@smidge/core/math'
 import { classifyAnimal, type AnimalClassification } from '../models/animal-classifier'
 import { NON_PET_ANIMAL_LABELS } from '../models/coco-labels'
 import {
@@ -25,6 +29,8 @@ const MIN_BOX_EDGE_PX = 36
 const MAX_CROP_COUNT = 3
 const MAX_SEPARATE_CONTAINMENT = 0.5
 const MIN_COMPANION_AREA_RATIO = 0.3
+/** Heads that are all sharp or all blurred keep their order, so that the marker does not jump. */
+const DECISIVE_BLUR_SIGMA_RANGE_PX = [0.7, 1.1] as const
 
 /** One proposal for each likely animal. */
 export function listAnimalProposals(objectProposals: readonly Detection[]): Detection[] {
@@ -61,6 +67,14 @@ export async function findAnimals(
     if (animals.length === 0) break
   }
   return animals
+}
+
+/** Animals at different depths cannot all be sharp, so the one in focus stands for them. */
+export function sortByHeadBlur(animals: readonly Subject[], image: RgbaImage): readonly Subject[] {
+  const sampler = createImageSampler(image)
+  const getBlurSigmaPx = (animal: Subject): number =>
+    clampNumber(measureFrame(sampler, animal).blurSigmaPx ?? 0, ...DECISIVE_BLUR_SIGMA_RANGE_PX)
+  return animals.toSorted((first, second) => getBlurSigmaPx(first) - getBlurSigmaPx(second))
 }
 
 export function selectAnimalLabel(
