@@ -143,12 +143,14 @@ function abandonControl(
   if (escalationCueId) {
     return startCueStage(state, input, { ...stage.cue, id: escalationCueId, correction: null })
   }
-  if (findPendingCue(state, input, (cue) => isSameFamily(cue, stage.cue))) return state
   const { label = 'object', confidence = 0 } = input.context?.subject ?? {}
   const isTargetDoubtful = label === 'object' || label === 'group' || confidence < MIN_CONFIDENCE
-  if (stage.tappedAtMs === null || stage.phase === 'retargeting' || !isTargetDoubtful) {
-    return startOutcomeStage(state, stage, 'ineffective')
-  }
+  const canRetarget = stage.tappedAtMs !== null && stage.phase !== 'retargeting' && isTargetDoubtful
+  // A doubtful object's size does not show that it is near, so min_focus_distance waits.
+  const mustRetarget = canRetarget && label === 'object' && confidence < MIN_CONFIDENCE
+  if (!mustRetarget && findPendingCue(state, input, (cue) => isSameFamily(cue, stage.cue)))
+    return state
+  if (!canRetarget) return startOutcomeStage(state, stage, 'ineffective')
   return { ...previousState, stage: restartInPhase(input, stage, 'retargeting') }
 }
 
