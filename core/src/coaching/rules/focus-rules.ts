@@ -12,13 +12,11 @@ export type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
 const BLUR_CUE_IDS: CueId[] = ['subject_motion', 'subject_defocus', 'min_focus_distance']
 /** A small region has few edges, so its estimate is less precise than that of the whole frame. */
 const MAX_BLUR_SIGMA_PX = { smallRegion: 0.86, wholeFrame: 0.66 }
-/** Slight softness is worth a tap. What a tap cannot remove may be that of fur or skin. */
-const BLUR_TOLERANCES = {
-  focusable: { entry: 1, exit: 0.93 },
-  focused: { entry: 1.25, exit: 1.15 },
-}
-/** Smooth skin can look slightly soft, which is no reason to move back. */
-const MIN_CLOSE_BLUR_SIGMA_PX = { entry: 1.2, exit: 0 }
+const HYSTERESIS_FACTORS = { entry: 1, exit: 0.93 }
+/** Softness up to this ratio is worth a tap. If it remains, it is that of the fur, skin or surface. */
+const MAX_SOFTNESS_RATIO = { animate: 1.5, inanimate: 1.08 }
+/** Beyond this error, noise or clipping makes a sharp head look soft. */
+const MAX_RELIABLE_ERROR_EV = 0.8
 /** Digital zoom magnifies the lens's softness, but not that of the frame's own pixels. */
 const DIGITAL_ZOOM_EXPONENT = 0.8
 /** Fainter edges, as on black fur, must be proportionally wider to count as blurred. */
@@ -40,11 +38,18 @@ const BODY_AREA_WEIGHT = 0.42
 
 /** Of the subject's `focusBox`, or of the frame when there is no subject. */
 export function getFocusStatus(context: CueContext): FocusStatus {
-  const edges = context.metrics.subjectSharpness
-  if (!edges || isFeaturelessFrame(context.metrics)) return 'unmeasured'
-  const blurRatio = getUnzoomedSigmaPx(context) / getMaxSigmaPx(context)
-  if (blurRatio <= 1) return edges.edgeContrast >= MIN_SHARP_EDGE_CONTRAST ? 'sharp' : 'unmeasured'
+  const { metrics, subject, cameraState } = context
+  const edges = metrics.subjectSharpness
+  if (!edges || isFeaturelessFrame(metrics)) return 'unmeasured'
+  const blurRatio = getBlurRatio(context)
+  const isAnimate = subject !== null && isAnimateSubject(subject)
+  const isSlight = blurRatio <= MAX_SOFTNESS_RATIO[isAnimate ? 'animate' : 'inanimate']
+  const canRefocus = cameraState.capabilities.supportsFocusPoint && !isSubjectTapped(context)
+  if (blurRatio <= 1 || (isSlight && !canRefocus)) {
+    return edges.edgeContrast >= MIN_SHARP_EDGE_CONTRAST ? 'sharp' : 'unmeasured'
+  }
   const isReliable =
+    !(isAnimate && isSlight && Math.abs(metrics.exposureErrorEv) > MAX_RELIABLE_ERROR_EV) &&
     edges.edgeDensity >= MIN_BLURRED_EDGE_DENSITY &&
     blurRatio * edges.edgeContrast >= MIN_RELIABLE_EDGE_CONTRAST
   return isReliable ? 'blurred' : 'unmeasured'
@@ -55,8 +60,7 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
   if (isFeaturelessFrame(context.metrics)) return []
   const { motion, subject, cameraState, latchedCueIds } = context
   const isBlurred = getFocusStatus(context) === 'blurred'
-  const sigmaPx = getUnzoomedSigmaPx(context)
-  const fault = { errorMagnitude: sigmaPx, correction: null }
+  const fault = { errorMagnitude: context.metrics.blurSigmaPx ?? 0, correction: null }
   const isStreaked = isBlurred && hasStreakedEdges(context)
   if (isCameraShaking(context, isStreaked)) {
     const errorMagnitude = motion?.angularSpeedRadPerS ?? fault.errorMagnitude
@@ -66,10 +70,7 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
   if (isSubjectMoving(context)) return [{ ...fault, id: 'subject_motion' }]
 
   const threshold = selectThreshold(latchedCueIds, 'min_focus_distance')
-  const isTooClose =
-    !isStreaked &&
-    sigmaPx > MIN_CLOSE_BLUR_SIGMA_PX[threshold] &&
-    getUnzoomedSubjectArea(context) >= MIN_CLOSE_AREA[threshold]
+  const isTooClose = !isStreaked && getUnzoomedSubjectArea(context) >= MIN_CLOSE_AREA[threshold]
   if (!cameraState.capabilities.supportsFocusPoint) {
     return [{ ...fault, id: isTooClose ? 'min_focus_distance' : 'subject_defocus' }]
   }
@@ -83,14 +84,16 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
   return [tapCue, { ...fault, id: 'min_focus_distance' }]
 }
 
-function getMaxSigmaPx(context: CueContext): number {
-  const { subject, cameraState, latchedCueIds } = context
+/** The estimated blur over the most that counts as sharp. */
+function getBlurRatio({ metrics, subject, cameraState, latchedCueIds }: CueContext): number {
   const { smallRegion, wholeFrame } = MAX_BLUR_SIGMA_PX
   const area = subject ? getRectArea(subject.focusBox) : 1
-  const isFocusable = cameraState.capabilities.supportsFocusPoint && !isSubjectTapped(context)
-  const tolerances = BLUR_TOLERANCES[isFocusable ? 'focusable' : 'focused']
-  const tolerance = tolerances[selectThreshold(latchedCueIds, ...BLUR_CUE_IDS)]
-  return tolerance * (smallRegion + area * (wholeFrame - smallRegion))
+  const zoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
+  const maxSigmaPx =
+    (smallRegion + area * (wholeFrame - smallRegion)) *
+    Math.max(1, zoomRatio) ** DIGITAL_ZOOM_EXPONENT *
+    HYSTERESIS_FACTORS[selectThreshold(latchedCueIds, ...BLUR_CUE_IDS)]
+  return (metrics.blurSigmaPx ?? 0) / maxSigmaPx
 }
 
 /** Defocus is the same in every direction. Shake streaks the subject and its surround alike. */
@@ -126,9 +129,4 @@ function getUnzoomedSubjectArea({ subject, sceneType, cameraState }: CueContext)
       )
     : Number(sceneType !== 'landscape' && sceneType !== 'night')
   return area / cameraState.zoomFactor ** 2
-}
-
-function getUnzoomedSigmaPx({ metrics, cameraState }: CueContext): number {
-  const zoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
-  return (metrics.blurSigmaPx ?? 0) / Math.max(1, zoomRatio) ** DIGITAL_ZOOM_EXPONENT
 }
