@@ -17,8 +17,6 @@ const HYSTERESIS_FACTORS = { entry: 1, exit: 0.93 }
 const MAX_SOFTNESS_RATIO = { animate: 1.5, inanimate: 1.08 }
 /** Beyond this error, noise or clipping makes a sharp head look soft. */
 const MAX_RELIABLE_ERROR_EV = 0.8
-/** Digital zoom magnifies the lens's softness, but not that of the frame's own pixels. */
-const DIGITAL_ZOOM_EXPONENT = 0.8
 /** Fainter edges, as on black fur, must be proportionally wider to count as blurred. */
 const MIN_RELIABLE_EDGE_CONTRAST = 60
 const MIN_SHARP_EDGE_CONTRAST = 15
@@ -35,6 +33,7 @@ const MAX_SUBJECT_SPEED_PER_S = { entry: 0.2, exit: 0.1 }
 /** The part of the unzoomed frame that a near subject's head covers. A body counts at a fraction. */
 const MIN_CLOSE_AREA = { entry: 0.18, exit: 0.12 }
 const BODY_AREA_WEIGHT = 0.42
+const MIN_CLOSE_BLUR_RATIO = { entry: 1.5, exit: 1 }
 
 /** Of the subject's `focusBox`, or of the frame when there is no subject. */
 export function getFocusStatus(context: CueContext): FocusStatus {
@@ -70,7 +69,10 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
   if (isSubjectMoving(context)) return [{ ...fault, id: 'subject_motion' }]
 
   const threshold = selectThreshold(latchedCueIds, 'min_focus_distance')
-  const isTooClose = !isStreaked && getUnzoomedSubjectArea(context) >= MIN_CLOSE_AREA[threshold]
+  const isTooClose =
+    !isStreaked &&
+    getBlurRatio(context) > MIN_CLOSE_BLUR_RATIO[threshold] &&
+    getUnzoomedSubjectArea(context) >= MIN_CLOSE_AREA[threshold]
   if (!cameraState.capabilities.supportsFocusPoint) {
     return [{ ...fault, id: isTooClose ? 'min_focus_distance' : 'subject_defocus' }]
   }
@@ -88,10 +90,11 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
 function getBlurRatio({ metrics, subject, cameraState, latchedCueIds }: CueContext): number {
   const { smallRegion, wholeFrame } = MAX_BLUR_SIGMA_PX
   const area = subject ? getRectArea(subject.focusBox) : 1
+  // Digital zoom magnifies the softness of a focused picture, and refocusing cannot reduce it.
   const zoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
   const maxSigmaPx =
     (smallRegion + area * (wholeFrame - smallRegion)) *
-    Math.max(1, zoomRatio) ** DIGITAL_ZOOM_EXPONENT *
+    Math.max(1, zoomRatio) *
     HYSTERESIS_FACTORS[selectThreshold(latchedCueIds, ...BLUR_CUE_IDS)]
   return (metrics.blurSigmaPx ?? 0) / maxSigmaPx
 }

@@ -141,6 +141,7 @@ describe('min_focus_distance', () => {
       DEFOCUSED,
       { blurSigmaPx: 5, cameraState: { ...TAPPED, zoomFactor: 2 } },
     ],
+    ['a slight blur', DEFOCUSED, { subject: null, blurSigmaPx: 0.85 }],
     ['a streak', STREAKED, { blurSigmaPx: 3, motion: createMotion(0) }],
   ])('is not raised for %s', (_, pattern, overrides) => {
     expect(listCueIds(pattern, { subject: CLOSE_DOG, cameraState: TAPPED, ...overrides })).toEqual([
