@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test'
 import { ASPECT_RATIOS } from '@smidge/core/camera/camera-state'
+import { rotateAspect } from '@smidge/core/camera/coordinate-spaces'
 import sharp from 'sharp'
 import { subscribeToPlan } from './support/billing'
 import { getPreview } from './support/camera'
@@ -19,7 +20,7 @@ const ROTATIONS_BY_LENS = { back: [0, 90, 180, 270], front: [90, 180, 270, 0] } 
 const FRAMINGS = (['back', 'front'] as const).flatMap((lens) =>
   ASPECT_RATIOS.map((aspect, index) => ({
     lens,
-    aspect,
+    aspect: rotateAspect(aspect, ROTATIONS_BY_LENS[lens][index]),
     rotationDegrees: ROTATIONS_BY_LENS[lens][index],
   }))
 )

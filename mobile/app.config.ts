@@ -119,8 +119,13 @@ export default {
     [
       'expo-build-properties',
       {
-        // API level 27 introduced `showWhenLocked`.
-        android: { minSdkVersion: 27, usesCleartextTraffic: isDevelopment },
+        android: {
+          // API level 27 introduced `showWhenLocked`.
+          minSdkVersion: 27,
+          usesCleartextTraffic: isDevelopment,
+          // expo-gl's C++ code finds `GLContext.flush` by name, and the package has no keep rule.
+          extraProguardRules: '-keep class expo.modules.gl.** { *; }',
+        },
         // Built with Xcode 27, an app without the scene life cycle aborts at launch.
         ios: { enableSceneSupport: true },
       },

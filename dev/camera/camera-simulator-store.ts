@@ -32,6 +32,12 @@ export const cameraSimulatorStore = createDevStore<CameraSimulatorState>('camera
   defocusSigmaPx: 1.5,
 })
 
+/** The ways in which a phone's camera can fail. */
+export const cameraFaultStore = createDevStore('cameraFaults', {
+  hasGlTexture: true,
+  isInterrupted: false,
+})
+
 // An earlier tap would otherwise correct a new scene or fault before it is seen.
 const FOCUS_RESETTING_KEYS = [
   'source',

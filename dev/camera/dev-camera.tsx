@@ -1,32 +1,58 @@
 import { CameraView } from 'expo-camera'
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { createValidatedSession } from '@/adapters/camera/validated-session'
-import type { Camera, CameraSessionViewProps } from '@/lib/services/camera'
-import { cameraSimulatorStore } from './camera-simulator-store'
+import type { Camera, CameraSession, CameraSessionViewProps } from '@/lib/services/camera'
+import { cameraFaultStore, cameraSimulatorStore } from './camera-simulator-store'
 import { startSimulatedSession } from './simulated-session'
 import { createWebcamSession } from './webcam-session'
 
 /** expo-camera opens 640×480, whose portrait crop has fewer pixels than a coaching frame. */
 const WEBCAM_CONSTRAINTS: MediaTrackConstraints = { width: 1280, height: 960 }
+const FILL_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%' }
 
 /** The simulated camera or the webcam, whichever the dev panel has selected. */
 export const devCamera: Camera = { SessionView: DevSessionView }
 
 function DevSessionView(props: CameraSessionViewProps): ReactNode {
   const isWebcam = useStore(cameraSimulatorStore, (state) => state.source.kind === 'webcam')
-  return isWebcam ? (
-    <WebcamSessionView key={props.lens} {...props} />
-  ) : (
-    <SimulatedSessionView {...props} />
+  const { hasGlTexture, isInterrupted } = useStore(cameraFaultStore)
+  if (isInterrupted) return null
+
+  function handleSessionChange(session: CameraSession | null): void {
+    const openTexture = (): Promise<never> => Promise.reject(new Error('hasGlTexture is false'))
+    props.onSessionChange(session && !hasGlTexture ? { ...session, openTexture } : session)
+  }
+
+  const opacity = props.isPreviewVisible ? 1 : 0
+  return (
+    <div key={String(hasGlTexture)} style={{ ...FILL_STYLE, opacity }}>
+      {isWebcam ? (
+        <WebcamSessionView key={props.lens} {...props} onSessionChange={handleSessionChange} />
+      ) : (
+        <SimulatedSessionView {...props} onSessionChange={handleSessionChange} />
+      )}
+    </div>
   )
 }
 
 function SimulatedSessionView({ lens, ...props }: CameraSessionViewProps): ReactNode {
+  const canvasRef = useRef<HTMLCanvasElement>(null)
   const onSessionChange = useEffectEvent(props.onSessionChange)
   const onError = useEffectEvent(props.onError)
-  useEffect(() => startSimulatedSession({ lens, onSessionChange, onError }), [lens])
-  return null
+
+  useEffect(() => {
+    function drawFrame(frame: ImageData): void {
+      const canvas = canvasRef.current
+      if (!canvas) return
+      Object.assign(canvas, { width: frame.width, height: frame.height })
+      canvas.getContext('2d')!.putImageData(frame, 0, 0)
+    }
+    return startSimulatedSession({ lens, onSessionChange, onError, onFrame: drawFrame })
+  }, [lens])
+
+  const scale = lens === 'front' ? '-1 1' : 'none'
+  return props.isPreviewVisible && <canvas ref={canvasRef} style={{ ...FILL_STYLE, scale }} />
 }
 
 function WebcamSessionView({ lens, ...props }: CameraSessionViewProps): ReactNode {
@@ -55,7 +81,7 @@ function WebcamSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
   }, [lens])
 
   return (
-    <div ref={containerRef} style={{ position: 'absolute', inset: 0, display: 'flex', opacity: 0 }}>
+    <div ref={containerRef} style={{ ...FILL_STYLE, display: 'flex' }}>
       <CameraView facing={lens} onMountError={({ message }) => props.onError(new Error(message))} />
     </div>
   )

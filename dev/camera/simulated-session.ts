@@ -17,8 +17,15 @@ const CLIP_DRIFT_PER_MS = 0.00002
 
 const renderPreview = createWorkerRenderer()
 
+interface SimulatedSessionOptions extends Pick<
+  CameraSessionViewProps,
+  'lens' | 'onSessionChange' | 'onError'
+> {
+  onFrame(frame: ImageData): void
+}
+
 /** Reports a session once its first frame exists. Returns the function that ends the session. */
-export function startSimulatedSession(options: CameraSessionViewProps): () => void {
+export function startSimulatedSession(options: SimulatedSessionOptions): () => void {
   const { lens, onSessionChange, onError } = options
   const abortController = new AbortController()
   const { signal } = abortController
@@ -36,6 +43,7 @@ export function startSimulatedSession(options: CameraSessionViewProps): () => vo
     onFrame(frame) {
       const isFirstFrame = !newestFrame
       newestFrame = frame
+      options.onFrame(frame)
       if (!isFirstFrame) return
       const session = createSession(lens, signal, () => newestFrame ?? frame)
       onSessionChange(createValidatedSession(session, signal))

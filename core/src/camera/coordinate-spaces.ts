@@ -2,9 +2,9 @@
  * Each space is a unit square with its origin at the top left.
  *
  * - sensor: the whole camera image after zoom, in the portrait screen's axes, never mirrored.
- * - preview: the centred crop on screen, mirrored for the front lens.
+ * - preview: the centered crop on screen, mirrored for the front lens.
  * - frame: the preview turned upright. Coaching frames and saved photos are in this space.
- * - viewfinder: the fixed area of the screen in which the preview is centred.
+ * - viewfinder: the fixed area of the screen in which the preview is centered.
  */
 import {
   composeTransforms,
@@ -32,6 +32,16 @@ export interface CameraGeometry extends FrameShape {
 export interface PreviewLayout extends FrameShape {
   /** In layout points. */
   viewfinderSize: PixelSize
+}
+
+const SIDEWAYS_ASPECTS: Partial<Record<AspectRatio, AspectRatio>> = { '3:4': '4:3', '4:3': '3:4' }
+
+/** The frame's ratio for the `aspect` setting, which describes a phone held in portrait. */
+export function rotateAspect(
+  aspect: AspectRatio,
+  rotationDegrees: DeviceRotationDegrees
+): AspectRatio {
+  return rotationDegrees % 180 === 0 ? aspect : (SIDEWAYS_ASPECTS[aspect] ?? aspect)
 }
 
 export function getFrameToPreviewTransform({ rotationDegrees }: FrameShape): AffineTransform {
@@ -72,6 +82,13 @@ export function getPreviewSize(layout: PreviewLayout): PixelSize {
   return fitPreviewSize(layout, layout.viewfinderSize)
 }
 
+/** The whole sensor image at the preview's scale, in layout points. */
+export function getSensorImageSize(state: CameraGeometry & PreviewLayout): PixelSize {
+  const { width, height } = getPreviewSize(state)
+  const { a, d } = getPreviewToSensorTransform(state)
+  return { width: width / Math.abs(a), height: height / d }
+}
+
 /** The upright crop in whole sensor pixels, reduced to `maxLongEdgePx` but never enlarged. */
 export function getFrameSize(geometry: CameraGeometry, maxLongEdgePx = Infinity): PixelSize {
   const { width, height } = rotateSize(fitPreviewSize(geometry, geometry.sensorSize), geometry)
@@ -95,6 +112,9 @@ function fitPreviewSize(shape: FrameShape, bounds: PixelSize): PixelSize {
   }
 }
 
-function rotateSize(size: PixelSize, { rotationDegrees }: FrameShape): PixelSize {
+export function rotateSize(
+  size: PixelSize,
+  { rotationDegrees }: { rotationDegrees: number }
+): PixelSize {
   return rotationDegrees % 180 === 0 ? size : { width: size.height, height: size.width }
 }

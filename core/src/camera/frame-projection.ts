@@ -1,6 +1,6 @@
 import type { NormalizedPoint, NormalizedRect } from '../geometry/types'
 
-/** The centred part of the upright camera image that the frame shows. */
+/** The centered part of the upright camera image that the frame shows. */
 export interface FrameCrop {
   widthFraction: number
   heightFraction: number
@@ -24,7 +24,7 @@ export function getFrameScale(zoomFactor: number, frameCrop: FrameCrop): FrameSc
   return { x: zoomFactor / frameCrop.widthFraction, y: zoomFactor / frameCrop.heightFraction }
 }
 
-/** Zoom and crop both scale about the frame's centre. The result may lie outside the frame. */
+/** Zoom and crop both scale about the frame's center. The result may lie outside the frame. */
 export function projectPoint(
   point: NormalizedPoint,
   sourceScale: FrameScale,

@@ -38,6 +38,31 @@ export interface MotionState {
 const MIN_SCREEN_PLANE_GRAVITY = 0.4
 /** The rotation switches 15° past the diagonal, so a phone held near 45° does not alternate. */
 const ROTATION_SWITCH_DEGREES = 60
+/** Long enough to average out hand tremor, which the accelerometer adds to gravity. */
+const GRAVITY_TIME_CONSTANT_SECONDS = 0.25
+
+/** A complementary filter: rotates `gravity` with the phone, then moves it towards `measuredGravity`. */
+export function updateGravity(
+  { gravity, rotationRateRadPerS: rate }: MotionSample,
+  measuredGravity: Vector3,
+  elapsedSeconds: number
+): Vector3 {
+  const weight = Math.exp(-elapsedSeconds / GRAVITY_TIME_CONSTANT_SECONDS)
+  const blendAxis = (axis: keyof Vector3, changePerSecond: number): number =>
+    weight * (gravity[axis] + changePerSecond * elapsedSeconds) +
+    (1 - weight) * measuredGravity[axis]
+  return normalizeVector({
+    x: blendAxis('x', gravity.y * rate.z - gravity.z * rate.y),
+    y: blendAxis('y', gravity.z * rate.x - gravity.x * rate.z),
+    z: blendAxis('z', gravity.x * rate.y - gravity.y * rate.x),
+  })
+}
+
+/** The zero vector, which a sensor reports in free fall, is returned unchanged. */
+export function normalizeVector({ x, y, z }: Vector3): Vector3 {
+  const magnitude = Math.hypot(x, y, z) || 1
+  return { x: x / magnitude, y: y / magnitude, z: z / magnitude }
+}
 
 /** A phone that lies flat, as over a document, keeps `previousRotationDegrees`. */
 export function getDeviceRotation(

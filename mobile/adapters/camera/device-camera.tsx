@@ -13,29 +13,33 @@ import { PREVIEW_SIZE } from './preview-texture'
 export const deviceCamera: Camera = { SessionView: DeviceSessionView }
 
 /** One `CameraView` serves both lenses, because Android unbinds every camera when one unmounts. */
-function DeviceSessionView({ lens, ...props }: CameraSessionViewProps): ReactNode {
+function DeviceSessionView({
+  lens,
+  isPreviewVisible,
+  ...props
+}: CameraSessionViewProps): ReactNode {
   const cameraViewRef = useRef<CameraView>(null)
   const connectionRef = useRef<DeviceConnection>(null)
   const onSessionChange = useEffectEvent(props.onSessionChange)
+  const onShutterPress = useEffectEvent(props.onShutterPress)
   const onError = useEffectEvent(props.onError)
 
   // A layout effect runs before the view's first native event can be delivered.
   useLayoutEffect(() => {
     const cameraView = cameraViewRef.current!
     const viewTag = findNodeHandle(cameraView)!
+    const stillSource = { cameraView, viewTag, nativeControls: cameraControls, livePhotoModule }
     const connection = openDeviceConnection({
       lens,
       viewTag,
       nativeControls: cameraControls,
       motionSensor: deviceMotionSensor,
-      captureStill: (captureMode) =>
-        captureDeviceStill(cameraView, () => cameraControls.getCameraInfo(viewTag), captureMode),
-      openLiveRecorder: (info) => openDeviceLiveRecorder(livePhotoModule, viewTag, info),
+      captureStill: (captureMode) => captureDeviceStill(stillSource, captureMode),
+      openLiveRecorder: () => openDeviceLiveRecorder(livePhotoModule, viewTag),
       onSessionChange,
+      onShutterPress,
       onError,
     })
-    // Two quick flips can cancel out before they reach the native view, which then sends no event.
-    if (connectionRef.current) void connection.handleCameraBound()
     connectionRef.current = connection
     return connection.close
   }, [lens])
@@ -43,11 +47,16 @@ function DeviceSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
   // After a lens change Android sends onCameraReady, and iOS only onAvailableLensesChanged.
   const handleCameraBound = (): void => void connectionRef.current?.handleCameraBound()
 
+  // `detachTextureOnUnmount` observes the parent, so that must remain a native view.
   return (
-    <View className="absolute inset-0 overflow-hidden opacity-0" pointerEvents="none">
+    <View
+      collapsable={false}
+      className="absolute inset-0 overflow-hidden"
+      style={{ opacity: isPreviewVisible ? 1 : 0 }}
+      pointerEvents="none">
       <CameraView
         ref={cameraViewRef}
-        style={getCameraViewStyle()}
+        style={Platform.OS === 'android' && !isPreviewVisible ? getBufferStyle() : { flex: 1 }}
         facing={lens}
         ratio="4:3"
         animateShutter={false}
@@ -60,14 +69,12 @@ function DeviceSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
 }
 
 /**
- * The hidden view's size is independent of the visible crop. iOS crops stills to the view's aspect
- * ratio. Android requests preview buffers of the view's size in pixels and substitutes the nearest
- * size that the sensor has, so only a standard landscape size keeps the 4:3 field of view.
+ * Android requests texture buffers of the view's size in pixels and substitutes the nearest size
+ * that the sensor has, so only a standard landscape size keeps the 4:3 field of view.
  */
-function getCameraViewStyle(): ViewStyle {
-  const shortEdge = PREVIEW_SIZE.width / PixelRatio.get()
-  const longEdge = PREVIEW_SIZE.height / PixelRatio.get()
-  return Platform.OS === 'android'
-    ? { width: longEdge, height: shortEdge }
-    : { width: shortEdge, height: longEdge }
+function getBufferStyle(): ViewStyle {
+  return {
+    width: PREVIEW_SIZE.height / PixelRatio.get(),
+    height: PREVIEW_SIZE.width / PixelRatio.get(),
+  }
 }

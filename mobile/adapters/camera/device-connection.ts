@@ -12,66 +12,97 @@ import { openPreviewTexture } from './preview-texture'
 import { createValidatedSession } from './validated-session'
 import { watchReframing } from './watch-reframing'
 
-export interface DeviceConnectionOptions extends CameraSessionViewProps {
+/** expo-camera sends no event when a camera stalls. Polling also covers a missing ready event. */
+const STATE_POLL_INTERVAL_MS = 500
+
+interface DeviceConnectionOptions extends Omit<CameraSessionViewProps, 'isPreviewVisible'> {
   nativeControls: CameraControls
   motionSensor: MotionSensor
   viewTag: number
   captureStill: CameraSession['captureStill']
-  openLiveRecorder(info: NativeCameraInfo): Promise<LivePhotoRecorder | null>
+  openLiveRecorder(): Promise<LivePhotoRecorder | null>
 }
 
 export interface DeviceConnection {
-  /**
-   * Reports the session once the view has bound `lens`. Each later call restores the settings,
-   * which Android discards whenever it reopens the camera.
-   */
+  /** Reads the camera's state and restores the settings, which Android discards at each bind. */
   handleCameraBound(): Promise<void>
   close(): void
 }
 
-/** Follows one lens of a mounted `CameraView`. */
+/** Reports a session for as long as a mounted `CameraView` streams from `lens`. */
 export function openDeviceConnection(options: DeviceConnectionOptions): DeviceConnection {
   const { lens, nativeControls, viewTag } = options
   const abortController = new AbortController()
   const { signal } = abortController
   let lensControls: LensControls | undefined
+  let session: CameraSession | null = null
+  let reportedSession: CameraSession | null = null
+  let pendingTextureCount = 0
 
-  async function synchronizeSession(): Promise<void> {
-    const info = await nativeControls.getCameraInfo(viewTag)
-    if (signal.aborted || info?.lens !== lens) return
-    if (lensControls) return lensControls.restoreSettings()
-
+  async function openSession(info: NativeCameraInfo): Promise<CameraSession> {
     lensControls = createLensControls(nativeControls, viewTag, info)
     const { restoreSettings, repeatFocus } = lensControls
-    // CameraX locks focus at a tapped distance, whereas iOS keeps focusing on the tapped point.
     if (info.platform === 'android') {
+      // CameraX locks focus at a tapped distance, whereas iOS keeps focusing on the tapped point.
       const unsubscribe = watchReframing(options.motionSensor, () => void repeatFocus().catch(noop))
       signal.addEventListener('abort', unsubscribe)
+    } else {
+      const subscription = nativeControls.addListener('onCaptureEvent', options.onShutterPress)
+      signal.addEventListener('abort', () => subscription.remove())
+      await nativeControls.installCaptureInteraction(viewTag)
     }
     // An iOS device keeps the bias and focus point of its previous session.
     await restoreSettings()
-    const session: CameraSession = {
+    return {
       ...lensControls,
       lens,
       capabilities: getCapabilities(info),
-      livePhotoRecorder: await options.openLiveRecorder(info),
+      livePhotoRecorder: await options.openLiveRecorder(),
       async openTexture(glView, gl) {
-        const texture = await openPreviewTexture({ glView, gl, viewTag, info, signal })
+        const request = { glView, gl, viewTag, info, nativeControls, signal }
+        pendingTextureCount++
+        const texture = await openPreviewTexture(request).finally(() => pendingTextureCount--)
         // Opening a texture reconfigures the camera, which can discard values set meanwhile.
-        await restoreSettings()
+        if (!signal.aborted) await restoreSettings()
         return texture
       },
       captureStill: options.captureStill,
     }
-    if (!signal.aborted) options.onSessionChange(createValidatedSession(session, signal))
   }
 
+  async function applyCameraInfo(info: NativeCameraInfo | null): Promise<void> {
+    const isStreaming = info?.lens === lens && info.isStreaming
+    if (isStreaming && !lensControls && !signal.aborted) {
+      session = createValidatedSession(await openSession(info), signal)
+    }
+    const nextSession = isStreaming ? session : null
+    // A stall that the texture causes must end in the texture's timeout, which selects the fallback.
+    if (signal.aborted || pendingTextureCount > 0 || nextSession === reportedSession) return
+    reportedSession = nextSession
+    options.onSessionChange(nextSession)
+  }
+
+  function reportError(error: Error): void {
+    if (!signal.aborted) options.onError(error)
+  }
+
+  const intervalId = setInterval(() => {
+    // Android rejects the tag of a view that is not mounted yet.
+    nativeControls.getCameraInfo(viewTag).then(applyCameraInfo, noop).catch(reportError)
+  }, STATE_POLL_INTERVAL_MS)
+
   return {
-    handleCameraBound: () =>
-      synchronizeSession().catch((error: Error) => {
-        if (!signal.aborted) options.onError(error)
-      }),
+    async handleCameraBound() {
+      try {
+        const info = await nativeControls.getCameraInfo(viewTag)
+        if (info?.lens === lens && !signal.aborted) await lensControls?.restoreSettings()
+        await applyCameraInfo(info)
+      } catch (error) {
+        reportError(error as Error)
+      }
+    },
     close() {
+      clearInterval(intervalId)
       abortController.abort()
       options.onSessionChange(null)
     },

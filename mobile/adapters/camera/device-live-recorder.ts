@@ -2,39 +2,30 @@ import { captureModeSchema } from '@smidge/core/camera/camera-state'
 import { File, Paths } from 'expo-file-system'
 import { loadLut } from '@/lib/filter-catalog/catalog'
 import type { LivePair, LivePairRequest, LivePhotoRecorder } from '@/lib/services/camera'
-import type { NativeCameraInfo } from '@/modules/camera-controls/types'
-import type { LivePhotoModule, NativeLivePhoto } from '@/modules/live-photo/types'
-import { deleteExistingFile } from './device-still'
+import type { LivePhotoModule, NativeStill } from '@/modules/live-photo/types'
+import { captureIosStill, deleteExistingFile } from './device-still'
 import { encodeColorCube, getMovieFraming } from './live-movie-format'
-import { getStillRotationDegrees } from './sensor-orientation'
 
 /** Resolves to null if the platform or the view's current lens cannot record Live Photos. */
 export async function openDeviceLiveRecorder(
   nativeModule: LivePhotoModule | null,
-  viewTag: number,
-  info: NativeCameraInfo
+  viewTag: number
 ): Promise<LivePhotoRecorder | null> {
   if (!nativeModule || !(await nativeModule.getCaptureSupport(viewTag))) return null
   return {
     // Support depends on the session's preset, and both modes use the photo preset.
     captureModes: captureModeSchema.options,
     setEnabled: (isEnabled) => nativeModule.setCaptureEnabled(viewTag, isEnabled),
-    async captureStill() {
-      const livePhoto = await nativeModule.capturePair(viewTag)
-      return {
-        uri: livePhoto.photoUri,
-        rotationDegrees: getStillRotationDegrees(info, livePhoto.exifOrientation),
-        renderLivePair: (request) => renderLivePair(nativeModule, info, livePhoto, request),
-        release: () => [livePhoto.photoUri, livePhoto.movieUri].forEach(deleteExistingFile),
-      }
+    async captureStill(captureMode) {
+      const still = await captureIosStill(nativeModule, viewTag, { captureMode, hasMovie: true })
+      return { ...still, renderLivePair: (request) => renderLivePair(nativeModule, still, request) }
     },
   }
 }
 
 async function renderLivePair(
   nativeModule: LivePhotoModule,
-  info: NativeCameraInfo,
-  { movieUri, stillTimeSeconds }: NativeLivePhoto,
+  { movieUri, stillTimeSeconds, width, height }: NativeStill,
   { jpegBytes, geometry, filterId }: LivePairRequest
 ): Promise<LivePair> {
   if (stillTimeSeconds === undefined) throw new Error(`The movie at ${movieUri} was not recorded`)
@@ -45,7 +36,7 @@ async function renderLivePair(
   try {
     await nativeModule.exportMovie(
       {
-        ...getMovieFraming(info, geometry),
+        ...getMovieFraming({ width, height }, geometry),
         sourceUri: movieUri,
         outputUri: outputFile.uri,
         contentIdentifier,

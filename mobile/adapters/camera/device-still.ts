@@ -2,48 +2,74 @@ import type { CaptureMode } from '@smidge/core/camera/camera-state'
 import type { CameraView } from 'expo-camera'
 import { File } from 'expo-file-system'
 import pLimit from 'p-limit'
+import pTimeout from 'p-timeout'
 import type { CameraStill } from '@/lib/services/camera'
 import { JPEG_QUALITY_BY_MODE } from '@/lib/stills/still-edit'
-import type { NativeCameraInfo } from '@/modules/camera-controls/types'
-import { getStillRotationDegrees } from './sensor-orientation'
+import type { CameraControls } from '@/modules/camera-controls/types'
+import type { LivePhotoModule, NativeStill } from '@/modules/live-photo/types'
+import { getAndroidStillRotation, getIosStillRotation } from './sensor-orientation'
 
-const CAPTURE_TIMEOUT_MS = 15_000
+/** Android never settles a capture that completes as its view unmounts, which would block the queue. */
+const CAPTURE_TIMEOUT = { milliseconds: 15_000 }
 
-// iOS rejects a capture while another is in progress.
 const runExclusive = pLimit(1)
 
+interface StillSource {
+  cameraView: Pick<CameraView, 'takePictureAsync'>
+  viewTag: number
+  nativeControls: Pick<CameraControls, 'getCameraInfo'>
+  /** Null on Android. */
+  livePhotoModule: LivePhotoModule | null
+}
+
 export function captureDeviceStill(
-  cameraView: Pick<CameraView, 'takePictureAsync'>,
-  getCameraInfo: () => Promise<NativeCameraInfo | null>,
+  source: StillSource,
   captureMode: CaptureMode
 ): Promise<CameraStill> {
-  return runExclusive(async () => {
-    // The phone's orientation can change while a capture is queued.
-    const info = await getCameraInfo()
-    if (!info) throw new Error('The camera closed before the still was captured')
-    const capture = cameraView.takePictureAsync({
-      quality: JPEG_QUALITY_BY_MODE[captureMode],
-      exif: true,
-      skipProcessing: true,
-    })
-    // Android never settles a capture that completes as its view unmounts, which blocks the queue.
-    const picture = await (info.platform === 'android' ? addTimeout(capture) : capture)
-    const rotationDegrees = getStillRotationDegrees(info, picture.exif?.Orientation)
-    return { uri: picture.uri, rotationDegrees, release: () => deleteExistingFile(picture.uri) }
+  const { livePhotoModule, viewTag } = source
+  return runExclusive(() =>
+    livePhotoModule
+      ? captureIosStill(livePhotoModule, viewTag, { captureMode, hasMovie: false })
+      : pTimeout(captureAndroidStill(source, captureMode), CAPTURE_TIMEOUT)
+  )
+}
+
+/** Replaces `takePictureAsync`, which on iOS checks no connection and encodes the still twice. */
+export async function captureIosStill(
+  nativeModule: LivePhotoModule,
+  viewTag: number,
+  { captureMode, hasMovie }: { captureMode: CaptureMode; hasMovie: boolean }
+): Promise<CameraStill & NativeStill> {
+  const capture = nativeModule.captureStill(viewTag, JPEG_QUALITY_BY_MODE[captureMode], hasMovie)
+  const still = await pTimeout(capture, CAPTURE_TIMEOUT)
+  return {
+    ...still,
+    uri: still.photoUri,
+    rotationDegrees: getIosStillRotation(still),
+    release: () => [still.photoUri, still.movieUri].forEach(deleteExistingFile),
+  }
+}
+
+async function captureAndroidStill(
+  { cameraView, viewTag, nativeControls }: StillSource,
+  captureMode: CaptureMode
+): Promise<CameraStill> {
+  // The camera's state and the phone's orientation can change while a capture is queued.
+  const info = await nativeControls.getCameraInfo(viewTag)
+  if (info?.platform !== 'android' || !info.isStreaming) {
+    throw new Error(`The view with tag ${viewTag} has no streaming camera`)
+  }
+  const { uri, width, height, exif } = await cameraView.takePictureAsync({
+    quality: JPEG_QUALITY_BY_MODE[captureMode],
+    exif: true,
+    skipProcessing: true,
   })
+  const buffer = { width, height, exifOrientation: exif?.Orientation }
+  const rotationDegrees = getAndroidStillRotation(info, buffer)
+  return { uri, rotationDegrees, release: () => deleteExistingFile(uri) }
 }
 
 export function deleteExistingFile(uri: string): void {
   const file = new File(uri)
   if (file.exists) file.delete()
-}
-
-function addTimeout<Result>(capture: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`takePictureAsync did not settle within ${CAPTURE_TIMEOUT_MS} ms`)),
-      CAPTURE_TIMEOUT_MS
-    )
-    void capture.then(resolve, reject).finally(() => clearTimeout(timeoutId))
-  })
 }

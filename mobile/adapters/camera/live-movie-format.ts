@@ -7,12 +7,13 @@ import {
   composeTransforms,
   createCenteredScale,
   createRectTransform,
+  getCounterclockwiseRotation,
   invertTransform,
 } from '@smidge/core/geometry/affine-transform'
+import type { PixelSize } from '@smidge/core/geometry/types'
 import type { Lut } from '@/lib/filter-catalog/filter'
-import type { NativeCameraInfo } from '@/modules/camera-controls/types'
 import type { MovieExportRequest } from '@/modules/live-photo/types'
-import { getSensorToBufferTransform } from './sensor-orientation'
+import { getBufferRotationDegrees } from './sensor-orientation'
 
 /** Every ratio's crop of this size has even dimensions, which H.264 requires. */
 const MOVIE_SENSOR_SIZE = { width: 1080, height: 1440 }
@@ -20,14 +21,14 @@ const VERTICAL_FLIP = createCenteredScale(1, -1)
 
 /** Gives the movie the still's crop, mirroring and rotation, in Core Image's upward y axis. */
 export function getMovieFraming(
-  info: NativeCameraInfo,
+  bufferSize: PixelSize,
   stillGeometry: CameraGeometry
 ): Pick<MovieExportRequest, 'width' | 'height' | 'transform'> {
   const geometry = { ...stillGeometry, sensorSize: MOVIE_SENSOR_SIZE }
   const size = getFrameSize(geometry)
   const frameToBuffer = composeTransforms(
     getFrameToSensorTransform(geometry),
-    getSensorToBufferTransform(info)
+    getCounterclockwiseRotation(getBufferRotationDegrees(bufferSize))
   )
   const { a, b, c, d, e, f } = composeTransforms(
     VERTICAL_FLIP,

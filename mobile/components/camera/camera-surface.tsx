@@ -1,18 +1,32 @@
+import { getSensorImageSize } from '@smidge/core/camera/coordinate-spaces'
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl'
 import { useKeepAwake } from 'expo-keep-awake'
-import { useLayoutEffect, useRef, type ReactNode } from 'react'
+import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { selectIsSessionRequested } from '@/lib/camera/camera-store'
 import type { RenderSurface } from '@/lib/rendering/camera-renderer'
 
-/** The GL view outlives camera sessions, so a photo can finish rendering after the camera stops. */
 export function CameraSurface(): ReactNode {
-  const { cameraRenderer } = useRuntime()
   const viewfinderSize = useCameraStore((state) => state.viewfinderSize)
   const isSessionRequested = useCameraStore(selectIsSessionRequested)
-  const startCount = useCameraStore((state) => state.startCount)
+  const isFallback = useCameraStore((state) => state.isFallback)
+  const stopCount = useCameraStore((state) => state.stopCount)
+  // Android unbinds every camera when a view unmounts, so the next view mounts in a later commit.
+  const isStopCommitted = useDeferredValue(stopCount) === stopCount
+
+  return (
+    <View aria-hidden className="items-center justify-center" style={viewfinderSize}>
+      {isSessionRequested && isStopCommitted && <CameraSessionHost />}
+      {!isFallback && <GlSurface />}
+    </View>
+  )
+}
+
+/** The GL view outlives camera sessions, so a photo can finish rendering after the camera stops. */
+function GlSurface(): ReactNode {
+  const { cameraRenderer } = useRuntime()
   const glViewRef = useRef<GLView>(null)
   const surfaceRef = useRef<RenderSurface>(null)
 
@@ -31,20 +45,19 @@ export function CameraSurface(): ReactNode {
   }
 
   return (
-    <View aria-hidden style={viewfinderSize}>
-      {isSessionRequested && <CameraSessionHost key={startCount} />}
-      <GLView
-        ref={glViewRef}
-        msaaSamples={0}
-        style={StyleSheet.absoluteFill}
-        onContextCreate={handleContextCreate}
-      />
-    </View>
+    <GLView
+      ref={glViewRef}
+      msaaSamples={0}
+      style={StyleSheet.absoluteFill}
+      onContextCreate={handleContextCreate}
+    />
   )
 }
 
 function CameraSessionHost(): ReactNode {
-  const { services, cameraController } = useRuntime()
+  const { services, cameraController, captureController } = useRuntime()
+  const isFallback = useCameraStore((state) => state.isFallback)
+  const sensorImageSize = useCameraStore(getSensorImageSize)
   const lens = useCameraStore((state) => state.lens)
   // Deactivation rejects if the system refused the wake lock or the activity has already closed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
@@ -56,10 +69,14 @@ function CameraSessionHost(): ReactNode {
   }
 
   return (
-    <services.camera.SessionView
-      lens={lens}
-      onSessionChange={cameraController.setSession}
-      onError={handleError}
-    />
+    <View style={sensorImageSize}>
+      <services.camera.SessionView
+        lens={lens}
+        isPreviewVisible={isFallback}
+        onSessionChange={cameraController.setSession}
+        onShutterPress={captureController.pressShutter}
+        onError={handleError}
+      />
+    </View>
   )
 }

@@ -8,7 +8,7 @@ import { useCameraStore, useCoachState } from '@/components/runtime/store-hooks'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { mergeClassNames } from '@/components/ui/theme'
-import { selectIsSessionRequested } from '@/lib/camera/camera-store'
+import { selectIsCoachingAvailable } from '@/lib/camera/camera-store'
 
 /** The second press of a double tap would end a session just paid for, or pay for another. */
 const DOUBLE_TAP_INTERVAL_MS = 500
@@ -16,7 +16,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500
 export function CoachButton(): ReactNode {
   const { coachRunner } = useRuntime()
   const isIdle = useCoachState(selectSessionStatus) === 'idle'
-  const isCameraOn = useCameraStore(selectIsSessionRequested)
+  const isAvailable = useCameraStore(selectIsCoachingAvailable)
   const lastPressRef = useRef({ timeMs: -Infinity, wasIdle: true })
 
   function toggleSession(): void {
@@ -31,10 +31,10 @@ export function CoachButton(): ReactNode {
     <Pressable
       role="button"
       aria-label={isIdle ? 'Coach' : 'Coach, end session'}
-      disabled={!isCameraOn}
+      disabled={!isAvailable}
       className={mergeClassNames(
         'size-[60px] items-center justify-center gap-0.5 rounded-full bg-primary active:opacity-70',
-        !isCameraOn && 'opacity-50'
+        !isAvailable && 'opacity-50'
       )}
       onPress={toggleSession}>
       <Icon

@@ -1,4 +1,4 @@
-import { getFrameToSensorTransform } from '@smidge/core/camera/coordinate-spaces'
+import { getFrameToSensorTransform, rotateAspect } from '@smidge/core/camera/coordinate-spaces'
 import { transformPoint } from '@smidge/core/geometry/affine-transform'
 import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
 import { createStore, type StoreApi } from 'zustand'
@@ -52,7 +52,8 @@ export function createCameraController({
     ...getInitialLensState('back'),
     status: 'stopped',
     isEnabled: false,
-    startCount: 0,
+    stopCount: 0,
+    isFallback: false,
     pendingExposureCount: 0,
     session: null,
     aspect: settingsStore.getState().aspect,
@@ -64,7 +65,9 @@ export function createCameraController({
   let isFlipRequested = false
 
   function updateState(changes: Partial<CameraStoreState>): void {
-    const nextState = constrainControls({ ...getState(), ...changes })
+    const state = { ...getState(), ...changes }
+    const aspect = rotateAspect(settingsStore.getState().aspect, state.rotationDegrees)
+    const nextState = constrainControls({ ...state, aspect })
     if (!shallow(nextState, getState())) store.setState(nextState)
   }
 
@@ -80,13 +83,13 @@ export function createCameraController({
   }
 
   store.subscribe(applyRequestedFlip)
-  settingsStore.subscribe(({ aspect }) => updateState({ aspect }))
+  settingsStore.subscribe(() => updateState({}))
   syncSessionControls(store, () =>
     toastStore.showToast({ text: 'The camera didn’t take that change. Try it again.' })
   )
 
   return {
-    ...createCameraLifecycle(services, getState, updateState),
+    ...createCameraLifecycle(services, store, updateState),
     store,
     setZoomFactor: (zoomFactor) => updateState({ zoomFactor }),
     stepZoomFactor: (direction) =>

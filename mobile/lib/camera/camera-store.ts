@@ -12,7 +12,7 @@ import {
 import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import type { CameraSession } from '@/lib/services/camera'
 
-/** `starting` lasts until the session's first frame. */
+/** `starting` lasts until the session's first frame, and returns during an interruption. */
 export type CameraStatus = 'stopped' | 'starting' | 'running' | 'failed'
 
 /** One tap. The zoom at that time lets the point follow the subject through later zooming. */
@@ -26,7 +26,9 @@ export interface CameraStoreState extends CameraGeometry, PreviewLayout {
   /** Whether Camera is the focused screen. */
   isEnabled: boolean
   /** Distinguishes two runs whose stop and start reach React in one batch. */
-  startCount: number
+  stopCount: number
+  /** Set after GL has failed. The camera then shows its own preview, and no frame can be read. */
+  isFallback: boolean
   /** Exposures that the session has not finished. A flip or a stop waits for them. */
   pendingExposureCount: number
   session: CameraSession | null
@@ -60,4 +62,8 @@ export function selectSensorFocusPoint({
 
 export function selectIsSessionRequested({ status }: CameraStoreState): boolean {
   return status === 'starting' || status === 'running'
+}
+
+export function selectIsCoachingAvailable(state: CameraStoreState): boolean {
+  return selectIsSessionRequested(state) && !state.isFallback
 }

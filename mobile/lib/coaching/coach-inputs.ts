@@ -14,7 +14,7 @@ import type { CameraController } from '@/lib/camera/camera-controller'
 import {
   selectCameraState,
   selectFocusPoint,
-  selectIsSessionRequested,
+  selectIsCoachingAvailable,
 } from '@/lib/camera/camera-store'
 import type { FrameReader } from '@/lib/rendering/frame-reader'
 import type { StateSource, Unsubscribe } from '@/lib/services/device'
@@ -52,13 +52,13 @@ export function connectCoachInputs(
   observeState(cameraController.store, (camera) => {
     const cameraState = selectCameraState(camera)
     dispatchInput({ type: 'camera_changed', cameraState, frameCrop: getFrameCrop(camera) })
-    if (selectIsSessionRequested(camera)) {
+    if (selectIsCoachingAvailable(camera)) {
       stopSampling ??= startSampling(dependencies, coachStore, dispatchInput)
       return
     }
     stopSampling?.()
     stopSampling = null
-    const endReason = camera.status === 'failed' ? 'failed' : 'backgrounded'
+    const endReason = camera.status === 'stopped' ? 'backgrounded' : 'failed'
     dispatchInput({ type: 'end_requested', endReason })
   })
   // Each tap creates a new `focusTarget`, also on the same point.

@@ -4,7 +4,7 @@ import { INITIAL_COACH_STATE, type CoachState } from '@smidge/core/coaching/mach
 import { reduceCoachState } from '@smidge/core/coaching/machine/reduce-coach-state'
 import { selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
 import { createStore, type StoreApi } from 'zustand'
-import { selectIsSessionRequested } from '@/lib/camera/camera-store'
+import { selectIsCoachingAvailable } from '@/lib/camera/camera-store'
 import { loadCoachClient, type CoachClientDependencies } from './coach-client'
 import { createEffectExecutor, type EffectDependencies } from './coach-effects'
 import { connectCoachInputs, type InputDependencies } from './coach-inputs'
@@ -50,7 +50,7 @@ export async function loadCoachRunner(dependencies: CoachRunnerDependencies): Pr
     store,
     startSession() {
       const isIdle = selectSessionStatus(store.getState()) === 'idle'
-      if (!isIdle || !selectIsSessionRequested(cameraController.store.getState())) return
+      if (!isIdle || !selectIsCoachingAvailable(cameraController.store.getState())) return
       if (coachClient.isQuotaExhausted()) executeEffect({ type: 'open_plans' })
       else dispatchInput({ type: 'start_requested', sessionId: crypto.randomUUID() })
     },

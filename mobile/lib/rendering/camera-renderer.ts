@@ -8,6 +8,9 @@ import type { FrameInput } from './frame-rendering'
 import { startPreviewLoop, type PreviewLoop } from './preview-loop'
 import { createTextureRenderer, type TextureRenderer } from './texture-renderer'
 
+/** expo-gl sends no event when it fails to create a context. */
+const SURFACE_TIMEOUT_MS = 5_000
+
 /** One GL context. A restored or recreated context is a new surface. */
 export interface RenderSurface {
   glView: GLView
@@ -39,6 +42,11 @@ export function createCameraRenderer(
   let textureRenderer: TextureRenderer | null = null
   let activeBinding: SessionBinding | null = null
   let previewFilterId: FilterId = null
+  let surfaceTimeoutId: ReturnType<typeof setTimeout> | undefined
+
+  function startSurfaceTimeout(): void {
+    surfaceTimeoutId = setTimeout(cameraController.reportRenderFailure, SURFACE_TIMEOUT_MS)
+  }
 
   async function openBinding(binding: SessionBinding): Promise<void> {
     const { glView, gl, pixelRatio } = binding.surface
@@ -56,19 +64,24 @@ export function createCameraRenderer(
       })
       cameraController.reportFirstFrame(cameraTexture.size)
     } catch (error) {
-      // A lost context is followed by a new surface, which opens the texture again.
-      if (binding !== activeBinding || gl.isContextLost()) return
-      console.error('Opening the camera texture failed', error)
-      cameraController.reportFailure()
+      if (binding !== activeBinding) return
+      // A restored context is a new surface, which opens the texture again.
+      if (gl.isContextLost()) return startSurfaceTimeout()
+      console.info('Opening the camera texture failed', error)
+      cameraController.reportRenderFailure()
     }
   }
 
   function rebindSession(): void {
+    clearTimeout(surfaceTimeoutId)
     activeBinding?.previewLoop?.stopLoop()
     activeBinding?.cameraTexture?.release()
-    const { session } = cameraController.store.getState()
-    activeBinding = surface && session && { surface, session }
-    if (activeBinding) void openBinding(activeBinding)
+    activeBinding = null
+    const { session, isFallback } = cameraController.store.getState()
+    if (!session || isFallback) return
+    if (!surface) return startSurfaceTimeout()
+    activeBinding = { surface, session }
+    void openBinding(activeBinding)
   }
 
   function getFrameInput(): FrameInput | null {

@@ -31,7 +31,7 @@ interface PreviewLoopOptions {
  * The image fills the viewfinder and a view clips it, so a ratio change resizes no buffer.
  */
 export function startPreviewLoop({
-  cameraController: { store, reportFailure },
+  cameraController: { store, reportRenderFailure },
   textureRenderer,
   cameraTexture,
   pixelRatio,
@@ -90,7 +90,8 @@ export function startPreviewLoop({
       if (input) drawPreview(input)
     } catch (error) {
       console.error('Drawing the preview failed', error)
-      reportFailure()
+      cancelAnimationFrame(animationFrameId)
+      reportRenderFailure()
     }
   }
 

@@ -9,14 +9,18 @@ import type { ComponentType } from 'react'
  * after zoom, upright for a phone held in portrait, and never mirrored.
  */
 export interface Camera {
-  /** Runs the device session while mounted. The preview mounts it full-size under the GL view. */
+  /** Runs the device session while mounted. Its parent has the size of the whole sensor image. */
   SessionView: ComponentType<CameraSessionViewProps>
 }
 
 export interface CameraSessionViewProps {
   lens: Lens
-  /** Receives a session when frames start, and null when that session stops being valid. */
+  /** Shows the camera's own preview, mirrored for the front lens. Constant while mounted. */
+  isPreviewVisible: boolean
+  /** Receives a session when frames start or resume, and null when they stop. */
   onSessionChange(session: CameraSession | null): void
+  /** A hardware button asks for a photo. */
+  onShutterPress(): void
   onError(error: Error): void
 }
 

@@ -37,7 +37,9 @@ export function createCommandHandlers({
 
   return {
     start_session() {
+      const { isFallback } = cameraController.store.getState()
       if (hasSession()) speakOutcome(OUTCOME_TEXTS.session_already_active)
+      else if (isFallback) speakOutcome(OUTCOME_TEXTS.coaching_unavailable)
       else coachRunner.startSession()
     },
     request_tip: () => coachRunner.requestTip(),

@@ -6,6 +6,7 @@ export const OUTCOME_TEXTS = {
   countdown_canceled: 'Timer cancelled.',
   session_ended: 'Coaching ended.',
   session_already_active: 'The coach is already on.',
+  coaching_unavailable: 'Coaching isn’t available right now.',
   max_brightness: 'That’s as bright as it goes.',
   min_brightness: 'That’s as dark as it goes.',
   microphone_busy: 'The microphone is busy, so voice commands are off.',

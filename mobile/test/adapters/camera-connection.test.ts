@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished, vi } from 'vitest'
+import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { openDeviceConnection } from '@/adapters/camera/device-connection'
 import type { CameraSession } from '@/lib/services/camera'
@@ -8,8 +8,13 @@ import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
 vi.mock('react-native', () => import('./fake-react-native'))
 
 const VIEW_TAG = 7
+const GL_VIEW = { createCameraTextureAsync: async () => ({ id: 3 }) } as never
+
+beforeEach(() => void vi.useFakeTimers())
+afterEach(() => void vi.useRealTimers())
 
 function createConnection(info: NativeCameraInfo) {
+  const captureEvents = createStore(() => ({}))
   const nativeControls = {
     getCameraInfo: vi.fn(async (): Promise<NativeCameraInfo | null> => info),
     setZoomFactor: vi.fn(),
@@ -18,9 +23,17 @@ function createConnection(info: NativeCameraInfo) {
     setFocusPoint: vi.fn(),
     resetFocusPoint: vi.fn(),
     disableWideColor: vi.fn(),
+    installCaptureInteraction: vi.fn(),
+    detachTextureOnUnmount: vi.fn(),
+    addListener: vi.fn((_eventName, listener) => ({ remove: captureEvents.subscribe(listener) })),
   }
   const motionSensor = createStore(() => ({}))
-  const callbacks = { onSessionChange: vi.fn(), onError: vi.fn(), captureStill: vi.fn() }
+  const callbacks = {
+    onSessionChange: vi.fn(),
+    onShutterPress: vi.fn(),
+    onError: vi.fn(),
+    captureStill: vi.fn(),
+  }
   const connection = openDeviceConnection({
     lens: info.lens,
     viewTag: VIEW_TAG,
@@ -29,7 +42,7 @@ function createConnection(info: NativeCameraInfo) {
     openLiveRecorder: async () => null,
     ...callbacks,
   })
-  return { connection, nativeControls, motionSensor, ...callbacks }
+  return { connection, nativeControls, motionSensor, captureEvents, ...callbacks }
 }
 
 async function openSession(info: NativeCameraInfo) {
@@ -50,6 +63,51 @@ it('reports one session, and only after the requested lens is bound', async () =
   await Promise.all([connection.handleCameraBound(), connection.handleCameraBound()])
   expect(onSessionChange).toHaveBeenCalledOnce()
   expect(nativeControls.setExposureBias).toHaveBeenCalledWith(VIEW_TAG, 0)
+})
+
+it('reports the session when no ready event arrives', async () => {
+  const { nativeControls, onSessionChange, onError } = createConnection(ANDROID_CAMERA)
+  nativeControls.getCameraInfo.mockRejectedValueOnce(new Error('Unable to find view'))
+  await vi.advanceTimersByTimeAsync(3_000)
+  expect(onSessionChange.mock.calls).toMatchObject([[{ lens: 'back' }]])
+  expect(nativeControls.resetFocusPoint).toHaveBeenCalledOnce()
+  expect(onError).not.toHaveBeenCalled()
+})
+
+it.each([IOS_CAMERA, ANDROID_CAMERA])(
+  'reports null during an interruption on $platform',
+  async (info) => {
+    const { nativeControls, onSessionChange, session } = await openSession(info)
+    nativeControls.getCameraInfo.mockResolvedValue({ ...info, isStreaming: false })
+    await vi.advanceTimersByTimeAsync(2_000)
+    expect(onSessionChange.mock.calls).toEqual([[null]])
+    nativeControls.getCameraInfo.mockResolvedValue(info)
+    await vi.advanceTimersByTimeAsync(500)
+    expect(onSessionChange.mock.calls).toEqual([[null], [session]])
+  }
+)
+
+it('rejects openTexture and keeps the session when the texture stalls the camera', async () => {
+  const { nativeControls, onSessionChange, session } = await openSession(ANDROID_CAMERA)
+  nativeControls.getCameraInfo.mockResolvedValue({ ...ANDROID_CAMERA, isStreaming: false })
+  await vi.advanceTimersByTimeAsync(100)
+  const gl = { getError: () => 0, isTexture: () => false } as never
+  await Promise.all([
+    expect(session.openTexture(GL_VIEW, gl)).rejects.toThrow('first camera frame'),
+    vi.advanceTimersByTimeAsync(5_100),
+  ])
+  expect(onSessionChange).not.toHaveBeenCalled()
+})
+
+it('sends iOS capture events to onShutterPress until it closes', async () => {
+  const { connection, nativeControls, captureEvents, onShutterPress } = createConnection(IOS_CAMERA)
+  await connection.handleCameraBound()
+  expect(nativeControls.installCaptureInteraction).toHaveBeenCalledExactlyOnceWith(VIEW_TAG)
+  captureEvents.setState({})
+  connection.close()
+  captureEvents.setState({})
+  expect(onShutterPress).toHaveBeenCalledOnce()
+  expect(vi.getTimerCount()).toBe(0)
 })
 
 it('restores zoom, exposure and focus after Android rebinds the camera', async () => {
@@ -96,15 +154,13 @@ it('sends the zoom again and disables wide color once the iOS texture has a fram
   const { nativeControls, session } = await openSession(IOS_CAMERA)
   await session.setZoomFactor(1.5)
   vi.clearAllMocks()
-  const glView = { createCameraTextureAsync: async () => ({ id: 3 }) }
-  await session.openTexture(glView as never, { getError: () => 0, isTexture: () => true } as never)
+  void session.openTexture(GL_VIEW, { getError: () => 0, isTexture: () => true } as never)
+  await vi.advanceTimersByTimeAsync(200)
   expect(nativeControls.setZoomFactor).toHaveBeenCalledExactlyOnceWith(VIEW_TAG, 1.5)
   expect(nativeControls.disableWideColor).toHaveBeenCalledExactlyOnceWith(VIEW_TAG)
 })
 
-it('focuses on the tapped point again after an Android phone pans and settles', async () => {
-  vi.useFakeTimers()
-  onTestFinished(() => void vi.useRealTimers())
+it('focuses on the tapped point again after an Android phone pans and stops', async () => {
   const { connection, nativeControls, session, motionSensor } = await openSession(ANDROID_CAMERA)
   function rotatePhone(ratesRadPerS: number[]) {
     for (const y of ratesRadPerS) {

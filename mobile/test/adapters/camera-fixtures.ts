@@ -3,6 +3,7 @@ import type { AndroidCameraInfo, IosCameraInfo } from '@/modules/camera-controls
 export const IOS_CAMERA: IosCameraInfo = {
   platform: 'ios',
   lens: 'back',
+  isStreaming: true,
   minZoomFactor: 1,
   maxZoomFactor: 189,
   minExposureBiasEv: -8,
@@ -14,6 +15,7 @@ export const IOS_CAMERA: IosCameraInfo = {
 export const ANDROID_CAMERA: AndroidCameraInfo = {
   platform: 'android',
   lens: 'back',
+  isStreaming: true,
   minZoomFactor: 0.6,
   maxZoomFactor: 8,
   minExposureIndex: -3,

@@ -7,8 +7,7 @@ import { transformPoint } from '@smidge/core/geometry/affine-transform'
 import { beforeEach, expect, it, vi } from 'vitest'
 import { openDeviceLiveRecorder } from '@/adapters/camera/device-live-recorder'
 import { getMovieFraming } from '@/adapters/camera/live-movie-format'
-import type { MovieExportRequest, NativeLivePhoto } from '@/modules/live-photo/types'
-import { IOS_CAMERA } from './camera-fixtures'
+import type { MovieExportRequest, NativeStill } from '@/modules/live-photo/types'
 
 const fileUris = vi.hoisted(() => new Set<string>())
 vi.mock('react-native', () => import('./fake-react-native'))
@@ -32,6 +31,7 @@ vi.mock('@/lib/filter-catalog/catalog', () => ({
   loadLut: () => ({ size: 2, rgbBytes: new Uint8Array(24).fill(255, 3, 4) }),
 }))
 
+const BUFFER_SIZE = { width: 4032, height: 3024 }
 const GEOMETRY: CameraGeometry = {
   lens: 'back',
   aspect: '3:4',
@@ -42,18 +42,17 @@ const PAIR_REQUEST = { jpegBytes: Uint8Array.of(1), geometry: GEOMETRY, filterId
 
 beforeEach(() => fileUris.clear())
 
-function createNativeModule(overrides: Partial<NativeLivePhoto> = {}) {
+function createNativeModule(overrides: Partial<NativeStill> = {}) {
   return {
     getCaptureSupport: vi.fn(async () => true),
     setCaptureEnabled: vi.fn(),
-    async capturePair() {
+    async captureStill(_viewTag: number, _jpegQuality: number, hasMovie: boolean) {
       const uris = { photoUri: 'still.jpg', movieUri: 'movie.mov' }
       const livePhoto = {
         ...uris,
-        width: 4032,
-        height: 3024,
+        ...BUFFER_SIZE,
         exifOrientation: 6,
-        stillTimeSeconds: 1.4,
+        stillTimeSeconds: hasMovie ? 1.4 : undefined,
         ...overrides,
       }
       fileUris.add(uris.photoUri)
@@ -70,14 +69,14 @@ function createNativeModule(overrides: Partial<NativeLivePhoto> = {}) {
 }
 
 async function captureLiveStill(nativeModule: ReturnType<typeof createNativeModule>) {
-  return (await openDeviceLiveRecorder(nativeModule, 7, IOS_CAMERA))!.captureStill('quality')
+  return (await openDeviceLiveRecorder(nativeModule, 7))!.captureStill('quality')
 }
 
 it('has no recorder without the native module or without lens support', async () => {
   const nativeModule = createNativeModule()
   nativeModule.getCaptureSupport.mockResolvedValue(false)
-  expect(await openDeviceLiveRecorder(nativeModule, 7, IOS_CAMERA)).toBeNull()
-  expect(await openDeviceLiveRecorder(null, 7, IOS_CAMERA)).toBeNull()
+  expect(await openDeviceLiveRecorder(nativeModule, 7)).toBeNull()
+  expect(await openDeviceLiveRecorder(null, 7)).toBeNull()
 })
 
 it('writes one identifier to both files, filters the movie and leaves no file behind', async () => {
@@ -106,7 +105,7 @@ it('rejects the pair but releases the still when the movie was not recorded', as
 })
 
 it('leaves the buffer unrotated when the home edge is on the right', () => {
-  const { transform } = getMovieFraming(IOS_CAMERA, {
+  const { transform } = getMovieFraming(BUFFER_SIZE, {
     ...GEOMETRY,
     aspect: '4:3',
     rotationDegrees: 270,
@@ -114,12 +113,17 @@ it('leaves the buffer unrotated when the home edge is on the right', () => {
   expect(transform).toEqual([1440, 0, 0, 1080, 0, 0].map((value) => expect.closeTo(value)))
 })
 
+it('leaves the buffer of a portrait sensor unrotated in portrait', () => {
+  const { transform } = getMovieFraming(GEOMETRY.sensorSize, GEOMETRY)
+  expect(transform).toEqual([1080, 0, 0, 1440, 0, 0].map((value) => expect.closeTo(value)))
+})
+
 it.each(ASPECT_RATIOS)('frames a %s movie like its still, with even dimensions', (aspect) => {
   const framePoint = { x: 0.2, y: 0.1 }
   for (const lens of ['back', 'front'] as const) {
     for (const rotationDegrees of [0, 90, 180, 270] as const) {
       const geometry = { ...GEOMETRY, aspect, lens, rotationDegrees }
-      const { width, height, transform } = getMovieFraming(IOS_CAMERA, geometry)
+      const { width, height, transform } = getMovieFraming(BUFFER_SIZE, geometry)
       const [a, b, c, d, e, f] = transform
       const sensorPoint = transformPoint(getFrameToSensorTransform(geometry), framePoint)
       // With y upwards, the landscape buffer is the transpose of sensor space.

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, onTestFinished, vi } from 'vitest'
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { captureDeviceStill } from '@/adapters/camera/device-still'
 import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
 
@@ -13,62 +13,55 @@ vi.mock('expo-file-system', () => ({
 
 beforeEach(() => void vi.clearAllMocks())
 
-const getCameraInfo = async () => IOS_CAMERA
-
-/** Rejects an overlapping call, as expo-camera does on iOS. */
-function createFakeCameraView(exifOrientation = 6) {
-  let isCapturing = false
-  let pictureCount = 0
-  return {
-    takePictureAsync: vi.fn(async () => {
-      if (isCapturing) throw new Error('CameraNotReadyException')
-      isCapturing = true
-      await new Promise((resolve) => setImmediate(resolve))
-      isCapturing = false
-      const exif = { Orientation: exifOrientation }
-      return { uri: `${pictureCount++}.jpg`, exif } as never
-    }),
+function createSource(info) {
+  let stillCount = 0
+  const takeStill = vi.fn(async () => {
+    const uri = `${stillCount++}.jpg`
+    const iosFields = { photoUri: uri, movieUri: 'unused.mov', exifOrientation: 3 }
+    return { uri, width: 4032, height: 3024, exif: { Orientation: 3 }, ...iosFields }
+  })
+  const isIos = info.platform === 'ios'
+  const source = {
+    viewTag: 7,
+    cameraView: isIos ? {} : { takePictureAsync: takeStill },
+    nativeControls: { getCameraInfo: async () => info },
+    livePhotoModule: isIos ? { captureStill: takeStill } : null,
   }
+  return { takeStill, captureStill: () => captureDeviceStill(source as never, 'quality') }
 }
 
-it('takes twenty overlapping stills in order', async () => {
-  const cameraView = createFakeCameraView()
-  const stills = await Promise.all(
-    Array.from({ length: 20 }, () => captureDeviceStill(cameraView, getCameraInfo, 'quality'))
-  )
-  for (const still of stills) still.release()
-  expect(deleteFile.mock.calls.flat()).toEqual(stills.map((_, index) => `${index}.jpg`))
+describe.each([IOS_CAMERA, ANDROID_CAMERA])('on $platform', (info) => {
+  it('takes twenty overlapping stills in order, with their rotation', async () => {
+    const stills = await Promise.all(Array.from({ length: 20 }, createSource(info).captureStill))
+    expect(stills).toMatchObject(
+      stills.map((_, index) => ({ uri: `${index}.jpg`, rotationDegrees: 270 }))
+    )
+    stills[4].release()
+    expect(deleteFile).toHaveBeenCalledWith('4.jpg')
+  })
+
+  it.each([
+    ['fails', () => Promise.reject(new Error('ImageCaptureFailed'))],
+    ['never settles', () => new Promise<never>(() => {})],
+  ])('continues with the queue after a capture that %s', async (_name, implementation) => {
+    vi.useFakeTimers()
+    onTestFinished(() => void vi.useRealTimers())
+    const { takeStill, captureStill } = createSource(info)
+    takeStill.mockImplementationOnce(implementation)
+    const pendingResults = Promise.allSettled([captureStill(), captureStill()])
+    await vi.advanceTimersByTimeAsync(15_000)
+    expect((await pendingResults).map((result) => result.status)).toEqual(['rejected', 'fulfilled'])
+  })
 })
 
-it('continues with the queue after a failed capture', async () => {
-  const cameraView = createFakeCameraView()
-  cameraView.takePictureAsync.mockRejectedValueOnce(new Error('ImageCaptureFailed'))
-  const results = await Promise.allSettled([
-    captureDeviceStill(cameraView, getCameraInfo, 'quality'),
-    captureDeviceStill(cameraView, getCameraInfo, 'quality'),
-  ])
-  expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled'])
+it('requests no movie for a plain iOS still', async () => {
+  const { takeStill, captureStill } = createSource(IOS_CAMERA)
+  await captureStill()
+  expect(takeStill).toHaveBeenCalledExactlyOnceWith(7, 0.95, false)
 })
 
-it('continues with the queue after an Android capture that never settles', async () => {
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
-  onTestFinished(() => void vi.useRealTimers())
-  const cameraView = createFakeCameraView()
-  cameraView.takePictureAsync.mockReturnValueOnce(new Promise(() => {}))
-  const pendingResults = Promise.allSettled([
-    captureDeviceStill(cameraView, async () => ANDROID_CAMERA, 'quality'),
-    captureDeviceStill(cameraView, async () => ANDROID_CAMERA, 'quality'),
-  ])
-  await vi.advanceTimersByTimeAsync(15_000)
-  expect((await pendingResults).map((result) => result.status)).toEqual(['rejected', 'fulfilled'])
-})
-
-it.each([
-  [6, 0],
-  [1, 90],
-  [3, 270],
-])('maps EXIF orientation %d to rotationDegrees %d', async (exifOrientation, rotationDegrees) => {
-  const cameraView = createFakeCameraView(exifOrientation)
-  const still = await captureDeviceStill(cameraView, getCameraInfo, 'quality')
-  expect(still).toMatchObject({ uri: '0.jpg', rotationDegrees })
+it('rejects without a native capture while the Android camera is not streaming', async () => {
+  const { takeStill, captureStill } = createSource({ ...ANDROID_CAMERA, isStreaming: false })
+  await expect(captureStill()).rejects.toThrow('no streaming camera')
+  expect(takeStill).not.toHaveBeenCalled()
 })

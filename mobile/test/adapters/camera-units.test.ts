@@ -2,7 +2,8 @@ import sharp from 'sharp'
 import { describe, expect, it } from 'vitest'
 import { getCapabilities, getExposureIndex } from '@/adapters/camera/control-units'
 import {
-  getStillRotationDegrees,
+  getAndroidStillRotation,
+  getIosStillRotation,
   mapSensorPointToBuffer,
 } from '@/adapters/camera/sensor-orientation'
 import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
@@ -62,14 +63,31 @@ describe('mapSensorPointToBuffer', () => {
   })
 })
 
-describe('getStillRotationDegrees', () => {
+describe('still rotation', () => {
+  const LANDSCAPE_SIZE = { width: 4032, height: 3024 }
+  const PORTRAIT_SIZE = { width: 3024, height: 4032 }
+
   it.each([
-    [6, 0],
-    [1, 90],
-    [8, 180],
-    [3, 270],
-  ])('maps iOS EXIF orientation %d to %d°', (exifOrientation, expectedDegrees) => {
-    expect(getStillRotationDegrees(IOS_CAMERA, exifOrientation)).toBe(expectedDegrees)
+    [LANDSCAPE_SIZE, 6, 0],
+    [LANDSCAPE_SIZE, 1, 90],
+    [LANDSCAPE_SIZE, 8, 180],
+    [LANDSCAPE_SIZE, 3, 270],
+    [PORTRAIT_SIZE, 1, 0],
+    [PORTRAIT_SIZE, 6, 270],
+  ])(
+    'maps an iOS buffer of %o with EXIF orientation %d to %d°',
+    (size, exifOrientation, degrees) => {
+      expect(getIosStillRotation({ ...size, exifOrientation })).toBe(degrees)
+    }
+  )
+
+  it.each([90, 270])('ignores an orientation of %d° from before the phone lay flat', (degrees) => {
+    const info = { ...ANDROID_CAMERA, deviceOrientationDegrees: degrees }
+    expect(getAndroidStillRotation(info, PORTRAIT_SIZE)).toBe(0)
+  })
+
+  it('rotates an untagged landscape buffer from a portrait Android phone', () => {
+    expect(getAndroidStillRotation(ANDROID_CAMERA, LANDSCAPE_SIZE)).toBe(90)
   })
 
   it.each([
@@ -84,8 +102,13 @@ describe('getStillRotationDegrees', () => {
     'agrees for EXIF-tagged and pixel-rotated stills: %s lens, sensor at %d°, phone at %d°',
     (lens, sensorRotationDegrees, deviceOrientationDegrees, exifOrientation, expectedDegrees) => {
       const info = { ...ANDROID_CAMERA, lens, sensorRotationDegrees, deviceOrientationDegrees }
-      for (const orientation of [exifOrientation, 1, 0, undefined]) {
-        expect(getStillRotationDegrees(info, orientation)).toBe(expectedDegrees)
+      const rotatedSize = expectedDegrees % 180 === 0 ? PORTRAIT_SIZE : LANDSCAPE_SIZE
+      const buffers = [
+        { ...LANDSCAPE_SIZE, exifOrientation },
+        ...[1, 0, undefined].map((value) => ({ ...rotatedSize, exifOrientation: value })),
+      ]
+      for (const buffer of buffers) {
+        expect(getAndroidStillRotation(info, buffer)).toBe(expectedDegrees)
       }
     }
   )

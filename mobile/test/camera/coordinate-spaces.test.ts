@@ -51,7 +51,7 @@ describe('getFrameToSensorTransform', () => {
     fc.assert(property, { seed: 1, numRuns: 500 })
   })
 
-  it('selects the largest centred crop without distortion', () => {
+  it('selects the largest centered crop without distortion', () => {
     const property = fc.property(geometryArbitrary, (geometry) => {
       const { width, height } = geometry.sensorSize
       const transform = getFrameToSensorTransform(geometry)

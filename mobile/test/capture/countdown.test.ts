@@ -49,7 +49,7 @@ it('continues through a flip and captures with the new lens', async () => {
   const fixture = createCaptureFixture({ timerSeconds: 3 })
   fixture.controller.pressShutter()
   fixture.cameraController.flipLens()
-  await vi.runAllTimersAsync()
+  await vi.advanceTimersByTimeAsync(6_000)
   fixture.startSession()
   await vi.runAllTimersAsync()
   expect(fixture.savedPhotos).toMatchObject([{ metadata: { lens: 'front' } }])

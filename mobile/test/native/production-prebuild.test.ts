@@ -217,6 +217,12 @@ describe('Android', () => {
     ])
   })
 
+  it('keeps the names of the expo-gl classes that native code calls', async () => {
+    expect(await project.readText('android/app/proguard-rules.pro')).toContain(
+      '-keep class expo.modules.gl.** { *; }'
+    )
+  })
+
   it('allows no cleartext traffic', () => {
     expect(application.$['android:usesCleartextTraffic']).toBe('false')
   })
