@@ -1,4 +1,5 @@
-import type { FrameMargins, NormalizedPoint, NormalizedRect } from './types'
+import { clampNumber } from '../math'
+import type { FrameMargins, NormalizedPoint, NormalizedRect, PixelSize } from './types'
 
 export const FULL_FRAME_RECT: NormalizedRect = { x: 0, y: 0, width: 1, height: 1 }
 
@@ -66,4 +67,24 @@ export function getIntersectionOverUnion(first: NormalizedRect, second: Normaliz
   const intersectionArea = getRectArea(intersectRects(first, second))
   const unionArea = getRectArea(first) + getRectArea(second) - intersectionArea
   return unionArea === 0 ? 0 : intersectionArea / unionArea
+}
+
+/** Pixel indices; `right` and `bottom` are exclusive. */
+interface PixelBounds {
+  left: number
+  top: number
+  right: number
+  bottom: number
+}
+
+/** The pixels of `region`, clipped to the image and never empty. */
+export function getPixelBounds(region: NormalizedRect, { width, height }: PixelSize): PixelBounds {
+  const left = clampNumber(Math.round(region.x * width), 0, width - 1)
+  const top = clampNumber(Math.round(region.y * height), 0, height - 1)
+  return {
+    left,
+    top,
+    right: clampNumber(Math.round((region.x + region.width) * width), left + 1, width),
+    bottom: clampNumber(Math.round((region.y + region.height) * height), top + 1, height),
+  }
 }

@@ -1,4 +1,4 @@
-import { getLuma } from '@smidge/core/coaching/metrics/luma'
+import { getLuma } from '@smidge/core/coaching/metrics/thumbnail'
 import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { Tier } from '@smidge/core/entitlement/entitlement'
 import type { PixelSize, RgbaImage } from '@smidge/core/geometry/types'

@@ -1,6 +1,6 @@
 import { getFrameSize } from '@smidge/core/camera/coordinate-spaces'
 import { FRAME_JPEG_QUALITY, FRAME_LONG_EDGE_PX } from '@smidge/core/coaching/limits'
-import type { FrameSampler } from '@smidge/core/coaching/metrics/frame-sampler'
+import type { FrameSampler } from '@smidge/core/coaching/metrics/image-sampler'
 import { createRectTransform } from '@smidge/core/geometry/affine-transform'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { shallow } from 'zustand/shallow'

@@ -1,4 +1,4 @@
-import { getLuma } from '@smidge/core/coaching/metrics/luma'
+import { getLuma } from '@smidge/core/coaching/metrics/thumbnail'
 import type { Subject } from '@smidge/core/coaching/scene-analysis'
 import { getRectCenter } from '@smidge/core/geometry/rect'
 import type { NormalizedRect, PixelSize, RgbaImage } from '@smidge/core/geometry/types'

@@ -4,7 +4,7 @@ import type { MotionState } from '../../camera/motion'
 import type { NormalizedPoint } from '../../geometry/types'
 import type { Correction, CueId } from '../cue'
 import type { EndReason, NoticeId } from '../limits'
-import type { FrameMetrics } from '../metrics/frame-metrics'
+import type { FrameMetrics } from '../metrics/measure-frame'
 import type { SceneAnalysis } from '../scene-analysis'
 
 /** `timeMs` is read from any monotonic clock. */

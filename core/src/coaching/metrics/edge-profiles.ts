@@ -1,8 +1,7 @@
+import { getPixelBounds } from '../../geometry/rect'
 import type { NormalizedRect, PixelSize, RgbaImage } from '../../geometry/types'
 import { clampNumber } from '../../math'
-import { getLuma } from './luma'
-import { getPixelBounds } from './patch'
-import type { Thumbnail } from './thumbnail'
+import { getLuma, getPackedPixels, type Thumbnail } from './thumbnail'
 
 /** The luma along a short line across one edge. Every value is in luma levels. */
 export interface EdgeProfile {
@@ -59,8 +58,8 @@ export function measureEdgeProfiles(
   thumbnail: Thumbnail,
   search: EdgeSearch
 ): EdgeProfile[][] {
-  const { width, height, data } = frame
-  const pixels = new Int32Array(data.buffer, data.byteOffset, width * height)
+  const { width, height } = frame
+  const pixels = getPackedPixels(frame)
   const strideX = width / thumbnail.width
   const strideY = height / thumbnail.height
   const margin = Math.ceil(PROFILE_RADIUS_PX / Math.min(strideX, strideY)) + 2
@@ -131,7 +130,7 @@ function findEdgeCandidates(
   return candidates
 }
 
-/** Each element of `pixels` is a little-endian RGBA pixel, so red and blue add in one operation. */
+/** `pixels` are packed, so red and blue add in one operation. */
 function measureEdgeProfile(
   pixels: Int32Array,
   width: number,

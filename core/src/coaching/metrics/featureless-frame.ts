@@ -1,5 +1,5 @@
 import { FULL_FRAME_RECT } from '../../geometry/rect'
-import type { FrameMetrics } from './frame-metrics'
+import type { FrameMetrics } from './measure-frame'
 import { getQuantile, measureHistogram } from './histogram'
 import { averageBlocks, type Thumbnail } from './thumbnail'
 

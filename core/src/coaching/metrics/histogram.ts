@@ -1,5 +1,5 @@
+import { getPixelBounds } from '../../geometry/rect'
 import type { NormalizedRect, PixelSize } from '../../geometry/types'
-import { getPixelBounds } from './patch'
 
 export const LEVEL_COUNT = 256
 /** Levels above this one have lost their detail. */

@@ -1,6 +1,19 @@
 import type { NormalizedRect, PixelSize, RgbaImage } from '../../geometry/types'
 import { clampNumber } from '../../math'
-import type { FrameSampler } from './frame-sampler'
+
+/**
+ * Read access to one cropped, upright, unfiltered frame. The app implements it on a GL framebuffer
+ * and the server on a decoded JPEG, so both run the same measurement.
+ */
+export interface FrameSampler {
+  /** The long edge is at most `FRAME_LONG_EDGE_PX`. */
+  frameSize: PixelSize
+  /**
+   * Resamples `region` to `outputSize` by nearest neighbor, because averaging would hide clipped
+   * pixels and noise. A pixel-aligned region read at its own size is an exact copy.
+   */
+  readRegion(region: NormalizedRect, outputSize: PixelSize): RgbaImage
+}
 
 /** A `FrameSampler` over pixels in memory. It selects the same texels as `GL_NEAREST`. */
 export function createImageSampler(image: RgbaImage): FrameSampler {
@@ -39,7 +52,7 @@ function resampleRegion(
   return { width, height, data }
 }
 
-/** For one axis, the source pixel under the centre of each output pixel. */
+/** For one axis, the source pixel under the center of each output pixel. */
 function getSourceIndices(
   regionStart: number,
   regionLength: number,

@@ -1,10 +1,22 @@
 import { FULL_FRAME_RECT } from '../../geometry/rect'
 import type { Subject } from '../scene-analysis'
-import { measureExposure } from './exposure-error'
-import type { FrameMetrics } from './frame-metrics'
-import type { FrameSampler } from './frame-sampler'
+import type { EdgeSummary } from './edge-features'
+import { measureExposure, type ExposureMetrics } from './exposure-error'
+import type { FrameSampler } from './image-sampler'
 import { estimateBlurSigmaPx, measureFrameEdges } from './sharpness'
-import { readThumbnail } from './thumbnail'
+import { readThumbnail, type Thumbnail } from './thumbnail'
+
+/** Pixel statistics of one frame. The nullable fields are null from `measureFrameExposure`. */
+export interface FrameMetrics extends ExposureMetrics {
+  frameSharpness: EdgeSummary | null
+  subjectSharpness: EdgeSummary | null
+  /** See `estimateBlurSigmaPx`. */
+  blurSigmaPx: number | null
+  /** Standard deviation of luma noise, in levels. JPEG compression removes most of it. */
+  noiseSigma: number
+  /** Kept for measuring the movement to the next frame. */
+  thumbnail: Thumbnail
+}
 
 /** Takes two readbacks: the thumbnail, and the frame at its own size. */
 export function measureFrame(sampler: FrameSampler, subject: Subject | null): FrameMetrics {

@@ -1,7 +1,6 @@
 import { FULL_FRAME_RECT } from '../../geometry/rect'
 import type { PixelSize, RgbaImage } from '../../geometry/types'
-import type { FrameSampler } from './frame-sampler'
-import { getLuma } from './luma'
+import type { FrameSampler } from './image-sampler'
 
 /** One sample per 4×4 px of a 3:4 frame. Other ratios get the same count, and so the same cost. */
 const SAMPLE_COUNT = 96 * 128
@@ -11,7 +10,7 @@ const BLOCK_SIZE = 8
 /** The whole frame at a reduced size, in row-major planes. */
 export interface Thumbnail extends PixelSize {
   luma: Uint8Array
-  /** The largest of red, green and blue, which is high for a saturated colour of low luma. */
+  /** The largest of red, green and blue, which is high for a saturated color of low luma. */
   maxChannel: Uint8Array
   rgba: RgbaImage['data']
 }
@@ -25,16 +24,28 @@ export function readThumbnail(sampler: FrameSampler): Thumbnail {
   const pixelCount = width * height
   const luma = new Uint8Array(pixelCount)
   const maxChannel = new Uint8Array(pixelCount)
-  for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
-    const red = data[offset]
-    const green = data[offset + 1]
-    const blue = data[offset + 2]
-    luma[index] = getLuma(red, green, blue)
-    // Without a JIT, comparisons are cheaper than a call to Math.max.
+  const pixels = getPackedPixels({ width, height, data })
+  // Without a JIT, calls to getLuma and Math.max are slower than these expressions.
+  for (let index = 0; index < pixelCount; ++index) {
+    const pixel = pixels[index]
+    const red = pixel & 255
+    const green = (pixel >> 8) & 255
+    const blue = (pixel >> 16) & 255
+    luma[index] = (red * 77 + green * 150 + blue * 29 + 128) >> 8
     const redOrGreen = red > green ? red : green
     maxChannel[index] = redOrGreen > blue ? redOrGreen : blue
   }
   return { width, height, luma, maxChannel, rgba: data }
+}
+
+/** BT.601 luma, as JPEG defines it. It is linear, so the arguments may be sums or differences. */
+export function getLuma(red: number, green: number, blue: number): number {
+  return (77 * red + 150 * green + 29 * blue + 128) >> 8
+}
+
+/** A view of one little-endian RGBA pixel per element, which takes one read in place of three. */
+export function getPackedPixels({ width, height, data }: RgbaImage): Int32Array {
+  return new Int32Array(data.buffer, data.byteOffset, width * height)
 }
 
 /** Reduces `thumbnail` to the means of its blocks. */

@@ -1,6 +1,6 @@
 import type { CameraState } from '../../camera/camera-state'
 import { CUE_POLICIES, type CoachTip, type Cue } from '../cue'
-import type { FrameSampler } from '../metrics/frame-sampler'
+import type { FrameSampler } from '../metrics/image-sampler'
 import { measureFrame } from '../metrics/measure-frame'
 import type { CueContext } from '../rules/cue-context'
 import { evaluateCues } from '../rules/evaluate-cues'

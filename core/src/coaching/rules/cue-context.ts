@@ -2,7 +2,7 @@ import type { CameraState } from '../../camera/camera-state'
 import type { MotionState } from '../../camera/motion'
 import type { NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
-import type { FrameMetrics } from '../metrics/frame-metrics'
+import type { FrameMetrics } from '../metrics/measure-frame'
 import type { SceneAnalysis, SceneType, Subject } from '../scene-analysis'
 
 /** Everything that a cue rule may read. */

@@ -3,6 +3,7 @@ import { describe, expect, it, vi } from 'vitest'
 import { isFeaturelessFrame } from '../../../src/coaching/metrics/featureless-frame'
 import { createImageSampler } from '../../../src/coaching/metrics/image-sampler'
 import { measureFrame, measureFrameExposure } from '../../../src/coaching/metrics/measure-frame'
+import { getLuma } from '../../../src/coaching/metrics/thumbnail'
 import { createDiscs, createWholeSubject, renderFrame } from './synthetic-frames'
 
 function measurePattern(...parameters: Parameters<typeof renderFrame>) {
@@ -19,6 +20,11 @@ describe('measureFrame', () => {
     expect(readRegion).toHaveBeenCalledTimes(1 + 2)
     measureFrame(sampler, createWholeSubject('dog'))
     expect(readRegion).toHaveBeenCalledTimes(1 + 2 + 2)
+  })
+
+  it('fills the thumbnail with the luma and the largest channel of each sample', () => {
+    const { thumbnail } = measurePattern(() => 200, { tint: [0.5, 0.2, 1] })
+    expect([thumbnail.luma[0], thumbnail.maxChannel[0]]).toEqual([getLuma(100, 40, 200), 200])
   })
 
   it.each([3, 8])('estimates a noiseSigma of %i to within a third', (noiseSigma) => {

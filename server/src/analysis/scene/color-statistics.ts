@@ -1,5 +1,5 @@
 import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
-import { getLuma } from '@smidge/core/coaching/metrics/luma'
+import { getLuma } from '@smidge/core/coaching/metrics/thumbnail'
 import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
 
