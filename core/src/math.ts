@@ -2,6 +2,15 @@ export function clampNumber(value: number, minimum: number, maximum: number): nu
   return Math.min(maximum, Math.max(minimum, value))
 }
 
+/** Both limits are inclusive. False for a missing `value` and for NaN. */
+export function isBetween(
+  value: number | null | undefined,
+  minimum: number,
+  maximum: number
+): boolean {
+  return typeof value === 'number' && value >= minimum && value <= maximum
+}
+
 export const DEGREES_PER_RADIAN = 180 / Math.PI
 export const RADIANS_PER_DEGREE = Math.PI / 180
 

@@ -1,5 +1,6 @@
 import { getRectArea, getRectCenter } from '../../geometry/rect'
 import type { NormalizedRect, PixelSize } from '../../geometry/types'
+import { isBetween } from '../../math'
 import type { MeasuredIdea } from '../cues/idea-cues'
 import { measureBackground, measurePlainBand } from '../metrics/background-traits'
 import { measureColorFractions } from '../metrics/color-fractions'
@@ -57,6 +58,7 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
   page_shadow: ({ subject, metrics }) =>
     subject?.label === 'document' &&
     subject.confidence > 0.8 &&
+    measureColorFractions(metrics.thumbnail).vivid < 0.12 &&
     measurePageLight(metrics.thumbnail, subject.box, 'maxChannel').uniformity < 0.72,
   plain_sky: ({ subject, metrics }) =>
     !subject && isBetween(measurePlainBand(metrics.thumbnail, 'top'), 0.4, 0.9),
@@ -99,9 +101,8 @@ function findDominantBox(context: CueContext): NormalizedRect | null {
   const framed = !isScenic(sceneAnalysis) && findFramedSubject(context)
   const minConfidence = subject?.label === 'object' ? 0.65 : 0.4
   if (!subject || !framed || subject.confidence < minConfidence) return null
-  return getRectArea(subject.box) > 0.12 && isSurroundExpendable(context, framed)
-    ? framed.extent
-    : null
+  const isDominant = getRectArea(subject.box) > 0.12 && isSurroundExpendable(context, framed)
+  return isDominant ? framed.extent : null
 }
 
 /** Against a busy background, one more cut object is not noticed. */
@@ -127,8 +128,4 @@ function isOnlyBandDark({ subject, metrics }: CueContext, edge: keyof typeof BAN
   if (subject || measurePlainBand(metrics.thumbnail, edge) < 0.2) return false
   const opposite = measureLumaRange(metrics.thumbnail, BANDS[edge === 'top' ? 'bottom' : 'top'])
   return opposite.high > 75 && measureLumaRange(metrics.thumbnail, BANDS[edge]).high < 25
-}
-
-function isBetween(value: number | null | undefined, minimum: number, maximum: number): boolean {
-  return typeof value === 'number' && value >= minimum && value <= maximum
 }

@@ -102,6 +102,7 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
   well_lit: ({ subject, metrics }, getLimit) =>
     subject?.label !== 'document' &&
     getRectArea(subject?.box ?? FULL_FRAME_RECT) > getLimit(0.08, 0.05) &&
+    measureLumaRange(metrics.thumbnail, subject?.box).high < getLimit(250, 255) &&
     measureLumaRange(metrics.thumbnail).median > getLimit(80, 60),
   all_checks: () => true,
 }

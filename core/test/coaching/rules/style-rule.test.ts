@@ -104,6 +104,7 @@ describe('evaluateStyleCues', () => {
     ['food at pitchDegrees -45', FOOD, createPitch(-45)],
     ['a page below a flat phone', PAGE, createPitch(-85)],
     ['a page beside a darker table', PAGE, { pattern: (x, y) => (x < 192 ? 130 : drawText(y)) }],
+    ['a page with dark colored print', PAGE, { ...SHADOWED_TEXT, tint: [0.2, 0.6, 1] }],
     ['a page on a wall', PAGE, createPitch(0)],
     [
       'an object in the scene document',

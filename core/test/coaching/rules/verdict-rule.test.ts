@@ -54,6 +54,11 @@ describe('evaluateVerdictCue', () => {
     ['facing_camera', [createPortrait()], [createPortrait({ yawDegrees: 18 })]],
     ['even_page_light', [PAGE], [PAGE, HALF_SHADOW]],
     ['page_contrast', [PAGE], [PAGE, { pattern: createDiscs({ low: 150 }) }]],
+    [
+      'well_lit',
+      [FOOD, createBackdrop(() => 120)],
+      [FOOD, createBackdrop(() => 120, createDiscs({ high: 255 }))],
+    ],
     ['green_colors', [LANDSCAPE, { tint: [0.6, 1, 0.4] }], [LANDSCAPE]],
     [
       'detailed_view',
