@@ -15,13 +15,17 @@ export interface Detection<Label extends string = string> {
 }
 
 const MAX_TOUCHING_MARGIN = 0.02
-const TOUCHING_EDGE_DISCOUNT = 0.85
+const TOUCHING_EDGE_DISCOUNT = 0.8
 const MAX_DISCOUNTED_EDGE_COUNT = 2
 
 /** Rises with `score` and the size of `box`, and falls with its distance from the frame's center. */
 export function getProminence({ score, box }: Detection): number {
+  return score * Math.sqrt(getRectArea(box)) * getCentrality(box)
+}
+
+export function getCentrality(box: NormalizedRect): number {
   const { x, y } = getRectCenter(box)
-  return score * Math.sqrt(getRectArea(box)) * (1 - Math.hypot(x - 0.5, y - 0.5))
+  return 1 - Math.hypot(x - 0.5, y - 0.5)
 }
 
 /** `score`, discounted for the frame edges that `box` touches, as background objects do. */

@@ -1,6 +1,7 @@
 import { isPetLabel, type Subject } from '@smidge/core/coaching/scene-analysis'
 import { getIntersectionOverUnion, getRectArea } from '@smidge/core/geometry/rect'
 import {
+  getCentrality,
   getForegroundScore,
   getProminence,
   suppressNestedDetections,
@@ -22,9 +23,9 @@ import {
 
 /** A box that covers more of the frame is the scene, not an object in it. */
 const MAX_OBJECT_AREA = 0.9
-const MIN_OBJECT_RANK = 0.007
+const MIN_OBJECT_RANK = 0.004
 /** Passers-by, cars and boats in a view stay below this rank. */
-const MIN_VIEW_OBJECT_RANK = 0.08
+const MIN_VIEW_OBJECT_RANK = 0.02
 /** NanoDet labels many upright shapes `person`. From this probability, a face confirms one. */
 const MIN_FACE_SEARCH_PROBABILITY = 0.05
 /** From this probability of a view, an animal below that rank is scenery unless it is a pet. */
@@ -109,7 +110,8 @@ function isProminent(object: Detection | undefined, scene: SubjectEvidence): obj
   return !!object && (!isView(scene.sceneType) || getRank(object) >= MIN_VIEW_OBJECT_RANK)
 }
 
+/** The camera is aimed at the main object, so centrality counts more than in `getProminence`. */
 function getRank(object: Detection): number {
   const score = getForegroundScore(object)
-  return score ** 2 * getProminence({ ...object, score })
+  return score ** 2 * getCentrality(object.box) ** 3 * getProminence({ ...object, score })
 }
