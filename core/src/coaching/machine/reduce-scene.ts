@@ -50,7 +50,10 @@ export function applyReply(state: CoachState, reply: FrameReply, viewpoint: View
   const previousFilter = isOverruled ? null : scene.typeFilter
   const typeFilter = filterSceneType(previousFilter, analysis)
   const isSceneTypeChangePending = typeFilter.pendingSceneType !== null
-  const track = updateSubjectTrack(previousTrack, analysis, viewpoint, isSceneTypeChangePending)
+  const track = updateSubjectTrack(previousTrack, analysis, viewpoint, {
+    isSceneTypeChangePending,
+    isOverruled,
+  })
 
   const previousExtent = previousTrack && projectTrackExtent(previousTrack, viewpoint)
   const isNewSubject =

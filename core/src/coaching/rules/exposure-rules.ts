@@ -16,7 +16,7 @@ import { createFocusCorrection, isSubjectTapped } from './focus-target'
 import { selectThreshold } from './hysteresis'
 
 const MAX_ERROR_EV = { entry: 0.85, exit: 0.45 }
-/** Brightening stops this far short, because at an error of 0 the subject's highlights may clip. */
+/** A correction aims this far below an error of 0, at which the subject's highlights may clip. */
 const HIGHLIGHT_MARGIN_EV = 0.2
 /** Level of the brightest hundredth of the frame. */
 const MAX_OCCLUDED_LEVEL = { entry: 32, exit: 40 }
@@ -68,7 +68,7 @@ function evaluateExposureError(context: CueContext): Cue | null {
     context
   )
   const id = errorEv > 0 ? 'overexposure' : selectDarkCueId(context)
-  const changeEv = -errorEv - (errorEv < 0 ? HIGHLIGHT_MARGIN_EV : 0)
+  const changeEv = -errorEv - HIGHLIGHT_MARGIN_EV
   const correction =
     id === 'backlight' &&
     cameraState.capabilities.supportsMeteringPoint &&
@@ -94,7 +94,15 @@ function limitDarkErrorEv(errorEv: number, context: CueContext): number {
     // Burnt-out areas that only turned gray look underexposed, but would burn out again.
     const gainEv = HIGHLIGHT_MARGIN_EV - biasEv
     const unbiasedMetrics = predictBrightenedMetrics(metrics, subject, gainEv)
-    return clampNumber(getFaceBoundedErrorEv(unbiasedMetrics, context) - gainEv, errorEv, 0)
+    const limitedErrorEv = clampNumber(
+      getFaceBoundedErrorEv(unbiasedMetrics, context) - gainEv,
+      errorEv,
+      0
+    )
+    // If only the background would burn out, the subject's own error counts as much.
+    const isSubjectSafe =
+      subject && getHighlightErrorEv(unbiasedMetrics.subjectTone) < MAX_ERROR_EV.exit
+    return isSubjectSafe ? (limitedErrorEv + errorEv) / 2 : limitedErrorEv
   }
   // The exit condition of `backlight`: the user has acted, and the subject is out of shadow.
   if (!hasLightBehind(context) || (biasEv <= 0 && !isSubjectMetered(context))) return errorEv

@@ -14,7 +14,7 @@ import { isPetLabel, type Subject, type SubjectLabel } from '../scene-analysis'
 import { countCutEdges, getSubjectSize } from '../subject-extent'
 import { isFullLength, isPeopleLabel, findHeadBox } from './body-geometry'
 import type { CueContext } from './cue-context'
-import { isWideView, isZoomed } from './framing-targets'
+import { getTargetSizes, isWideView, isZoomed } from './framing-targets'
 
 /** Distances and sizes are fractions of the frame. */
 const MAX_COMPANION_DISTANCE = 0.05
@@ -59,6 +59,19 @@ export function findFramedSubject(context: CueContext): FramedSubject | null {
   return { label, extent, protectedBox, headBox, isPortrait }
 }
 
+/** Only a view needs no subject. A small, centered one that raises no `zoom_in` is left to the user. */
+export function isFramingMeasurable(context: CueContext): boolean {
+  const { sceneType, subject, cameraState } = context
+  if (!subject || isIncidental(context, subject)) return isWideView(sceneType)
+  const framedSubject = findFramedSubject(context)
+  if (!framedSubject || !isCentered(framedSubject) || isZoomed(cameraState, 'exit')) return true
+  return !isSmall(framedSubject) || isSurroundExpendable(context, framedSubject)
+}
+
+export function isSmall({ label, extent }: FramedSubject): boolean {
+  return getSubjectSize(extent) < getTargetSizes(label).minSize
+}
+
 /** Whether the backdrop is a view, so that the subject's size and position are deliberate. */
 export function isInView(context: CueContext, subject: FramedSubject): boolean {
   if (isPetLabel(subject.label)) return false
@@ -73,8 +86,9 @@ export function isInView(context: CueContext, subject: FramedSubject): boolean {
  */
 export function isSurroundExpendable(context: CueContext, subject: FramedSubject): boolean {
   const { label, extent } = subject
-  if (isInView(context, subject)) return false
+  if (isInView(context, subject)) return label === 'animal' && isCentered(subject)
   const detail = measureDetailFraction(context.metrics.thumbnail, FULL_FRAME_RECT, extent) ?? 0
+  if (label === 'object' && isWideView(context.sceneType)) return detail < DETAIL_FRACTION.maxEmpty
   if (detail < DETAIL_FRACTION.minBusy || isPetLabel(label)) return true
   const minConfidence = label === 'object' ? Math.min(detail, CERTAIN_CONFIDENCE) : 0
   return isCentered(subject) && (context.subject?.confidence ?? 0) >= minConfidence

@@ -3,8 +3,14 @@ import { getFrameMargins } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
 import { countCutEdges, estimateSubjectExtent, getSubjectSize } from '../subject-extent'
+import { isPeopleLabel } from './body-geometry'
 import type { CueContext } from './cue-context'
-import { findFramedSubject, isSurroundExpendable, type FramedSubject } from './framed-subject'
+import {
+  findFramedSubject,
+  isSmall,
+  isSurroundExpendable,
+  type FramedSubject,
+} from './framed-subject'
 import { evaluateFramingCues } from './framing-rules'
 import { getTargetSizes, getWidestZoomFactor, isWideView, isZoomed } from './framing-targets'
 import { selectThreshold } from './hysteresis'
@@ -18,8 +24,11 @@ const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.26, exit: 0.3 }
 const CUT_OFF_MARGIN = { entry: 0, exit: 0.03 }
 const MIN_HEADSHOT_WIDTH = 0.3
 const MIN_DOMINANT_SIZE = 0.8
-/** Ratios of the zoom factor to the largest optical one. An imprecise pinch stays under `entry`. */
-const DIGITAL_ZOOM_RATIO = { entry: 4, exit: 3.6, target: 2.5 }
+/** Ratios of the zoom factor to the largest optical one. `justified` allows for an imprecise pinch. */
+const DIGITAL_ZOOM_RATIOS = {
+  justified: { entry: 4, exit: 3.6, target: 2.5 },
+  unjustified: { entry: 2.4, exit: 1.9, target: 1.4 },
+}
 
 export function evaluateZoomCues(context: CueContext): Cue[] {
   const subject = findFramedSubject(context)
@@ -41,10 +50,11 @@ function evaluateZoomOut(context: CueContext, subject: FramedSubject | null): Cu
   const protectedBox = subject?.protectedBox ?? extent
   // The whole body cannot fit at arm's length.
   const targetBox = isFrontLens ? protectedBox : extent
-  // A portrait may be cut at the bottom, and only a headshot at the sides too.
+  // A portrait of people may be cut at the bottom, and only a headshot at the sides too.
   const isHeadshot =
     subject?.label === 'person' && (subject.headBox?.width ?? 0) >= MIN_HEADSHOT_WIDTH
-  const isCropAllowed = threshold === 'entry' && (isHeadshot || countCutEdges(extent) < 2)
+  const isPortrait = isPeopleLabel(subject?.label) && countCutEdges(extent) < 2
+  const isCropAllowed = threshold === 'entry' && (isHeadshot || isPortrait)
   const margin = getSmallestMargin(isCropAllowed ? protectedBox : targetBox)
   if (margin >= CUT_OFF_MARGIN[threshold]) return null
   const gain = getFittingGain(targetBox)
@@ -63,9 +73,9 @@ function findDominantExtent({ sceneType, sceneAnalysis }: CueContext): Normalize
 function evaluateZoomIn(context: CueContext, subject: FramedSubject): Cue | null {
   const { cameraState, latchedCueIds } = context
   const threshold = selectThreshold(latchedCueIds, 'zoom_in')
-  const { minSize, targetSize } = getTargetSizes(subject.label)
+  const { targetSize } = getTargetSizes(subject.label)
   const size = getSubjectSize(subject.extent)
-  const isTooSmall = size < minSize && isSurroundExpendable(context, subject)
+  const isTooSmall = isSmall(subject) && isSurroundExpendable(context, subject)
   if (threshold === 'entry' && !isTooSmall) return null
 
   const gain = Math.min(
@@ -80,11 +90,18 @@ function evaluateZoomIn(context: CueContext, subject: FramedSubject): Cue | null
   return { id: 'zoom_in', errorMagnitude: Math.log2(targetSize / size), correction: null }
 }
 
-function evaluateExcessiveZoom({ cameraState, latchedCueIds }: CueContext): Cue | null {
-  const threshold = selectThreshold(latchedCueIds, 'zoom_excessive')
-  const digitalZoomRatio = cameraState.zoomFactor / cameraState.capabilities.maxOpticalZoomFactor
-  if (digitalZoomRatio <= DIGITAL_ZOOM_RATIO[threshold]) return null
-  return createZoomCue('zoom_excessive', getMaxClearZoomFactor(cameraState), cameraState)
+/** Zoom that shows neither a subject nor a view may hide what the user is aiming at. */
+function evaluateExcessiveZoom(context: CueContext): Cue | null {
+  const { subject, sceneType, cameraState, latchedCueIds, shownCueIds = [] } = context
+  const isJustified =
+    subject !== null ||
+    isWideView(sceneType) ||
+    [...shownCueIds, ...latchedCueIds].includes('zoom_in')
+  const ratios = DIGITAL_ZOOM_RATIOS[isJustified ? 'justified' : 'unjustified']
+  const { maxOpticalZoomFactor } = cameraState.capabilities
+  const maxRatio = ratios[selectThreshold(latchedCueIds, 'zoom_excessive')]
+  if (cameraState.zoomFactor <= maxRatio * maxOpticalZoomFactor) return null
+  return createZoomCue('zoom_excessive', ratios.target * maxOpticalZoomFactor, cameraState)
 }
 
 function getSmallestMargin(rect: NormalizedRect): number {
@@ -98,7 +115,7 @@ function getFittingGain(rect: NormalizedRect): number {
 
 function getMaxClearZoomFactor({ capabilities }: CameraState): number {
   const { maxZoomFactor, maxOpticalZoomFactor } = capabilities
-  return Math.min(maxZoomFactor, maxOpticalZoomFactor * DIGITAL_ZOOM_RATIO.target)
+  return Math.min(maxZoomFactor, maxOpticalZoomFactor * DIGITAL_ZOOM_RATIOS.justified.target)
 }
 
 function createZoomCue(id: CueId, targetZoomFactor: number, cameraState: CameraState): Cue {

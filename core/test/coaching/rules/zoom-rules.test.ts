@@ -2,6 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { projectRect } from '../../../src/camera/frame-projection'
 import type { CueContext } from '../../../src/coaching/rules/cue-context'
+import { isFramingMeasurable } from '../../../src/coaching/rules/framed-subject'
 import { evaluateZoomCues } from '../../../src/coaching/rules/zoom-rules'
 import { subjectLabelSchema, type Subject } from '../../../src/coaching/scene-analysis'
 import { clipRectToFrame, getFrameMargins } from '../../../src/geometry/rect'
@@ -37,7 +38,7 @@ describe('evaluateZoomCues', () => {
     ['a group that is cut off while zoomed', createSubject('group', 0.7), 2, ['zoom_out']],
     ['a group that is cut off at 1×', createSubject('group', 1.1), 1, []],
     ['a portrait that ends at the chest', createSubject('person', 0.7, 0.5, 0.6), 1.5, []],
-    ['a dog that ends at the chest', createSubject('dog', 0.5, 0.5, 0.65), 1.5, []],
+    ['a dog that zoom cuts at the chest', createSubject('dog', 0.5, 0.5, 0.65), 1.5, ['zoom_out']],
     ['a distant dog at 6×', createSubject('dog', 0.03), 6, ['zoom_excessive']],
     ['a well-framed dog at 4×', createSubject('dog', 0.13), 4, []],
     ['a well-framed dog at 6×', createSubject('dog', 0.1), 6, ['zoom_excessive']],
@@ -79,6 +80,8 @@ describe('evaluateZoomCues', () => {
     ['person', 0.34, 0, 'detailed', []],
     ['person', 0.34, 0.5, 'plain', []],
     ['object', 0.5, 0.9, 'detailed', []],
+    ['animal', 0.5, 0.9, 'detailed', ['zoom_in']],
+    ['animal', 0.34, 0.9, 'detailed', []],
     ['dog', 0.34, 0.9, 'detailed', ['zoom_in']],
   ])(
     'evaluates a small %s at x = %d with sceneryScore %d and a %s backdrop',
@@ -95,7 +98,7 @@ describe('evaluateZoomCues', () => {
     'evaluates a zoomed %s scene whose only detection overflows the frame',
     (sceneType, expectedCueIds) => {
       const analysis = { sceneType, subject: null, candidateSubjects: [createSubject('object', 1)] }
-      expect(listZoomCueIds(createFramingContext(analysis, { zoomFactor: 3 }))).toEqual(
+      expect(listZoomCueIds(createFramingContext(analysis, { zoomFactor: 2 }))).toEqual(
         expectedCueIds
       )
     }
@@ -108,6 +111,26 @@ describe('evaluateZoomCues', () => {
     const analysis = createScene('pet', 'dog', [0.35, 0.45, 0.55, 0.7], {
       candidateSubjects: [createBoxSubject('person', [0.55, top, 0.7, 0.7])],
     })
+    expect(listZoomCueIds(createFramingContext(analysis))).toEqual(expectedCueIds)
+  })
+
+  it.each([
+    ['other', [], ['zoom_excessive']],
+    ['other', ['zoom_in'], []],
+    ['landscape', [], []],
+  ])(
+    'evaluates a %s scene at 3× without a subject, after %j',
+    (sceneType, shownCueIds, expectedCueIds) => {
+      const context = createFramingContext({ sceneType, subject: null }, { zoomFactor: 3 })
+      expect(listZoomCueIds({ ...context, shownCueIds })).toEqual(expectedCueIds)
+    }
+  )
+
+  it.each([
+    ['plain', ['zoom_in']],
+    ['detailed', []],
+  ])('evaluates a small, centered object in a %s night view', (backdrop, expectedCueIds) => {
+    const analysis = { sceneType: 'night', subject: createSubject('object', 0.25), backdrop }
     expect(listZoomCueIds(createFramingContext(analysis))).toEqual(expectedCueIds)
   })
 
@@ -146,4 +169,20 @@ describe('evaluateZoomCues', () => {
     })
     fc.assert(property, { seed: 3, numRuns: 2_000 })
   })
+})
+
+it.each([
+  ['a landscape without a subject', 'landscape', null, true],
+  ['a room without a subject', 'other', null, false],
+  ['an object that the camera is not aimed at', 'other', createSubject('object', 0.2, 0.15), false],
+  [
+    'a small, doubtful object',
+    'other',
+    { ...createSubject('object', 0.25), confidence: 0.5 },
+    false,
+  ],
+  ['a large object', 'other', createSubject('object', 0.6), true],
+])('isFramingMeasurable evaluates %s', (_name, sceneType, subject, expectedResult) => {
+  const context = createFramingContext({ sceneType, subject, backdrop: 'detailed' })
+  expect(isFramingMeasurable(context)).toBe(expectedResult)
 })

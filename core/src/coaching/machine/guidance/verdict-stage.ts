@@ -1,5 +1,6 @@
 import { CUE_POLICIES, isFaultCue, type Cue } from '../../cue'
 import { getFocusStatus } from '../../rules/focus-rules'
+import { isFramingMeasurable } from '../../rules/framed-subject'
 import { evaluateVerdictCue } from '../../rules/verdict-rule'
 import type { GuidanceInput, GuidanceState, Verdict, VerdictStage } from './guidance-state'
 import { findPendingCue, hasFreshReply, hasTransitionTimedOut } from './suppression'
@@ -72,7 +73,8 @@ function selectVerdict({ raisedCues, stage }: GuidanceState, input: GuidanceInpu
   const faults = raisedCues.map((raised) => raised.cue).filter(isFaultCue)
   if (faults.length > 0) return { type: 'faulty', faults }
   if (context && getFocusStatus(context) !== 'sharp') return { type: 'unmeasured', aspect: 'focus' }
-  if (!reply || !sceneType) return { type: 'unmeasured', aspect: 'framing' }
+  const isFramingMeasured = reply && sceneType && (!context || isFramingMeasurable(context))
+  if (!isFramingMeasured) return { type: 'unmeasured', aspect: 'framing' }
   return { type: 'ready', cue, serverText, subject: context?.subject }
 }
 

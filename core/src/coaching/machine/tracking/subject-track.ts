@@ -7,7 +7,7 @@ import {
   getRectArea,
 } from '../../../geometry/rect'
 import type { NormalizedPoint, NormalizedRect } from '../../../geometry/types'
-import { isPetLabel, type SceneAnalysis, type Subject } from '../../scene-analysis'
+import { isAnimalLabel, isPetLabel, type SceneAnalysis, type Subject } from '../../scene-analysis'
 import { estimateSubjectExtent, isTruncated } from '../../subject-extent'
 import { getPanAngleRad, reprojectRect, type Viewpoint } from './viewpoint'
 
@@ -37,7 +37,10 @@ export function updateSubjectTrack(
   track: SubjectTrack | null,
   analysis: SceneAnalysis,
   viewpoint: Viewpoint,
-  isSceneTypeChangePending: boolean
+  {
+    isSceneTypeChangePending,
+    isOverruled,
+  }: Record<'isSceneTypeChangePending' | 'isOverruled', boolean>
 ): SubjectTrack | null {
   const defaultTrack = analysis.subject && createTrack(false, analysis.subject, viewpoint)
   if (!track) return defaultTrack
@@ -51,7 +54,9 @@ export function updateSubjectTrack(
     const isRegionUnchanged = viewpoint.tracking.subjectMovedAtMs <= track.viewpoint.timeMs
     const maxMissCount =
       analysis.sceneConfidence === 0 || isRegionUnchanged ? MAX_DOUBTFUL_MISS_COUNT : MAX_MISS_COUNT
-    if (track.missCount >= maxMissCount) return defaultTrack
+    // An unnamed object that the corrected picture lacks was an artifact of the fault.
+    const isArtifact = isOverruled && track.subject.label === 'object'
+    if (isArtifact || track.missCount >= maxMissCount) return defaultTrack
     return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
   }
 
@@ -108,7 +113,9 @@ export function selectTappedTrack(
   const current = track && projectTrackSubject(track, viewpoint)
   if (current && isHit(current.box)) {
     const memberLabel = current.label === 'group' ? 'person' : current.label
-    if (candidate.label === memberLabel || isHit(current.focusBox)) return null
+    // The detector also reports an animal's eye or collar as an object.
+    const isBodyPart = candidate.label === 'object' && isAnimalLabel(current.label)
+    if (candidate.label === memberLabel || isBodyPart || isHit(current.focusBox)) return null
   }
   return createTrack(true, candidate, viewpoint)
 }
