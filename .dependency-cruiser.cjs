@@ -18,7 +18,7 @@ module.exports = {
       name: 'no-directory-cycles',
       severity: 'error',
       scope: 'folder',
-      from: { path: '^(mobile/(adapters|components|db|lib)|server/src)' },
+      from: { path: '^(mobile/(adapters|components|db|lib)|(core|server)/src)' },
       to: { circular: true },
     },
     ...MOBILE_LAYER_PATHS.slice(1).map((path, index) => ({
@@ -32,6 +32,24 @@ module.exports = {
       severity: 'error',
       from: { path: '^mobile/lib/(?!services/)' },
       to: { path: '^node_modules/(@types/)?react(-native)?/' },
+    },
+    {
+      name: 'coach-decisions-import-no-wording',
+      severity: 'error',
+      from: { path: '^core/src/coaching/(metrics|cues|rules|machine)/' },
+      to: { path: '^core/src/coaching/(tips|output)/' },
+    },
+    {
+      name: 'coach-rules-import-no-machine',
+      severity: 'error',
+      from: { path: '^core/src/coaching/(metrics|cues|rules)/' },
+      to: { path: '^core/src/coaching/machine/' },
+    },
+    {
+      name: 'server-imports-no-machine',
+      severity: 'error',
+      from: { path: '^server/' },
+      to: { path: '^core/src/coaching/machine/', reachable: true },
     },
     {
       name: 'core-imports-no-workspace',
