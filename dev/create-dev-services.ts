@@ -7,6 +7,7 @@ import { fakeAttachmentStore } from './fakes/fake-attachment-store'
 import {
   fakeHaptics,
   fakeLockStateMonitor,
+  fakePermissionService,
   fakeScreenReader,
   fakeTokenStore,
   fetchOverFakeNetwork,
@@ -15,12 +16,11 @@ import {
 } from './fakes/fake-device'
 import { fakeLivePhoto } from './fakes/fake-live-photo'
 import { fakeLockScreen } from './fakes/fake-lock-screen'
-import { fakePermissionService } from './fakes/fake-permission-service'
 import { fakePhotoFileStore } from './fakes/fake-photo-file-store'
 import { fakePhotoLibrary, fakeShareService } from './fakes/fake-photo-library'
 import { fakeVoice } from './fakes/fake-voice'
 import { createWorkerJpegEncoder, workerImageProcessor } from './fakes/worker-image-services'
-import { launchOptions } from './state/launch-options'
+import { launchOptions } from './state/dev-store'
 
 export function createDevServices(): Services {
   return {

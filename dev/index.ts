@@ -3,9 +3,8 @@ import './camera/camera-simulator-store'
 import './camera/clip-recorder'
 import { registerApp } from '@/register-app'
 import { createDevServices } from './create-dev-services'
-import { prepareInstallation } from './installation'
+import { prepareInstallation, runInSingleTab } from './installation'
 import { mountDevPanel } from './panel/dev-panel'
-import { runInSingleTab } from './single-tab'
 
 runInSingleTab(async () => {
   await prepareInstallation()

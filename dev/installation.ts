@@ -1,11 +1,13 @@
 import { promisifyRequest } from 'idb-keyval'
 import { PERMISSION_NAMES } from '@/lib/services/device'
-import { secretStore } from './fakes/fake-device'
-import { permissionStore } from './fakes/fake-permission-service'
+import { permissionStore, secretStore } from './fakes/fake-device'
 
 const ONBOARDING_KEY = 'smidge.onboarding'
 const REINSTALL_REQUEST_KEY = 'smidge-dev.isReinstallRequested'
 const SQLITE_DIRECTORY_NAME = 'expo-sqlite'
+
+/** A reloaded page releases its lock well within this time. */
+const NOTICE_DELAY_MS = 500
 
 /** Restarts the app as a new install. The store account and the photo library are the phone's. */
 export function reinstallApp(): void {
@@ -37,4 +39,21 @@ async function deleteAppData(): Promise<void> {
   // `removeEntry` rejects for a directory that does not exist.
   await rootDirectory.getDirectoryHandle(SQLITE_DIRECTORY_NAME, { create: true })
   await rootDirectory.removeEntry(SQLITE_DIRECTORY_NAME, { recursive: true })
+}
+
+/** Calls `startApp` once no other tab runs the app: only one tab can open its SQLite file. */
+export function runInSingleTab(startApp: () => void): void {
+  const notice = document.createElement('p')
+  notice.role = 'alert'
+  notice.textContent = 'Smidge is open in another tab. Close that tab and it will start here.'
+  notice.style.cssText = 'padding: 48px 24px; font: 17px sans-serif; text-align: center'
+  const timeoutId = setTimeout(() => document.body.prepend(notice), NOTICE_DELAY_MS)
+
+  void navigator.locks.request('smidge-dev.tab', () => {
+    clearTimeout(timeoutId)
+    notice.remove()
+    startApp()
+    // The lock is held until this promise settles or the tab closes.
+    return new Promise(() => {})
+  })
 }

@@ -6,7 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactNode } from 'react'
 import { ExclusiveRoot } from './components/lock-screen/exclusive-root'
 import { RuntimeLoader } from './components/shell/runtime-loader'
-import { memoizeLoader } from './lib/runtime/memoize-loader'
+import { memoizeLoader } from './lib/runtime/base-runtime'
 import { loadRuntime } from './lib/runtime/runtime'
 import type { Services } from './lib/services/services'
 

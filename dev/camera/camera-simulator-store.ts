@@ -15,7 +15,7 @@ export interface FileSource {
   subjectBox?: NormalizedRect
 }
 
-export type PhotoSource = { kind: 'sample'; sceneId: SampleSceneId } | FileSource
+type PhotoSource = { kind: 'sample'; sceneId: SampleSceneId } | FileSource
 
 export interface CameraSimulatorState extends OpticsState {
   source: PhotoSource | { kind: 'webcam' }

@@ -7,7 +7,7 @@ import type { Scene } from './optics/scenes'
 
 const MAX_PHOTO_EDGE_PX = 3072
 
-export interface RenderRequest {
+interface RenderRequest {
   photoUri: string
   scene: Scene
   state: OpticsState

@@ -5,7 +5,7 @@ import type { OpticsState } from './optics/optics-state'
 /** Pause between frames while focus settles or the phone shakes. */
 const ANIMATION_DELAY_MS = 30
 
-export interface PreviewFeedOptions<State, Frame> {
+interface PreviewFeedOptions<State, Frame> {
   store: StateSource<State>
   signal: AbortSignal
   renderFrame(state: State, timeMs: number): Promise<Frame>

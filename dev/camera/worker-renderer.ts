@@ -3,7 +3,7 @@ import { getScene, type CameraSimulatorState } from './camera-simulator-store'
 import type { RenderSensorImage } from './optics-worker'
 import { getSamplePhotoUri } from './sample-photo-assets'
 
-export type WorkerRenderer = (
+type WorkerRenderer = (
   state: CameraSimulatorState,
   timeMs: number,
   longEdgePx: number

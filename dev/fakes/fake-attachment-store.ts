@@ -1,5 +1,5 @@
 import * as indexedDb from 'idb-keyval'
-import type { AttachmentStore } from '@/lib/services/attachment-store'
+import type { AttachmentStore } from '@/lib/services/photos'
 import { decodeImage } from '../decode-image'
 import { photoFilesStore } from './fake-photo-file-store'
 

@@ -1,6 +1,5 @@
 import { AppRegistry } from 'react-native'
-import type { Unsubscribe } from '@/lib/services/device'
-import type { LockScreenService } from '@/lib/services/lock-screen'
+import type { LockScreenService, Unsubscribe } from '@/lib/services/device'
 import { getSamplePhotoUri } from '../camera/sample-photo-assets'
 import { createDevStore } from '../state/dev-store'
 import { lockStateStore } from './fake-device'

@@ -1,7 +1,7 @@
 import { formatPhotoCount } from '@/lib/photos/photo-text'
 import type { PhotoLibrary, PhotoUris, ShareService } from '@/lib/services/photos'
 import { createDevStore } from '../state/dev-store'
-import { permissionStore } from './fake-permission-service'
+import { permissionStore } from './fake-device'
 import { getFileName } from './fake-photo-file-store'
 
 const PREVIEW_HEIGHT_PX = 48

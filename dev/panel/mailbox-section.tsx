@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react'
 import { sendDevRequest } from '../send-dev-request'
 import type { MailboxResponse, ReceivedMail } from '../server/received-mail'
-import { launchOptions } from '../state/launch-options'
+import { launchOptions } from '../state/dev-store'
 import { PanelSection } from './controls'
 
 const POLL_INTERVAL_MS = 1_000

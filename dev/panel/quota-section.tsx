@@ -2,7 +2,7 @@ import { entitlementSchema, type Entitlement } from '@smidge/core/entitlement/en
 import { useState, type ReactNode } from 'react'
 import { runInBackground, secretStore } from '../fakes/fake-device'
 import { sendDevRequest } from '../send-dev-request'
-import { launchOptions } from '../state/launch-options'
+import { launchOptions } from '../state/dev-store'
 import { PanelSection } from './controls'
 
 export function QuotaSection(): ReactNode {

@@ -61,7 +61,7 @@ export async function auditScreen(
   }
 }
 
-export function getFocusedName(page: Page): Promise<string> {
+function getFocusedName(page: Page): Promise<string> {
   return page.locator(':focus').evaluate((element) => element.ariaLabel ?? element.textContent)
 }
 

@@ -1,6 +1,5 @@
 import type { Locator, Page } from '@playwright/test'
-import type {} from '../../dev/state/dev-store'
-import type { LaunchOptions } from '../../dev/state/launch-options'
+import type { LaunchOptions } from '../../dev/state/dev-store'
 
 export interface AppAddresses {
   appUrl: string

@@ -5,7 +5,7 @@ import { startDevServer } from '../../dev/server/start-dev-server'
 import type { AppAddresses } from './app-driver'
 import { serveWebBuild } from './web-build'
 
-export interface AppStack extends AppAddresses {
+interface AppStack extends AppAddresses {
   close(): Promise<void>
 }
 

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test'
 import filters from '../../mobile/assets/filters/filters.json' with { type: 'json' }
 
-export function getFilterStrip(page: Page): Locator {
+function getFilterStrip(page: Page): Locator {
   return page.getByRole('radiogroup', { name: 'Filters' })
 }
 

@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import type { AddressInfo } from 'node:net'
 import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
-import { spawnExpoCli } from '../../dev/scripts/expo-cli'
+import { spawnExpoCli } from '../../dev/scripts/bundler'
 
 let appUrlPromise: Promise<string> | undefined
 

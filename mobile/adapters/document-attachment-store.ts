@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import type { AttachmentFormat, AttachmentStore } from '@/lib/services/attachment-store'
+import type { AttachmentFormat, AttachmentStore } from '@/lib/services/photos'
 
 const FILE_EXTENSION = '.jpg'
 

@@ -6,7 +6,7 @@ import {
 } from 'expo-image-manipulator'
 import type { DecodedImage, ImageEdit, ImageProcessor } from '@/lib/services/image-processor'
 import { imagePixelsModule } from '@/modules/image-pixels'
-import { isGlSuspended, waitForGlResumption } from './gl-suspension'
+import { isGlSuspended, waitForGlResumption } from './app-state'
 import { createHeadlessContext } from './snapshot-jpeg-encoder'
 
 export const nativeImageProcessor: ImageProcessor = {

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system'
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl'
 import { PixelRatio, Platform } from 'react-native'
 import type { JpegEncoder } from '@/lib/services/camera'
-import { waitForGlResumption } from './gl-suspension'
+import { waitForGlResumption } from './app-state'
 
 const headlessContexts = new WeakSet<ExpoWebGLRenderingContext>()
 

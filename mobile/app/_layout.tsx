@@ -7,7 +7,7 @@ import { useRuntime } from '@/components/runtime/runtime-context'
 import { ToastHost } from '@/components/shell/toast-host'
 import { returnToCamera } from '@/components/ui/navigation'
 
-export { FailureView as ErrorBoundary } from '@/components/shell/failure-view'
+export { FailureView as ErrorBoundary } from '@/components/shell/error-screens'
 
 export default function RootLayout(): ReactNode {
   const { lockScreen } = useRuntime().services

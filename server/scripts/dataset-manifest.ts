@@ -11,7 +11,7 @@ const FIRST_HOLDOUT_FOLD_INDEX = 4
 const FOLD_SEED = 288
 
 export const PARTITIONS = ['development', 'holdout'] as const
-export type Partition = (typeof PARTITIONS)[number]
+type Partition = (typeof PARTITIONS)[number]
 
 const phoneMoveSchema = z.enum(['up', 'down', 'left', 'right', 'back'])
 

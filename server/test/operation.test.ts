@@ -3,9 +3,8 @@ import { describe, expect, it, vi } from 'vitest'
 import { getDatabaseName } from '../../dev/server/database-address'
 import { executeMaintenanceStatement } from '../../dev/server/databases'
 import { runTransaction } from '../src/db/database'
-import { advanceClock, DAY_MS } from './fixtures/clock'
 import { formatOutcome } from './fixtures/requests'
-import { createEmail, createImage } from './fixtures/test-data'
+import { advanceClock, createEmail, createImage, DAY_MS } from './fixtures/test-data'
 import { setUpTestServer } from './fixtures/test-server'
 
 const context = setUpTestServer()

@@ -4,7 +4,7 @@ import { normalizedPointSchema } from '../geometry/types'
 export const lensSchema = z.enum(['back', 'front'])
 
 /** A lens without a control reports equal minimum and maximum values for it. */
-export const cameraCapabilitiesSchema = z.object({
+const cameraCapabilitiesSchema = z.object({
   minZoomFactor: z.number().positive(),
   maxZoomFactor: z.number().positive(),
   maxOpticalZoomFactor: z.number().positive(),

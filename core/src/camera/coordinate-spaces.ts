@@ -18,7 +18,7 @@ import type { AspectRatio, Lens } from './camera-state'
 import type { FrameCrop } from './frame-projection'
 import type { DeviceRotationDegrees } from './motion'
 
-export interface FrameShape {
+interface FrameShape {
   /** Width:height of the upright frame. */
   aspect: AspectRatio
   rotationDegrees: DeviceRotationDegrees

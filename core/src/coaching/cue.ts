@@ -1,16 +1,19 @@
 import { z } from 'zod'
 import type { NormalizedPoint, NormalizedRect } from '../geometry/types'
 import { CUE_FAMILIES, FAMILY_POLICIES, type CuePolicy, type FamilyPolicy } from './cues/cue-policy'
-import { EXPOSURE_CUES, EXPOSURE_DETAILS } from './cues/exposure-cues'
-import { FOCUS_CUES, FOCUS_DETAILS } from './cues/focus-cues'
-import { FRAMING_CUES, FRAMING_DETAILS } from './cues/framing-cues'
+import {
+  EXPOSURE_CUES,
+  EXPOSURE_DETAILS,
+  FOCUS_CUES,
+  FRAMING_CUES,
+  FRAMING_DETAILS,
+} from './cues/fault-cues'
 import { IDEA_CUES, IDEA_DETAILS } from './cues/idea-cues'
 
 const CUE_TABLE = { ...EXPOSURE_CUES, ...FOCUS_CUES, ...FRAMING_CUES, ...IDEA_CUES }
 
 export const CUE_DETAIL_VALUES = {
   ...EXPOSURE_DETAILS,
-  ...FOCUS_DETAILS,
   ...FRAMING_DETAILS,
   ...IDEA_DETAILS,
 }
@@ -36,7 +39,7 @@ export const CUE_IDS = CUE_FAMILIES.flatMap((family) =>
 export const MAX_TIP_LENGTH = 120
 
 export const cueIdSchema = z.enum(CUE_IDS)
-export const tipKindSchema = z.enum(['composition', 'control', 'pose', 'exposure'])
+const tipKindSchema = z.enum(['composition', 'control', 'pose', 'exposure'])
 export const coachTipSchema = z.object({
   kind: tipKindSchema,
   text: z.string().min(1).max(MAX_TIP_LENGTH),

@@ -1,7 +1,9 @@
-import type { RgbaImage } from '@smidge/core/geometry/types'
-import { encodeSrgb } from '@smidge/core/math'
-import type { LinearImage } from './resample'
+import type { NormalizedPoint, RgbaImage } from '@smidge/core/geometry/types'
+import { clampNumber, encodeSrgb } from '@smidge/core/math'
+import { FOCUS_REGION_SIZE } from './lens-response'
+import { type LinearImage, type MipLevel, resampleView } from './resample'
 import { createSeededRandom } from './seeded-random'
+import type { ViewTransform } from './view-transform'
 
 const TONE_STEPS_PER_UNIT = 4096
 /** The table extends to twice white, so that noise cannot darken a saturated pixel. */
@@ -16,7 +18,13 @@ const NOISE_PIXEL_COUNT = 1 << 15
 const LUMA_NOISE_FRACTION = 0.8
 const UNIT_NOISE = createUnitNoise()
 
-export interface SensorExposure {
+const MIDDLE_GRAY = 0.18
+/** Phones weight the tapped region against the whole frame, so a tap corrects only this fraction. */
+const SPOT_WEIGHT = 0.5
+const MAX_CHANGE_EV = 2
+const SAMPLE_EDGE_PX = 12
+
+interface SensorExposure {
   gain: number
   /** In 8-bit levels. The sRGB curve makes shot noise nearly independent of brightness. */
   noiseSigma: number
@@ -61,4 +69,22 @@ function createUnitNoise(): Float32Array {
     }
   }
   return noise
+}
+
+/** The exposure change that moves the region around `photoPoint` towards `MIDDLE_GRAY`. */
+export function measureSpotChangeEv(
+  mipLevels: MipLevel[],
+  view: ViewTransform,
+  photoPoint: NormalizedPoint
+): number {
+  const [xAxis, yAxis] = [view.xAxis, view.yAxis].map(({ x, y }) => ({
+    x: x * FOCUS_REGION_SIZE,
+    y: y * FOCUS_REGION_SIZE,
+  }))
+  const data = new Float32Array(3 * SAMPLE_EDGE_PX ** 2)
+  const samples = { width: SAMPLE_EDGE_PX, height: SAMPLE_EDGE_PX, data }
+  resampleView(mipLevels, { center: photoPoint, xAxis, yAxis }, null, samples)
+  const meanLight = data.reduce((sum, light) => sum + light, 0) / data.length
+  const changeEv = SPOT_WEIGHT * Math.log2(MIDDLE_GRAY / meanLight)
+  return clampNumber(changeEv, -MAX_CHANGE_EV, MAX_CHANGE_EV)
 }

@@ -6,7 +6,7 @@ import type { Scene } from './scenes'
 const TREMOR_FREQUENCY_RAD_PER_S = 2 * Math.PI * 4.7
 
 /** Rotation about the device's x and y axes. */
-export interface Tremor {
+interface Tremor {
   angleRad: { x: number; y: number }
   rateRadPerS: { x: number; y: number }
 }

@@ -1,12 +1,11 @@
 import { FRAME_LONG_EDGE_PX } from '@smidge/core/coaching/limits'
 import type { PixelSize, RgbaImage } from '@smidge/core/geometry/types'
 import { applyDefocusBlur, applyMotionBlur } from './blur'
-import { exposeImage } from './exposure'
+import { exposeImage, measureSpotChangeEv } from './exposure'
 import { getGroundTruth, getLockWeight, type GroundTruth } from './lens-response'
 import type { OpticsState } from './optics-state'
 import { createMipLevels, resampleView } from './resample'
 import type { Scene } from './scenes'
-import { measureSpotChangeEv } from './spot-metering'
 import { applySubjectLayer, type SubjectLayer } from './subject-layer'
 import {
   getImageExtent,
@@ -22,7 +21,7 @@ const SHUTTER_TIME_MS = 33
 const COVERED_LENS_EV = -8
 const COVERED_LENS_SIGMA_PX = 60
 
-export interface OutputFormat {
+interface OutputFormat {
   space: ImageSpace
   longEdgePx: number
 }

@@ -1,5 +1,4 @@
-import { createDevStore } from '../../state/dev-store'
-import { launchOptions } from '../../state/launch-options'
+import { createDevStore, launchOptions } from '../../state/dev-store'
 import { networkStore } from '../fake-device'
 import { createFakeBilling } from './create-fake-billing'
 import { NEW_STORE_ACCOUNT } from './store-account'

@@ -3,7 +3,7 @@ import { noop } from '@tanstack/react-query'
 import type { ExpoWebGLRenderingContext, GLView, WebGLObject } from 'expo-gl'
 import type { CameraTexture } from '@/lib/services/camera'
 import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls/types'
-import { isGlSuspended, waitForGlResumption } from '../gl-suspension'
+import { isGlSuspended, waitForGlResumption } from '../app-state'
 import { isPreviewTextureMirrored } from './sensor-orientation'
 
 /** The 4:3 preview in sensor space. iOS chooses its own resolution, near the screen's. */

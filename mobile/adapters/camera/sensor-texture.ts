@@ -2,7 +2,7 @@ import type { PixelSize } from '@smidge/core/geometry/types'
 import type { SensorTexture } from '@/lib/services/camera'
 
 /** On a phone, expo-gl decodes the image file at `localUri`. */
-export type TextureSource = TexImageSource | { localUri: string }
+type TextureSource = TexImageSource | { localUri: string }
 
 /** `source` is a sensor-space image of `size`. */
 export function createSensorTexture(

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
-import { ErrorText } from '@/components/ui/error-text'
+import { ErrorText } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { getAccountErrorText } from '@/lib/account/account-texts'
 

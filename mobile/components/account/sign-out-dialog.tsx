@@ -4,8 +4,7 @@ import { useStore } from 'zustand'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
-import { ErrorText } from '@/components/ui/error-text'
-import { Notice } from '@/components/ui/notice'
+import { ErrorText, Notice } from '@/components/ui/notice'
 import { hasUnsentContent } from '@/lib/support/support-state'
 
 export function SignOutDialog({ onClose }: { onClose(): void }): ReactNode {

@@ -4,7 +4,7 @@ export const INTERACTION_END_DELAY_MS = 800
 /** Android cancels the touch when a drag starts, so each is tracked on its own. */
 type ContactType = 'touch' | 'drag'
 
-export interface InteractionTracker {
+interface InteractionTracker {
   startContact(contactType: ContactType): void
   endContact(contactType: ContactType): void
   /** Extends a running interaction through a fling. A scroll by the app starts none. */

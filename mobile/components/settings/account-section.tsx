@@ -8,8 +8,7 @@ import { useState, type ReactNode } from 'react'
 import { SignOutDialog } from '@/components/account/sign-out-dialog'
 import { useAccountEmail } from '@/components/runtime/account-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
-import { ListRow } from '@/components/ui/list-row'
-import { ListSection } from '@/components/ui/list-section'
+import { ListRow, ListSection } from '@/components/ui/list'
 
 export function AccountSection(): ReactNode {
   const { billingController } = useRuntime()

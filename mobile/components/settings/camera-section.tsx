@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useSetting } from '@/components/runtime/store-hooks'
-import { ListSection } from '@/components/ui/list-section'
+import { ListSection } from '@/components/ui/list'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 

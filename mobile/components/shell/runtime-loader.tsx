@@ -12,9 +12,9 @@ import { RuntimeContext } from '@/components/runtime/runtime-context'
 import { ThemeScope } from '@/components/ui/theme-scope'
 import { FONT_FAMILIES } from '@/components/ui/tokens'
 import type { Runtime } from '@/lib/runtime/runtime'
-import { FailureView } from './failure-view'
+import { FailureView } from './error-screens'
 
-export function loadFonts(): Promise<void> {
+function loadFonts(): Promise<void> {
   return loadAsync({
     [FONT_FAMILIES.display]: Fraunces_400Regular,
     [FONT_FAMILIES.sans]: Geist_400Regular,

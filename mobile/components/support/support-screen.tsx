@@ -1,13 +1,19 @@
 import { useFocusEffect } from 'expo-router'
-import { useCallback, useState, type ReactNode } from 'react'
+import { type ReactNode, useCallback, useState } from 'react'
 import { useStore } from 'zustand'
+import { useAnnouncement } from '@/components/runtime/device-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { navigateBack } from '@/components/ui/navigation'
 import { Notice } from '@/components/ui/notice'
 import { Screen, ScreenBody } from '@/components/ui/screen'
 import { ScreenHeader } from '@/components/ui/screen-header'
-import { DeliveryView } from './delivery-view'
+import type { SupportMessage } from '@/lib/support/support-state'
+import { APPEARANCE_BY_DELIVERY_STATUS } from './delivery-appearance'
 import { MessageList } from './message-list'
 import { SupportForm } from './support-form'
+import { useDeliveryStatus } from './support-hooks'
 
 export function SupportScreen(): ReactNode {
   const { store, activityStore, editMessage, setScreenOpen } = useRuntime().supportController
@@ -50,5 +56,25 @@ export function SupportScreen(): ReactNode {
         </ScreenBody>
       )}
     </Screen>
+  )
+}
+
+interface DeliveryViewProps {
+  message: SupportMessage
+  onNewMessage(): void
+}
+
+/** Replaces the form after Send, and follows the message until it is sent. */
+function DeliveryView({ message, onNewMessage }: DeliveryViewProps): ReactNode {
+  const { icon, title, description } = APPEARANCE_BY_DELIVERY_STATUS[useDeliveryStatus(message)]
+  useAnnouncement(`${title}. ${description}`)
+  return (
+    <EmptyState
+      icon={icon}
+      title={title}
+      description={`${description} We’ll reply to ${message.email}.`}>
+      <Button label="Done" className="min-w-48" onPress={navigateBack} />
+      <Button label="Write another" variant="link" size="compact" onPress={onNewMessage} />
+    </EmptyState>
   )
 }

@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { useAnnouncement } from '@/components/runtime/device-hooks'
 import type { Toast } from '@/lib/notices/toast-store'
 import { IconButton } from './button'
 import { Card } from './card'
@@ -61,5 +62,16 @@ export function Notice({
         />
       )}
     </Card>
+  )
+}
+
+/** An error beside the control that caused it. */
+export function ErrorText({ id, text }: { id?: string; text: string }): ReactNode {
+  useAnnouncement(text)
+  return (
+    <View id={id} role="alert" className="flex-row items-center gap-2">
+      <Icon icon={CircleAlert} size={16} color="destructive" />
+      <Text className="flex-1 text-sm text-destructive">{text}</Text>
+    </View>
   )
 }

@@ -5,7 +5,7 @@ import { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { AnimatedView } from './animation'
 import { Icon } from './icon'
 import { getKeyHandlers } from './key-handlers'
-import { ListRow, type ListRowProps } from './list-row'
+import { ListRow, type ListRowProps } from './list'
 import { mergeClassNames } from './theme'
 import { TRANSITION_DURATION_MS } from './tokens'
 

@@ -1,6 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
-import { ErrorText } from './error-text'
+import { ErrorText } from './notice'
 import { Text } from './text'
 import { mergeClassNames, useThemeColors } from './theme'
 

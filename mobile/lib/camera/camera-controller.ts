@@ -37,7 +37,7 @@ export interface CameraController extends CameraLifecycle {
   setViewfinderSize(viewfinderSize: PixelSize): void
 }
 
-export interface CameraControllerDependencies {
+interface CameraControllerDependencies {
   services: LifecycleServices
   settingsStore: SettingsStore
   toastStore: Pick<ToastStore, 'showToast'>

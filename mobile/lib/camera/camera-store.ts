@@ -13,10 +13,10 @@ import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import type { CameraSession } from '@/lib/services/camera'
 
 /** `starting` lasts until the session's first frame, and returns during an interruption. */
-export type CameraStatus = 'stopped' | 'starting' | 'running' | 'failed'
+type CameraStatus = 'stopped' | 'starting' | 'running' | 'failed'
 
 /** One tap. The zoom at that time lets the point follow the subject through later zooming. */
-export interface FocusTarget {
+interface FocusTarget {
   sensorPoint: NormalizedPoint
   zoomFactor: number
 }

@@ -22,7 +22,7 @@ const SESSION_CLOSED_STATUSES = [401, 404, 409]
 
 export type CoachClientDependencies = SessionEndQueueDependencies
 
-export interface FrameRequest {
+interface FrameRequest {
   sessionId: string
   jpegBytes: Uint8Array<ArrayBuffer>
   cameraState: CameraState

@@ -23,9 +23,7 @@ export interface CoachRunner {
   dismissBanner(): void
 }
 
-export type CoachRunnerDependencies = CoachClientDependencies &
-  EffectDependencies &
-  InputDependencies
+type CoachRunnerDependencies = CoachClientDependencies & EffectDependencies & InputDependencies
 
 export async function loadCoachRunner(dependencies: CoachRunnerDependencies): Promise<CoachRunner> {
   const { cameraController, speechOutput } = dependencies

@@ -13,7 +13,7 @@ const queueSchema = z.object({ sessionEnds: z.array(sessionEndSchema).catch([]) 
 export type SessionEnd = z.infer<typeof sessionEndSchema>
 
 /** An end can carry a refund, so it is stored and retried until the server has answered it. */
-export interface SessionEndQueue {
+interface SessionEndQueue {
   enqueueEnd(sessionEnd: SessionEnd): void
   /** Attempts each stored end once, without waiting for its backoff. Never rejects. */
   flushEnds(): Promise<void>

@@ -26,7 +26,7 @@ const HYSTERESIS_BONUS = 0.5
 type HueTrait = keyof typeof HUE_CHROMA
 
 /** Each is in (-1, 1), and 0 for a typical photo. An absent hue also scores 0. */
-export type TraitScores = Record<PictureTrait, number>
+type TraitScores = Record<PictureTrait, number>
 
 export interface SuggestionInput {
   sceneType: SceneType

@@ -1,12 +1,16 @@
 import pLimit from 'p-limit'
+import type { PhotoMetadata } from '@/db/photo-record'
 import type { ToastStore } from '@/lib/notices/toast-store'
 import type { PhotoStorage } from '@/lib/photos/photo-storage'
 import { formatPhotoCount } from '@/lib/photos/photo-text'
 import { describeWorstOutcome, isPhotoSaved, type SaveOutcome } from '@/lib/photos/save-outcome'
-import type { LockScreenService } from '@/lib/services/lock-screen'
+import type { LockScreenService } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
 import { getExifUtcOffsetMinutes, getUtcOffsetMinutes, readExif } from '@/lib/stills/exif'
-import { parseCaptureFileName } from './capture-file-name'
+import { orientSize } from '@/lib/stills/still-edit'
+
+// Written by `createFileName` in targets/locked-camera/CaptureFile.swift.
+const FILE_NAME_PATTERN = /^(\d+)_(back|front)_(\d+)x(\d+)_([1-8])_([\dA-F-]{36})\.jpg$/i
 
 interface ImportDependencies {
   services: Pick<
@@ -101,4 +105,23 @@ async function importSession(
 
 function reportFailure(error: unknown): void {
   console.error('Importing a locked capture session failed', error)
+}
+
+/** Returns null for any other file, such as the temporary file of an interrupted write. */
+export function parseCaptureFileName(fileName: string): PhotoMetadata | null {
+  const match = FILE_NAME_PATTERN.exec(fileName)
+  if (!match) return null
+
+  const [, capturedAtMs, lens, storedWidth, storedHeight, exifOrientation, uuid] = match
+  const storedSize = { width: Number(storedWidth), height: Number(storedHeight) }
+  const { width, height } = orientSize(storedSize, Number(exifOrientation))
+  return {
+    id: uuid.toLowerCase(),
+    createdAt: new Date(Number(capturedAtMs)),
+    utcOffsetMinutes: null,
+    aspect: width > height ? '4:3' : '3:4',
+    lens: lens === 'front' ? 'front' : 'back',
+    filterId: null,
+    sceneType: null,
+  }
 }

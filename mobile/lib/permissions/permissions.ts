@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand'
 import { PERMISSION_NAMES, type PermissionName, type PermissionStatus } from '@/lib/services/device'
 import type { Services } from '@/lib/services/services'
 
-export type PermissionStatuses = Record<PermissionName, PermissionStatus>
+type PermissionStatuses = Record<PermissionName, PermissionStatus>
 
 export interface Permissions {
   store: StoreApi<PermissionStatuses>

@@ -5,7 +5,7 @@ export const MAX_LUT_TEXTURE_COUNT = 16
 
 export type LutLoader = (filterId: string) => Lut
 
-export interface LutTextureCache {
+interface LutTextureCache {
   /** Binds to `TEXTURE_3D` of the active unit. Evicts the least recently bound texture. */
   bindLutTexture(filterId: string): void
 }

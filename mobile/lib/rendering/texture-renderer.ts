@@ -18,7 +18,7 @@ import { createFragmentShaderSource, VERTEX_SHADER_SOURCE, type SamplingMode } f
 const VIEWPORT_TRIANGLE = new Float32Array([-1, -1, 3, -1, -1, 3])
 const LUT_TEXTURE_UNIT = 1
 
-export interface DrawRequest {
+interface DrawRequest {
   source: SourceTexture
   target: RenderTarget
   /** Maps the target's unit square into the source's; both have their origin at the top left. */

@@ -56,3 +56,13 @@ export async function loadBaseRuntime(services: Services): Promise<BaseRuntime> 
     entitlementCache: await loadEntitlementCache(accountSession, queryClient, storage),
   }
 }
+
+/** Every call shares one result of `load`. A rejected load is repeated by the next call. */
+export function memoizeLoader<Result>(load: () => Promise<Result>): () => Promise<Result> {
+  let resultPromise: Promise<Result> | undefined
+  return () =>
+    (resultPromise ??= load().catch((error: unknown) => {
+      resultPromise = undefined
+      throw error
+    }))
+}

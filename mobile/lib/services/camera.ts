@@ -97,7 +97,7 @@ export interface CameraTexture extends SensorTexture {
   isSuspended?(): boolean
 }
 
-export interface FramebufferEncodeRequest {
+interface FramebufferEncodeRequest {
   gl: ExpoWebGLRenderingContext
   /** Row 0, the first row that `readPixels` returns, holds the top of the image. */
   framebuffer: WebGLFramebuffer

@@ -1,9 +1,9 @@
-import type { AttachmentStore } from './attachment-store'
 import type { Billing } from './billing'
 import type { Camera, JpegEncoder } from './camera'
 import type {
   ForegroundMonitor,
   Haptics,
+  LockScreenService,
   LockStateMonitor,
   MotionSensor,
   NetworkMonitor,
@@ -12,8 +12,13 @@ import type {
   TokenStore,
 } from './device'
 import type { ImageProcessor } from './image-processor'
-import type { LockScreenService } from './lock-screen'
-import type { LivePhotoService, PhotoFileStore, PhotoLibrary, ShareService } from './photos'
+import type {
+  AttachmentStore,
+  LivePhotoService,
+  PhotoFileStore,
+  PhotoLibrary,
+  ShareService,
+} from './photos'
 import type { Voice } from './voice'
 
 /** Everything that the app needs from its host. An entry point passes it to `registerApp`. */

@@ -9,7 +9,7 @@ const DEFAULT_TOPIC = 'default'
 const TIP_TOPIC = 'tip'
 
 /** Times are on the `performance.now()` clock. */
-export interface Utterance {
+interface Utterance {
   text: string
   startedAtMs: number
   /** Null while it is audible. */

@@ -1,6 +1,6 @@
 import { MAX_ATTACHMENT_BYTES } from '@smidge/core/api/support'
 import pLimit from 'p-limit'
-import type { AttachmentFormat } from '@/lib/services/attachment-store'
+import type { AttachmentFormat } from '@/lib/services/photos'
 import type { SupportActivity, SupportContext } from './support-context'
 import { isAttachmentReferenced } from './support-state'
 

@@ -1,6 +1,6 @@
 import { ATTACHMENT_FIELD_NAME, supportResponseSchema } from '@smidge/core/api/support'
 import { ApiError, hasErrorCode, isTransientError, type ApiClient } from '@/lib/api/http-client'
-import type { AttachmentStore } from '@/lib/services/attachment-store'
+import type { AttachmentStore } from '@/lib/services/photos'
 import type { RejectionReason, SupportMessage } from './support-state'
 
 /** Enough for a 1.5 MB attachment at 100 kbit/s. */

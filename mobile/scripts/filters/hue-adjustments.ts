@@ -42,7 +42,7 @@ const HUE_ADJUSTMENTS = {
   vividMagentas: { band: 'magenta', chromaFactor: 1.3 },
 } satisfies Record<string, HueAdjustment>
 
-export type HueAdjustmentName = keyof typeof HUE_ADJUSTMENTS
+type HueAdjustmentName = keyof typeof HUE_ADJUSTMENTS
 
 export interface ColorResponse {
   /** Chroma factor. */

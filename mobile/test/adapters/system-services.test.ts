@@ -7,6 +7,7 @@ import { createNetworkMonitor } from '@/adapters/network-monitor'
 import { secureTokenStore } from '@/adapters/secure-token-store'
 import { snapshotJpegEncoder } from '@/adapters/snapshot-jpeg-encoder'
 import { systemVoice } from '@/adapters/system-voice'
+import { flushPromises } from '../support/flush-promises'
 import { Platform, setAppState } from './fake-react-native'
 
 vi.mock('react-native', async () => ({
@@ -27,8 +28,6 @@ vi.mock('expo-file-system', () => ({
   },
 }))
 vi.mock('@/adapters/recognition/system-recognizer', () => ({ createSystemRecognizer: vi.fn() }))
-
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve))
 
 beforeEach(() => {
   vi.clearAllMocks()

@@ -3,8 +3,7 @@ import { applyDrag, applyPinch, applyTap } from '@/components/camera/gesture-com
 import { selectCameraState } from '@/lib/camera/camera-store'
 import { selectExposureReadout, selectZoomReadout } from '@/lib/camera/readouts'
 import { flushPromises } from '../support/flush-promises'
-import { createCameraFixture } from './camera-fixture'
-import { matchPoint } from './point-matcher'
+import { createCameraFixture, matchPoint } from './camera-fixture'
 
 describe('zoom and exposure bias', () => {
   it('opens the front lens at 1.5× and limits it to [1, 3]', () => {

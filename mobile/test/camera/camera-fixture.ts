@@ -1,6 +1,6 @@
 import { DEFAULT_CAMERA_STATE, type CameraCapabilities } from '@smidge/core/camera/camera-state'
 import type { MotionSample, Vector3 } from '@smidge/core/camera/motion'
-import { vi } from 'vitest'
+import { expect, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { createCameraController } from '@/lib/camera/camera-controller'
 import { createToastStore } from '@/lib/notices/toast-store'
@@ -51,4 +51,8 @@ export function createCameraFixture() {
     getState: controller.store.getState,
     setGravity: (gravity: Vector3) => motionSensor.setState({ gravity }),
   }
+}
+
+export function matchPoint(x: number, y: number) {
+  return { x: expect.closeTo(x, 9), y: expect.closeTo(y, 9) }
 }

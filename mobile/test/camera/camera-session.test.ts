@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { flushPromises } from '../support/flush-promises'
-import { createCameraFixture } from './camera-fixture'
-import { matchPoint } from './point-matcher'
+import { createCameraFixture, matchPoint } from './camera-fixture'
 
 const SENSOR_SIZE = { width: 768, height: 1024 }
 

@@ -16,7 +16,7 @@ import {
 import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { matchPoint } from './point-matcher'
+import { matchPoint } from './camera-fixture'
 
 const PORTRAIT_GEOMETRY: CameraGeometry = {
   lens: 'back',

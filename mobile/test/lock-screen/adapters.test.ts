@@ -1,7 +1,6 @@
 import { Platform } from 'react-native'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
-import { createLockStateMonitor } from '@/adapters/lock-screen/lock-state-monitor'
-import { systemLockScreen } from '@/adapters/lock-screen/system-lock-screen'
+import { createLockStateMonitor, systemLockScreen } from '@/adapters/system-lock-screen'
 import { lockScreenModule } from '@/modules/lock-screen'
 
 vi.mock('react-native', () => ({ Platform: {} }))

@@ -1,6 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
-import { parseCaptureFileName } from '@/lib/lock-screen/capture-file-name'
-import { watchLockedCaptures } from '@/lib/lock-screen/capture-import'
+import { parseCaptureFileName, watchLockedCaptures } from '@/lib/lock-screen/capture-import'
 import { addCaptureTime, replaceExif } from '@/lib/stills/exif'
 import { readWidthAtUri, STILL_JPEG } from '../photos/photo-fixtures'
 import { createTestDevice, launchApp } from '../photos/test-device'

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { COLORS_BY_SCHEME } from '@/components/ui/tokens'
-import { parseCaptureFileName } from '@/lib/lock-screen/capture-file-name'
+import { parseCaptureFileName } from '@/lib/lock-screen/capture-import'
 import {
   findSyntaxErrors,
   listFiles,

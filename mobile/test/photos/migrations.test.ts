@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { migrateDatabase } from '@/db/migrations'
-import { createTestDatabase } from './test-database'
+import { createTestDatabase } from './test-device'
 
 const CREATE_TABLE = 'CREATE TABLE items (name TEXT)'
 const INSERT_ROW = "INSERT INTO items VALUES ('first')"

@@ -12,8 +12,7 @@ import {
   readWidthAtUri,
   startSlowSave,
 } from './photo-fixtures'
-import { createTestDatabase } from './test-database'
-import { createApp, launchApp } from './test-device'
+import { createApp, createTestDatabase, launchApp } from './test-device'
 
 afterEach(() => vi.restoreAllMocks())
 

@@ -1,5 +1,7 @@
+import initSqlJs from 'sql.js'
 import { vi } from 'vitest'
 import { createStore } from 'zustand'
+import type { SqlDatabase } from '@/db/sql-database'
 import { createToastStore } from '@/lib/notices/toast-store'
 import { loadPermissions } from '@/lib/permissions/permissions'
 import { createPhotoStorage } from '@/lib/photos/photo-storage'
@@ -7,7 +9,24 @@ import { settingsSchema } from '@/lib/settings/settings'
 import { createUneditedPhoto } from '@/lib/stills/still-renderer'
 import { flushPromises } from '../support/flush-promises'
 import { createMemoryStorage } from '../support/memory-storage'
-import { createTestDatabase } from './test-database'
+
+const { Database } = await initSqlJs()
+
+/** An in-memory SQLite database behind expo-sqlite's interface. */
+export function createTestDatabase(fileBytes?: Uint8Array): SqlDatabase {
+  let database = new Database(fileBytes)
+  return {
+    deleteDatabase: async () => void (database = new Database()),
+    execAsync: async (sql) => void database.exec(sql),
+    runAsync: async (sql, parameters) => database.run(sql, parameters),
+    async getAllAsync(sql, parameters) {
+      const [{ columns, values } = { columns: [], values: [] }] = database.exec(sql, parameters)
+      return values.map((row) =>
+        Object.fromEntries(columns.map((name, index) => [name, row[index]]))
+      )
+    },
+  }
+}
 
 /** The state that outlives a launch, and the injected faults. */
 export function createTestDevice(overrides = {}) {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createStore } from 'zustand'
-import { loadBaseRuntime } from '@/lib/runtime/base-runtime'
+import { loadBaseRuntime, memoizeLoader } from '@/lib/runtime/base-runtime'
 import { flushPromises } from '../support/flush-promises'
 
 vi.mock('@react-native-async-storage/async-storage', () => ({
@@ -51,5 +51,22 @@ describe('loadBaseRuntime', () => {
     services.networkMonitor.setState({ isOnline: true })
 
     await vi.waitFor(() => expect(services.fetch).toHaveBeenCalledOnce())
+  })
+})
+
+describe('memoizeLoader', () => {
+  it('shares one result between concurrent and later calls', async () => {
+    const load = vi.fn(async () => ({}))
+    const loadShared = memoizeLoader(load)
+    const results = [...(await Promise.all([loadShared(), loadShared()])), await loadShared()]
+    expect(new Set(results).size).toBe(1)
+    expect(load).toHaveBeenCalledOnce()
+  })
+
+  it('loads again after a rejection', async () => {
+    const load = vi.fn().mockRejectedValueOnce(new Error('Disk full')).mockResolvedValue('runtime')
+    const loadShared = memoizeLoader(load)
+    await expect(loadShared()).rejects.toThrow('Disk full')
+    expect(await loadShared()).toBe('runtime')
   })
 })

@@ -10,8 +10,7 @@ import { ApiError } from '../http/api-error'
 import { parseInput } from '../http/input-schemas'
 import { exceedsContentLength, readBody } from '../http/request-input'
 import type { Dependencies } from '../services/dependencies'
-import { getAttachmentFileName } from '../support/attachment'
-import { storeSupportMessage } from '../support/messages'
+import { getAttachmentFileName, storeSupportMessage } from '../support/messages'
 
 const MAX_FIELD_BYTES = 32 * 1024
 const MAX_FIELD_COUNT = 8

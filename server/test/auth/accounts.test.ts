@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, it } from 'vitest'
 import type { ApiClient } from '../../../dev/server/api-client'
-import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { formatOutcome, runInParallel, sendFakeReceipt } from '../fixtures/requests'
-import { createEmail, createImage, createSubscription } from '../fixtures/test-data'
+import {
+  advanceClock,
+  createEmail,
+  createImage,
+  createSubscription,
+  DAY_MS,
+} from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()

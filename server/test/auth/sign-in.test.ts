@@ -2,9 +2,8 @@ import { beforeEach, describe, expect, it, vi } from 'vitest'
 import { decodeJwt } from 'jose'
 import { ApiClient } from '../../../dev/server/api-client'
 import { MailDeliveryError } from '../../src/services/mailer'
-import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { countOutcomes, formatOutcome, runInParallel } from '../fixtures/requests'
-import { createEmail } from '../fixtures/test-data'
+import { advanceClock, createEmail, DAY_MS } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer({

@@ -5,8 +5,8 @@ import { TOKEN_AUDIENCE, TOKEN_ISSUER } from '@smidge/core/api/auth'
 import { ApiClient } from '../../../dev/server/api-client'
 import { generateSecrets } from '../../../dev/server/secrets'
 import { createTokenService } from '../../src/services/token-service'
-import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { formatOutcome, runInParallel } from '../fixtures/requests'
+import { advanceClock, DAY_MS } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()

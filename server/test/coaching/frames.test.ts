@@ -4,9 +4,8 @@ import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { MAX_FRAME_BYTES } from '@smidge/core/coaching/limits'
 import type { ApiClient } from '../../../dev/server/api-client'
 import { CANNED_TIPS, createCannedResponse } from '../../../dev/server/scripted-frame-analyzer'
-import { advanceClock } from '../fixtures/clock'
 import { countOutcomes, formatOutcome, runInParallel } from '../fixtures/requests'
-import { createImage } from '../fixtures/test-data'
+import { advanceClock, createImage } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()

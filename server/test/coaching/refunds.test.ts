@@ -2,9 +2,8 @@ import { beforeEach, describe, expect, it, vi } from 'vitest'
 import { MAX_FRAME_BYTES } from '@smidge/core/coaching/limits'
 import type { ApiClient } from '../../../dev/server/api-client'
 import { AnalyzerOverloadedError } from '../../src/analysis/frame-analyzer'
-import { advanceClock } from '../fixtures/clock'
 import { formatOutcome, runInParallel } from '../fixtures/requests'
-import { createImage } from '../fixtures/test-data'
+import { advanceClock, createImage } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const RESET_TIME_MS = Date.parse('2027-02-10T12:00:00Z')

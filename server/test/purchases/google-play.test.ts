@@ -1,9 +1,9 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest'
 import type { ApiClient } from '../../../dev/server/api-client'
-import { advanceClock } from '../fixtures/clock'
 import { createMockGooglePlay, LINE_ITEM, PURCHASES_PATH } from '../fixtures/mock-google-play'
 import { startMockStoreApi } from '../fixtures/mock-store-api'
 import { formatOutcome, getTier } from '../fixtures/requests'
+import { advanceClock } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const ACKNOWLEDGE_PATH = `${PURCHASES_PATH}/subscriptions/${LINE_ITEM.productId}/tokens/token:acknowledge`

@@ -3,9 +3,8 @@ import type { ErrorCode } from '@smidge/core/api/errors'
 import type { ApiClient } from '../../../dev/server/api-client'
 import { encodeFakeReceipt, type FakeSubscription } from '../../../dev/server/fake-receipt'
 import { ApiError } from '../../src/http/api-error'
-import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { formatOutcome, getTier, sendFakeReceipt } from '../fixtures/requests'
-import { createSubscription } from '../fixtures/test-data'
+import { advanceClock, createSubscription, DAY_MS } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const CHECK_RETRY_DELAY_MS = 15 * 60_000

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, it } from 'vitest'
 import type { FakeSubscription } from '../../../dev/server/fake-receipt'
-import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { getTier, runInParallel, sendFakeReceipt } from '../fixtures/requests'
-import { createEmail, createSubscription } from '../fixtures/test-data'
+import { advanceClock, createEmail, createSubscription, DAY_MS } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()

@@ -3,9 +3,8 @@ import { beforeEach, describe, expect, it, vi } from 'vitest'
 import type { ProductId } from '@smidge/core/entitlement/products'
 import type { ApiClient } from '../../../dev/server/api-client'
 import type { FakeSubscription } from '../../../dev/server/fake-receipt'
-import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { countOutcomes, formatOutcome, runInParallel, sendFakeReceipt } from '../fixtures/requests'
-import { createSubscription } from '../fixtures/test-data'
+import { advanceClock, createSubscription, DAY_MS } from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const context = setUpTestServer()

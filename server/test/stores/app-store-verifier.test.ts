@@ -12,8 +12,7 @@ import {
   TRANSACTION,
 } from '../fixtures/mock-app-store'
 import { startMockStoreApi } from '../fixtures/mock-store-api'
-import { DAY_MS } from '../fixtures/clock'
-import { createSubscription } from '../fixtures/test-data'
+import { createSubscription, DAY_MS } from '../fixtures/test-data'
 
 const mockApi = await startMockStoreApi()
 const { signTransaction, createVerifier, setStoreStatus } = createMockAppStore(mockApi)

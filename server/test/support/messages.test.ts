@@ -3,9 +3,14 @@ import { beforeEach, describe, expect, it } from 'vitest'
 import { MAX_ATTACHMENT_BYTES } from '@smidge/core/api/support'
 import type { ApiClient } from '../../../dev/server/api-client'
 import { DEV_SUPPORT_EMAIL } from '../../../dev/server/received-mail'
-import { advanceClock, DAY_MS } from '../fixtures/clock'
 import { countOutcomes, formatOutcome, runInParallel, sendFakeReceipt } from '../fixtures/requests'
-import { createEmail, createImage, createSubscription } from '../fixtures/test-data'
+import {
+  advanceClock,
+  createEmail,
+  createImage,
+  createSubscription,
+  DAY_MS,
+} from '../fixtures/test-data'
 import { setUpTestServer } from '../fixtures/test-server'
 
 const FIELDS = { body: 'The zoom tip did not help.', email: 'ann@example.com' }

@@ -22,7 +22,7 @@ export type CuePolicyTable = Record<string, CuePolicy>
 export type CueDetailTable = Record<string, readonly unknown[]>
 
 /** In the unit of the cue's `errorMagnitude`. */
-export interface ErrorScale {
+interface ErrorScale {
   /** A smaller change is noise. */
   minChange: number
   maxNearError: number

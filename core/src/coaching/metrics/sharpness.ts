@@ -14,7 +14,7 @@ import { measureEdgeProfiles, type EdgeSearch } from './edge-profiles'
 import { measureNoiseSigma } from './noise'
 import type { Thumbnail } from './thumbnail'
 
-export interface FrameEdges {
+interface FrameEdges {
   /** Of typical edges across the frame. */
   frameSharpness: EdgeSummary
   /** Of the strongest edges of the part that must be sharp, which without a subject is the frame. */

@@ -9,7 +9,7 @@ import type { SceneAnalysis, SceneType } from '../scene-analysis'
 import { estimateSubjectExtent } from '../subject-extent'
 import { createTipContext, formatTip } from '../tips/format-tip'
 
-export interface FrameEvaluation {
+interface FrameEvaluation {
   response: { tip: CoachTip; sceneType: SceneType; sceneAnalysis: SceneAnalysis }
   /** Every raised cue by priority, and last the verdict if none of them is a fault. */
   cues: Cue[]

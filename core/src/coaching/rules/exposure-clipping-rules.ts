@@ -2,8 +2,7 @@ import type { CameraState } from '../../camera/camera-state'
 import { clampNumber } from '../../math'
 import type { Correction, Cue } from '../cue'
 import { getClippedFraction, getFractionBelow } from '../metrics/histogram'
-import type { CueContext } from './cue-context'
-import { selectThreshold } from './hysteresis'
+import { type CueContext, selectThreshold } from './cue-context'
 
 const MAX_CLIPPED_FRACTION = { entry: 0.05, exit: 0.04 }
 const SHADOW_LEVEL = 20

@@ -10,10 +10,9 @@ import {
 } from '../metrics/exposure-error'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import { getLevelEv, getQuantile, getQuantileEv } from '../metrics/histogram'
-import type { CueContext } from './cue-context'
+import { type CueContext, selectThreshold } from './cue-context'
 import { createExposureCorrection, evaluateClippingCues } from './exposure-clipping-rules'
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
-import { selectThreshold } from './hysteresis'
 
 const MAX_ERROR_EV = { entry: 0.85, exit: 0.45 }
 /** A correction aims this far below an error of 0, at which the subject's highlights may clip. */

@@ -2,12 +2,11 @@ import { getRectArea } from '../../geometry/rect'
 import type { Cue, CueId } from '../cue'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import { isAnimateSubject } from '../metrics/sharpness'
-import type { CueContext } from './cue-context'
+import { type CueContext, selectThreshold } from './cue-context'
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
-import { selectThreshold } from './hysteresis'
 
 /** `unmeasured` supports neither an instruction nor praise. */
-export type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
+type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
 
 const BLUR_CUE_IDS: CueId[] = ['subject_motion', 'subject_defocus', 'min_focus_distance']
 /** A small region has few edges, so its estimate is less precise than that of the whole frame. */

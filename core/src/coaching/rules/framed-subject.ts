@@ -1,3 +1,4 @@
+import type { CameraState } from '../../camera/camera-state'
 import {
   containsPoint,
   expandRect,
@@ -10,11 +11,19 @@ import {
 } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
 import { DETAIL_FRACTION, measureDetailFraction } from '../metrics/region-detail'
-import { isPetLabel, type Subject, type SubjectLabel } from '../scene-analysis'
+import { isPetLabel, type SceneType, type Subject, type SubjectLabel } from '../scene-analysis'
 import { countCutEdges, getSubjectSize } from '../subject-extent'
 import { isFullLength, isPeopleLabel, findHeadBox } from './body-geometry'
-import type { CueContext } from './cue-context'
-import { getTargetSizes, isWideView, isZoomed } from './framing-targets'
+import type { CueContext, Threshold } from './cue-context'
+
+/** The `getSubjectSize` that raises `zoom_in`, and the one that it aims for. */
+const DEFAULT_SIZES = { minSize: 0.45, targetSize: 0.64 }
+const SIZE_OVERRIDES: Partial<Record<SubjectLabel, typeof DEFAULT_SIZES>> = {
+  document: { minSize: 0.48, targetSize: 0.76 },
+  object: { minSize: 0.42, targetSize: 0.64 },
+}
+/** Ratios of `zoomFactor` to `getWidestZoomFactor`. */
+const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
 
 /** Distances and sizes are fractions of the frame. */
 const MAX_COMPANION_DISTANCE = 0.05
@@ -24,6 +33,23 @@ const MAX_PASSERBY_SIZE = 0.18
 /** Limits of `sceneryScore`. Placing a subject off center is itself evidence of a view. */
 const MIN_VIEW_SCORE = { centered: 0.85, offCenter: 0.3 }
 const CERTAIN_CONFIDENCE = 0.65
+
+export function getTargetSizes(label: SubjectLabel): typeof DEFAULT_SIZES {
+  return SIZE_OVERRIDES[label] ?? DEFAULT_SIZES
+}
+
+export function isWideView(sceneType: SceneType | null): boolean {
+  return sceneType === 'landscape' || sceneType === 'night'
+}
+
+/** Not below 1, because an ultra-wide lens distorts a subject that is cut off at 1×. */
+export function getWidestZoomFactor({ capabilities }: CameraState): number {
+  return Math.max(1, capabilities.minZoomFactor)
+}
+
+export function isZoomed(cameraState: CameraState, threshold: Threshold): boolean {
+  return cameraState.zoomFactor >= getWidestZoomFactor(cameraState) * ZOOMED_RATIO[threshold]
+}
 
 /** What the zoom and framing rules keep in the picture. The boxes extend past a cutting edge. */
 export interface FramedSubject {

@@ -1,7 +1,6 @@
 import type { Cue, CueId } from '../cue'
-import type { CueContext } from './cue-context'
-import { isZoomed } from './framing-targets'
-import { selectThreshold } from './hysteresis'
+import { type CueContext, selectThreshold } from './cue-context'
+import { isZoomed } from './framed-subject'
 import { measureSubjectPlacement, type AxisPlacement } from './subject-placement'
 
 /** Distance to the target, as a fraction of the frame. */

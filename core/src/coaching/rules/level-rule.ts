@@ -1,7 +1,6 @@
 import type { Cue } from '../cue'
 import type { Horizon, SceneType } from '../scene-analysis'
-import type { CueContext } from './cue-context'
-import { selectThreshold } from './hysteresis'
+import { type CueContext, selectThreshold } from './cue-context'
 
 const MAX_ROLL_DEGREES = { entry: 3, exit: 1.5 }
 /** A horizon shows a small roll, and a table hides one. */

@@ -3,9 +3,8 @@ import { CUE_POLICIES, type Cue, type CueId } from '../cue'
 import { isPosing, measureLargestGap } from '../metrics/subject-layout'
 import { isPetLabel, type Face } from '../scene-analysis'
 import { findKeypoint, listSubjectFaces } from './body-geometry'
-import type { CueContext } from './cue-context'
-import { isWideView } from './framing-targets'
-import { selectThreshold, type Threshold } from './hysteresis'
+import { type CueContext, selectThreshold, type Threshold } from './cue-context'
+import { isWideView } from './framed-subject'
 
 type Limit = Record<Threshold, number>
 

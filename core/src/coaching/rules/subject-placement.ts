@@ -37,7 +37,7 @@ export interface AxisPlacement {
   isCutOff: boolean
 }
 
-export interface SubjectPlacement {
+interface SubjectPlacement {
   /** The point that the guide marks. */
   anchorPoint: NormalizedPoint
   x: AxisPlacement

@@ -13,7 +13,7 @@ import { getElevationDegrees, measureLargestGap } from '../metrics/subject-layou
 import { isTruncated } from '../subject-extent'
 import type { CueContext } from './cue-context'
 import { getFocusStatus } from './focus-rules'
-import { isWideView } from './framing-targets'
+import { isWideView } from './framed-subject'
 import { findHorizon } from './level-rule'
 import { listPosingFaces } from './pose-rules'
 

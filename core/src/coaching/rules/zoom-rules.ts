@@ -4,16 +4,18 @@ import type { NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
 import { countCutEdges, estimateSubjectExtent, getSubjectSize } from '../subject-extent'
 import { isPeopleLabel } from './body-geometry'
-import type { CueContext } from './cue-context'
+import { type CueContext, selectThreshold } from './cue-context'
 import {
   findFramedSubject,
+  type FramedSubject,
+  getTargetSizes,
+  getWidestZoomFactor,
   isSmall,
   isSurroundExpendable,
-  type FramedSubject,
+  isWideView,
+  isZoomed,
 } from './framed-subject'
 import { evaluateFramingCues } from './framing-rules'
-import { getTargetSizes, getWidestZoomFactor, isWideView, isZoomed } from './framing-targets'
-import { selectThreshold } from './hysteresis'
 
 /** Space left between the subject and the frame's edge at the predicted zoom factor. */
 const TARGET_MARGIN = 0.08

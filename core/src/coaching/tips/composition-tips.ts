@@ -1,4 +1,4 @@
-import { isWideView } from '../rules/framing-targets'
+import { isWideView } from '../rules/framed-subject'
 import { getSubjectNames } from './subject-names'
 import type { FaultWording, TipContext, TipTable } from './types'
 

@@ -28,8 +28,6 @@ export const ADVISORY_WORDINGS = {
   },
 } satisfies Record<string, CueWording>
 
-export type AdvisoryCueId = keyof typeof ADVISORY_WORDINGS
-
 const BRIGHTEN_WORDING = {
   instruction: 'Too dark. Slide up to brighten.',
   chained: 'That’s it. Now slide up to brighten.',

@@ -44,7 +44,7 @@ const FAMILY_HEADINGS: Record<CueFamily, { label: string; kind: TipKind }> = {
   verdict: { label: STATUS_LABELS.default, kind: 'composition' },
 }
 
-export interface TipOptions {
+interface TipOptions {
   phase?: CuePhase
   isScreenReaderEnabled?: boolean
 }

@@ -1,6 +1,7 @@
+import { Directory, File } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { createStore } from 'zustand'
-import type { LockStateMonitor } from '@/lib/services/device'
+import type { LockScreenService, LockStateMonitor, Unsubscribe } from '@/lib/services/device'
 import { lockScreenModule } from '@/modules/lock-screen'
 
 export function createLockStateMonitor(): LockStateMonitor {
@@ -30,4 +31,18 @@ export function createLockStateMonitor(): LockStateMonitor {
       return !store.getState().isLocked
     },
   }
+}
+
+export const systemLockScreen: LockScreenService = {
+  listSessionUris: async () => (Platform.OS === 'ios' ? lockScreenModule.listSessionUris() : []),
+  listFileNames: async (sessionUri) => new Directory(sessionUri).list().map(({ name }) => name),
+  readFile: (sessionUri, fileName) => new File(sessionUri, fileName).bytes(),
+  invalidateSession: (sessionUri) => lockScreenModule.invalidateSession(sessionUri),
+  subscribeToSessions: (listener) => subscribeToEvent('onSessionsChange', listener),
+  subscribeToCameraRequests: (listener) => subscribeToEvent('onCameraRequest', listener),
+}
+
+function subscribeToEvent(...args: Parameters<typeof lockScreenModule.addListener>): Unsubscribe {
+  const subscription = lockScreenModule.addListener(...args)
+  return () => subscription.remove()
 }

@@ -1,12 +1,37 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import type { ReactNode } from 'react'
-import { Pressable, View, type PressableProps } from 'react-native'
+import { Children, Fragment, type ReactNode } from 'react'
+import { Pressable, type PressableProps, View } from 'react-native'
+import { Card } from './card'
 import { Icon } from './icon'
-import { Text } from './text'
+import { Heading, Text } from './text'
 import { mergeClassNames } from './theme'
 
 const ROW_CLASS_NAME = 'min-h-[58px] flex-row items-center gap-3 py-2'
+
+interface ListSectionProps {
+  title: string
+  children: ReactNode
+}
+
+/** A titled card with a divider between its children. */
+export function ListSection({ title, children }: ListSectionProps): ReactNode {
+  return (
+    <View className="gap-2">
+      <Heading level={2} variant="label" className="px-1">
+        {title}
+      </Heading>
+      <Card className="py-0.5">
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={index}>
+            {index > 0 && <View className="h-px bg-border" />}
+            {child}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  )
+}
 
 export interface ListRowProps extends Omit<PressableProps, 'children'> {
   icon: LucideIcon

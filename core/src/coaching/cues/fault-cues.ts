@@ -1,5 +1,38 @@
 import type { CueDetailTable, CuePolicyTable } from './cue-policy'
 
+export const EXPOSURE_CUES = {
+  backlight: {
+    family: 'brightness',
+    oppositeCueId: 'overexposure',
+    escalationCueId: 'backlight',
+  },
+  overexposure: {
+    family: 'brightness',
+    oppositeCueId: 'underexposure',
+    escalationCueId: 'overexposure',
+  },
+  underexposure: {
+    family: 'brightness',
+    oppositeCueId: 'overexposure',
+    escalationCueId: 'low_light',
+  },
+  low_light: { family: 'brightness' },
+  bright_background: { family: 'background' },
+  dark_background: { family: 'background' },
+} as const satisfies CuePolicyTable
+
+export const EXPOSURE_DETAILS = {
+  exposureCause: ['isolated_light', 'dull', 'contrast'],
+} as const satisfies CueDetailTable
+
+export const FOCUS_CUES = {
+  lens_occlusion: { family: 'lens' },
+  camera_shake: { family: 'steadiness' },
+  subject_motion: { family: 'steadiness' },
+  subject_defocus: { family: 'focus' },
+  min_focus_distance: { family: 'focus', contradictingCueIds: ['zoom_in'] },
+} as const satisfies CuePolicyTable
+
 const LEVEL_CUE = {
   family: 'level',
   requiredInput: 'roll',

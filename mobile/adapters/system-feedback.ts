@@ -1,6 +1,17 @@
+import { impactAsync, notificationAsync, selectionAsync } from 'expo-haptics'
 import { AccessibilityInfo } from 'react-native'
 import { createStore } from 'zustand'
-import type { ScreenReader } from '@/lib/services/device'
+import type { HapticPattern, Haptics, ScreenReader } from '@/lib/services/device'
+
+const PLAYER_BY_PATTERN: Record<HapticPattern, () => Promise<void>> = {
+  selection: selectionAsync,
+  impact: impactAsync,
+  success: notificationAsync,
+}
+
+export const systemHaptics: Haptics = {
+  playPattern: (pattern) => void PLAYER_BY_PATTERN[pattern](),
+}
 
 export function createScreenReader(): ScreenReader {
   const store = createStore(() => ({ isEnabled: false }))

@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { PERMISSION_NAMES } from '@/lib/services/device'
-import { foregroundStore, networkStore, runInBackground } from '../fakes/fake-device'
-import { permissionPromptStore, permissionStore } from '../fakes/fake-permission-service'
+import {
+  foregroundStore,
+  networkStore,
+  permissionPromptStore,
+  permissionStore,
+  runInBackground,
+} from '../fakes/fake-device'
+import { addLockedCapture, launchOverLockScreen, requestCamera } from '../fakes/fake-lock-screen'
+import { reinstallApp } from '../installation'
 import { PanelSection, SelectControl, ToggleControl } from './controls'
 
 export function DeviceSection(): ReactNode {
@@ -34,6 +41,31 @@ export function DeviceSection(): ReactNode {
         value={useStore(permissionPromptStore).answer}
         onChange={(answer) => permissionPromptStore.setState({ answer })}
       />
+    </PanelSection>
+  )
+}
+
+export function LockScreenSection(): ReactNode {
+  return (
+    <PanelSection title="Lock Screen">
+      <div className="panel-row">
+        <button onClick={requestCamera}>Press the camera shortcut</button>
+        <button onClick={launchOverLockScreen}>Open while locked (Android)</button>
+        <button onClick={addLockedCapture}>Take a locked photo (iOS)</button>
+      </div>
+    </PanelSection>
+  )
+}
+
+export function InstallationSection(): ReactNode {
+  return (
+    <PanelSection title="Installation">
+      <p>
+        Deletes the app’s photos, settings, account token and permissions, then shows onboarding.
+      </p>
+      <div className="panel-row">
+        <button onClick={reinstallApp}>Reinstall app</button>
+      </div>
     </PanelSection>
   )
 }
