@@ -1,5 +1,6 @@
 import type { MotionSensor } from '@/lib/services/device'
 import { cameraSimulatorStore, getScene } from './camera-simulator-store'
+import { setFrameRotation } from './frame-rotation'
 import { getMotionSample } from './optics/motion'
 import { NEUTRAL_OPTICS_STATE, type OpticsState } from './optics/optics-state'
 
@@ -14,9 +15,14 @@ export const simulatedMotionSensor: MotionSensor = {
       const state = source.kind === 'webcam' ? NEUTRAL_OPTICS_STATE : simulatedState
       const scene = source.kind === 'webcam' ? { elevationDegrees: 0 } : getScene(source)
       const timeMs = performance.now()
+      setFrameRotation(state.rotationDegrees)
       listener(getMotionSample(scene, state, timeMs, previous))
       previous = { state, timeMs }
     }, SAMPLE_INTERVAL_MS)
-    return () => clearInterval(intervalId)
+    return () => {
+      clearInterval(intervalId)
+      // Only Camera follows the rotation, so the frame is upright for every other screen.
+      setFrameRotation(0)
+    }
   },
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { cameraSimulatorStore } from '../camera/camera-simulator-store'
+import { cameraFaultStore, cameraSimulatorStore } from '../camera/camera-simulator-store'
 import { NEUTRAL_ENVIRONMENT } from '../camera/optics/optics-state'
 import { CameraSourcePicker } from './camera-source-picker'
 import { PanelSection, SelectControl, SliderControl, ToggleControl } from './controls'
@@ -34,6 +34,18 @@ export function CameraSection(): ReactNode {
         {isWebcam && <p>A webcam has digital zoom, and no brightness or focus control.</p>}
       </PanelSection>
       {!isWebcam && <OpticsControls />}
+      <PanelSection title="Camera faults">
+        <ToggleControl
+          label="GL texture works"
+          value={useStore(cameraFaultStore, (state) => state.hasGlTexture)}
+          onChange={(hasGlTexture) => cameraFaultStore.setState({ hasGlTexture })}
+        />
+        <ToggleControl
+          label="Another app holds the camera"
+          value={useStore(cameraFaultStore, (state) => state.isInterrupted)}
+          onChange={(isInterrupted) => cameraFaultStore.setState({ isInterrupted })}
+        />
+      </PanelSection>
     </>
   )
 }

@@ -13,6 +13,24 @@ body:has(.panel-columns) > div:not(:empty) {
   border-radius: 28px;
   box-shadow: 0 0 0 8px black;
   transform: translateZ(0);
+  rotate: var(--frame-rotation);
+}
+
+/* A sideways frame keeps its full length, and the panel moves below it or further right. */
+body.frame-sideways:has(.panel-columns) > div:not(:empty) {
+  --frame-length: min(844px, 100vw - 48px);
+  inset: calc(213px - var(--frame-length) / 2) auto auto calc(var(--frame-length) / 2 - 171px);
+  height: var(--frame-length) !important;
+}
+
+.frame-sideways #dev-panel {
+  inset: 426px 0 0;
+}
+
+@media (min-width: 1220px) {
+  .frame-sideways #dev-panel {
+    inset: 0 0 0 884px;
+  }
 }
 
 #dev-panel:empty {

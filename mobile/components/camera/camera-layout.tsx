@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { ViewfinderInsets } from '@/components/coaching/banner-dock'
 import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { MaxTextScaleContext } from '@/components/ui/theme'
+import { UprightView } from '@/components/ui/upright-view'
 
 /** Below this height, text at twice its size would cover most of the preview. */
 const MIN_REGULAR_HEIGHT_PX = 700
@@ -44,7 +45,7 @@ export function CameraLayout(slots: CameraLayoutProps): ReactNode {
             <View className="absolute inset-0">{slots.viewfinder}</View>
           </View>
           <View
-            className="min-h-[84px] grow justify-center"
+            className="grow justify-center"
             onLayout={createLayoutHandler(({ height }) => setFilterStripHeight(height))}>
             {slots.filterStrip}
           </View>
@@ -56,13 +57,19 @@ export function CameraLayout(slots: CameraLayoutProps): ReactNode {
       </View>
       <View className="min-h-[84px] grow-[2] flex-row items-center px-1">
         <View className="flex-1 flex-row items-center justify-around">
-          <View className="w-12 items-center">{slots.galleryButton}</View>
-          <View className="w-12 items-center">{slots.flipButton}</View>
+          <View className="w-12 items-center">
+            <UprightView>{slots.galleryButton}</UprightView>
+          </View>
+          <View className="w-12 items-center">
+            <UprightView>{slots.flipButton}</UprightView>
+          </View>
         </View>
         <View className="w-20 items-center">{slots.shutterButton}</View>
         <View className="flex-1 flex-row items-center justify-around">
-          <View className="w-12 items-center">{slots.microphoneButton}</View>
-          {slots.coachButton}
+          <View className="w-12 items-center">
+            <UprightView>{slots.microphoneButton}</UprightView>
+          </View>
+          <UprightView>{slots.coachButton}</UprightView>
         </View>
       </View>
     </View>

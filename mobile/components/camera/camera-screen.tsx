@@ -1,3 +1,4 @@
+import SwitchCamera from 'lucide-react-native/icons/switch-camera'
 import type { ReactNode } from 'react'
 import { CountdownOverlay } from '@/components/capture/countdown-overlay'
 import { ShutterButton } from '@/components/capture/shutter-button'
@@ -8,12 +9,14 @@ import { GalleryButton } from '@/components/drawer/gallery-button'
 import { ThumbnailDrawer } from '@/components/drawer/thumbnail-drawer'
 import { FilterStrip } from '@/components/filters/filter-strip'
 import { usePermissionStatus } from '@/components/runtime/device-hooks'
+import { useRuntime } from '@/components/runtime/runtime-context'
+import { useCameraStore } from '@/components/runtime/store-hooks'
+import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { Heading } from '@/components/ui/text'
 import { MicrophoneButton } from '@/components/voice/microphone-button'
 import { CameraLayout } from './camera-layout'
 import { CameraPermissionView } from './camera-permission-view'
-import { FlipButton } from './flip-button'
 import { Viewfinder } from './viewfinder'
 
 export function CameraScreen(): ReactNode {
@@ -52,5 +55,18 @@ function CameraControls(): ReactNode {
         coachButton={<CoachButton />}
       />
     </>
+  )
+}
+
+function FlipButton(): ReactNode {
+  const { flipLens } = useRuntime().cameraController
+  const lens = useCameraStore((state) => state.lens)
+  return (
+    <IconButton
+      label={`Flip camera, facing ${lens === 'front' ? 'you' : 'away'}`}
+      icon={SwitchCamera}
+      className="size-12"
+      onPress={flipLens}
+    />
   )
 }

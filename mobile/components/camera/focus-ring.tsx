@@ -1,6 +1,3 @@
-import { getFrameToPreviewTransform } from '@smidge/core/camera/coordinate-spaces'
-import { transformPoint } from '@smidge/core/geometry/affine-transform'
-import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import {
@@ -13,7 +10,7 @@ import {
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { AnimatedView } from '@/components/ui/animation'
 import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
-import { selectFocusPoint, type CameraStoreState } from '@/lib/camera/camera-store'
+import { selectFocusPoint } from '@/lib/camera/camera-store'
 
 const TIMING = { duration: TRANSITION_DURATION_MS }
 const INITIAL_SCALE = 1.4
@@ -22,7 +19,7 @@ const VISIBLE_DURATION_MS = 1_100
 /** Confirms each new focus point, whether it came from a tap or from Fix it. */
 export function FocusRing(): ReactNode {
   const focusTarget = useCameraStore((state) => state.focusTarget)
-  const previewPoint = useCameraStore(selectPreviewFocusPoint)
+  const framePoint = useCameraStore(selectFocusPoint)
   const scale = useSharedValue(INITIAL_SCALE)
   const opacity = useSharedValue(0)
   const ringStyle = useAnimatedStyle(() => ({
@@ -39,11 +36,11 @@ export function FocusRing(): ReactNode {
     opacity.set(withDelay(VISIBLE_DURATION_MS, withTiming(0, TIMING), ReduceMotion.Never))
   }, [focusTarget, scale, opacity])
 
-  if (!previewPoint) return null
+  if (!framePoint) return null
   return (
     <View
       className="absolute -ml-9 -mt-9"
-      style={{ left: `${previewPoint.x * 100}%`, top: `${previewPoint.y * 100}%` }}>
+      style={{ left: `${framePoint.x * 100}%`, top: `${framePoint.y * 100}%` }}>
       <AnimatedView style={ringStyle}>
         {/* The dark outline keeps the ring visible on a bright picture. */}
         <View className="size-[72px] items-center justify-center rounded-full border-4 border-black/40">
@@ -53,9 +50,4 @@ export function FocusRing(): ReactNode {
       </AnimatedView>
     </View>
   )
-}
-
-function selectPreviewFocusPoint(state: CameraStoreState): NormalizedPoint | null {
-  const framePoint = selectFocusPoint(state)
-  return framePoint && transformPoint(getFrameToPreviewTransform(state), framePoint)
 }

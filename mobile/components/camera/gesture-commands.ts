@@ -34,7 +34,7 @@ export function applyPinch(
   controller: CameraController,
   { scaleChange }: { scaleChange: number }
 ): void {
-  // The recogniser divides by the distance between the fingers, which can be 0.
+  // The recognizer divides by the distance between the fingers, which can be 0.
   if (!Number.isFinite(scaleChange) || scaleChange <= 0) return
   controller.setZoomFactor(controller.store.getState().zoomFactor * scaleChange)
 }

@@ -7,11 +7,13 @@ import { AnimatedView } from '@/components/ui/animation'
 import { Text } from '@/components/ui/text'
 import { useThemeColors } from '@/components/ui/theme'
 import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
+import { UprightLayer, UprightView } from '@/components/ui/upright-view'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 import { CameraSurface } from './camera-surface'
 
 const TIMING = { duration: TRANSITION_DURATION_MS }
 
-/** Clips the camera image to the crop that a photo would have. `children` are in preview space. */
+/** Clips the camera image to the crop that a photo would have. `children` are in frame space. */
 export function Preview({ children }: { children: ReactNode }): ReactNode {
   const { width, height } = useCameraStore(getPreviewSize)
   const sizeStyle = useAnimatedStyle(
@@ -23,7 +25,7 @@ export function Preview({ children }: { children: ReactNode }): ReactNode {
       <View className="pointer-events-none flex-1 items-center justify-center overflow-hidden rounded-xl">
         <CameraSurface />
         <ThirdsGrid />
-        {children}
+        <UprightLayer getSize={getUprightPreviewSize}>{children}</UprightLayer>
         <StartingCover />
       </View>
     </AnimatedView>
@@ -32,10 +34,10 @@ export function Preview({ children }: { children: ReactNode }): ReactNode {
 
 function ThirdsGrid(): ReactNode {
   return (
-    <>
+    <UprightView>
       <View className="absolute inset-x-1/3 inset-y-0 border-x border-white/30" />
       <View className="absolute inset-x-0 inset-y-1/3 border-y border-white/30" />
-    </>
+    </UprightView>
   )
 }
 
@@ -47,14 +49,14 @@ function StartingCover(): ReactNode {
   const opacityStyle = useAnimatedStyle(() => ({ opacity: withTiming(opacity, TIMING) }), [opacity])
   return (
     <AnimatedView style={[StyleSheet.absoluteFill, opacityStyle]}>
-      <View className="flex-1 items-center justify-center gap-3 bg-secondary px-4">
+      <View className="flex-1 items-center justify-center bg-secondary px-4">
         {status === 'starting' && (
-          <>
+          <UprightView>
             <ActivityIndicator aria-hidden color={colors.primary} />
-            <Text variant="label" className="text-center">
+            <Text variant="label" className="mt-3 text-center">
               Starting camera
             </Text>
-          </>
+          </UprightView>
         )}
       </View>
     </AnimatedView>

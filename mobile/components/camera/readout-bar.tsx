@@ -2,7 +2,7 @@ import Sun from 'lucide-react-native/icons/sun'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import { useState, type ReactNode } from 'react'
 import { useBannerOverhang } from '@/components/coaching/use-banner-dock'
-import { useDrawerInset } from '@/components/drawer/drawer-sheet'
+import { useDrawerInsets } from '@/components/drawer/drawer-sheet'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { OverlayView } from '@/components/ui/overlay-view'
@@ -19,7 +19,8 @@ export function ReadoutBar(): ReactNode {
   const exposureReadout = useCameraStore(selectExposureReadout)
   const [expandedControl, setExpandedControl] = useState<ControlName | null>(null)
   const bannerOverhang = useBannerOverhang(expandedControl !== null) ?? 0
-  const bottom = Math.max(useCameraStore(getBarInset), bannerOverhang, useDrawerInset())
+  const drawerInsets = useDrawerInsets()
+  const bottom = Math.max(useCameraStore(getBarInset), bannerOverhang, drawerInsets.bottom)
 
   function toggleControl(name: ControlName): void {
     setExpandedControl(expandedControl === name ? null : name)
@@ -27,8 +28,8 @@ export function ReadoutBar(): ReactNode {
 
   return (
     <OverlayView
-      className="absolute inset-x-0 flex-row items-center justify-center gap-2"
-      style={{ bottom, minHeight: VIEWFINDER_BAR_HEIGHT }}>
+      className="absolute flex-row items-center justify-center gap-2"
+      style={{ ...drawerInsets, bottom, minHeight: VIEWFINDER_BAR_HEIGHT }}>
       <AdjustableReadout
         label="Zoom"
         decrementLabel="Zoom out"

@@ -6,7 +6,8 @@ import { CueOverlay } from '@/components/coaching/cue-overlay'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { createLayoutHandler } from '@/components/ui/layout-handler'
-import { CameraFailureView } from './camera-failure-view'
+import { UprightLayer } from '@/components/ui/upright-view'
+import { CameraFailureView } from './camera-failure'
 import { ChipBar } from './chip-bar'
 import { FocusRing } from './focus-ring'
 import { GestureSurface } from './gesture-surface'
@@ -39,15 +40,17 @@ export function Viewfinder(): ReactNode {
           <ShutterFlash />
         </Preview>
       )}
-      {hasFailed ? (
-        <CameraFailureView />
-      ) : (
-        <>
-          <GestureSurface />
-          <ChipBar />
-          <ReadoutBar />
-        </>
-      )}
+      {!hasFailed && <GestureSurface />}
+      <UprightLayer>
+        {hasFailed ? (
+          <CameraFailureView />
+        ) : (
+          <>
+            <ChipBar />
+            <ReadoutBar />
+          </>
+        )}
+      </UprightLayer>
     </View>
   )
 }

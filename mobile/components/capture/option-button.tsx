@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { Pressable } from 'react-native'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { Icon } from '@/components/ui/icon'
+import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { Text } from '@/components/ui/text'
 import { mergeClassNames, useThemeColors } from '@/components/ui/theme'
 import type { ColorToken } from '@/components/ui/tokens'
+import { UprightView, useUprightDegrees } from '@/components/ui/upright-view'
 
 /** Below this width the longest values fit one row only in the smaller type. */
 const MIN_REGULAR_WIDTH = 375
@@ -39,6 +41,16 @@ export function OptionButton({
   )
   const colorToken = COLOR_BY_STATUS[status]
   const color = useThemeColors()[colorToken]
+  const uprightDegrees = useUprightDegrees()
+  const [buttonHeight, setButtonHeight] = useState(0)
+  const [textWidth, setTextWidth] = useState(0)
+  // Sideways, a value longer than the bar is high would cover the preview. Its icon identifies it.
+  const isTextVisible = uprightDegrees % 180 === 0 || textWidth <= buttonHeight
+  const textStyle = {
+    color,
+    opacity: isTextVisible ? 1 : 0,
+    transform: [{ rotate: `${uprightDegrees}deg` }],
+  }
 
   function handlePress(): void {
     haptics.playPattern('selection')
@@ -51,12 +63,20 @@ export function OptionButton({
       aria-label={label}
       disabled={status === 'unavailable'}
       className={mergeClassNames(
-        'min-h-11 min-w-12 grow flex-row items-center justify-center rounded-full active:opacity-70',
-        isCompact ? 'gap-1 px-0.5' : 'gap-1.5 px-1'
+        'min-h-11 min-w-12 grow items-center justify-center rounded-full active:opacity-70',
+        isCompact ? 'gap-1 px-0.5' : 'gap-1.5 px-1',
+        uprightDegrees === 0 || uprightDegrees === -90 ? 'flex-row' : 'flex-row-reverse'
       )}
+      onLayout={createLayoutHandler(({ height }) => setButtonHeight(height))}
       onPress={handlePress}>
-      <Icon icon={icon} color={colorToken} size={isCompact ? 16 : 18} />
-      <Text variant="strong" className={isCompact ? 'text-xs' : 'text-sm'} style={{ color }}>
+      <UprightView>
+        <Icon icon={icon} color={colorToken} size={isCompact ? 16 : 18} />
+      </UprightView>
+      <Text
+        variant="strong"
+        className={isCompact ? 'text-xs' : 'text-sm'}
+        style={textStyle}
+        onLayout={createLayoutHandler(({ width }) => setTextWidth(width))}>
         {text}
       </Text>
     </Pressable>

@@ -13,8 +13,9 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useRuntime } from '@/components/runtime/runtime-context'
-import { useSetting } from '@/components/runtime/store-hooks'
+import { useCameraStore, useSetting } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
+import { UprightView } from '@/components/ui/upright-view'
 import { selectCaptureMode } from '@/lib/settings/settings'
 import { LivePhotoButton } from './live-photo-button'
 import { OptionButton } from './option-button'
@@ -27,14 +28,15 @@ const APPEARANCE_BY_CAPTURE_MODE = {
 /** Each option shows its value, and a press selects the next. Large text takes a second row. */
 export function TopBar(): ReactNode {
   const [timerSeconds, setTimerSeconds] = useSetting('timerSeconds')
-  const [aspect, setAspect] = useSetting('aspect')
+  const [portraitAspect, setPortraitAspect] = useSetting('aspect')
+  const aspect = useCameraStore((state) => state.aspect)
   const [, setCaptureMode] = useSetting('captureModeOverride')
   const captureMode = useStore(useRuntime().settingsStore, selectCaptureMode)
   const timerText = timerSeconds ? `${timerSeconds} s` : 'Off'
   const modeAppearance = APPEARANCE_BY_CAPTURE_MODE[captureMode]
 
   return (
-    <View className="flex-row flex-wrap px-1">
+    <View className="grow flex-row flex-wrap content-stretch px-1">
       <OptionButton
         label={`Timer, ${timerText.toLowerCase()}`}
         text={timerText}
@@ -46,22 +48,26 @@ export function TopBar(): ReactNode {
         label={`Aspect ratio, ${aspect}`}
         text={aspect}
         icon={Ratio}
-        onPress={() => setAspect(getNextOption(ASPECT_RATIOS, aspect))}
+        onPress={() => setPortraitAspect(getNextOption(ASPECT_RATIOS, portraitAspect))}
       />
       <LivePhotoButton />
       {/* These two wrap together, so that Settings never has a row to itself. */}
-      <View className="grow flex-row items-center">
+      <View className="grow flex-row">
         <OptionButton
           {...modeAppearance}
           label={`Capture mode, ${modeAppearance.text}`}
           onPress={() => setCaptureMode(getNextOption(captureModeSchema.options, captureMode))}
         />
-        <IconButton
-          label="Settings"
-          icon={Settings}
-          variant="ghost"
-          onPress={() => router.navigate('/settings')}
-        />
+        <View className="justify-center">
+          <UprightView>
+            <IconButton
+              label="Settings"
+              icon={Settings}
+              variant="ghost"
+              onPress={() => router.navigate('/settings')}
+            />
+          </UprightView>
+        </View>
       </View>
     </View>
   )

@@ -14,6 +14,7 @@ import { Icon } from '@/components/ui/icon'
 import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { Text } from '@/components/ui/text'
 import { mergeClassNames, useThemeColors } from '@/components/ui/theme'
+import { getUprightViewfinderSize } from '@/components/ui/viewfinder-layout'
 import { getBannerAppearance, type BannerAppearance } from './banner-appearance'
 import { useBannerMetrics } from './use-banner-dock'
 
@@ -25,7 +26,7 @@ const MIN_WIDTH_FOR_INLINE_ACTION = 270
 export function BannerCard({ view }: { view: BannerView }): ReactNode {
   const textScale = useBannerMetrics((metrics) => metrics.textScale)
   const noticeId = useCoachState((state) => state.notice?.id ?? null)
-  const scaledWidth = useCameraStore((state) => state.viewfinderSize.width) / textScale
+  const scaledWidth = useCameraStore(getUprightViewfinderSize).width / textScale
   const colors = useThemeColors()
   const appearance = getBannerAppearance(view, noticeId)
   const isIconInline = scaledWidth >= MIN_WIDTH_FOR_INLINE_ICON

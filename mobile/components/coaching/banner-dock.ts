@@ -1,9 +1,13 @@
 import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
 import type { BannerView } from '@smidge/core/coaching/output/banner-view'
-import { getPreviewTop, VIEWFINDER_BAR_HEIGHT } from '@/components/ui/viewfinder-layout'
+import {
+  getPreviewTop,
+  getUprightViewfinderSize,
+  VIEWFINDER_BAR_HEIGHT,
+} from '@/components/ui/viewfinder-layout'
 import { AIM_BOX_HALF_SIZE, AIM_DOT_RADIUS, getAimLayout } from './markers/guide-layout'
 import { getDockInset, getRingLayout, type BannerDock } from './markers/marker-layout'
-import { getTrackLayout, TRACK_WIDTH } from './markers/track-layout'
+import { getTrackLayout } from './markers/track-layout'
 
 /** In order of preference. */
 const DOCKS: readonly BannerDock[] = ['bottom', 'top', 'outer-bottom', 'outer-top']
@@ -22,6 +26,14 @@ export interface VerticalSpan {
   bottom: number
 }
 
+/** How far the outer docks extend past the viewfinder. A rotated banner stays inside it. */
+export function getOuterDockInsets(
+  viewfinderInsets: ViewfinderInsets,
+  { rotationDegrees }: PreviewLayout
+): ViewfinderInsets {
+  return rotationDegrees === 0 ? viewfinderInsets : { top: 0, bottom: 0 }
+}
+
 /** Keeps `currentDock` unless the banner covers the marker there and less of it at another dock. */
 export function selectBannerDock(
   currentDock: BannerDock,
@@ -29,12 +41,13 @@ export function selectBannerDock(
   { height, viewfinderInsets }: { height: number; viewfinderInsets: ViewfinderInsets },
   layout: PreviewLayout
 ): BannerDock {
-  const viewfinderHeight = layout.viewfinderSize.height
+  const viewfinderHeight = getUprightViewfinderSize(layout).height
+  const outerInsets = getOuterDockInsets(viewfinderInsets, layout)
   const topByDock: Record<BannerDock, number> = {
     bottom: viewfinderHeight - getDockInset(layout) - height,
     top: getDockInset(layout),
-    'outer-bottom': viewfinderHeight + viewfinderInsets.bottom - height,
-    'outer-top': -viewfinderInsets.top,
+    'outer-bottom': viewfinderHeight + outerInsets.bottom - height,
+    'outer-top': -outerInsets.top,
   }
   const getOverlap = (dock: BannerDock): number => {
     const top = topByDock[dock]
@@ -59,9 +72,8 @@ export function getMarkerSpan(
     return createSpan(offsetY + centerY, radius)
   }
   if (correction?.control === 'exposure') {
-    const { top, length, rotationDegrees } = getTrackLayout(layout, bannerHeight)
-    const height = rotationDegrees % 180 === 0 ? length : TRACK_WIDTH
-    return createSpan(offsetY + top + length / 2, height / 2)
+    const { top, length } = getTrackLayout(layout, bannerHeight)
+    return createSpan(offsetY + top + length / 2, length / 2)
   }
   if (guide?.type === 'aim') {
     const { dotY, boxY } = getAimLayout(guide, layout)
@@ -71,13 +83,13 @@ export function getMarkerSpan(
     }
   }
   if (!correction && !guide) return null
-  return createSpan(layout.viewfinderSize.height / 2, CENTERED_MARKER_HALF_HEIGHT)
+  return createSpan(getUprightViewfinderSize(layout).height / 2, CENTERED_MARKER_HALF_HEIGHT)
 }
 
 /** Spans the countdown, which is in the filter strip's slot, and an open drawer with its readouts. */
 export function getBottomOverlaySpan(layout: PreviewLayout, drawerInset: number): VerticalSpan {
   const inset = drawerInset > 0 ? drawerInset + VIEWFINDER_BAR_HEIGHT : 0
-  return { top: layout.viewfinderSize.height - inset, bottom: Infinity }
+  return { top: getUprightViewfinderSize(layout).height - inset, bottom: Infinity }
 }
 
 function createSpan(centerY: number, halfHeight: number): VerticalSpan {

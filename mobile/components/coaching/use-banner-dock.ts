@@ -1,11 +1,12 @@
 import type { BannerView } from '@smidge/core/coaching/output/banner-view'
 import { useLayoutEffect, useState } from 'react'
 import { create } from 'zustand'
-import { useDrawerInset } from '@/components/drawer/drawer-sheet'
+import { useDrawerInsets } from '@/components/drawer/drawer-sheet'
 import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
 import {
   getBottomOverlaySpan,
   getMarkerSpan,
+  getOuterDockInsets,
   selectBannerDock,
   type ViewfinderInsets,
 } from './banner-dock'
@@ -35,11 +36,11 @@ export const useBannerMetrics = create<BannerMetrics>(() => ({
 export function useBannerDocking(view: BannerView | null): void {
   const metrics = useBannerMetrics()
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
-  const drawerInset = useDrawerInset()
+  const drawerInset = useDrawerInsets().bottom
   const dock = useCameraStore((layout): BannerDock => {
     if (view?.phase === 'resolved' && !view.correction) return metrics.dock
     const span =
-      isCountingDown || drawerInset > 0
+      (isCountingDown && layout.rotationDegrees === 0) || drawerInset > 0
         ? getBottomOverlaySpan(layout, drawerInset)
         : view && getMarkerSpan(view, metrics.height, layout)
     return span ? selectBannerDock(metrics.dock, span, metrics, layout) : 'bottom'
@@ -48,12 +49,14 @@ export function useBannerDocking(view: BannerView | null): void {
 }
 
 /**
- * How far a banner that is docked in the filter strip's slot extends into the viewfinder, or null
+ * How far a banner at the `outer-bottom` dock extends into the viewfinder, or null
  * at any other dock. While `isLatched` it only grows, so that no control moves under a finger.
  */
 export function useBannerOverhang(isLatched = false): number | null {
   const dock = useBannerMetrics((metrics) => metrics.dock)
-  const excessPx = useBannerMetrics((metrics) => metrics.height - metrics.viewfinderInsets.bottom)
+  const insets = useBannerMetrics((metrics) => metrics.viewfinderInsets)
+  const { bottom } = useCameraStore((layout) => getOuterDockInsets(insets, layout))
+  const excessPx = useBannerMetrics((metrics) => metrics.height - bottom)
   const [previousPx, setPreviousPx] = useState<number | null>(null)
   const minPx = isLatched ? (previousPx ?? 0) : 0
   const overhangPx = dock === 'outer-bottom' ? Math.max(minPx, excessPx) : null

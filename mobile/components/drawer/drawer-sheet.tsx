@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { create } from 'zustand'
 import { getSwipeDirection } from '@/components/gallery/photo-gestures'
 import { useAnnouncement } from '@/components/runtime/device-hooks'
+import { useCameraStore } from '@/components/runtime/store-hooks'
 import { AnimatedView } from '@/components/ui/animation'
 import { TRANSITION_DURATION_MS } from '@/components/ui/tokens'
 
@@ -16,8 +17,15 @@ export const MAX_LIFT_PX = 96
 const SWIPE_THRESHOLD_PX = 28
 const SLIDE_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) }
 
-/** How much of the viewfinder's bottom the sheet covers, for the views that must stay clear of it. */
-export const useDrawerInset = create<number>(() => 0)
+const useOpenHeightPx = create<number>(() => 0)
+
+/** How much of each edge of the upright viewfinder the sheet covers. */
+export function useDrawerInsets(): { bottom: number; left: number; right: number } {
+  const heightPx = useOpenHeightPx()
+  const rotationDegrees = useCameraStore((state) => state.rotationDegrees)
+  const getInset = (degrees: number): number => (degrees === rotationDegrees ? heightPx : 0)
+  return { bottom: getInset(0), left: getInset(90), right: getInset(270) }
+}
 
 interface DrawerSheetProps {
   /** A new value restarts the time for which the sheet stays. */
@@ -51,8 +59,8 @@ export function DrawerSheet({
   }, [offsetPx, onClose])
 
   useEffect(() => {
-    useDrawerInset.setState(DRAWER_HEIGHT_PX)
-    return () => useDrawerInset.setState(0)
+    useOpenHeightPx.setState(DRAWER_HEIGHT_PX)
+    return () => useOpenHeightPx.setState(0)
   }, [])
 
   useEffect(() => offsetPx.set(withTiming(0, SLIDE_TIMING)), [offsetPx, captureId])

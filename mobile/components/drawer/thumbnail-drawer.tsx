@@ -6,6 +6,7 @@ import { usePhotoList } from '@/components/runtime/store-hooks'
 import { IconButton } from '@/components/ui/button'
 import { openGallery, openViewer } from '@/components/ui/navigation'
 import { OverlayView } from '@/components/ui/overlay-view'
+import { UprightView } from '@/components/ui/upright-view'
 import { DRAWER_HEIGHT_PX, DrawerSheet, MAX_LIFT_PX } from './drawer-sheet'
 
 const THUMBNAIL_SIZE_PX = 56
@@ -41,13 +42,14 @@ export function ThumbnailDrawer({ bottomPx }: { bottomPx: number }): ReactNode {
         <DrawerSheet captureId={lastCapturedId} onExpand={expandDrawer} onClose={closeDrawer}>
           <View className="flex-1 flex-row" style={{ gap: THUMBNAIL_GAP_PX }}>
             {photos.slice(0, thumbnailCount).map((photo) => (
-              <PhotoThumbnail
-                key={photo.id}
-                photo={photo}
-                className="rounded-lg"
-                style={{ width: THUMBNAIL_SIZE_PX, height: THUMBNAIL_SIZE_PX }}
-                onPress={() => openPhoto(photo.id)}
-              />
+              <UprightView key={photo.id}>
+                <PhotoThumbnail
+                  photo={photo}
+                  className="rounded-lg"
+                  style={{ width: THUMBNAIL_SIZE_PX, height: THUMBNAIL_SIZE_PX }}
+                  onPress={() => openPhoto(photo.id)}
+                />
+              </UprightView>
             ))}
           </View>
           <IconButton label="Show all photos" icon={ChevronUp} onPress={expandDrawer} />

@@ -5,6 +5,7 @@ import { useIsScreenReaderEnabled } from '@/components/runtime/device-hooks'
 import { createLayoutHandler } from '@/components/ui/layout-handler'
 import { Text } from '@/components/ui/text'
 import { mergeClassNames } from '@/components/ui/theme'
+import { useUprightDegrees } from '@/components/ui/upright-view'
 import { MAX_FILTER_NAME_LENGTH } from '@/lib/filter-catalog/filter'
 import { FamilyTabs } from './family-tabs'
 import { FilterAdjusters } from './filter-adjusters'
@@ -13,7 +14,8 @@ import { SwatchList } from './swatch-list'
 
 export function FilterStrip(): ReactNode {
   const isScreenReaderEnabled = useIsScreenReaderEnabled()
-  const isCovered = useBannerOverhang() !== null
+  const isPortrait = useUprightDegrees() === 0
+  const isCovered = useBannerOverhang() !== null && isPortrait
   const isInteractive = !isScreenReaderEnabled && !isCovered
   const [viewportWidth, handleViewportLayout] = useMeasuredWidth()
   const [nameWidth, handleNameLayout] = useMeasuredWidth()

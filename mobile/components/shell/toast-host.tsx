@@ -11,6 +11,7 @@ import { useCameraStore, useCaptureState } from '@/components/runtime/store-hook
 import { Notice } from '@/components/ui/notice'
 import { MaxTextScaleContext } from '@/components/ui/theme'
 import { ThemeScope } from '@/components/ui/theme-scope'
+import { UprightLayer, useUprightDegrees } from '@/components/ui/upright-view'
 
 const TOAST_DURATION_MS = 6_000
 const HEADER_HEIGHT_PX = 68
@@ -20,7 +21,6 @@ export function ToastHost(): ReactNode {
   const toast = useStore(toastStore, (state) => state.toast)
   const isScreenReaderEnabled = useIsScreenReaderEnabled()
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
-  const top = useToastTop()
 
   useEffect(() => {
     // An error must not be missed, and a screen reader takes many swipes to reach an action.
@@ -39,7 +39,7 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View className="absolute inset-x-2" style={{ top }}>
+    <ToastSlot>
       <ThemeScope scheme="dark" className="gap-2">
         <MaxTextScaleContext value={1.5}>
           {toast && (
@@ -55,15 +55,24 @@ export function ToastHost(): ReactNode {
           <CopyProgress />
         </MaxTextScaleContext>
       </ThemeScope>
-    </View>
+    </ToastSlot>
   )
 }
 
 /** Below the chip bar on Camera, and below the header elsewhere. */
-function useToastTop(): number {
+function ToastSlot({ children }: { children: ReactNode }): ReactNode {
   const topBarHeight = useBannerMetrics((metrics) => metrics.viewfinderInsets.top)
-  const offset = useCameraStore((state) =>
-    state.status === 'stopped' ? HEADER_HEIGHT_PX : topBarHeight + getDockInset(state)
+  const isOnCamera = useCameraStore((state) => state.status !== 'stopped')
+  const height = useCameraStore((state) => state.viewfinderSize.height)
+  const dockInset = useCameraStore(getDockInset)
+  const { top } = useSafeAreaInsets()
+  const isRotated = useUprightDegrees() !== 0
+  const portraitTop = top + (isOnCamera ? topBarHeight + dockInset : HEADER_HEIGHT_PX)
+  const content = (
+    <View className="absolute inset-x-2" style={{ top: isRotated ? dockInset : portraitTop }}>
+      {children}
+    </View>
   )
-  return useSafeAreaInsets().top + offset
+  if (!isRotated) return content
+  return <UprightLayer style={{ top: top + topBarHeight, height }}>{content}</UprightLayer>
 }

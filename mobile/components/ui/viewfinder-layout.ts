@@ -1,10 +1,24 @@
-import { getPreviewSize, type PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
+import {
+  getPreviewSize,
+  rotateSize,
+  type PreviewLayout,
+} from '@smidge/core/camera/coordinate-spaces'
+import type { PixelSize } from '@smidge/core/geometry/types'
 
 /** Height of the chip bar at the viewfinder's top and of the readout bar at its bottom. */
 export const VIEWFINDER_BAR_HEIGHT = 52
 
 /** A chip's far edge, measured from the viewfinder's edge. */
 const CHIP_EXTENT = 42
+
+/** Views over the preview are laid out in the upright frame's axes, inside an `UprightLayer`. */
+export function getUprightViewfinderSize(layout: PreviewLayout): PixelSize {
+  return rotateSize(layout.viewfinderSize, layout)
+}
+
+export function getUprightPreviewSize(layout: PreviewLayout): PixelSize {
+  return rotateSize(getPreviewSize(layout), layout)
+}
 
 /** Distance of each bar from the viewfinder's edge, so that no chip straddles the preview's edge. */
 export function getBarInset(layout: PreviewLayout): number {
@@ -14,5 +28,5 @@ export function getBarInset(layout: PreviewLayout): number {
 
 /** Distance of the preview's top edge from the viewfinder's. */
 export function getPreviewTop(layout: PreviewLayout): number {
-  return (layout.viewfinderSize.height - getPreviewSize(layout).height) / 2
+  return (getUprightViewfinderSize(layout).height - getUprightPreviewSize(layout).height) / 2
 }

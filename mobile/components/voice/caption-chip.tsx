@@ -1,4 +1,3 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import Check from 'lucide-react-native/icons/check'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
@@ -8,6 +7,7 @@ import { ScrollView, View } from 'react-native'
 import { useCameraStore, useVoiceState } from '@/components/runtime/store-hooks'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 import { formatCommand } from './command-appearance'
 
 /** Of the preview's width. It keeps the transcript clear of the brightness track. */
@@ -58,7 +58,7 @@ function CaptionContent(): ReactNode {
 /** One line that follows the newest words. */
 function Transcript({ text }: { text: string }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null)
-  const maxWidth = MAX_TRANSCRIPT_WIDTH_FRACTION * useCameraStore(getPreviewSize).width
+  const maxWidth = MAX_TRANSCRIPT_WIDTH_FRACTION * useCameraStore(getUprightPreviewSize).width
   return (
     <>
       <Icon icon={Mic} color="primary" size={15} />

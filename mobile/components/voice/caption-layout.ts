@@ -1,6 +1,6 @@
 import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
 import { getDockInset, type BannerDock } from '@/components/coaching/markers/marker-layout'
-import { getBarInset } from '@/components/ui/viewfinder-layout'
+import { getBarInset, getUprightViewfinderSize } from '@/components/ui/viewfinder-layout'
 
 /**
  * How far below `slot` the caption must be to clear the banner; null if the banner leaves no room.
@@ -15,6 +15,7 @@ export function getCaptionOffset(
   const slotTop = getBarInset(layout) + slot.y
   const isBannerAbove = banner.dock === 'top'
   const top = isBannerAbove ? Math.max(slotTop, dockInset + banner.height) : slotTop
-  const maxBottom = layout.viewfinderSize.height - dockInset - (isBannerAbove ? 0 : banner.height)
+  const maxBottom =
+    getUprightViewfinderSize(layout).height - dockInset - (isBannerAbove ? 0 : banner.height)
   return top + slot.height <= maxBottom ? top - slotTop : null
 }

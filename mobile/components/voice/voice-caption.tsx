@@ -1,4 +1,3 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import { selectSessionStatus } from '@smidge/core/coaching/machine/selectors'
 import { useState, type ReactNode } from 'react'
 import { Pressable } from 'react-native'
@@ -13,7 +12,7 @@ import { getCaptionOffset } from './caption-layout'
 const MIN_HEIGHT = 44
 
 /** A row of the chip bar. It yields to the banner, and a press lists the commands. */
-export function VoiceCaption(): ReactNode {
+export function VoiceCaption({ minWidth }: { minWidth: number }): ReactNode {
   const { openCommandList } = useRuntime().voiceController
   // A session draws markers to tap, so the chip then shows only captions and takes no touches.
   const isCoaching = useCoachState(selectSessionStatus) !== 'idle'
@@ -28,7 +27,6 @@ export function VoiceCaption(): ReactNode {
     dock: useBannerMetrics((metrics) => metrics.dock),
     height: useBannerMetrics((metrics) => metrics.height),
   }
-  const minWidth = useCameraStore(getPreviewSize).width
   const offset = useCameraStore((layout) => getCaptionOffset({ y, height }, banner, layout))
   if (!isVisible) return null
 

@@ -1,5 +1,4 @@
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import { createCenteredRect } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
 import { getMarkerSpan, selectBannerDock } from '@/components/coaching/banner-dock'
@@ -14,6 +13,7 @@ import {
   getTrackOffset,
   TRACK_WIDTH,
 } from '@/components/coaching/markers/track-layout'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 
 const LAYOUT = { aspect: '3:4', rotationDegrees: 0, viewfinderSize: { width: 390, height: 520 } }
 const BANNER_HEIGHT = 80
@@ -33,7 +33,7 @@ describe('getRingLayout', () => {
     [{}, { centerX: 97.5, centerY: 260 }],
     [
       { aspect: '4:3', rotationDegrees: 90 },
-      { centerX: 195, centerY: 390 },
+      { centerX: 130, centerY: 195 },
     ],
   ])('centres the ring on focusPoint for the layout %o', (layout, expectedCenter) => {
     const ring = getRingLayout(createFocusCorrection({ x: 0.25, y: 0.5 }), { ...LAYOUT, ...layout })
@@ -64,16 +64,11 @@ describe('selectBannerDock', () => {
 })
 
 describe('getAimLayout', () => {
-  it.each([
-    [0, 180],
-    [90, 90],
-    [270, -90],
-  ])(
-    'points the arrow to the user’s left at a rotation of %d°',
-    (rotationDegrees, expectedDegrees) => {
+  it.each([0, 90, 270])(
+    'points the arrow to the upright frame’s left at %d°',
+    (rotationDegrees) => {
       const guide = { subjectPoint: { x: 0.1, y: 0.5 }, targetPoint: { x: 0.4, y: 0.5 } }
-      const { arrowDegrees } = getAimLayout(guide, { ...LAYOUT, rotationDegrees })
-      expect(arrowDegrees).toBeCloseTo(expectedDegrees)
+      expect(getAimLayout(guide, { ...LAYOUT, rotationDegrees }).arrowDegrees).toBeCloseTo(180)
     }
   )
 })
@@ -83,13 +78,12 @@ describe('the brightness track', () => {
     for (const rotationDegrees of [0, 90, 180, 270]) {
       const layout = { ...LAYOUT, aspect, rotationDegrees }
       const { left, top, length } = getTrackLayout(layout, BANNER_HEIGHT)
-      const [width, height] = rotationDegrees % 180 ? [length, TRACK_WIDTH] : [TRACK_WIDTH, length]
-      const [centerX, centerY] = [left + TRACK_WIDTH / 2, top + length / 2]
+      const { width, height } = getUprightPreviewSize(layout)
 
-      expect(centerX - width / 2).toBeGreaterThan(0)
-      expect(centerX + width / 2).toBeLessThan(getPreviewSize(layout).width)
-      expect(Math.round(centerY - height / 2)).toBeGreaterThanOrEqual(getChipBarInset(layout))
-      expect(centerY + height / 2).toBeLessThan(getPreviewSize(layout).height)
+      expect(left).toBeGreaterThan(0)
+      expect(left + TRACK_WIDTH).toBeLessThan(width)
+      expect(top).toBeGreaterThanOrEqual(getChipBarInset(layout))
+      expect(top + length).toBeLessThan(height)
     }
   })
 

@@ -141,15 +141,19 @@ describe('a failure before the first tip', () => {
     expect(app.openPlans).not.toHaveBeenCalled()
   })
 
-  it('is refunded when the camera fails', async () => {
-    const app = await createRunnerFixture()
-    app.network.faults.frame = 'reply_delayed'
-    await app.runSession(250)
-    app.camera.controller.reportFailure()
+  it.each(['reportFailure', 'reportRenderFailure'])(
+    'is refunded after the camera’s %s',
+    async (method) => {
+      const app = await createRunnerFixture()
+      app.network.faults.frame = 'reply_delayed'
+      await app.runSession(250)
+      app.camera.controller[method]()
+      app.runner.startSession()
 
-    expect(app.getStatus()).toBe('idle')
-    await app.expectSessionsLeft(3)
-  })
+      expect(app.getStatus()).toBe('idle')
+      await app.expectSessionsLeft(3)
+    }
+  )
 })
 
 describe('a failure after the first tip', () => {

@@ -1,8 +1,8 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import Svg, { Circle, G } from 'react-native-svg'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { useThemeColors } from '@/components/ui/theme'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 import {
   AIM_BOX_HALF_SIZE,
   AIM_DOT_RADIUS,
@@ -20,7 +20,7 @@ const TRAIL_GAP = 6
 
 /** A dot on the subject and a box where it belongs. The arrow is the way to move the phone. */
 export function AimGuide({ guide }: { guide: AimFramingGuide }): ReactNode {
-  const previewSize = useCameraStore(getPreviewSize)
+  const previewSize = useCameraStore(getUprightPreviewSize)
   const { dotX, dotY, boxX, boxY, arrowDegrees } = useCameraStore((layout) =>
     getAimLayout(guide, layout)
   )

@@ -17,9 +17,7 @@ const CENTER_X = TRACK_WIDTH / 2
 /** The exposure bias as a thumb on a track, with an arrow to `targetBiasEv` if there is one. */
 export function BrightnessTrack({ targetBiasEv }: { targetBiasEv: number | null }): ReactNode {
   const bannerHeight = useBannerMetrics((metrics) => metrics.height)
-  const { left, top, length, rotationDegrees } = useCameraStore((layout) =>
-    getTrackLayout(layout, bannerHeight)
-  )
+  const { left, top, length } = useCameraStore((layout) => getTrackLayout(layout, bannerHeight))
   const biasEv = useCameraStore((state) => state.exposureBiasEv)
   const capabilities = useCameraStore((state) => state.capabilities)
   const colors = useThemeColors()
@@ -31,7 +29,7 @@ export function BrightnessTrack({ targetBiasEv }: { targetBiasEv: number | null 
       <View
         testID="brightness-track"
         className="absolute rounded-full bg-card"
-        style={{ left, top, transform: [{ rotate: `${rotationDegrees}deg` }] }}>
+        style={{ left, top }}>
         <Svg width={TRACK_WIDTH} height={length}>
           <Path
             d={`M${CENTER_X} ${getY(Infinity)}V${getY(-Infinity)}M${CENTER_X - 4} ${getY(0)}h8`}

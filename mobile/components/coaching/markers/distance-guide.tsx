@@ -1,7 +1,7 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { G } from 'react-native-svg'
 import { useCameraStore } from '@/components/runtime/store-hooks'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 import { CenteredCanvas } from './marker-layer'
 import { createArrowPath, OutlinedPath } from './outlined-path'
 
@@ -11,7 +11,7 @@ const BRACKET_GAP = 10
 
 /** Arrows from the preview's sides to two brackets: the picture contracts as the user moves back. */
 export function DistanceGuide(): ReactNode {
-  const arrowStart = EDGE_MARGIN - useCameraStore(getPreviewSize).width / 2
+  const arrowStart = EDGE_MARGIN - useCameraStore(getUprightPreviewSize).width / 2
   const arrowEnd = arrowStart + ARROW_LENGTH
   const bracketPath = `M${arrowEnd + BRACKET_GAP} 0m14 -40h-14v80h14`
 

@@ -1,12 +1,8 @@
-import {
-  getFrameToPreviewTransform,
-  getPreviewSize,
-  type PreviewLayout,
-} from '@smidge/core/camera/coordinate-spaces'
+import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
 import type { FramingGuide } from '@smidge/core/coaching/cue'
-import { transformPoint } from '@smidge/core/geometry/affine-transform'
 import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import { clampNumber, DEGREES_PER_RADIAN } from '@smidge/core/math'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 
 export const AIM_BOX_HALF_SIZE = 28
 export const AIM_DOT_RADIUS = 8
@@ -15,25 +11,22 @@ const EDGE_MARGIN = 4
 
 export type AimFramingGuide = Extract<FramingGuide, { type: 'aim' }>
 
-/** In layout points from the preview's top left corner. */
+/** In layout points from the upright preview's top left corner. */
 export interface AimLayout {
   dotX: number
   dotY: number
   boxX: number
   boxY: number
-  /** Clockwise from the screen's right. It points from the box to the dot, as the phone must move. */
+  /** Clockwise from the frame's right. It points from the box to the dot, as the phone must move. */
   arrowDegrees: number
 }
 
 export function getAimLayout(guide: AimFramingGuide, layout: PreviewLayout): AimLayout {
-  const { width, height } = getPreviewSize(layout)
-  const getPosition = (framePoint: NormalizedPoint, inset: number): [x: number, y: number] => {
-    const { x, y } = transformPoint(getFrameToPreviewTransform(layout), framePoint)
-    return [
-      clampNumber(x * width, inset, width - inset),
-      clampNumber(y * height, inset, height - inset),
-    ]
-  }
+  const { width, height } = getUprightPreviewSize(layout)
+  const getPosition = ({ x, y }: NormalizedPoint, inset: number): [x: number, y: number] => [
+    clampNumber(x * width, inset, width - inset),
+    clampNumber(y * height, inset, height - inset),
+  ]
   const [dotX, dotY] = getPosition(guide.subjectPoint, AIM_DOT_RADIUS + EDGE_MARGIN)
   const [boxX, boxY] = getPosition(guide.targetPoint, AIM_BOX_HALF_SIZE + EDGE_MARGIN)
   const arrowDegrees = Math.atan2(dotY - boxY, dotX - boxX) * DEGREES_PER_RADIAN

@@ -1,7 +1,7 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { G } from 'react-native-svg'
 import { useCameraStore } from '@/components/runtime/store-hooks'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 import { CenteredCanvas } from './marker-layer'
 import { createArrowPath, OutlinedPath } from './outlined-path'
 
@@ -13,15 +13,14 @@ const ARROW_PATH = createArrowPath(12, 40)
 
 /** The true horizontal between two ticks that turn with the phone. An arrow marks the low side. */
 export function LevelLine({ rollDegrees }: { rollDegrees: number }): ReactNode {
-  const { width, height } = useCameraStore(getPreviewSize)
-  const rotationDegrees = useCameraStore((state) => state.rotationDegrees)
+  const { width, height } = useCameraStore(getUprightPreviewSize)
   const halfLength = HALF_LENGTH_FRACTION * Math.min(width, height)
   const tickStart = halfLength + TICK_GAP
   const arrowX = Math.sign(rollDegrees) * (tickStart + TICK_LENGTH / 2)
 
   return (
     <CenteredCanvas>
-      <G testID="level-line" transform={`rotate(${-rotationDegrees})`}>
+      <G testID="level-line">
         <OutlinedPath
           pathData={`M${-tickStart} 0h${-TICK_LENGTH}M${tickStart} 0h${TICK_LENGTH}`}
           color="foreground"

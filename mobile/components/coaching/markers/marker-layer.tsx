@@ -1,9 +1,9 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg from 'react-native-svg'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { AnimatedView, FADE_IN } from '@/components/ui/animation'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 
 /** Fills the preview and fades its marker in. */
 export function MarkerLayer({ children }: { children: ReactNode }): ReactNode {
@@ -16,7 +16,7 @@ export function MarkerLayer({ children }: { children: ReactNode }): ReactNode {
 
 /** A marker's drawing surface in layout points, with its origin at the preview's center. */
 export function CenteredCanvas({ children }: { children: ReactNode }): ReactNode {
-  const { width, height } = useCameraStore(getPreviewSize)
+  const { width, height } = useCameraStore(getUprightPreviewSize)
   return (
     <MarkerLayer>
       <Svg

@@ -1,13 +1,10 @@
-import {
-  getFrameToPreviewTransform,
-  getPreviewSize,
-  type PreviewLayout,
-} from '@smidge/core/camera/coordinate-spaces'
+import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
 import type { Correction } from '@smidge/core/coaching/cue'
-import { transformPoint, transformRect } from '@smidge/core/geometry/affine-transform'
 import {
   getBarInset,
   getPreviewTop,
+  getUprightPreviewSize,
+  getUprightViewfinderSize,
   VIEWFINDER_BAR_HEIGHT,
 } from '@/components/ui/viewfinder-layout'
 
@@ -18,7 +15,7 @@ export type FocusCorrection = Extract<Correction, { control: 'focus' }>
 /** An outer dock covers the top bar or the filter strip, when the viewfinder has no room. */
 export type BannerDock = 'top' | 'bottom' | 'outer-top' | 'outer-bottom'
 
-/** In layout points from the preview's top left corner. */
+/** In layout points from the upright preview's top left corner. */
 export interface RingLayout {
   centerX: number
   centerY: number
@@ -30,15 +27,12 @@ export function getRingLayout(
   { focusPoint, targetBox }: FocusCorrection,
   layout: PreviewLayout
 ): RingLayout {
-  const { width, height } = getPreviewSize(layout)
-  const frameToPreview = getFrameToPreviewTransform(layout)
-  const center = transformPoint(frameToPreview, focusPoint)
-  const box = transformRect(frameToPreview, targetBox)
-  const inscribedRadius = Math.min(box.width * width, box.height * height) / 2
+  const { width, height } = getUprightPreviewSize(layout)
+  const inscribedRadius = Math.min(targetBox.width * width, targetBox.height * height) / 2
   const maxRadius = MAX_RING_RADIUS_FRACTION * Math.min(width, height)
   return {
-    centerX: center.x * width,
-    centerY: center.y * height,
+    centerX: focusPoint.x * width,
+    centerY: focusPoint.y * height,
     radius: Math.max(MIN_RING_RADIUS, Math.min(inscribedRadius, maxRadius)),
   }
 }
@@ -55,6 +49,6 @@ export function getChipBarInset(layout: PreviewLayout): number {
 
 /** Distance from the preview's top edge to the top edge of a banner at the bottom dock. */
 export function getBannerTop(layout: PreviewLayout, bannerHeight: number): number {
-  const bannerBottom = layout.viewfinderSize.height - getDockInset(layout)
+  const bannerBottom = getUprightViewfinderSize(layout).height - getDockInset(layout)
   return bannerBottom - bannerHeight - getPreviewTop(layout)
 }

@@ -1,9 +1,9 @@
-import { getPreviewSize } from '@smidge/core/camera/coordinate-spaces'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ReactNode } from 'react'
 import { Circle, G, Path } from 'react-native-svg'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { useThemeColors } from '@/components/ui/theme'
+import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 import { CenteredCanvas } from './marker-layer'
 import { createArrowPath, createCornerPath, OutlinedPath } from './outlined-path'
 
@@ -17,7 +17,7 @@ const ARROW_PATH = createArrowPath(FINGERTIP_RADIUS + 6, ARROW_LENGTH)
 
 /** Shows which way to move two fingers and, when zooming in, the part that will fill the preview. */
 export function PinchGuide({ targetZoomFactor }: { targetZoomFactor: number }): ReactNode {
-  const { width, height } = useCameraStore(getPreviewSize)
+  const { width, height } = useCameraStore(getUprightPreviewSize)
   const cropScale = useCameraStore((state) => state.zoomFactor) / targetZoomFactor
   const colors = useThemeColors()
   const isSpread = cropScale < 1

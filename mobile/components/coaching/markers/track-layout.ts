@@ -1,6 +1,7 @@
 import type { CameraCapabilities } from '@smidge/core/camera/camera-state'
-import { getPreviewSize, type PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
+import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
 import { clampNumber } from '@smidge/core/math'
+import { getUprightPreviewSize, getUprightViewfinderSize } from '@/components/ui/viewfinder-layout'
 import { getBannerTop, getChipBarInset } from './marker-layout'
 
 export const TRACK_WIDTH = 36
@@ -11,28 +12,24 @@ const MIN_LENGTH = 84
 /** Clears a banner of default text size, so that the length is constant as the tip changes. */
 const VIEWFINDER_HEIGHT_FRACTION = 0.42
 
-/** A vertical box in the preview's layout points, which is then rotated about its center. */
+/** In layout points from the upright preview's top left corner. */
 export interface TrackLayout {
   left: number
   top: number
   length: number
-  rotationDegrees: number
 }
 
-/** Places the brightness track below the chip bar, along the upright frame's vertical. */
+/** Positions the brightness track below the chip bar, at the preview's right edge. */
 export function getTrackLayout(layout: PreviewLayout, bannerHeight: number): TrackLayout {
-  const { width, height } = getPreviewSize(layout)
-  const inset = Math.max(EDGE_MARGIN, getChipBarInset(layout))
-  const isSideways = layout.rotationDegrees % 180 !== 0
-  const lengthAboveBanner = getBannerTop(layout, bannerHeight) - BANNER_MARGIN - inset
-  const maxLength = isSideways
-    ? width - 2 * EDGE_MARGIN
-    : Math.min(height - inset - EDGE_MARGIN, Math.max(MIN_LENGTH, lengthAboveBanner))
-  const length = Math.min(VIEWFINDER_HEIGHT_FRACTION * layout.viewfinderSize.height, maxLength)
-  const position = isSideways
-    ? { left: (width - TRACK_WIDTH) / 2, top: inset + (TRACK_WIDTH - length) / 2 }
-    : { left: width - EDGE_MARGIN - TRACK_WIDTH, top: inset }
-  return { ...position, length, rotationDegrees: -layout.rotationDegrees }
+  const { width, height } = getUprightPreviewSize(layout)
+  const top = Math.max(EDGE_MARGIN, getChipBarInset(layout))
+  const lengthAboveBanner = getBannerTop(layout, bannerHeight) - BANNER_MARGIN - top
+  const length = Math.min(
+    VIEWFINDER_HEIGHT_FRACTION * getUprightViewfinderSize(layout).height,
+    height - top - EDGE_MARGIN,
+    Math.max(MIN_LENGTH, lengthAboveBanner)
+  )
+  return { left: width - EDGE_MARGIN - TRACK_WIDTH, top, length }
 }
 
 /** Distance of `biasEv` from the track's top. A value outside the lens's range maps to an end. */
