@@ -34,7 +34,7 @@ test('takes a cropped and filtered photo without the GL texture, then retries', 
   expect(await measureColorfulness(jpeg)).toBeLessThan(3)
 
   await app.setDevState('cameraFaults', { hasGlTexture: true })
-  await app.getButton('Try again').tap()
+  for (const name of ['Dismiss', 'No coaching', 'Try again']) await app.getButton(name).tap()
   await waitForPreview(page)
   await expect(app.getButton('Coach')).toBeEnabled()
   await expect(getSessionChip(page)).toHaveText('3 left')

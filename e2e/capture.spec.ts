@@ -12,12 +12,13 @@ test('keeps the top bar’s choices across a restart and captures with them', as
   page,
 }) => {
   await openScene(app, 'pet-dog')
-  for (const name of ['Timer', 'Timer', 'Timer', 'Aspect ratio', 'Live Photo', 'Capture mode']) {
+  for (const name of ['Timer', 'Timer', 'Timer', 'Aspect ratio', 'Live Photo']) {
     await app.getButton(name).tap()
   }
   await app.restartApp()
   await waitForPreview(page)
   await expect(app.getButton('Timer')).toHaveText('10 s')
+  await app.getButton('Capture mode, Quality').tap()
   await expect(app.getButton('Live Photo')).toHaveText('Unavailable')
   await expect(app.getButton('Live Photo')).toBeDisabled()
 

@@ -49,7 +49,8 @@ export function openDeviceConnection(options: DeviceConnectionOptions): DeviceCo
     } else {
       const subscription = nativeControls.addListener('onCaptureEvent', options.onShutterPress)
       signal.addEventListener('abort', () => subscription.remove())
-      await nativeControls.installCaptureInteraction(viewTag)
+      // The on-screen shutter works without the interaction, so its failure does not end the session.
+      nativeControls.installCaptureInteraction(viewTag).catch(console.error)
     }
     // An iOS device keeps the bias and focus point of its previous session.
     await restoreSettings()

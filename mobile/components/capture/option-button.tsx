@@ -43,13 +43,16 @@ export function OptionButton({
   const color = useThemeColors()[colorToken]
   const uprightDegrees = useUprightDegrees()
   const [buttonHeight, setButtonHeight] = useState(0)
-  const [textWidth, setTextWidth] = useState(0)
-  // Sideways, a value longer than the bar is high would cover the preview. Its icon identifies it.
-  const isTextVisible = uprightDegrees % 180 === 0 || textWidth <= buttonHeight
+  const [textSize, setTextSize] = useState({ width: 0, height: 0 })
+  const quarterTurnCount = (uprightDegrees / 90) % 2
   const textStyle = {
     color,
-    opacity: isTextVisible ? 1 : 0,
-    transform: [{ rotate: `${uprightDegrees}deg` }],
+    // Sideways, a value longer than the bar is high would cover the preview. Its icon remains.
+    opacity: quarterTurnCount !== 0 && textSize.width > buttonHeight ? 0 : 1,
+    transform: [
+      { translateX: (quarterTurnCount * (textSize.width - textSize.height)) / 2 },
+      { rotate: `${uprightDegrees}deg` },
+    ],
   }
 
   function handlePress(): void {
@@ -76,7 +79,7 @@ export function OptionButton({
         variant="strong"
         className={isCompact ? 'text-xs' : 'text-sm'}
         style={textStyle}
-        onLayout={createLayoutHandler(({ width }) => setTextWidth(width))}>
+        onLayout={createLayoutHandler(setTextSize)}>
         {text}
       </Text>
     </Pressable>

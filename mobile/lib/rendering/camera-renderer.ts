@@ -45,7 +45,10 @@ export function createCameraRenderer(
   let surfaceTimeoutId: ReturnType<typeof setTimeout> | undefined
 
   function startSurfaceTimeout(): void {
-    surfaceTimeoutId = setTimeout(cameraController.reportRenderFailure, SURFACE_TIMEOUT_MS)
+    surfaceTimeoutId = setTimeout(() => {
+      console.info(`The GL context was not ready within ${SURFACE_TIMEOUT_MS} ms`)
+      cameraController.reportRenderFailure()
+    }, SURFACE_TIMEOUT_MS)
   }
 
   async function openBinding(binding: SessionBinding): Promise<void> {

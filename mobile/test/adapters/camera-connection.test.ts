@@ -23,7 +23,7 @@ function createConnection(info: NativeCameraInfo) {
     setFocusPoint: vi.fn(),
     resetFocusPoint: vi.fn(),
     disableWideColor: vi.fn(),
-    installCaptureInteraction: vi.fn(),
+    installCaptureInteraction: vi.fn(async () => {}),
     detachTextureOnUnmount: vi.fn(),
     addListener: vi.fn((_eventName, listener) => ({ remove: captureEvents.subscribe(listener) })),
   }

@@ -23,6 +23,17 @@ describe('commands', () => {
     expect(cameraController.store.getState().exposureBiasEv).toBeCloseTo(0.8)
   })
 
+  it('starts no session on the fallback camera', async () => {
+    const { sayPhrase, cameraController, coachRunner } = await createListeningFixture()
+    cameraController.reportRenderFailure()
+    await sayPhrase('start analyzing')
+    expect(coachRunner.startSession).not.toHaveBeenCalled()
+    cameraController.retrySession()
+    await vi.advanceTimersByTimeAsync(SPEECH_DURATION_MS + PAUSE_DURATION_MS)
+    await sayPhrase('start analyzing')
+    expect(coachRunner.startSession).toHaveBeenCalledOnce()
+  })
+
   it('shows the transcript, then the command, then nothing', async () => {
     const { sayPhrase, captions, getState, coachRunner } = await createListeningFixture()
     await sayPhrase('Check my composition please')
