@@ -94,7 +94,7 @@ export function isFramingMeasurable(context: CueContext): boolean {
   return !isSmall(framedSubject) || isSurroundExpendable(context, framedSubject)
 }
 
-export function isSmall({ label, extent }: FramedSubject): boolean {
+export function isSmall({ label, extent }: Pick<FramedSubject, 'label' | 'extent'>): boolean {
   return getSubjectSize(extent) < getTargetSizes(label).minSize
 }
 
@@ -102,7 +102,9 @@ export function isSmall({ label, extent }: FramedSubject): boolean {
 export function isInView(context: CueContext, subject: FramedSubject): boolean {
   if (isPetLabel(subject.label)) return false
   const sceneryScore = context.sceneAnalysis?.sceneryScore ?? 0
-  if (isCentered(subject)) return sceneryScore >= MIN_VIEW_SCORE.centered
+  // An animal cannot be placed in a view, so its position is no evidence of one.
+  if (isCentered(subject) || subject.label === 'animal')
+    return sceneryScore >= MIN_VIEW_SCORE.centered
   return isWideView(context.sceneType) || sceneryScore >= MIN_VIEW_SCORE.offCenter
 }
 
@@ -114,6 +116,7 @@ export function isSurroundExpendable(context: CueContext, subject: FramedSubject
   const { label, extent } = subject
   if (isInView(context, subject)) return label === 'animal' && isCentered(subject)
   const detail = measureDetailFraction(context.metrics.thumbnail, FULL_FRAME_RECT, extent) ?? 0
+  if (label === 'animal' && isWideView(context.sceneType)) return true
   if (label === 'object' && isWideView(context.sceneType)) return detail < DETAIL_FRACTION.maxEmpty
   if (detail < DETAIL_FRACTION.minBusy || isPetLabel(label)) return true
   const minConfidence = label === 'object' ? Math.min(detail, CERTAIN_CONFIDENCE) : 0
@@ -130,9 +133,11 @@ function isCentered({ extent }: FramedSubject): boolean {
 }
 
 /** A passerby in a view, or an object that the camera is not aimed at, such as a lamp in a room. */
-function isIncidental({ sceneType, sceneAnalysis }: CueContext, { label, box }: Subject): boolean {
+function isIncidental({ sceneType, sceneAnalysis }: CueContext, subject: Subject): boolean {
+  const { label, box, confidence } = subject
   const isAimedAt = containsPoint(expandRect(box, MAX_AIM_ERROR), getRectCenter(FULL_FRAME_RECT))
-  if (label === 'object' && !isAimedAt) return true
+  const isDominant = confidence >= CERTAIN_CONFIDENCE && !isSmall({ label, extent: box })
+  if (label === 'object' && !isAimedAt && !isDominant) return true
   const isView =
     isWideView(sceneType) || (sceneAnalysis?.sceneryScore ?? 0) >= MIN_VIEW_SCORE.centered
   return isView && getSubjectSize(box) < MAX_PASSERBY_SIZE

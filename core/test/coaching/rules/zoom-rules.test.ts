@@ -134,6 +134,18 @@ describe('evaluateZoomCues', () => {
     expect(listZoomCueIds(createFramingContext(analysis))).toEqual(expectedCueIds)
   })
 
+  it.each([
+    [0.6, ['zoom_in']],
+    [0.95, []],
+  ])(
+    'evaluates a distant animal in a landscape of sceneryScore %d',
+    (sceneryScore, expectedCueIds) => {
+      const subject = createSubject('animal', 0.25, 0.34)
+      const analysis = { sceneType: 'landscape', subject, sceneryScore, backdrop: 'detailed' }
+      expect(listZoomCueIds(createFramingContext(analysis))).toEqual(expectedCueIds)
+    }
+  )
+
   it('keeps zoom_in raised between its entry and exit sizes', () => {
     const context = createContext(createSubject('dog', 0.5), 1)
     expect(listZoomCueIds(context)).toEqual([])
@@ -181,7 +193,7 @@ it.each([
     { ...createSubject('object', 0.25), confidence: 0.5 },
     false,
   ],
-  ['a large object', 'other', createSubject('object', 0.6), true],
+  ['a large, certain object near an edge', 'other', createSubject('object', 0.46, 0.2), true],
 ])('isFramingMeasurable evaluates %s', (_name, sceneType, subject, expectedResult) => {
   const context = createFramingContext({ sceneType, subject, backdrop: 'detailed' })
   expect(isFramingMeasurable(context)).toBe(expectedResult)
