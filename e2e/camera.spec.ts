@@ -20,16 +20,16 @@ test('a drag brightens, a tap sharpens and a pinch magnifies the picture', async
 }) => {
   await app.openApp()
   const preview = getPreview(page)
-  const darkImage = await captureSettledPreview(page)
+  const darkImage = await captureStablePreview(page)
 
   await dragFinger(preview, { x: 0, y: -130 })
   await pollPreview(page, getMeanLuma).toBeGreaterThan(getMeanLuma(darkImage) * 1.25)
-  const softImage = await captureSettledPreview(page)
+  const softImage = await captureStablePreview(page)
   const exposureBiasEv = await getControlValue(getBrightnessControl(page))
 
   await tapPosition(preview, { x: 0.6, y: 0.73 })
   await pollPreview(page, getEdgeStrength).toBeGreaterThan(getEdgeStrength(softImage) * 1.1)
-  const wideImage = await captureSettledPreview(page)
+  const wideImage = await captureStablePreview(page)
 
   await pinchFingers(preview, 3)
   await pollPreview(page, (image) => getMeanDifference(image, wideImage)).toBeGreaterThan(15)
@@ -85,7 +85,7 @@ test('frames and controls resume after the background and a lost GL context', as
 }) => {
   await app.openApp()
   await getZoomControl(page).press('ArrowUp')
-  const darkLuma = getMeanLuma(await captureSettledPreview(page))
+  const darkLuma = getMeanLuma(await captureStablePreview(page))
 
   await app.setDevState('foreground', { isForeground: false })
   await expect(getPreview(page)).toHaveAttribute('aria-busy', 'true')
@@ -143,7 +143,7 @@ function pollPreview(page: Page, measureImage: (image: LumaImage) => number) {
 }
 
 /** Waits out the fade-in and any pending frame. */
-async function captureSettledPreview(page: Page): Promise<LumaImage> {
+async function captureStablePreview(page: Page): Promise<LumaImage> {
   await waitForPreview(page)
   const images: LumaImage[] = []
   await pollPreview(page, (image) => {

@@ -20,7 +20,7 @@ import {
 import { getSessionChip } from './support/coaching'
 import { expect, test } from './support/fixtures'
 
-test('Plans handles an unreachable store and a cancelled, failed, pending and expired purchase', async ({
+test('Plans handles an unreachable store and a canceled, failed, pending and expired purchase', async ({
   app,
   page,
 }) => {

@@ -25,7 +25,7 @@ test.use({
   ],
 })
 
-test('recognises a person on a dark webcam and names no control that it lacks', async ({
+test('recognizes a person on a dark webcam and names no control that it lacks', async ({
   app,
   page,
 }) => {

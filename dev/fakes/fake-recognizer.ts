@@ -59,15 +59,15 @@ function startScriptedSession(listener: RecognitionListener): () => void {
   let timeoutId = setTimeout(openMicrophone, START_DELAY_MS)
   let playedWordCount = 0
 
-  function scheduleStep(step: () => void, delayMs: number): void {
+  function scheduleCallback(callback: () => void, delayMs: number): void {
     clearTimeout(timeoutId)
-    timeoutId = setTimeout(step, delayMs)
+    timeoutId = setTimeout(callback, delayMs)
   }
 
-  function scheduleNextStep(): void {
+  function scheduleNextEvent(): void {
     const hasPhrase = recognitionStore.getState().queuedPhrases.length > 0
-    if (hasPhrase) scheduleStep(playNextResult, RESULT_INTERVAL_MS)
-    else scheduleStep(() => endSession('completed'), SILENCE_TIMEOUT_MS)
+    if (hasPhrase) scheduleCallback(playNextResult, RESULT_INTERVAL_MS)
+    else scheduleCallback(() => endSession('completed'), SILENCE_TIMEOUT_MS)
   }
 
   function openMicrophone(): void {
@@ -105,7 +105,7 @@ function startScriptedSession(listener: RecognitionListener): () => void {
     if (!state.isListening) return
     const endReason = getEndReason(state)
     if (endReason) return endSession(endReason)
-    scheduleNextStep()
+    scheduleNextEvent()
     if (state.result && state.result !== previousState.result) listener.onResult(state.result)
   })
   return abortSession

@@ -29,7 +29,7 @@ const AXE_OPTIONS: axe.RunOptions = {
   preload: false,
   rules: { 'target-size': { enabled: true } },
 }
-/** A layout or a fade can take a few frames to settle. */
+/** A layout or a fade can take a few frames to complete. */
 const POLL_OPTIONS = { intervals: [100], timeout: 5_000 }
 const MAX_TAB_COUNT = 40
 

@@ -59,7 +59,7 @@ export function getMeanDifference(first: LumaImage, second: LumaImage): number {
   return getMeanLuma({ ...first, data })
 }
 
-/** Mean absolute difference between horizontal neighbours. It rises as a picture gets sharper. */
+/** Mean absolute difference between horizontal neighbors. It rises as a picture gets sharper. */
 export function getEdgeStrength(image: LumaImage): number {
   const data = image.data.map((luma, index) => (index % image.width ? image.data[index - 1] : luma))
   return getMeanDifference(image, { ...image, data })

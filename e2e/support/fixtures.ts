@@ -3,24 +3,24 @@ import { AppDriver } from './app-driver'
 
 // Chromium itself logs these for an HTTP error status, a GL readback and a released GL context.
 const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message|CONTEXT_LOST_WEBGL/
-// A development bundle of Reanimated reports that it honours the setting.
+// A development bundle of Reanimated reports that it honors the setting.
 const REDUCED_MOTION_PATTERN = /^\[Reanimated\] Reduced motion setting is enabled/
 
 /** Every test gets a new install, and fails on an uncaught error or a console warning. */
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, provideFixture) => {
-    const problems: string[] = []
-    page.on('pageerror', (error) => problems.push(error.stack ?? error.message))
+    const errorMessages: string[] = []
+    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message))
     page.on('console', (message) => {
-      const isProblem = ['error', 'warning'].includes(message.type())
+      const isErrorOrWarning = ['error', 'warning'].includes(message.type())
       const text = message.text()
       const isExpected = BROWSER_MESSAGE_PATTERN.test(text) || REDUCED_MOTION_PATTERN.test(text)
-      if (isProblem && !isExpected) problems.push(text)
+      if (isErrorOrWarning && !isExpected) errorMessages.push(text)
     })
 
     const { E2E_APP_URL: appUrl = '', E2E_API_URL: apiUrl = '' } = process.env
     await provideFixture(new AppDriver(page, { appUrl, apiUrl }))
-    expect(problems).toEqual([])
+    expect(errorMessages).toEqual([])
   },
 })
 

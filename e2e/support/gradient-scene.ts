@@ -5,13 +5,13 @@ import sharp from 'sharp'
 import { NEUTRAL_ENVIRONMENT } from '../../dev/camera/optics/optics-state'
 
 const PHOTO_SIZE = { width: 256, height: 256 }
-/** From the centre, in fractions of the frame. They are clear of the grid, chips and readouts. */
+/** From the center, in fractions of the frame. They are clear of the grid, chips and readouts. */
 const SAMPLE_OFFSETS = [-0.22, 0.22].flatMap((x) => [-0.22, 0.22].map((y) => ({ x, y })))
 /** The simulated front lens is 1.25 times as wide, and opens at 1.5× zoom. */
 const FIELD_OF_VIEW_BY_LENS = { back: 1, front: 1.25 / 1.5 }
 
 /**
- * In levels of 255. Chroma quantisation alone moves a coaching frame by up to 4.3. A wrong crop
+ * In levels of 255. Chroma quantization alone moves a coaching frame by up to 4.3. A wrong crop
  * is off by more than 10, and a mirrored or rotated frame by more than 30.
  */
 export const MAX_FRAMING_ERROR = 7
@@ -39,7 +39,7 @@ export async function createGradientScene(): Promise<object> {
 
 /**
  * The largest difference between `image` and the part of the gradient scene that `framing` selects.
- * The frame is the largest centred rectangle of its ratio, after `image` is turned clockwise.
+ * The frame is the largest centered rectangle of its ratio, after `image` is turned clockwise.
  */
 export async function measureFramingError(
   image: Buffer,

@@ -29,7 +29,7 @@ export async function dragFinger(locator: Locator, offsetPx: Point, start?: Poin
   ])
 }
 
-/** A `scale` above 1 spreads the fingers. The recogniser consumes part of the movement. */
+/** A `scale` above 1 spreads the fingers. The recognizer consumes part of the movement. */
 export async function pinchFingers(locator: Locator, scale: number, center?: Point): Promise<void> {
   const { x, y } = await getPagePoint(locator, center)
   const startRadiusPx = 140 / Math.max(1, scale)

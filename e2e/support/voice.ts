@@ -19,7 +19,7 @@ export async function startListening(app: AppDriver): Promise<void> {
 
 /** Plays `phrase` word by word, and resolves after its final result. */
 export async function sayPhrase({ page }: AppDriver, phrase: string): Promise<void> {
-  // One step, so that the phrase cannot fall between two recognition sessions.
+  // One evaluation, so that the phrase cannot fall between two recognition sessions.
   await page.waitForFunction((text) => {
     const store = globalThis.smidgeDevStores!.recognition
     const { isListening } = store.getState() as RecognitionState

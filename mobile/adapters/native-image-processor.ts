@@ -16,7 +16,7 @@ export const nativeImageProcessor: ImageProcessor = {
   waitForGlResumption,
 }
 
-/** A step that changes nothing is left out, because on iOS it would redraw every pixel. */
+/** An operation that changes nothing is omitted, because on iOS it would redraw every pixel. */
 function applyEdit(
   context: ImageManipulatorContext,
   { cropRect: { x, y, width, height }, scaledSize, rotationDegrees, isMirrored }: ImageEdit
@@ -29,11 +29,11 @@ function applyEdit(
 
 async function renderImage(
   source: string | ImageRef,
-  addSteps: (context: ImageManipulatorContext) => void
+  addOperations: (context: ImageManipulatorContext) => void
 ): Promise<DecodedImage> {
   const context = ImageManipulator.manipulate(source)
   try {
-    addSteps(context)
+    addOperations(context)
     return wrapImage(await context.renderAsync())
   } finally {
     context.release()

@@ -9,16 +9,16 @@ const IOS_RATE_GAIN = 3
 export const systemVoice: Voice = {
   speakText: (text, speechRate) =>
     new Promise((resolve) => {
-      const settlePromise = (): void => resolve()
+      const resolvePromise = (): void => resolve()
       speak(text, {
         // Android passes this to `Locale(language)`, which does not parse a region suffix.
         language: 'en',
         rate: getEngineRate(speechRate),
         // The app's default iOS audio session is muted by the silent switch.
         useApplicationAudioSession: false,
-        onDone: settlePromise,
-        onStopped: settlePromise,
-        onError: settlePromise,
+        onDone: resolvePromise,
+        onStopped: resolvePromise,
+        onError: resolvePromise,
       })
     }),
   stopSpeaking: () => void stop(),

@@ -15,7 +15,7 @@ const OUTPUT_URL = new URL('../../core/src/coaching/metrics/exposure-network.jso
 const NETWORK_COUNT = 3
 /** A larger residual is more often a source photo's own error, so the loss grows linearly there. */
 const HUBER_THRESHOLD_EV = 0.6
-/** No bias corrects a darker frame, so any estimate below this is right for one. */
+/** Beyond the range of the exposure bias, so the loss is 0 if output and target are both lower. */
 const MIN_ERROR_EV = -3.5
 
 const datasetDirectory = resolveDirectoryArgument(
@@ -37,7 +37,7 @@ await writeFile(OUTPUT_URL, JSON.stringify(networks))
 console.log(`Wrote ${fileURLToPath(OUTPUT_URL)} from ${samples.length} samples`)
 
 async function createDatasetSamples(): Promise<ExposureSample[]> {
-  // Many blurred photos are also badly exposed, and have no label for that.
+  // Photos labeled `blurred` are excluded, because they can have an unlabeled exposure fault.
   const entries = (await readManifest(datasetDirectory)).filter(({ label }) => label !== 'blurred')
   if (entries.length === 0)
     throw new Error(`The manifest of ${datasetDirectory} has no sharp photo`)

@@ -13,7 +13,7 @@ export interface Vector3 {
 export interface MotionSample {
   /** Right-handed angular velocity about each axis. */
   rotationRateRadPerS: Vector3
-  /** Unit vector towards the ground: (0, -1, 0) for a phone held upright in portrait. */
+  /** Unit vector toward the ground: (0, -1, 0) for a phone held upright in portrait. */
   gravity: Vector3
 }
 
@@ -41,7 +41,7 @@ const ROTATION_SWITCH_DEGREES = 60
 /** Long enough to average out hand tremor, which the accelerometer adds to gravity. */
 const GRAVITY_TIME_CONSTANT_SECONDS = 0.25
 
-/** A complementary filter: rotates `gravity` with the phone, then moves it towards `measuredGravity`. */
+/** A complementary filter: rotates `gravity` with the phone, then moves it toward `measuredGravity`. */
 export function updateGravity(
   { gravity, rotationRateRadPerS: rate }: MotionSample,
   measuredGravity: Vector3,

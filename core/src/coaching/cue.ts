@@ -109,7 +109,7 @@ export function isFaultCue(cue: Cue): cue is FaultCue {
 }
 
 /** One cue id gives different advice for each control, as `backlight` does. */
-export function isSameAdvice(first: Cue, second: Cue): boolean {
+export function isSameCueAndControl(first: Cue, second: Cue): boolean {
   return first.id === second.id && first.correction?.control === second.correction?.control
 }
 

@@ -6,7 +6,7 @@ export const FRAME_LONG_EDGE_PX = 512
 export const FRAME_JPEG_QUALITY = 0.6
 export const MAX_FRAME_BYTES = 256 * 1024
 export const MAX_FRAME_EDGE_PX = 1_024
-/** The server believes that no tip arrived only while it has sent at most this many. */
+/** The server accepts a `receivedTipCount` of 0 only if it has sent at most this many tips. */
 export const MAX_UNDELIVERED_TIP_COUNT = 2
 
 export const END_REASONS = ['stopped', 'captured', 'expired', 'backgrounded', 'failed'] as const

@@ -122,6 +122,10 @@ export type Horizon = z.infer<typeof horizonSchema>
 export type Face = z.infer<typeof faceSchema>
 export type SceneAnalysis = z.infer<typeof sceneAnalysisSchema>
 
+export function isWideSceneType(sceneType: SceneType | null): boolean {
+  return sceneType === 'landscape' || sceneType === 'night'
+}
+
 export function isPetLabel(label: SubjectLabel): boolean {
   return label === 'dog' || label === 'cat' || label === 'pet'
 }

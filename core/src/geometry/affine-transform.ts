@@ -19,7 +19,7 @@ const QUARTER_TURN_TRANSFORMS: AffineTransform[] = [
   { a: 0, b: 1, c: -1, d: 0, e: 1, f: 0 },
 ]
 
-/** Rotates about the centre of the unit square. `angleDegrees` is 0, 90, 180 or 270. */
+/** Rotates about the center of the unit square. `angleDegrees` is 0, 90, 180 or 270. */
 export function getCounterclockwiseRotation(angleDegrees: number): AffineTransform {
   return QUARTER_TURN_TRANSFORMS[angleDegrees / 90]
 }
@@ -29,7 +29,7 @@ export function createRectTransform({ x, y, width, height }: NormalizedRect): Af
   return { a: width, b: 0, c: 0, d: height, e: x, f: y }
 }
 
-/** Scales about the centre of the unit square. A factor of -1 mirrors that axis. */
+/** Scales about the center of the unit square. A factor of -1 mirrors that axis. */
 export function createCenteredScale(scaleX: number, scaleY: number): AffineTransform {
   return { a: scaleX, b: 0, c: 0, d: scaleY, e: (1 - scaleX) / 2, f: (1 - scaleY) / 2 }
 }

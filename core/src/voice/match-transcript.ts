@@ -102,7 +102,7 @@ function matchWords(previousState: MatcherState, result: TimedResult): MatcherOu
   }
 }
 
-/** A command that ran, and that a revision then removed for good, must not mask its next use. */
+/** Drops `handledMatches` that a revision has removed, which would mask the command's next use. */
 function pruneRevisedMatches(state: MatcherState, timeMs: number): MatcherState {
   if (timeMs - state.segment.wordsChangedAtMs < PAUSE_DURATION_MS) return state
   const matches = parseCommands(state.segment.words, state.startsInConversation)

@@ -41,7 +41,7 @@ describe('estimateImageShift', () => {
     })
   })
 
-  it('returns exactly 0 for a still picture, so that a track cannot drift', () => {
+  it('returns exactly 0 for a static frame, so that a track cannot drift', () => {
     const region = { x: 0.1, y: 0.3, width: 0.5, height: 0.5 }
     expect(estimateImageShift(previous, createThumbnail({ gain: 0.8 }), region)).toEqual({
       x: 0,
@@ -53,7 +53,7 @@ describe('estimateImageShift', () => {
     ['rows', 12],
     ['rows', 40],
     ['columns', 40],
-  ])('returns 0 for bands of light that roll across %s with a period of %i', (lines, period) => {
+  ])('returns 0 for rolling-shutter banding across %s with a period of %i', (lines, period) => {
     const addBands = (phaseRad: number) => ({
       ...previous,
       luma: previous.luma.map((level, index) => {
@@ -64,7 +64,7 @@ describe('estimateImageShift', () => {
     expect(estimateImageShift(addBands(0), addBands(2), FULL_FRAME_RECT)).toEqual({ x: 0, y: 0 })
   })
 
-  it.each([{ seed: 2 }, { gain: 0 }])('returns null for the unrelated picture %o', (change) => {
+  it.each([{ seed: 2 }, { gain: 0 }])('returns null for the unrelated frame %o', (change) => {
     expect(estimateImageShift(previous, createThumbnail(change), FULL_FRAME_RECT)).toBeNull()
   })
 })

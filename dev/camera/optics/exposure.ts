@@ -71,7 +71,7 @@ function createUnitNoise(): Float32Array {
   return noise
 }
 
-/** The exposure change that moves the region around `photoPoint` towards `MIDDLE_GRAY`. */
+/** The exposure change that moves the region around `photoPoint` toward `MIDDLE_GRAY`. */
 export function measureSpotChangeEv(
   mipLevels: MipLevel[],
   view: ViewTransform,

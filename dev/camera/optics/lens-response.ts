@@ -10,7 +10,7 @@ import {
   type ImageSpace,
 } from './view-transform'
 
-export const FOCUS_SETTLE_MS = 300
+export const FOCUS_DURATION_MS = 300
 
 /** Edge of the square that a tap focuses and meters on, as a fraction of the image. */
 export const FOCUS_REGION_SIZE = 0.1
@@ -90,7 +90,7 @@ export function isImageChanging(state: OpticsState, timeMs: number): boolean {
 }
 
 export function getLockWeight(lock: SubjectLock, timeMs: number): number {
-  const remainingFraction = clampNumber(1 - (timeMs - lock.startTimeMs) / FOCUS_SETTLE_MS, 0, 1)
+  const remainingFraction = clampNumber(1 - (timeMs - lock.startTimeMs) / FOCUS_DURATION_MS, 0, 1)
   return lock.targetWeight + (lock.startWeight - lock.targetWeight) * remainingFraction
 }
 

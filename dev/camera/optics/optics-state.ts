@@ -27,11 +27,11 @@ export interface SceneConditions {
 export interface PhonePose {
   /** Translation to the right, in long edges of the default framing. */
   offsetRight: number
-  /** Translation upwards, in long edges of the default framing. */
+  /** Translation upward, in long edges of the default framing. */
   offsetUp: number
   /** Distance to the subject: 2 halves the subject's size. */
   distanceFactor: number
-  /** Positive leans the top edge towards the user: the back lens rises and the front lens dips. */
+  /** Positive leans the top edge toward the user: the back lens rises and the front lens dips. */
   tiltDegrees: number
   /** Clockwise, so positive lowers the right side. */
   rollDegrees: number

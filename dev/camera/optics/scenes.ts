@@ -31,7 +31,7 @@ export interface SampleScene extends Scene {
 /** The photo of a sample scene is `dev/sample-photos/<id>.jpg`. */
 export type SampleSceneId = keyof typeof sampleScenes
 
-/** The boxes are model-labelled. */
+/** The boxes are model-labeled. */
 export const SAMPLE_SCENES = sampleScenes as Record<SampleSceneId, SampleScene>
 export const SAMPLE_SCENE_IDS = Object.keys(SAMPLE_SCENES) as SampleSceneId[]
 

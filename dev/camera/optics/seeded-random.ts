@@ -1,4 +1,4 @@
-/** Returns a generator of values in [0, 1): a Weyl sequence mixed by the MurmurHash3 finaliser. */
+/** Returns a generator of values in [0, 1): a Weyl sequence mixed by the MurmurHash3 finalizer. */
 export function createSeededRandom(seed: number): () => number {
   let counter = seed | 0
   return () => {

@@ -9,7 +9,7 @@ import { SENSOR_ASPECT_RATIO, type Scene } from './scenes'
 /** `sensor` is fixed to the phone. `frame` is upright, and mirrored for the front lens. */
 export type ImageSpace = 'sensor' | 'frame'
 
-/** An image's parallelogram in the photo: its centre and the vectors along its two edges. */
+/** An image's parallelogram in the photo: its center and the vectors along its two edges. */
 export interface ViewTransform {
   center: NormalizedPoint
   xAxis: NormalizedPoint

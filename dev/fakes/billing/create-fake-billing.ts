@@ -102,7 +102,7 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
     async purchase(productId) {
       assertReachable()
       const answer = await options.showPurchaseSheet(getProduct(productId))
-      if (answer === 'cancel') return { status: 'cancelled' }
+      if (answer === 'cancel') return { status: 'canceled' }
       if (answer === 'fail') throw new Error('The payment was declined')
       if (answer === 'pending') {
         accountStore.setState({ pendingProductId: productId })

@@ -1,7 +1,11 @@
 import { getRectCenter } from '@smidge/core/geometry/rect'
 import { decodeSrgb, encodeSrgb } from '@smidge/core/math'
 import { describe, expect, it } from 'vitest'
-import { applyFocusPoint, FOCUS_SETTLE_MS, getGroundTruth } from '../../camera/optics/lens-response'
+import {
+  applyFocusPoint,
+  FOCUS_DURATION_MS,
+  getGroundTruth,
+} from '../../camera/optics/lens-response'
 import type { OpticsState } from '../../camera/optics/optics-state'
 import {
   createState,
@@ -11,8 +15,8 @@ import {
   TEST_SCENE,
 } from './optics-fixtures'
 
-const GREY_LEVEL = 120
-const greyRenderer = createTestRenderer(() => GREY_LEVEL)
+const GRAY_LEVEL = 120
+const grayRenderer = createTestRenderer(() => GRAY_LEVEL)
 const subjectPoint = getRectCenter(getGroundTruth(TEST_SCENE, createState(), 0).subjectBox!)
 const sharpVariance = measureMarker(markerRenderer.renderImage(createState(), 0)).varianceX
 
@@ -26,39 +30,44 @@ describe('exposure', () => {
   ])(
     'scales and clips linear light at lightErrorEv %d, bias %d',
     (lightErrorEv, exposureBiasEv) => {
-      const linearValue = decodeSrgb(GREY_LEVEL / 255) * 2 ** (lightErrorEv + exposureBiasEv)
-      const { mean } = measureGrey(createState({ lightErrorEv, exposureBiasEv }))
+      const linearValue = decodeSrgb(GRAY_LEVEL / 255) * 2 ** (lightErrorEv + exposureBiasEv)
+      const { mean } = measureGrayLevels(createState({ lightErrorEv, exposureBiasEv }))
       expect(mean).toBeCloseTo(255 * encodeSrgb(Math.min(1, linearValue)), 0)
     }
   )
 
   it('adds the noise that the ground truth reports in low light', () => {
     const state = createState({ lowLightEv: 6 })
-    expect(measureGrey(state).sigma).toBeCloseTo(getGroundTruth(TEST_SCENE, state, 0).noiseSigma, 1)
-    expect(measureGrey(state).sigma).toBeGreaterThan(5 * measureGrey(createState()).sigma)
+    expect(measureGrayLevels(state).sigma).toBeCloseTo(
+      getGroundTruth(TEST_SCENE, state, 0).noiseSigma,
+      1
+    )
+    expect(measureGrayLevels(state).sigma).toBeGreaterThan(
+      5 * measureGrayLevels(createState()).sigma
+    )
   })
 
   it('seeds the noise with timeMs', () => {
     const renderRow = (timeMs: number) =>
-      greyRenderer.renderImage(createState({ lowLightEv: 4 }), timeMs).data.slice(0, 1536)
+      grayRenderer.renderImage(createState({ lowLightEv: 4 }), timeMs).data.slice(0, 1536)
     expect(renderRow(125)).toEqual(renderRow(125))
     expect(renderRow(125)).not.toEqual(renderRow(250))
   })
 
   it('is near black with a covered lens at the maximum bias', () => {
-    expect(measureGrey(createState({ isLensCovered: true, exposureBiasEv: 2 })).mean).toBeLessThan(
-      5
-    )
+    expect(
+      measureGrayLevels(createState({ isLensCovered: true, exposureBiasEv: 2 })).mean
+    ).toBeLessThan(5)
   })
 
   it('brightens a backlit subject when it is tapped', () => {
     const getSubjectLevel = (state: OpticsState) =>
-      greyRenderer.renderImage(state, FOCUS_SETTLE_MS).data[
+      grayRenderer.renderImage(state, FOCUS_DURATION_MS).data[
         4 * (Math.round(subjectPoint.y * 512) * 384 + Math.round(subjectPoint.x * 384))
       ]
     const state = createState({ backlightEv: 3 })
     expect(getSubjectLevel(state)).toBeLessThan(50)
-    expect(measureGrey(state).mean).toBeGreaterThan(GREY_LEVEL)
+    expect(measureGrayLevels(state).mean).toBeGreaterThan(GRAY_LEVEL)
     expect(getSubjectLevel(applyFocusPoint(TEST_SCENE, state, subjectPoint, 0))).toBeGreaterThan(90)
   })
 })
@@ -70,11 +79,11 @@ describe('focus', () => {
     expect(measureBlurSigma(createState({ defocusSigmaPx }), 0) / defocusSigmaPx).toBeCloseTo(1, 1)
   })
 
-  it('settles within FOCUS_SETTLE_MS of a tap on the subject', () => {
+  it('converges within FOCUS_DURATION_MS of a tap on the subject', () => {
     const state = applyFocusPoint(TEST_SCENE, defocusedState, subjectPoint, 1000)
     expect(measureBlurSigma(state, 1000)).toBeCloseTo(3, 0)
-    expect(measureBlurSigma(state, 1000 + FOCUS_SETTLE_MS / 2)).toBeCloseTo(1.5, 0)
-    expect(measureBlurSigma(state, 1000 + FOCUS_SETTLE_MS)).toBeCloseTo(0, 0)
+    expect(measureBlurSigma(state, 1000 + FOCUS_DURATION_MS / 2)).toBeCloseTo(1.5, 0)
+    expect(measureBlurSigma(state, 1000 + FOCUS_DURATION_MS)).toBeCloseTo(0, 0)
   })
 
   it('stays sharp during a second tap on the subject', () => {
@@ -101,8 +110,8 @@ describe('focus', () => {
   })
 })
 
-function measureGrey(state: OpticsState) {
-  const levels = greyRenderer.renderImage(state, 0).data.filter((_, offset) => offset % 4 === 1)
+function measureGrayLevels(state: OpticsState) {
+  const levels = grayRenderer.renderImage(state, 0).data.filter((_, offset) => offset % 4 === 1)
   let sum = 0
   let squareSum = 0
   for (const level of levels) {

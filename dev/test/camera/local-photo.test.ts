@@ -1,6 +1,6 @@
 import { decodeSrgb } from '@smidge/core/math'
 import { describe, expect, it } from 'vitest'
-import { applyFocusPoint, FOCUS_SETTLE_MS } from '../../camera/optics/lens-response'
+import { applyFocusPoint, FOCUS_DURATION_MS } from '../../camera/optics/lens-response'
 import { createPhotoScene } from '../../camera/optics/scenes'
 import { createState, createTestRenderer, TEST_SCENE } from './optics-fixtures'
 
@@ -12,7 +12,7 @@ const SCENE = createPhotoScene(TEST_SCENE.photoSize, SUBJECT_BOX)
 /** The green levels of 16 pixels to the right of `samplePoint`, after a tap at `tapPoint`. */
 function readLevels(renderer, state, tapPoint, samplePoint) {
   const tappedState = applyFocusPoint(renderer.scene, state, tapPoint, 0)
-  const { data, width, height } = renderer.renderImage(tappedState, FOCUS_SETTLE_MS)
+  const { data, width, height } = renderer.renderImage(tappedState, FOCUS_DURATION_MS)
   const firstIndex = Math.round(samplePoint.y * height) * width + Math.round(samplePoint.x * width)
   return Array.from({ length: 16 }, (_, offset) => data[4 * (firstIndex + offset) + 1])
 }

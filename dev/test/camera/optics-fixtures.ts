@@ -7,7 +7,7 @@ import type { Scene } from '../../camera/optics/scenes'
 const PHOTO_EDGE_PX = 1024
 const MARKER_BOX = { x: 400 / 1024, y: 400 / 1024, width: 16 / 1024, height: 16 / 1024 }
 
-/** One photo pixel covers one frame pixel. The subject is above and to the left of the centre. */
+/** One photo pixel covers one frame pixel. The subject is above and to the left of the center. */
 export const TEST_SCENE: Scene = {
   photoSize: { width: PHOTO_EDGE_PX, height: PHOTO_EDGE_PX },
   viewCenter: { x: 0.5, y: 0.5 },

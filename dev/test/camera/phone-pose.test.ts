@@ -31,7 +31,7 @@ describe('framing', () => {
     expect(varianceX + varianceY).toBeLessThan(4)
   })
 
-  it('magnifies about the centre by zoomFactor over distanceFactor', () => {
+  it('magnifies about the center by zoomFactor over distanceFactor', () => {
     const { x } = locateMarker({ zoomFactor: 3, distanceFactor: 2 })
     expect(x - 0.5).toBeCloseTo(1.5 * (locateMarker({}).x - 0.5), 2)
   })

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import { createStore } from 'zustand/vanilla'
-import { FOCUS_SETTLE_MS } from '../../camera/optics/lens-response'
+import { FOCUS_DURATION_MS } from '../../camera/optics/lens-response'
 import { NEUTRAL_OPTICS_STATE, type OpticsState } from '../../camera/optics/optics-state'
 import { startPreviewFeed } from '../../camera/preview-feed'
 
@@ -33,13 +33,13 @@ it('coalesces changes during a render, then idles', async () => {
   expect(frames.map((frame) => frame.zoomFactor)).toEqual([1, 4])
 })
 
-it('renders until one frame after focus has settled', async () => {
+it('renders until one frame after FOCUS_DURATION_MS', async () => {
   const { store, frames } = startFeed()
   const startTimeMs = performance.now()
   store.setState({ subjectLock: { startWeight: 0, targetWeight: 1, startTimeMs } })
   await vi.advanceTimersByTimeAsync(5000)
   expect(frames.length).toBeGreaterThan(5)
-  expect(frames.filter((frame) => frame.timeMs >= startTimeMs + FOCUS_SETTLE_MS)).toHaveLength(1)
+  expect(frames.filter((frame) => frame.timeMs >= startTimeMs + FOCUS_DURATION_MS)).toHaveLength(1)
 })
 
 it('delivers no frame after the signal aborts', async () => {

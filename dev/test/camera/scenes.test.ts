@@ -39,7 +39,7 @@ it.each([
   expect([view.xAxis.x, view.yAxis.y]).toEqual([expect.closeTo(width), expect.closeTo(height)])
 })
 
-it('createPhotoScene moves a sideways 4:3 region towards subjectBox, up to the edge', () => {
+it('createPhotoScene moves a sideways 4:3 region toward subjectBox, up to the edge', () => {
   const subjectBox = { x: 0.7, y: 0.2, width: 0.25, height: 0.6 }
   const scene = createPhotoScene({ width: 1800, height: 900 }, subjectBox, true)
   const view = getViewTransform(scene, { ...NEUTRAL_OPTICS_STATE, rotationDegrees: 90 }, 0, 'frame')

@@ -29,7 +29,7 @@ export const storeBilling: Billing = {
       return await purchaseProduct(productId)
     } catch (error) {
       const { code } = error as { code?: ErrorCode }
-      if (isUserCancelledError(error)) return { status: 'cancelled' }
+      if (isUserCancelledError(error)) return { status: 'canceled' }
       if (PENDING_ERROR_CODES.includes(code)) return { status: 'pending' }
       const purchase = code === ErrorCode.AlreadyOwned ? await findActivePurchase() : null
       if (!purchase) throw error
@@ -82,7 +82,7 @@ async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
     : { status: 'pending' }
 }
 
-/** Google Play has no subscription groups, so an account can hold both tiers. The higher wins. */
+/** Returns the highest tier: Google Play has no subscription groups, so an account can hold both. */
 async function findActivePurchase(): Promise<StorePurchase | null> {
   await ensureConnection()
   const purchases = (await getAvailablePurchases()).flatMap((item) => convertPurchase(item) ?? [])

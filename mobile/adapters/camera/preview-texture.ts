@@ -94,7 +94,7 @@ function destroyUnusedTextures({ glView, viewTag }: PreviewTextureRequest): void
   }
 }
 
-/** Time during which GL is suspended does not count towards the timeout. */
+/** Time during which GL is suspended does not count toward the timeout. */
 async function pollUntil<Value>(
   readValue: () => Value | undefined,
   name: string,

@@ -24,7 +24,7 @@ interface FieldMutation {
   submitField(): void
 }
 
-/** Validates one text field and sends its value. The field shows either step's error. */
+/** Validates one text field and sends its value. The field shows a validation or a request error. */
 export function useFieldMutation(options: FieldMutationOptions): FieldMutation {
   const [inputText, setInputText] = useState(options.initialText ?? '')
   const [validationText, setValidationText] = useState<string>()

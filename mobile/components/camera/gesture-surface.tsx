@@ -35,7 +35,7 @@ export function GestureSurface(): ReactNode {
 
 /** The handlers write to the controller's store, which reaches the device without a React render. */
 function createCameraGesture(controller: CameraController): ComposedGesture {
-  // The first finger of a pinch often starts a drag, so the two run together and the pinch wins.
+  // The first finger of a pinch often starts a drag, so `hasPinchStarted` suppresses the drag.
   const touchState = { hasPinchStarted: false }
   const pinch = Gesture.Pinch()
     .runOnJS(true)

@@ -1,8 +1,8 @@
 import { clampNumber } from '@smidge/core/math'
 
-export const STRIP_PADDING = 10
-const MIN_ITEM_WIDTH = 64
-const NAME_GAP = 2
+export const STRIP_PADDING_PX = 10
+const MIN_ITEM_WIDTH_PX = 64
+const NAME_GAP_PX = 2
 const LAST_ITEM_FRACTION = { minimum: 0.35, maximum: 0.7 }
 const OVERSCAN_ITEM_COUNT = 2
 /** How much of the neighbor stays visible beside a revealed item, to show that there are more. */
@@ -17,19 +17,19 @@ export interface StripLayout {
 /** Items fit `nameWidth`, and the last visible one is cut off, to show that the strip scrolls. */
 export function createStripLayout(viewportWidth: number, nameWidth: number): StripLayout {
   const { minimum, maximum } = LAST_ITEM_FRACTION
-  const availableWidth = viewportWidth - STRIP_PADDING
-  const maxItemCount = availableWidth / Math.max(MIN_ITEM_WIDTH, nameWidth + NAME_GAP)
+  const availableWidth = viewportWidth - STRIP_PADDING_PX
+  const maxItemCount = availableWidth / Math.max(MIN_ITEM_WIDTH_PX, nameWidth + NAME_GAP_PX)
   const itemCount = Math.min(maxItemCount, Math.floor(maxItemCount - minimum) + maximum)
   return { viewportWidth, itemWidth: Math.round(availableWidth / itemCount) }
 }
 
 export function getItemOffset({ itemWidth }: StripLayout, index: number): number {
-  return STRIP_PADDING + index * itemWidth
+  return STRIP_PADDING_PX + index * itemWidth
 }
 
 /** The first item of which at least half is visible. */
 export function getFirstVisibleIndex({ itemWidth }: StripLayout, scrollOffset: number): number {
-  return Math.max(0, Math.round((scrollOffset - STRIP_PADDING) / itemWidth))
+  return Math.max(0, Math.round((scrollOffset - STRIP_PADDING_PX) / itemWidth))
 }
 
 /**

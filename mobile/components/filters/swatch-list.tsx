@@ -5,13 +5,13 @@ import { useStore } from 'zustand'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import type { StripItem } from '@/lib/filters/strip-items'
 import { createInteractionTracker } from './interaction-tracker'
-import { getItemOffset, listNearbyItems, STRIP_PADDING, type StripLayout } from './strip-layout'
+import { getItemOffset, listNearbyItems, STRIP_PADDING_PX, type StripLayout } from './strip-layout'
 import { StickySwatch, Swatch } from './swatch'
 import { useStripFocus } from './use-strip-focus'
 import { useStripScroll } from './use-strip-scroll'
 import { useSwatchStore } from './use-swatch-store'
 
-const CONTENT_STYLE = { paddingHorizontal: STRIP_PADDING }
+const CONTENT_STYLE = { paddingHorizontal: STRIP_PADDING_PX }
 
 interface SwatchListProps {
   layout: StripLayout

@@ -21,7 +21,7 @@ export function getSwipeDirection(
 ): number {
   'worklet'
   const projectedPx = translationPx + velocityPxPerS * SWIPE_PROJECTION_SECONDS
-  // A flick back towards the start cancels the swipe and does not reverse it.
+  // A flick back toward the start cancels the swipe and does not reverse it.
   const direction = Math.sign(translationPx)
   return projectedPx * direction > thresholdPx ? direction : 0
 }

@@ -32,7 +32,7 @@ export function StepActions({ step }: { step: PermissionName }): ReactNode {
   )
 }
 
-/** The system does not prompt twice, so there is nothing to skip. */
+/** Replaces the skip button, because the system does not prompt again for a decided `status`. */
 function DecidedStatus({ status }: { status: 'granted' | 'denied' }): ReactNode {
   const { text, ...iconProps } = APPEARANCE_BY_STATUS[status]
   return (

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text'
 import type { SupportDraft } from '@/lib/support/support-state'
 import { TEXT_BY_REJECTION_REASON } from '@/lib/support/support-texts'
 
-/** The one thing to know before writing: a rejection, no connection, or where the reply goes. */
+/** Shows the first that applies: `rejectionReason`, the offline state or the reply address. */
 export function FormNotice({ rejectionReason }: Pick<SupportDraft, 'rejectionReason'>): ReactNode {
   const { updateDraft } = useRuntime().supportController
   const accountEmail = useAccountEmail()

@@ -10,7 +10,7 @@ interface EmptyStateProps {
   description: string
   /** 1 when the state fills a screen that has no other heading. */
   headingLevel?: 1 | 2
-  /** The buttons that offer the next step. */
+  /** The buttons that offer the next action. */
   children?: ReactNode
   /** Full-width buttons at the bottom. They scroll too, so that they never hide large text. */
   footer?: ReactNode

@@ -14,7 +14,7 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>
 }
 
-/** A labelled input with its error beneath it. `className` styles the input. */
+/** A labeled input with its error beneath it. `className` styles the input. */
 export function TextField({
   label,
   labelAccessory,

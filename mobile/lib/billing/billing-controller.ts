@@ -50,7 +50,7 @@ export async function loadBillingController(
     planStore,
     async purchasePlan(productId) {
       const result = await services.billing.purchase(productId)
-      if (result.status !== 'cancelled') {
+      if (result.status !== 'canceled') {
         entitlementCache.updatePurchaseData({
           pendingProductId: result.status === 'pending' ? productId : null,
         })

@@ -22,8 +22,8 @@ export interface SaveJob extends PendingSave, Pick<CameraStill, 'renderLivePair'
 }
 
 /**
- * Turns a pending save into a photo, and never rejects. Every step can be repeated, and the pending
- * files are deleted last, so a kill at any point leaves the save to the next launch.
+ * Turns a pending save into a photo, and never rejects. Every operation is idempotent, and the
+ * pending files are deleted last, so a kill at any point leaves the save to the next launch.
  */
 export async function finishSave(context: PhotoContext, job: SaveJob): Promise<SaveOutcome> {
   const { photoFileStore } = context.services

@@ -99,7 +99,7 @@ export function createPhotoList(
   lockStateMonitor.subscribe(({ isLocked }) => {
     if (isLocked !== (visibility.lockedAtMs !== null)) resetList()
   })
-  // The next launch from the Lock Screen may be another person's.
+  // Resets a locked list, because the next launch from the Lock Screen may be another user's.
   foregroundMonitor.subscribe(({ isForeground }) => {
     if (!isForeground && visibility.lockedAtMs !== null) resetList()
   })

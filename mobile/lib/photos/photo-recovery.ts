@@ -28,7 +28,7 @@ export async function recoverPhotos(repository: PhotoRepository): Promise<void> 
     await insertRecoveredPhotos(database, originals.filter(hasNoPendingSave))
   }
 
-  // A step that fails hides no other photo, and the next launch repeats it.
+  // A failed operation affects no other photo, and the next launch repeats it.
   function reportFailure(error: unknown): void {
     reportWriteFailure(fileStore, 'Recovering a draft or a deletion', error)
   }

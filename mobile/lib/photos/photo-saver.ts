@@ -60,9 +60,9 @@ export function createPhotoSaver(context: PhotoContext, onSaveEnd: () => void): 
     return trackedAttempt
   }
 
-  /** Resolves to null if `step` rejects, so that the save continues with the other steps' files. */
-  function catchFailure<Result>(name: string, step: Promise<Result>): Promise<Result | null> {
-    return step.catch((error: unknown) => {
+  /** Resolves to null if `operation` rejects, so that the save continues with its other files. */
+  function catchFailure<Result>(name: string, operation: Promise<Result>): Promise<Result | null> {
+    return operation.catch((error: unknown) => {
       reportWriteFailure(fileStore, name, error)
       return null
     })

@@ -72,7 +72,7 @@ export function createPhotoStorage(dependencies: PhotoDependencies): PhotoStorag
     void copier.copyPendingPhotos()
     void watchLibraryOffer(dependencies, uncopiedPhotos)
   })
-  // The user frees space in another app, or by deleting photos here.
+  // Free space may have increased in the background, so deferred saves are retried.
   services.foregroundMonitor.subscribe(({ isForeground }) => {
     if (isForeground) void saver.resumeSaves()
   })
@@ -93,7 +93,7 @@ export function createPhotoStorage(dependencies: PhotoDependencies): PhotoStorag
     async deletePhotos(ids) {
       const visibleIds = photoList.filterVisibleIds(ids)
       if (visibleIds.length === 0 || !(await deletePhotos(context, visibleIds))) return false
-      // The offer states a number of photos.
+      // The deletion invalidates the photo count in the offer's text.
       toastStore.dismissToastByTag(LIBRARY_OFFER_TOAST_TAG)
       void saver.resumeSaves()
       return true

@@ -29,7 +29,7 @@ export async function writeDraft(
   return record
 }
 
-/** One statement completes the record and queues its library copy, so a kill cannot part them. */
+/** One statement completes the record and queues its library copy, so the two are atomic. */
 export async function writeCompletePhoto(
   { database, fileStore }: PhotoRepository,
   metadata: PhotoMetadata,

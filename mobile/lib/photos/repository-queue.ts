@@ -5,7 +5,7 @@ import type { PhotoFileStore } from '@/lib/services/photos'
 import { recoverPhotos } from './photo-recovery'
 import type { PhotoRepository } from './photo-writes'
 
-/** Runs `task` alone, so that a write and the matching change of the photo list are one step. */
+/** Runs `task` exclusively, so that a write and the matching change of the photo list are atomic. */
 export type RunWithRepository = <Result>(
   task: (repository: PhotoRepository) => Promise<Result>
 ) => Promise<Result>

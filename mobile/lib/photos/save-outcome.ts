@@ -29,7 +29,7 @@ export function isPhotoSaved(outcome: SaveOutcome): boolean {
   return outcome.startsWith('saved')
 }
 
-/** The message for a photo that the user has just taken, or null if all went well. */
+/** The message for a photo that the user has just taken, or null after a complete save. */
 export function describeCapture(outcome: SaveOutcome, fileStore: PhotoFileStore): Toast | null {
   const toast = describeWorstOutcome([outcome], () => 'That photo', fileStore)
   if (toast?.tone !== 'error' || outcome === 'deferred') return toast

@@ -18,7 +18,7 @@ export interface StorePurchase extends VerifyReceiptRequest {
 export type PurchaseResult =
   | { status: 'purchased'; purchase: StorePurchase }
   /** `scheduled` is a plan change that starts at renewal. `pending` awaits approval or payment. */
-  | { status: 'scheduled' | 'pending' | 'cancelled' }
+  | { status: 'scheduled' | 'pending' | 'canceled' }
 
 export type RestoreResult =
   { status: 'restored'; purchase: StorePurchase } | { status: 'not_found' }

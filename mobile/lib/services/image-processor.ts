@@ -1,7 +1,7 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
 
-/** The steps apply in the order of the fields, after the file's EXIF orientation. */
+/** The operations apply in the order of the fields, after the file's EXIF orientation. */
 export interface ImageEdit {
   /** In whole pixels. */
   cropRect: PixelSize & { x: number; y: number }

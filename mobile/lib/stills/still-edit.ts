@@ -1,5 +1,9 @@
 import type { CaptureMode } from '@smidge/core/camera/camera-state'
-import { getFrameSize, type CameraGeometry } from '@smidge/core/camera/coordinate-spaces'
+import {
+  getFrameSize,
+  rotateSize,
+  type CameraGeometry,
+} from '@smidge/core/camera/coordinate-spaces'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { imageDimensionsFromData } from 'image-dimensions'
 import { shallow } from 'zustand/shallow'
@@ -26,7 +30,7 @@ export function readImageSize(jpegBytes: Uint8Array): PixelSize | null {
 
 /** EXIF orientations from 5 to 8 include a quarter turn. */
 export function orientSize(storedSize: PixelSize, exifOrientation: number): PixelSize {
-  return rotateSize(storedSize, exifOrientation >= 5 ? 90 : 0)
+  return rotateSize(storedSize, { rotationDegrees: exifOrientation >= 5 ? 90 : 0 })
 }
 
 /** Returns the edit that takes a still to frame space. Without `framing` it changes nothing. */
@@ -39,7 +43,9 @@ export function getStillEdit(stillSize: PixelSize, framing: StillFraming | null)
   // Frame space mirrors before it rotates and `ImageEdit` mirrors last, which negates the angle.
   const uprightDegrees = isMirrored ? 360 - framing.rotationDegrees : framing.rotationDegrees
   const rotationDegrees = (framing.stillRotationDegrees + uprightDegrees) % 360
-  const cropSize = rotateSize(getFrameSize(getStillGeometry(stillSize, framing)), rotationDegrees)
+  const cropSize = rotateSize(getFrameSize(getStillGeometry(stillSize, framing)), {
+    rotationDegrees,
+  })
   const x = Math.floor((stillSize.width - cropSize.width) / 2)
   const y = Math.floor((stillSize.height - cropSize.height) / 2)
   const scale = getReduction(stillSize, MAX_SENSOR_LONG_EDGE_PX[framing.captureMode])
@@ -49,7 +55,12 @@ export function getStillEdit(stillSize: PixelSize, framing: StillFraming | null)
 
 export function getStillGeometry(stillSize: PixelSize, framing: StillFraming): CameraGeometry {
   const { lens, aspect, rotationDegrees, stillRotationDegrees } = framing
-  return { lens, aspect, rotationDegrees, sensorSize: rotateSize(stillSize, stillRotationDegrees) }
+  return {
+    lens,
+    aspect,
+    rotationDegrees,
+    sensorSize: rotateSize(stillSize, { rotationDegrees: stillRotationDegrees }),
+  }
 }
 
 export function isIdentityEdit(edit: ImageEdit, stillSize: PixelSize): boolean {
@@ -59,10 +70,6 @@ export function isIdentityEdit(edit: ImageEdit, stillSize: PixelSize): boolean {
 /** Reduces `size` to `maxLongEdgePx`, but never enlarges it. */
 export function limitSize(size: PixelSize, maxLongEdgePx: number): PixelSize {
   return scaleSize(size, getReduction(size, maxLongEdgePx))
-}
-
-function rotateSize({ width, height }: PixelSize, rotationDegrees: number): PixelSize {
-  return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width }
 }
 
 function getReduction({ width, height }: PixelSize, maxLongEdgePx: number): number {

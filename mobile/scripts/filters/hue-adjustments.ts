@@ -70,7 +70,7 @@ export function adjustHues(
     lightness *= lightnessFactor ** (weight * chromaWeight)
   }
 
-  // A boost tapers off towards the gamut's edge, where it would clip detail.
+  // A boost tapers off toward the gamut's edge, where it would clip detail.
   if (totalChromaFactor > 1) totalChromaFactor **= 1 - hsv(inputColor).s ** 1.5
   // Scaling lightness and chroma together keeps a color inside the gamut.
   const densityFactor = 1 - density * Math.tanh((c / DENSITY_CHROMA) ** 2)

@@ -126,7 +126,7 @@ it.each(ASPECT_RATIOS)('frames a %s movie like its still, with even dimensions',
       const { width, height, transform } = getMovieFraming(BUFFER_SIZE, geometry)
       const [a, b, c, d, e, f] = transform
       const sensorPoint = transformPoint(getFrameToSensorTransform(geometry), framePoint)
-      // With y upwards, the landscape buffer is the transpose of sensor space.
+      // With y upward, the landscape buffer is the transpose of sensor space.
       const bufferPoint = { x: sensorPoint.y, y: sensorPoint.x }
 
       expect(transformPoint({ a, b, c, d, e, f }, bufferPoint)).toEqual({

@@ -122,11 +122,11 @@ describe('purchasePlan', () => {
     expect((await launchApp(device)).getPlan().tier).toBe('free')
   })
 
-  it('grants nothing for a cancelled or a failed payment', async () => {
+  it('grants nothing for a canceled or a failed payment', async () => {
     const app = await launchApp()
     app.showPurchaseSheet.mockResolvedValueOnce('cancel').mockResolvedValueOnce('fail')
 
-    expect(await app.purchasePlan(PREMIUM_ID)).toBe('cancelled')
+    expect(await app.purchasePlan(PREMIUM_ID)).toBe('canceled')
     await expect(app.purchasePlan(PREMIUM_ID)).rejects.toThrow('declined')
     expect(app.getPlan().tier).toBe('free')
   })

@@ -68,7 +68,7 @@ describe('storeBilling on the App Store', () => {
   })
 
   it.each([
-    ['user-cancelled', 'cancelled'],
+    ['user-cancelled', 'canceled'],
     ['deferred-payment', 'pending'],
   ])('maps the error %s to the status %s', async (code, status) => {
     iap.requestPurchase.mockRejectedValue({ code })
@@ -177,7 +177,7 @@ describe('storeBilling on Google Play', () => {
 
   it('takes a cancellation or a failure from the error event', async () => {
     emitOnRequest(iap.purchaseErrorListener, { code: 'user-cancelled' })
-    expect(await storeBilling.purchase(ELITE_ID)).toEqual({ status: 'cancelled' })
+    expect(await storeBilling.purchase(ELITE_ID)).toEqual({ status: 'canceled' })
 
     emitOnRequest(iap.purchaseErrorListener, { code: 'service-error' })
     await expect(storeBilling.purchase(ELITE_ID)).rejects.toEqual({ code: 'service-error' })

@@ -116,7 +116,7 @@ describe('drag and pinch', () => {
     expect(getState().exposureBiasEv).toBe(1.5)
   })
 
-  it('brightens on a drag towards the left edge when the right edge points down', () => {
+  it('brightens on a drag toward the left edge when the right edge points down', () => {
     const { controller, setGravity, getState } = createCameraFixture()
     setGravity({ x: 1, y: 0, z: 0 })
     applyDrag(controller, { changeX: -100, changeY: 20 })

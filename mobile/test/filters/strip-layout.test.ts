@@ -6,7 +6,7 @@ import {
   getItemOffset,
   getRevealOffset,
   listNearbyItems,
-  STRIP_PADDING,
+  STRIP_PADDING_PX,
 } from '@/components/filters/strip-layout'
 
 const INDEXES = Array.from({ length: 143 }, (_, index) => index)
@@ -19,7 +19,7 @@ describe('strip layout', () => {
   it.each([320, 360, 390, 412, 440])('fits the name and cuts off an item at width %i', (width) => {
     for (const nameWidth of [62, 93, 124]) {
       const { itemWidth } = createStripLayout(width, nameWidth)
-      const lastItemFraction = ((width - STRIP_PADDING) / itemWidth) % 1
+      const lastItemFraction = ((width - STRIP_PADDING_PX) / itemWidth) % 1
       expect(itemWidth).toBeGreaterThan(nameWidth)
       expect(lastItemFraction).toBeGreaterThan(0.3)
       expect(lastItemFraction).toBeLessThan(0.75)

@@ -7,7 +7,7 @@ const native = vi.hoisted(() => ({
   getFilename: vi.fn(),
   deleteAssets: vi.fn(),
   queryAssets: vi.fn(),
-  editSteps: [],
+  editOperations: [],
   /** Native objects and cache files that have not been released or deleted. */
   resourceCount: 0,
 }))
@@ -45,16 +45,16 @@ vi.mock('expo-image-manipulator', () => {
     return { ...members, release: () => native.resourceCount-- }
   }
   const saveAsync = async () => ({ uri: `${native.resourceCount++}.jpg` })
-  const steps = ['crop', 'resize', 'rotate', 'flip'].map((name) => [
+  const operations = ['crop', 'resize', 'rotate', 'flip'].map((name) => [
     name,
-    (value) => native.editSteps.push({ [name]: value }),
+    (value) => native.editOperations.push({ [name]: value }),
   ])
   const renderAsync = async () => createSharedObject({ saveAsync })
-  const manipulate = () => createSharedObject({ ...Object.fromEntries(steps), renderAsync })
-  return { ImageManipulator: { manipulate } }
+  const createContext = () => createSharedObject({ ...Object.fromEntries(operations), renderAsync })
+  return { ImageManipulator: { manipulate: createContext } }
 })
 
-beforeEach(() => void (native.editSteps.length = 0))
+beforeEach(() => void (native.editOperations.length = 0))
 
 describe('systemPhotoLibrary', () => {
   it.each(['Asset not found: ph://3072', 'Filename not found. The asset may have been deleted.'])(
@@ -94,7 +94,7 @@ describe('systemPhotoLibrary', () => {
 })
 
 describe('nativeImageProcessor', () => {
-  it('applies the steps of an edit in order, and leaves no file or native object', async () => {
+  it('applies the operations of an edit in order, and leaves no file or native object', async () => {
     const image = await nativeImageProcessor.decodeImage('still.jpg', {
       cropRect: { x: 0, y: 50, width: 300, height: 300 },
       scaledSize: { width: 150, height: 150 },
@@ -106,7 +106,7 @@ describe('nativeImageProcessor', () => {
     thumbnail.release()
     image.release()
 
-    expect(native.editSteps).toEqual([
+    expect(native.editOperations).toEqual([
       { crop: { originX: 0, originY: 50, width: 300, height: 300 } },
       { resize: { width: 150, height: 150 } },
       { rotate: 90 },

@@ -39,13 +39,13 @@ function createSensorImage() {
 
 async function decodeWithSharp(jpegBytes, { cropRect, scaledSize, rotationDegrees, isMirrored }) {
   let pngBytes = jpegBytes
-  for (const applyStep of [
+  for (const applyOperation of [
     (image) => image.autoOrient(),
     (image) => image.extract({ ...cropRect, left: cropRect.x, top: cropRect.y }).resize(scaledSize),
     (image) => image.rotate(rotationDegrees),
     (image) => image.flop(isMirrored),
   ]) {
-    pngBytes = await applyStep(sharp(pngBytes)).png().toBuffer()
+    pngBytes = await applyOperation(sharp(pngBytes)).png().toBuffer()
   }
   return pngBytes
 }

@@ -9,12 +9,12 @@ import type { RgbaImage } from '@smidge/core/geometry/types'
 import { createBoxMask, cutMaskGaps, type Mask } from './foreground-masks'
 import type { Lighting } from './relight-image'
 
-/** Automatic exposure is right more often than it is wrong by any given amount. */
-const RIGHT_EXPOSURE_PROBABILITY = 0.42
+/** The fraction of samples whose exposure error is near 0, as it usually is under auto exposure. */
+const CORRECT_EXPOSURE_PROBABILITY = 0.42
 /** In the other backlit samples the user has begun or finished the correction. */
 const METERED_ON_BACKGROUND_PROBABILITY = 0.68
-/** One pixel in this many keeps half of its light, like the glints in black fur. */
-const GLINT_INTERVAL = 29
+/** One pixel in this many keeps half of its light, as the specular highlights of black fur do. */
+const HIGHLIGHT_INTERVAL_PX = 29
 
 /** Returns a uniform random number in [minimum, maximum). */
 export type DrawNumber = (minimum: number, maximum: number) => number
@@ -29,7 +29,7 @@ export interface SourceView {
   shadeMask: Mask
 }
 
-/** The lighting is rightly exposed at a gain of 0, so the camera's gain is the error. */
+/** The lighting is correctly exposed at a gain of 0, so the camera's gain is the error. */
 export type LabeledLighting = Lighting & { errorEv: number }
 
 interface LightingScenario {
@@ -107,7 +107,9 @@ export const LIGHTING_SCENARIOS: Record<string, LightingScenario> = {
   blackFur: {
     getSampleCount: ({ subject }) => (subject && isAnimalLabel(subject.label) ? 20 : 0),
     drawLighting: ({ outlineMask }, drawNumber) => ({
-      mask: outlineMask?.map((value, index) => (index % GLINT_INTERVAL === 0 ? value / 2 : value)),
+      mask: outlineMask?.map((value, index) =>
+        index % HIGHLIGHT_INTERVAL_PX === 0 ? value / 2 : value
+      ),
       foreground: { saturation: 0.15, anchor: [0.5, 2 ** drawNumber(-7.2, -4.5)] },
       background: {
         saturation: drawNumber(0.2, 1),
@@ -169,10 +171,12 @@ function isCloseUp(sceneType: SceneType): boolean {
 }
 
 function drawErrorEv(drawNumber: DrawNumber): number {
-  return drawNumber(0, 1) < RIGHT_EXPOSURE_PROBABILITY ? drawNumber(-0.3, 0.3) : drawNumber(-3.8, 3)
+  return drawNumber(0, 1) < CORRECT_EXPOSURE_PROBABILITY
+    ? drawNumber(-0.3, 0.3)
+    : drawNumber(-3.8, 3)
 }
 
-/** The right exposure gives up `backgroundWeight` of the contrast for the background. */
+/** At the target exposure the foreground is underexposed by `backgroundWeight` × the contrast. */
 function drawBacklight(
   mask: Mask,
   backgroundWeight: number,

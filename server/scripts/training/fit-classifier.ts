@@ -81,8 +81,9 @@ function fitScaler(
   const deviations = meanSquares.map((meanSquare, index) =>
     Math.sqrt(Math.max(0, meanSquare - means[index] ** 2))
   )
-  const floor = (DEVIATION_FLOOR * deviations.reduce((sum, value) => sum + value, 0)) / means.length
-  return { means, scales: deviations.map((deviation) => groupScale / (deviation + floor)) }
+  const deviationFloor =
+    (DEVIATION_FLOOR * deviations.reduce((sum, value) => sum + value, 0)) / means.length
+  return { means, scales: deviations.map((deviation) => groupScale / (deviation + deviationFloor)) }
 }
 
 function createRow(

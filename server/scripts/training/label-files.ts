@@ -25,7 +25,7 @@ export async function readHeadLabels(): Promise<HeadLabel[]> {
   })
 }
 
-/** The files are model-labelled, and no field in them is quoted. */
+/** The files are model-labeled, and no field in them is quoted. */
 async function readLabelRows(fileName: string): Promise<string[][]> {
   const [, ...rows] = (await readFile(new URL(fileName, import.meta.url), 'utf8'))
     .trim()

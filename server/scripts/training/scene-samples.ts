@@ -52,7 +52,7 @@ async function createComposites(
   const loadSource = (source: string, seed: string): Promise<RgbaImage> => {
     const matches =
       source === 'self' ? [entry] : foldEntries.filter(({ label }) => label === source)
-    if (matches.length === 0) throw new Error(`Every fold needs a photo labelled "${source}"`)
+    if (matches.length === 0) throw new Error(`Every fold needs a photo labeled "${source}"`)
     const { file } = matches[Math.floor(getRandomNumber(`${seed}:source`, 0, matches.length))]
     return loadPhoto(path.join(datasetDirectory, file))
   }

@@ -1,4 +1,5 @@
 import {
+  isWideSceneType,
   isPetLabel,
   type SceneAnalysis,
   type SceneType,
@@ -10,7 +11,7 @@ import type { VisionModels } from './models/vision-models'
 import { extractFrameFeatures } from './scene/frame-features'
 import { detectHorizon } from './scene/horizon'
 import { analyzeSubject } from './subject/analyze-subject'
-import { EMPTY_SUBJECT_ANALYSIS, isView } from './subject/subject-analysis'
+import { EMPTY_SUBJECT_ANALYSIS } from './subject/subject-analysis'
 
 const MIN_UNRECOGNIZABLE_PROBABILITY = 0.7
 
@@ -31,12 +32,12 @@ export async function analyzeScene(models: VisionModels, frame: RgbaImage): Prom
     sceneConfidence: sceneProbabilities[topClass],
     sceneryScore: landscape / (landscape + night + food + document + other),
     ...subjectAnalysis,
-    horizon: isView(sceneType) ? detectHorizon(features.image) : null,
+    horizon: isWideSceneType(sceneType) ? detectHorizon(features.image) : null,
   }
 }
 
 /** An animal's label also uses a crop of it, so it outranks the whole frame's `sceneType`. */
 function reviseSceneType(sceneType: SceneType, subject: Subject | null): SceneType {
   if (subject && isPetLabel(subject.label)) return 'pet'
-  return subject?.label === 'animal' && !isView(sceneType) ? 'other' : sceneType
+  return subject?.label === 'animal' && !isWideSceneType(sceneType) ? 'other' : sceneType
 }

@@ -28,7 +28,7 @@ export async function startHttpServer(
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
-      // close() alone leaves open the keep-alive connections that become idle afterwards.
+      // close() alone leaves open the keep-alive connections that become idle afterward.
       const sweepTimer = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS)
       const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS)
       await once(server.close(), 'close')

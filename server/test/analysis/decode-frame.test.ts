@@ -62,7 +62,7 @@ describe('decodeFrame', () => {
     expect(getMeanDifference(image, await decodeFrame(plainJpeg))).toBeLessThan(8)
   })
 
-  it('decodes a single-channel JPEG to the pixels of a three-channel grey one', async () => {
+  it('decodes a single-channel JPEG to the pixels of a three-channel gray one', async () => {
     const singleChannelJpeg = await sharp(plainJpeg).toColourspace('b-w').toBuffer()
     expect((await sharp(singleChannelJpeg).metadata()).channels).toBe(1)
     const expectedImage = await decodeFrame(await sharp(plainJpeg).greyscale().toBuffer())

@@ -11,7 +11,7 @@ import { createFramePipeline } from '../../src/analysis/frame-pipeline'
 import { encodeFrame } from '../../src/analysis/image/photo-frame'
 import { SOURCE_ANALYZER_PATHS } from '../../src/analysis/source-paths'
 import { getContainment } from '../../src/analysis/models/detection'
-import { createGreyImage, createSampleFrame, getSamplePath } from './sample-frames'
+import { createGrayImage, createSampleFrame, getSamplePath } from './sample-frames'
 
 const pipeline = await createFramePipeline(SOURCE_ANALYZER_PATHS.modelDirectory)
 afterAll(() => pipeline.close())
@@ -136,14 +136,14 @@ describe('scene analysis', () => {
     expect(office.sceneryScore).toBeLessThan(0.2)
   })
 
-  it('offers the people beside a pet as candidates', async () => {
+  it('lists the people beside a pet in candidateSubjects', async () => {
     const { candidateSubjects } = await analyzeJpeg(await createSampleFrame('pet-dog-with-people'))
     expect(candidateSubjects.map(({ label }) => label)).toContain('person')
   })
 
   it.each([
-    ['a covered lens', () => encodeFrame(createGreyImage((x, y) => (x * 7 + y * 13) % 11))],
-    ['an unevenly lit wall', () => encodeFrame(createGreyImage((x, y) => 160 + (x + y) / 12))],
+    ['a covered lens', () => encodeFrame(createGrayImage((x, y) => (x * 7 + y * 13) % 11))],
+    ['an unevenly lit wall', () => encodeFrame(createGrayImage((x, y) => 160 + (x + y) / 12))],
     ['a dog blurred by 16 px', () => createSampleFrame('pet-dog', { blurSigmaPx: 16 })],
     [
       'a portrait blurred by 30 px',
@@ -156,8 +156,8 @@ describe('scene analysis', () => {
     })
   })
 
-  it('recognizes a frame that is black but for the moon', async () => {
-    const image = createGreyImage((x, y) => (Math.hypot(x - 190, y - 220) < 40 ? 255 : 6))
+  it('recognizes a frame that is black except for the moon', async () => {
+    const image = createGrayImage((x, y) => (Math.hypot(x - 190, y - 220) < 40 ? 255 : 6))
     expect((await analyzeJpeg(await encodeFrame(image))).sceneConfidence).toBeGreaterThan(0)
   })
 

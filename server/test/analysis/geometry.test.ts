@@ -2,7 +2,7 @@ import { getIntersectionOverUnion } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
 import { detectHorizon } from '../../src/analysis/scene/horizon'
 import { locateDocument } from '../../src/analysis/subject/document'
-import { createGreyImage } from './sample-frames'
+import { createGrayImage } from './sample-frames'
 
 describe('detectHorizon', () => {
   it.each([
@@ -11,7 +11,7 @@ describe('detectHorizon', () => {
     [-9, 512, 288],
   ])('measures %d degrees in a %dx%d frame', (angleDegrees, width, height) => {
     const slope = Math.tan((angleDegrees * Math.PI) / 180)
-    const image = createGreyImage(
+    const image = createGrayImage(
       (x, y) => (y < 0.4 * height + slope * (x - width / 2) ? 200 : 90),
       { width, height }
     )
@@ -23,7 +23,7 @@ describe('detectHorizon', () => {
 
   it('returns null for a mountain ridge', () => {
     expect(
-      detectHorizon(createGreyImage((x, y) => (y < 200 + 40 * Math.sin(x / 40) ? 200 : 90)))
+      detectHorizon(createGrayImage((x, y) => (y < 200 + 40 * Math.sin(x / 40) ? 200 : 90)))
     ).toBeNull()
   })
 })
@@ -31,7 +31,7 @@ describe('detectHorizon', () => {
 describe('locateDocument', () => {
   it('bounds a printed page on a darker desk', () => {
     const isOnPage = (x: number, y: number) => x >= 96 && x < 288 && y >= 128 && y < 448
-    const image = createGreyImage((x, y) => (isOnPage(x, y) && y % 13 > 2 ? 235 : 80))
+    const image = createGrayImage((x, y) => (isOnPage(x, y) && y % 13 > 2 ? 235 : 80))
     const expectedBox = { x: 0.25, y: 0.25, width: 0.5, height: 0.625 }
     expect(getIntersectionOverUnion(locateDocument(image), expectedBox)).toBeGreaterThan(0.9)
   })

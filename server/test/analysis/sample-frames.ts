@@ -16,7 +16,7 @@ export function getSamplePath(sampleName: string) {
   return path.join(SAMPLE_DIRECTORY, `${sampleName}.jpg`)
 }
 
-/** A 3:4 centre crop, encoded as the app encodes a frame. */
+/** A 3:4 center crop, encoded as the app encodes a frame. */
 export async function createSampleFrame(sampleName: string, { gainEv = 0, blurSigmaPx = 0 } = {}) {
   const data = await sharp(getSamplePath(sampleName))
     .resize(FRAME_SIZE)
@@ -27,7 +27,7 @@ export async function createSampleFrame(sampleName: string, { gainEv = 0, blurSi
   return encodeFrame(applyGain({ data, ...FRAME_SIZE }, gainEv))
 }
 
-export function createGreyImage(getLevel: (x: number, y: number) => number, size = FRAME_SIZE) {
+export function createGrayImage(getLevel: (x: number, y: number) => number, size = FRAME_SIZE) {
   const data = new Uint8ClampedArray(4 * size.width * size.height).fill(255)
   for (let index = 0; index < size.width * size.height; index++) {
     data.fill(

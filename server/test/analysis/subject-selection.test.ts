@@ -3,7 +3,7 @@ import { getSubjectNames } from '@smidge/core/coaching/tips/subject-names'
 import { describe, expect, it } from 'vitest'
 import { analyzeSubject } from '../../src/analysis/subject/analyze-subject'
 import { selectAnimalLabel } from '../../src/analysis/subject/animals'
-import { createGreyImage } from './sample-frames'
+import { createGrayImage } from './sample-frames'
 
 const SMALL_OBJECT = {
   label: 'vase',
@@ -16,7 +16,7 @@ async function selectSubject(sceneType, sceneProbability, objectProposals = [SMA
   const sceneProbabilities = Object.fromEntries(
     SCENE_TYPES.map((type) => [type, type === sceneType ? sceneProbability : 0.01])
   )
-  const image = createGreyImage((x) => (x > 100 ? 230 : 60))
+  const image = createGrayImage((x) => (x > 100 ? 230 : 60))
   const evidence = { image, sceneType, sceneProbabilities, objectProposals }
   return (await analyzeSubject(null, { ...evidence, detections: objectProposals })).subject
 }

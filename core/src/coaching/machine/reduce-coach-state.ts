@@ -27,8 +27,11 @@ const REDUCERS: readonly Reducer[] = [
 ]
 
 /** The whole coach as a pure function. It has no timers: every event advances its clock. */
-export function reduceCoachState(prior: CoachState, event: CoachEvent): Required<CoachTransition> {
-  let state = { ...prior, timeMs: Math.max(prior.timeMs, event.timeMs) }
+export function reduceCoachState(
+  previousState: CoachState,
+  event: CoachEvent
+): Required<CoachTransition> {
+  let state = { ...previousState, timeMs: Math.max(previousState.timeMs, event.timeMs) }
   const effects: CoachEffect[] = []
   for (const reduce of REDUCERS) {
     const result = reduce(state, event)

@@ -29,7 +29,7 @@ export function reduceFrameResult(state: CoachState, event: CoachEvent): CoachTr
     return { state: { ...state, session, scene } }
   }
   if (result?.reason === 'session_closed') return endSession(state, 'failed', 'interrupted')
-  // After the first tip the session is paid for, so it continues on the device's own cues.
+  // A session is not refundable once `receivedTipCount` > 0, so it continues with on-device cues.
   if (session.receivedTipCount === 0 && session.sentFrameCount >= MAX_UNDELIVERED_TIP_COUNT) {
     return endSession(state, 'failed', 'failed_before_tip')
   }
@@ -41,7 +41,7 @@ export function reduceFrameResult(state: CoachState, event: CoachEvent): CoachTr
 /** Sends the next frame as soon as none is in flight and the interval allows. */
 export function reduceFrameRequest(state: CoachState, event: CoachEvent): CoachTransition {
   const { session, device, timeMs } = state
-  // A frame that is sent between two measurements would be ahead of the tracked offset.
+  // `tracking.offset` updates only at a measurement, so no frame is sent on `motion_changed`.
   if (session.status !== 'active' || event.type === 'motion_changed') return { state }
   // A lens that is still opening has no frame, which must not count as a connection failure.
   const isLensOpening = device.metrics === null && session.receivedTipCount > 0

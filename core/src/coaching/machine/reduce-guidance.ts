@@ -32,7 +32,7 @@ export function reduceGuidance(state: CoachState, event: CoachEvent): CoachState
   if (stage.type === previous.type && stage.startedAtMs === previous.startedAtMs) {
     return { ...state, guidance }
   }
-  const tipHistory = [...state.tipHistory, ...listVariedTips(stage)].slice(-MAX_TIP_HISTORY_LENGTH)
+  const tipHistory = [...state.tipHistory, ...listHistoryTips(stage)].slice(-MAX_TIP_HISTORY_LENGTH)
   return { state: { ...state, guidance, tipHistory }, effects: listHaptics(stage) }
 }
 
@@ -87,7 +87,7 @@ function selectSceneReply(state: CoachState): SceneReply | null {
   const { reply, viewpoint } = observation
   const { cueId, text } = reply.tip
   const replyFrame = reprojectRect(FULL_FRAME_RECT, viewpoint, selectViewpoint(state))
-  const isWordedOnDevice =
+  const isFormattedOnDevice =
     state.device.metrics &&
     cueId &&
     CUE_POLICIES[cueId].isMeasuredOnDevice &&
@@ -97,7 +97,7 @@ function selectSceneReply(state: CoachState): SceneReply | null {
     !reply.hasUnknownLabel && state.tipHistory.some((tip) => tip.serverText === text)
   return {
     cueId,
-    text: isWordedOnDevice ? null : text,
+    text: isFormattedOnDevice ? null : text,
     sentAtMs: viewpoint.timeMs,
     isCurrent:
       !isRepeated &&
@@ -107,7 +107,7 @@ function selectSceneReply(state: CoachState): SceneReply | null {
   }
 }
 
-function listVariedTips(stage: Stage): CoachState['tipHistory'] {
+function listHistoryTips(stage: Stage): CoachState['tipHistory'] {
   if (stage.type === 'verdict') return stage.verdict.type === 'ready' ? [stage.verdict] : []
   return stage.type === 'cue' && CUE_POLICIES[stage.cue.id].role === 'remark' ? [stage.initial] : []
 }

@@ -48,7 +48,7 @@ export function reduceNotice(state: CoachState, event: CoachEvent): CoachState |
 }
 
 export function showNotice(state: CoachState, noticeId: NoticeId): CoachTransition {
-  // A user who has left the camera is no longer listening to it.
+  // `backgrounded` occurs after Camera has closed, so only a screen reader announces it.
   const isSpoken = noticeId !== 'backgrounded' || state.device.isScreenReaderEnabled
   return {
     state: { ...state, notice: { id: noticeId, elapsedTickCount: 0 } },

@@ -44,15 +44,15 @@ export function applyReply(state: CoachState, reply: FrameReply, viewpoint: View
   const analysis = reply.sceneAnalysis
   const isContinued = isSceneObserved(scene)
   const previousTrack = isContinued || scene.subjectTrack?.isTapped ? scene.subjectTrack : null
-  // A reply to the corrected picture overrules the replies to the faulty one.
+  // The first recognized reply after `changedAtMs` resets the scene type filter.
   const isCorrected = guidance.changedAtMs > (scene.observation?.viewpoint.timeMs ?? Infinity)
-  const isOverruled = !isContinued || (isCorrected && analysis.sceneConfidence > 0)
-  const previousFilter = isOverruled ? null : scene.typeFilter
+  const isHistoryReset = !isContinued || (isCorrected && analysis.sceneConfidence > 0)
+  const previousFilter = isHistoryReset ? null : scene.typeFilter
   const typeFilter = filterSceneType(previousFilter, analysis)
   const isSceneTypeChangePending = typeFilter.pendingSceneType !== null
   const track = updateSubjectTrack(previousTrack, analysis, viewpoint, {
     isSceneTypeChangePending,
-    isOverruled,
+    isHistoryReset,
   })
 
   const previousExtent = previousTrack && projectTrackExtent(previousTrack, viewpoint)
@@ -60,7 +60,7 @@ export function applyReply(state: CoachState, reply: FrameReply, viewpoint: View
     track !== null &&
     (!previousExtent ||
       getIntersectionOverUnion(previousExtent, projectTrackExtent(track, viewpoint)) === 0)
-  // Recognizing a picture that was too dark or blurred before does not start a scene.
+  // A previous `confidence` of 0 is an unrecognized frame, which belongs to the same scene.
   const isNewScene =
     previousFilter?.confidence &&
     (isNewSubject || typeFilter.sceneType !== previousFilter.sceneType)

@@ -6,9 +6,9 @@ import type { CoachEvent } from './coach-event'
 import type { CoachState } from './coach-state'
 import { selectSubject, selectViewpoint } from './selectors'
 
-/** The subject's outline is its most distinct feature, so the region includes some surround. */
+/** Added around the subject's box, so that the tracked region contains its outline. */
 const REGION_MARGIN = 0.08
-/** The picture lags a zoom, whose expansion would be measured as a shift. */
+/** Time after an adjustment in which the frames still expand, which would measure as a shift. */
 const ADJUSTMENT_LAG_MS = 400
 /** Per measurement, as a fraction of the unzoomed frame. Hand tremor stays below it. */
 const MIN_PAN_DISTANCE = 0.008
@@ -22,7 +22,7 @@ export function reduceTracking(state: CoachState, event: CoachEvent): CoachState
   const current = event.metrics.thumbnail
   if (previous?.width !== current.width) return state
   const lostState = { ...state, tracking: { ...tracking, lostAtMs: timeMs } }
-  // Outside a session a lost picture means a new scene, which an adjustment is not.
+  // Outside a session `lostAtMs` expires the scene type, so an adjustment does not set it.
   if (timeMs - device.adjustedAtMs < ADJUSTMENT_LAG_MS) return isIdle ? state : lostState
 
   const { scale } = selectViewpoint(state)
@@ -36,7 +36,7 @@ export function reduceTracking(state: CoachState, event: CoachEvent): CoachState
   const frameShift = isSubjectStill ? subjectShift : measureShift(FULL_FRAME_RECT)
   const shift = subjectShift ?? frameShift
   if (!shift) {
-    // Two featureless frames share only noise, so their mismatch is no evidence of a new picture.
+    // Featureless frames never correlate, so their mismatch does not set `replacedAtMs`.
     if (isFeaturelessFrame(event.metrics)) return lostState
     return { ...state, tracking: { ...lostState.tracking, replacedAtMs: timeMs } }
   }

@@ -11,8 +11,10 @@ import { measureDetailFraction } from './region-detail'
 import { getSampleQuantiles, listSampleIndices } from './region-samples'
 import type { Thumbnail } from './thumbnail'
 
-/** A smaller subject may be a passerby. Most of a larger one's background is inside its box. */
-const SUBJECT_AREA = { min: 0.03, max: 0.6 }
+/**
+ * Fractions of the frame. Below `min` a subject is incidental; above `max` too little surrounds it.
+ */
+const SUBJECT_AREA_RANGE = { min: 0.03, max: 0.6 }
 /** As a fraction of the frame: how far around a subject's box its background is sampled. */
 const SURROUND_MARGIN = 0.2
 const GRID_SIZE = { frame: 14, surround: 18, subject: 7 }
@@ -42,9 +44,13 @@ const UNMEASURED_BACKGROUND: Background = {
   highLuma: NaN,
 }
 
-/** Every value is NaN without a `box`, or when its area is outside `SUBJECT_AREA`. */
+/** Every value is NaN without a `box`, or when its area is outside `SUBJECT_AREA_RANGE`. */
 export function measureBackground(thumbnail: Thumbnail, box?: NormalizedRect | null): Background {
-  if (!box || getRectArea(box) < SUBJECT_AREA.min || getRectArea(box) > SUBJECT_AREA.max)
+  if (
+    !box ||
+    getRectArea(box) < SUBJECT_AREA_RANGE.min ||
+    getRectArea(box) > SUBJECT_AREA_RANGE.max
+  )
     return UNMEASURED_BACKGROUND
   const detailFraction = measureDetailFraction(thumbnail, FULL_FRAME_RECT, box) ?? NaN
   const { luma } = thumbnail

@@ -21,22 +21,22 @@ import {
   type ToneMetrics,
 } from './tones'
 
-/** Square roots of the box's area: a passer-by has no weight against the frame, a portrait all. */
-const WEIGHTED_SUBJECT_SIZES = { min: 0.15, max: 0.35 }
-/** An unnamed object is often furniture in a room, and not what the user photographs. */
+/** The square root of the box's area, over which the subject's weight rises from 0 to 1. */
+const SUBJECT_WEIGHT_SIZE_RANGE = { min: 0.15, max: 0.35 }
+/** Weight limit for the label `object`, which is often furniture and not the intended subject. */
 const MAX_OBJECT_WEIGHT = 0.5
 /** Clipping hides how bright a pixel is, so the excess is estimated from the clipped fraction. */
 const FULLY_CLIPPED_EXCESS_EV = 2.2
-/** An excess beyond 1 EV is mostly extrapolated, and dimming too far turns white fur gray. */
+/** Scales the part of an error above 1 EV, which is extrapolated and would cause overcorrection. */
 const LARGE_EXCESS_WEIGHT = 0.7
-/** The brightest 3% of a subject are glints and teeth, which may clip. */
+/** Samples above this quantile of the subject, such as specular highlights, may clip. */
 const HIGHLIGHT_QUANTILE = 0.97
-/** `minContrast` is in levels over the surround. An undetected subject may be a window. */
+/** `minContrast` is in levels over the surround. It is higher for `undetected`, to exclude windows. */
 const LIT_SUBJECT = { minContrast: { detected: 20, undetected: 70 }, evPerLevel: 0.2 }
-/** A few lamps or glints count as the white point with this discount. */
+/** Subtracted from the 0.998 quantile, so that point lights raise the white point less. */
 const SMALL_LIGHT_DISCOUNT_EV = 0.7
-const LOST_SHADOWS = { maxLevel: 60, evPerFraction: 0.85, maxGroundToSurroundRatio: 1.5 }
-const LOST_HIGHLIGHTS = { minFraction: 0.15, maxFraction: 0.5, evPerFraction: 1.5 }
+const SHADOW_PENALTY = { maxLevel: 60, evPerFraction: 0.85, maxGroundToSurroundRatio: 1.5 }
+const HIGHLIGHT_PENALTY = { minFraction: 0.15, maxFraction: 0.5, evPerFraction: 1.5 }
 const VIVID_COLOR = { minLevel: 170, saturation: 0.75 }
 /** Level of the darkest 30% of the surround, and clipped fractions of the subject. */
 const WHITE_BACKDROP = { minLevel: 200, maxClippedFocus: 0.1, maxClippedColor: 0.03 }
@@ -91,8 +91,8 @@ export function hasIsolatedLight({ frameTone }: FrameTones, subject: Subject | n
 }
 
 /**
- * The networks estimate the error and the measured highlights bound it, so that a picture unlike
- * the training photos still loses no detail.
+ * The networks' estimate, bounded by `getMinErrorEv` and `getMaxErrorEv` so that a frame outside
+ * the training distribution does not clip.
  */
 function estimateErrorEv(
   tones: FrameTones,
@@ -103,7 +103,7 @@ function estimateErrorEv(
   const errorEv =
     weight * evaluateNetworks(tones, subject) +
     (tonesWithoutSubject ? (1 - weight) * evaluateNetworks(tonesWithoutSubject, null) : 0) +
-    getLostDetailEv(tones)
+    getClippingPenaltyEv(tones)
   const dampedErrorEv = errorEv > 1 ? 1 + LARGE_EXCESS_WEIGHT * (errorEv - 1) : errorEv
   return Math.max(
     Math.min(dampedErrorEv, getMaxErrorEv(tones, subject)),
@@ -115,7 +115,7 @@ function estimateErrorEv(
 export function getSubjectWeight(subject: Subject | null): number {
   if (!subject) return 1
   const { box, label } = subject
-  const { min, max } = WEIGHTED_SUBJECT_SIZES
+  const { min, max } = SUBJECT_WEIGHT_SIZE_RANGE
   const sizeWeight = clampNumber((Math.sqrt(getRectArea(box)) - min) / (max - min), 0, 1)
   return label === 'object' ? MAX_OBJECT_WEIGHT * sizeWeight : sizeWeight
 }
@@ -125,11 +125,11 @@ function evaluateNetworks(tones: FrameTones, subject: Subject | null): number {
   return evaluateEnsemble(exposureNetworks, [...monotonicFeatures, ...contextFeatures])
 }
 
-/** The networks learn the gain that was applied, but a viewer also minds the area that it cost. */
-function getLostDetailEv({ frameTone, groundLevels, surroundLevels }: FrameTones): number {
-  const { maxLevel, maxGroundToSurroundRatio } = LOST_SHADOWS
-  const { minFraction, maxFraction } = LOST_HIGHLIGHTS
-  // Black fur or a dark suit also darkens the lower frame, but not the surround.
+/** An offset to the networks' estimate, in proportion to the near-white and the shadow areas. */
+function getClippingPenaltyEv({ frameTone, groundLevels, surroundLevels }: FrameTones): number {
+  const { maxLevel, maxGroundToSurroundRatio } = SHADOW_PENALTY
+  const { minFraction, maxFraction } = HIGHLIGHT_PENALTY
+  // `surroundLevels` bounds this fraction, because a dark subject also lowers `groundLevels`.
   const shadowFraction = Math.min(
     getFractionBelow(groundLevels, maxLevel),
     maxGroundToSurroundRatio * getFractionBelow(surroundLevels, maxLevel)
@@ -140,12 +140,12 @@ function getLostDetailEv({ frameTone, groundLevels, surroundLevels }: FrameTones
     maxFraction
   )
   return (
-    LOST_HIGHLIGHTS.evPerFraction * (whiteFraction - minFraction) -
-    LOST_SHADOWS.evPerFraction * shadowFraction
+    HIGHLIGHT_PENALTY.evPerFraction * (whiteFraction - minFraction) -
+    SHADOW_PENALTY.evPerFraction * shadowFraction
   )
 }
 
-/** A frame is too bright only as far as it clips, and too dark by at least its unused range. */
+/** Upper bound of the error: the clipping excess if any, and otherwise the white point's deficit. */
 function getMaxErrorEv(tones: FrameTones, subject: Subject | null): number {
   const { frameTone, subjectTone, bodyTone } = tones
   const whitePointEv = Math.max(
@@ -154,7 +154,7 @@ function getMaxErrorEv(tones: FrameTones, subject: Subject | null): number {
     getQuantileEv(subjectTone.maxChannel, 0.5)
   )
   if (subject && isOnWhiteBackdrop(tones, subject)) return whitePointEv
-  // Vivid yellow and orange clip in one channel at the right exposure too. Skin does not.
+  // Saturated colors clip one channel at the correct exposure, so `vividness` discounts that.
   const hasSkinOrFur = subject && !['food', 'object', 'document'].includes(subject.label)
   const vividness = hasSkinOrFur
     ? 0
@@ -169,7 +169,7 @@ function getMaxErrorEv(tones: FrameTones, subject: Subject | null): number {
   return whitePointEv + Math.max(lumaExcessEv + channelExcessEv, ...subjectExcessesEv)
 }
 
-/** A backdrop clips in all channels, whereas an overexposed color clips in one channel first. */
+/** Whether the surround clips in all channels. Clipping in one channel indicates overexposure. */
 function isOnWhiteBackdrop(tones: FrameTones, subject: Subject): boolean {
   const { minLevel, maxClippedFocus, maxClippedColor } = WHITE_BACKDROP
   return (
@@ -183,7 +183,7 @@ function isOnWhiteBackdrop(tones: FrameTones, subject: Subject): boolean {
   )
 }
 
-/** Highlights in a box belong to the subject only if nothing around the box is as bright. */
+/** Lower bound of the error, from highlights of `bodyTone` that exceed `surroundLevels`. */
 function getMinErrorEv(tones: FrameTones, subject: Subject | null): number {
   const { frameTone, bodyTone, surroundLevels } = tones
   if (hasIsolatedLight(tones, subject)) {
@@ -192,11 +192,11 @@ function getMinErrorEv(tones: FrameTones, subject: Subject | null): number {
     return medianEv + getExcessEv(getClippedFraction(frameTone.luma) / litFraction)
   }
   const contrast = getQuantile(bodyTone.maxChannel, 0.9) - getQuantile(surroundLevels, 0.99)
-  // The bound fades out, so that a small movement of the phone cannot toggle a cue.
+  // `boundEv` falls linearly with `missingContrast`, so that a small pan cannot toggle a cue.
   const missingContrast = LIT_SUBJECT.minContrast[subject ? 'detected' : 'undetected'] - contrast
   const boundEv =
     getHighlightErrorEv(bodyTone) - LIT_SUBJECT.evPerLevel * Math.max(0, missingContrast)
-  // What clips without a subject may be a flame, so it is neither brightened nor dimmed.
+  // Without `subject` the clipped area may be a light source, so the bound is at most 0.
   return subject ? boundEv : Math.min(0, boundEv)
 }
 

@@ -5,8 +5,8 @@ import type { Thumbnail } from './thumbnail'
 /** As a fraction of the frame. */
 const MAX_SHIFT = 0.4
 const MIN_OVERLAP_FRACTION = 0.6
-/** The search runs outwards from 0 and ends at a peak this high, so stripes cannot alias. */
-const DECISIVE_CORRELATION = 0.95
+/** The search runs outward from 0 and ends at a peak this high, so stripes cannot alias. */
+const EARLY_EXIT_CORRELATION = 0.95
 const MIN_CORRELATION = 0.7
 /** Local contrasts of two unrelated pictures correlate far less than their levels do. */
 const MIN_CONTRAST_CORRELATION = 0.5
@@ -59,7 +59,7 @@ export function estimateImageShift(
   const initialX = initialMatch.correlation < MIN_CORRELATION ? 0 : initialMatch.shift
   const y = matchAxis('y', initialX).shift
   let shift = { x: (Math.abs(y) < PROFILE_STRIDE ? initialMatch : matchAxis('x', y)).shift, y }
-  // The bands that flickering light leaves in a rolling shutter move the sums of a still picture.
+  // Rolling-shutter banding shifts the sums of a static frame, so each axis is verified.
   if (!isContentShifted(previous, current, bounds, shift, 'y')) shift = { x: initialX, y: 0 }
   if (!isContentShifted(previous, current, bounds, shift, 'x')) shift.x = 0
   const isMatch = isSameContent(previous, current, bounds, Math.round(shift.x), Math.round(shift.y))
@@ -101,7 +101,7 @@ function matchProfiles(previous: Int32Array, current: Int32Array, span: Span): M
   const correlateAt = (shift: number): number => correlateProfiles(previous, current, span, shift)
   let best: Match = { shift: 0, correlation: correlateAt(0) }
   for (let distance = 1; distance <= MAX_SHIFT * current.length; distance++) {
-    if (best.correlation >= DECISIVE_CORRELATION && distance > Math.abs(best.shift) + 1) break
+    if (best.correlation >= EARLY_EXIT_CORRELATION && distance > Math.abs(best.shift) + 1) break
     for (const shift of [-distance, distance]) {
       const correlation = correlateAt(shift)
       if (correlation > best.correlation) best = { shift, correlation }
@@ -177,7 +177,7 @@ function isSameContent(
   const previousSums = indices.map((index) => sumBlock(previous.luma, index, width))
   const currentSums = indices.map((index) => sumBlock(luma, index + shiftY * width + shiftX, width))
   if (correlateValues(previousSums, currentSums) >= MIN_CORRELATION) return true
-  // Bands of light can outweigh the contrast of the picture itself.
+  // Diagonal contrasts are compared, because rolling-shutter banding does not affect them.
   const columnCount = rows.at(0)?.length ?? 0
   const listContrasts = (sums: number[]): number[] =>
     sums

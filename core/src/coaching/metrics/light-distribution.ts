@@ -61,7 +61,7 @@ export function measurePageLight(
     .map(({ paper }) => paper)
     .sort((first, second) => first - second)
   return {
-    // The darkest tile may be an illustration, and the lightest a reflection.
+    // Omits the darkest and the lightest tile, which may be an illustration or a reflection.
     uniformity: getLevelRatio(inkedLevels.slice(1, -1)),
     inkContrast: tiles[tiles.length >> 1].contrast,
   }

@@ -23,7 +23,7 @@ interface FrameEdges {
   blurFeatures: number[]
 }
 
-/** A head is judged on its eyes and nose. A cup or a fruit may have no edge but its outline. */
+/** Scale of `focusBox`. An `object` keeps its outline, which may be its only edge. */
 const REGION_SCALE = { head: 0.8, object: 1 }
 const MIN_REGION_EDGE_PX = 56
 const MAX_REGION_EDGE_COUNT = 40
@@ -62,7 +62,7 @@ export function measureFrameEdges(
 
 /** The standard deviation of the blur on the part that must be sharp. It is about 0.5 px in focus. */
 export function estimateBlurSigmaPx({ blurFeatures, subjectSharpness }: FrameEdges): number {
-  // The networks can mistake a sharp grid, such as graph paper, for wire in front of a blur.
+  // `maxBlurSigmaPx` bounds the estimate, because the networks overestimate on a sharp grid.
   return Math.min(
     subjectSharpness.maxBlurSigmaPx,
     2 ** evaluateEnsemble(blurNetworks, blurFeatures)

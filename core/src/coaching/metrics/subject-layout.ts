@@ -5,7 +5,7 @@ import type { FrameEdge, NormalizedRect } from '../../geometry/types'
 import type { Face, SceneAnalysis } from '../scene-analysis'
 
 /** Fractions of the frame, except `maxOverlap`, which is a fraction of the intruding box. */
-const INTRUSION = { maxMargin: 0.01, maxWidth: 0.25, minArea: 0.02, maxOverlap: 0.25 }
+const INTRUSION_LIMITS = { maxMargin: 0.01, maxWidth: 0.25, minArea: 0.02, maxOverlap: 0.25 }
 /** The face mesh reports a frontal pose for many weaker detections, whatever they show. */
 const MIN_POSING_FACE_CONFIDENCE = 0.7
 const MIN_SCENIC_SCORE = 0.15
@@ -47,9 +47,9 @@ export function isEdgeIntrusion(
 ): boolean {
   const area = getRectArea(box)
   return (
-    Math.abs(getFrameMargins(box)[edge]) < INTRUSION.maxMargin &&
-    box.width < INTRUSION.maxWidth &&
-    area > INTRUSION.minArea &&
-    getRectArea(intersectRects(box, subjectBox)) < INTRUSION.maxOverlap * area
+    Math.abs(getFrameMargins(box)[edge]) < INTRUSION_LIMITS.maxMargin &&
+    box.width < INTRUSION_LIMITS.maxWidth &&
+    area > INTRUSION_LIMITS.minArea &&
+    getRectArea(intersectRects(box, subjectBox)) < INTRUSION_LIMITS.maxOverlap * area
   )
 }

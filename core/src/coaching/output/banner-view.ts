@@ -7,7 +7,7 @@ import {
   type CuePhase,
   type FramingGuide,
 } from '../cue'
-import { ADVISORY_WORDINGS } from '../tips/exposure-tips'
+import { EXPOSURE_WARNING_WORDINGS } from '../tips/exposure-tips'
 import {
   createTipContext,
   formatRemainingFaults,
@@ -114,7 +114,7 @@ function getIdleView({ notice, idleExposureWarning, device }: CoachState): Banne
   }
   const { cueId, dismissedCueId } = idleExposureWarning ?? {}
   if (!cueId || cueId === dismissedCueId) return null
-  const text = selectPhrase(ADVISORY_WORDINGS[cueId], device)
+  const text = selectPhrase(EXPOSURE_WARNING_WORDINGS[cueId], device)
   return { ...createCueView(cueId, 'warning', text), isDismissible: true }
 }
 
@@ -138,7 +138,7 @@ function getStageView(state: CoachState): BannerView {
 
 function getCueView(state: CoachState, stage: CueStage): BannerView {
   const { cue, phase, initial, confirmedCue, startedAtMs } = stage
-  // The initial cue is worded, because a detail that changed would repeat the instruction aloud.
+  // Formats `initial.cue`, because a changed detail would cause the instruction to be spoken again.
   const text =
     (phase === 'instruction' && initial.serverText) || formatCue(state, initial.cue, phase)
   const isConfirming = phase === 'chained' && state.timeMs - startedAtMs < CONFIRMATION_DISPLAY_MS
@@ -181,7 +181,7 @@ function createCueView(cueId: CueId, phase: BannerPhase, text: string): BannerVi
   return { ...WAITING_VIEW, label: getCueLabel(cueId), text, cueId, phase }
 }
 
-/** A quick user corrects a fault while its instruction is audible, and must still hear the result. */
+/** The text of `lastOutcome`, whose stage can end while its instruction is still being spoken. */
 function getRecentOutcomeText(state: CoachState): string | null {
   const { lastOutcome: outcome, raisedCues } = state.guidance
   if (!outcome || state.timeMs - outcome.startedAtMs >= FOLLOW_UP_WINDOW_MS) return null

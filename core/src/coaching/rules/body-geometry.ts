@@ -51,7 +51,7 @@ export function findHeadBox(context: CueContext): NormalizedRect | null {
   return headBoxes.length > 0 ? intersectRects(getBoundingRect(headBoxes), extent) : null
 }
 
-/** A portrait may end anywhere above the knees. Below them, the feet belong in the frame. */
+/** Whether both knee keypoints are in the frame, in which case the feet must not be cut off. */
 export function isFullLength(context: CueContext): boolean {
   return (['leftKnee', 'rightKnee'] as const).every(
     (name) => (findKeypoint(context, name)?.y ?? Infinity) < MAX_VISIBLE_KEYPOINT_Y

@@ -36,7 +36,7 @@ export interface CueContext {
 
 export type Threshold = 'entry' | 'exit'
 
-/** A raised cue is held to its exit threshold, so that noise near the entry cannot toggle it. */
+/** Returns `exit` if one of `cueIds` is latched, so that noise near `entry` cannot toggle a cue. */
 export function selectThreshold(latchedCueIds: readonly CueId[], ...cueIds: CueId[]): Threshold {
   return cueIds.some((cueId) => latchedCueIds.includes(cueId)) ? 'exit' : 'entry'
 }

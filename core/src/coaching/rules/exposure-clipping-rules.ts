@@ -7,7 +7,7 @@ import { type CueContext, selectThreshold } from './cue-context'
 const MAX_CLIPPED_FRACTION = { entry: 0.05, exit: 0.04 }
 const SHADOW_LEVEL = 20
 const MAX_SHADOW_FRACTION = { entry: 0.4, exit: 0.38 }
-/** The checks measure an area and not a distance, so their correction has a fixed size. */
+/** The correction is constant, because a clipped fraction does not determine the error in EV. */
 const CLIPPING_CORRECTION_EV = 1
 const MIN_BIAS_CHANGE_EV = 0.05
 

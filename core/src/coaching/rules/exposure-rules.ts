@@ -25,8 +25,8 @@ const MIN_DULL_MEDIAN_LEVEL = 118
 /** Level of the brightest twentieth of the surround. A pale wall stays below it. */
 const MIN_BACKLIGHT_LEVEL = 228
 /**
- * Levels of the subject's brightest tenth, which lit dark skin and black fur also exceed. Below
- * `dark` it has no detail to spare, and from `lit` it is out of shadow.
+ * Levels of the subject's 0.9 quantile. At or below `dark` it is underexposed, and from `lit` it is
+ * out of shadow. Lit dark skin and black fur exceed them too.
  */
 const SUBJECT_HIGHLIGHT_LEVELS = { dark: 45, lit: 120 }
 /**
@@ -42,7 +42,7 @@ export function evaluateExposureCues(context: CueContext): Cue[] {
   const isFeatureless = isFeaturelessFrame(metrics) && !hasIsolatedLight(metrics, subject)
   const occlusionCue = isFeatureless && evaluateLensOcclusion(context)
   if (occlusionCue) return [occlusionCue]
-  // A blank wall has no detail to lose and its true brightness is unknown, so only clipping counts.
+  // `exposureErrorEv` is undefined for a featureless frame, so only `clippingCues` apply.
   const fault =
     isFeatureless && !subject
       ? clippingCues.at(0)
@@ -55,8 +55,8 @@ export function evaluateExposureCues(context: CueContext): Cue[] {
       correction: null,
     }))
   if (!fault) return remarks
-  const isOutOfLight = fault.id === 'underexposure' && !fault.correction
-  return [isOutOfLight ? { ...fault, id: 'low_light' } : fault, ...remarks]
+  const isBiasExhausted = fault.id === 'underexposure' && !fault.correction
+  return [isBiasExhausted ? { ...fault, id: 'low_light' } : fault, ...remarks]
 }
 
 function evaluateExposureError(context: CueContext): Cue | null {
@@ -74,7 +74,7 @@ function evaluateExposureError(context: CueContext): Cue | null {
     !isSubjectTapped(context)
       ? createFocusCorrection(subject)
       : createExposureCorrection(cameraState, changeEv)
-  // At the limit of the bias, an error too small to raise a cue does not call for other light.
+  // Without a `correction` the cue escalates to `low_light`, so that cue's threshold applies.
   const threshold = selectThreshold(latchedCueIds, correction ? id : 'low_light')
   if (Math.abs(errorEv) <= MAX_ERROR_EV[threshold]) return null
   return {
@@ -90,7 +90,8 @@ function limitDarkErrorEv(errorEv: number, context: CueContext): number {
   const { metrics, subject, cameraState } = context
   const biasEv = cameraState.exposureBiasEv
   if (biasEv < 0 && errorEv < -MAX_ERROR_EV.exit) {
-    // Burnt-out areas that only turned gray look underexposed, but would burn out again.
+    // Areas that clip without the negative bias measure as dark, so the unbiased frame bounds the
+    // error.
     const gainEv = HIGHLIGHT_MARGIN_EV - biasEv
     const unbiasedMetrics = predictBrightenedMetrics(metrics, subject, gainEv)
     const limitedErrorEv = clampNumber(
@@ -98,13 +99,13 @@ function limitDarkErrorEv(errorEv: number, context: CueContext): number {
       errorEv,
       0
     )
-    // If only the background would burn out, the subject's own error counts as much.
-    const isSubjectSafe =
+    // If only the background clips in `unbiasedMetrics`, the two errors are averaged.
+    const isSubjectUnclipped =
       subject && getHighlightErrorEv(unbiasedMetrics.subjectTone) < MAX_ERROR_EV.exit
-    return isSubjectSafe ? (limitedErrorEv + errorEv) / 2 : limitedErrorEv
+    return isSubjectUnclipped ? (limitedErrorEv + errorEv) / 2 : limitedErrorEv
   }
   // The exit condition of `backlight`: the user has acted, and the subject is out of shadow.
-  if (!hasLightBehind(context) || (biasEv <= 0 && !isSubjectMetered(context))) return errorEv
+  if (!isBacklit(context) || (biasEv <= 0 && !isSubjectMetered(context))) return errorEv
   const shadowErrorEv = Math.min(0, getSubjectMarginEv(context, SUBJECT_HIGHLIGHT_LEVELS.lit))
   return clampNumber(shadowErrorEv, errorEv, errorEv + BACKLIGHT_TOLERANCE_EV.dark)
 }
@@ -126,7 +127,7 @@ function limitBrightErrorEv(errorEv: number, context: CueContext): number {
   return clampNumber(Math.max(Math.min(...limitsEv), subjectExcessEv), 0, errorEv)
 }
 
-/** Without a detected face, the highlights in `focusBox` may be the sky behind a silhouette. */
+/** Bounds the error by `subjectTone` only for a detected face; otherwise it may contain background. */
 function getFaceBoundedErrorEv(
   { exposureErrorEv, subjectTone }: ExposureMetrics,
   { subject, sceneAnalysis }: CueContext
@@ -155,7 +156,7 @@ function selectDarkCueId(context: CueContext): CueId {
   const latchedCueId = context.latchedCueIds.find(
     (id) => id === 'backlight' || id === 'underexposure'
   )
-  return latchedCueId ?? (hasLightBehind(context) ? 'backlight' : 'underexposure')
+  return latchedCueId ?? (isBacklit(context) ? 'backlight' : 'underexposure')
 }
 
 function selectCause({ metrics, subject }: CueContext): Cue['exposureCause'] {
@@ -165,7 +166,7 @@ function selectCause({ metrics, subject }: CueContext): Cue['exposureCause'] {
   return getQuantile(luma, 0.5) >= MIN_DULL_MEDIAN_LEVEL ? 'dull' : undefined
 }
 
-function hasLightBehind({ metrics, subject }: CueContext): boolean {
+function isBacklit({ metrics, subject }: CueContext): boolean {
   return subject !== null && getQuantile(metrics.surroundLevels, 0.95) >= MIN_BACKLIGHT_LEVEL
 }
 

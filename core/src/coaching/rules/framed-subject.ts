@@ -11,7 +11,7 @@ import {
 } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
 import { DETAIL_FRACTION, measureDetailFraction } from '../metrics/region-detail'
-import { isPetLabel, type SceneType, type Subject, type SubjectLabel } from '../scene-analysis'
+import { isPetLabel, isWideSceneType, type Subject, type SubjectLabel } from '../scene-analysis'
 import { countCutEdges, getSubjectSize } from '../subject-extent'
 import { isFullLength, isPeopleLabel, findHeadBox } from './body-geometry'
 import type { CueContext, Threshold } from './cue-context'
@@ -29,17 +29,13 @@ const ZOOMED_RATIO = { entry: 1.2, exit: 1.1 }
 const MAX_COMPANION_DISTANCE = 0.05
 const MAX_AIM_ERROR = 0.05
 const MAX_CENTERED_OFFSET = 0.13
-const MAX_PASSERBY_SIZE = 0.18
-/** Limits of `sceneryScore`. Placing a subject off center is itself evidence of a view. */
-const MIN_VIEW_SCORE = { centered: 0.85, offCenter: 0.3 }
-const CERTAIN_CONFIDENCE = 0.65
+const MAX_INCIDENTAL_SIZE = 0.18
+/** Thresholds of `sceneryScore`. An off-center subject is evidence of scenery, so it needs less. */
+const MIN_SCENERY_SCORE = { centered: 0.85, offCenter: 0.3 }
+const HIGH_CONFIDENCE = 0.65
 
 export function getTargetSizes(label: SubjectLabel): typeof DEFAULT_SIZES {
   return SIZE_OVERRIDES[label] ?? DEFAULT_SIZES
-}
-
-export function isWideView(sceneType: SceneType | null): boolean {
-  return sceneType === 'landscape' || sceneType === 'night'
 }
 
 /** Not below 1, because an ultra-wide lens distorts a subject that is cut off at 1×. */
@@ -70,7 +66,7 @@ export function findFramedSubject(context: CueContext): FramedSubject | null {
   if (!subject || !subjectExtent || isIncidental(context, subject)) return null
   const { label } = subject
   const extent = getBoundingRect([subjectExtent, ...listCompanionBoxes(context, subject)])
-  // Unzoomed, such a `document` box is often only a lit area, and such a `food` box is the table.
+  // Unzoomed, a `document` or `food` box that three edges cut is usually the table, and is ignored.
   const isLensZoomed = isZoomed(context.cameraState, 'exit')
   if (isTabletopLabel(label) && countCutEdges(extent) >= 3 && !isLensZoomed) return null
   const headBox = findHeadBox(context)
@@ -78,48 +74,54 @@ export function findFramedSubject(context: CueContext): FramedSubject | null {
   const isPortrait = !!headBox && isUpperBody && getFrameMargins(extent).bottom < 0
   if (!isPortrait) return { label, extent, protectedBox: extent, headBox, isPortrait }
 
-  // One person's arms may leave the frame. The body's center is kept for someone who leans.
+  // For `person`, `protectedBox` spans only the head and the body's center, and excludes the arms.
   const { x, width } = label === 'person' ? { ...getRectCenter(subject.box), width: 0 } : extent
   const y = extent.y < 0 ? headBox.y : extent.y
   const protectedBox = getBoundingRect([headBox, { x, y, width, height: 0 }])
   return { label, extent, protectedBox, headBox, isPortrait }
 }
 
-/** Only a view needs no subject. A small, centered one that raises no `zoom_in` is left to the user. */
+/**
+ * False without a subject, except in a wide scene, and for a small, centered one with no `zoom_in`.
+ */
 export function isFramingMeasurable(context: CueContext): boolean {
   const { sceneType, subject, cameraState } = context
-  if (!subject || isIncidental(context, subject)) return isWideView(sceneType)
+  if (!subject || isIncidental(context, subject)) return isWideSceneType(sceneType)
   const framedSubject = findFramedSubject(context)
   if (!framedSubject || !isCentered(framedSubject) || isZoomed(cameraState, 'exit')) return true
-  return !isSmall(framedSubject) || isSurroundExpendable(context, framedSubject)
+  return !isBelowMinSize(framedSubject) || isSurroundCroppable(context, framedSubject)
 }
 
-export function isSmall({ label, extent }: Pick<FramedSubject, 'label' | 'extent'>): boolean {
+export function isBelowMinSize({
+  label,
+  extent,
+}: Pick<FramedSubject, 'label' | 'extent'>): boolean {
   return getSubjectSize(extent) < getTargetSizes(label).minSize
 }
 
-/** Whether the backdrop is a view, so that the subject's size and position are deliberate. */
-export function isInView(context: CueContext, subject: FramedSubject): boolean {
+/** Whether the backdrop is scenery, in which case the subject's size and position are accepted. */
+export function hasSceneryBackdrop(context: CueContext, subject: FramedSubject): boolean {
   if (isPetLabel(subject.label)) return false
   const sceneryScore = context.sceneAnalysis?.sceneryScore ?? 0
-  // An animal cannot be placed in a view, so its position is no evidence of one.
+  // The user does not choose the position of an `animal`, so it gets the `centered` threshold.
   if (isCentered(subject) || subject.label === 'animal')
-    return sceneryScore >= MIN_VIEW_SCORE.centered
-  return isWideView(context.sceneType) || sceneryScore >= MIN_VIEW_SCORE.offCenter
+    return sceneryScore >= MIN_SCENERY_SCORE.centered
+  return isWideSceneType(context.sceneType) || sceneryScore >= MIN_SCENERY_SCORE.offCenter
 }
 
 /**
- * Detail around a pet or a centered subject is clutter. Beside any other it may be a sight. A busy
- * room always has some object at its center, so more `detail` requires a higher `confidence`.
+ * Whether zoom may crop the surround. From `DETAIL_FRACTION.minBusy`, that requires a pet, an
+ * `animal` in a wide scene or a centered subject. An `object` needs more `confidence` with `detail`.
  */
-export function isSurroundExpendable(context: CueContext, subject: FramedSubject): boolean {
+export function isSurroundCroppable(context: CueContext, subject: FramedSubject): boolean {
   const { label, extent } = subject
-  if (isInView(context, subject)) return label === 'animal' && isCentered(subject)
+  if (hasSceneryBackdrop(context, subject)) return label === 'animal' && isCentered(subject)
   const detail = measureDetailFraction(context.metrics.thumbnail, FULL_FRAME_RECT, extent) ?? 0
-  if (label === 'animal' && isWideView(context.sceneType)) return true
-  if (label === 'object' && isWideView(context.sceneType)) return detail < DETAIL_FRACTION.maxEmpty
+  if (label === 'animal' && isWideSceneType(context.sceneType)) return true
+  if (label === 'object' && isWideSceneType(context.sceneType))
+    return detail < DETAIL_FRACTION.maxEmpty
   if (detail < DETAIL_FRACTION.minBusy || isPetLabel(label)) return true
-  const minConfidence = label === 'object' ? Math.min(detail, CERTAIN_CONFIDENCE) : 0
+  const minConfidence = label === 'object' ? Math.min(detail, HIGH_CONFIDENCE) : 0
   return isCentered(subject) && (context.subject?.confidence ?? 0) >= minConfidence
 }
 
@@ -132,24 +134,24 @@ function isCentered({ extent }: FramedSubject): boolean {
   return Math.hypot(x - 0.5, y - 0.5) <= MAX_CENTERED_OFFSET
 }
 
-/** A passerby in a view, or an object that the camera is not aimed at, such as a lamp in a room. */
+/** An off-center `object` that is not dominant, or a subject below `MAX_INCIDENTAL_SIZE` in scenery. */
 function isIncidental({ sceneType, sceneAnalysis }: CueContext, subject: Subject): boolean {
   const { label, box, confidence } = subject
   const isAimedAt = containsPoint(expandRect(box, MAX_AIM_ERROR), getRectCenter(FULL_FRAME_RECT))
-  const isDominant = confidence >= CERTAIN_CONFIDENCE && !isSmall({ label, extent: box })
+  const isDominant = confidence >= HIGH_CONFIDENCE && !isBelowMinSize({ label, extent: box })
   if (label === 'object' && !isAimedAt && !isDominant) return true
-  const isView =
-    isWideView(sceneType) || (sceneAnalysis?.sceneryScore ?? 0) >= MIN_VIEW_SCORE.centered
-  return isView && getSubjectSize(box) < MAX_PASSERBY_SIZE
+  const isScenery =
+    isWideSceneType(sceneType) || (sceneAnalysis?.sceneryScore ?? 0) >= MIN_SCENERY_SCORE.centered
+  return isScenery && getSubjectSize(box) < MAX_INCIDENTAL_SIZE
 }
 
-/** A pet and a person belong together, unless only part of the neighbor, such as an arm, is in view. */
+/** Candidates within `MAX_COMPANION_DISTANCE`. A pet and a person are companions unless cut off. */
 function listCompanionBoxes({ sceneAnalysis }: CueContext, subject: Subject): NormalizedRect[] {
   const vicinity = expandRect(subject.box, MAX_COMPANION_DISTANCE)
   return (sceneAnalysis?.candidateSubjects ?? [])
     .filter(({ label, box }) => {
       if (getRectArea(intersectRects(box, vicinity)) === 0) return false
-      // The plate under a dish, or the rest of a partly lit page.
+      // A box that contains the subject's center: the plate of a dish, or the rest of a page.
       if (isTabletopLabel(subject.label)) return containsPoint(box, getRectCenter(subject.box))
       const labels = [label, subject.label]
       return labels.some(isPetLabel) && labels.some(isPeopleLabel) && countCutEdges(box) === 0

@@ -12,12 +12,12 @@ export function evaluateFramingCues(context: CueContext): Cue[] {
   if (!placement) return []
   const { anchorPoint, x, y } = placement
   if (x.fault === 'oversized' || y.fault === 'oversized') {
-    // While the lens is zoomed, `zoom_out` does the same without walking.
+    // While the lens is zoomed, `zoom_out` replaces `move_back`.
     if (isZoomed(context.cameraState, 'entry')) return []
     return [{ id: 'move_back', errorMagnitude: 1, correction: null, guide: { type: 'distance' } }]
   }
 
-  // The subject moves against the phone.
+  // The phone moves in the direction opposite to the subject's `shift`.
   const horizontalCue = createAimCue(context, x.shift > 0 ? 'move_left' : 'move_right', x)
   const verticalCue = createAimCue(context, y.shift > 0 ? 'tilt_up' : 'tilt_down', y)
   const cues = (

@@ -18,7 +18,7 @@ import {
 } from '../metrics/subject-layout'
 import { listSubjectFaces } from './body-geometry'
 import type { CueContext } from './cue-context'
-import { findFramedSubject, isSurroundExpendable } from './framed-subject'
+import { findFramedSubject, isSurroundCroppable } from './framed-subject'
 import { findHorizon } from './level-rule'
 import { listPosingFaces } from './pose-rules'
 
@@ -38,7 +38,7 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     return faces.length === 2 && isBetween(measureLargestGap(faces.map(({ box }) => box)), 0.9, 3)
   },
   busy_background: (context) => {
-    // A wild animal's surroundings belong in its picture.
+    // The background of an `animal` is its habitat, so it is not evaluated.
     const box = context.subject?.label === 'animal' ? null : findDominantBox(context)
     const { detailFraction, edgeFraction } = measureBackground(context.metrics.thumbnail, box)
     return detailFraction > MIN_BUSY_DETAIL_FRACTION && edgeFraction > 0.4
@@ -66,7 +66,8 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     !context.subject && isBetween(findHorizon(context)?.centerY, 0.46, 0.54),
   empty_foreground: ({ subject, metrics }) =>
     !subject && isBetween(measureDetailFraction(metrics.thumbnail, BANDS.bottom), 0, 0.09),
-  // Turning the phone removes the top eighth. A mostly black frame has no view to widen.
+  // Rotating the phone crops the top eighth, which must be plain. The luma limit excludes night
+  // skies.
   wide_view: ({ subject, metrics: { thumbnail } }) =>
     !subject &&
     thumbnail.width < thumbnail.height &&
@@ -85,7 +86,7 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     isBetween(getElevationDegrees(context), -65, -28),
   oblique_phone: (context) => {
     const label = context.subject?.label
-    // Food looks good at a slant too, so only a near miss of the overhead view is corrected.
+    // `food` is also photographed obliquely, so only elevations near the overhead view match.
     const maxDegrees = label === 'document' ? -25 : label === 'food' ? -60 : NaN
     return isBetween(getElevationDegrees(context), -74, maxDegrees)
   },
@@ -95,17 +96,17 @@ export const IDEA_CONDITIONS: Record<MeasuredIdea, (context: CueContext) => bool
     measureLumaRange(metrics.thumbnail).median < 70,
 }
 
-/** The subject's box, unless its surroundings may be a sight or the rest of the subject. */
+/** The subject's box, or null if the surround may be scenery or the rest of the subject. */
 function findDominantBox(context: CueContext): NormalizedRect | null {
   const { subject, sceneAnalysis } = context
   const framed = !isScenic(sceneAnalysis) && findFramedSubject(context)
   const minConfidence = subject?.label === 'object' ? 0.65 : 0.4
   if (!subject || !framed || subject.confidence < minConfidence) return null
-  const isDominant = getRectArea(subject.box) > 0.12 && isSurroundExpendable(context, framed)
+  const isDominant = getRectArea(subject.box) > 0.12 && isSurroundCroppable(context, framed)
   return isDominant ? framed.extent : null
 }
 
-/** Against a busy background, one more cut object is not noticed. */
+/** Whether `edge` cuts another detection, on a background below `MIN_BUSY_DETAIL_FRACTION`. */
 function hasIntrusion(context: CueContext, edge: 'left' | 'right'): boolean {
   const { sceneAnalysis, metrics } = context
   const subjectBox = findDominantBox(context)
@@ -123,7 +124,7 @@ function isElongated(context: CueContext, along: keyof PixelSize, across: typeof
   return !!box && box[along] > 0.75 && box[across] < 0.4
 }
 
-/** The plain band is what aiming away from `edge` removes, so no sight is cut. */
+/** Whether the band at `edge` is plain and dark, and the opposite band is lit. */
 function isOnlyBandDark({ subject, metrics }: CueContext, edge: keyof typeof BANDS): boolean {
   if (subject || measurePlainBand(metrics.thumbnail, edge) < 0.2) return false
   const opposite = measureLumaRange(metrics.thumbnail, BANDS[edge === 'top' ? 'bottom' : 'top'])

@@ -3,8 +3,11 @@ import type { Horizon, SceneType } from '../scene-analysis'
 import { type CueContext, selectThreshold } from './cue-context'
 
 const MAX_ROLL_DEGREES = { entry: 3, exit: 1.5 }
-/** A horizon shows a small roll, and a table hides one. */
-const ENTRY_ROLL_OVERRIDES: Partial<Record<SceneType, number>> = { landscape: 2.5, food: 5 }
+/** Entry thresholds by scene type. Roll is more visible against a horizon than on a table. */
+const ENTRY_ROLL_DEGREES_BY_SCENE_TYPE: Partial<Record<SceneType, number>> = {
+  landscape: 2.5,
+  food: 5,
+}
 /** The entry threshold without a sensor. A shore or a tree line can slope this much when level. */
 const MAX_HORIZON_SLOPE_DEGREES = 4
 /** A larger roll is deliberate, or the phone is being turned on its side. */
@@ -20,7 +23,7 @@ export function evaluateLevelCues(context: CueContext): Cue[] {
   const id = rollDegrees > 0 ? 'rotate_left' : 'rotate_right'
   const errorMagnitude = Math.abs(rollDegrees)
   const entryDegrees = context.motion
-    ? (ENTRY_ROLL_OVERRIDES[context.sceneType ?? 'other'] ?? MAX_ROLL_DEGREES.entry)
+    ? (ENTRY_ROLL_DEGREES_BY_SCENE_TYPE[context.sceneType ?? 'other'] ?? MAX_ROLL_DEGREES.entry)
     : MAX_HORIZON_SLOPE_DEGREES
   const isRaised =
     selectThreshold(context.latchedCueIds, id) === 'exit'

@@ -1,15 +1,17 @@
 import { containsPoint, getRectCenter } from '../../geometry/rect'
 import { CUE_POLICIES, type Cue, type CueId } from '../cue'
 import { isPosing, measureLargestGap } from '../metrics/subject-layout'
-import { isPetLabel, type Face } from '../scene-analysis'
+import { isPetLabel, isWideSceneType, type Face } from '../scene-analysis'
 import { findKeypoint, listSubjectFaces } from './body-geometry'
 import { type CueContext, selectThreshold, type Threshold } from './cue-context'
-import { isWideView } from './framed-subject'
 
 type Limit = Record<Threshold, number>
 
-/** A weaker detection is often the back of a head, and a smaller face is out of earshot. */
-const DIRECTABLE_FACE = { minConfidence: 0.6, minHeight: 0.075 }
+/**
+ * Below `minConfidence` a face is often the back of a head; below `minHeight` it is too far to
+ * hear.
+ */
+const POSE_FACE_LIMITS = { minConfidence: 0.6, minHeight: 0.075 }
 /** The face mesh underestimates: a head that is turned 30° measures 21° or more. */
 const MAX_YAW_DEGREES: Limit = { entry: 20, exit: 14 }
 const MAX_GROUP_YAW_DEGREES: Limit = { entry: 30, exit: 22 }
@@ -25,11 +27,12 @@ const MAX_PET_DEPRESSION_DEGREES: Limit = { entry: 35, exit: 22 }
 
 export function evaluatePoseCues(context: CueContext): Cue[] {
   const { subject, sceneType, latchedCueIds } = context
-  if (!subject || isWideView(sceneType)) return []
+  if (!subject || isWideSceneType(sceneType)) return []
   if (isPetLabel(subject.label)) return evaluateCameraHeight(context)
-  // A shown cue must not clear, and so be confirmed, because its face became less certain.
+  // While `isLatched` the limits are skipped, so that a drop in `confidence` does not clear the
+  // cue.
   const isLatched = latchedCueIds.some((id) => CUE_POLICIES[id].family === 'pose')
-  const { minConfidence, minHeight } = DIRECTABLE_FACE
+  const { minConfidence, minHeight } = POSE_FACE_LIMITS
   const faces = listSubjectFaces(context).filter(
     ({ confidence, box }) => isLatched || (confidence >= minConfidence && box.height >= minHeight)
   )
@@ -51,10 +54,10 @@ function evaluateHead(context: CueContext, { box, headAngles }: Face): Cue[] {
   const rightwardYawDegrees = (isMirrored ? -1 : 1) * headAngles.yawDegrees
   const pitchDegrees = box.height < MIN_FACE_HEIGHT_FOR_PITCH ? 0 : headAngles.pitchDegrees
   return [
-    ...checkLimit(context, 'pose_turn_left', rightwardYawDegrees, MAX_YAW_DEGREES),
-    ...checkLimit(context, 'pose_turn_right', -rightwardYawDegrees, MAX_YAW_DEGREES),
-    ...checkLimit(context, 'pose_chin_up', -pitchDegrees, MAX_PITCH_DEGREES),
-    ...checkLimit(context, 'pose_chin_down', pitchDegrees, MAX_PITCH_DEGREES),
+    ...evaluatePoseLimit(context, 'pose_turn_left', rightwardYawDegrees, MAX_YAW_DEGREES),
+    ...evaluatePoseLimit(context, 'pose_turn_right', -rightwardYawDegrees, MAX_YAW_DEGREES),
+    ...evaluatePoseLimit(context, 'pose_chin_up', -pitchDegrees, MAX_PITCH_DEGREES),
+    ...evaluatePoseLimit(context, 'pose_chin_down', pitchDegrees, MAX_PITCH_DEGREES),
   ]
 }
 
@@ -63,16 +66,21 @@ function evaluateShoulders(context: CueContext, { box }: Face): Cue[] {
   const right = findKeypoint(context, 'rightShoulder', MIN_SHOULDER_CONFIDENCE)
   if (!left || !right) return []
   const ratio = box.width / Math.max(Math.abs(left.x - right.x), box.width / 2)
-  return checkLimit(context, 'pose_turn_shoulders', ratio, MAX_FACE_TO_SHOULDER_RATIO)
+  return evaluatePoseLimit(context, 'pose_turn_shoulders', ratio, MAX_FACE_TO_SHOULDER_RATIO)
 }
 
-/** A left or a right would be wrong for the members who already face the camera. */
+/** Uses the largest yaw and names no direction, because the members' yaws can differ in sign. */
 function evaluateGroupHeads(context: CueContext, faces: Face[]): Cue[] {
   const yawsDegrees = faces.map(({ headAngles }) => Math.abs(headAngles?.yawDegrees ?? 0))
-  return checkLimit(context, 'pose_look_at_camera', Math.max(...yawsDegrees), MAX_GROUP_YAW_DEGREES)
+  return evaluatePoseLimit(
+    context,
+    'pose_look_at_camera',
+    Math.max(...yawsDegrees),
+    MAX_GROUP_YAW_DEGREES
+  )
 }
 
-/** People who all face elsewhere are busy with something, and are not a posed group. */
+/** Requires one face within `MAX_YAW_DEGREES`, because otherwise the group is not posing. */
 function evaluateGroupGaps(context: CueContext, isLatched: boolean): Cue[] {
   const { subjectExtent, sceneAnalysis } = context
   const isPosed = listSubjectFaces(context).some((face) => isPosing(face, MAX_YAW_DEGREES.entry))
@@ -82,17 +90,27 @@ function evaluateGroupGaps(context: CueContext, isLatched: boolean): Cue[] {
       ({ label, box }) => label === 'person' && containsPoint(subjectExtent, getRectCenter(box))
     )
     .map(({ box }) => box)
-  return checkLimit(context, 'pose_close_gaps', measureLargestGap(boxes), MAX_GROUP_GAP)
+  return evaluatePoseLimit(context, 'pose_close_gaps', measureLargestGap(boxes), MAX_GROUP_GAP)
 }
 
-/** A pet takes no directions, so the photographer is the one who moves. */
+/** Raises `pose_eye_level` when the back lens points below `MAX_PET_DEPRESSION_DEGREES`. */
 function evaluateCameraHeight(context: CueContext): Cue[] {
   const { motion, cameraState } = context
   if (!motion || cameraState.lens === 'front') return []
-  return checkLimit(context, 'pose_eye_level', -motion.pitchDegrees, MAX_PET_DEPRESSION_DEGREES)
+  return evaluatePoseLimit(
+    context,
+    'pose_eye_level',
+    -motion.pitchDegrees,
+    MAX_PET_DEPRESSION_DEGREES
+  )
 }
 
-function checkLimit({ latchedCueIds }: CueContext, id: CueId, value: number, limit: Limit): Cue[] {
+function evaluatePoseLimit(
+  { latchedCueIds }: CueContext,
+  id: CueId,
+  value: number,
+  limit: Limit
+): Cue[] {
   const isExceeded = value > limit[selectThreshold(latchedCueIds, id)]
   return isExceeded ? [{ id, errorMagnitude: value - limit.exit, correction: null }] : []
 }

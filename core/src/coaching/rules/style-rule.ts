@@ -7,7 +7,7 @@ import { IDEA_CONDITIONS } from './idea-conditions'
 
 /** An idea is not volunteered again within this many entries of `tipHistory`: about two sessions. */
 const REPEAT_INTERVAL = 4
-/** Without a subject, the scene type is the only evidence of what the picture shows. */
+/** The `sceneConfidence` that a measured idea requires when there is no subject. */
 const MIN_SCENE_CONFIDENCE = 0.55
 
 /** Raises at most one idea, and none when no precondition is met and the user has not asked. */

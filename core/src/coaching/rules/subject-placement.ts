@@ -4,7 +4,7 @@ import { clampNumber } from '../../math'
 import { DETAIL_FRACTION, measureMarginDetail } from '../metrics/region-detail'
 import { isPetLabel } from '../scene-analysis'
 import type { CueContext } from './cue-context'
-import { findFramedSubject, isInView, type FramedSubject } from './framed-subject'
+import { findFramedSubject, hasSceneryBackdrop, type FramedSubject } from './framed-subject'
 import { findHorizon } from './level-rule'
 
 /** Distances are fractions of the frame. This one is from its center to the preview's grid lines. */
@@ -21,8 +21,8 @@ const TARGET_HEADROOM = { min: 0.1, belowLimit: 0.18 }
 const PLACEMENT_LIMITS = {
   empty: { x: 0.25, y: GRID_OFFSET, headroom: 0.34, freeSpace: 0.22, targetOffset: 0.08 },
   clutter: { x: 0.26, y: 0.21, headroom: 0.38, freeSpace: 0.27, targetOffset: 0.12 },
-  sight: { x: 0.33, y: 0.33, headroom: 0.62, freeSpace: 0.42, targetOffset: GRID_OFFSET },
-  view: { x: Infinity, y: Infinity, headroom: Infinity, freeSpace: 0.55, targetOffset: 0.2 },
+  detailed: { x: 0.33, y: 0.33, headroom: 0.62, freeSpace: 0.42, targetOffset: GRID_OFFSET },
+  scenery: { x: Infinity, y: Infinity, headroom: Infinity, freeSpace: 0.55, targetOffset: 0.2 },
 }
 const MAX_HORIZON_OFFSET = 0.38
 const AXIS_EDGES = { x: ['left', 'right'], y: ['top', 'bottom'] } as const
@@ -108,7 +108,8 @@ function measureAxisPlacement(
   if (headBox && AXIS_EDGES[axis].some((edge) => getFrameMargins(headBox)[edge] < 0)) {
     return { shift, freeSpace, fault: classifyHeadCut(freeSpace), isCutOff }
   }
-  // Other subjects may be close-ups, but a page that is cut at both ends loses text.
+  // Only a `document` can be oversized here, because any other subject may be a deliberate
+  // close-up.
   const isOversized = label === 'document' && freeSpace < 0
   if (isOversized) return { shift, freeSpace, fault: 'oversized', isCutOff }
   const isExcessive = isCutOff ? freeSpace > limits.freeSpace : offset > limits[axis]
@@ -119,17 +120,17 @@ function classifyHeadCut(freeSpace: number): AxisPlacement['fault'] {
   return freeSpace < MIN_AIM_SPACE ? 'oversized' : 'head_cut'
 }
 
-/** What lies between the subject and `edge`. Detail beside a pet is clutter, however busy. */
+/** Classifies the area between `subject` and `edge`. For a pet, the result is never `detailed`. */
 function classifyMargin(
   context: CueContext,
   subject: FramedSubject,
   edge: FrameEdge
 ): keyof typeof PLACEMENT_LIMITS {
-  if (isInView(context, subject)) return 'view'
+  if (hasSceneryBackdrop(context, subject)) return 'scenery'
   const detailFraction = measureMarginDetail(context.metrics.thumbnail, subject.extent, edge)
   if (detailFraction < DETAIL_FRACTION.maxEmpty) return 'empty'
-  // A room or a desk has many objects, and the detected one is rarely the picture's subject.
-  if (subject.label === 'object') return 'view'
-  const isSight = !isPetLabel(subject.label) && detailFraction >= DETAIL_FRACTION.minBusy
-  return isSight ? 'sight' : 'clutter'
+  // An `object` is often one of many in the frame, so it gets the widest limits.
+  if (subject.label === 'object') return 'scenery'
+  const isDetailed = !isPetLabel(subject.label) && detailFraction >= DETAIL_FRACTION.minBusy
+  return isDetailed ? 'detailed' : 'clutter'
 }

@@ -11,9 +11,9 @@ import {
 } from '../metrics/light-distribution'
 import { getElevationDegrees, measureLargestGap } from '../metrics/subject-layout'
 import { isTruncated } from '../subject-extent'
+import { isWideSceneType } from '../scene-analysis'
 import type { CueContext } from './cue-context'
 import { getFocusStatus } from './focus-rules'
-import { isWideView } from './framed-subject'
 import { findHorizon } from './level-rule'
 import { listPosingFaces } from './pose-rules'
 
@@ -58,7 +58,7 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
     measureColorFractions(metrics.thumbnail).green > getLimit(0.2, 0.12),
   warm_colors: ({ sceneType, metrics }, getLimit) => {
     const { amber, vivid } = measureColorFractions(metrics.thumbnail)
-    return isWideView(sceneType) && amber > getLimit(0.3, 0.2) && vivid > getLimit(0.12, 0.06)
+    return isWideSceneType(sceneType) && amber > getLimit(0.3, 0.2) && vivid > getLimit(0.12, 0.06)
   },
   rich_colors: ({ metrics, sceneType }, getLimit) => {
     const { lit, amber, vivid } = measureColorFractions(metrics.thumbnail)
@@ -73,7 +73,7 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
   overhead: (context, getLimit) =>
     (context.sceneType === 'food' || context.sceneType === 'document') &&
     getElevationDegrees(context) < getLimit(-79, -74),
-  // The box of a page may include a light table, and that of several members the gaps between them.
+  // The box of a `document` or of several members includes background, so its area is unreliable.
   close_view: ({ subject }, getLimit) =>
     !!subject &&
     !['object', 'document'].includes(subject.label) &&
@@ -98,7 +98,7 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
       high - low > getLimit(160, 130)
     )
   },
-  // A small subject may be a passerby, who must not be named.
+  // The area limit excludes an incidental subject, which the text would otherwise name.
   well_lit: ({ subject, metrics }, getLimit) =>
     subject?.label !== 'document' &&
     getRectArea(subject?.box ?? FULL_FRAME_RECT) > getLimit(0.08, 0.05) &&
@@ -110,7 +110,7 @@ const PRAISE_CONDITIONS: Record<Praise, Condition> = {
 /** What to say when there is no fault to coach. `shownCue` is the verdict that is on screen. */
 export function evaluateVerdictCue(context: CueContext, shownCue?: Cue): Cue {
   const id = isBlankFrame(context) ? 'no_subject' : 'capture_ready'
-  // Every praise also says that the picture is sharp.
+  // Every praise text claims sharpness, so it requires the focus status `sharp`.
   const praise = getFocusStatus(context) === 'sharp' ? selectPraise(context, shownCue) : undefined
   return { id, praise, errorMagnitude: 0, correction: null }
 }

@@ -2,6 +2,7 @@ import type { CameraState } from '../../camera/camera-state'
 import { getFrameMargins } from '../../geometry/rect'
 import type { NormalizedRect } from '../../geometry/types'
 import type { Cue, CueId } from '../cue'
+import { isWideSceneType } from '../scene-analysis'
 import { countCutEdges, estimateSubjectExtent, getSubjectSize } from '../subject-extent'
 import { isPeopleLabel } from './body-geometry'
 import { type CueContext, selectThreshold } from './cue-context'
@@ -10,9 +11,8 @@ import {
   type FramedSubject,
   getTargetSizes,
   getWidestZoomFactor,
-  isSmall,
-  isSurroundExpendable,
-  isWideView,
+  isBelowMinSize,
+  isSurroundCroppable,
   isZoomed,
 } from './framed-subject'
 import { evaluateFramingCues } from './framing-rules'
@@ -21,7 +21,7 @@ import { evaluateFramingCues } from './framing-rules'
 const TARGET_MARGIN = 0.08
 /** Ratios of the predicted zoom factor to the current one. */
 const ZOOM_IN_GAIN = { entry: 1.25, exit: 1.2 }
-/** A smaller subject that zoom would cut off or degrade is worth walking toward. */
+/** Below this `getSubjectSize`, `zoom_in` is raised even if it has no zoom correction. */
 const MIN_SIZE_WITHOUT_ZOOM = { entry: 0.26, exit: 0.3 }
 const CUT_OFF_MARGIN = { entry: 0, exit: 0.03 }
 const MIN_HEADSHOT_WIDTH = 0.3
@@ -50,7 +50,7 @@ function evaluateZoomOut(context: CueContext, subject: FramedSubject | null): Cu
   if (isAimPreferred && evaluateFramingCues(context).some((cue) => cue.isSubjectCutOff)) return null
 
   const protectedBox = subject?.protectedBox ?? extent
-  // The whole body cannot fit at arm's length.
+  // On the front lens `extent` cannot fit at arm's length, so the target is `protectedBox`.
   const targetBox = isFrontLens ? protectedBox : extent
   // A portrait of people may be cut at the bottom, and only a headshot at the sides too.
   const isHeadshot =
@@ -69,7 +69,7 @@ function findDominantExtent({ sceneType, sceneAnalysis }: CueContext): Normalize
   const candidate = sceneAnalysis?.candidateSubjects.find(
     ({ box }) => getSubjectSize(box) >= MIN_DOMINANT_SIZE
   )
-  return candidate && !isWideView(sceneType) ? estimateSubjectExtent(candidate.box) : null
+  return candidate && !isWideSceneType(sceneType) ? estimateSubjectExtent(candidate.box) : null
 }
 
 function evaluateZoomIn(context: CueContext, subject: FramedSubject): Cue | null {
@@ -77,7 +77,7 @@ function evaluateZoomIn(context: CueContext, subject: FramedSubject): Cue | null
   const threshold = selectThreshold(latchedCueIds, 'zoom_in')
   const { targetSize } = getTargetSizes(subject.label)
   const size = getSubjectSize(subject.extent)
-  const isTooSmall = isSmall(subject) && isSurroundExpendable(context, subject)
+  const isTooSmall = isBelowMinSize(subject) && isSurroundCroppable(context, subject)
   if (threshold === 'entry' && !isTooSmall) return null
 
   const gain = Math.min(
@@ -92,12 +92,12 @@ function evaluateZoomIn(context: CueContext, subject: FramedSubject): Cue | null
   return { id: 'zoom_in', errorMagnitude: Math.log2(targetSize / size), correction: null }
 }
 
-/** Zoom that shows neither a subject nor a view may hide what the user is aiming at. */
+/** Without a subject or a wide scene, the lower `unjustified` limit of digital zoom applies. */
 function evaluateExcessiveZoom(context: CueContext): Cue | null {
   const { subject, sceneType, cameraState, latchedCueIds, shownCueIds = [] } = context
   const isJustified =
     subject !== null ||
-    isWideView(sceneType) ||
+    isWideSceneType(sceneType) ||
     [...shownCueIds, ...latchedCueIds].includes('zoom_in')
   const ratios = DIGITAL_ZOOM_RATIOS[isJustified ? 'justified' : 'unjustified']
   const { maxOpticalZoomFactor } = cameraState.capabilities

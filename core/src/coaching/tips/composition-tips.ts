@@ -1,4 +1,4 @@
-import { isWideView } from '../rules/framed-subject'
+import { isWideSceneType } from '../scene-analysis'
 import { getSubjectNames } from './subject-names'
 import type { FaultWording, TipContext, TipTable } from './types'
 
@@ -60,7 +60,7 @@ function getTiltWording(context: TipContext, direction: 'up' | 'down'): FaultWor
   const action = getTiltAction(context, direction)
   const purpose = context.isSubjectCutOff
     ? getFitPurpose(context)
-    : isWideView(context.sceneType) && !context.subjectLabel
+    : isWideSceneType(context.sceneType) && !context.subjectLabel
       ? `for ${direction === 'up' ? 'more' : 'less'} sky`
       : 'a little'
   const isDocument = context.subjectLabel === 'document'
@@ -77,7 +77,7 @@ function getTiltWording(context: TipContext, direction: 'up' | 'down'): FaultWor
 }
 
 function getTiltAction({ subjectLabel, lens }: TipContext, direction: 'up' | 'down'): string {
-  // Tilting over a page would distort it.
+  // Tilting would distort the perspective of a `document`, so the phone is translated.
   if (subjectLabel === 'document') {
     return `Move toward the ${direction === 'up' ? 'top' : 'bottom'} of the page`
   }

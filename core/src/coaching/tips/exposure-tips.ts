@@ -17,7 +17,7 @@ export const EXPOSURE_TIPS = {
 } satisfies TipTable
 
 /** Shown outside a session, where the scene is unknown and there is no Fix it button. */
-export const ADVISORY_WORDINGS = {
+export const EXPOSURE_WARNING_WORDINGS = {
   overexposure: {
     instruction: 'Very bright. Slide down to dim it.',
     screenReader: { instruction: 'Very bright. Turn the Brightness control down.' },

@@ -2,7 +2,7 @@ import type { Idea } from '../cues/idea-cues'
 import { formatSubjectClause, getGroupAddress, getSubjectNames, isSelfie } from './subject-names'
 import type { CueWording, TipContext, TipTable } from './types'
 
-/** A measured idea says what was seen and then what to try. */
+/** The text of a `MeasuredIdea` has two sentences: the observation and the suggestion. */
 const IDEA_TEXTS: Record<Idea, string | ((context: TipContext) => string)> = {
   half_shadowed_face: (context) =>
     isSelfie(context)

@@ -2,7 +2,7 @@ import type { Praise } from '../cues/idea-cues'
 import { formatSubjectClause, getSubjectNames } from './subject-names'
 import type { TipContext, TipTable } from './types'
 
-/** What the coach says when no fault is left. The last words never vary, so a listener knows them. */
+/** Shown when no fault is raised. Every `capture_ready` text has the same recognizable suffix. */
 export const VERDICT_TIPS = {
   no_subject: () => ({ instruction: 'Show me what you’d like a picture of.' }),
   capture_ready: (context) => {

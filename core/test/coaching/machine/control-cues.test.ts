@@ -36,7 +36,7 @@ describe('a followed cue', () => {
     expect(coach.spokenTips).toEqual([coach.banner.text])
   })
 
-  it('corrects a drag in the wrong direction', () => {
+  it('enters wrongDirection on a drag away from the target', () => {
     const coach = startCoach(DARK)
     coach.changeOptics({ exposureBiasEv: -0.5 }, 500)
     expect(coach.spokenTips).toEqual(['Other way. Slide up.'])
@@ -60,7 +60,7 @@ describe('a followed cue', () => {
     expect(coach.history).toEqual(['zoom_in:active', 'zoom_in:resolved'])
   })
 
-  it('confirms more light without a touch', () => {
+  it('confirms a brightness cue that clears without a control change', () => {
     const coach = startCoach({ lightErrorEv: -4.3, exposureBiasEv: 2 })
     coach.changeOptics({ lightErrorEv: -2 }, 250)
     expect(coach.history).toEqual(['low_light:active', 'low_light:resolved'])
@@ -86,7 +86,7 @@ describe('a cue that changes without user input', () => {
     expect(coach.history).toEqual(['subject_defocus:active', 'lens_occlusion:active'])
   })
 
-  it('stays through one clear measurement', () => {
+  it('remains after a single measurement that does not raise it', () => {
     const coach = startCoach(BLURRED)
     coach.changeOptics({ defocusSigmaPx: 0 }, 125)
     coach.changeOptics(BLURRED, 125)
@@ -117,7 +117,7 @@ describe('a control that cannot clear its cue', () => {
     expect(coach.history).toEqual(['underexposure:active', 'underexposure:resolved'])
   })
 
-  it('answers an ineffective tap on a distant subject without asking again', () => {
+  it('does not repeat the focus cue after an ineffective tap on a distant subject', () => {
     const coach = startCoach({ distanceFactor: 2, zoomFactor: 2, minFocusDistanceFactor: 2.4 })
     coach.followMarker(5_000)
     expect(coach.banners.slice(1)).toMatchObject([
@@ -127,7 +127,7 @@ describe('a control that cannot clear its cue', () => {
     expect(coach.listEffects('play_haptic')).toEqual([])
   })
 
-  it('lets the user choose the point after an ineffective tap on a doubtful subject', () => {
+  it('enters retargeting after an ineffective tap on a low-confidence subject', () => {
     const analysisOverrides = { subject: createSubject('object', 0.2, 0.5, 0.85) }
     const coach = startCoach({ ...BLURRED, ...DISTANT }, { analysisOverrides })
     coach.followMarker(1_500)
@@ -153,7 +153,7 @@ describe('the order of cues', () => {
     ['zoom_in', { ...DISTANT, defocusSigmaPx: 0 }, {}],
     ['zoom_out', { zoomFactor: 2, defocusSigmaPx: 0 }, {}],
     ['zoom_excessive', { zoomFactor: 6, defocusSigmaPx: 0.5 }, UNRECOGNIZED_SCENE],
-  ])('starts a dark picture with %s', (expectedCueId, optics, analysisOverrides) => {
+  ])('starts an underexposed scene with %s', (expectedCueId, optics, analysisOverrides) => {
     const coach = startCoach({ ...DARK, ...BLURRED, ...optics }, { analysisOverrides })
     expect(coach.banner.cueId).toBe(expectedCueId)
   })
@@ -178,7 +178,7 @@ describe('the order of cues', () => {
     expect(gestureCount).toBe(MAX_RECURRENCE_COUNT)
   })
 
-  it('coaches a fault again each time that it returns after ready', () => {
+  it('shows a fault again each time that it is raised after ready', () => {
     const coach = startCoach()
     for (let cycleIndex = 0; cycleIndex <= MAX_RECURRENCE_COUNT; cycleIndex++) {
       coach.changeOptics({ exposureBiasEv: -1.8 }, 1_000)
@@ -204,13 +204,13 @@ describe('Fix it', () => {
     expect(coach.history.at(-1)).toBe('zoom_in:resolved')
   })
 
-  it('stops once the user touches a control', () => {
+  it('stops applying corrections after user input on a control', () => {
     const coach = pressFixButton()
     coach.changeOptics({ zoomFactor: 1 }, 3_000)
     expect(coach.listEffects('apply_correction')).toHaveLength(1)
   })
 
-  it('leaves the correction of another family to the user', () => {
+  it('does not apply the correction of another family', () => {
     const coach = startCoach({ ...BLURRED, ...DISTANT })
     coach.dispatchEvent({ type: 'fix_requested' })
     coach.advanceTime(3_000)

@@ -29,7 +29,7 @@ describe('a move cue', () => {
     ])
   })
 
-  it('corrects a movement in the wrong direction', () => {
+  it('enters wrongDirection on a movement away from the target', () => {
     const coach = startCoach(OFF_CENTER, { photo: 'person' })
     movePhone(coach, 0.3)
     expect(coach.banner.text).toBe('Other way. Move the phone left.')
@@ -61,7 +61,7 @@ describe('a move cue', () => {
 })
 
 describe('a level cue', () => {
-  it('follows gravity to a confirmation, and is followed by the next framing fault', () => {
+  it('is confirmed from the gravity vector, and is followed by the next framing fault', () => {
     const coach = startCoach(OFF_CENTER, { photo: 'person', durationMs: 0 })
     for (const rollDegrees of [12, 8, 5, 3, 0, 0]) coach.changeOptics({ rollDegrees }, 1_250)
     expect(coach.banners.map(({ text }) => text)).toEqual([

@@ -58,7 +58,7 @@ describe('session start', () => {
     ])
   })
 
-  it('ends a cancelled start again when its reply arrives late', () => {
+  it('ends a canceled start again when its reply arrives late', () => {
     const coach = requestStart()
     coach.dispatchEvent({ type: 'end_requested', endReason: 'stopped' })
     coach.dispatchEvent({ type: 'start_succeeded', sessionId: SESSION_ID })
@@ -216,7 +216,7 @@ describe('outside a session', () => {
     expect(coach.banner?.phase).toBe('warning')
   })
 
-  it('answers a tip request with how to start, and starts nothing', () => {
+  it('shows the no_session notice on tip_requested, and starts no session', () => {
     const coach = new CoachHarness()
     coach.dispatchEvent({ type: 'tip_requested' })
     expect(coach.effects).toMatchObject([{ type: 'speak_notice', noticeId: 'no_session' }])

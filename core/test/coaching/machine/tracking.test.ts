@@ -44,7 +44,7 @@ describe('scene type', () => {
     expect(selectSceneType(coach.state)).toBe('person')
   })
 
-  it('stays, with the subject, through four unrecognizable frames', () => {
+  it('is retained, with the subject, for four unrecognizable frames', () => {
     const coach = startCoach()
     const getScene = () => [selectSceneType(coach.state), selectSubject(coach.state)?.label]
     for (let replyIndex = 0; replyIndex < 4; replyIndex++) receiveReply(coach, UNRECOGNIZED_SCENE)
@@ -58,7 +58,7 @@ describe('scene type', () => {
     ['a 57° pan', (coach) => Object.assign(coach, { panRateRadPerS: 1 }).advanceTime(1_000)],
     ['another picture', (coach) => Object.assign(coach, { photo: 'person' }).advanceTime(125)],
     ['30 s have passed', (coach) => coach.advanceTime(30_000)],
-  ])('outlasts the session until %s', (_name, invalidateScene) => {
+  ])('is retained after the session until %s', (_name, invalidateScene) => {
     const coach = startCoach()
     coach.dispatchEvent({ type: 'end_requested', endReason: 'captured' })
     coach.changeOptics({ offsetRight: 0.03 }, 250)
@@ -100,7 +100,7 @@ describe('subject tracking', () => {
     expect(selectSubject(coach.state)).toBeNull()
   })
 
-  it('keeps a dog that is still in view when one reply prefers its owner', () => {
+  it('keeps a tracked dog that is still detected when one reply selects a person', () => {
     const coach = startCoach()
     const subject = createSubject('person', 0.4, 0.8)
     const candidateSubjects = [subject, createSubject('dog')]
@@ -108,7 +108,7 @@ describe('subject tracking', () => {
     expect(selectSubject(coach.state).label).toBe('dog')
   })
 
-  it('keeps the species when a later reply is unsure of it', () => {
+  it('keeps the species when a later reply has the label pet', () => {
     const coach = startCoach()
     const labels = (['dog', 'pet', 'cat'] as const).map((label) => {
       receiveReply(coach, { subject: createSubject(label) })

@@ -5,7 +5,7 @@ import { BLURRED, DARK, DISTANT, startCoach, UNRECOGNIZED_SCENE } from './coach-
 const STYLE_TIP = { cueId: 'style_pet', text: 'An idea.' } as const
 
 describe('ready', () => {
-  it('is shown once for a good picture, whatever the server measured', () => {
+  it('is shown once for a frame without faults, regardless of the reply’s cue', () => {
     const coach = startCoach({}, { durationMs: 30_000 })
     expect(coach.history).toEqual(['ready'])
     expect(coach.listEffects('play_haptic')).toMatchObject([{ pattern: 'success' }])
@@ -18,7 +18,7 @@ describe('ready', () => {
     ])
   })
 
-  it('is withdrawn for a new scene that the server cannot be asked about', () => {
+  it('is withdrawn for a new scene while the server is unreachable', () => {
     const coach = startCoach({}, { durationMs: 5_000 })
     coach.dispatchEvent({ type: 'network_changed', isOnline: false })
     coach.photo = 'person'
@@ -142,7 +142,7 @@ describe('a reply from a newer server', () => {
     expect(coach.spokenTips).toEqual(['Wipe it.'])
   })
 
-  it('words a cue about an unknown subject, which keeps its marker', () => {
+  it('uses the server’s text for an unknown subject label, and keeps the marker', () => {
     const tip = { cueId: 'subject_defocus', text: 'Tap your horse.' } as const
     const coach = startCoach(BLURRED, { replyFields: { tip, hasUnknownLabel: true } })
     expect(coach.banner).toMatchObject({ ...tip, correction: { control: 'focus' } })

@@ -20,7 +20,7 @@ describe('createImageSampler', () => {
     expect(readLevels(region, 3, 2)).toEqual([21, 22, 23, 31, 32, 33])
   })
 
-  it('reduces by selecting the pixel under each output centre', () => {
+  it('reduces by selecting the pixel under each output center', () => {
     expect(readLevels(FULL_FRAME_RECT, 2, 2)).toEqual([11, 14, 41, 44])
   })
 

@@ -10,7 +10,7 @@ import type { NormalizedRect, RgbaImage } from '../../../src/geometry/types'
 import { clampNumber, decodeSrgb, encodeSrgb } from '../../../src/math'
 import { createSubject } from '../../fixtures/scene-fixtures'
 
-/** Grey level at a pixel. */
+/** Gray level at a pixel. */
 export type Pattern = (x: number, y: number) => number
 
 const FRAME_SIZE = { width: 384, height: 512 }
@@ -55,7 +55,7 @@ export function overlayPattern(background: Pattern, box: NormalizedRect, inner: 
       : background(x, y)
 }
 
-/** An off-centre subject whose focusBox is its whole box. */
+/** An off-center subject whose focusBox is its whole box. */
 export function createWholeSubject(label: SubjectLabel, size = 0.35): Subject {
   const subject = createSubject(label, size, 0.45, 0.55)
   return { ...subject, focusBox: subject.box }

@@ -39,8 +39,8 @@ describe('evaluateClippingCues', () => {
     ['dark_background', 10, 3_900, 3_800],
   ] as const)(
     'applies the exit threshold while %s is latched',
-    (cueId, luma, heldCount, exitCount) => {
-      expect(evaluateClippingCues(createContext(heldCount, luma, [cueId]))).toHaveLength(1)
+    (cueId, luma, latchedCount, exitCount) => {
+      expect(evaluateClippingCues(createContext(latchedCount, luma, [cueId]))).toHaveLength(1)
       expect(evaluateClippingCues(createContext(exitCount, luma, [cueId]))).toEqual([])
     }
   )

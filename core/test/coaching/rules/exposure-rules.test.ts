@@ -61,7 +61,7 @@ function applyCorrection(pattern, overrides = {}, options = {}) {
   })
 }
 
-describe('pictures that are right as they are', () => {
+describe('correctly exposed frames', () => {
   it.each([
     ['detected', PORTRAIT, [1, 1, 1]],
     ['undetected and candlelit', {}, [1, 0.6, 0.25]],
@@ -114,7 +114,7 @@ describe('pictures that are right as they are', () => {
 })
 
 describe('underexposure', () => {
-  it('brightens gray snow without clipping it', () => {
+  it('raises the bias for underexposed snow without clipping it', () => {
     const pattern = drawSubject(createTexture(140, 175), createTexture(20, 110))
     expect(evaluateFrame(renderFrame(pattern), { subject: DOG })).toMatchObject([
       { id: 'underexposure', exposureCause: 'dull' },
@@ -124,7 +124,7 @@ describe('underexposure', () => {
     expect(getNearWhiteFraction(context.metrics.frameTone.luma)).toBeLessThan(0.05)
   })
 
-  it('stops before the red channel of a face clips, however dark the room is', () => {
+  it('limits the correction to the red channel headroom of a face in a dark room', () => {
     const pattern = overlayPattern(createTexture(5, 45), PERSON.focusBox, createTexture(90, 150))
     const context = applyCorrection(pattern, PORTRAIT, { tint: [1, 0.7, 0.55] })
     expect(context.cameraState.exposureBiasEv).toBeGreaterThan(0.7)
@@ -145,7 +145,7 @@ describe('underexposure', () => {
     ])
   })
 
-  it('undoes a negative bias that the scene does not need', () => {
+  it('removes a negative bias that underexposes the frame', () => {
     const cameraState = { ...DEFAULT_CAMERA_STATE, exposureBiasEv: -1.8 }
     const [cue] = evaluateFrame(renderFrame(SCENE, { gainEv: -1.8 }), { cameraState })
     expect(Math.abs(cue.correction.exposureBiasEv)).toBeLessThan(0.5)
@@ -163,7 +163,7 @@ describe('overexposure', () => {
     ])
   })
 
-  it('is not raised for a moon that has its detail', () => {
+  it('is not raised for a moon that does not clip', () => {
     expect(listCueIds(renderFrame(drawMoon(14, 205)))).toEqual(['dark_background'])
   })
 
@@ -188,7 +188,7 @@ describe('overexposure', () => {
     ])
   })
 
-  it('does not dim a subject that is already dark', () => {
+  it('does not lower the bias for an underexposed subject', () => {
     const frame = renderFrame(drawSubject(() => 255, createTexture(15, 50)))
     const context = createFrameContext(frame, { subject: DOG })
     context.metrics.exposureErrorEv = 2
@@ -234,7 +234,7 @@ describe('backlight', () => {
   const pattern = drawSubject((x, y) => (y < 260 ? 255 : room(x, y)), createTexture(20, 65))
   const frame = renderFrame(pattern)
 
-  it('asks for a tap on the subject', () => {
+  it('has a focus correction on the subject', () => {
     expect(evaluateFrame(frame, PORTRAIT)).toMatchObject([
       { id: 'backlight', correction: { control: 'focus', focusPoint: TAPPED_STATE.focusPoint } },
       { id: 'bright_background' },
@@ -244,7 +244,7 @@ describe('backlight', () => {
   it.each([
     ['after a tap', TAPPED_STATE],
     ['on a lens without a metering point', createCameraState({ supportsMeteringPoint: false })],
-  ])('asks for more exposure %s', (_, cameraState) => {
+  ])('has a positive exposure correction %s', (_, cameraState) => {
     const [cue] = evaluateFrame(frame, { ...PORTRAIT, cameraState })
     expect(cue.correction.exposureBiasEv).toBeGreaterThan(1)
   })

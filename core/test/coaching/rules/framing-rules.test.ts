@@ -96,7 +96,7 @@ describe('evaluateFramingCues', () => {
     ],
     ['a portrait below an empty wall', LOW_PORTRAIT, ['tilt_down']],
     ['a portrait below clutter', { ...LOW_PORTRAIT, backdrop: 'cluttered' }, ['tilt_down']],
-    ['a portrait below a sight', { ...LOW_PORTRAIT, backdrop: 'detailed' }, []],
+    ['a portrait below a landmark', { ...LOW_PORTRAIT, backdrop: 'detailed' }, []],
     ['a portrait below a smooth sunset', { ...LOW_PORTRAIT, sceneryScore: 0.8 }, []],
     ['a portrait beside a view', { ...createPortrait({}, 0.8), ...VIEW }, []],
     ['a passerby at the edge', createScene('landscape', 'person', [0.94, 0.75, 1, 0.9]), []],
@@ -150,7 +150,7 @@ describe('evaluateFramingCues', () => {
     ])
   })
 
-  it('keeps the front lens zoomed when moving fits the face in', () => {
+  it('raises no zoom_out on the front lens when a move cue can frame the face', () => {
     const context = createFramingContext(createPortrait({}, 0.1), {
       lens: 'front',
       zoomFactor: 1.5,
@@ -160,7 +160,7 @@ describe('evaluateFramingCues', () => {
     ])
   })
 
-  it('fits a cut chin in without removing the view above it', () => {
+  it('shifts a cut-off chin into the frame and keeps the scenery above it', () => {
     const context = createFramingContext({ ...createPortrait({}, 0.5, 0.8), ...VIEW })
     expect(evaluateFramingCues({ ...context, latchedCueIds: ['tilt_down'] })).toEqual([])
   })
@@ -199,7 +199,7 @@ describe('evaluateLevelCues', () => {
     }
   )
 
-  it('turns the phone the way that the horizon leans when there is no sensor', () => {
+  it('derives the rotation from the horizon angle when motion is null', () => {
     expect(
       listCueIds(evaluateLevelCues(createFramingContext(createLandscape({ angleDegrees: 5 }))))
     ).toEqual(['rotate_right'])

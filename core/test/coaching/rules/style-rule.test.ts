@@ -112,7 +112,7 @@ describe('evaluateStyleCues', () => {
       { ...SHADOWED_TEXT, ...createPitch(-45) },
     ],
     ['a wide view with the horizon on a grid line', createHorizonView(0.33), WIDE_VIEW],
-    ['a sight that reaches the top', LANDSCAPE, createBand(0, 0.1, 200)],
+    ['a landmark that reaches the top', LANDSCAPE, createBand(0, 0.1, 200)],
     ['a sunset', LANDSCAPE, { pattern: drawClutter, tint: AMBER_TINT }],
     [
       'a night view that is dark at both edges',
@@ -142,7 +142,7 @@ describe('evaluateStyleCues', () => {
     expect([evaluateAfter(3), evaluateAfter(4)]).toEqual([[], [cue]])
   })
 
-  it('answers repeated requests with the measured idea and then each general one', () => {
+  it('gives the measured idea and then each general idea on repeated tip requests', () => {
     const context = { ...createIdeaContext(DOG, { pattern: drawClutter }), isTipRequested: true }
     const tipHistory = []
     for (let requestIndex = 0; requestIndex < 5; requestIndex++) {

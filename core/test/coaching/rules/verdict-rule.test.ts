@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { readTip } from '../../../../bench/simulated-user/read-tip'
+import { parseTipAction } from '../../../../bench/simulated-user/read-tip'
 import { IDEA_DETAILS, PRAISES } from '../../../src/coaching/cues/idea-cues'
 import { evaluateVerdictCue } from '../../../src/coaching/rules/verdict-rule'
 import { createPortrait } from '../../fixtures/scene-fixtures'
@@ -105,12 +105,12 @@ describe('evaluateVerdictCue', () => {
     ],
     [DOG, { pattern: () => 150 }, 'I see nothing to change. Go ahead.'],
     [LANDSCAPE, { pattern: () => 150 }, 'Show me what you’d like a picture of.'],
-  ])('words case %# without tipHistory', (analysis, options, expectedText) => {
+  ])('selects the praise of case %# without tipHistory', (analysis, options, expectedText) => {
     const context = createContext(analysis, options)
     expect(formatCueText(evaluateVerdictCue(context), context)).toBe(expectedText)
   })
 
-  it('uses every true praise before it repeats one', () => {
+  it('uses every applicable praise before it repeats one', () => {
     const praises = listPraises(
       createContext(
         DOG,
@@ -136,11 +136,11 @@ describe('evaluateVerdictCue', () => {
   })
 })
 
-it('words no idea or praise as a gesture', () => {
+it('has no idea or praise text that parses as a gesture', () => {
   const context = createContext(createCouple(0.7))
   const texts = [
     ...IDEA_DETAILS.idea.map((idea) => formatCueText({ id: 'style_person', idea }, context)),
     ...PRAISES.map((praise) => formatCueText({ id: 'capture_ready', praise }, context)),
   ]
-  expect(texts.filter((text) => readTip(text, { control: 'focus' }))).toEqual([])
+  expect(texts.filter((text) => parseTipAction(text, { control: 'focus' }))).toEqual([])
 })

@@ -47,7 +47,7 @@ describe('evaluateZoomCues', () => {
     expect(listZoomCueIds(createContext(subject, zoomFactor))).toEqual(expectedCueIds)
   })
 
-  it('names no control for a tiny subject that zoom would cut off', () => {
+  it('has no correction for a small subject that zoom would cut off', () => {
     const cues = evaluateZoomCues(createContext(createSubject('dog', 0.1, 0.9), 1))
     expect(cues).toMatchObject([{ id: 'zoom_in', correction: null }])
   })
@@ -64,7 +64,7 @@ describe('evaluateZoomCues', () => {
     }
   )
 
-  it('protects outstretched arms, except in a selfie', () => {
+  it('raises zoom_out for cut-off arms, except on the front lens', () => {
     const { focusBox } = createSubject('person', 0.3)
     const context = createContext({ ...createSubject('person', 0.7, 0.5, 0.6), focusBox }, 1.5)
     expect(listZoomCueIds(context)).toEqual(['zoom_out'])

@@ -7,8 +7,8 @@ import { createInputTensor, createRgbPlanes } from '../models/input-tensor'
 const COLUMN_COUNT = 64
 const ROW_COUNT = 256
 const GRID_FORMAT = { width: COLUMN_COUNT, height: ROW_COUNT, planes: createRgbPlanes(0, 255) }
-const STEP_WINDOW_ROWS = 3
-const MIN_STEP_CONTRAST = 0.025
+const EDGE_WINDOW_ROWS = 3
+const MIN_EDGE_CONTRAST = 0.025
 /** Few enough that texture, which has edges everywhere, cannot support a line by chance. */
 const EDGES_PER_COLUMN = 5
 const MAX_ANGLE_DEGREES = 15
@@ -43,23 +43,23 @@ export function detectHorizon(image: RgbaImage): Horizon | null {
 function findColumnEdges(planes: Float32Array, column: number): EdgePoint[] {
   const contrasts = new Float32Array(ROW_COUNT)
   for (let planeIndex = 0; planeIndex < 3; planeIndex++) {
-    for (let row = 4 * STEP_WINDOW_ROWS; row < ROW_COUNT - 4 * STEP_WINDOW_ROWS; row++) {
+    for (let row = 4 * EDGE_WINDOW_ROWS; row < ROW_COUNT - 4 * EDGE_WINDOW_ROWS; row++) {
       const index = (planeIndex * ROW_COUNT + row) * COLUMN_COUNT + column
       let difference = 0
-      for (let distance = 0; distance < STEP_WINDOW_ROWS; distance++) {
+      for (let distance = 0; distance < EDGE_WINDOW_ROWS; distance++) {
         difference +=
           planes[index + distance * COLUMN_COUNT] - planes[index - (distance + 1) * COLUMN_COUNT]
       }
-      contrasts[row] += Math.abs(difference) / (3 * STEP_WINDOW_ROWS)
+      contrasts[row] += Math.abs(difference) / (3 * EDGE_WINDOW_ROWS)
     }
   }
   const points: EdgePoint[] = []
   while (points.length < EDGES_PER_COLUMN) {
     let peakRow = 0
     for (let row = 1; row < ROW_COUNT; row++) if (contrasts[row] > contrasts[peakRow]) peakRow = row
-    if (contrasts[peakRow] < MIN_STEP_CONTRAST) break
+    if (contrasts[peakRow] < MIN_EDGE_CONTRAST) break
     points.push({ x: column + 0.5 - COLUMN_COUNT / 2, y: peakRow })
-    contrasts.fill(0, peakRow - STEP_WINDOW_ROWS, peakRow + STEP_WINDOW_ROWS + 1)
+    contrasts.fill(0, peakRow - EDGE_WINDOW_ROWS, peakRow + EDGE_WINDOW_ROWS + 1)
   }
   return points
 }

@@ -1,4 +1,4 @@
-import { isPetLabel, type Subject } from '@smidge/core/coaching/scene-analysis'
+import { isPetLabel, isWideSceneType, type Subject } from '@smidge/core/coaching/scene-analysis'
 import { getIntersectionOverUnion, getRectArea } from '@smidge/core/geometry/rect'
 import {
   getCentrality,
@@ -16,20 +16,19 @@ import {
   combineSubjects,
   createSubject,
   EMPTY_SUBJECT_ANALYSIS,
-  isView,
   type SubjectAnalysis,
   type SubjectEvidence,
 } from './subject-analysis'
 
-/** A box that covers more of the frame is the scene, not an object in it. */
+/** As a fraction of the frame. A larger box is a detection of the whole scene. */
 const MAX_OBJECT_AREA = 0.9
 const MIN_OBJECT_RANK = 0.004
-/** Passers-by, cars and boats in a view stay below this rank. */
-const MIN_VIEW_OBJECT_RANK = 0.02
+/** In a wide scene, incidental people, cars and boats have a lower `getRank`. */
+const MIN_WIDE_SCENE_OBJECT_RANK = 0.02
 /** NanoDet labels many upright shapes `person`. From this probability, a face confirms one. */
 const MIN_FACE_SEARCH_PROBABILITY = 0.05
-/** From this probability of a view, an animal below that rank is scenery unless it is a pet. */
-const MIN_VIEW_PROBABILITY = 0.7
+/** From this probability of a wide scene, an animal below that rank is ignored unless it is a pet. */
+const MIN_WIDE_SCENE_PROBABILITY = 0.7
 const MIN_NAMING_PROBABILITY = { document: 0.65, food: 0.75 }
 const MIN_CANDIDATE_OBJECTNESS = 0.45
 const MAX_SEPARATE_CONTAINMENT = 0.85
@@ -54,7 +53,8 @@ async function selectSubject(
   const animals = mainObject ? await findAnimals(models, evidence, mainObject) : []
   const labels = animals.map(({ label }) => label)
   const isScenery =
-    sceneProbabilities[sceneType] >= MIN_VIEW_PROBABILITY && !isProminent(mainObject, evidence)
+    sceneProbabilities[sceneType] >= MIN_WIDE_SCENE_PROBABILITY &&
+    !isProminent(mainObject, evidence)
   if (labels.length > 0 && (isPetLabel(labels[0]) || !isScenery)) {
     const isMixed = labels.includes('dog') && labels.includes('cat')
     const subject = combineSubjects(isMixed ? 'pet' : labels[0], sortByHeadBlur(animals, image))
@@ -107,10 +107,12 @@ function extendCandidates(
 }
 
 function isProminent(object: Detection | undefined, scene: SubjectEvidence): object is Detection {
-  return !!object && (!isView(scene.sceneType) || getRank(object) >= MIN_VIEW_OBJECT_RANK)
+  return (
+    !!object && (!isWideSceneType(scene.sceneType) || getRank(object) >= MIN_WIDE_SCENE_OBJECT_RANK)
+  )
 }
 
-/** The camera is aimed at the main object, so centrality counts more than in `getProminence`. */
+/** Weights centrality more than `getProminence` does, because users center the main object. */
 function getRank(object: Detection): number {
   const score = getForegroundScore(object)
   return score ** 2 * getCentrality(object.box) ** 3 * getProminence({ ...object, score })

@@ -15,7 +15,7 @@ import {
 import type { VisionModels } from '../models/vision-models'
 import { createSubject, type SubjectEvidence } from './subject-analysis'
 
-/** NanoDet often outlines an animal correctly and takes it for another one. */
+/** NanoDet confuses these labels with each other, although their boxes are accurate. */
 const ANIMAL_LIKE_LABELS: string[] = ['dog', 'cat', 'teddy bear', ...NON_PET_ANIMAL_LABELS]
 /** By the proposal's label. */
 const MIN_ANIMAL_PROBABILITY = { animalLike: 0.55, other: 0.8 }
@@ -29,8 +29,8 @@ const MIN_BOX_EDGE_PX = 36
 const MAX_CROP_COUNT = 3
 const MAX_SEPARATE_CONTAINMENT = 0.5
 const MIN_COMPANION_AREA_RATIO = 0.3
-/** Heads that are all sharp or all blurred keep their order, so that the marker does not jump. */
-const DECISIVE_BLUR_SIGMA_RANGE_PX = [0.7, 1.1] as const
+/** `blurSigmaPx` is clamped to this range, so that equally sharp or blurred heads keep their order. */
+const SORT_BLUR_SIGMA_RANGE_PX = [0.7, 1.1] as const
 
 /** One proposal for each likely animal. */
 export function listAnimalProposals(objectProposals: readonly Detection[]): Detection[] {
@@ -56,7 +56,7 @@ export async function findAnimals(
   const animals: Subject[] = []
   for (const proposal of [mainObject, ...companions].slice(0, MAX_CROP_COUNT)) {
     const crop = await classifyAnimal(models, image, proposal.box)
-    // A `pet` scene is evidence of one animal, not of its companions.
+    // The scene's `pet` probability supports `mainObject` only.
     const sceneSupport = proposal === mainObject ? sceneProbabilities.pet : 0
     const minProbability =
       MIN_ANIMAL_PROBABILITY[ANIMAL_LIKE_LABELS.includes(proposal.label) ? 'animalLike' : 'other']
@@ -69,11 +69,11 @@ export async function findAnimals(
   return animals
 }
 
-/** Animals at different depths cannot all be sharp, so the one in focus stands for them. */
+/** Sharpest head first, because animals at different distances cannot all be in focus. */
 export function sortByHeadBlur(animals: readonly Subject[], image: RgbaImage): readonly Subject[] {
   const sampler = createImageSampler(image)
   const getBlurSigmaPx = (animal: Subject): number =>
-    clampNumber(measureFrame(sampler, animal).blurSigmaPx ?? 0, ...DECISIVE_BLUR_SIGMA_RANGE_PX)
+    clampNumber(measureFrame(sampler, animal).blurSigmaPx ?? 0, ...SORT_BLUR_SIGMA_RANGE_PX)
   return animals.toSorted((first, second) => getBlurSigmaPx(first) - getBlurSigmaPx(second))
 }
 

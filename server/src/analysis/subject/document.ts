@@ -5,7 +5,7 @@ import type { NormalizedRect, RgbaImage } from '@smidge/core/geometry/types'
 /** Of the bright pixels, the fraction on each side that may lie outside the page, such as glare. */
 const OUTLIER_FRACTION = 0.01
 
-/** Paper is brighter than what it lies on, so the page is the extent of the bright pixels. */
+/** Bounds the pixels whose luma is above the midpoint of the 0.1 and 0.95 quantiles. */
 export function locateDocument(image: RgbaImage): NormalizedRect {
   const { luma, width, height } = readThumbnail(createImageSampler(image))
   const sortedLuma = luma.toSorted()

@@ -31,7 +31,7 @@ const MIN_BODY_SCORE = 0.3
 const MAX_SEPARATE_CONTAINMENT = 0.85
 const MIN_FACELESS_MEMBER_SCORE = 0.45
 const MIN_BODILESS_FACE_SCORE = 0.65
-/** Someone about half the main person's size is a passer-by, not a member of the group. */
+/** Size relative to the main person. A smaller person is excluded from the group. */
 const MIN_MEMBER_SIZE_RATIO = 0.55
 /** In body heights. People who pose together stand within an arm's length. */
 const MAX_MEMBER_GAP = 0.5
@@ -124,7 +124,10 @@ function getHeadRegion(bodyBox: NormalizedRect, { width, height }: PixelSize): N
   return createCenteredRect(center, edgePx / width, edgePx / height)
 }
 
-/** A face confirms the body whose head is nearest. A clear face without a body is a person too. */
+/**
+ * Assigns each face to the nearest body. From `MIN_BODILESS_FACE_SCORE`, one without a body is
+ * kept.
+ */
 function assignFaces(bodies: readonly Detection[], faces: readonly FaceDetection[]): Person[] {
   const people = bodies.map((body): Person => ({ ...body, face: null }))
   for (const face of faces) {

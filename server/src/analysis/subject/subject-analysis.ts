@@ -25,10 +25,6 @@ export const EMPTY_SUBJECT_ANALYSIS: SubjectAnalysis = {
   bodyKeypoints: null,
 }
 
-export function isView(sceneType: SceneType): boolean {
-  return sceneType === 'landscape' || sceneType === 'night'
-}
-
 export function createSubject(
   label: SubjectLabel,
   { box, score }: Omit<Detection, 'label'>,

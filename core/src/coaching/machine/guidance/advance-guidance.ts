@@ -14,7 +14,7 @@ export function advanceGuidance(previous: GuidanceState, input: GuidanceInput): 
 
   const next = findPendingCue(state, input)
   if (stage.type === 'outcome' && input.timeMs - stage.startedAtMs < CONFIRMATION_DISPLAY_MS) {
-    // Only a cue that contradicts the outcome replaces it early.
+    // Before the outcome stage ends, only a cue of the same family replaces it.
     if (!next || !isSameFamily(next.cue, stage.cue)) return state
   }
   if (next?.isDue) return startCueStage(state, input, next.cue)

@@ -42,7 +42,7 @@ export function trackProgress(input: GuidanceInput, previous: CueStage, latestCu
   if (!scale) return stage
 
   const position = cue.correction ? getTravelStops(input, stage) : -cue.errorMagnitude
-  // A reply's new box, or a subject that moves by itself, is not progress by the user.
+  // A change of `position` from a new reply or from the subject's own motion is not progress.
   const isExternalChange = hasNewReply(input, previous) || input.movedAtMs <= stage.startedAtMs
   if (!cue.correction && isRelativeToSubject && isExternalChange) {
     return { ...stage, progress: { ...progress, position } }
@@ -72,7 +72,7 @@ export function hasUserActed(input: GuidanceInput, stage: CueStage): boolean {
   const hasTouchedControl = Math.max(input.adjustedAtMs, input.tappedAtMs) >= startedAtMs
   if (cue.correction || hasTouchedControl) return hasTouchedControl
   const { isRelativeToSubject, isMeasuredOnDevice } = CUE_POLICIES[cue.id]
-  // Holding still, posing or switching on a lamp shows only in the cue's own measurement.
+  // These cues have no input event, so a change of their measurement counts as user action.
   if (!isRelativeToSubject || (isMeasuredOnDevice && !hasNewReply(input, stage))) return true
   return input.movedAtMs > startedAtMs
 }

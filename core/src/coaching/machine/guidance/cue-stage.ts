@@ -1,4 +1,10 @@
-import { compareCuePriority, CUE_POLICIES, isSameAdvice, isSameFamily, type Cue } from '../../cue'
+import {
+  compareCuePriority,
+  CUE_POLICIES,
+  isSameCueAndControl,
+  isSameFamily,
+  type Cue,
+} from '../../cue'
 import { hasRuleInput } from '../../rules/evaluate-cues'
 import {
   getDistancePhase,
@@ -24,8 +30,8 @@ import {
   TRANSITION_TIMEOUT_MS,
 } from './timing'
 
-/** Below this confidence, a blurred frame's subject is often not the user's. */
-const MIN_CONFIDENCE = 0.7
+/** Below this `confidence`, the subject of a blurred frame is often a false detection. */
+const MIN_SUBJECT_CONFIDENCE = 0.7
 
 export function startCueStage(
   state: GuidanceState,
@@ -40,7 +46,7 @@ export function startCueStage(
     type: 'cue',
     startedAtMs: timeMs,
     cue,
-    phase: confirmedCue ? 'chained' : selectOpeningPhase(state, input, cue),
+    phase: confirmedCue ? 'chained' : selectInitialPhase(state, input, cue),
     initial: { cue, cameraState, serverText },
     confirmedCue,
     progress: { atMs: timeMs, position, replySentAtMs: reply?.sentAtMs ?? null },
@@ -61,15 +67,15 @@ export function advanceCueStage(
     if (isDelivered && !input.isSpeaking) return endCueStage(state, input, previous, 'dismissed')
     return preemptCue(state, input, previous) ?? state
   }
-  const raised = state.raisedCues.find(({ cue }) => isSameAdvice(cue, previous.cue))
+  const raised = state.raisedCues.find(({ cue }) => isSameCueAndControl(cue, previous.cue))
   if (!raised) return advanceClearedCue(state, input, previous)
   const stage = trackProgress(input, previous, raised.cue)
-  if (isControlIneffective(input, stage)) return abandonControl(state, input, stage)
+  if (isControlIneffective(input, stage)) return handleIneffectiveControl(state, input, stage)
   return preemptCue(state, input, stage) ?? applyInactivityTimeout(state, input, stage)
 }
 
-/** A cue that returns just after the user followed it, or its opposite, does not start over. */
-function selectOpeningPhase(
+/** Skips `instruction` if `cue` continues the adjustment of the same or the opposite cue. */
+function selectInitialPhase(
   state: GuidanceState,
   input: GuidanceInput,
   cue: Cue
@@ -117,7 +123,7 @@ function advanceClearedCue(
   return mayChain && canWait ? pendingState : startOutcomeStage(state, stage, 'confirmation')
 }
 
-/** A rule also stops raising its cue when it loses its input, which corrects nothing. */
+/** False if the cue cleared because its rule lost an input, or its family has another fault. */
 function isCorrectionMeasured(
   state: GuidanceState,
   input: GuidanceInput,
@@ -133,7 +139,7 @@ function isCorrectionMeasured(
   return !needsSubject || context.subject !== null || hasReachedTarget(input, stage)
 }
 
-function abandonControl(
+function handleIneffectiveControl(
   previousState: GuidanceState,
   input: GuidanceInput,
   stage: CueStage
@@ -144,10 +150,12 @@ function abandonControl(
     return startCueStage(state, input, { ...stage.cue, id: escalationCueId, correction: null })
   }
   const { label = 'object', confidence = 0 } = input.context?.subject ?? {}
-  const isTargetDoubtful = label === 'object' || label === 'group' || confidence < MIN_CONFIDENCE
-  const canRetarget = stage.tappedAtMs !== null && stage.phase !== 'retargeting' && isTargetDoubtful
-  // A doubtful object's size does not show that it is near, so min_focus_distance waits.
-  const mustRetarget = canRetarget && label === 'object' && confidence < MIN_CONFIDENCE
+  const isTargetUncertain =
+    label === 'object' || label === 'group' || confidence < MIN_SUBJECT_CONFIDENCE
+  const canRetarget =
+    stage.tappedAtMs !== null && stage.phase !== 'retargeting' && isTargetUncertain
+  // The box size of a low-confidence `object` is unreliable, so this precedes min_focus_distance.
+  const mustRetarget = canRetarget && label === 'object' && confidence < MIN_SUBJECT_CONFIDENCE
   if (!mustRetarget && findPendingCue(state, input, (cue) => isSameFamily(cue, stage.cue)))
     return state
   if (!canRetarget) return startOutcomeStage(state, stage, 'ineffective')
@@ -164,9 +172,10 @@ function preemptCue(
   const { confirmedCue, phase, startedAtMs } = stage
   const isOvershoot = phase === 'chained' && confirmedCue && isSameFamily(next.cue, confirmedCue)
   const idleMs = input.timeMs - Math.max(startedAtMs, input.adjustedAtMs, input.tappedAtMs)
-  const isOutranked = compareCuePriority(next.cue, stage.cue) < 0 && idleMs >= PREEMPTION_DELAY_MS
-  if (!isOvershoot && !isOutranked) return null
-  // A chained cue that the previous gesture interrupts has had no turn, so it gets no record.
+  const hasHigherPriorityCue =
+    compareCuePriority(next.cue, stage.cue) < 0 && idleMs >= PREEMPTION_DELAY_MS
+  if (!isOvershoot && !hasHigherPriorityCue) return null
+  // An overshoot interrupts a chained cue before the user acts on it, so it gets no `CueRecord`.
   const endedState = isOvershoot ? state : endCueStage(state, input, stage, 'interrupted')
   return startCueStage(endedState, input, next.cue)
 }

@@ -1,4 +1,10 @@
-import { compareCuePriority, CUE_POLICIES, isSameAdvice, type Cue, type CueId } from '../../cue'
+import {
+  compareCuePriority,
+  CUE_POLICIES,
+  isSameCueAndControl,
+  type Cue,
+  type CueId,
+} from '../../cue'
 import { evaluateCues } from '../../rules/evaluate-cues'
 import type { GuidanceInput, GuidanceState, RaisedCue } from './guidance-state'
 import { isControlExhausted } from './suppression'
@@ -9,7 +15,7 @@ export function listRaisedCues(state: GuidanceState, input: GuidanceInput): Rais
   return collectCues(input)
     .map((ruleCue) => {
       const cue = escalateCue(state, input, ruleCue)
-      const previous = state.raisedCues.find((raised) => isSameAdvice(raised.cue, cue))
+      const previous = state.raisedCues.find((raised) => isSameCueAndControl(raised.cue, cue))
       const isLatched = latchedCueIds.includes(ruleCue.id) || latchedCueIds.includes(cue.id)
       return {
         cue,

@@ -1,4 +1,4 @@
-import { CUE_POLICIES, isFaultCue, isSameAdvice, isSameFamily, type Cue } from '../../cue'
+import { CUE_POLICIES, isFaultCue, isSameCueAndControl, isSameFamily, type Cue } from '../../cue'
 import type { CueFamily } from '../../cues/cue-policy'
 import { AT_TARGET_STOPS, getTargetOffsetStops } from './cue-progress'
 import type { CueRecord, GuidanceInput, GuidanceState, RaisedCue } from './guidance-state'
@@ -66,7 +66,9 @@ export function isControlExhausted(state: GuidanceState, input: GuidanceInput, c
   // Clearing another cue of the family, as by moving back, can make the control effective again.
   const lastRecord = listApplicableRecords(state, input, cue)
     .filter((record) =>
-      record.result === 'cleared' ? isSameFamily(record.cue, cue) : isSameAdvice(record.cue, cue)
+      record.result === 'cleared'
+        ? isSameFamily(record.cue, cue)
+        : isSameCueAndControl(record.cue, cue)
     )
     .at(-1)
   return lastRecord?.result === 'ineffective'
@@ -111,7 +113,7 @@ function isPrecluded(state: GuidanceState, input: GuidanceInput, cue: Cue): bool
     .filter(({ sceneType }) => !sceneType || !input.sceneType || sceneType === input.sceneType)
     .map((record) => record.cue)
   const { role, family, oppositeCueId } = CUE_POLICIES[cue.id]
-  // Hand drift can meet an idea's precondition later, which must not replace `ready`.
+  // Hand drift can raise a style cue after `readyAtMs`, which must not replace the verdict.
   if (family === 'style' && state.readyAtMs >= input.sceneStartedAtMs) return true
   if (role === 'fault') {
     return shownCues.some(({ id }) => CUE_POLICIES[id].contradictingCueIds?.includes(cue.id))
@@ -126,7 +128,7 @@ function isDeferred(state: GuidanceState, input: GuidanceInput, raised: RaisedCu
     // A newer server's unknown cue may be a fault too.
     return input.reply?.cueId === null || state.raisedCues.some(({ cue }) => isFaultCue(cue))
   }
-  // A tap meters anew and a zoom changes what is metered, so brightness is set after both.
+  // Focus and zoom corrections change the metering, so brightness cues are deferred until both.
   const isBrightness = CUE_POLICIES[id].family === 'brightness' && correction?.control !== 'focus'
   const isPrerequisite = (other: Cue): boolean =>
     (isBrightness && other.correction !== null) ||
@@ -142,16 +144,16 @@ function hasDebounceElapsed(
   { cue, raisedAtMs }: RaisedCue
 ): boolean {
   const { timeMs, reply, adjustedAtMs, tappedAtMs, movedAtMs } = input
-  // At the limit of the bias, a picture that still lags it would look uncorrectable.
-  const isLightAdvice = CUE_POLICIES[cue.id].family === 'brightness' && !cue.correction
-  if (isLightAdvice && timeMs - adjustedAtMs < EXPOSURE_LAG_MS) return false
-  // No tip is on screen that could flicker, so two frames suffice, and the server's is one.
+  // Within `EXPOSURE_LAG_MS` of an adjustment, the frame may predate the current exposure bias.
+  const isUncorrectableBrightness = CUE_POLICIES[cue.id].family === 'brightness' && !cue.correction
+  if (isUncorrectableBrightness && timeMs - adjustedAtMs < EXPOSURE_LAG_MS) return false
+  // The `waiting` stage shows no tip, so two consecutive frames, or one and a reply, suffice.
   const isRaisedTwice = raisedAtMs < timeMs || reply?.cueId === cue.id
   if (stage.type === 'waiting' && cue.correction && isRaisedTwice) return true
   if (cue.correction?.control !== 'zoom' || stage.type === 'verdict') {
     return timeMs >= Math.max(raisedAtMs + CUE_DEBOUNCE_MS, tappedAtMs + AUTOFOCUS_DURATION_MS)
   }
-  // A zoom cue has no pixel noise, so it has been valid since the framing last changed.
+  // Zoom cues depend on boxes only, so their debounce counts from the last change of framing.
   return timeMs - Math.min(raisedAtMs, Math.max(adjustedAtMs, movedAtMs)) >= CUE_DEBOUNCE_MS
 }
 
@@ -167,7 +169,7 @@ function isSideEffect(state: GuidanceState, input: GuidanceInput, { id }: Cue): 
   )
 }
 
-/** A corrected picture can reveal a subject that was unrecognizable or cut off before. */
+/** Whether `cue` waits for a reply, which may detect a subject that earlier frames did not show. */
 function isAwaitingReply(state: GuidanceState, input: GuidanceInput, cue: Cue): boolean {
   if (input.isConnectionWeak || findContinuedRecord(state, input, cue)) return false
   if (!CUE_POLICIES[cue.id].isMeasuredOnDevice) return !hasFreshReply(state, input)

@@ -4,7 +4,7 @@ const REQUIRED_EVIDENCE = {
   change: { replyCount: 2, confidenceGain: 0.25 },
   /** A return to the scene type that was just replaced, so that two cannot alternate. */
   reversal: { replyCount: 3, confidenceGain: 0.5 },
-  /** A blurred or blank frame says little about whether the scene has changed. */
+  /** A reply with a `sceneConfidence` of 0, as for a blurred or blank frame. */
   unrecognized: { replyCount: 5, confidenceGain: Infinity },
 }
 
@@ -31,7 +31,7 @@ export function filterSceneType(
   const changeType = confidence === 0 ? 'unrecognized' : isReversal ? 'reversal' : 'change'
   const { replyCount, confidenceGain } = REQUIRED_EVIDENCE[changeType]
   const pendingCount = sceneType === filter.pendingSceneType ? filter.pendingCount + 1 : 1
-  // After two replies against it, the current scene type yields to any more confident new one.
+  // From the second disagreeing reply, a higher `confidence` suffices, except for a reversal.
   const minGain = filter.pendingSceneType && !isReversal ? 0 : confidenceGain
   return pendingCount >= replyCount || confidence > filter.confidence + minGain
     ? { ...accepted, replacedSceneType: filter.sceneType }

@@ -14,7 +14,7 @@ import { getPanAngleRad, reprojectRect, type Viewpoint } from './viewpoint'
 /** The detector misses a subject in single frames, so a track survives this many replies. */
 const MAX_MISS_COUNT = 1
 /** The limit while the frame is unrecognizable, or the subject's region has not changed. */
-const MAX_DOUBTFUL_MISS_COUNT = 4
+const MAX_UNCERTAIN_MISS_COUNT = 4
 const TAP_TOLERANCE = 0.04
 const MIN_MATCH_OVERLAP = 0.2
 const MAX_STEADY_PAN_RAD = 0.03
@@ -39,30 +39,32 @@ export function updateSubjectTrack(
   viewpoint: Viewpoint,
   {
     isSceneTypeChangePending,
-    isOverruled,
-  }: Record<'isSceneTypeChangePending' | 'isOverruled', boolean>
+    isHistoryReset,
+  }: Record<'isSceneTypeChangePending' | 'isHistoryReset', boolean>
 ): SubjectTrack | null {
   const defaultTrack = analysis.subject && createTrack(false, analysis.subject, viewpoint)
   if (!track) return defaultTrack
 
   const previousExtent = projectTrackExtent(track, viewpoint)
   const match = findBestOverlap(analysis.candidateSubjects, clipRectToFrame(previousExtent))
-  // With a dog and its owner both in view, the subject changes no sooner than the scene type.
+  // While `isSceneTypeChangePending`, a tracked subject that is still detected is retained.
   const isRetained = isSceneTypeChangePending && match?.label === track.subject.label
   const subject = track.isTapped || isRetained ? match : analysis.subject
   if (!subject) {
     const isRegionUnchanged = viewpoint.tracking.subjectMovedAtMs <= track.viewpoint.timeMs
     const maxMissCount =
-      analysis.sceneConfidence === 0 || isRegionUnchanged ? MAX_DOUBTFUL_MISS_COUNT : MAX_MISS_COUNT
-    // An unnamed object that the corrected picture lacks was an artifact of the fault.
-    const isArtifact = isOverruled && track.subject.label === 'object'
+      analysis.sceneConfidence === 0 || isRegionUnchanged
+        ? MAX_UNCERTAIN_MISS_COUNT
+        : MAX_MISS_COUNT
+    // After `isHistoryReset`, a missing `object` counts as a false detection in the faulty frame.
+    const isArtifact = isHistoryReset && track.subject.label === 'object'
     if (isArtifact || track.missCount >= maxMissCount) return defaultTrack
     return { ...track, speedPerS: 0, missCount: track.missCount + 1 }
   }
 
   const { wholeView, subject: previous } = track
   const nextTrack = createTrack(track.isTapped, subject, viewpoint)
-  // Zoom does not change a still subject, so a box that it truncates says less than the whole one.
+  // If only the zoom has increased since `wholeView`, its extent replaces a truncated box.
   const isOnlyZoomed =
     wholeView !== null &&
     viewpoint.scale.x > wholeView.scale.x &&
@@ -74,7 +76,7 @@ export function updateSubjectTrack(
   if (subject.label !== previous.label && !isSamePet) return nextTrack
   return {
     ...nextTrack,
-    // One reply that is unsure of the species does not rename a pet, which would repeat the tip.
+    // The generic label `pet` keeps `previous.label`, because a new name would repeat the tip.
     subject: subject.label === 'pet' ? { ...subject, label: previous.label } : subject,
     extent: estimateSubjectExtent(subject.box, wholeView && previousExtent),
     wholeView: nextTrack.wholeView ?? wholeView,
