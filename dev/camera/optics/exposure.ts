@@ -1,8 +1,8 @@
 import type { NormalizedPoint, RgbaImage } from '@smidge/core/geometry/types'
 import { clampNumber, encodeSrgb } from '@smidge/core/math'
+import { createSeededRandom } from '../../seeded-random'
 import { FOCUS_REGION_SIZE } from './lens-response'
 import { type LinearImage, type MipLevel, resampleView } from './resample'
-import { createSeededRandom } from './seeded-random'
 import type { ViewTransform } from './view-transform'
 
 const TONE_STEPS_PER_UNIT = 4096

@@ -1,3 +1,10 @@
+export type Random = () => number
+export type Range = readonly [minimum: number, maximum: number]
+
+export function drawUniform(random: Random, [minimum, maximum]: Range): number {
+  return minimum + random() * (maximum - minimum)
+}
+
 /** Returns a generator of values in [0, 1): a Weyl sequence mixed by the MurmurHash3 finalizer. */
 export function createSeededRandom(seed: number): () => number {
   let counter = seed | 0
