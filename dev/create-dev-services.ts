@@ -1,7 +1,6 @@
 import type { Services } from '@/lib/services/services'
-import { devCamera } from './camera/dev-camera'
+import { addWheelZoom, devCamera } from './camera/dev-camera'
 import { simulatedMotionSensor } from './camera/simulated-motion-sensor'
-import { addWheelZoom } from './camera/wheel-zoom'
 import { fakeBilling } from './fakes/billing/fake-billing'
 import { fakeAttachmentStore } from './fakes/fake-attachment-store'
 import {

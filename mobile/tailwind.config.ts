@@ -3,7 +3,7 @@ import path from 'node:path'
 import nativewindPreset from 'nativewind/preset'
 import type { Config } from 'tailwindcss'
 import defaultTheme from 'tailwindcss/defaultTheme'
-import { CARD_RADIUS, COLORS_BY_SCHEME, FONT_FAMILIES } from './components/ui/tokens'
+import { CARD_RADIUS_PX, COLORS_BY_SCHEME, FONT_FAMILIES } from './components/ui/tokens'
 
 const GRID_UNIT_PX = 4
 const REM_PX = 16
@@ -41,7 +41,7 @@ export default {
       sm: '4px',
       md: '8px',
       lg: '12px',
-      xl: `${CARD_RADIUS}px`,
+      xl: `${CARD_RADIUS_PX}px`,
       '2xl': '24px',
       full: '9999px',
     },

@@ -1,7 +1,8 @@
 import { CameraView } from 'expo-camera'
-import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactNode } from 'react'
+import { type CSSProperties, type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
 import { useStore } from 'zustand'
 import { createValidatedSession } from '@/adapters/camera/validated-session'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import type { Camera, CameraSession, CameraSessionViewProps } from '@/lib/services/camera'
 import { cameraFaultStore, cameraSimulatorStore } from './camera-simulator-store'
 import { startSimulatedSession } from './simulated-session'
@@ -10,6 +11,9 @@ import { createWebcamSession } from './webcam-session'
 /** expo-camera opens 640×480, whose portrait crop has fewer pixels than a coaching frame. */
 const WEBCAM_CONSTRAINTS: MediaTrackConstraints = { width: 1280, height: 960 }
 const FILL_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%' }
+
+const WHEEL_PX_PER_ZOOM_DOUBLING = 500
+const PREVIEW_SELECTOR = '[aria-label="Camera preview"]'
 
 /** The simulated camera or the webcam, whichever the dev panel has selected. */
 export const devCamera: Camera = { SessionView: DevSessionView }
@@ -85,4 +89,27 @@ function WebcamSessionView({ lens, ...props }: CameraSessionViewProps): ReactNod
       <CameraView facing={lens} onMountError={({ message }) => props.onError(new Error(message))} />
     </div>
   )
+}
+
+/** Makes the mouse wheel over the preview stand in for a pinch while `camera` runs. */
+export function addWheelZoom(camera: Camera): Camera {
+  function WheelZoomSessionView(props: CameraSessionViewProps): ReactNode {
+    const { store, setZoomFactor } = useRuntime().cameraController
+
+    useEffect(() => {
+      function handleWheel(event: WheelEvent): void {
+        if (!(event.target instanceof Element && event.target.closest(PREVIEW_SELECTOR))) return
+        // A trackpad pinch arrives as a wheel event, which would otherwise zoom the page.
+        event.preventDefault()
+        const scale = 2 ** (-event.deltaY / WHEEL_PX_PER_ZOOM_DOUBLING)
+        setZoomFactor(store.getState().zoomFactor * scale)
+      }
+      window.addEventListener('wheel', handleWheel, { passive: false })
+      return () => window.removeEventListener('wheel', handleWheel)
+    }, [store, setZoomFactor])
+
+    return <camera.SessionView {...props} />
+  }
+
+  return { ...camera, SessionView: WheelZoomSessionView }
 }

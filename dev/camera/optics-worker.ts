@@ -1,6 +1,6 @@
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import { expose, transfer } from 'comlink'
-import { decodeImage } from '../decode-image'
+import { decodeImage } from '../canvas-images'
 import { createOpticsRenderer, type OpticsRenderer } from './optics/optics-renderer'
 import type { OpticsState } from './optics/optics-state'
 import type { Scene } from './optics/scenes'

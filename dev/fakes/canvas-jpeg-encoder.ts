@@ -1,6 +1,6 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { JpegEncoder } from '@/lib/services/camera'
-import { encodeImageData } from './canvas-images'
+import { encodeImageData } from '../canvas-images'
 
 /** Encodes on the calling thread, for pages that have no bundled worker. */
 export const canvasJpegEncoder = createCanvasJpegEncoder(encodeImageData)

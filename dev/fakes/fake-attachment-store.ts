@@ -1,6 +1,6 @@
 import * as indexedDb from 'idb-keyval'
 import type { AttachmentStore } from '@/lib/services/photos'
-import { decodeImage } from '../decode-image'
+import { decodeImage } from '../canvas-images'
 import { photoFilesStore } from './fake-photo-file-store'
 
 const fileTable = indexedDb.createStore('smidge-dev.attachments', 'files')

@@ -1,7 +1,7 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
 import { expose, transfer } from 'comlink'
 import type { ImageEdit } from '@/lib/services/image-processor'
-import { drawEditedImage, encodeImageData, scaleCanvas } from './canvas-images'
+import { drawEditedImage, encodeImageData, scaleCanvas } from '../canvas-images'
 
 const contextByImageId = new Map<string, OffscreenCanvasRenderingContext2D>()
 

@@ -2,7 +2,7 @@ import { getPhotoPaths } from '@/lib/photos/photo'
 import { THUMBNAIL_LONG_EDGE_PX } from '@/lib/stills/still-renderer'
 import { SAMPLE_SCENE_IDS, type SampleSceneId } from '../camera/optics/scenes'
 import { getSamplePhotoUri } from '../camera/sample-photo-assets'
-import { decodeImage } from '../decode-image'
+import { decodeImage } from '../canvas-images'
 
 const NEWEST_PHOTO_TIME_MS = Date.parse('2026-06-20T18:30:00Z')
 const PHOTO_INTERVAL_MS = 3_600_000

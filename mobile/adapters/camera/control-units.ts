@@ -1,6 +1,6 @@
 import type { CameraCapabilities } from '@smidge/core/camera/camera-state'
 import { clampNumber } from '@smidge/core/math'
-import type { AndroidCameraInfo, NativeCameraInfo } from '@/modules/camera-controls/types'
+import type { AndroidCameraInfo, NativeCameraInfo } from '@/modules/camera-controls'
 
 /** A change this large is a command, such as a 0.3 EV voice step, and not one event of a drag. */
 const MIN_COMMAND_CHANGE_EV = 0.25

@@ -4,16 +4,19 @@ import type {
   CameraSessionViewProps,
   LivePhotoRecorder,
 } from '@/lib/services/camera'
-import type { MotionSensor } from '@/lib/services/device'
-import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls/types'
+import type { MotionSensor, Unsubscribe } from '@/lib/services/device'
+import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls'
 import { getCapabilities } from './control-units'
 import { createLensControls, type LensControls } from './lens-controls'
 import { openPreviewTexture } from './preview-texture'
 import { createValidatedSession } from './validated-session'
-import { watchReframing } from './watch-reframing'
 
 /** expo-camera sends no event when a camera stalls. Polling also covers a missing ready event. */
 const STATE_POLL_INTERVAL_MS = 500
+
+/** About 10°, or a fifth of the frame's width at 1× zoom. */
+const MIN_PAN_RAD = 0.17
+const MAX_STATIONARY_SPEED_RAD_PER_S = 0.1
 
 interface DeviceConnectionOptions extends Omit<CameraSessionViewProps, 'isPreviewVisible'> {
   nativeControls: CameraControls
@@ -108,4 +111,22 @@ export function openDeviceConnection(options: DeviceConnectionOptions): DeviceCo
       options.onSessionChange(null)
     },
   }
+}
+
+/** Calls `listener` each time the phone stops in a new direction. Hand tremor cancels out. */
+function watchReframing(motionSensor: MotionSensor, listener: () => void): Unsubscribe {
+  let panRad = { x: 0, y: 0 }
+  let previousTimeMs = performance.now()
+
+  return motionSensor.subscribe(({ rotationRateRadPerS: { x, y } }) => {
+    const timeMs = performance.now()
+    const elapsedSeconds = (timeMs - previousTimeMs) / 1000
+    previousTimeMs = timeMs
+    panRad = { x: panRad.x + x * elapsedSeconds, y: panRad.y + y * elapsedSeconds }
+
+    const isStationary = Math.hypot(x, y) <= MAX_STATIONARY_SPEED_RAD_PER_S
+    if (!isStationary || Math.hypot(panRad.x, panRad.y) < MIN_PAN_RAD) return
+    panRad = { x: 0, y: 0 }
+    listener()
+  })
 }

@@ -2,7 +2,7 @@ import { captureModeSchema } from '@smidge/core/camera/camera-state'
 import { File, Paths } from 'expo-file-system'
 import { loadLut } from '@/lib/filter-catalog/catalog'
 import type { LivePair, LivePairRequest, LivePhotoRecorder } from '@/lib/services/camera'
-import type { LivePhotoModule, NativeStill } from '@/modules/live-photo/types'
+import type { LivePhotoModule, NativeStill } from '@/modules/live-photo'
 import { captureIosStill, deleteExistingFile } from './device-still'
 import { encodeColorCube, getMovieFraming } from './live-movie-format'
 

@@ -5,8 +5,8 @@ import pLimit from 'p-limit'
 import pTimeout from 'p-timeout'
 import type { CameraStill } from '@/lib/services/camera'
 import { JPEG_QUALITY_BY_MODE } from '@/lib/stills/still-edit'
-import type { CameraControls } from '@/modules/camera-controls/types'
-import type { LivePhotoModule, NativeStill } from '@/modules/live-photo/types'
+import type { CameraControls } from '@/modules/camera-controls'
+import type { LivePhotoModule, NativeStill } from '@/modules/live-photo'
 import { getAndroidStillRotation, getIosStillRotation } from './sensor-orientation'
 
 /** Android never settles a capture that completes as its view unmounts, which would block the queue. */

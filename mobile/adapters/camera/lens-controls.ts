@@ -1,6 +1,6 @@
 import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import type { CameraSession } from '@/lib/services/camera'
-import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls/types'
+import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls'
 import { getExposureIndex, type ExposureSetting } from './control-units'
 import { mapSensorPointToBuffer } from './sensor-orientation'
 

@@ -12,7 +12,7 @@ import {
 } from '@smidge/core/geometry/affine-transform'
 import type { PixelSize } from '@smidge/core/geometry/types'
 import type { Lut } from '@/lib/filter-catalog/filter'
-import type { MovieExportRequest } from '@/modules/live-photo/types'
+import type { MovieExportRequest } from '@/modules/live-photo'
 import { getBufferRotationDegrees } from './sensor-orientation'
 
 /** Every ratio's crop of this size has even dimensions, which H.264 requires. */

@@ -2,7 +2,7 @@ import type { PixelSize } from '@smidge/core/geometry/types'
 import { noop } from '@tanstack/react-query'
 import type { ExpoWebGLRenderingContext, GLView, WebGLObject } from 'expo-gl'
 import type { CameraTexture } from '@/lib/services/camera'
-import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls/types'
+import type { CameraControls, NativeCameraInfo } from '@/modules/camera-controls'
 import { isGlSuspended, waitForGlResumption } from '../app-state'
 import { isPreviewTextureMirrored } from './sensor-orientation'
 

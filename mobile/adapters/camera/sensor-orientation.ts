@@ -1,6 +1,6 @@
 import { getCounterclockwiseRotation, transformPoint } from '@smidge/core/geometry/affine-transform'
 import type { NormalizedPoint, PixelSize } from '@smidge/core/geometry/types'
-import type { AndroidCameraInfo, NativeCameraInfo } from '@/modules/camera-controls/types'
+import type { AndroidCameraInfo, NativeCameraInfo } from '@/modules/camera-controls'
 
 /** AVFoundation defines a point of interest in landscape with the home edge on the right. */
 const IOS_FOCUS_ROTATION_DEGREES = 90

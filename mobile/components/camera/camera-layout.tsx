@@ -40,7 +40,7 @@ export function CameraLayout(slots: CameraLayoutProps): ReactNode {
             {slots.topBar}
           </View>
           <View className="shrink overflow-hidden">
-            {/* Requests the height of a full-width 3:4 preview. A short screen grants less. */}
+            {/* Requests the height of a full-width 3:4 preview, and shrinks on a short screen. */}
             <View className="aspect-[3/4] w-full" />
             <View className="absolute inset-0">{slots.viewfinder}</View>
           </View>

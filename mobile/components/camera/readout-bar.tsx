@@ -6,7 +6,7 @@ import { useDrawerInsets } from '@/components/drawer/drawer-sheet'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { OverlayView } from '@/components/ui/overlay-view'
-import { getBarInset, VIEWFINDER_BAR_HEIGHT } from '@/components/ui/viewfinder-layout'
+import { getBarInset, VIEWFINDER_BAR_HEIGHT_PX } from '@/components/ui/viewfinder-layout'
 import { selectExposureReadout, selectZoomReadout } from '@/lib/camera/readouts'
 import { AdjustableReadout } from './adjustable-readout'
 
@@ -29,7 +29,7 @@ export function ReadoutBar(): ReactNode {
   return (
     <OverlayView
       className="absolute flex-row items-center justify-center gap-2"
-      style={{ ...drawerInsets, bottom, minHeight: VIEWFINDER_BAR_HEIGHT }}>
+      style={{ ...drawerInsets, bottom, minHeight: VIEWFINDER_BAR_HEIGHT_PX }}>
       <AdjustableReadout
         label="Zoom"
         decrementLabel="Zoom out"

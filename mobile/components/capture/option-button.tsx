@@ -11,7 +11,7 @@ import type { ColorToken } from '@/components/ui/tokens'
 import { UprightView, useUprightDegrees } from '@/components/ui/upright-view'
 
 /** Below this width the longest values fit one row only in the smaller type. */
-const MIN_REGULAR_WIDTH = 375
+const MIN_REGULAR_WIDTH_PX = 375
 
 const COLOR_BY_STATUS = {
   off: 'foreground',
@@ -37,7 +37,7 @@ export function OptionButton({
 }: OptionButtonProps): ReactNode {
   const { haptics } = useRuntime().services
   const isCompact = useCameraStore(
-    ({ viewfinderSize: { width } }) => width > 0 && width < MIN_REGULAR_WIDTH
+    ({ viewfinderSize: { width } }) => width > 0 && width < MIN_REGULAR_WIDTH_PX
   )
   const colorToken = COLOR_BY_STATUS[status]
   const color = useThemeColors()[colorToken]

@@ -18,10 +18,10 @@ import { getUprightViewfinderSize } from '@/components/ui/viewfinder-layout'
 import { getBannerAppearance, type BannerAppearance } from './banner-appearance'
 import { useBannerMetrics } from './use-banner-dock'
 
-const LABEL_LINE_HEIGHT = 16
+const LABEL_LINE_HEIGHT_PX = 16
 /** Viewfinder widths, at 100% text, below which the icon and the button move above the tip. */
-const MIN_WIDTH_FOR_INLINE_ICON = 350
-const MIN_WIDTH_FOR_INLINE_ACTION = 270
+const MIN_INLINE_ICON_WIDTH_PX = 350
+const MIN_INLINE_ACTION_WIDTH_PX = 270
 
 export function BannerCard({ view }: { view: BannerView }): ReactNode {
   const textScale = useBannerMetrics((metrics) => metrics.textScale)
@@ -29,8 +29,8 @@ export function BannerCard({ view }: { view: BannerView }): ReactNode {
   const scaledWidth = useCameraStore(getUprightViewfinderSize).width / textScale
   const colors = useThemeColors()
   const appearance = getBannerAppearance(view, noticeId)
-  const isIconInline = scaledWidth >= MIN_WIDTH_FOR_INLINE_ICON
-  const isActionInline = scaledWidth >= MIN_WIDTH_FOR_INLINE_ACTION
+  const isIconInline = scaledWidth >= MIN_INLINE_ICON_WIDTH_PX
+  const isActionInline = scaledWidth >= MIN_INLINE_ACTION_WIDTH_PX
 
   return (
     <ScrollView
@@ -67,7 +67,7 @@ export function BannerCard({ view }: { view: BannerView }): ReactNode {
 
 /** `fontScale` reports neither a browser's text size nor Android's non-linear scaling. */
 function recordTextScale({ height }: LayoutRectangle): void {
-  useBannerMetrics.setState({ textScale: height / LABEL_LINE_HEIGHT })
+  useBannerMetrics.setState({ textScale: height / LABEL_LINE_HEIGHT_PX })
 }
 
 function IconTile({ appearance, size }: { appearance: BannerAppearance; size: number }): ReactNode {

@@ -3,16 +3,16 @@ import type { BannerView } from '@smidge/core/coaching/output/banner-view'
 import {
   getPreviewTop,
   getUprightViewfinderSize,
-  VIEWFINDER_BAR_HEIGHT,
+  VIEWFINDER_BAR_HEIGHT_PX,
 } from '@/components/ui/viewfinder-layout'
-import { AIM_BOX_HALF_SIZE, AIM_DOT_RADIUS, getAimLayout } from './markers/guide-layout'
+import { AIM_BOX_HALF_SIZE_PX, AIM_DOT_RADIUS_PX, getAimLayout } from './markers/guide-layout'
 import { getDockInset, getRingLayout, type BannerDock } from './markers/marker-layout'
 import { getTrackLayout } from './markers/track-layout'
 
 /** In order of preference. */
 const DOCKS: readonly BannerDock[] = ['bottom', 'top', 'outer-bottom', 'outer-top']
 /** Of the pinch arrows, the level line and the distance arrows, which are all centered. */
-const CENTERED_MARKER_HALF_HEIGHT = 44
+const CENTERED_MARKER_HALF_HEIGHT_PX = 44
 
 /** The heights of the top bar and the filter strip, in layout points. */
 export interface ViewfinderInsets {
@@ -21,7 +21,7 @@ export interface ViewfinderInsets {
 }
 
 /** In layout points from the viewfinder's top edge. */
-export interface VerticalSpan {
+interface VerticalSpan {
   top: number
   bottom: number
 }
@@ -78,17 +78,17 @@ export function getMarkerSpan(
   if (guide?.type === 'aim') {
     const { dotY, boxY } = getAimLayout(guide, layout)
     return {
-      top: offsetY + Math.min(dotY - AIM_DOT_RADIUS, boxY - AIM_BOX_HALF_SIZE),
-      bottom: offsetY + Math.max(dotY + AIM_DOT_RADIUS, boxY + AIM_BOX_HALF_SIZE),
+      top: offsetY + Math.min(dotY - AIM_DOT_RADIUS_PX, boxY - AIM_BOX_HALF_SIZE_PX),
+      bottom: offsetY + Math.max(dotY + AIM_DOT_RADIUS_PX, boxY + AIM_BOX_HALF_SIZE_PX),
     }
   }
   if (!correction && !guide) return null
-  return createSpan(getUprightViewfinderSize(layout).height / 2, CENTERED_MARKER_HALF_HEIGHT)
+  return createSpan(getUprightViewfinderSize(layout).height / 2, CENTERED_MARKER_HALF_HEIGHT_PX)
 }
 
 /** Spans the countdown, which is in the filter strip's slot, and an open drawer with its readouts. */
 export function getBottomOverlaySpan(layout: PreviewLayout, drawerInset: number): VerticalSpan {
-  const inset = drawerInset > 0 ? drawerInset + VIEWFINDER_BAR_HEIGHT : 0
+  const inset = drawerInset > 0 ? drawerInset + VIEWFINDER_BAR_HEIGHT_PX : 0
   return { top: getUprightViewfinderSize(layout).height - inset, bottom: Infinity }
 }
 

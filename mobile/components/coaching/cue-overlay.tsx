@@ -1,15 +1,15 @@
 import { selectBannerView } from '@smidge/core/coaching/output/banner-view'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { View } from 'react-native'
+import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCoachState } from '@/components/runtime/store-hooks'
-import { AimGuide } from './markers/aim-guide'
 import { BrightnessTrack } from './markers/brightness-track'
-import { DistanceGuide } from './markers/distance-guide'
-import { LevelLine } from './markers/level-line'
-import { MarkerLayer } from './markers/marker-layer'
+import { AimGuide, DistanceGuide, LevelLine } from './markers/framing-guides'
+import { MarkerLayer } from './markers/marker-drawing'
 import { PinchGuide } from './markers/pinch-guide'
 import { TargetRing } from './markers/target-ring'
-import { useIsExposureChanging } from './use-is-exposure-changing'
+
+const DEBOUNCE_MS = 1_200
 
 /** Draws the active cue's gesture over the preview. The banner carries the same advice as text. */
 export function CueOverlay(): ReactNode {
@@ -41,4 +41,27 @@ function ReadyOutline(): ReactNode {
       <View className="flex-1 rounded-xl border-[3px] border-success" />
     </MarkerLayer>
   )
+}
+
+/** True from a change of the exposure bias until it has been constant for `DEBOUNCE_MS`. */
+function useIsExposureChanging(): boolean {
+  const { store } = useRuntime().cameraController
+  const [isChanging, setIsChanging] = useState(false)
+
+  useEffect(() => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined
+    const unsubscribe = store.subscribe(({ exposureBiasEv, lens }, previousState) => {
+      // A flip resets the bias without user input.
+      if (exposureBiasEv === previousState.exposureBiasEv || lens !== previousState.lens) return
+      setIsChanging(true)
+      clearTimeout(timeoutId)
+      timeoutId = setTimeout(() => setIsChanging(false), DEBOUNCE_MS)
+    })
+    return () => {
+      unsubscribe()
+      clearTimeout(timeoutId)
+    }
+  }, [store])
+
+  return isChanging
 }

@@ -9,8 +9,7 @@ import { useIsScreenReaderEnabled } from '@/components/runtime/device-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
 import { Notice } from '@/components/ui/notice'
-import { MaxTextScaleContext } from '@/components/ui/theme'
-import { ThemeScope } from '@/components/ui/theme-scope'
+import { MaxTextScaleContext, ThemeScope } from '@/components/ui/theme'
 import { UprightLayer, useUprightDegrees } from '@/components/ui/upright-view'
 
 const TOAST_DURATION_MS = 6_000
@@ -23,14 +22,14 @@ export function ToastHost(): ReactNode {
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
 
   useEffect(() => {
-    // An error must not be missed, and a screen reader takes many swipes to reach an action.
+    // Errors have no timeout. Nor has an action under a screen reader, which needs many swipes.
     if (!toast || toast.isPersistent || toast.tone === 'error') return
     if (toast.action && isScreenReaderEnabled) return
     const timeoutId = setTimeout(toastStore.dismissToast, TOAST_DURATION_MS)
     return () => clearTimeout(timeoutId)
   }, [toast, toastStore, isScreenReaderEnabled])
 
-  // People who pose for the self-timer are looking at the preview.
+  // During a countdown the toast would cover the preview.
   if (isCountingDown) return null
 
   function runAction(): void {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { Modal } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
-import { useThemeScheme } from './theme'
-import { ThemeScope } from './theme-scope'
+import { ThemeScope, useThemeScheme } from './theme'
 
 interface ModalLayerProps {
   /** The accessible name. */

@@ -3,8 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useRef, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { mergeClassNames, useThemeScheme } from './theme'
-import { ThemeScope } from './theme-scope'
+import { mergeClassNames, ThemeScope, useThemeScheme } from './theme'
 import type { ColorScheme } from './tokens'
 
 interface ScreenProps {

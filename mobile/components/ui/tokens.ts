@@ -40,5 +40,5 @@ export const FONT_FAMILIES = {
   mono: 'GeistMono_500Medium',
 } as const
 
-export const CARD_RADIUS = 18
+export const CARD_RADIUS_PX = 18
 export const TRANSITION_DURATION_MS = 200

@@ -9,9 +9,9 @@ import { mergeClassNames } from '@/components/ui/theme'
 import { CaptionChip } from './caption-chip'
 import { getCaptionOffset } from './caption-layout'
 
-const MIN_HEIGHT = 44
+const MIN_HEIGHT_PX = 44
 
-/** A row of the chip bar. It yields to the banner, and a press lists the commands. */
+/** A row of the chip bar, offset to clear the banner. A press opens the command list. */
 export function VoiceCaption({ minWidth }: { minWidth: number }): ReactNode {
   const { openCommandList } = useRuntime().voiceController
   // A session draws markers to tap, so the chip then shows only captions and takes no touches.
@@ -22,7 +22,7 @@ export function VoiceCaption({ minWidth }: { minWidth: number }): ReactNode {
   )
   const [isPressed, setIsPressed] = useState(false)
   const [y, setY] = useState(0)
-  const [height, setHeight] = useState(MIN_HEIGHT)
+  const [height, setHeight] = useState(MIN_HEIGHT_PX)
   const banner = {
     dock: useBannerMetrics((metrics) => metrics.dock),
     height: useBannerMetrics((metrics) => metrics.height),
@@ -38,7 +38,7 @@ export function VoiceCaption({ minWidth }: { minWidth: number }): ReactNode {
       {offset !== null && (
         <OverlayView
           className={mergeClassNames('max-w-full justify-center py-1', isPressed && 'opacity-70')}
-          style={{ marginTop: offset, minHeight: MIN_HEIGHT }}
+          style={{ marginTop: offset, minHeight: MIN_HEIGHT_PX }}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           <CaptionChip />
           {/* A sibling of the chip, so that its name and focus outlast each caption. */}

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import { createStore } from 'zustand'
 import { openDeviceConnection } from '@/adapters/camera/device-connection'
 import type { CameraSession } from '@/lib/services/camera'
-import type { NativeCameraInfo } from '@/modules/camera-controls/types'
+import type { NativeCameraInfo } from '@/modules/camera-controls'
 import { ANDROID_CAMERA, IOS_CAMERA } from './camera-fixtures'
 
 vi.mock('react-native', () => import('./fake-react-native'))

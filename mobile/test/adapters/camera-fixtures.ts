@@ -1,4 +1,4 @@
-import type { AndroidCameraInfo, IosCameraInfo } from '@/modules/camera-controls/types'
+import type { AndroidCameraInfo, IosCameraInfo } from '@/modules/camera-controls'
 
 export const IOS_CAMERA: IosCameraInfo = {
   platform: 'ios',

@@ -7,7 +7,7 @@ import { transformPoint } from '@smidge/core/geometry/affine-transform'
 import { beforeEach, expect, it, vi } from 'vitest'
 import { openDeviceLiveRecorder } from '@/adapters/camera/device-live-recorder'
 import { getMovieFraming } from '@/adapters/camera/live-movie-format'
-import type { MovieExportRequest, NativeStill } from '@/modules/live-photo/types'
+import type { MovieExportRequest, NativeStill } from '@/modules/live-photo'
 
 const fileUris = vi.hoisted(() => new Set<string>())
 vi.mock('react-native', () => import('./fake-react-native'))

@@ -11,12 +11,12 @@ import {
 import {
   getTrackLayout,
   getTrackOffset,
-  TRACK_WIDTH,
+  TRACK_WIDTH_PX,
 } from '@/components/coaching/markers/track-layout'
 import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 
 const LAYOUT = { aspect: '3:4', rotationDegrees: 0, viewfinderSize: { width: 390, height: 520 } }
-const BANNER_HEIGHT = 80
+const BANNER_HEIGHT_PX = 80
 
 function createFocusCorrection(focusPoint) {
   return { control: 'focus', focusPoint, targetBox: createCenteredRect(focusPoint, 0.2, 0.2) }
@@ -35,7 +35,7 @@ describe('getRingLayout', () => {
       { aspect: '4:3', rotationDegrees: 90 },
       { centerX: 130, centerY: 195 },
     ],
-  ])('centres the ring on focusPoint for the layout %o', (layout, expectedCenter) => {
+  ])('centers the ring on focusPoint for the layout %o', (layout, expectedCenter) => {
     const ring = getRingLayout(createFocusCorrection({ x: 0.25, y: 0.5 }), { ...LAYOUT, ...layout })
     expect(ring).toEqual({ ...expectedCenter, radius: expect.closeTo(39) })
   })
@@ -49,7 +49,7 @@ describe('selectBannerDock', () => {
     ['top', 0.5, 'top'],
   ])('from %s, with the ring at y = %d, returns %s', (currentDock, y, expectedDock) => {
     const correction = createFocusCorrection({ x: 0.5, y })
-    expect(selectDock(currentDock, correction, BANNER_HEIGHT, LAYOUT)).toBe(expectedDock)
+    expect(selectDock(currentDock, correction, BANNER_HEIGHT_PX, LAYOUT)).toBe(expectedDock)
   })
 
   it.each([
@@ -77,11 +77,11 @@ describe('the brightness track', () => {
   it.each(['3:4', '4:3', '1:1', '16:9'])('fits the %s preview below the chips', (aspect) => {
     for (const rotationDegrees of [0, 90, 180, 270]) {
       const layout = { ...LAYOUT, aspect, rotationDegrees }
-      const { left, top, length } = getTrackLayout(layout, BANNER_HEIGHT)
+      const { left, top, length } = getTrackLayout(layout, BANNER_HEIGHT_PX)
       const { width, height } = getUprightPreviewSize(layout)
 
       expect(left).toBeGreaterThan(0)
-      expect(left + TRACK_WIDTH).toBeLessThan(width)
+      expect(left + TRACK_WIDTH_PX).toBeLessThan(width)
       expect(top).toBeGreaterThanOrEqual(getChipBarInset(layout))
       expect(top + length).toBeLessThan(height)
     }
@@ -89,8 +89,8 @@ describe('the brightness track', () => {
 
   it('ends above a banner with 200% text on a small screen', () => {
     const layout = { ...LAYOUT, viewfinderSize: { width: 320, height: 356 } }
-    const { top, length } = getTrackLayout(layout, 2 * BANNER_HEIGHT)
-    expect(top + length).toBeLessThan(getBannerTop(layout, 2 * BANNER_HEIGHT))
+    const { top, length } = getTrackLayout(layout, 2 * BANNER_HEIGHT_PX)
+    expect(top + length).toBeLessThan(getBannerTop(layout, 2 * BANNER_HEIGHT_PX))
   })
 
   it('puts a brighter value higher, and clamps one beyond the range', () => {

@@ -84,7 +84,7 @@ describe('a failure before the first tip', () => {
     await app.expectSessionsLeft(3)
   })
 
-  it('promises no refund when the server refuses a fourth unverifiable one', async () => {
+  it('reports no refund when the server refuses a fourth unverifiable one', async () => {
     const app = await createRunnerFixture()
     app.network.faults.frame = 'reply_lost'
     for (let sessionIndex = 0; sessionIndex < 4; sessionIndex++) await app.runSession(2_000)

@@ -4,15 +4,15 @@ import type { NormalizedPoint } from '@smidge/core/geometry/types'
 import { clampNumber, DEGREES_PER_RADIAN } from '@smidge/core/math'
 import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
 
-export const AIM_BOX_HALF_SIZE = 28
-export const AIM_DOT_RADIUS = 8
+export const AIM_BOX_HALF_SIZE_PX = 28
+export const AIM_DOT_RADIUS_PX = 8
 
-const EDGE_MARGIN = 4
+const EDGE_MARGIN_PX = 4
 
 export type AimFramingGuide = Extract<FramingGuide, { type: 'aim' }>
 
 /** In layout points from the upright preview's top left corner. */
-export interface AimLayout {
+interface AimLayout {
   dotX: number
   dotY: number
   boxX: number
@@ -27,8 +27,8 @@ export function getAimLayout(guide: AimFramingGuide, layout: PreviewLayout): Aim
     clampNumber(x * width, inset, width - inset),
     clampNumber(y * height, inset, height - inset),
   ]
-  const [dotX, dotY] = getPosition(guide.subjectPoint, AIM_DOT_RADIUS + EDGE_MARGIN)
-  const [boxX, boxY] = getPosition(guide.targetPoint, AIM_BOX_HALF_SIZE + EDGE_MARGIN)
+  const [dotX, dotY] = getPosition(guide.subjectPoint, AIM_DOT_RADIUS_PX + EDGE_MARGIN_PX)
+  const [boxX, boxY] = getPosition(guide.targetPoint, AIM_BOX_HALF_SIZE_PX + EDGE_MARGIN_PX)
   const arrowDegrees = Math.atan2(dotY - boxY, dotX - boxX) * DEGREES_PER_RADIAN
   return { dotX, dotY, boxX, boxY, arrowDegrees }
 }

@@ -5,10 +5,10 @@ import {
   getPreviewTop,
   getUprightPreviewSize,
   getUprightViewfinderSize,
-  VIEWFINDER_BAR_HEIGHT,
+  VIEWFINDER_BAR_HEIGHT_PX,
 } from '@/components/ui/viewfinder-layout'
 
-const MIN_RING_RADIUS = 26
+const MIN_RING_RADIUS_PX = 26
 const MAX_RING_RADIUS_FRACTION = 0.13
 
 export type FocusCorrection = Extract<Correction, { control: 'focus' }>
@@ -16,7 +16,7 @@ export type FocusCorrection = Extract<Correction, { control: 'focus' }>
 export type BannerDock = 'top' | 'bottom' | 'outer-top' | 'outer-bottom'
 
 /** In layout points from the upright preview's top left corner. */
-export interface RingLayout {
+interface RingLayout {
   centerX: number
   centerY: number
   radius: number
@@ -33,13 +33,13 @@ export function getRingLayout(
   return {
     centerX: focusPoint.x * width,
     centerY: focusPoint.y * height,
-    radius: Math.max(MIN_RING_RADIUS, Math.min(inscribedRadius, maxRadius)),
+    radius: Math.max(MIN_RING_RADIUS_PX, Math.min(inscribedRadius, maxRadius)),
   }
 }
 
 /** Distance from the viewfinder's top or bottom edge to the inner edge of the bar there. */
 export function getDockInset(layout: PreviewLayout): number {
-  return getBarInset(layout) + VIEWFINDER_BAR_HEIGHT
+  return getBarInset(layout) + VIEWFINDER_BAR_HEIGHT_PX
 }
 
 /** Distance from the preview's top edge to the lower edge of the chip bar; 0 if that is above it. */

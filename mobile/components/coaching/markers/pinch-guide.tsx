@@ -4,16 +4,15 @@ import { Circle, G, Path } from 'react-native-svg'
 import { useCameraStore } from '@/components/runtime/store-hooks'
 import { useThemeColors } from '@/components/ui/theme'
 import { getUprightPreviewSize } from '@/components/ui/viewfinder-layout'
-import { CenteredCanvas } from './marker-layer'
-import { createArrowPath, createCornerPath, OutlinedPath } from './outlined-path'
+import { CenteredCanvas, createArrowPath, createCornerPath, OutlinedPath } from './marker-drawing'
 
-const CORNER_LENGTH = 22
-const FINGERTIP_RADIUS = 11
-const ARROW_LENGTH = 46
+const CORNER_LENGTH_PX = 22
+const FINGERTIP_RADIUS_PX = 11
+const ARROW_LENGTH_PX = 46
 /** Distance of each arrow's inner end from the center, as a fraction of the preview's short edge. */
 const ARROW_OFFSET_FRACTION = 0.17
 const ARROW_ANGLES_DEGREES = [-20, 160]
-const ARROW_PATH = createArrowPath(FINGERTIP_RADIUS + 6, ARROW_LENGTH)
+const ARROW_PATH = createArrowPath(FINGERTIP_RADIUS_PX + 6, ARROW_LENGTH_PX)
 
 /** Shows which way to move two fingers and, when zooming in, the part that will fill the preview. */
 export function PinchGuide({ targetZoomFactor }: { targetZoomFactor: number }): ReactNode {
@@ -24,7 +23,7 @@ export function PinchGuide({ targetZoomFactor }: { targetZoomFactor: number }): 
   const innerOffset = ARROW_OFFSET_FRACTION * Math.min(width, height)
   const arrowTransform = isSpread
     ? `translate(${innerOffset} 0)`
-    : `translate(${innerOffset + ARROW_LENGTH} 0) scale(-1 1)`
+    : `translate(${innerOffset + ARROW_LENGTH_PX} 0) scale(-1 1)`
 
   return (
     <CenteredCanvas>
@@ -33,7 +32,7 @@ export function PinchGuide({ targetZoomFactor }: { targetZoomFactor: number }): 
         {ARROW_ANGLES_DEGREES.map((angleDegrees) => (
           <G key={angleDegrees} transform={`rotate(${angleDegrees}) ${arrowTransform}`}>
             <Circle
-              r={FINGERTIP_RADIUS}
+              r={FINGERTIP_RADIUS_PX}
               fill={colors.foreground}
               stroke={colors.background}
               strokeWidth={2}
@@ -57,7 +56,7 @@ function TargetCrop(props: { previewSize: PixelSize; cropScale: number }): React
         fillOpacity={0.35}
         fillRule="evenodd"
       />
-      <OutlinedPath pathData={createCornerPath(cropSize, CORNER_LENGTH)} />
+      <OutlinedPath pathData={createCornerPath(cropSize, CORNER_LENGTH_PX)} />
     </>
   )
 }

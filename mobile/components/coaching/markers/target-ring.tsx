@@ -2,20 +2,19 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg from 'react-native-svg'
 import { useCameraStore } from '@/components/runtime/store-hooks'
-import { MarkerLayer } from './marker-layer'
+import { createCirclePath, MarkerLayer, OutlinedPath } from './marker-drawing'
 import { getRingLayout, type FocusCorrection } from './marker-layout'
-import { createCirclePath, OutlinedPath } from './outlined-path'
 
-const STROKE_MARGIN = 3
-const DASH_PERIOD = 12
+const STROKE_MARGIN_PX = 3
+const DASH_PERIOD_PX = 12
 
 /** Marks the point to tap. */
 export function TargetRing({ correction }: { correction: FocusCorrection }): ReactNode {
   const { centerX, centerY, radius } = useCameraStore((layout) => getRingLayout(correction, layout))
-  const halfSize = radius + STROKE_MARGIN
+  const halfSize = radius + STROKE_MARGIN_PX
   // A whole number of dashes leaves no seam.
   const circumference = 2 * Math.PI * radius
-  const dashLength = circumference / Math.round(circumference / DASH_PERIOD) / 2
+  const dashLength = circumference / Math.round(circumference / DASH_PERIOD_PX) / 2
 
   return (
     <MarkerLayer>
