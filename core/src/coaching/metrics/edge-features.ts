@@ -1,4 +1,4 @@
-import type { EdgeProfile } from './edge-profiles'
+import { MIN_CLIPPED_LEVEL, type EdgeProfile } from './edge-profiles'
 
 /** What the edge profiles of one region show. */
 export interface EdgeSummary {
@@ -38,8 +38,6 @@ const SOFT_BAND: Band = [0.1, 0.3]
 const LOWER_BAND: Band = [0, 0.5]
 const MIDDLE_BAND: Band = [0.25, 0.75]
 const TOP_BAND: Band = [0.83, 1]
-/** Clipping hides most of a lamp's rise, so even its blurred disc or trail has a narrow edge. */
-const MIN_CLIPPED_LEVEL = 235
 const MIN_OUTLINE_END_FRACTION = 0.6
 /** Starts each sum, so that its ratios tend to typical values when it has few edges. */
 const PRIOR_SUMS: ProfileSums = { amplitude: 100, slope: 35, curvature: 25 }
@@ -54,17 +52,19 @@ export function summarizeEdges(
   profilesByDirection: EdgeProfile[][],
   noiseSigma: number
 ): EdgeSummary {
-  const profiles = profilesByDirection.flat()
+  const profiles = concatLists(profilesByDirection)
   const scoresByDirection = profilesByDirection.map((list) => list.map(getSharpnessScore))
-  const scores = sortValues(scoresByDirection.flat())
+  const scores = sortValues(concatLists(scoresByDirection))
   const amplitudes = sortValues(profiles.map(({ amplitude }) => amplitude))
   const sortedScoresByDirection = scoresByDirection.map(sortValues)
   const [topScores, middleScores] = [TOP_BAND, MIDDLE_BAND].map((band) =>
     orderDirections(sortedScoresByDirection.map((values) => getBandMean(values, band)))
   )
-  const curvatureRatios = profilesByDirection
-    .map(sumProfiles)
-    .map((sums) => sums.curvature / sums.slope)
+  const sumsByDirection = profilesByDirection.map(sumProfiles)
+  const curvatures = orderDirections(sumsByDirection.map((sums) => sums.curvature))
+  const curvatureRatios = orderDirections(
+    sumsByDirection.map((sums) => sums.curvature / sums.slope)
+  )
   const minLevelSum = profiles.reduce((sum, { minLevel }) => sum + minLevel, 0)
   const peakAmplitude = getBandMean(amplitudes, [0.95, 1])
   const minAmplitude = MIN_DISTINCT_AMPLITUDE + NOISE_AMPLITUDE_GAIN * noiseSigma
@@ -74,12 +74,13 @@ export function summarizeEdges(
   return {
     edgeContrast: peakAmplitude - NOISE_AMPLITUDE_GAIN * noiseSigma,
     edgeDensity: getBandMean(amplitudes, [0.5, 0.75]) / Math.max(1, peakAmplitude),
-    anisotropy: Math.exp(Math.hypot(topScores[1] - topScores[0], topScores[3] - topScores[2])),
+    anisotropy: Math.exp(getLogAnisotropy(topScores)),
     maxBlurSigmaPx: SIGMAS_PER_EDGE_WIDTH / Math.max(0.01, softScore - NOISE_SCORE),
     features: [
       ...topScores,
       ...middleScores,
-      ...orderDirections(curvatureRatios),
+      ...curvatureRatios,
+      ...[topScores, middleScores, curvatureRatios, curvatures].map(getLogAnisotropy),
       ...SHARPNESS_BANDS.map((band) => getBandMean(scores, band)),
       ...[LOWER_BAND, TOP_BAND].map((band) => Math.log1p(getBandMean(amplitudes, band))),
       Math.sqrt(minLevelSum / Math.max(1, profiles.length)),
@@ -132,6 +133,16 @@ function orderDirections(ratios: readonly number[]): number[] {
     Math.min(...pair),
     Math.max(...pair),
   ])
+}
+
+/** For a result of `orderDirections`. It is about the same at any angle of the streak. */
+function getLogAnisotropy(values: readonly number[]): number {
+  return Math.hypot(values[1] - values[0], values[3] - values[2])
+}
+
+/** Several times faster than `flat`. */
+function concatLists<Item>([first, ...rest]: Item[][]): Item[] {
+  return first.concat(...rest)
 }
 
 function sortValues(values: readonly number[]): Float32Array {

@@ -46,8 +46,11 @@ const PROFILE_RADIUS_PX = 6
 const SLOPE_RADIUS_PX = 4
 const MAX_SAMPLES_PER_CELL = 13
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2
-/** A candidate is packed as contrast above index, which sorts without a comparison function. */
-const INDEX_BIT_COUNT = 16
+/** A candidate packs a squared difference above a thumbnail index, and so sorts as a number. */
+const INDEX_BIT_COUNT = 14
+const INDEX_MASK = (1 << INDEX_BIT_COUNT) - 1
+/** Clipping hides most of a lamp's rise, so even its blurred disc or trail has a narrow edge. */
+export const MIN_CLIPPED_LEVEL = 235
 
 /**
  * Returns the profiles along the two axes and then the two diagonals, each list of one length. Edges
@@ -65,10 +68,10 @@ export function measureEdgeProfiles(
   const margin = Math.ceil(PROFILE_RADIUS_PX / Math.min(strideX, strideY)) + 2
   const grid = createSearchGrid(thumbnail, search, margin)
 
-  return SCAN_DIRECTIONS.map((direction) => {
-    const candidates = findEdgeCandidates(thumbnail, grid, direction)
+  return findEdgeCandidates(thumbnail, grid).map((candidates, directionIndex) => {
+    const direction = SCAN_DIRECTIONS[directionIndex]
     return Array.from(candidates.sort().subarray(-search.maxEdgeCount), (candidate) => {
-      const index = candidate & ((1 << INDEX_BIT_COUNT) - 1)
+      const index = candidate & INDEX_MASK
       const x = ((index % thumbnail.width) + (1 + direction.x) / 2) * strideX
       const y = (((index / thumbnail.width) | 0) + (1 + direction.y) / 2) * strideY
       return measureEdgeProfile(pixels, width, (y | 0) * width + (x | 0), direction)
@@ -105,29 +108,48 @@ function createSearchGrid(
   }
 }
 
-/** For each cell, the largest luma difference along `direction` and the sample before it. */
+/** For each of `SCAN_DIRECTIONS` and each cell, the largest luma difference and where it starts. */
 function findEdgeCandidates(
-  { luma, width }: Thumbnail,
-  { cellIndices, sampleOffsets }: SearchGrid,
-  direction: ScanDirection
-): Int32Array {
-  const stride = direction.y * width + direction.x
-  const candidates = new Int32Array(cellIndices)
-  for (let position = 0; position < candidates.length; position++) {
-    const cellIndex = candidates[position]
-    let contrast = 0
-    let edgeIndex = cellIndex
+  { luma, maxChannel, width }: Thumbnail,
+  { cellIndices, sampleOffsets }: SearchGrid
+): Int32Array[] {
+  const candidates = SCAN_DIRECTIONS.map(() => new Int32Array(cellIndices.length))
+  // Without a JIT, local variables and unrolled directions make this loop much faster.
+  const shift = INDEX_BIT_COUNT
+  const clippedLevel = MIN_CLIPPED_LEVEL
+  cellIndices.forEach((cellIndex, position) => {
+    let horizontal = 0
+    let vertical = 0
+    let falling = 0
+    let rising = 0
+    let isClipped = false
     for (let sampleIndex = sampleOffsets.length; sampleIndex-- > 0;) {
       const index = cellIndex + sampleOffsets[sampleIndex]
-      const difference = luma[index + stride] - luma[index]
-      if (difference > contrast || difference + contrast < 0) {
-        contrast = difference < 0 ? -difference : difference
-        edgeIndex = index
-      }
+      if (maxChannel[index] > clippedLevel) isClipped = true
+      const level = luma[index]
+      const right = luma[index + 1] - level
+      const down = luma[index + width] - level
+      const diagonal = luma[index + width + 1] - level
+      let candidate = ((right * right) << shift) | index
+      if (candidate > horizontal) horizontal = candidate
+      candidate = ((down * down) << shift) | index
+      if (candidate > vertical) vertical = candidate
+      candidate = ((diagonal * diagonal) << shift) | index
+      if (candidate > falling) falling = candidate
+      candidate = (((down - right) * (down - right)) << shift) | (index + 1)
+      if (candidate > rising) rising = candidate
     }
-    candidates[position] = (contrast << INDEX_BIT_COUNT) | edgeIndex
-  }
+    candidates[0][position] = isClipped ? demoteCandidate(horizontal) : horizontal
+    candidates[1][position] = isClipped ? demoteCandidate(vertical) : vertical
+    candidates[2][position] = isClipped ? demoteCandidate(falling) : falling
+    candidates[3][position] = isClipped ? demoteCandidate(rising) : rising
+  })
   return candidates
+}
+
+/** Quarters the difference, so that at night the lamps do not supply every measured edge. */
+function demoteCandidate(candidate: number): number {
+  return ((candidate >> 4) & ~INDEX_MASK) | (candidate & INDEX_MASK)
 }
 
 /** `pixels` are packed, so red and blue add in one operation. */
@@ -139,17 +161,18 @@ function measureEdgeProfile(
 ): EdgeProfile {
   const stride = direction.y * width + direction.x
   const lateralStride = direction.x * width - direction.y
-  const radius = PROFILE_RADIUS_PX
   const slopeRadius = SLOPE_RADIUS_PX
-  let firstLevel = 0
+  const slopeStart = -slopeRadius
+  const radius = PROFILE_RADIUS_PX
+  let firstLevel = -1
   let minimum = 4 * 255
   let maximum = 0
-  let slope = 0
-  let curvature = 0
+  let squaredSlope = 0
+  let squaredCurvature = 0
   let previousLevel = 0
   let previousDifference = 0
-  for (let position = -radius; position <= radius; position++) {
-    const index = centerIndex + position * stride
+  let index = centerIndex - radius * stride
+  for (let position = -radius; position <= radius; ++position, index += stride) {
     // A [1, 2, 1] filter along the edge lowers noise without widening the edge.
     const before = pixels[index - lateralStride]
     const pixel = pixels[index]
@@ -160,22 +183,19 @@ function measureEdgeProfile(
     if (level < minimum) minimum = level
     if (level > maximum) maximum = level
     const difference = level - previousLevel
-    if (position + radius === 0) firstLevel = level
-    if (position + slopeRadius > 0 && position <= slopeRadius) {
+    if (position > slopeStart && position <= slopeRadius) {
       const change = difference - previousDifference
-      if (difference > slope) slope = difference
-      else if (difference + slope < 0) slope = -difference
-      if (change > curvature) curvature = change
-      else if (change + curvature < 0) curvature = -change
-    }
+      if (difference * difference > squaredSlope) squaredSlope = difference * difference
+      if (change * change > squaredCurvature) squaredCurvature = change * change
+    } else if (firstLevel < 0) firstLevel = level
     previousLevel = level
     previousDifference = difference
   }
   return {
     minLevel: minimum / 4,
     amplitude: (maximum - minimum) / 4,
-    slope: slope / 4,
-    curvature: curvature / 4,
+    slope: Math.sqrt(squaredSlope) / 4,
+    curvature: Math.sqrt(squaredCurvature) / 4,
     endDifference: Math.abs(previousLevel - firstLevel) / 4,
   }
 }

@@ -10,10 +10,10 @@ type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
 
 const BLUR_CUE_IDS: CueId[] = ['subject_motion', 'subject_defocus', 'min_focus_distance']
 /** A small region has few edges, so its estimate is less precise than that of the whole frame. */
-const MAX_BLUR_SIGMA_PX = { smallRegion: 0.86, wholeFrame: 0.66 }
+const MAX_BLUR_SIGMA_PX = { smallRegion: 0.92, wholeFrame: 0.68 }
 const HYSTERESIS_FACTORS = { entry: 1, exit: 0.93 }
 /** Softness up to this ratio is worth a tap. If it remains, it is that of the fur, skin or surface. */
-const MAX_SOFTNESS_RATIO = { animate: 1.5, inanimate: 1.08 }
+const MAX_SOFTNESS_RATIO = { animate: 1.38, inanimate: 1.08 }
 /** Beyond this error, noise or clipping makes a sharp head look soft. */
 const MAX_RELIABLE_ERROR_EV = 0.8
 /** Fainter edges, as on black fur, must be proportionally wider to count as blurred. */

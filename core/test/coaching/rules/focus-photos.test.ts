@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { loadRenderer } from '../../../../bench/simulated-user/trial-photos'
 import { SAMPLE_SCENE_IDS } from '../../../../dev/camera/optics/scenes'
-import { getFocusStatus } from '../../../src/coaching/rules/focus-rules'
+import { evaluateFocusCues, getFocusStatus } from '../../../src/coaching/rules/focus-rules'
 import { containsPoint, getRectCenter } from '../../../src/geometry/rect'
 import { createFrameContext, renderPhoto } from '../metrics/synthetic-frames'
 
@@ -86,5 +86,26 @@ describe('the slightly soft head in pet-dog', () => {
     const photo = renderPhoto(RENDERERS['pet-dog'], { defocusSigmaPx })
     photo.cameraState.focusPoint = getRectCenter(photo.subject.focusBox)
     expect(getPhotoStatus(photo)).toBe(expectedStatus)
+  })
+})
+
+describe('a night view with clipped lamps', () => {
+  it.each([
+    ['sharp', {}, 1.5, 0],
+    ['defocused', { defocusSigmaPx: 3 }, 6, 1],
+  ])(
+    'is judged %s apart from their hard edges',
+    (_, conditions, lampRadiusPx, expectedCueCount) => {
+      const { frame } = renderPhoto(RENDERERS['night-city'], { lightErrorEv: -1, ...conditions })
+      paintFrame(frame, (x, y) =>
+        Math.hypot((x % 71) - 35, (y % 131) - 65) < lampRadiusPx ? 255 : undefined
+      )
+      expect(evaluateFocusCues(createFrameContext(frame))).toHaveLength(expectedCueCount)
+    }
+  )
+
+  it('raises camera_shake for their trails', () => {
+    const { frame } = renderPhoto(RENDERERS['night-city'], { shakeRadPerS: 1.2, lightErrorEv: 1 })
+    expect(evaluateFocusCues(createFrameContext(frame))).toMatchObject([{ id: 'camera_shake' }])
   })
 })

@@ -61,11 +61,11 @@ describe('getFocusStatus', () => {
   })
 
   it.each([
-    [0.8, {}, 'sharp'],
-    [0.8, { latchedCueIds: ['subject_defocus'] }, 'blurred'],
-    [0.9, {}, 'blurred'],
-    [0.9, { cameraState: TAPPED, latchedCueIds: ['subject_defocus'] }, 'sharp'],
-    [0.9, { cameraState: FIXED_FOCUS }, 'sharp'],
+    [0.86, {}, 'sharp'],
+    [0.86, { latchedCueIds: ['subject_defocus'] }, 'blurred'],
+    [1, {}, 'blurred'],
+    [1, { cameraState: TAPPED, latchedCueIds: ['subject_defocus'] }, 'sharp'],
+    [1, { cameraState: FIXED_FOCUS }, 'sharp'],
     [1.4, { cameraState: TAPPED }, 'blurred'],
   ])(
     'selects the threshold for a blurSigmaPx of %f (case %#)',
