@@ -1,5 +1,6 @@
 import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
-import { measureFrame } from '@smidge/core/coaching/metrics/measure-frame'
+import { estimateBlurSigmaPx, measureFrameEdges } from '@smidge/core/coaching/metrics/sharpness'
+import { readThumbnail } from '@smidge/core/coaching/metrics/thumbnail'
 import type { Subject, SubjectLabel } from '@smidge/core/coaching/scene-analysis'
 import { getRectArea } from '@smidge/core/geometry/rect'
 import type { RgbaImage } from '@smidge/core/geometry/types'
@@ -71,9 +72,13 @@ export async function findAnimals(
 
 /** Sharpest head first, because animals at different distances cannot all be in focus. */
 export function sortByHeadBlur(animals: readonly Subject[], image: RgbaImage): readonly Subject[] {
-  const sampler = createImageSampler(image)
+  if (animals.length < 2) return animals
+  const thumbnail = readThumbnail(createImageSampler(image))
   const getBlurSigmaPx = (animal: Subject): number =>
-    clampNumber(measureFrame(sampler, animal).blurSigmaPx ?? 0, ...SORT_BLUR_SIGMA_RANGE_PX)
+    clampNumber(
+      estimateBlurSigmaPx(measureFrameEdges(image, thumbnail, animal)),
+      ...SORT_BLUR_SIGMA_RANGE_PX
+    )
   return animals.toSorted((first, second) => getBlurSigmaPx(first) - getBlurSigmaPx(second))
 }
 
