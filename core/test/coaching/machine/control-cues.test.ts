@@ -138,6 +138,14 @@ describe('a control that cannot clear its cue', () => {
     expect(coach.banners[2].text).toMatch(/^That’s it/)
   })
 
+  it('ends without a confirmation when a tap leaves slight softness unchanged', () => {
+    const coach = startCoach({ minFocusDistanceFactor: 1.14 }, { photo: 'person' })
+    coach.followMarker(3_000)
+    expect(coach.history.filter((entry) => entry.includes('focus'))).toEqual([
+      'subject_defocus:active',
+    ])
+  })
+
   it('follows an ineffective tap on a near subject with min_focus_distance, never zoom_in', () => {
     const coach = startCoach(TOO_CLOSE)
     coach.followMarker(1_500)

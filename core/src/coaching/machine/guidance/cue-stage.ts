@@ -33,6 +33,9 @@ import {
 /** Below this `confidence`, the subject of a blurred frame is often a false detection. */
 const MIN_SUBJECT_CONFIDENCE = 0.7
 
+/** A focus cue is confirmed only when the blur has fallen to this fraction. */
+const MAX_CORRECTED_BLUR_RATIO = 0.85
+
 export function startCueStage(
   state: GuidanceState,
   input: GuidanceInput,
@@ -134,6 +137,9 @@ function isCorrectionMeasured(
   if (role === 'fault' && hasFamilyFault) return false
   const { context } = input
   if (!context) return true
+  // A focus cue also clears when a tap leaves slight softness. Its errorMagnitude is blurSigmaPx.
+  const maxBlurSigmaPx = MAX_CORRECTED_BLUR_RATIO * stage.initial.cue.errorMagnitude
+  if (family === 'focus' && (context.metrics.blurSigmaPx ?? 0) > maxBlurSigmaPx) return false
   if (requiredInput) return hasRuleInput(context, requiredInput)
   const needsSubject = family === 'zoom' && stage.cue.id !== 'zoom_excessive'
   return !needsSubject || context.subject !== null || hasReachedTarget(input, stage)
