@@ -1,6 +1,7 @@
 import { getRectArea } from '../../geometry/rect'
 import type { Cue, CueId } from '../cue'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
+import { getClippedFraction } from '../metrics/histogram'
 import { isAnimateSubject } from '../metrics/sharpness'
 import { type CueContext, selectThreshold } from './cue-context'
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
@@ -10,12 +11,13 @@ type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
 
 const BLUR_CUE_IDS: CueId[] = ['subject_motion', 'subject_defocus', 'min_focus_distance']
 /** A small region has few edges, so its estimate is less precise than that of the whole frame. */
-const MAX_BLUR_SIGMA_PX = { smallRegion: 0.92, wholeFrame: 0.68 }
+const MAX_BLUR_SIGMA_PX = { smallRegion: 0.92, wholeFrame: 0.7 }
 const HYSTERESIS_FACTORS = { entry: 1, exit: 0.93 }
 /** Softness up to this ratio is worth a tap. If it remains, it is that of the fur, skin or surface. */
 const MAX_SOFTNESS_RATIO = { animate: 1.38, inanimate: 1.08 }
-/** Beyond this error, noise or clipping makes a sharp head look soft. */
+/** Beyond this error, noise or clipping makes a sharp head or a burnt-out moon look soft. */
 const MAX_RELIABLE_ERROR_EV = 0.8
+const MAX_CLIPPED_FRACTION = 0.5
 /** Fainter edges, as on black fur, must be proportionally wider to count as blurred. */
 const MIN_RELIABLE_EDGE_CONTRAST = 60
 const MIN_SHARP_EDGE_CONTRAST = 15
@@ -46,8 +48,10 @@ export function getFocusStatus(context: CueContext): FocusStatus {
   if (blurRatio <= 1 || (isSlight && !canRefocus)) {
     return edges.edgeContrast >= MIN_SHARP_EDGE_CONTRAST ? 'sharp' : 'unmeasured'
   }
+  const needsExposure =
+    (isAnimate && isSlight) || getClippedFraction(metrics.subjectTone.luma) > MAX_CLIPPED_FRACTION
   const isReliable =
-    !(isAnimate && isSlight && Math.abs(metrics.exposureErrorEv) > MAX_RELIABLE_ERROR_EV) &&
+    !(needsExposure && Math.abs(metrics.exposureErrorEv) > MAX_RELIABLE_ERROR_EV) &&
     edges.edgeDensity >= MIN_BLURRED_EDGE_DENSITY &&
     blurRatio * edges.edgeContrast >= MIN_RELIABLE_EDGE_CONTRAST
   return isReliable ? 'blurred' : 'unmeasured'

@@ -77,9 +77,13 @@ describe('getFocusStatus', () => {
 })
 
 describe('subject_defocus', () => {
-  it('is not raised for a clipped moon, which has too few edges to judge', () => {
-    expect(listCueIds((x, y) => (Math.hypot(x - 190, y - 250) < 14 ? 255 : 3))).toEqual([])
-  })
+  it.each([null, createWholeSubject('object', 0.07)])(
+    'is not raised for a clipped moon (case %#)',
+    (subject) => {
+      const moon = (x, y) => (Math.hypot(x - 173, y - 282) < 14 ? 255 : 3)
+      expect(listCueIds(moon, { subject, blurSigmaPx: 2 })).toEqual([])
+    }
+  )
 
   it('asks for a tap on the center of focusBox', () => {
     const subject = { ...CLOSE_DOG, focusBox: { x: 0.1, y: 0.2, width: 0.3, height: 0.2 } }
