@@ -113,8 +113,8 @@ function fitPreviewSize(shape: FrameShape, bounds: PixelSize): PixelSize {
 }
 
 export function rotateSize(
-  size: PixelSize,
+  { width, height }: PixelSize,
   { rotationDegrees }: { rotationDegrees: number }
 ): PixelSize {
-  return rotationDegrees % 180 === 0 ? size : { width: size.height, height: size.width }
+  return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width }
 }
