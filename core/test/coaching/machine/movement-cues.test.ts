@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { startCoach, type CoachHarness } from './coach-harness'
+import { BLURRED, startCoach, type CoachHarness } from './coach-harness'
 
 const OFF_CENTER = { offsetRight: 0.24 }
 
@@ -52,6 +52,18 @@ describe('a move cue', () => {
     }
     expect(coach.history.filter((entry) => entry.startsWith('move'))).toEqual(['move_left:active'])
     expect(coach.banner.cueId).not.toBe('move_left')
+  })
+
+  it.each([
+    [0.7, 'tilt_up'],
+    [1, 'move_back'],
+  ])('precedes the tap on a face that is outside the frame, at box height %s', (height, cueId) => {
+    const box = { x: 0.25, y: 0, width: 0.5, height }
+    const subject = { label: 'person', box, focusBox: box, confidence: 0.9 } as const
+    const analysisOverrides = { subject, faces: [] }
+    const coach = startCoach(BLURRED, { photo: 'person', analysisOverrides })
+    expect(coach.state.guidance.raisedCues.map(({ cue }) => cue.id)).toContain('subject_defocus')
+    expect(coach.history).toEqual([`${cueId}:active`])
   })
 
   it('shows the server’s text when the reply names the cue', () => {

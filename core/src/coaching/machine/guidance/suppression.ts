@@ -1,5 +1,6 @@
 import { CUE_POLICIES, isFaultCue, isSameCueAndControl, isSameFamily, type Cue } from '../../cue'
 import type { CueFamily } from '../../cues/cue-policy'
+import { isPeopleLabel, listSubjectFaces } from '../../rules/body-geometry'
 import { AT_TARGET_STOPS, getTargetOffsetStops } from './cue-progress'
 import type { CueRecord, GuidanceInput, GuidanceState, RaisedCue } from './guidance-state'
 import {
@@ -130,12 +131,21 @@ function isDeferred(state: GuidanceState, input: GuidanceInput, raised: RaisedCu
   }
   // Focus and zoom corrections change the metering, so brightness cues are deferred until both.
   const isBrightness = CUE_POLICIES[id].family === 'brightness' && correction?.control !== 'focus'
+  // A face that is outside the frame cannot be tapped until the framing cue has brought it in.
+  const isTapTargetMissing = correction?.control === 'focus' && isFaceMissing(input)
   const isPrerequisite = (other: Cue): boolean =>
+    (isTapTargetMissing && (other.id === 'move_back' || other.isSubjectCutOff === true)) ||
     (isBrightness && other.correction !== null) ||
     (CUE_POLICIES[other.id].deferredCueIds?.includes(id) ?? false)
   // Without `raised`, two cues that defer each other cannot recurse without end.
   const raisedCues = state.raisedCues.filter((other) => other !== raised)
   return findPendingCue({ ...state, raisedCues }, input, isPrerequisite) !== null
+}
+
+function isFaceMissing({ context }: GuidanceInput): boolean {
+  return (
+    !!context && isPeopleLabel(context.subject?.label) && listSubjectFaces(context).length === 0
+  )
 }
 
 function hasDebounceElapsed(
