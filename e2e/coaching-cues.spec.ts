@@ -75,19 +75,21 @@ for (const { cueName, faults, expectedTip, markerName, ...cueCase } of CUE_CASES
 }
 
 test('reports progress and overshoot during a brightness correction', async ({ app, page }) => {
-  await openScene(app, 'pet-dog-with-people', { lightErrorEv: -1.4 })
+  await openScene(app, 'pet-dog-with-people')
+  // The right bias is 0, so the slider's range allows an error of 2 EV in each direction.
+  await dragFinger(getPreview(page), { x: 0, y: 210 })
   await startCoaching(app)
   await expect(getBanner(page)).toContainText('Slide up')
 
-  await dragFinger(getPreview(page), { x: 0, y: -40 })
+  await dragFinger(getPreview(page), { x: 0, y: -70 })
   await expect(getBanner(page)).toContainText(/A smidge more|Keep going/)
 
-  await dragFinger(getPreview(page), { x: 0, y: -200 })
+  await dragFinger(getPreview(page), { x: 0, y: -320 }, { x: 0.5, y: 0.65 })
   await expect(getBanner(page)).toContainText('Too far')
 
-  await dragFinger(getPreview(page), { x: 0, y: 100 })
+  await dragFinger(getPreview(page), { x: 0, y: 180 })
   await waitForCaptureReady(page)
-  expect(await getControlValue(getBrightnessControl(page))).toBeCloseTo(1.4, 0)
+  expect(await getControlValue(getBrightnessControl(page))).toBeCloseTo(0, 0)
 })
 
 test('gives each photo its own scene and advice', async ({ app, page }) => {
