@@ -20,7 +20,9 @@ const MIN_BORDER_FRACTION = 0.03
 const MAX_BORDER_FRACTION = 0.15
 const RED_BLUE_MASK = 0xff00ff
 const GREEN_MASK = 0xff00
-const LINEAR_BY_LEVEL = Float32Array.from({ length: 256 }, (_, level) => decodeSrgb(level / 255))
+export const LINEAR_BY_LEVEL = Float32Array.from({ length: 256 }, (_, level) =>
+  decodeSrgb(level / 255)
+)
 
 export function createMipLevels({ width, height, data }: RgbaImage): MipLevel[] {
   let level: MipLevel = { width, height, pixels: new Int32Array(new Uint8Array(data).buffer) }

@@ -21,7 +21,7 @@ const QUANTIZATION_SLOPE = 2
 /** Luma levels that noise adds to the strongest amplitudes, per unit of its standard deviation. */
 const NOISE_AMPLITUDE_GAIN = 3
 const MIN_DISTINCT_AMPLITUDE = 10
-/** The softest edges are those that a scan crosses at an angle, which widens them. */
+/** Blur sigma over edge width. It is low because a scan at an angle overestimates the width. */
 const SIGMAS_PER_EDGE_WIDTH = 0.25
 /** The score that noise alone gives to a gradient. */
 const NOISE_SCORE = 0.08

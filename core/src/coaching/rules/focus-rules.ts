@@ -3,6 +3,7 @@ import type { Cue, CueId } from '../cue'
 import { isFeaturelessFrame } from '../metrics/featureless-frame'
 import { getClippedFraction } from '../metrics/histogram'
 import { isAnimateSubject } from '../metrics/sharpness'
+import { isWideSceneType } from '../scene-analysis'
 import { type CueContext, selectThreshold } from './cue-context'
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
 
@@ -13,9 +14,9 @@ const BLUR_CUE_IDS: CueId[] = ['subject_motion', 'subject_defocus', 'min_focus_d
 /** A small region has few edges, so its estimate is less precise than that of the whole frame. */
 const MAX_BLUR_SIGMA_PX = { smallRegion: 0.92, wholeFrame: 0.7 }
 const HYSTERESIS_FACTORS = { entry: 1, exit: 0.93 }
-/** Softness up to this ratio is worth a tap. If it remains, it is that of the fur, skin or surface. */
+/** Up to this blur ratio, blur that remains after a tap is attributed to the subject's texture. */
 const MAX_SOFTNESS_RATIO = { animate: 1.38, inanimate: 1.08 }
-/** Beyond this error, noise or clipping makes a sharp head or a burnt-out moon look soft. */
+/** Beyond this error, noise or clipping raises `blurSigmaPx` for a subject that is in focus. */
 const MAX_RELIABLE_ERROR_EV = 0.8
 const MAX_CLIPPED_FRACTION = 0.5
 /** Fainter edges, as on black fur, must be proportionally wider to count as blurred. */
@@ -23,7 +24,7 @@ const MIN_RELIABLE_EDGE_CONTRAST = 60
 const MIN_SHARP_EDGE_CONTRAST = 15
 const MIN_BLURRED_EDGE_DENSITY = 0.1
 const MIN_STREAK_ANISOTROPY = { entry: 1.5, exit: 1.35 }
-/** Less rotation is needed to explain a visible streak than to predict one. */
+/** The limits are lower when `hasStreakedEdges` has already measured motion blur. */
 const MAX_ANGULAR_SPEED_RAD_PER_S = {
   unstreaked: { entry: 0.35, exit: 0.2 },
   streaked: { entry: 0.15, exit: 0.1 },
@@ -43,13 +44,14 @@ export function getFocusStatus(context: CueContext): FocusStatus {
   if (!edges || isFeaturelessFrame(metrics)) return 'unmeasured'
   const blurRatio = getBlurRatio(context)
   const isAnimate = subject !== null && isAnimateSubject(subject)
-  const isSlight = blurRatio <= MAX_SOFTNESS_RATIO[isAnimate ? 'animate' : 'inanimate']
+  const isBlurSlight = blurRatio <= MAX_SOFTNESS_RATIO[isAnimate ? 'animate' : 'inanimate']
   const canRefocus = cameraState.capabilities.supportsFocusPoint && !isSubjectTapped(context)
-  if (blurRatio <= 1 || (isSlight && !canRefocus)) {
+  if (blurRatio <= 1 || (isBlurSlight && !canRefocus)) {
     return edges.edgeContrast >= MIN_SHARP_EDGE_CONTRAST ? 'sharp' : 'unmeasured'
   }
   const needsExposure =
-    (isAnimate && isSlight) || getClippedFraction(metrics.subjectTone.luma) > MAX_CLIPPED_FRACTION
+    (isAnimate && isBlurSlight) ||
+    getClippedFraction(metrics.subjectTone.luma) > MAX_CLIPPED_FRACTION
   const isReliable =
     !(needsExposure && Math.abs(metrics.exposureErrorEv) > MAX_RELIABLE_ERROR_EV) &&
     edges.edgeDensity >= MIN_BLURRED_EDGE_DENSITY &&
@@ -85,7 +87,7 @@ export function evaluateFocusCues(context: CueContext): Cue[] {
     correction: createFocusCorrection(subject),
   }
   if (!isTooClose || !isSubjectTapped(context, 'box')) return [tapCue]
-  // The tap may predate the blur, so another tap is still advised first.
+  // The tap may predate the blur, so `tapCue` precedes `min_focus_distance`.
   return [tapCue, { ...fault, id: 'min_focus_distance' }]
 }
 
@@ -102,7 +104,7 @@ function getBlurRatio({ metrics, subject, cameraState, latchedCueIds }: CueConte
   return (metrics.blurSigmaPx ?? 0) / maxSigmaPx
 }
 
-/** Defocus is the same in every direction. Shake streaks the subject and its surround alike. */
+/** Whether `anisotropy` is high in both the subject and the frame, which indicates camera shake. */
 function hasStreakedEdges({ metrics, latchedCueIds }: CueContext): boolean {
   const { subjectSharpness, frameSharpness } = metrics
   if (!subjectSharpness || !frameSharpness) return false
@@ -127,12 +129,13 @@ function isSubjectMoving({ subject, subjectSpeedPerS, latchedCueIds }: CueContex
 }
 
 function getUnzoomedSubjectArea({ subject, sceneType, cameraState }: CueContext): number {
-  // An object that is too close often fills the frame and is not recognized.
+  // Without `subject` the area is 1, except in a wide scene: a very near object is often
+  // undetected.
   const area = subject
     ? Math.max(
         getRectArea(subject.focusBox),
         (BODY_AREA_WEIGHT * getRectArea(subject.box)) / (subject.memberCount ?? 1)
       )
-    : Number(sceneType !== 'landscape' && sceneType !== 'night')
+    : Number(!isWideSceneType(sceneType))
   return area / cameraState.zoomFactor ** 2
 }

@@ -1,5 +1,6 @@
 import { getGroundTruth } from '../../../../dev/camera/optics/lens-response'
 import { NEUTRAL_OPTICS_STATE } from '../../../../dev/camera/optics/optics-state'
+import { createSeededRandom } from '../../../../dev/seeded-random'
 import { DEFAULT_CAMERA_STATE, type CameraCapabilities } from '../../../src/camera/camera-state'
 import { createImageSampler } from '../../../src/coaching/metrics/image-sampler'
 import { measureFrame } from '../../../src/coaching/metrics/measure-frame'
@@ -24,8 +25,8 @@ export function renderFrame(
     (_, level) => 255 * encodeSrgb(decodeSrgb(level / 255) * 2 ** gainEv)
   )
   const data = new Uint8ClampedArray(4 * size.width * size.height).fill(255)
-  let seed = 1
-  const getUniform = () => (seed = (seed * 48271) % 0x7fffffff) / 0x7fffffff - 0.5
+  const random = createSeededRandom(1)
+  const getUniform = () => random() - 0.5
   for (let y = 0, offset = 0; y < size.height; y++) {
     for (let x = 0; x < size.width; x++, offset += 4) {
       const noise = noiseSigma && 2 * noiseSigma * (getUniform() + getUniform() + getUniform())

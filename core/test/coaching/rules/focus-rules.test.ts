@@ -54,7 +54,7 @@ describe('getFocusStatus', () => {
     expect(getFocusStatus(createFrameContext(frame))).toBe(expectedStatus)
   })
 
-  it('is unmeasured for a slightly soft head until its exposure is right', () => {
+  it('is unmeasured for a slightly soft head until its exposure is correct', () => {
     const context = createContext(SHARP, { subject: DOG, blurSigmaPx: 1 })
     context.metrics.exposureErrorEv = -2
     expect(getFocusStatus(context)).toBe('unmeasured')
@@ -85,7 +85,7 @@ describe('subject_defocus', () => {
     }
   )
 
-  it('asks for a tap on the center of focusBox', () => {
+  it('has a focus correction at the center of focusBox', () => {
     const subject = { ...CLOSE_DOG, focusBox: { x: 0.1, y: 0.2, width: 0.3, height: 0.2 } }
     const correction = {
       control: 'focus',
