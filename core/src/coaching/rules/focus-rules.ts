@@ -12,10 +12,10 @@ type FocusStatus = 'sharp' | 'blurred' | 'unmeasured'
 
 const BLUR_CUE_IDS: CueId[] = ['subject_motion', 'subject_defocus', 'min_focus_distance']
 /** A small region has few edges, so its estimate is less precise than that of the whole frame. */
-const MAX_BLUR_SIGMA_PX = { smallRegion: 0.92, wholeFrame: 0.7 }
+const MAX_BLUR_SIGMA_PX = { smallRegion: 1.08, wholeFrame: 0.68 }
 const HYSTERESIS_FACTORS = { entry: 1, exit: 0.93 }
 /** Up to this blur ratio, blur that remains after a tap is attributed to the subject's texture. */
-const MAX_SOFTNESS_RATIO = { animate: 1.38, inanimate: 1.08 }
+const MAX_SOFTNESS_RATIO = { animate: 1.2, inanimate: 1.08 }
 /** Beyond this error, noise or clipping raises `blurSigmaPx` for a subject that is in focus. */
 const MAX_RELIABLE_ERROR_EV = 0.8
 const MAX_CLIPPED_FRACTION = 0.5

@@ -139,7 +139,7 @@ describe('a control that cannot clear its cue', () => {
   })
 
   it('ends without a confirmation when a tap leaves slight softness unchanged', () => {
-    const coach = startCoach({ minFocusDistanceFactor: 1.14 }, { photo: 'person' })
+    const coach = startCoach({ minFocusDistanceFactor: 1.165 }, { photo: 'person' })
     coach.followMarker(3_000)
     expect(coach.history.filter((entry) => entry.includes('focus'))).toEqual([
       'subject_defocus:active',

@@ -14,7 +14,7 @@ import {
 
 const SHARP = createDiscs()
 const DEFOCUSED = createDiscs({ widthX: 7, widthY: 7 })
-const STREAKED = createDiscs({ widthX: 12 })
+const STREAKED = createDiscs({ widthX: 14, widthY: 2 })
 const DOG = createWholeSubject('dog')
 const CLOSE_DOG = createWholeSubject('dog', 0.8)
 const TAPPED = { ...DEFAULT_CAMERA_STATE, focusPoint: getRectCenter(DOG.box) }
@@ -55,17 +55,17 @@ describe('getFocusStatus', () => {
   })
 
   it('is unmeasured for a slightly soft head until its exposure is correct', () => {
-    const context = createContext(SHARP, { subject: DOG, blurSigmaPx: 1 })
+    const context = createContext(SHARP, { subject: DOG, blurSigmaPx: 1.1 })
     context.metrics.exposureErrorEv = -2
     expect(getFocusStatus(context)).toBe('unmeasured')
   })
 
   it.each([
-    [0.86, {}, 'sharp'],
-    [0.86, { latchedCueIds: ['subject_defocus'] }, 'blurred'],
-    [1, {}, 'blurred'],
-    [1, { cameraState: TAPPED, latchedCueIds: ['subject_defocus'] }, 'sharp'],
-    [1, { cameraState: FIXED_FOCUS }, 'sharp'],
+    [1, {}, 'sharp'],
+    [1, { latchedCueIds: ['subject_defocus'] }, 'blurred'],
+    [1.1, {}, 'blurred'],
+    [1.1, { cameraState: TAPPED, latchedCueIds: ['subject_defocus'] }, 'sharp'],
+    [1.1, { cameraState: FIXED_FOCUS }, 'sharp'],
     [1.4, { cameraState: TAPPED }, 'blurred'],
   ])(
     'selects the threshold for a blurSigmaPx of %f (case %#)',
