@@ -2,7 +2,7 @@ import type { FrameResponse } from '@smidge/core/api/coaching'
 import type { CoachTip } from '@smidge/core/coaching/cue'
 import type { SceneAnalysis, Subject } from '@smidge/core/coaching/scene-analysis'
 import type { FrameAnalysisRequest, FrameAnalyzer } from '@smidge/server/analysis/frame-analyzer'
-import { decodeFrame } from '@smidge/server/analysis/image/decode-frame'
+import { decodeFrame } from '@smidge/server/analysis/image/image-codec'
 
 const CANNED_SUBJECT: Subject = {
   label: 'dog',

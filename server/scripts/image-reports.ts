@@ -5,7 +5,7 @@ import type { CoachTip, CueId } from '@smidge/core/coaching/cue'
 import type { SceneType } from '@smidge/core/coaching/scene-analysis'
 import type { NormalizedRect } from '@smidge/core/geometry/types'
 import type { FramePipeline } from '../src/analysis/frame-pipeline'
-import { encodeFrame, loadPhoto } from '../src/analysis/image/photo-frame'
+import { encodeFrame, loadPhoto } from '../src/analysis/image/image-codec'
 
 /** Includes formats that sharp cannot decode, so that they are reported instead of skipped. */
 const IMAGE_EXTENSION_PATTERN = /\.(jpe?g|jfif|png|webp|gif|tiff?|avif|hei[cf]|bmp|jxl|dng)$/i

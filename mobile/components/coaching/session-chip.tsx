@@ -2,8 +2,7 @@ import { selectRemainingSeconds } from '@smidge/core/coaching/machine/selectors'
 import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import type { ReactNode } from 'react'
-import { useEntitlement } from '@/components/runtime/account-hooks'
-import { useCoachState } from '@/components/runtime/store-hooks'
+import { useCoachState, useEntitlement } from '@/components/runtime/store-hooks'
 import { Chip } from '@/components/ui/chip'
 
 /** Hidden on an installation that has never been online, whose quota is unknown. */

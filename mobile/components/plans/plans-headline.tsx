@@ -2,7 +2,7 @@ import { getRemainingSessionCount } from '@smidge/core/entitlement/entitlement'
 import { isFuture } from 'date-fns/isFuture'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useEntitlement, usePlan } from '@/components/runtime/account-hooks'
+import { useEntitlement, usePlan } from '@/components/runtime/store-hooks'
 import { Heading, Text } from '@/components/ui/text'
 import { formatDay } from '@/lib/billing/plan-texts'
 

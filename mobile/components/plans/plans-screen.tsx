@@ -7,7 +7,7 @@ import {
 } from '@smidge/core/entitlement/products'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { useEntitlement, usePlan } from '@/components/runtime/account-hooks'
+import { useEntitlement, usePlan } from '@/components/runtime/store-hooks'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { useRadioGroup } from '@/components/ui/use-radio-group'
 import { PERIOD_NAMES } from '@/lib/billing/plan-texts'

@@ -1,8 +1,8 @@
 import type { ProductId } from '@smidge/core/entitlement/products'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { usePlan } from '@/components/runtime/account-hooks'
 import { useIsOnline } from '@/components/runtime/device-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
+import { usePlan } from '@/components/runtime/store-hooks'
 import type { StoreProduct } from '@/lib/services/billing'
 
 export interface StoreProducts {

@@ -6,8 +6,8 @@ import Mail from 'lucide-react-native/icons/mail'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState, type ReactNode } from 'react'
 import { SignOutDialog } from '@/components/account/sign-out-dialog'
-import { useAccountEmail } from '@/components/runtime/account-hooks'
 import { useRuntime } from '@/components/runtime/runtime-context'
+import { useAccountEmail } from '@/components/runtime/store-hooks'
 import { ListRow, ListSection } from '@/components/ui/list'
 
 export function AccountSection(): ReactNode {

@@ -8,8 +8,9 @@ import { COLORS_BY_SCHEME, type ColorScheme, type ThemeColors } from './tokens'
 
 const VARIABLES_BY_SCHEME = { light: createVariables('light'), dark: createVariables('dark') }
 
-export const [ColorSchemeContext, useThemeScheme] =
+const [ColorSchemeContext, useThemeScheme] =
   createRequiredContext<ColorScheme>('ColorSchemeContext')
+export { useThemeScheme }
 
 /** Color values of the nearest `ThemeScope`, for props that take no class name. */
 export function useThemeColors(): ThemeColors {

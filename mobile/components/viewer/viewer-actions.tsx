@@ -12,8 +12,8 @@ import {
 } from '@/components/gallery/photo-hooks'
 import { SpinnerBadge } from '@/components/gallery/photo-thumbnail'
 import { useRuntime } from '@/components/runtime/runtime-context'
-import { Badge } from '@/components/ui/badge'
 import { Button, IconButton } from '@/components/ui/button'
+import { Badge } from '@/components/ui/icon'
 import type { Photo } from '@/lib/photos/photo'
 
 const BADGE_CLASS_NAME = 'bottom-0 right-0 border border-border'

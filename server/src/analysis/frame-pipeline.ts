@@ -7,7 +7,7 @@ import type { RgbaImage } from '@smidge/core/geometry/types'
 import sharp from 'sharp'
 import { analyzeScene } from './analyze-scene'
 import type { FrameAnalysisRequest, FrameAnalyzer } from './frame-analyzer'
-import { decodeFrame } from './image/decode-frame'
+import { decodeFrame } from './image/image-codec'
 import { loadVisionModels, releaseVisionModels } from './models/vision-models'
 
 export interface FrameResult {

@@ -9,7 +9,7 @@ import {
   type FrameAnalyzer,
 } from './frame-analyzer'
 import { createFrameQueue } from './frame-queue'
-import { encodeFrame } from './image/photo-frame'
+import { encodeFrame } from './image/image-codec'
 import { importOnnxRuntime } from './models/onnx-model'
 
 /** Bounds the queueing delay to under a second, after which a frame's analysis would be stale. */

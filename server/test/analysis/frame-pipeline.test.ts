@@ -8,9 +8,9 @@ import sharp, { type Sharp } from 'sharp'
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest'
 import { generateImageReports } from '../../scripts/image-reports'
 import { createFramePipeline } from '../../src/analysis/frame-pipeline'
-import { encodeFrame } from '../../src/analysis/image/photo-frame'
-import { SOURCE_ANALYZER_PATHS } from '../../src/analysis/source-paths'
+import { encodeFrame } from '../../src/analysis/image/image-codec'
 import { getContainment } from '../../src/analysis/models/detection'
+import { SOURCE_ANALYZER_PATHS } from '../../src/analysis/source-paths'
 import { createGrayImage, createSampleFrame, getSamplePath } from './sample-frames'
 
 const pipeline = await createFramePipeline(SOURCE_ANALYZER_PATHS.modelDirectory)

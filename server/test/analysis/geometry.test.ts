@@ -1,7 +1,7 @@
 import { getIntersectionOverUnion } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
 import { detectHorizon } from '../../src/analysis/scene/horizon'
-import { locateDocument } from '../../src/analysis/subject/document'
+import { locateDocument } from '../../src/analysis/subject/inanimate-subjects'
 import { createGrayImage } from './sample-frames'
 
 describe('detectHorizon', () => {

@@ -2,8 +2,8 @@ import { readdirSync } from 'node:fs'
 import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import sharp from 'sharp'
+import { encodeFrame } from '../../src/analysis/image/image-codec'
 import { applyGain } from '../../src/analysis/image/normalize-brightness'
-import { encodeFrame } from '../../src/analysis/image/photo-frame'
 
 const SAMPLE_DIRECTORY = fileURLToPath(new URL('../../../dev/sample-photos', import.meta.url))
 const FRAME_SIZE = { width: 384, height: 512 }

@@ -80,8 +80,8 @@ describe('subject_defocus', () => {
   it.each([null, createWholeSubject('object', 0.07)])(
     'is not raised for a clipped moon (case %#)',
     (subject) => {
-      const moon = (x, y) => (Math.hypot(x - 173, y - 282) < 14 ? 255 : 3)
-      expect(listCueIds(moon, { subject, blurSigmaPx: 2 })).toEqual([])
+      const drawMoon = (x, y) => (Math.hypot(x - 173, y - 282) < 14 ? 255 : 3)
+      expect(listCueIds(drawMoon, { subject, blurSigmaPx: 2 })).toEqual([])
     }
   )
 

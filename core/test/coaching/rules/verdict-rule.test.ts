@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { parseTipAction } from '../../../../bench/simulated-user/read-tip'
+import { parseTipAction } from '../../../../bench/simulated-user/simulated-user'
 import { IDEA_DETAILS, PRAISES } from '../../../src/coaching/cues/idea-cues'
 import { evaluateVerdictCue } from '../../../src/coaching/rules/verdict-rule'
 import { createPortrait } from '../../fixtures/scene-fixtures'

@@ -9,8 +9,7 @@ import {
 } from '../models/detection'
 import type { VisionModels } from '../models/vision-models'
 import { findAnimals, listAnimalProposals, sortByHeadBlur } from './animals'
-import { locateDocument } from './document'
-import { createFoodSubject } from './food'
+import { createFoodSubject, locateDocument } from './inanimate-subjects'
 import { analyzePeople, createPersonSubject, findBodies, hasPosingPerson } from './people'
 import {
   combineSubjects,

@@ -1,4 +1,8 @@
-import { FRAME_LONG_EDGE_PX, MAX_FRAME_EDGE_PX } from '@smidge/core/coaching/limits'
+import {
+  FRAME_JPEG_QUALITY,
+  FRAME_LONG_EDGE_PX,
+  MAX_FRAME_EDGE_PX,
+} from '@smidge/core/coaching/limits'
 import type { PixelSize, RgbaImage } from '@smidge/core/geometry/types'
 import sharp, { type Sharp } from 'sharp'
 import { InvalidFrameError } from '../frame-analyzer'
@@ -44,4 +48,21 @@ function assertFrameSize({ width, height }: PixelSize): void {
 function throwCorruptFrameError(cause: Error): never {
   const [firstLine] = cause.message.split('\n')
   throw new InvalidFrameError('frame_corrupt', `The JPEG is truncated or corrupt: ${firstLine}`)
+}
+
+/** Reads an image file of any size and format as an upright image of frame size. */
+export function loadPhoto(filePath: string): Promise<RgbaImage> {
+  // Many cameras write JPEGs that decode correctly but raise a libjpeg warning.
+  return readUprightImage(sharp(filePath, { failOn: 'error' }).flatten({ background: 'white' }))
+}
+
+/** Encodes an image as the app encodes a coaching frame. */
+export function encodeFrame(image: RgbaImage): Promise<Uint8Array> {
+  return openImage(image)
+    .jpeg({ quality: FRAME_JPEG_QUALITY * 100 })
+    .toBuffer()
+}
+
+export function openImage({ data, width, height }: RgbaImage): Sharp {
+  return sharp(data, { raw: { width, height, channels: 4 } })
 }

@@ -1,7 +1,7 @@
 import type { RgbaImage } from '@smidge/core/geometry/types'
 import sharp, { type Sharp } from 'sharp'
 import { describe, expect, it } from 'vitest'
-import { decodeFrame } from '../../src/analysis/image/decode-frame'
+import { decodeFrame } from '../../src/analysis/image/image-codec'
 import { createSampleFrame } from './sample-frames'
 
 const plainJpeg = await createSampleFrame('pet-dog')
