@@ -27,12 +27,19 @@ describe('analyzeSubject', () => {
     ['document', 0.45, 'object'],
     ['food', 0.98, 'food'],
     ['food', 0.55, 'object'],
-    ['landscape', 0.9, undefined],
-    ['night', 0.9, undefined],
   ])(
     'labels the subject of %s at probability %d as %s',
     async (sceneType, probability, expectedLabel) => {
       expect((await selectSubject(sceneType, probability))?.label).toBe(expectedLabel)
+    }
+  )
+
+  it.each(['landscape', 'night'])(
+    'selects a small object in a %s only at the center',
+    async (sceneType) => {
+      const offCenterObject = { ...SMALL_OBJECT, box: { ...SMALL_OBJECT.box, x: 0.13 } }
+      expect((await selectSubject(sceneType, 0.9))?.box).toEqual(SMALL_OBJECT.box)
+      expect(await selectSubject(sceneType, 0.9, [offCenterObject])).toBeNull()
     }
   )
 
