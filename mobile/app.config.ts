@@ -61,7 +61,7 @@ export default {
   name,
   scheme,
   slug: 'smidge',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
