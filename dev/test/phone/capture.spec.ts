@@ -8,10 +8,10 @@ import {
   waitForPhotoCount,
   waitForPreview,
 } from './harness/user'
-import { editBitmap, measureColorfulness, measureDifference } from './native/bitmap'
+import { decodeBitmap, editBitmap, measureColorfulness, measureDifference } from './native/bitmap'
 import { camera, sceneBitmap } from './native/camera'
 import { advanceClock } from './native/clock'
-import { CACHE_URI, disk, listFileUris } from './native/file-system'
+import { CACHE_URI, disk, DOCUMENT_URI, listFileUris, readFile } from './native/file-system'
 import { graphics } from './native/gl'
 import { imageCodec } from './native/images'
 import { motion } from './native/motion'
@@ -47,7 +47,7 @@ it('saves the crop without its filter when createContextAsync never settles', as
   await findByText(/^That photo was saved without the filter/)
 })
 
-it('reports a rejected capture and a full disk, and then saves again', async () => {
+it('keeps the preview frame of a rejected capture unless the disk is full', async () => {
   allowConsoleError(/Failed to capture image|No space left/)
   await openCamera()
   camera.captureFault = 'rejected'
@@ -59,6 +59,10 @@ it('reports a rejected capture and a full disk, and then saves again', async () 
   disk.isFull = false
   await pressButton('Shutter')
   await findByText(/^That photo was only saved at a small size/)
+  // This copy comes from the preview texture, which expo-gl mirrors and reads bottom row first.
+  const [draftUri] = listFileUris(`${DOCUMENT_URI}photos/drafts`)
+  const draft = await decodeBitmap(readFile(draftUri))
+  expect(await measureDifference(draft, sceneBitmap)).toBeLessThan(MAX_DIFFERENCE)
 
   camera.captureFault = null
   await expectScene(await takePhoto(), (scene) => scene)

@@ -7,6 +7,11 @@ import { createTestState } from '../native/native-module'
 
 // The renderer and the mock views outlive a launch, and must share React with the app.
 jest.doMock('react', () => React)
+// These libraries have many files and no state, so one evaluation serves every launch.
+for (const name of ['react-native-quick-crypto', 'react-native-svg', 'zod']) {
+  let library
+  jest.doMock(name, () => (library ??= jest.requireActual(name)))
+}
 // The app updates from timers and native events, which `act` cannot enclose.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false
 // React records a stack for each element, which is slow at Jest's limit of 100 frames.
