@@ -45,7 +45,8 @@ export function getFocusStatus(context: CueContext): FocusStatus {
   const blurRatio = getBlurRatio(context)
   const isAnimate = subject !== null && isAnimateSubject(subject)
   const isBlurSlight = blurRatio <= MAX_SOFTNESS_RATIO[isAnimate ? 'animate' : 'inanimate']
-  const canRefocus = cameraState.capabilities.supportsFocusPoint && !isSubjectTapped(context)
+  // Any tap counts, because focusBox can move to another head after it.
+  const canRefocus = cameraState.capabilities.supportsFocusPoint && !cameraState.focusPoint
   if (blurRatio <= 1 || (isBlurSlight && !canRefocus)) {
     return edges.edgeContrast >= MIN_SHARP_EDGE_CONTRAST ? 'sharp' : 'unmeasured'
   }

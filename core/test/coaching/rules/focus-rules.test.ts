@@ -66,6 +66,7 @@ describe('getFocusStatus', () => {
     [1.1, {}, 'blurred'],
     [1.1, { cameraState: TAPPED, latchedCueIds: ['subject_defocus'] }, 'sharp'],
     [1.1, { cameraState: FIXED_FOCUS }, 'sharp'],
+    [1.1, { cameraState: { ...TAPPED, focusPoint: { x: 0.9, y: 0.1 } } }, 'sharp'],
     [1.4, { cameraState: TAPPED }, 'blurred'],
   ])(
     'selects the threshold for a blurSigmaPx of %f (case %#)',
