@@ -33,7 +33,9 @@ const LARGE_EXCESS_WEIGHT = 0.7
 const HIGHLIGHT_QUANTILE = 0.97
 /** `minContrast` is in levels over the surround. It is higher for `undetected`, to exclude windows. */
 const LIT_SUBJECT = { minContrast: { detected: 20, undetected: 70 }, evPerLevel: 0.2 }
-/** Subtracted from the 0.998 quantile, so that point lights raise the white point less. */
+/** Metering renders snow and sand at about this level. */
+export const MIN_DULL_MEDIAN_LEVEL = 118
+/** Below that median, a few lamps count as the white point with this discount. */
 const SMALL_LIGHT_DISCOUNT_EV = 0.7
 const SHADOW_PENALTY = { maxLevel: 60, evPerFraction: 0.85, maxGroundToSurroundRatio: 1.5 }
 const HIGHLIGHT_PENALTY = { minFraction: 0.15, maxFraction: 0.5, evPerFraction: 1.5 }
@@ -148,9 +150,10 @@ function getClippingPenaltyEv({ frameTone, groundLevels, surroundLevels }: Frame
 /** Upper bound of the error: the clipping excess if any, and otherwise the white point's deficit. */
 function getMaxErrorEv(tones: FrameTones, subject: Subject | null): number {
   const { frameTone, subjectTone, bodyTone } = tones
+  const isDaylit = getQuantile(frameTone.luma, 0.5) >= MIN_DULL_MEDIAN_LEVEL
   const whitePointEv = Math.max(
     getQuantileEv(frameTone.maxChannel, 0.98),
-    getQuantileEv(frameTone.maxChannel, 0.998) - SMALL_LIGHT_DISCOUNT_EV,
+    isDaylit ? -Infinity : getQuantileEv(frameTone.maxChannel, 0.998) - SMALL_LIGHT_DISCOUNT_EV,
     getQuantileEv(subjectTone.maxChannel, 0.5)
   )
   if (subject && isOnWhiteBackdrop(tones, subject)) return whitePointEv

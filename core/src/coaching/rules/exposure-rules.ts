@@ -5,6 +5,7 @@ import {
   getHighlightErrorEv,
   getSubjectWeight,
   hasIsolatedLight,
+  MIN_DULL_MEDIAN_LEVEL,
   predictBrightenedMetrics,
   type ExposureMetrics,
 } from '../metrics/exposure-error'
@@ -19,9 +20,9 @@ const MAX_ERROR_EV = { entry: 0.85, exit: 0.45 }
 const HIGHLIGHT_MARGIN_EV = 0.2
 /** Level of the brightest hundredth of the frame. */
 const MAX_OCCLUDED_LEVEL = { entry: 32, exit: 40 }
+/** A weaker detection is often a helmet or glasses, whose glints are not highlights of skin. */
+const MIN_FACE_CONFIDENCE = 0.7
 const MAX_NOISE_SIGMA = { entry: 4, exit: 3 }
-/** Metering renders snow and sand at about this level. */
-const MIN_DULL_MEDIAN_LEVEL = 118
 /** Level of the brightest twentieth of the surround. A pale wall stays below it. */
 const MIN_BACKLIGHT_LEVEL = 228
 /**
@@ -94,15 +95,7 @@ function limitDarkErrorEv(errorEv: number, context: CueContext): number {
     // error.
     const gainEv = HIGHLIGHT_MARGIN_EV - biasEv
     const unbiasedMetrics = predictBrightenedMetrics(metrics, subject, gainEv)
-    const limitedErrorEv = clampNumber(
-      getFaceBoundedErrorEv(unbiasedMetrics, context) - gainEv,
-      errorEv,
-      0
-    )
-    // If only the background clips in `unbiasedMetrics`, the two errors are averaged.
-    const isSubjectUnclipped =
-      subject && getHighlightErrorEv(unbiasedMetrics.subjectTone) < MAX_ERROR_EV.exit
-    return isSubjectUnclipped ? (limitedErrorEv + errorEv) / 2 : limitedErrorEv
+    return clampNumber(getFaceBoundedErrorEv(unbiasedMetrics, context) - gainEv, errorEv, 0)
   }
   // The exit condition of `backlight`: the user has acted, and the subject is out of shadow.
   if (!isBacklit(context) || (biasEv <= 0 && !isSubjectMetered(context))) return errorEv
@@ -134,7 +127,10 @@ function getFaceBoundedErrorEv(
 ): number {
   const isFace =
     subject &&
-    sceneAnalysis?.faces.some(({ box }) => containsPoint(subject.focusBox, getRectCenter(box)))
+    sceneAnalysis?.faces.some(
+      ({ box, confidence }) =>
+        confidence >= MIN_FACE_CONFIDENCE && containsPoint(subject.focusBox, getRectCenter(box))
+    )
   return isFace ? Math.max(exposureErrorEv, getHighlightErrorEv(subjectTone)) : exposureErrorEv
 }
 

@@ -130,13 +130,13 @@ function isSubjectMoving({ subject, subjectSpeedPerS, latchedCueIds }: CueContex
 }
 
 function getUnzoomedSubjectArea({ subject, sceneType, cameraState }: CueContext): number {
-  // Without `subject` the area is 1, except in a wide scene: a very near object is often
-  // undetected.
+  if (isWideSceneType(sceneType) && !(subject && isAnimateSubject(subject))) return 0
+  // Without `subject` the area is 1, because a very near object is often undetected.
   const area = subject
     ? Math.max(
         getRectArea(subject.focusBox),
         (BODY_AREA_WEIGHT * getRectArea(subject.box)) / (subject.memberCount ?? 1)
       )
-    : Number(!isWideSceneType(sceneType))
+    : 1
   return area / cameraState.zoomFactor ** 2
 }

@@ -160,6 +160,7 @@ describe('the order of cues', () => {
     ['subject_defocus', {}, {}],
     ['zoom_in', { ...DISTANT, defocusSigmaPx: 0 }, {}],
     ['zoom_out', { zoomFactor: 2, defocusSigmaPx: 0 }, {}],
+    ['underexposure', { ...DISTANT, lightErrorEv: -3.5 }, {}],
     ['zoom_excessive', { zoomFactor: 6, defocusSigmaPx: 0.5 }, UNRECOGNIZED_SCENE],
   ])('starts an underexposed scene with %s', (expectedCueId, optics, analysisOverrides) => {
     const coach = startCoach({ ...DARK, ...BLURRED, ...optics }, { analysisOverrides })

@@ -114,6 +114,12 @@ describe('correctly exposed frames', () => {
 })
 
 describe('underexposure', () => {
+  it('is raised for underexposed snow with a small clipped light', () => {
+    const snow = createTexture(140, 175)
+    const frame = renderFrame((x, y) => (x < 36 && y < 36 ? 255 : snow(x, y)))
+    expect(listCueIds(frame)).toEqual(['underexposure'])
+  })
+
   it('raises the bias for underexposed snow without clipping it', () => {
     const pattern = drawSubject(createTexture(140, 175), createTexture(20, 110))
     expect(evaluateFrame(renderFrame(pattern), { subject: DOG })).toMatchObject([

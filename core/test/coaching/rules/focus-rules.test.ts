@@ -146,6 +146,11 @@ describe('min_focus_distance', () => {
       DEFOCUSED,
       { blurSigmaPx: 5, cameraState: { ...TAPPED, zoomFactor: 2 } },
     ],
+    [
+      'a large object in a night view',
+      DEFOCUSED,
+      { subject: { ...CLOSE_DOG, label: 'object' }, sceneType: 'night' },
+    ],
     ['a slight blur', DEFOCUSED, { subject: null, blurSigmaPx: 0.85 }],
     ['a streak', STREAKED, { blurSigmaPx: 3, motion: createMotion(0) }],
   ])('is not raised for %s', (_, pattern, overrides) => {

@@ -18,6 +18,9 @@ export const MAX_RECURRENCE_COUNT = 4
 /** Moving the phone measures as shake, and passes through badly framed views. */
 const SIDE_EFFECT_FAMILIES: readonly CueFamily[] = ['steadiness', 'zoom']
 
+/** From this `errorMagnitude`, a brightness error makes the other measurements unreliable. */
+const MAX_DEFERRED_ERROR_EV = 2.4
+
 type SuppressionReason =
   /** It was ignored, or it recurred, in this scene. */
   | 'dismissed'
@@ -123,7 +126,7 @@ function isPrecluded(state: GuidanceState, input: GuidanceInput, cue: Cue): bool
 }
 
 function isDeferred(state: GuidanceState, input: GuidanceInput, raised: RaisedCue): boolean {
-  const { id, correction } = raised.cue
+  const { id, correction, errorMagnitude } = raised.cue
   if (CUE_POLICIES[id].family === 'style') {
     if (state.stage.type === 'verdict' && state.stage.verdict.type === 'ready') return true
     // A newer server's unknown cue may be a fault too.
@@ -135,7 +138,7 @@ function isDeferred(state: GuidanceState, input: GuidanceInput, raised: RaisedCu
   const isTapTargetMissing = correction?.control === 'focus' && isFaceMissing(input)
   const isPrerequisite = (other: Cue): boolean =>
     (isTapTargetMissing && (other.id === 'move_back' || other.isSubjectCutOff === true)) ||
-    (isBrightness && other.correction !== null) ||
+    (isBrightness && errorMagnitude < MAX_DEFERRED_ERROR_EV && other.correction !== null) ||
     (CUE_POLICIES[other.id].deferredCueIds?.includes(id) ?? false)
   // Without `raised`, two cues that defer each other cannot recurse without end.
   const raisedCues = state.raisedCues.filter((other) => other !== raised)
