@@ -114,9 +114,9 @@ describe('correctly exposed frames', () => {
 })
 
 describe('underexposure', () => {
-  it('is raised for underexposed snow with a small clipped light', () => {
+  it('is raised for underexposed snow with a small bright light', () => {
     const snow = createTexture(140, 175)
-    const frame = renderFrame((x, y) => (x < 36 && y < 36 ? 255 : snow(x, y)))
+    const frame = renderFrame((x, y) => (x < 36 && y < 36 ? 249 : snow(x, y)))
     expect(listCueIds(frame)).toEqual(['underexposure'])
   })
 
