@@ -7,7 +7,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Check from 'lucide-react-native/icons/check'
-import CircleDashed from 'lucide-react-native/icons/circle-dashed'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Focus from 'lucide-react-native/icons/focus'
@@ -50,7 +50,7 @@ const APPEARANCE_BY_PHASE: Record<BannerPhase, BannerColors & { icon?: LucideIco
   overshot: { ...getFilledColors('foreground'), icon: Undo },
   resolved: { ...getTonalColors('success'), icon: ThumbsUp },
   ready: { ...getFilledColors('success'), icon: Check },
-  unresolved: { ...getTonalColors('muted-foreground'), icon: CircleDashed },
+  unresolved: { ...getTonalColors('foreground'), icon: CircleAlert },
   warning: getTonalColors('primary'),
   notice: { ...getTonalColors('muted-foreground'), icon: Info },
 }

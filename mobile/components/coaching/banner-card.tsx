@@ -22,6 +22,8 @@ const LABEL_LINE_HEIGHT_PX = 16
 /** Viewfinder widths, at 100% text, below which the icon and the button move above the tip. */
 const MIN_INLINE_ICON_WIDTH_PX = 350
 const MIN_INLINE_ACTION_WIDTH_PX = 270
+/** From this width, as on a sideways phone, most tips fit one line, so no second is reserved. */
+const MIN_SINGLE_LINE_WIDTH_PX = 480
 
 export function BannerCard({ view }: { view: BannerView }): ReactNode {
   const textScale = useBannerMetrics((metrics) => metrics.textScale)
@@ -39,7 +41,8 @@ export function BannerCard({ view }: { view: BannerView }): ReactNode {
       <View
         className={mergeClassNames(
           'flex-row items-center gap-2 px-3 py-2',
-          isIconInline && 'min-h-20 gap-3'
+          isIconInline && 'gap-3',
+          isIconInline && scaledWidth < MIN_SINGLE_LINE_WIDTH_PX && 'min-h-20'
         )}>
         {isIconInline && <IconTile appearance={appearance} size={42} />}
         <View className="flex-1 gap-0.5">

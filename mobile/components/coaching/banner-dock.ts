@@ -1,7 +1,10 @@
 import type { PreviewLayout } from '@smidge/core/camera/coordinate-spaces'
 import type { BannerView } from '@smidge/core/coaching/output/banner-view'
+import { getRectCenter } from '@smidge/core/geometry/rect'
+import type { NormalizedRect } from '@smidge/core/geometry/types'
 import {
   getPreviewTop,
+  getUprightPreviewSize,
   getUprightViewfinderSize,
   VIEWFINDER_BAR_HEIGHT_PX,
 } from '@/components/ui/viewfinder-layout'
@@ -18,6 +21,11 @@ const CENTERED_MARKER_HALF_HEIGHT_PX = 44
 export interface ViewfinderInsets {
   top: number
   bottom: number
+}
+
+interface BannerGeometry {
+  height: number
+  viewfinderInsets: ViewfinderInsets
 }
 
 /** In layout points from the viewfinder's top edge. */
@@ -38,26 +46,34 @@ export function getOuterDockInsets(
 export function selectBannerDock(
   currentDock: BannerDock,
   marker: VerticalSpan,
-  { height, viewfinderInsets }: { height: number; viewfinderInsets: ViewfinderInsets },
+  banner: BannerGeometry,
   layout: PreviewLayout
 ): BannerDock {
-  const viewfinderHeight = getUprightViewfinderSize(layout).height
-  const outerInsets = getOuterDockInsets(viewfinderInsets, layout)
-  const topByDock: Record<BannerDock, number> = {
-    bottom: viewfinderHeight - getDockInset(layout) - height,
-    top: getDockInset(layout),
-    'outer-bottom': viewfinderHeight + outerInsets.bottom - height,
-    'outer-top': -outerInsets.top,
-  }
-  const getOverlap = (dock: BannerDock): number => {
-    const top = topByDock[dock]
-    const overlap = Math.min(top + height, marker.bottom) - Math.max(top, marker.top)
-    return Math.max(0, Math.round(overlap))
-  }
+  const getOverlap = (dock: BannerDock): number => measureOverlap(dock, marker, banner, layout)
   return DOCKS.reduce(
     (bestDock, dock) => (getOverlap(dock) < getOverlap(bestDock) ? dock : bestDock),
     currentDock
   )
+}
+
+/**
+ * For a banner without a marker: `top` if only `bottom` covers `focusBox`. The outer docks are
+ * excluded, because a verdict would hide their controls indefinitely.
+ */
+export function selectSubjectDock(
+  currentDock: BannerDock,
+  focusBox: NormalizedRect,
+  banner: BannerGeometry,
+  layout: PreviewLayout
+): BannerDock {
+  const { height } = getUprightPreviewSize(layout)
+  const centerY = getPreviewTop(layout) + getRectCenter(focusBox).y * height
+  function isCovering(dock: BannerDock): boolean {
+    // Hysteresis: only the middle half of `focusBox` counts against `currentDock`.
+    const halfHeight = (focusBox.height * height) / (dock === currentDock ? 4 : 2)
+    return measureOverlap(dock, createSpan(centerY, halfHeight), banner, layout) > 0
+  }
+  return isCovering('bottom') && !isCovering('top') ? 'top' : 'bottom'
 }
 
 /** Null when the cue draws no marker. */
@@ -90,6 +106,24 @@ export function getMarkerSpan(
 export function getBottomOverlaySpan(layout: PreviewLayout, drawerInset: number): VerticalSpan {
   const inset = drawerInset > 0 ? drawerInset + VIEWFINDER_BAR_HEIGHT_PX : 0
   return { top: getUprightViewfinderSize(layout).height - inset, bottom: Infinity }
+}
+
+function measureOverlap(
+  dock: BannerDock,
+  span: VerticalSpan,
+  { height, viewfinderInsets }: BannerGeometry,
+  layout: PreviewLayout
+): number {
+  const viewfinderHeight = getUprightViewfinderSize(layout).height
+  const outerInsets = getOuterDockInsets(viewfinderInsets, layout)
+  const topByDock: Record<BannerDock, number> = {
+    bottom: viewfinderHeight - getDockInset(layout) - height,
+    top: getDockInset(layout),
+    'outer-bottom': viewfinderHeight + outerInsets.bottom - height,
+    'outer-top': -outerInsets.top,
+  }
+  const top = topByDock[dock]
+  return Math.max(0, Math.round(Math.min(top + height, span.bottom) - Math.max(top, span.top)))
 }
 
 function createSpan(centerY: number, halfHeight: number): VerticalSpan {

@@ -1,13 +1,15 @@
+import { selectSubject } from '@smidge/core/coaching/machine/selectors'
 import type { BannerView } from '@smidge/core/coaching/output/banner-view'
 import { useLayoutEffect, useState } from 'react'
 import { create } from 'zustand'
 import { useDrawerInsets } from '@/components/drawer/drawer-sheet'
-import { useCameraStore, useCaptureState } from '@/components/runtime/store-hooks'
+import { useCameraStore, useCaptureState, useCoachState } from '@/components/runtime/store-hooks'
 import {
   getBottomOverlaySpan,
   getMarkerSpan,
   getOuterDockInsets,
   selectBannerDock,
+  selectSubjectDock,
   type ViewfinderInsets,
 } from './banner-dock'
 import type { BannerDock } from './markers/marker-layout'
@@ -30,20 +32,28 @@ export const useBannerMetrics = create<BannerMetrics>(() => ({
 }))
 
 /**
- * Keeps `dock` off the marker, countdown or drawer, and at its cue's dock during a confirmation.
- * Only `CoachBanner` calls it.
+ * Keeps `dock` off the countdown, drawer, marker or subject, and at its cue's dock during a
+ * confirmation. Only `CoachBanner` calls it.
  */
 export function useBannerDocking(view: BannerView | null): void {
   const metrics = useBannerMetrics()
   const isCountingDown = useCaptureState((state) => state.remainingSeconds !== null)
   const drawerInset = useDrawerInsets().bottom
-  const dock = useCameraStore((layout): BannerDock => {
+  const layout = useCameraStore(({ aspect, rotationDegrees, viewfinderSize }) => ({
+    aspect,
+    rotationDegrees,
+    viewfinderSize,
+  }))
+  const dock = useCoachState((coachState): BannerDock => {
     if (view?.phase === 'resolved' && !view.correction) return metrics.dock
+    const markerSpan = view && getMarkerSpan(view, metrics.height, layout)
+    // Only a marker can move the banner to `outer-bottom`, where the countdown is.
+    const canCoverCountdown = markerSpan && isCountingDown && layout.rotationDegrees === 0
     const span =
-      (isCountingDown && layout.rotationDegrees === 0) || drawerInset > 0
-        ? getBottomOverlaySpan(layout, drawerInset)
-        : view && getMarkerSpan(view, metrics.height, layout)
-    return span ? selectBannerDock(metrics.dock, span, metrics, layout) : 'bottom'
+      canCoverCountdown || drawerInset > 0 ? getBottomOverlaySpan(layout, drawerInset) : markerSpan
+    if (span) return selectBannerDock(metrics.dock, span, metrics, layout)
+    const subject = view && !view.isDismissible && selectSubject(coachState)
+    return subject ? selectSubjectDock(metrics.dock, subject.focusBox, metrics, layout) : 'bottom'
   })
   useLayoutEffect(() => useBannerMetrics.setState({ dock }), [dock])
 }

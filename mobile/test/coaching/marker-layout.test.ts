@@ -1,7 +1,11 @@
 import { DEFAULT_CAMERA_STATE } from '@smidge/core/camera/camera-state'
 import { createCenteredRect } from '@smidge/core/geometry/rect'
 import { describe, expect, it } from 'vitest'
-import { getMarkerSpan, selectBannerDock } from '@/components/coaching/banner-dock'
+import {
+  getMarkerSpan,
+  selectBannerDock,
+  selectSubjectDock,
+} from '@/components/coaching/banner-dock'
 import { getAimLayout } from '@/components/coaching/markers/guide-layout'
 import {
   getBannerTop,
@@ -60,6 +64,22 @@ describe('selectBannerDock', () => {
   ])('clears %s with 200%% text on a small screen', (_name, correction, expectedDock) => {
     const layout = { ...LAYOUT, viewfinderSize: { width: 320, height: 298 } }
     expect(selectDock('bottom', correction, 194, layout)).toBe(expectedDock)
+  })
+})
+
+describe('selectSubjectDock', () => {
+  it.each([
+    ['bottom', 0.8, {}, 'top'],
+    ['bottom', 0.67, {}, 'bottom'],
+    ['top', 0.67, {}, 'top'],
+    ['top', 0.33, {}, 'bottom'],
+    ['top', 0.2, {}, 'bottom'],
+    ['bottom', 0.7, { aspect: '4:3', rotationDegrees: 90 }, 'top'],
+    ['outer-bottom', 0.5, { viewfinderSize: { width: 320, height: 260 } }, 'bottom'],
+  ])('from %s, with a head at y = %d in %j, returns %s', (dock, y, layout, expectedDock) => {
+    const focusBox = createCenteredRect({ x: 0.5, y }, 0.2, 0.2)
+    const banner = { height: BANNER_HEIGHT_PX, viewfinderInsets: { top: 88, bottom: 100 } }
+    expect(selectSubjectDock(dock, focusBox, banner, { ...LAYOUT, ...layout })).toBe(expectedDock)
   })
 })
 
