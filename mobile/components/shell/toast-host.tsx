@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useStore } from 'zustand'
+import { create, useStore } from 'zustand'
 import { getDockInset } from '@/components/coaching/markers/marker-layout'
 import { useBannerMetrics } from '@/components/coaching/use-banner-dock'
 import { CopyProgress } from '@/components/gallery/library-notice'
@@ -14,6 +14,9 @@ import { UprightLayer, useUprightDegrees } from '@/components/ui/upright-view'
 
 const TOAST_DURATION_MS = 6_000
 const HEADER_HEIGHT_PX = 68
+
+/** In layout points, for the views that must stay clear of the toast; 0 without one. */
+export const useToastHeight = create<number>(() => 0)
 
 export function ToastHost(): ReactNode {
   const { toastStore } = useRuntime()
@@ -46,6 +49,7 @@ export function ToastHost(): ReactNode {
               <Notice
                 text={toast.text}
                 tone={toast.tone}
+                className="bg-secondary"
                 action={toast.action && { label: toast.action.label, onPress: runAction }}
                 onDismiss={toastStore.dismissToast}
               />
@@ -67,8 +71,12 @@ function ToastSlot({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets()
   const isRotated = useUprightDegrees() !== 0
   const portraitTop = top + (isOnCamera ? topBarHeight + dockInset : HEADER_HEIGHT_PX)
+  useEffect(() => () => useToastHeight.setState(0), [])
   const content = (
-    <View className="absolute inset-x-2" style={{ top: isRotated ? dockInset : portraitTop }}>
+    <View
+      className="absolute inset-x-2"
+      onLayout={({ nativeEvent }) => useToastHeight.setState(nativeEvent.layout.height)}
+      style={{ top: isRotated ? dockInset : portraitTop }}>
       {children}
     </View>
   )

@@ -4,6 +4,7 @@ import { Pressable } from 'react-native'
 import { useBannerMetrics } from '@/components/coaching/use-banner-dock'
 import { useRuntime } from '@/components/runtime/runtime-context'
 import { useCameraStore, useCoachState, useVoiceState } from '@/components/runtime/store-hooks'
+import { useToastHeight } from '@/components/shell/toast-host'
 import { OverlayView } from '@/components/ui/overlay-view'
 import { mergeClassNames } from '@/components/ui/theme'
 import { CaptionChip } from './caption-chip'
@@ -11,7 +12,7 @@ import { getCaptionOffset } from './caption-layout'
 
 const MIN_HEIGHT_PX = 44
 
-/** A row of the chip bar, offset to clear the banner. A press opens the command list. */
+/** A row of the chip bar, offset to clear the banner and toast. A press opens the command list. */
 export function VoiceCaption({ minWidth }: { minWidth: number }): ReactNode {
   const { openCommandList } = useRuntime().voiceController
   // A session draws markers to tap, so the chip then shows only captions and takes no touches.
@@ -27,7 +28,10 @@ export function VoiceCaption({ minWidth }: { minWidth: number }): ReactNode {
     dock: useBannerMetrics((metrics) => metrics.dock),
     height: useBannerMetrics((metrics) => metrics.height),
   }
-  const offset = useCameraStore((layout) => getCaptionOffset({ y, height }, banner, layout))
+  const toastHeight = useToastHeight()
+  const offset = useCameraStore((layout) =>
+    getCaptionOffset({ y, height }, banner, toastHeight, layout)
+  )
   if (!isVisible) return null
 
   return (
