@@ -102,7 +102,7 @@ function DeletionWarnings({ onClose }: { onClose(): void }): ReactNode {
       )}
       {tier !== 'free' && (
         <Notice
-          text="It doesn’t cancel your subscription."
+          text="Deleting doesn’t cancel your subscription."
           action={{ label: 'Manage subscription', onPress: manageSubscription }}
           className="mb-2"
         />

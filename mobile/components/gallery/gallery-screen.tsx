@@ -59,7 +59,8 @@ function GalleryPhotos({ selection }: { selection: PhotoSelection }): ReactNode 
         <Text variant="caption" aria-live="polite">
           {selection.selectedIds
             ? `${selectedCount.toLocaleString()} selected`
-            : formatPhotoCount(totalCount) + (savingCount > 0 ? ` · saving ${savingCount}…` : '')}
+            : formatPhotoCount(totalCount) +
+              (savingCount > 0 ? ` · ${savingCount} still saving` : '')}
         </Text>
         {selection.selectedIds ? (
           <Button

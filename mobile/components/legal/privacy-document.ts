@@ -17,7 +17,7 @@ export const PRIVACY_DOCUMENT: LegalDocument = {
       heading: 'Photos',
       paragraphs: [
         'Photos are stored on your phone, with no location data. Your phone’s own backup may include them.',
-        'If you allow access to your photo library, Smidge uses it only to add its own photos and to remove them when you ask.',
+        'If you allow access to your photo library, Smidge uses it only to add its own photos, to check that they’re there, and to remove them when you ask.',
       ],
     },
     {

@@ -27,6 +27,6 @@ export const TEXTS_BY_STEP: Record<PermissionName, StepTexts> = {
     label: 'Photo library',
     title: 'Keep all your photos together.',
     reason: 'With Premium or Elite, a copy of each photo you take goes straight to your library.',
-    privacyNote: 'Smidge only adds and removes its own photos. It never looks through the rest.',
+    privacyNote: 'Smidge only adds and removes its own photos. It never opens the rest.',
   },
 }
