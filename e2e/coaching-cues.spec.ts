@@ -24,10 +24,13 @@ import {
 import { expect, test } from './support/fixtures'
 import { dragFinger, pinchFingers } from './support/touch-gestures'
 
+/** The upper dog's head is in shade, so the coach's target is brighter than the photo itself. */
+const DOG_TARGET_EV = 0.5
+
 const CUE_CASES = [
   {
     cueName: 'brightness',
-    faults: { lightErrorEv: -1.8 },
+    faults: { lightErrorEv: DOG_TARGET_EV - 1.7 },
     expectedTip: /Slide up/,
     markerName: 'brightness-track',
     performGesture: (page: Page) => dragFinger(getPreview(page), { x: 0, y: -190 }),
@@ -36,7 +39,7 @@ const CUE_CASES = [
   },
   {
     cueName: 'focus',
-    faults: { defocusSigmaPx: 1.8 },
+    faults: { lightErrorEv: DOG_TARGET_EV, defocusSigmaPx: 1.8 },
     expectedTip: /Tap your (dog|pet)/,
     markerName: 'target-ring',
     performGesture: tapTargetRing,

@@ -13,9 +13,12 @@ test('acceptance 2: scene filter', async ({ app, page }) => {
   await app.getButton('Coach').tap()
 
   await expect(getSceneChip(page)).toHaveText('Pet')
-  await expect.poll(() => getSpokenTexts(app)).not.toEqual([])
-  const [firstTip] = await getSpokenTexts(app)
-  await expect(getBanner(page)).toContainText(firstTip)
+  // Both are read again on each attempt, because a later reply can reword the tip.
+  await expect(async () => {
+    const spokenTexts = await getSpokenTexts(app)
+    expect(spokenTexts).not.toEqual([])
+    expect(await getBanner(page).textContent()).toContain(spokenTexts.at(-1))
+  }).toPass({ intervals: [100], timeout: 15_000 })
   await expect(getSessionChip(page)).toHaveText(/^2 left · 1:\d\d$/)
 
   await expect(getSwatches(page).first()).toHaveAccessibleName(/, suggested$/)
