@@ -40,15 +40,16 @@ export function describeDeletion(
       ? 'It’s no longer in Photos, so this is the last copy. This can’t be undone.'
       : `${isSingle ? 'It’s' : 'They’re'} only in Smidge, so this can’t be undone.`
   }
-  if (isMirrored) return `${subject} will be deleted from both Smidge and Photos.`
-  if (statuses.includes('unknown')) {
+  if (!isMirrored && statuses.includes('unknown')) {
     const lastCopies = isSingle ? 'this may be the last copy' : 'these may be the last copies'
     return `Smidge can’t check Photos right now, so ${lastCopies}. This can’t be undone.`
   }
   if (absentCount > 0) {
     const absentPhotos = `${absentCount.toLocaleString()} of them ${absentCount === 1 ? 'is' : 'are'}`
-    return `${absentPhotos} only in Smidge, so this can’t be undone. The rest stay in Photos.`
+    const outcome = isMirrored ? 'will be deleted from Photos too' : 'stay in Photos'
+    return `${absentPhotos} only in Smidge, so this can’t be undone. The rest ${outcome}.`
   }
+  if (isMirrored) return `${subject} will be deleted from both Smidge and Photos.`
   const remainder = isSingle ? 'The copy in Photos stays.' : 'The copies in Photos stay.'
   return `${subject} will be deleted from Smidge. ${remainder}`
 }

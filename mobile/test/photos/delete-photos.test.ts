@@ -77,6 +77,7 @@ describe('describeDeletion', () => {
     [['absent'], { wasCopied: true, isMirrored: true }, /this is the last copy/],
     [['unknown'], { wasCopied: true }, /may be the last copy/],
     [['present', 'absent', 'absent'], {}, /^2 of them are only in Smidge/],
+    [['present', 'absent'], { isMirrored: true }, /^1 of them is only in Smidge.*from Photos too/],
   ])('describes %j with %j', (statuses, options, expectedText) => {
     expect(describeDeletion(statuses, options)).toMatch(expectedText)
   })
