@@ -16,7 +16,7 @@ import { createExposureCorrection, evaluateClippingCues } from './exposure-clipp
 import { createFocusCorrection, isSubjectTapped } from './focus-target'
 
 const MAX_ERROR_EV = { entry: 0.85, exit: 0.45 }
-/** A correction aims this far below an error of 0, at which the subject's highlights may clip. */
+/** Brightening aims this far below an error of 0, at which the subject's highlights may clip. */
 const HIGHLIGHT_MARGIN_EV = 0.2
 /** Level of the brightest hundredth of the frame. */
 const MAX_OCCLUDED_LEVEL = { entry: 32, exit: 40 }
@@ -68,7 +68,7 @@ function evaluateExposureError(context: CueContext): Cue | null {
     context
   )
   const id = errorEv > 0 ? 'overexposure' : selectDarkCueId(context)
-  const changeEv = -errorEv - HIGHLIGHT_MARGIN_EV
+  const changeEv = -errorEv - (errorEv < 0 ? HIGHLIGHT_MARGIN_EV : 0)
   const correction =
     id === 'backlight' &&
     cameraState.capabilities.supportsMeteringPoint &&

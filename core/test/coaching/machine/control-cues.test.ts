@@ -138,6 +138,17 @@ describe('a control that cannot clear its cue', () => {
     expect(coach.banners[2].text).toMatch(/^That’s it/)
   })
 
+  it('repeats the focus cue when focusBox moves away from an ineffective tap', () => {
+    const focusBox = { x: 0, y: 0.8, width: 0.2, height: 0.2 }
+    const analysisOverrides = { subject: { ...createSubject('dog', 0.6, 0.33, 0.67), focusBox } }
+    const coach = startCoach(BLURRED, { analysisOverrides })
+    coach.followMarker(1_500)
+    expect(coach.banners.at(1).text).toBe('That’s as sharp as it gets.')
+    coach.analysisOverrides = {}
+    coach.advanceTime(4_000)
+    expect(coach.banner).toMatchObject({ cueId: 'subject_defocus', phase: 'active' })
+  })
+
   it('ends without a confirmation when a tap leaves slight softness unchanged', () => {
     const coach = startCoach({ minFocusDistanceFactor: 1.165 }, { photo: 'person' })
     coach.followMarker(3_000)

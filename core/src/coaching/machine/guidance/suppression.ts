@@ -1,3 +1,4 @@
+import { containsPoint } from '../../../geometry/rect'
 import { CUE_POLICIES, isFaultCue, isSameCueAndControl, isSameFamily, type Cue } from '../../cue'
 import type { CueFamily } from '../../cues/cue-policy'
 import { isPeopleLabel, listSubjectFaces } from '../../rules/body-geometry'
@@ -75,7 +76,13 @@ export function isControlExhausted(state: GuidanceState, input: GuidanceInput, c
         : isSameCueAndControl(record.cue, cue)
     )
     .at(-1)
-  return lastRecord?.result === 'ineffective'
+  return lastRecord?.result === 'ineffective' && hasSameTarget(lastRecord.cue, cue)
+}
+
+/** An ineffective tap at one `focusPoint` is no evidence about a `targetBox` that excludes it. */
+function hasSameTarget({ correction: previous }: Cue, { correction: current }: Cue): boolean {
+  if (previous?.control !== 'focus' || current?.control !== 'focus') return true
+  return containsPoint(current.targetBox, previous.focusPoint)
 }
 
 /** The record of the previous cue, if `cue` continues its adjustment. */
