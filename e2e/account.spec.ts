@@ -136,8 +136,8 @@ test('reports a deletion during a mail outage and after a lost reply', async ({ 
   await expect(dialog).toContainText('Smidge couldn’t confirm the deletion.')
 
   await deleteButton.tap()
-  await expect(page.getByRole('alert')).toHaveText('Your account has been deleted.')
   await expect(dialog).toBeHidden()
+  await expect(page.getByRole('alert')).toHaveText('Your account has been deleted.')
   expect(await sendFromNewInstallation()).toBe(200)
 })
 

@@ -14,7 +14,7 @@ test('levels a landscape and gives an idea, then frames and directs a portrait',
   app,
   page,
 }) => {
-  await openScene(app, 'landscape-horizon', { rollDegrees: 9 })
+  await openScene(app, 'landscape-lake', { rollDegrees: 9 })
   await startCoaching(app)
   await expect(getBanner(page)).toContainText('Lift the phone’s right side')
   await expect(getMarker(page, 'level-line')).toBeVisible()

@@ -81,7 +81,8 @@ test('reports progress and overshoot during a brightness correction', async ({ a
   await openScene(app, 'pet-dog-with-people')
   // The right bias is 0, so the slider's range allows an error of 2 EV in each direction.
   await dragFinger(getPreview(page), { x: 0, y: 210 })
-  await startCoaching(app)
+  // Chromium dispatches no click for a tap that directly follows a fast drag.
+  await app.getButton('Coach').click()
   await expect(getBanner(page)).toContainText('Slide up')
 
   await dragFinger(getPreview(page), { x: 0, y: -70 })
