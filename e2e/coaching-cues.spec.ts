@@ -103,7 +103,7 @@ test('gives each photo its own scene and advice', async ({ app, page }) => {
   await waitForCaptureReady(page)
   expect((await getSpokenTexts(app)).join()).not.toMatch(/slide|tap|fingers/i)
 
-  await app.setDevState('camera', createSceneState('food-citrus', { lightErrorEv: 2 }))
+  await app.setDevState('camera', createSceneState('food-citrus', { lightErrorEv: 1.4 }))
   await expect(getSceneChip(page)).toHaveText('Food')
   await expect(getBanner(page)).toContainText('down')
 
