@@ -9,6 +9,9 @@ import { drawFrame, encodeFrameAsJpeg, type FrameInput } from './frame-rendering
 import { createOffscreenTarget, readTargetPixels, type OffscreenTarget } from './render-target'
 import type { TextureRenderer } from './texture-renderer'
 
+/** The standard deviation of a box filter that is one pixel wide. */
+const AREA_SAMPLING_SIGMA_PX = Math.sqrt(1 / 12)
+
 const MAX_REGION_SIZE: PixelSize = { width: FRAME_LONG_EDGE_PX, height: FRAME_LONG_EDGE_PX }
 
 /** Reads the newest cropped, upright, unfiltered frame, of at most `FRAME_LONG_EDGE_PX`. */
@@ -73,6 +76,7 @@ function createTargetSampler(
 ): FrameSampler {
   return {
     frameSize: frameTarget.size,
+    reductionSigmaPx: AREA_SAMPLING_SIGMA_PX,
     readRegion(region, { width, height }) {
       if (Math.max(width, height) > FRAME_LONG_EDGE_PX) {
         throw new RangeError(`outputSize ${width}x${height} exceeds ${FRAME_LONG_EDGE_PX} px`)

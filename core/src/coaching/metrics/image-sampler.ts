@@ -8,6 +8,8 @@ import { clampNumber } from '../../math'
 export interface FrameSampler {
   /** The long edge is at most `FRAME_LONG_EDGE_PX`. */
   frameSize: PixelSize
+  /** The blur that the reduction to `frameSize` added, beyond that of a Lanczos filter. */
+  reductionSigmaPx?: number
   /**
    * Resamples `region` to `outputSize` by nearest neighbor, because averaging would hide clipped
    * pixels and noise. A pixel-aligned region read at its own size is an exact copy.

@@ -23,11 +23,12 @@ export function measureFrame(sampler: FrameSampler, subject: Subject | null): Fr
   const thumbnail = readThumbnail(sampler)
   const frame = sampler.readRegion(FULL_FRAME_RECT, sampler.frameSize)
   const edges = measureFrameEdges(frame, thumbnail, subject)
+  const blurVariance = estimateBlurSigmaPx(edges) ** 2 - (sampler.reductionSigmaPx ?? 0) ** 2
   return {
     ...measureExposure(thumbnail, subject),
     frameSharpness: edges.frameSharpness,
     subjectSharpness: edges.subjectSharpness,
-    blurSigmaPx: estimateBlurSigmaPx(edges),
+    blurSigmaPx: Math.sqrt(Math.max(0, blurVariance)),
     noiseSigma: edges.noiseSigma,
     thumbnail,
   }

@@ -11,6 +11,14 @@ function measurePattern(...parameters: Parameters<typeof renderFrame>) {
 }
 
 describe('measureFrame', () => {
+  it('subtracts the variance of reductionSigmaPx from that of blurSigmaPx', () => {
+    const sampler = createImageSampler(renderFrame(createDiscs()))
+    const [fullSigmaPx, reducedSigmaPx] = [0, 0.2].map(
+      (reductionSigmaPx) => measureFrame({ ...sampler, reductionSigmaPx }, null).blurSigmaPx
+    )
+    expect(fullSigmaPx ** 2 - reducedSigmaPx ** 2).toBeCloseTo(0.04, 5)
+  })
+
   it('takes one readback for exposure, and two with or without a subject', () => {
     const sampler = createImageSampler(renderFrame(createDiscs()))
     const readRegion = vi.spyOn(sampler, 'readRegion')
