@@ -1,4 +1,5 @@
 import type { PixelSize } from '@smidge/core/geometry/types'
+import { clampNumber } from '@smidge/core/math'
 import type { ImageEdit } from '@/lib/services/image-processor'
 
 export function encodeImageData(imageData: ImageData, quality: number): Promise<Blob> {
@@ -46,13 +47,15 @@ function createCanvasContext({ width, height }: PixelSize): OffscreenCanvasRende
   })!
 }
 
-/** Decodes `blob` upright into a canvas, reduced to `maxLongEdgePx` but never enlarged. */
+/** Decodes `blob` upright into a canvas whose long edge is within the two limits. */
 export async function decodeImage(
   blob: Blob,
-  maxLongEdgePx: number
+  maxLongEdgePx: number,
+  minLongEdgePx = 1
 ): Promise<OffscreenCanvasRenderingContext2D> {
   const bitmap = await createImageBitmap(blob)
-  const scale = Math.min(1, maxLongEdgePx / Math.max(bitmap.width, bitmap.height))
+  const longEdgePx = Math.max(bitmap.width, bitmap.height)
+  const scale = clampNumber(longEdgePx, minLongEdgePx, maxLongEdgePx) / longEdgePx
   const width = Math.max(1, Math.round(bitmap.width * scale))
   const height = Math.max(1, Math.round(bitmap.height * scale))
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!

@@ -3,6 +3,7 @@ import { expose, transfer } from 'comlink'
 import { decodeImage } from '../canvas-images'
 import { createOpticsRenderer, type OpticsRenderer } from './optics/optics-renderer'
 import type { OpticsState } from './optics/optics-state'
+import { ENLARGED_PHOTO_EDGE_PX } from './optics/resample'
 import type { Scene } from './optics/scenes'
 
 const MAX_PHOTO_EDGE_PX = 3072
@@ -34,6 +35,10 @@ async function renderSensorImage(request: RenderRequest): Promise<ImageData> {
 async function decodePhoto(photoUri: string): Promise<RgbaImage> {
   const response = await fetch(photoUri)
   if (!response.ok) throw new Error(`GET ${photoUri} returned status ${response.status}`)
-  const context = await decodeImage(await response.blob(), MAX_PHOTO_EDGE_PX)
+  const context = await decodeImage(
+    await response.blob(),
+    MAX_PHOTO_EDGE_PX,
+    ENLARGED_PHOTO_EDGE_PX
+  )
   return context.getImageData(0, 0, context.canvas.width, context.canvas.height)
 }

@@ -15,6 +15,8 @@ export interface MipLevel extends PixelSize {
 const MIN_MIP_EDGE_PX = 256
 /** Bilinear sampling near one texel per pixel softens edges, which would read as missed focus. */
 const MIN_TEXELS_PER_PIXEL = 1.25
+/** For the same reason, a smaller photo is first enlarged to this long edge by a bicubic filter. */
+export const ENLARGED_PHOTO_EDGE_PX = 2000
 /** Limits of the reflected border strip, as fractions of the photo. The maximum excludes bystanders. */
 const MIN_BORDER_FRACTION = 0.03
 const MAX_BORDER_FRACTION = 0.15
