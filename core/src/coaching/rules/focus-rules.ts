@@ -52,7 +52,7 @@ export function getFocusStatus(context: CueContext): FocusStatus {
   }
   const needsExposure =
     (isAnimate && isBlurSlight) ||
-    getClippedFraction(metrics.subjectTone.luma) > MAX_CLIPPED_FRACTION
+    getClippedFraction(metrics.subjectTone.maxChannel) > MAX_CLIPPED_FRACTION
   const isReliable =
     !(needsExposure && Math.abs(metrics.exposureErrorEv) > MAX_RELIABLE_ERROR_EV) &&
     edges.edgeDensity >= MIN_BLURRED_EDGE_DENSITY &&

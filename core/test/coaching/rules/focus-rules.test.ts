@@ -60,6 +60,15 @@ describe('getFocusStatus', () => {
     expect(getFocusStatus(context)).toBe('unmeasured')
   })
 
+  it('is unmeasured for an overexposed subject that clips in one color channel', () => {
+    const frame = renderFrame(DEFOCUSED, { tint: [4, 1, 0.3] })
+    const context = createFrameContext(frame, { subject: createWholeSubject('food') })
+    const statuses = [2, 0].map((exposureErrorEv) =>
+      getFocusStatus({ ...context, metrics: { ...context.metrics, exposureErrorEv } })
+    )
+    expect(statuses).toEqual(['unmeasured', 'blurred'])
+  })
+
   it.each([
     [1, {}, 'sharp'],
     [1, { latchedCueIds: ['subject_defocus'] }, 'blurred'],
