@@ -4,6 +4,7 @@ import {
   DEFAULT_LENS_CONTROLS,
   NEUTRAL_OPTICS_STATE,
   type OpticsState,
+  type PhonePose,
 } from './optics/optics-state'
 import { createPhotoScene, SAMPLE_SCENES, type SampleSceneId, type Scene } from './optics/scenes'
 
@@ -51,10 +52,10 @@ cameraSimulatorStore.subscribe((state, previousState) => {
   }
 })
 
-export function getScene(source: PhotoSource): Scene {
-  return source.kind === 'sample'
-    ? SAMPLE_SCENES[source.sceneId]
-    : { ...createPhotoScene(source.photoSize, source.subjectBox), hasSpotMetering: true }
+export function getScene(source: PhotoSource, { rotationDegrees }: PhonePose): Scene {
+  if (source.kind === 'sample') return SAMPLE_SCENES[source.sceneId]
+  const scene = createPhotoScene(source.photoSize, source.subjectBox, rotationDegrees % 180 !== 0)
+  return { ...scene, hasSpotMetering: true }
 }
 
 /** Rejects if the browser cannot decode `file`. Decoding applies the EXIF orientation. */
@@ -64,5 +65,7 @@ export async function selectPhotoFile(file: Blob): Promise<void> {
   bitmap.close()
   cameraSimulatorStore.setState({
     source: { kind: 'file', uri: URL.createObjectURL(file), photoSize },
+    // A portrait crop of a wide photo loses almost half of it, and enlarges the rest.
+    rotationDegrees: photoSize.width > photoSize.height ? 90 : 0,
   })
 }

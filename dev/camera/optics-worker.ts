@@ -18,14 +18,15 @@ interface RenderRequest {
 
 export type RenderSensorImage = typeof renderSensorImage
 
-let cache: { photoUri: string; renderer: OpticsRenderer } | undefined
+let cache: { key: string; renderer: OpticsRenderer } | undefined
 
 expose(renderSensorImage)
 
 async function renderSensorImage(request: RenderRequest): Promise<ImageData> {
   const { photoUri, scene, state, timeMs, longEdgePx } = request
-  if (cache?.photoUri !== photoUri) {
-    cache = { photoUri, renderer: createOpticsRenderer(scene, await decodePhoto(photoUri)) }
+  const key = JSON.stringify([photoUri, scene])
+  if (cache?.key !== key) {
+    cache = { key, renderer: createOpticsRenderer(scene, await decodePhoto(photoUri)) }
   }
   const { data, width } = cache.renderer.renderImage(state, timeMs, { space: 'sensor', longEdgePx })
   const buffer = data.buffer as ArrayBuffer

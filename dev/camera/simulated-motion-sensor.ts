@@ -13,7 +13,7 @@ export const simulatedMotionSensor: MotionSensor = {
     const intervalId = setInterval(() => {
       const { source, ...simulatedState } = cameraSimulatorStore.getState()
       const state = source.kind === 'webcam' ? NEUTRAL_OPTICS_STATE : simulatedState
-      const scene = source.kind === 'webcam' ? { elevationDegrees: 0 } : getScene(source)
+      const scene = source.kind === 'webcam' ? { elevationDegrees: 0 } : getScene(source, state)
       const timeMs = performance.now()
       setFrameRotation(state.rotationDegrees)
       listener(getMotionSample(scene, state, timeMs, previous))

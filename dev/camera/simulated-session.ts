@@ -82,7 +82,7 @@ function createSession(lens: Lens, signal: AbortSignal, getFrame: () => ImageDat
       const { source, ...state } = cameraSimulatorStore.getState()
       if (source.kind === 'webcam') return
       cameraSimulatorStore.setState(
-        applyFocusPoint(getScene(source), state, sensorPoint, performance.now(), 'sensor')
+        applyFocusPoint(getScene(source, state), state, sensorPoint, performance.now(), 'sensor')
       )
     },
     captureStill: captureSimulatedStill,

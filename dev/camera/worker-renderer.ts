@@ -16,7 +16,13 @@ export function createWorkerRenderer(): WorkerRenderer {
     if (source.kind === 'webcam') throw new Error('source.kind must be "sample" or "file"')
     const photoUri = source.kind === 'sample' ? getSamplePhotoUri(source.sceneId) : source.uri
     renderSensorImage ??= startWorker()
-    return renderSensorImage({ photoUri, scene: getScene(source), state, timeMs, longEdgePx })
+    return renderSensorImage({
+      photoUri,
+      scene: getScene(source, state),
+      state,
+      timeMs,
+      longEdgePx,
+    })
   }
 }
 
