@@ -149,8 +149,8 @@ describe('a control that cannot clear its cue', () => {
     expect(coach.banner).toMatchObject({ cueId: 'subject_defocus', phase: 'active' })
   })
 
-  it('ends without a confirmation when a tap leaves slight softness unchanged', () => {
-    const coach = startCoach({ minFocusDistanceFactor: 1.165 }, { photo: 'person' })
+  it.each([0, 0.9])('does not confirm a tap that removes %f px of a softness', (defocusSigmaPx) => {
+    const coach = startCoach({ minFocusDistanceFactor: 1.165, defocusSigmaPx }, { photo: 'person' })
     coach.followMarker(3_000)
     expect(coach.history.filter((entry) => entry.includes('focus'))).toEqual([
       'subject_defocus:active',

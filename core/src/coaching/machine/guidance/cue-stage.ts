@@ -33,8 +33,8 @@ import {
 /** Below this `confidence`, the subject of a blurred frame is often a false detection. */
 const MIN_SUBJECT_CONFIDENCE = 0.7
 
-/** A focus cue is confirmed only when the blur has fallen to this fraction. */
-const MAX_CORRECTED_BLUR_RATIO = 0.85
+/** A focus cue is confirmed at this fraction of its `blurSigmaPx`, which has about 12% of noise. */
+const MAX_CORRECTED_BLUR_RATIO = 0.7
 
 export function startCueStage(
   state: GuidanceState,
