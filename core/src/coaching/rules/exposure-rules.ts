@@ -18,6 +18,8 @@ import { createFocusCorrection, isSubjectTapped } from './focus-target'
 const MAX_ERROR_EV = { entry: 0.85, exit: 0.45 }
 /** Brightening aims this far below an error of 0, at which the subject's highlights may clip. */
 const HIGHLIGHT_MARGIN_EV = 0.2
+/** Dimming may leave this much of the range unused. More than that turns white into gray. */
+const DIMMED_HEADROOM_EV = 0.35
 /** Level of the brightest hundredth of the frame. */
 const MAX_OCCLUDED_LEVEL = { entry: 32, exit: 40 }
 /** A weaker detection is often a helmet or glasses, whose glints are not highlights of skin. */
@@ -88,19 +90,24 @@ function evaluateExposureError(context: CueContext): Cue | null {
 
 /** Negative `errorEv`, reduced where brightening would undo a correction or is no longer needed. */
 function limitDarkErrorEv(errorEv: number, context: CueContext): number {
-  const { metrics, subject, cameraState } = context
-  const biasEv = cameraState.exposureBiasEv
+  const biasEv = context.cameraState.exposureBiasEv
   if (biasEv < 0 && errorEv < -MAX_ERROR_EV.exit) {
-    // Areas that clip without the negative bias measure as dark, so the unbiased frame bounds the
-    // error.
-    const gainEv = HIGHLIGHT_MARGIN_EV - biasEv
-    const unbiasedMetrics = predictBrightenedMetrics(metrics, subject, gainEv)
-    return clampNumber(getFaceBoundedErrorEv(unbiasedMetrics, context) - gainEv, errorEv, 0)
+    return clampNumber(getDimmedErrorEv(context), errorEv, 0)
   }
   // The exit condition of `backlight`: the user has acted, and the subject is out of shadow.
   if (!isBacklit(context) || (biasEv <= 0 && !isSubjectMetered(context))) return errorEv
   const shadowErrorEv = Math.min(0, getSubjectMarginEv(context, SUBJECT_HIGHLIGHT_LEVELS.lit))
   return clampNumber(shadowErrorEv, errorEv, errorEv + BACKLIGHT_TOLERANCE_EV.dark)
+}
+
+/** Areas that clip without a negative bias measure as dark, so this judges the unbiased frame. */
+function getDimmedErrorEv(context: CueContext): number {
+  const { metrics, subject, cameraState } = context
+  const gainEv = HIGHLIGHT_MARGIN_EV - cameraState.exposureBiasEv
+  const unbiasedMetrics = predictBrightenedMetrics(metrics, subject, gainEv)
+  const errorEv = getFaceBoundedErrorEv(unbiasedMetrics, context) - gainEv
+  if (hasIsolatedLight(unbiasedMetrics, subject)) return errorEv
+  return Math.min(errorEv, getQuantileEv(metrics.frameTone.maxChannel, 0.998) + DIMMED_HEADROOM_EV)
 }
 
 /** Positive `errorEv`, reduced where dimming would give up the subject for its background. */

@@ -176,11 +176,18 @@ describe('overexposure', () => {
   it.each([
     ['dark', createTexture(5, 45)],
     ['well lit', SCENE],
-  ])('dims a clipped face in a %s room, and does not reverse', (_, room) => {
+  ])('dims a clipped face in a %s room, but not until white is gray', (_, room) => {
     const pattern = overlayPattern(room, PERSON.focusBox, createDiscs({ low: 255, high: 215 }))
     expect(listCueIds(renderFrame(pattern), PORTRAIT)[0]).toBe('overexposure')
-    const cues = evaluateExposureCues(applyCorrection(pattern, PORTRAIT))
-    expect(cues.filter(({ correction }) => correction)).toEqual([])
+    const listTargetsEv = (exposureBiasEv) =>
+      evaluateFrame(renderFrame(pattern, { gainEv: exposureBiasEv }), {
+        ...PORTRAIT,
+        cameraState: { ...DEFAULT_CAMERA_STATE, exposureBiasEv },
+      }).flatMap(({ correction }) => correction?.exposureBiasEv ?? [])
+    expect(listTargetsEv(-1)).toEqual([])
+    const [targetEv] = listTargetsEv(-2)
+    expect(targetEv).toBeCloseTo(-0.55, 1)
+    expect(listTargetsEv(targetEv)).toEqual([])
   })
 
   it('is raised above a positive bias when that bias overshot underexposure', () => {
