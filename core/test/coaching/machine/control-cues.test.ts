@@ -53,6 +53,20 @@ describe('a followed cue', () => {
     expect(coach.spokenTips).toEqual([coach.banner.text])
   })
 
+  it('guides an exposure overshoot back to within 0.4 EV of the first target', () => {
+    const coach = startCoach({ lightErrorEv: -1.4, distanceFactor: 1.7 }, { photo: 'person' })
+    const firstTargetEv = coach.banner.correction.exposureBiasEv
+    coach.changeOptics({ exposureBiasEv: 2 }, 1_000)
+    expect(coach.banner).toMatchObject({ phase: 'overshot', cueId: 'overexposure' })
+    expect(coach.banner.correction.exposureBiasEv).toBeCloseTo(firstTargetEv - 0.4)
+    coach.followMarker(4_000)
+    expect(coach.history.slice(-3)).toEqual([
+      'overexposure:overshot',
+      'overexposure:resolved',
+      'ready',
+    ])
+  })
+
   it('confirms a zoom from the tracked subject, without another reply', () => {
     const coach = startCoach(DISTANT)
     coach.network = 'timeout'

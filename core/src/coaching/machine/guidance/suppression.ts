@@ -106,7 +106,11 @@ export function hasTransitionTimedOut({ stage }: GuidanceState, input: GuidanceI
 }
 
 /** A record applies to its own scene. For a cue with a control, it also expires at `ready`. */
-function listApplicableRecords(state: GuidanceState, input: GuidanceInput, cue: Cue): CueRecord[] {
+export function listApplicableRecords(
+  state: GuidanceState,
+  input: GuidanceInput,
+  cue: Cue
+): CueRecord[] {
   const minTimeMs = Math.max(input.sceneStartedAtMs, cue.correction ? state.readyAtMs : -Infinity)
   return state.cueRecords.filter(({ startedAtMs }) => startedAtMs >= minTimeMs)
 }
