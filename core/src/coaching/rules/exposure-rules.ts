@@ -18,8 +18,10 @@ import { createFocusCorrection, isSubjectTapped } from './focus-target'
 const MAX_ERROR_EV = { entry: 0.85, exit: 0.45 }
 /** Brightening aims this far below an error of 0, at which the subject's highlights may clip. */
 const HIGHLIGHT_MARGIN_EV = 0.2
-/** Dimming may leave this much of the range unused. More than that turns white into gray. */
-const DIMMED_HEADROOM_EV = 0.35
+/** Clipping hides how bright an area is. If it only just clips, a larger step turns it gray. */
+const MAX_DIMMING_STEP_EV = 1.2
+/** The unused range that is tolerated after dimming, so that a whole step is not reversed. */
+const DIMMED_HEADROOM_EV = 0.4
 /** Level of the brightest hundredth of the frame. */
 const MAX_OCCLUDED_LEVEL = { entry: 32, exit: 40 }
 /** A weaker detection is often a helmet or glasses, whose glints are not highlights of skin. */
@@ -70,7 +72,8 @@ function evaluateExposureError(context: CueContext): Cue | null {
     context
   )
   const id = errorEv > 0 ? 'overexposure' : selectDarkCueId(context)
-  const changeEv = -errorEv - (errorEv < 0 ? HIGHLIGHT_MARGIN_EV : 0)
+  const changeEv =
+    errorEv < 0 ? -errorEv - HIGHLIGHT_MARGIN_EV : -Math.min(errorEv, MAX_DIMMING_STEP_EV)
   const correction =
     id === 'backlight' &&
     cameraState.capabilities.supportsMeteringPoint &&

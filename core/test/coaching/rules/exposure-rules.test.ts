@@ -184,9 +184,10 @@ describe('overexposure', () => {
         ...PORTRAIT,
         cameraState: { ...DEFAULT_CAMERA_STATE, exposureBiasEv },
       }).flatMap(({ correction }) => correction?.exposureBiasEv ?? [])
-    expect(listTargetsEv(-1)).toEqual([])
+    expect(listTargetsEv(0)).toEqual([-1.2])
+    expect(listTargetsEv(-1.2)).toEqual([])
     const [targetEv] = listTargetsEv(-2)
-    expect(targetEv).toBeCloseTo(-0.55, 1)
+    expect(targetEv).toBeCloseTo(-0.6, 1)
     expect(listTargetsEv(targetEv)).toEqual([])
   })
 
