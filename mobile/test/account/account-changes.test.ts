@@ -5,8 +5,11 @@ import {
   failRequest,
   launchApp,
   launchSubscribedApp,
+  setUpAccountServer,
   waitUntil,
 } from './account-fixture'
+
+setUpAccountServer()
 
 async function launchSignedInApp() {
   const app = await launchApp()

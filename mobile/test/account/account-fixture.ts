@@ -20,22 +20,25 @@ import { createMemoryStorage, createMemoryTokenStore } from '../support/memory-s
 export let server
 let database
 
-beforeAll(async () => {
-  database = await createTemporaryDatabase()
-  server = await startDevServer({
-    database,
-    frameAnalyzer: createScriptedFrameAnalyzer(),
-    runsBackgroundTasks: false,
-    logLevel: 'silent',
-    // Lets one address sign in twice on one installation without the resend delay.
-    settings: { rateLimitOverrides: { codeResendsPerEmail: 2 } },
+/** Registers the hooks that run `server` on a temporary database for the calling file. */
+export function setUpAccountServer() {
+  beforeAll(async () => {
+    database = await createTemporaryDatabase()
+    server = await startDevServer({
+      database,
+      frameAnalyzer: createScriptedFrameAnalyzer(),
+      runsBackgroundTasks: false,
+      logLevel: 'silent',
+      // Lets one address sign in twice on one installation without the resend delay.
+      settings: { rateLimitOverrides: { codeResendsPerEmail: 2 } },
+    })
   })
-})
 
-afterAll(async () => {
-  await server.close()
-  await database.drop()
-})
+  afterAll(async () => {
+    await server.close()
+    await database.drop()
+  })
+}
 
 export const createEmail = () => `${crypto.randomUUID()}@example.com`
 

@@ -5,7 +5,9 @@ import { loadAccountSession } from '@/lib/account/account-session'
 import { loadTokenVerifier } from '@/lib/account/token-verifier'
 import { createHttpClient } from '@/lib/api/http-client'
 import { createMemoryStorage, createMemoryTokenStore } from '../support/memory-storage'
-import { server } from './account-fixture'
+import { server, setUpAccountServer } from './account-fixture'
+
+setUpAccountServer()
 
 const ENTITLEMENT_REQUEST = {
   method: 'GET',

@@ -5,9 +5,12 @@ import {
   failRequest,
   launchApp,
   launchSubscribedApp,
+  setUpAccountServer,
   waitUntil,
 } from '../account/account-fixture'
 import { flushPromises } from '../support/flush-promises'
+
+setUpAccountServer()
 
 const PREMIUM_ID = 'smidge.premium.monthly'
 const ELITE_ID = 'smidge.elite.annual'

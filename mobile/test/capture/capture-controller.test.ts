@@ -1,7 +1,14 @@
 import * as coachSelectors from '@smidge/core/coaching/machine/selectors'
 import { expect, it, vi } from 'vitest'
 import { MAX_PENDING_CAPTURE_COUNT } from '@/lib/capture/capture-controller'
-import { createCaptureFixture, EXPOSURE_DURATION_MS, resolveAfter } from './capture-fixture'
+import {
+  createCaptureFixture,
+  EXPOSURE_DURATION_MS,
+  resolveAfter,
+  setUpFakeTimers,
+} from './capture-fixture'
+
+setUpFakeTimers()
 
 it('records the scene type, filter, lens, ratio and rotation of the press', async () => {
   const fixture = createCaptureFixture({ aspect: '16:9', captureMode: 'balanced' })

@@ -13,8 +13,11 @@ export const MOVIE_DURATION_MS = 1_500
 const SAVE_DURATION_MS = 500
 const UTTERANCE_DURATION_MS = 400
 
-beforeEach(() => void vi.useFakeTimers())
-afterEach(() => void vi.useRealTimers().restoreAllMocks())
+/** Registers the hooks that give each test of the calling file a fake clock. */
+export function setUpFakeTimers() {
+  beforeEach(() => void vi.useFakeTimers())
+  afterEach(() => void vi.useRealTimers().restoreAllMocks())
+}
 
 export function resolveAfter<Value>(delayMs: number, value?: Value) {
   return new Promise<Value>((resolve) => setTimeout(resolve, delayMs, value))

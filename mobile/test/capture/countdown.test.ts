@@ -1,5 +1,7 @@
 import { expect, it, vi } from 'vitest'
-import { createCaptureFixture } from './capture-fixture'
+import { createCaptureFixture, setUpFakeTimers } from './capture-fixture'
+
+setUpFakeTimers()
 
 type CaptureFixture = ReturnType<typeof createCaptureFixture>
 

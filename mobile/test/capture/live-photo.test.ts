@@ -1,5 +1,7 @@
 import { expect, it, vi } from 'vitest'
-import { createCaptureFixture, MOVIE_DURATION_MS } from './capture-fixture'
+import { createCaptureFixture, MOVIE_DURATION_MS, setUpFakeTimers } from './capture-fixture'
+
+setUpFakeTimers()
 
 const LIVE_SETTINGS = { livePhotoEnabled: true }
 

@@ -1,7 +1,9 @@
 import { CAMERA_STATE_QUERY_PARAMETER } from '@smidge/core/api/coaching'
 import { describe, expect, it, onTestFinished } from 'vitest'
 import { createCannedResponse } from '../../../dev/server/scripted-frame-analyzer'
-import { createRunnerFixture, frameAnalyzer } from './runner-fixture'
+import { createRunnerFixture, frameAnalyzer, setUpCoachingServer } from './runner-fixture'
+
+setUpCoachingServer()
 
 describe('CoachRunner', () => {
   it('counts two consecutive starts once, then shows and speaks the first tip', async () => {

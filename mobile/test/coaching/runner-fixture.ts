@@ -23,18 +23,21 @@ import { createTestNetwork } from './test-network'
 export const frameAnalyzer = createScriptedFrameAnalyzer()
 let database, server
 
-beforeAll(async () => {
-  database = await createTemporaryDatabase()
-  server = await startDevServer({ database, frameAnalyzer, logLevel: 'silent' })
-  // These drive the runner. `setTimeout` stays real for the HTTP and database clients.
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval', 'performance'] })
-})
+/** Registers the hooks that run the server and the fake clock for the calling file. */
+export function setUpCoachingServer() {
+  beforeAll(async () => {
+    database = await createTemporaryDatabase()
+    server = await startDevServer({ database, frameAnalyzer, logLevel: 'silent' })
+    // These drive the runner. `setTimeout` stays real for the HTTP and database clients.
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval', 'performance'] })
+  })
 
-afterAll(async () => {
-  vi.useRealTimers()
-  await server.close()
-  await database.drop()
-})
+  afterAll(async () => {
+    vi.useRealTimers()
+    await server.close()
+    await database.drop()
+  })
+}
 
 /** Launches the runner against the real routes. Passing an earlier `installation` is a restart. */
 export async function createRunnerFixture({

@@ -1,7 +1,9 @@
 import { SESSION_DURATION_MS } from '@smidge/core/coaching/limits'
 import { NOTICE_TEXTS, WEAK_CONNECTION_TEXT } from '@smidge/core/coaching/tips/status-texts'
 import { describe, expect, it, onTestFinished } from 'vitest'
-import { createRunnerFixture, frameAnalyzer } from './runner-fixture'
+import { createRunnerFixture, frameAnalyzer, setUpCoachingServer } from './runner-fixture'
+
+setUpCoachingServer()
 
 describe('a failed start', () => {
   it('fails at once offline, and is not replayed on reconnect', async () => {

@@ -1,7 +1,9 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { MAX_SENT_MESSAGE_COUNT } from '@/lib/support/support-state'
-import { failRequest, waitUntil } from '../account/account-fixture'
+import { failRequest, setUpAccountServer, waitUntil } from '../account/account-fixture'
 import { BODY, launchSupport, PHOTO_URI } from './support-fixture'
+
+setUpAccountServer()
 
 describe('delivery', () => {
   it('sends an offline message once after a restart, though its photo was deleted', async () => {

@@ -2,8 +2,10 @@ import { MAX_ATTACHMENT_BYTES } from '@smidge/core/api/support'
 import { describe, expect, it, vi } from 'vitest'
 import { MAX_QUEUED_MESSAGE_COUNT, supportStateSchema } from '@/lib/support/support-state'
 import { PHOTO_PENDING_TEXT, QUEUE_FULL_TEXT } from '@/lib/support/support-texts'
-import { waitUntil } from '../account/account-fixture'
+import { setUpAccountServer, waitUntil } from '../account/account-fixture'
 import { BODY, launchSupport, PHOTO_URI } from './support-fixture'
+
+setUpAccountServer()
 
 describe('submitDraft', () => {
   it.each([

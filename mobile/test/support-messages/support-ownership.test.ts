@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest'
 import { EMPTY_OUTBOX } from '@/lib/support/support-state'
-import { createEmail, server, waitUntil } from '../account/account-fixture'
+import { createEmail, server, setUpAccountServer, waitUntil } from '../account/account-fixture'
 import { BODY, launchSupport, PHOTO_URI } from './support-fixture'
+
+setUpAccountServer()
 
 const DRAFT_BODY = 'An unfinished thought'
 
