@@ -6,20 +6,26 @@ import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
 import { spawnExpoCli } from '../../dev/scripts/bundler'
 
+export interface WebBuildOptions {
+  /** The default is true. Minifying takes almost half of an export from a cold cache. */
+  isMinified?: boolean
+}
+
 let appUrlPromise: Promise<string> | undefined
 
 /**
- * Returns the URL of the dev entry point as a production web bundle. The first call exports it,
- * and it is served on a free port until this process exits.
+ * Returns the URL of the dev entry point as a production web bundle. The first call exports it
+ * with `options`, and it is served on a free port until this process exits.
  */
-export function serveWebBuild(): Promise<string> {
-  return (appUrlPromise ??= exportWebBuild().then(serveDirectory))
+export function serveWebBuild(options: WebBuildOptions = {}): Promise<string> {
+  return (appUrlPromise ??= exportWebBuild(options).then(serveDirectory))
 }
 
-async function exportWebBuild(): Promise<string> {
+async function exportWebBuild({ isMinified = true }: WebBuildOptions): Promise<string> {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'smidge-web-'))
   process.once('exit', () => rmSync(outputDirectory, { recursive: true, force: true }))
   const exportArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory]
+  if (!isMinified) exportArguments.push('--no-minify')
   // Metro leaves one core idle by default, which is half of a two-core machine.
   const workerArguments = ['--max-workers', String(availableParallelism())]
   const [exitCode] = await once(
