@@ -94,12 +94,20 @@ async function setDisplay(
     '--color-background',
     expectedBackground
   )
-  await page.setViewportSize(viewport)
-  await page.evaluate(async (scale) => {
+  // One change at a time: the banner would keep a dock that it chose for a transient layout.
+  await page.evaluate((scale) => {
     document.documentElement.style.fontSize = `${100 * scale}%`
-    // Each size that depends on another's `onLayout` takes a frame.
-    for (let frameIndex = 0; frameIndex < 5; frameIndex++) await new Promise(requestAnimationFrame)
   }, textScale)
+  await waitForLayout(page)
+  await page.setViewportSize(viewport)
+  await waitForLayout(page)
+}
+
+/** Each size that depends on another's `onLayout` takes a frame. */
+function waitForLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 5; frameIndex++) await new Promise(requestAnimationFrame)
+  })
 }
 
 function findAxeViolations(page: Page): Promise<string[]> {
