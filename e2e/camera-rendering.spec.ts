@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import type { CameraGeometry } from '@smidge/core/camera/coordinate-spaces'
 import { createImageSampler } from '@smidge/core/coaching/metrics/image-sampler'
 import { FULL_FRAME_RECT } from '@smidge/core/geometry/rect'
@@ -7,6 +7,7 @@ import { build } from 'esbuild'
 import { fileURLToPath } from 'node:url'
 import sharp, { type Sharp } from 'sharp'
 import filters from '../mobile/assets/filters/filters.json' with { type: 'json' }
+import { expect, test } from './support/fixtures'
 import type { FrameReadRequest } from './support/renderer-harness'
 
 const GRAY_LEVEL = 128

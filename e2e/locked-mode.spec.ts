@@ -17,7 +17,7 @@ test('no capture, swipe, deletion or deep link reveals an earlier photo before t
   app,
   page,
 }) => {
-  const shownPaths = await recordShownSamples(page)
+  const shownPaths = await recordShownSamples(app)
   await app.openApp({ devState: { photoFiles } })
   await openGallery(app)
   await expect.poll(() => shownPaths.unlocked.size).toBe(3)
@@ -54,7 +54,7 @@ test('a locked launch opens Camera before onboarding and guards the other screen
   app,
   page,
 }) => {
-  const shownPaths = await recordShownSamples(page)
+  const shownPaths = await recordShownSamples(app)
   await app.openApp({
     devState: { photoFiles, lockState: { isLocked: true } },
     storedState: { onboarding: { isComplete: false } },
@@ -104,12 +104,12 @@ function openDeepLink(page, path) {
 }
 
 /** Collects each sample file that enters the document, however briefly. Its size identifies it. */
-async function recordShownSamples(page) {
+async function recordShownSamples({ page, disposables }) {
   const shownPaths = { locked: new Set(), unlocked: new Set() }
-  await page.exposeFunction('reportShownPath', (path, { isLocked }) => {
+  const binding = await page.exposeFunction('reportShownPath', (path, { isLocked }) => {
     shownPaths[isLocked ? 'locked' : 'unlocked'].add(path)
   })
-  await page.addInitScript(() => {
+  const initScript = await page.addInitScript(() => {
     const sizeByUrl = new Map()
     const { createObjectURL } = URL
     URL.createObjectURL = (blob) => {
@@ -127,5 +127,6 @@ async function recordShownSamples(page) {
       }
     }).observe(document, { subtree: true, childList: true, attributeFilter: ['src'] })
   })
+  disposables.push(binding, initScript)
   return shownPaths
 }

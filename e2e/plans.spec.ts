@@ -155,7 +155,8 @@ test('Plans and Settings show no outdated result, count or date', async ({ app, 
   await app.getButton('Back').tap()
   await returnToForeground(app)
   await expect(getUsageCard(page)).toContainText('299 sessions left')
-  await page.clock.setFixedTime(Date.now() + 32 * 86_400_000)
+  // `page.clock` cannot be uninstalled, so it would apply to the later tests in this tab.
+  await page.evaluate((timeMs) => void (Date.now = () => timeMs), Date.now() + 32 * 86_400_000)
   await app.setDevState('network', { isOnline: false })
   await expect(getUsageCard(page)).toContainText('300 sessions left')
   await expect(getUsageCard(page)).not.toContainText('Resets')

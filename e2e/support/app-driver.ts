@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test'
+import type { Disposable, Locator, Page } from '@playwright/test'
 import type { LaunchOptions } from '../../dev/state/dev-store'
 
 export interface AppAddresses {
@@ -16,6 +16,9 @@ export interface OpenAppOptions {
 
 /** Operates the app and its stand-ins in one page, for browser tests and benchmarks. */
 export class AppDriver {
+  /** The init scripts and bindings to remove before another test uses the page. */
+  readonly disposables: Disposable[] = []
+
   constructor(
     readonly page: Page,
     readonly addresses: AppAddresses
@@ -25,7 +28,7 @@ export class AppDriver {
   async openApp({ path = '/', devState = {}, storedState }: OpenAppOptions = {}): Promise<void> {
     // Against a running bundler, a saved file would otherwise reload the page in mid-test.
     await this.page.routeWebSocket(/\/(hot|message)$/, () => {})
-    await this.page.addInitScript(
+    const initScript = await this.page.addInitScript(
       ({ launchOptions, stateByKey }) => {
         globalThis.smidgeLaunchOptions = launchOptions
         for (const [key, state] of Object.entries(stateByKey)) {
@@ -38,6 +41,7 @@ export class AppDriver {
         stateByKey: { onboarding: { isComplete: true }, ...storedState },
       }
     )
+    this.disposables.push(initScript)
     await this.page.goto(this.addresses.appUrl + path)
     await this.waitForScreen()
   }

@@ -1,5 +1,6 @@
-import { test as baseTest, expect } from '@playwright/test'
+import { expect } from '@playwright/test'
 import { AppDriver } from './app-driver'
+import { test as baseTest } from './reused-page'
 
 // Chromium itself logs these for an HTTP error status, a GL readback and a released GL context.
 const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message|CONTEXT_LOST_WEBGL/
@@ -19,7 +20,9 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     })
 
     const { E2E_APP_URL: appUrl = '', E2E_API_URL: apiUrl = '' } = process.env
-    await provideFixture(new AppDriver(page, { appUrl, apiUrl }))
+    const app = new AppDriver(page, { appUrl, apiUrl })
+    await provideFixture(app)
+    for (const disposable of app.disposables) await disposable.dispose()
     expect(errorMessages).toEqual([])
   },
 })
