@@ -4,6 +4,8 @@ const SOURCE_PATTERN = '\\.[jt]sx?$'
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // Each worker compiles the app itself while the cache is cold.
+  maxWorkers: 2,
   // The first test includes the compilation of the app.
   testTimeout: 240_000,
 }

@@ -8,33 +8,22 @@ import { SOURCE_ANALYZER_PATHS } from '@smidge/server/analysis/source-paths'
 import { createTemporaryDatabase } from '../../server/databases'
 import { startDevServer } from '../../server/start-dev-server'
 
-/** Each has its own process. Jest's shared workers would each compile the app for both. */
-const PROJECT_NAMES = ['iOS', 'Android']
-
 const database = await createTemporaryDatabase()
 try {
   const server = await startDevServer({
     database,
     frameAnalyzer: await createPooledFrameAnalyzer({ workerCount: 1, ...SOURCE_ANALYZER_PATHS }),
   })
-  const runs = PROJECT_NAMES.map((projectName) => runJest(projectName, server.url))
-  process.exitCode = Math.max(...(await Promise.all(runs).finally(server.close)))
+  process.exitCode = await runJest(server.url).finally(server.close)
 } finally {
   await database.drop()
 }
 
-async function runJest(projectName: string, apiUrl: string): Promise<number> {
+async function runJest(apiUrl: string): Promise<number> {
   const { resolve: resolvePath } = createRequire(import.meta.url)
   const jestProcess = fork(
     resolvePath('jest/bin/jest'),
-    [
-      '--selectProjects',
-      projectName,
-      '--runInBand',
-      '--config',
-      resolvePath('./jest.config.cjs'),
-      ...process.argv.slice(2),
-    ],
+    ['--config', resolvePath('./jest.config.cjs'), ...process.argv.slice(2)],
     {
       // A launch allocates a whole module registry, which outgrows the default young generation.
       execArgv: ['--max-semi-space-size=64'],

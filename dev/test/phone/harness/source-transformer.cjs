@@ -4,6 +4,11 @@ const babelJest = require('babel-jest')
 
 const APP_BABEL_CONFIG_PATH = require.resolve('../../../../mobile/babel.config.js')
 const TEST_DIRECTORY = path.resolve(__dirname, '..')
+/** The only platform-dependent value that `babel-preset-expo` inlines outside production. */
+const PLATFORM_VARIABLE_NAME = 'EXPO_OS'
+
+/** Shared by the iOS and Android projects, whose Jest caches are separate. */
+const compiledFileByPath = new Map()
 
 /** Compiles the app with its own Babel configuration, and other files as little as possible. */
 exports.createTransformer = ({ platform }) => {
@@ -34,10 +39,18 @@ exports.createTransformer = ({ platform }) => {
   }
 
   return {
-    process: (source, filePath, options) =>
-      isLibraryFile(filePath) && isCommonJs(source)
-        ? { code: source }
-        : selectTransformer(filePath).process(source, filePath, options),
+    process(source, filePath, options) {
+      const compiledFile = compiledFileByPath.get(filePath)
+      if (compiledFile?.source === source) return compiledFile.output
+      const output =
+        isLibraryFile(filePath) && isCommonJs(source)
+          ? { code: source }
+          : selectTransformer(filePath).process(source, filePath, options)
+      if (!source.includes(PLATFORM_VARIABLE_NAME)) {
+        compiledFileByPath.set(filePath, { source, output })
+      }
+      return output
+    },
   }
 }
 
