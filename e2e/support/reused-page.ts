@@ -3,8 +3,12 @@ import { PHONE_CONTEXT_OPTIONS } from './browser-options'
 
 /** Everything that a page can store for its origin. The browser's own caches stay. */
 const STORAGE_TYPES = 'cache_storage,cookies,file_systems,indexeddb,local_storage,service_workers'
-/** Optimizing SQLite's WebAssembly takes longer than a test's queries. */
-const V8_ARGUMENT = '--js-flags=--liftoff-only'
+const CHROMIUM_ARGUMENTS = [
+  // An app window has no toolbar or tab strip, which headless Chromium would still paint.
+  '--app=data:text/html,',
+  // Optimizing SQLite's WebAssembly takes longer than a test's queries.
+  '--js-flags=--liftoff-only',
+]
 
 /**
  * Runs a worker's tests in one tab, and resets its storage, history, routes and listeners between
@@ -18,7 +22,7 @@ export const test = baseTest.extend<object, { workerContext: BrowserContext }>({
         ...launchOptions,
         ...PHONE_CONTEXT_OPTIONS,
         headless,
-        args: [...(launchOptions.args ?? []), V8_ARGUMENT],
+        args: [...(launchOptions.args ?? []), ...CHROMIUM_ARGUMENTS],
       })
       await provideFixture(context)
       await context.close()
