@@ -74,6 +74,15 @@ describe('a followed cue', () => {
     expect(coach.history).toEqual(['zoom_in:active', 'zoom_in:resolved'])
   })
 
+  it('confirms a tap whose metering settles only after the next cue has started', () => {
+    const coach = startCoach({ backlightEv: 2.5 })
+    coach.followMarker(0)
+    coach.changeOptics({ lightErrorEv: -2 }, 750)
+    expect(coach.banner.correction).toMatchObject({ control: 'exposure' })
+    coach.changeOptics({ lightErrorEv: 0 }, 500)
+    expect(coach.banner).toMatchObject({ label: 'Brightness', phase: 'resolved' })
+  })
+
   it('confirms a brightness cue that clears without a control change', () => {
     const coach = startCoach({ lightErrorEv: -4.3, exposureBiasEv: 2 })
     coach.changeOptics({ lightErrorEv: -2 }, 250)

@@ -24,6 +24,7 @@ import { findContinuedRecord, findPendingCue, hasFreshReply } from './suppressio
 import {
   CLEAR_DEBOUNCE_MS,
   CONFIRMATION_TIMEOUT_MS,
+  EXPOSURE_LAG_MS,
   INACTIVITY_TIMEOUT_MS,
   PREEMPTION_DELAY_MS,
   REMARK_DISPLAY_MS,
@@ -110,7 +111,7 @@ function advanceClearedCue(
     const isDue = successor.isDue || clearDurationMs >= TRANSITION_TIMEOUT_MS
     return isDue ? startCueStage(state, input, successor.cue) : pendingState
   }
-  if (!hasUserActed(input, stage)) return state
+  if (!hasUserActed(input, stage) && !isMeteringDelayed(input, stage)) return state
   const canWait = clearDurationMs < CONFIRMATION_TIMEOUT_MS
   if (!isCorrectionMeasured(state, input, stage)) return canWait ? pendingState : state
 
@@ -124,6 +125,11 @@ function advanceClearedCue(
   if (next?.isDue && next.cue.correction) return startCueStage(state, input, next.cue, stage.cue)
   const mayChain = next ? next.cue.correction !== null : needsReply && stage.tappedAtMs !== null
   return mayChain && canWait ? pendingState : startOutcomeStage(state, stage, 'confirmation')
+}
+
+/** Whether a brightness cue started before an earlier tap had finished changing the exposure. */
+function isMeteringDelayed({ tappedAtMs }: GuidanceInput, { cue, startedAtMs }: CueStage): boolean {
+  return CUE_POLICIES[cue.id].family === 'brightness' && startedAtMs - tappedAtMs < EXPOSURE_LAG_MS
 }
 
 /** False if the cue cleared because its rule lost an input, or its family has another fault. */
