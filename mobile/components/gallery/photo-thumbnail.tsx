@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off'
-import type { ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { mergeClassNames, useThemeColors } from '@/components/ui/theme'
@@ -7,6 +7,9 @@ import type { Photo } from '@/lib/photos/photo'
 import { formatPhotoLabel } from '@/lib/photos/photo-text'
 import { useIsSaving } from './photo-hooks'
 import { PhotoImage } from './photo-image'
+
+/** A shorter save shows no spinner, whose animation would flash and delay the first thumbnail. */
+const SPINNER_DELAY_MS = 300
 
 interface PhotoThumbnailProps extends PressableProps {
   photo: Photo
@@ -48,6 +51,12 @@ export function PhotoThumbnail({
 /** Marks a control whose work is pending. The control must also set `aria-busy`. */
 export function SpinnerBadge({ className }: { className: string }): ReactNode {
   const color = useThemeColors().primary
+  const [isVisible, setIsVisible] = useState(false)
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS)
+    return () => clearTimeout(timeoutId)
+  }, [])
+  if (!isVisible) return null
   return (
     <View
       aria-hidden
