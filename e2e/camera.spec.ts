@@ -37,6 +37,20 @@ test('a drag brightens, a tap sharpens and a pinch magnifies the picture', async
   expect(await getControlValue(getBrightnessControl(page))).toBe(exposureBiasEv)
 })
 
+test('draws a grid line at each third of the preview', async ({ app, page }) => {
+  await app.openApp({ devState: { camera: { isLensCovered: true } } })
+  await waitForPreview(page)
+  const hasLine = async (region) =>
+    (await capturePreview(page, region)).data.some((luma) => luma > 65)
+  const listLines = async (position) => [
+    await hasLine({ x: position - 0.01, y: 0.45, width: 0.02, height: 0.02 }),
+    await hasLine({ x: 0.1, y: position - 0.01, width: 0.02, height: 0.02 }),
+  ]
+  await expect.poll(() => listLines(1 / 3)).toEqual([true, true])
+  expect(await listLines(2 / 3)).toEqual([true, true])
+  expect(await listLines(0.6)).toEqual([false, false])
+})
+
 test('a tap meters the subject where it is displayed under zoom and mirroring', async ({
   app,
   page,

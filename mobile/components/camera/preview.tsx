@@ -34,10 +34,10 @@ export function Preview({ children }: { children: ReactNode }): ReactNode {
 
 function ThirdsGrid(): ReactNode {
   return (
-    <UprightView>
+    <>
       <View className="absolute inset-x-1/3 inset-y-0 border-x border-white/30" />
       <View className="absolute inset-x-0 inset-y-1/3 border-y border-white/30" />
-    </UprightView>
+    </>
   )
 }
 
