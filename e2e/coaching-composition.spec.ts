@@ -31,7 +31,8 @@ test('levels a landscape and gives an idea, then frames and directs a portrait',
   await app.setDevState('camera', createSceneState('person-portrait', { offsetRight: 0.24 }))
   await expect(getBanner(page)).toHaveText(/^FramingMove the phone.* left/)
   await expect(getMarker(page, 'aim-guide')).toBeVisible()
-  await app.setDevState('camera', { offsetRight: 0 })
+  // Sensor noise can take the yaw of 22° below the limit of 20°. With tremor, each frame has new noise.
+  await app.setDevState('camera', { offsetRight: 0, shakeRadPerS: 0.01 })
   await expect(getBanner(page)).toContainText('Turn your face a little to your right')
   await expect(getMarker(page, 'aim-guide')).toBeHidden()
 

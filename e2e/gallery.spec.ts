@@ -115,8 +115,15 @@ test('Gallery keeps its position across a pinch, and returns from Viewer to the 
 }) => {
   await app.openApp({ path: '/gallery', devState: { photoFiles: { samplePhotoCount: 300 } } })
   const main = page.getByRole('main')
-  const getCenterLabel = () =>
-    page.evaluate(() => document.elementFromPoint(195, 422)?.closest('[role=button]')?.ariaLabel)
+  // A button's parent includes the gap around it, in which the point may lie.
+  const getCenterLabel = async () => {
+    const labelHandle = await page.waitForFunction(
+      () =>
+        document.elementFromPoint(195, 422).closest(':has(> [aria-label^="Photo,"])')
+          ?.firstElementChild.ariaLabel
+    )
+    return labelHandle.jsonValue()
+  }
   await getGalleryPhotos(page).first().hover()
   await expect(async () => {
     await page.mouse.wheel(0, 20_000)
