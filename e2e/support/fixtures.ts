@@ -22,6 +22,8 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     const { E2E_APP_URL: appUrl = '', E2E_API_URL: apiUrl = '' } = process.env
     const app = new AppDriver(page, { appUrl, apiUrl })
     await provideFixture(app)
+    // The page is still running, and would report a call to a disposed binding as an error.
+    page.removeAllListeners('pageerror')
     for (const disposable of app.disposables) await disposable.dispose()
     expect(errorMessages).toEqual([])
   },
