@@ -4,6 +4,8 @@ import type { OpticsState } from './optics/optics-state'
 
 /** Pause between frames while focus settles or the phone shakes. */
 const ANIMATION_DELAY_MS = 30
+/** Later than any focus transition. `timeMs` seeds the noise, so a static state has one picture. */
+const STATIC_TIME_MS = Number.MAX_SAFE_INTEGER
 
 interface PreviewFeedOptions<State, Frame> {
   store: StateSource<State>
@@ -27,9 +29,10 @@ export function startPreviewFeed<State extends OpticsState, Frame>(
     const timeMs = performance.now()
     let isAnimating = false
     try {
-      const frame = await options.renderFrame(state, timeMs)
+      const isChanging = isImageChanging(state, timeMs)
+      const frame = await options.renderFrame(state, isChanging ? timeMs : STATIC_TIME_MS)
       if (!signal.aborted) options.onFrame(frame)
-      isAnimating = isImageChanging(state, timeMs)
+      isAnimating = isChanging
     } catch (error) {
       if (!signal.aborted) options.onError(error as Error)
     }

@@ -33,13 +33,22 @@ it('coalesces changes during a render, then idles', async () => {
   expect(frames.map((frame) => frame.zoomFactor)).toEqual([1, 4])
 })
 
+it('renders a static state with the same noise seed at any time', async () => {
+  const { store, frames } = startFeed()
+  await vi.advanceTimersByTimeAsync(5000)
+  store.setState({ zoomFactor: 1 })
+  await vi.advanceTimersByTimeAsync(100)
+  expect(frames).toEqual([frames[0], frames[0]])
+})
+
 it('renders until one frame after FOCUS_DURATION_MS', async () => {
   const { store, frames } = startFeed()
   const startTimeMs = performance.now()
   store.setState({ subjectLock: { startWeight: 0, targetWeight: 1, startTimeMs } })
   await vi.advanceTimersByTimeAsync(5000)
   expect(frames.length).toBeGreaterThan(5)
-  expect(frames.filter((frame) => frame.timeMs >= startTimeMs + FOCUS_DURATION_MS)).toHaveLength(1)
+  const staticFrames = frames.filter((frame) => frame.timeMs >= startTimeMs + FOCUS_DURATION_MS)
+  expect(staticFrames).toEqual([frames[0], frames.at(-1)])
 })
 
 it('delivers no frame after the signal aborts', async () => {
