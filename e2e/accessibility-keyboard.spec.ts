@@ -1,7 +1,7 @@
 import { tabToElement } from './support/accessibility'
 import { getBrightnessControl, getZoomControl, waitForPreview } from './support/camera'
 import { getShutter } from './support/capture'
-import { getSpokenTexts, openScene } from './support/coaching'
+import { DOG_TARGET_EV, getSpokenTexts, openScene } from './support/coaching'
 import { expect, test } from './support/fixtures'
 import { getGalleryPhotos } from './support/photos'
 
@@ -12,7 +12,12 @@ test('a keyboard and a screen reader can coach, capture and delete', async ({ ap
       .poll(async () => (await app.getDevState('screenReader')).announcedTexts, { intervals: [50] })
       .toContain(text)
   const devState = { screenReader: { isEnabled: true }, photoFiles: { samplePhotoCount: 2 } }
-  await openScene(app, 'pet-dog', { defocusSigmaPx: 1.5 }, { devState })
+  await openScene(
+    app,
+    'pet-dog',
+    { lightErrorEv: DOG_TARGET_EV, defocusSigmaPx: 1.5 },
+    { devState }
+  )
 
   expect(await tabToElement(app.getButton('Coach'))).toEqual([
     'Timer, off',

@@ -12,6 +12,7 @@ import {
 } from './support/camera'
 import {
   createSceneState,
+  DOG_TARGET_EV,
   getBanner,
   getMarker,
   getSceneChip,
@@ -23,9 +24,6 @@ import {
 } from './support/coaching'
 import { expect, test } from './support/fixtures'
 import { dragFinger, pinchFingers } from './support/touch-gestures'
-
-/** The upper dog's head is in shade, so the coach's target is brighter than the photo itself. */
-const DOG_TARGET_EV = 0.5
 
 const CUE_CASES = [
   {

@@ -11,6 +11,9 @@ import { tapPosition } from './touch-gestures'
 
 export type SceneFaults = Partial<SceneConditions & PhonePose>
 
+/** The heads in `pet-dog` are in shade, so the coach's target is brighter than the photo itself. */
+export const DOG_TARGET_EV = 0.5
+
 /** The simulated camera's state for a sample photo with `faults` and no others. */
 export function createSceneState(sceneId: SampleSceneId, faults: SceneFaults = {}): object {
   return { ...NEUTRAL_ENVIRONMENT, source: { kind: 'sample', sceneId }, ...faults }
